@@ -1,0 +1,37 @@
+import { defaultExclude, defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
+
+type ProjectOptions = NonNullable<TestProjectInlineConfiguration['test']>;
+
+const RELEASE_TESTS = '**/*.release.test.ts';
+const SERVER_TESTS = 'apps/server/**/*.test.ts';
+const MINUTE = 60_000;
+
+const onPostgres = { env: { TEST_DATABASE: 'postgres' }, globalSetup: 'scripts/support/vitest-postgres.ts' };
+const onPglite = { env: { TEST_DATABASE: 'pglite' } };
+
+function project(name: string, { exclude = [], ...options }: ProjectOptions): TestProjectInlineConfiguration {
+  return {
+    test: {
+      name,
+      // These only catch a hang: no test asserts on time, and the machine may be busy.
+      testTimeout: 2 * MINUTE,
+      hookTimeout: 3 * MINUTE,
+      expect: { poll: { timeout: MINUTE / 2 } },
+      exclude: [...defaultExclude, '**/dist/**', ...(name === 'release' ? [] : [RELEASE_TESTS]), ...exclude],
+      ...options,
+    },
+  };
+}
+
+export default defineConfig({
+  test: {
+    projects: [
+      project('rules', { include: ['packages/**/*.test.ts', '{apps,scripts}/**/*.unit.test.ts'] }),
+      project('pglite', { ...onPglite, include: [SERVER_TESTS], exclude: ['**/*.{unit,postgres}.test.ts'] }),
+      project('postgres', { ...onPostgres, include: [SERVER_TESTS], exclude: ['**/*.unit.test.ts'] }),
+      project('sync', { ...onPglite, include: ['apps/mobile/src/sync/**/*.test.ts'], exclude: ['**/*.unit.test.ts'] }),
+      project('office', { include: ['apps/office/**/*.test.ts'], exclude: ['**/*.unit.test.ts'] }),
+      project('release', { ...onPostgres, include: [RELEASE_TESTS], testTimeout: 20 * MINUTE }),
+    ],
+  },
+});
