@@ -6,7 +6,8 @@ const RELEASE_TESTS = '**/*.release.test.ts';
 const SERVER_TESTS = 'apps/server/**/*.test.ts';
 const MINUTE = 60_000;
 
-const onPostgres = { env: { TEST_DATABASE: 'postgres' }, globalSetup: 'scripts/support/vitest-postgres.ts' };
+const onPostgres = { env: { TEST_DATABASE: 'postgres' }, globalSetup: ['scripts/support/vitest-postgres.ts'] };
+const onBuiltServer = { ...onPostgres, globalSetup: [...onPostgres.globalSetup, 'scripts/support/vitest-build.ts'] };
 const onPglite = { env: { TEST_DATABASE: 'pglite' } };
 
 function project(name: string, { exclude = [], ...options }: ProjectOptions): TestProjectInlineConfiguration {
@@ -31,7 +32,8 @@ export default defineConfig({
       project('postgres', { ...onPostgres, include: [SERVER_TESTS], exclude: ['**/*.unit.test.ts'] }),
       project('sync', { ...onPglite, include: ['apps/mobile/src/sync/**/*.test.ts'], exclude: ['**/*.unit.test.ts'] }),
       project('office', { include: ['apps/office/**/*.test.ts'], exclude: ['**/*.unit.test.ts'] }),
-      project('release', { ...onPostgres, include: [RELEASE_TESTS], testTimeout: 20 * MINUTE }),
+      project('outside', { ...onBuiltServer, include: ['e2e/outside/**/*.test.ts'] }),
+      project('release', { ...onBuiltServer, include: [RELEASE_TESTS], testTimeout: 20 * MINUTE }),
     ],
   },
 });

@@ -1,0 +1,44 @@
+import { readFile, rm } from 'node:fs/promises';
+import { join, relative } from 'node:path';
+import { build, type Plugin } from 'esbuild';
+import manifest from '../../package.json' with { type: 'json' };
+import { ROOT } from './commands.ts';
+
+const OUT = join(ROOT, 'dist');
+
+/** Keeps `import.meta.url` pointing at each source file, so migrations and web apps are found as they are unbundled. */
+const sourceUrls: Plugin = {
+  name: 'source-urls',
+  setup(bundler) {
+    bundler.onLoad({ filter: /apps[\\/]server[\\/]src[\\/].*\.ts$/ }, async ({ path }) => {
+      const url = `new URL(${JSON.stringify(relative(OUT, path))}, import.meta.url).href`;
+      return { loader: 'ts', contents: (await readFile(path, 'utf8')).replaceAll('import.meta.url', url) };
+    });
+  },
+};
+
+/**
+ * Bundles the `river-ferry` command, which then starts without resolving thousands of modules.
+ * The root package's `dependencies` stay outside: they carry native code, wasm or fonts of their own.
+ */
+export async function bundleServer(): Promise<void> {
+  await rm(OUT, { recursive: true, force: true });
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: { 'river-ferry': 'apps/server/src/cli.ts' },
+    outdir: OUT,
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20.19',
+    charset: 'utf8',
+    external: [...Object.keys(manifest.dependencies), 'pg-native'],
+    plugins: [sourceUrls],
+    // Bundled CommonJS packages call `require` for Node's own modules.
+    banner: {
+      js: "import { createRequire as bundleRequire } from 'node:module'; const require = bundleRequire(import.meta.url);",
+    },
+    logLevel: 'silent',
+  });
+}
