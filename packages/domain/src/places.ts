@@ -1,0 +1,121 @@
+import type { Place } from './layout.ts';
+import { type Leg, legsOverlap } from './trip.ts';
+
+/** `blocked` is off sale; `kept` is for one crew phone to sell. */
+export const CLAIM_STATES = ['held', 'sold', 'blocked', 'kept'] as const;
+export type ClaimState = (typeof CLAIM_STATES)[number];
+
+/** The places claimed in one way for one leg. A null is a child on a lap. */
+export interface Claims extends Leg {
+  state: ClaimState;
+  placeIds: (string | null)[];
+}
+
+export interface Room {
+  placeCount: number;
+  /** People that the vessel may carry, lap children included. */
+  capacity: number;
+}
+
+export interface PlaceRequest {
+  leg: Leg;
+  /** One for each traveller who needs a place; null leaves the choice to us. */
+  wishes: readonly (string | null)[];
+  lapChildren: number;
+}
+
+export type Allocation =
+  | { outcome: 'placed'; places: Place[] }
+  | { outcome: 'too_few_places'; wanted: number; free: number }
+  | { outcome: 'place_taken' | 'unknown_place'; placeIds: string[] };
+
+/** Each place that is claimed on any part of the leg. A hold shows only where nothing firmer stands. */
+export function takenPlaces(claims: readonly Claims[], leg: Leg): Map<string, ClaimState> {
+  const taken = new Map<string, ClaimState>();
+  for (const { state, placeIds } of claims.filter((each) => legsOverlap(each, leg))) {
+    for (const placeId of placeIds) {
+      if (placeId !== null && !(state === 'held' && taken.has(placeId))) taken.set(placeId, state);
+    }
+  }
+  return taken;
+}
+
+/** The most people aboard on any stretch of the leg. */
+export function peakLoad(claims: readonly Claims[], leg: Leg): number {
+  let peak = 0;
+  for (let stop = leg.from; stop < leg.to; stop += 1) {
+    let aboard = 0;
+    for (const { from, to, state, placeIds } of claims) {
+      if (state !== 'blocked' && from <= stop && stop < to) aboard += placeIds.length;
+    }
+    peak = Math.max(peak, aboard);
+  }
+  return peak;
+}
+
+export function freePlaceCount(room: Room, claims: readonly Claims[], leg: Leg): number {
+  return Math.max(0, Math.min(room.placeCount - takenPlaces(claims, leg).size, room.capacity - peakLoad(claims, leg)));
+}
+
+/** Places a whole party or nobody. `pick(n)` gives a random whole number below n. */
+export function allocate(
+  vessel: { places: readonly Place[]; capacity: number },
+  claims: readonly Claims[],
+  { leg, wishes, lapChildren }: PlaceRequest,
+  pick: (below: number) => number,
+): Allocation {
+  const taken = takenPlaces(claims, leg);
+  const wished = wishes.filter((wish) => wish !== null);
+  const chosen = vessel.places.filter((place) => wished.includes(place.placeId));
+
+  const unknown = wished.filter((id) => !chosen.some((place) => place.placeId === id));
+  if (unknown.length > 0) return { outcome: 'unknown_place', placeIds: unknown };
+  const gone = wished.filter((id, index) => taken.has(id) || wished.indexOf(id) < index);
+  if (gone.length > 0) return { outcome: 'place_taken', placeIds: gone };
+
+  const free = vessel.places.filter((place) => !taken.has(place.placeId));
+  const headroom = Math.max(0, vessel.capacity - peakLoad(claims, leg));
+  const people = wishes.length + lapChildren;
+  if (free.length < wishes.length) {
+    return { outcome: 'too_few_places', wanted: wishes.length, free: Math.min(free.length, headroom) };
+  }
+  if (headroom < people) return { outcome: 'too_few_places', wanted: people, free: headroom };
+
+  const open = free.filter((place) => !chosen.includes(place));
+  const picked = sideBySide(open, wishes.length - chosen.length, chosen[0], pick);
+  const places = wishes.flatMap((wish) =>
+    wish === null ? picked.splice(0, 1) : chosen.filter((place) => place.placeId === wish),
+  );
+  return { outcome: 'placed', places };
+}
+
+/** The cheapest `count` places, as close together (and to `companion`) as they can be; random among equals. */
+function sideBySide(
+  open: readonly Place[],
+  count: number,
+  companion: Place | undefined,
+  pick: (below: number) => number,
+): Place[] {
+  if (count === 0) return [];
+  const dearest = open.map((place) => place.supplement).sort((a, b) => a - b)[count - 1] ?? 0;
+  const cheaper = open.filter((place) => place.supplement < dearest);
+  const candidates = open.filter((place) => place.supplement === dearest);
+  const size = count - cheaper.length;
+
+  let best: number[] = [];
+  let leastSpread = Number.POSITIVE_INFINITY;
+  for (const [start, first] of candidates.entries()) {
+    const last = candidates[start + size - 1];
+    if (!last) break;
+    const spread = distance(first, last) + (companion ? distance(companion, first) + distance(companion, last) : 0);
+    if (spread < leastSpread) [best, leastSpread] = [[], spread];
+    if (spread === leastSpread) best.push(start);
+  }
+  const start = best[pick(best.length)] ?? 0;
+  return [...cheaper, ...candidates.slice(start, start + size)];
+}
+
+/** Another row is further than any aisle in the same row. */
+function distance(one: Place, other: Place): number {
+  return Math.abs(one.row - other.row) * 100 + Math.abs(one.group - other.group);
+}

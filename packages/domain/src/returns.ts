@@ -1,0 +1,46 @@
+import type { TicketStatus } from './booking.ts';
+import { type Kopecks, percentOf } from './money.ts';
+import { HOUR, type Instant } from './time.ts';
+
+export type ReturnRule = readonly { hoursBefore: number; refundPct: number }[];
+
+export const RETURN_OBSTACLES = ['used', 'already_returned', 'lap_child', 'departed', 'too_late'] as const;
+export type ReturnObstacle = (typeof RETURN_OBSTACLES)[number];
+
+export interface ReturnableTicket {
+  status: TicketStatus;
+  fare: Kopecks;
+  isLapChild: boolean;
+  rule: ReturnRule;
+  /** When the vessel leaves the ticket's own stop. */
+  leavesAt: Instant;
+  delayMin: number;
+}
+
+export interface ReturnQuote {
+  refund: Kopecks;
+  refundPct: number;
+  /** Why it can't be returned, or null when it can. */
+  obstacle: ReturnObstacle | null;
+}
+
+export function sortedRule(rule: ReturnRule): ReturnRule {
+  return [...rule].sort((a, b) => b.hoursBefore - a.hoursBefore);
+}
+
+/** A delay of an hour or more, or an earlier departure, is the carrier's doing. */
+export function allowsFullReturn(delayMin: number): boolean {
+  return delayMin >= 60 || delayMin < 0;
+}
+
+export function quoteReturn(ticket: ReturnableTicket, now: Instant): ReturnQuote {
+  const refuse = (obstacle: ReturnObstacle): ReturnQuote => ({ refund: 0, refundPct: 0, obstacle });
+  if (ticket.status === 'refunded') return refuse('already_returned');
+  if (ticket.status === 'used') return refuse('used');
+  if (ticket.isLapChild) return refuse('lap_child');
+  if (now >= ticket.leavesAt) return refuse('departed');
+
+  const row = sortedRule(ticket.rule).find(({ hoursBefore }) => hoursBefore * HOUR <= ticket.leavesAt - now);
+  const refundPct = allowsFullReturn(ticket.delayMin) ? 100 : (row?.refundPct ?? 0);
+  return refundPct > 0 ? { refund: percentOf(ticket.fare, refundPct), refundPct, obstacle: null } : refuse('too_late');
+}

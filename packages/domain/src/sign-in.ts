@@ -1,0 +1,43 @@
+import { DAY, HOUR, type Instant, MINUTE, SECOND } from './time.ts';
+
+export const CODE_LENGTH = 6;
+export const CODE_LIFE = 5 * MINUTE;
+export const RESEND_WAIT = 60 * SECOND;
+export const CODES_PER_HOUR = 5;
+export const GUESSES_PER_CODE = 5;
+export const GUESSES_PER_DAY = 20;
+
+/** One phone number's recent past, oldest first. */
+export interface SignInHistory {
+  sentAt: readonly Instant[];
+  wrongAt: readonly Instant[];
+  /** Null once a sign-in has ended the wait. */
+  resendAt: Instant | null;
+}
+
+export interface SignInWait {
+  cause: 'resend_too_soon' | 'too_many_codes' | 'too_many_guesses';
+  until: Instant;
+}
+
+export function within(times: readonly Instant[], span: number, now: Instant): Instant[] {
+  return times.filter((time) => time > now - span);
+}
+
+function windowWait(cause: SignInWait['cause'], recent: Instant[], limit: number, span: number): SignInWait | null {
+  const oldest = recent[recent.length - limit];
+  return oldest === undefined ? null : { cause, until: oldest + span };
+}
+
+export function waitBeforeGuess(history: SignInHistory, now: Instant): SignInWait | null {
+  return windowWait('too_many_guesses', within(history.wrongAt, DAY, now), GUESSES_PER_DAY, DAY);
+}
+
+export function waitBeforeCode(history: SignInHistory, now: Instant): SignInWait | null {
+  const { sentAt, resendAt } = history;
+  return (
+    waitBeforeGuess(history, now) ??
+    windowWait('too_many_codes', within(sentAt, HOUR, now), CODES_PER_HOUR, HOUR) ??
+    (resendAt !== null && now < resendAt ? { cause: 'resend_too_soon', until: resendAt } : null)
+  );
+}

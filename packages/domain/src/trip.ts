@@ -1,0 +1,100 @@
+import { type Instant, MINUTE } from './time.ts';
+
+export const TRIP_KINDS = ['voyage', 'shared'] as const;
+export type TripKind = (typeof TRIP_KINDS)[number];
+
+export const TRIP_STATUSES = ['scheduled', 'boarding', 'departed', 'arrived', 'cancelled'] as const;
+export type TripStatus = (typeof TRIP_STATUSES)[number];
+
+/** A ride between two stops of one trip, by their positions. */
+export interface Leg {
+  from: number;
+  to: number;
+}
+
+export interface Landing {
+  /** Null for a shared ride's point that is no pier. */
+  pierId: string | null;
+  name: string;
+  nameEn: string;
+  lat: number;
+  lon: number;
+  timeZone: string;
+}
+
+export interface Stop extends Landing {
+  /** Timetabled; `delayMin` is not included. */
+  arriveAt: Instant;
+  departAt: Instant;
+  /** Announced. Negative for an earlier departure. */
+  delayMin: number;
+  /** When the crew's marks reached the server. */
+  arrivedAt: Instant | null;
+  departedAt: Instant | null;
+  dropped: boolean;
+}
+
+export interface Passage {
+  status: TripStatus;
+  stops: readonly Stop[];
+}
+
+export function plannedStop(landing: Landing, arriveAt: Instant, departAt: Instant): Stop {
+  const { pierId, name, nameEn, lat, lon, timeZone } = landing;
+  const untouched = { delayMin: 0, arrivedAt: null, departedAt: null, dropped: false };
+  return { pierId, name, nameEn, lat, lon, timeZone, arriveAt, departAt, ...untouched };
+}
+
+export function stopAt<T>(stops: readonly T[], index: number): T {
+  const stop = stops[index];
+  if (stop === undefined) throw new RangeError(`The trip has no stop ${index}`);
+  return stop;
+}
+
+export function expectedDeparture(stop: Stop): Instant {
+  return stop.departAt + stop.delayMin * MINUTE;
+}
+
+export function expectedArrival(stop: Stop): Instant {
+  return stop.arriveAt + stop.delayMin * MINUTE;
+}
+
+/** When sales and returns close at a stop. A mark at a later stop proves that this one was left. */
+export function leavesAt(stops: readonly Stop[], index: number): Instant {
+  const stop = stopAt(stops, index);
+  const marks = [stop.departedAt, ...stops.slice(index + 1).flatMap((later) => [later.arrivedAt, later.departedAt])];
+  return Math.min(expectedDeparture(stop), ...marks.filter((mark) => mark !== null));
+}
+
+/** False when a ticket for this leg can no longer be carried to its destination. */
+export function canCarry(trip: Passage, leg: Leg): boolean {
+  const destination = stopAt(trip.stops, leg.to);
+  if (trip.status === 'cancelled') return destination.arrivedAt !== null || destination.departedAt !== null;
+  return !stopAt(trip.stops, leg.from).dropped && !destination.dropped;
+}
+
+export function isOnSale(trip: Passage, leg: Leg, now: Instant): boolean {
+  const isRunning = trip.status !== 'cancelled' && trip.status !== 'arrived';
+  return isRunning && canCarry(trip, leg) && now < leavesAt(trip.stops, leg.from);
+}
+
+export function legsOverlap(one: Leg, other: Leg): boolean {
+  return one.from < other.to && other.from < one.to;
+}
+
+/**
+ * The priced legs worth selling. On a loop a pier comes up twice, and a ride that passes its own
+ * start or end on the way is left out in favour of the shorter one inside it.
+ */
+export function directLegs<T extends Leg>(stops: readonly Stop[], priced: readonly T[]): T[] {
+  const pier = (index: number): string | null => stopAt(stops, index).pierId;
+  const isInside = (inner: Leg, outer: Leg): boolean =>
+    inner !== outer &&
+    inner.from >= outer.from &&
+    inner.to <= outer.to &&
+    pier(inner.from) === pier(outer.from) &&
+    pier(inner.to) === pier(outer.to);
+  const hasLoop = new Set(stops.map((stop) => stop.pierId)).size < stops.length;
+  if (!hasLoop) return [...priced];
+  return priced.filter((leg) => pier(leg.from) !== pier(leg.to) && !priced.some((other) => isInside(other, leg)));
+}
