@@ -1,0 +1,58 @@
+import { DOCUMENT_TYPES, normalizeDocumentNumber } from '@river-ferry/domain/documents';
+import { z } from 'zod';
+import { ById, Day, Done, Id, line, listOf, Time, Version } from './fields.ts';
+import { refusals } from './refusal.ts';
+import { action, route } from './route.ts';
+
+export const MAX_DOCUMENTS = 100;
+export const SEXES = ['male', 'female'] as const;
+
+const NUMBER_SHAPES = {
+  passport: 'A passport number has 10 digits, or 9 for an international one',
+  birth_cert: 'A birth certificate number looks like IV-АБ 123456',
+  other: 'Give the document number',
+};
+
+const fields = {
+  type: z.enum(DOCUMENT_TYPES),
+  number: line(40),
+  fullName: line(150),
+  birthDate: Day,
+  sex: z.enum(SEXES).nullish(),
+  citizenship: line(60).nullish(),
+};
+
+type TypedNumber = Pick<z.infer<z.ZodObject<typeof fields>>, 'type' | 'number'>;
+
+function withPrintedNumber<T extends TypedNumber>(document: T, context: z.RefinementCtx): T {
+  const number = normalizeDocumentNumber(document.type, document.number);
+  if (number === null) context.addIssue({ code: 'custom', path: ['number'], message: NUMBER_SHAPES[document.type] });
+  return { ...document, number: number ?? document.number };
+}
+
+export const DocumentDetails = z.object(fields).transform(withPrintedNumber);
+export type DocumentDetails = z.infer<typeof DocumentDetails>;
+
+export const SavedDocument = z.object({ id: Id, ...fields, createdAt: Time, version: Version });
+export type SavedDocument = z.infer<typeof SavedDocument>;
+
+export const documentRefusals = refusals({
+  too_many_documents: { status: 409, message: `An account keeps at most ${MAX_DOCUMENTS} documents.` },
+  born_in_future: { status: 422, message: 'The birth date is in the future.' },
+});
+
+export const listDocuments = route({
+  method: 'GET',
+  path: '/api/documents',
+  access: 'user',
+  summary: 'The saved documents',
+  reply: listOf(SavedDocument),
+});
+
+export const saveDocument = action({
+  name: 'document.save',
+  payload: z.object({ id: Id, ...fields }).transform(withPrintedNumber),
+  result: ById,
+});
+
+export const deleteDocument = action({ name: 'document.delete', payload: ById, result: Done });

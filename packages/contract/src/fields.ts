@@ -1,0 +1,82 @@
+import { MAX_PRICE } from '@river-ferry/domain/money';
+import { normalizePhone } from '@river-ferry/domain/phone';
+import { z } from 'zod';
+
+// Control characters and halves of surrogate pairs, which PostgreSQL refuses or mangles.
+const UNPRINTABLE = /[\p{Cc}\p{Cs}]/u;
+
+/** One line of a user's text. */
+export function line(maxLength: number, minLength = 1): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(minLength)
+    .max(maxLength)
+    .refine((text) => !UNPRINTABLE.test(text), 'Must not contain control characters');
+}
+
+/** A user's text that may have line breaks. */
+export function paragraphs(maxLength: number, minLength = 1): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(minLength)
+    .max(maxLength)
+    .refine((text) => !UNPRINTABLE.test(text.replace(/[\t\r\n]/g, '')), 'Must not contain control characters');
+}
+
+export const Id = z.guid().toLowerCase();
+export const ById = z.object({ id: Id });
+/** The body of a request that moves places or money. A repeat of its `clientId` gets the first answer. */
+export const Command = z.object({ clientId: Id });
+export const Done = z.object({});
+
+export const Price = z.int().min(0).max(MAX_PRICE);
+export const Money = z.int().describe('Kopecks');
+export const Version = z.int().describe('Never goes down; a copy with a lower one is stale');
+
+const isPlausibleYear = (text: string): boolean => text >= '1900' && text < '2200';
+export const Day = z.iso.date().refine(isPlausibleYear, 'Must be between 1900 and 2199');
+/** A time that a client sends. */
+export const TimeInput = z.iso.datetime({ offset: true }).refine(isPlausibleYear, 'Must be between 1900 and 2199');
+export const Time = z.string().describe("ISO 8601; with the pier's UTC offset where it belongs to a pier");
+
+export const Coordinates = z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) });
+export type Coordinates = z.infer<typeof Coordinates>;
+
+export const Phone = z
+  .string()
+  .max(40)
+  .transform((typed, context) => {
+    const phone = normalizePhone(typed);
+    if (phone === null) context.addIssue({ code: 'custom', message: 'Not a phone number' });
+    return phone ?? z.NEVER;
+  });
+
+export const Email = z
+  .string()
+  .trim()
+  .max(254)
+  .regex(
+    /^[\p{L}\p{N}_'+%=-]+(\.[\p{L}\p{N}_'+%=-]+)*@([\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u,
+    'Not an e-mail address',
+  );
+
+export const LANGUAGES = ['ru', 'en'] as const;
+export const Language = z.enum(LANGUAGES);
+export type Language = z.infer<typeof Language>;
+
+/** A whole number in a query string. */
+export function queryInt(min: number, max: number): z.ZodCoercedNumber<number> {
+  return z.coerce.number<number>().int().min(min).max(max);
+}
+
+export function listOf<Item extends z.ZodType>(item: Item): z.ZodObject<{ items: z.ZodArray<Item> }> {
+  return z.object({ items: z.array(item) });
+}
+
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}

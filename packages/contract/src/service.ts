@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { Time } from './fields.ts';
+import { route } from './route.ts';
+
+export const ServiceInfo = z.object({ mode: z.enum(['demo', 'serve']), now: Time, mapStyleUrl: z.string() });
+export type ServiceInfo = z.infer<typeof ServiceInfo>;
+
+export const getReady = route({
+  method: 'GET',
+  path: '/api/ready',
+  access: 'public',
+  summary: 'Answers 200 once the server can take requests, with what the apps need to know about it',
+  reply: ServiceInfo,
+});
