@@ -1,0 +1,2 @@
+// Hermes has no Intl.PluralRules to rely on.
+import 'intl-pluralrules';

@@ -1,0 +1,18 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import { Linking, Platform } from 'react-native';
+
+/** Hands a link to the system, which picks the app: a bank, the dialler, the browser. */
+export async function openLink(url: string): Promise<void> {
+  await Linking.openURL(url);
+}
+
+/** Shows a web page over the app, such as a card form. */
+export async function openPage(url: string): Promise<void> {
+  await openBrowserAsync(url);
+}
+
+/** Shows a point in the phone's own maps app. */
+export function openInMaps({ lat, lon }: { lat: number; lon: number }, label: string): Promise<void> {
+  const name = encodeURIComponent(label);
+  return openLink(Platform.OS === 'ios' ? `maps:?ll=${lat},${lon}&q=${name}` : `geo:0,0?q=${lat},${lon}(${name})`);
+}

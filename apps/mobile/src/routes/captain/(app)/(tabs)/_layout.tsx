@@ -1,0 +1,23 @@
+import Radar from 'lucide-react-native/icons/radar';
+import Ship from 'lucide-react-native/icons/ship';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactElement } from 'react';
+import { useTexts } from '../../../../shell/texts.ts';
+import { AppTabs } from '../../../../ui/index.ts';
+
+export default function CaptainTabs(): ReactElement {
+  const t = useTexts();
+  return (
+    <AppTabs
+      tabs={[
+        { name: 'index', title: t('voyages'), icon: Ship },
+        { name: 'orders', title: t('orders'), icon: Radar },
+        { name: 'rides', title: t('rides'), icon: Users },
+        { name: 'earnings', title: t('earnings'), icon: Wallet },
+        { name: 'profile', title: t('profile'), icon: UserRound },
+      ]}
+    />
+  );
+}
