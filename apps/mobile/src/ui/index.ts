@@ -9,6 +9,7 @@ export { JourneyLine, WaterLine } from './journey-line.tsx';
 export { Column, Divider, Row, Section } from './layout.tsx';
 export { Checkbox, ListGroup, ListRow, RadioRow, SwitchRow } from './list-row.tsx';
 export { QrCode } from './qr-code.tsx';
+export { RiverHeader } from './river-header.tsx';
 export { goBack, ListGap, listContent, Screen, usePullToRefresh } from './screen.tsx';
 export { Segmented } from './segmented.tsx';
 export { ConfirmDialog, Sheet } from './sheet.tsx';
