@@ -1,0 +1,16 @@
+export type { SessionStatus } from '../sync/account.ts';
+export { isUnsent, type OutboxItem, type Pending } from '../sync/outbox-item.ts';
+export { languageSetting, themeSetting } from '../sync/preferences.ts';
+export { bookingsResource } from '../sync/resources/bookings.ts';
+export { documentsResource } from '../sync/resources/documents.ts';
+export { newsResource } from '../sync/resources/news.ts';
+export { piersResource } from '../sync/resources/piers.ts';
+export { userResource } from '../sync/resources/user.ts';
+export { defineSetting, type Setting } from '../sync/settings.ts';
+export { type BlockedReason, DataProvider, PhoneProvider, useAccount, usePhone } from './provider.tsx';
+export { startPhone } from './start-phone.ts';
+export { useApi, useCountdown, useIsOnline, useNow, useTopic } from './use-link.ts';
+export { useDelivery, useEnqueue, useOutbox } from './use-outbox.ts';
+export { type ResourceState, useResource, useRow, useSaveRow } from './use-resource.ts';
+export { type Session, useSession } from './use-session.ts';
+export { useServiceInfo, useSetting } from './use-setting.ts';

@@ -1,0 +1,3 @@
+import { type OpenSqlite, openExpoSqlite } from './sqlite-driver.ts';
+
+export const openSqlite: OpenSqlite = openExpoSqlite;

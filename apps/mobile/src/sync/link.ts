@@ -1,0 +1,154 @@
+import { type Api, createApi, type HttpRequest, type HttpResponse } from '@river-ferry/contract/client';
+import { SERVER_TIME_HEADER } from '@river-ferry/contract/route';
+import { getReady, ServiceInfo } from '@river-ferry/contract/service';
+import { type Instant, MINUTE, SECOND } from '@river-ferry/domain/time';
+import { z } from 'zod';
+import type { Ports } from './ports.ts';
+import { defineSetting, type Settings } from './settings.ts';
+import { Signal } from './signal.ts';
+import { Backoff } from './timers.ts';
+
+const ANSWER_LIMIT = 20 * SECOND;
+const DOWNLOAD_LIMIT = 2 * MINUTE;
+/** Extra time for each byte sent: enough for a link of 32 kbit/s. */
+const TIME_PER_BYTE = 0.25;
+/** A request with no answer after this long makes us ask whether the server is there at all. */
+const SUSPICIOUS_AFTER = 3 * SECOND;
+const PROBE_LIMIT = 6 * SECOND;
+const LONGEST_BETWEEN_PROBES = 10 * SECOND;
+/** Smaller differences are only the link's latency. */
+const SKEW_TOLERANCE = SECOND;
+
+const skewSetting = defineSetting({ name: 'clock-skew', schema: z.number(), initial: 0, scope: 'device' });
+
+export const serviceSetting = defineSetting({
+  name: 'service',
+  schema: ServiceInfo.omit({ now: true }).nullable(),
+  initial: null,
+  scope: 'device',
+});
+
+/** The way to the server: requests with time limits, the server's clock, and whether it answers. */
+export class Link {
+  readonly onlineChanged = new Signal<boolean>();
+  readonly clockChanged = new Signal();
+  readonly #ports: Ports;
+  readonly #settings: Settings;
+  readonly #reprobe: Backoff;
+  readonly #probeApi: Api;
+  #isOnline = true;
+  #isClosed = false;
+  #answers = 0;
+  #probing: Promise<void> | null = null;
+
+  constructor(ports: Ports, settings: Settings) {
+    this.#ports = ports;
+    this.#settings = settings;
+    this.#reprobe = new Backoff(ports, LONGEST_BETWEEN_PROBES);
+    this.#probeApi = createApi({ transport: (request) => this.#exchange(request, PROBE_LIMIT), token: () => null });
+  }
+
+  /** True until shown otherwise. Only our own server's silence counts, whatever the phone says of its signal. */
+  get isOnline(): boolean {
+    return this.#isOnline;
+  }
+
+  /** The server's time, as well as this phone can tell. */
+  readonly now = (): Instant => this.#ports.clock.now() + this.#settings.get(skewSetting);
+
+  api(token: string | null): Api {
+    return createApi({ transport: (request) => this.#send(request), token: () => token });
+  }
+
+  noteServerTime(serverNow: Instant): void {
+    if (!(Math.abs(serverNow - this.now()) > SKEW_TOLERANCE)) return;
+    this.#settings.set(skewSetting, serverNow - this.#ports.clock.now()).catch(this.#ports.onError);
+    this.clockChanged.emit();
+  }
+
+  /** Asks the server whether it is there. Any doubt leads here; only the answer changes `isOnline`. */
+  probe(): Promise<void> {
+    if (this.#isClosed) return Promise.resolve();
+    this.#probing ??= this.#askServer().finally(() => {
+      this.#probing = null;
+    });
+    return this.#probing;
+  }
+
+  /** The phone's network changed, so a probe that is already under way proves nothing. */
+  async probeAfresh(): Promise<void> {
+    await this.#probing;
+    await this.probe();
+  }
+
+  close(): void {
+    this.#isClosed = true;
+    this.#reprobe.clear();
+  }
+
+  async #askServer(): Promise<void> {
+    const answersBefore = this.#answers;
+    try {
+      const { now: _, ...service } = await this.#probeApi(getReady);
+      this.#settings.set(serviceSetting, service).catch(this.#ports.onError);
+    } catch {
+      if (this.#isClosed) return;
+      if (this.#answers === answersBefore) this.#setOnline(false);
+      this.#reprobe.retry(() => void this.probe());
+    }
+  }
+
+  async #send(request: HttpRequest): Promise<HttpResponse> {
+    const uploadTime = Math.round((request.body?.length ?? 0) * TIME_PER_BYTE);
+    const stopWatching = this.#ports.clock.after(SUSPICIOUS_AFTER + uploadTime, () => void this.probe());
+    try {
+      const response = await this.#exchange(request, ANSWER_LIMIT + uploadTime);
+      if (!isOurAnswer(response)) void this.probe();
+      return response;
+    } catch (error) {
+      void this.probe();
+      throw error;
+    } finally {
+      stopWatching();
+    }
+  }
+
+  async #exchange(request: HttpRequest, limit: number): Promise<HttpResponse> {
+    if (this.#isClosed) throw new Error('The app has stopped');
+    const abort = new AbortController();
+    const response = await this.#within(limit, abort, this.#ports.http(request, abort.signal));
+    if (isOurAnswer(response) && !this.#isClosed) {
+      this.#answers++;
+      this.#reprobe.reset();
+      this.noteServerTime(Number(response.headers.get(SERVER_TIME_HEADER)));
+      this.#setOnline(true);
+    }
+    return {
+      status: response.status,
+      headers: response.headers,
+      text: () => this.#within(DOWNLOAD_LIMIT, abort, response.text()),
+      arrayBuffer: () => this.#within(DOWNLOAD_LIMIT, abort, response.arrayBuffer()),
+    };
+  }
+
+  #within<Result>(limit: number, abort: AbortController, work: Promise<Result>): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      const cancel = this.#ports.clock.after(limit, () => {
+        reject(new Error(`No answer in ${limit} ms`));
+        abort.abort();
+      });
+      work.then(resolve, reject).finally(cancel);
+    });
+  }
+
+  #setOnline(isOnline: boolean): void {
+    if (this.#isOnline === isOnline) return;
+    this.#isOnline = isOnline;
+    this.onlineChanged.emit(isOnline);
+  }
+}
+
+/** A captive portal answers too, but without our header. */
+function isOurAnswer(response: HttpResponse): boolean {
+  return response.status < 500 && response.headers.get(SERVER_TIME_HEADER) !== null;
+}

@@ -1,0 +1,63 @@
+import { RefusalBody } from '@river-ferry/contract/refusal';
+import type { Action } from '@river-ferry/contract/route';
+import { z } from 'zod';
+
+export const OutboxItem = z.object({
+  /** The order of sending. A phone's clock can't be trusted for that. */
+  seq: z.int(),
+  clientId: z.string(),
+  action: z.string(),
+  payload: z.unknown(),
+  createdAt: z.number(),
+  /** Counted before a request leaves, so 0 means that the server can't have it. */
+  attempts: z.int(),
+  /** `held` waits for the user's word. `done` is kept until a refresh has had time to show its effect. */
+  state: z.enum(['queued', 'held', 'done', 'refused']),
+  subject: z.string().optional(),
+  askAfter: z.number().optional(),
+  holdAt: z.number().optional(),
+  result: z.unknown().optional(),
+  error: RefusalBody.optional(),
+  doneAt: z.number().optional(),
+  /** The outbox's count of delivered batches, this item's included. */
+  mark: z.int().optional(),
+});
+export type OutboxItem = z.infer<typeof OutboxItem>;
+
+export interface EnqueueOptions {
+  /** What the action is about, such as an order's id. A held item holds up later items with its subject. */
+  subject?: string;
+  /** Still unsent after this long, it is held until the user confirms or discards it. */
+  askAfter?: number;
+}
+
+/** An action whose effect the saved rows may not show yet. */
+export type Pending<A extends Action> = A extends Action
+  ? {
+      action: A['name'];
+      payload: z.output<A['payload']>;
+      /** The server's answer, once there is one. */
+      result: z.output<A['result']> | undefined;
+      clientId: string;
+      createdAt: number;
+      state: 'queued' | 'held' | 'done';
+    }
+  : never;
+
+export function isUnsent(item: OutboxItem): boolean {
+  return item.state === 'queued' || item.state === 'held';
+}
+
+const parsedItems = new WeakMap<OutboxItem, Pending<Action> | null>();
+
+/** Null for an item that this version of the app can't read. It is still sent, and the server judges it. */
+export function asPending(item: OutboxItem, action: Action): Pending<Action> | null {
+  if (item.state === 'refused') return null;
+  if (!parsedItems.has(item)) {
+    const { clientId, createdAt, state } = item;
+    const { success, data: payload } = action.payload.safeParse(item.payload);
+    const result = state === 'done' ? action.result.safeParse(item.result).data : undefined;
+    parsedItems.set(item, success ? { action: action.name, payload, result, clientId, createdAt, state } : null);
+  }
+  return parsedItems.get(item) ?? null;
+}

@@ -1,0 +1,12 @@
+import { listNews, NewsItem } from '@river-ferry/contract/news';
+import { MINUTE } from '@river-ferry/domain/time';
+import { defineList } from '../resource.ts';
+
+export const newsResource = defineList({
+  name: 'news',
+  schema: NewsItem,
+  key: (item) => item.id,
+  compare: (a, b) => Date.parse(b.publishedAt) - Date.parse(a.publishedAt),
+  fetch: async ({ api }) => (await api(listNews)).items,
+  minInterval: MINUTE,
+});
