@@ -1,0 +1,138 @@
+import { MAX_PRICE } from '@river-ferry/domain/money';
+import { DAY } from '@river-ferry/domain/time';
+import { dayNumber } from '../days.ts';
+
+/** A cell as CSV or Excel gives it. Excel's dates and times come as a Date whose UTC fields are what the cell shows. */
+export type Cell = string | number | boolean | Date | null | undefined;
+
+export type CellProblem =
+  'bad_date' | 'month_first' | 'bad_time' | 'number_for_time' | 'bad_fare' | 'ambiguous_fare' | 'fare_too_high';
+export type Reading<T> = { value: T } | { problem: CellProblem };
+
+/** A time of day, and its day when the cell names one too. */
+export interface ClockTime {
+  seconds: number;
+  day?: number;
+}
+
+const EXCEL_DAY_ZERO = -25_569;
+const MAC_DAY_ZERO = -24_107;
+const YEAR_2000 = 10_957;
+const YEAR_2100 = 47_482;
+
+/** Excel keeps time as a fraction of a day, so 08:00 may arrive a millisecond short. */
+const wholeSeconds = (cell: Date): number => Math.round(cell.getTime() / 1000) * 1000;
+
+export function cellText(cell: Cell): string {
+  if (cell instanceof Date) {
+    if (Number.isNaN(cell.getTime())) return '#';
+    const [date = '', time = ''] = new Date(wholeSeconds(cell)).toISOString().split(/[T.]/);
+    // A bare time falls on the first day of Excel's calendar.
+    if (date < '1905') return time;
+    return time === '00:00:00' ? date : `${date} ${time}`;
+  }
+  return String(cell ?? '')
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}
+
+const MONTHS = ['ru', 'en'].flatMap((language) =>
+  [{ day: 'numeric' } as const, {}].flatMap((context) => {
+    // Russian months take another form after a day's number.
+    const format = new Intl.DateTimeFormat(language, { ...context, month: 'long', timeZone: 'UTC' });
+    return Array.from({ length: 12 }, (_, index) => ({
+      month: index + 1,
+      name: format
+        .format(Date.UTC(2000, index))
+        .replace(/[\d\s]/g, '')
+        .toLowerCase(),
+    }));
+  }),
+);
+
+function monthOf(text: string): number {
+  if (/^\d+$/.test(text)) return Number(text);
+  return MONTHS.find(({ name }) => name.startsWith(text))?.month ?? 0;
+}
+
+const DATE_FORMS = [
+  /^(?<year>\d{4}) ?([-./]) ?(?<month>\d\d?) ?\2 ?(?<day>\d\d?)$/,
+  /^(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)$/,
+  /^(?<day>\d\d?) ?([-./]) ?(?<month>\d\d?) ?\2 ?(?<year>\d\d|\d{4})$/,
+  /^(?<day>\d\d?)[-./ ]+(?<month>\p{L}{3,})[-.,/ ]+(?<year>\d\d|\d{4})$/u,
+  /^(?<month>\p{L}{3,})\.? (?<day>\d\d?),? (?<year>\d{4})$/u,
+];
+
+function dateOfText(text: string): Reading<number> {
+  const bare = text.toLowerCase().replace(/ ?(г|года)?\.?$/, '');
+  const parts = DATE_FORMS.map((form) => form.exec(bare)?.groups).find(Boolean);
+  if (!parts?.year || !parts.month) return { problem: 'bad_date' };
+  const year = Number(parts.year.padStart(4, '20'));
+  const [month, day] = [monthOf(parts.month), Number(parts.day)];
+  const value = dayNumber(year, month, day);
+  if (value !== undefined) return inCentury(value);
+  return { problem: dayNumber(year, day, month) === undefined ? 'bad_date' : 'month_first' };
+}
+
+const inCentury = (value: number): Reading<number> =>
+  value >= YEAR_2000 && value < YEAR_2100 ? { value } : { problem: 'bad_date' };
+
+/** A date as days since 1970. With dots or slashes, the day comes first. */
+export function readDate(cell: Cell): Reading<number> {
+  if (typeof cell === 'number' && Number.isInteger(cell) && cell < 100_000) return inCentury(cell + EXCEL_DAY_ZERO);
+  return dateOfText(cellText(cell).replace(/[T ]0?0:00(:00(\.0+)?)?Z?$/, ''));
+}
+
+const TIME_FORM =
+  /^(?:(?<date>.{6,})[t ])??(?<hours>\d\d?)(?<mark>[:.-])(?<minutes>[0-5]\d)(?::(?<seconds>[0-5]\d)(?:\.0+)?)?(?: ?(?<half>[ap])\.?m\.?)?$/;
+
+function timeOfCell(instant: number): Reading<ClockTime> {
+  if (instant >= YEAR_2000 * DAY) return { value: { seconds: (instant % DAY) / 1000, day: Math.floor(instant / DAY) } };
+  const elapsed = instant - (instant >= MAC_DAY_ZERO * DAY ? MAC_DAY_ZERO : EXCEL_DAY_ZERO) * DAY;
+  // A formula such as 22:00 + 8:00 shows 6:00 and holds 30 hours, which is the next morning.
+  return elapsed >= 0 && elapsed < 2 * DAY ? { value: { seconds: elapsed / 1000 } } : { problem: 'bad_time' };
+}
+
+export function readTime(cell: Cell): Reading<ClockTime> {
+  if (typeof cell === 'number') {
+    // Below 1 it is a time cell that lost its format. 8.3 could be 08:30 or 08:18.
+    const seconds = Math.round((cell * DAY) / 1000);
+    return cell >= 0 && cell < 1 && seconds % 60 === 0 ? { value: { seconds } } : { problem: 'number_for_time' };
+  }
+  if (cell instanceof Date) return timeOfCell(wholeSeconds(cell));
+  const parts = TIME_FORM.exec(cellText(cell).toLowerCase())?.groups;
+  if (!parts) return { problem: /^\d+([.,]\d+)?$/.test(cellText(cell)) ? 'number_for_time' : 'bad_time' };
+  if (parts.hours === '0' && parts.mark === '.') return { problem: 'number_for_time' };
+  let hours = Number(parts.hours);
+  if (parts.half) {
+    if (hours < 1 || hours > 12) return { problem: 'bad_time' };
+    hours = (hours % 12) + (parts.half === 'p' ? 12 : 0);
+  }
+  const seconds = hours * 3600 + Number(parts.minutes) * 60 + Number(parts.seconds ?? 0);
+  if (seconds > DAY / 1000) return { problem: 'bad_time' };
+  if (!parts.date) return { value: { seconds } };
+  const date = dateOfText(parts.date);
+  return 'value' in date ? { value: { seconds, day: date.value } } : { problem: 'bad_time' };
+}
+
+const ROUBLES = /^(?:₽|rub|руб\.?) ?| ?(?:₽|rub|rur|руб(?:лей|ля|ль)?\.?|р\.?)$/g;
+const FARE_FORMS = [
+  /^(?<whole>\d+)(?:[.,](?<cents>\d\d?)(?:00+)?)?$/,
+  /^(?<whole>[1-9]\d{0,2}(?:[ '’]\d{3})+)(?:[.,](?<cents>\d\d?)0*)?$/,
+  /^(?<whole>[1-9]\d{0,2}(?:,\d{3})+)\.(?<cents>\d\d?)$/,
+  /^(?<whole>[1-9]\d{0,2}(?:\.\d{3})+),(?<cents>\d\d?)$/,
+];
+
+/** Roubles, as kopecks. */
+export function readFare(cell: Cell): Reading<number> {
+  if (cell instanceof Date) return { problem: 'bad_fare' };
+  // A formula's result can be off by a hair: 1250 * 0.7 is 874.9999999999999.
+  const text = typeof cell === 'number' ? String(+cell.toFixed(6)) : cellText(cell).toLowerCase().replace(ROUBLES, '');
+  if (/^\d+[.,]\d{3}$/.test(text)) return { problem: typeof cell === 'number' ? 'bad_fare' : 'ambiguous_fare' };
+  const parts = FARE_FORMS.map((form) => form.exec(text)?.groups).find(Boolean);
+  if (!parts?.whole) return { problem: 'bad_fare' };
+  const value = Number(parts.whole.replace(/\D/g, '')) * 100 + Number((parts.cents ?? '').padEnd(2, '0'));
+  return value > MAX_PRICE ? { problem: 'fare_too_high' } : { value };
+}
