@@ -1,6 +1,5 @@
 export type { SessionStatus } from '../sync/account.ts';
 export { isUnsent, type OutboxItem, type Pending } from '../sync/outbox-item.ts';
-export { languageSetting, themeSetting } from '../sync/preferences.ts';
 export { bookingsResource } from '../sync/resources/bookings.ts';
 export { documentsResource } from '../sync/resources/documents.ts';
 export { newsResource } from '../sync/resources/news.ts';
