@@ -1,6 +1,6 @@
 import { ageOn, type DocumentType } from './documents.ts';
 import type { Kopecks } from './money.ts';
-import type { CalendarDate } from './time.ts';
+import type { CalendarDate, Instant } from './time.ts';
 import type { Leg } from './trip.ts';
 
 export const FARE_TYPES = ['adult', 'child', 'concession'] as const;
@@ -9,7 +9,10 @@ export type Prices = Record<FareType, Kopecks>;
 export type Party = Record<FareType, number>;
 
 /** A pair of stops with no fare is not sold. */
-export interface Fare extends Leg, Prices {}
+export interface Fare extends Leg, Prices {
+  /** A published timetable may give this pair an arrival of its own, apart from the stop's. */
+  arriveAt?: Instant;
+}
 
 /** What a carrier asks of its travellers. */
 export interface TravellerRules {
@@ -50,9 +53,9 @@ export function partyPrice(prices: Prices, party: Party): Kopecks {
   return party.adult * prices.adult + party.child * prices.child + party.concession * prices.concession;
 }
 
-/** The price to advertise: an adult's, unless none is travelling. A child's would mislead a family. */
-export function headlinePrice(prices: Prices, party: Party): Kopecks {
-  return prices[FARE_TYPES.find((type) => party[type] > 0) ?? 'adult'];
+/** The fare to advertise: an adult's, unless none is travelling. A child's would mislead a family. */
+export function headlineFareType(party: Party): FareType {
+  return FARE_TYPES.find((type) => party[type] > 0) ?? 'adult';
 }
 
 /** Why this person can't travel this way. `departureDate` is the date at the boarding pier. */

@@ -37,6 +37,11 @@ export function berthIds(cabin: { id: string; berths: number }): string[] {
   return Array.from({ length: cabin.berths }, (_, berth) => `${cabin.id}-${berth + 1}`);
 }
 
+/** A berth's id is its cabin's, a dash and its number; a seat's has no dash. */
+export function cabinOf(placeId: string | null): string | null {
+  return placeId?.match(/^(.+)-\d+$/)?.[1] ?? null;
+}
+
 export function placesOf(layout: Layout): Place[] {
   const places: Place[] = [];
   let group = 0;

@@ -1,4 +1,5 @@
 import type { Place } from './layout.ts';
+import type { Kopecks } from './money.ts';
 import { type Leg, legsOverlap } from './trip.ts';
 
 /** `blocked` is off sale; `kept` is for one crew phone to sell. */
@@ -55,6 +56,13 @@ export function peakLoad(claims: readonly Claims[], leg: Leg): number {
 
 export function freePlaceCount(room: Room, claims: readonly Claims[], leg: Leg): number {
   return Math.max(0, Math.min(room.placeCount - takenPlaces(claims, leg).size, room.capacity - peakLoad(claims, leg)));
+}
+
+/** What the cheapest free place adds to the fare; when none is free, the cheapest of all. */
+export function lowestSupplement(places: readonly Place[], claims: readonly Claims[], leg: Leg): Kopecks {
+  const taken = takenPlaces(claims, leg);
+  const free = places.filter((place) => !taken.has(place.placeId));
+  return Math.min(...(free.length > 0 ? free : places).map((place) => place.supplement));
 }
 
 /** Places a whole party or nobody. `pick(n)` gives a random whole number below n. */

@@ -68,9 +68,9 @@ export function leavesAt(stops: readonly Stop[], index: number): Instant {
 
 /** False when a ticket for this leg can no longer be carried to its destination. */
 export function canCarry(trip: Passage, leg: Leg): boolean {
-  const destination = stopAt(trip.stops, leg.to);
-  if (trip.status === 'cancelled') return destination.arrivedAt !== null || destination.departedAt !== null;
-  return !stopAt(trip.stops, leg.from).dropped && !destination.dropped;
+  const wasDelivered = trip.stops.slice(leg.to).some((stop) => (stop.arrivedAt ?? stop.departedAt) !== null);
+  if (trip.status === 'cancelled' && !wasDelivered) return false;
+  return !stopAt(trip.stops, leg.from).dropped && !stopAt(trip.stops, leg.to).dropped;
 }
 
 export function isOnSale(trip: Passage, leg: Leg, now: Instant): boolean {

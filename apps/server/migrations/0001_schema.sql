@@ -1,0 +1,389 @@
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"token_hash" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamptz NOT NULL,
+	"used_at" timestamptz NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_ins" (
+	"phone" text PRIMARY KEY NOT NULL,
+	"code_hash" text,
+	"sent_at" timestamptz NOT NULL,
+	"guesses_left" integer DEFAULT 0 NOT NULL,
+	"history" jsonb DEFAULT '{"sentAt":[],"wrongAt":[],"resendAt":null}'::jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"phone" text,
+	"name" text,
+	"email" text,
+	"role" text DEFAULT 'passenger' NOT NULL,
+	"is_admin" boolean DEFAULT false NOT NULL,
+	"theme" text DEFAULT 'system' NOT NULL,
+	"language" text DEFAULT 'ru' NOT NULL,
+	"notifications" jsonb DEFAULT '{"boarding":true,"status":true,"offer":true}'::jsonb NOT NULL,
+	"consent_version" integer,
+	"consent_at" timestamptz,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamptz NOT NULL,
+	CONSTRAINT "users_phone_unique" UNIQUE("phone")
+);
+--> statement-breakpoint
+CREATE TABLE "attention_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"carrier_id" uuid,
+	"trip_id" uuid,
+	"facts" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"sealed" text,
+	"created_at" timestamptz NOT NULL,
+	"settled_at" timestamptz,
+	"settled_by" uuid,
+	"note" text
+);
+--> statement-breakpoint
+CREATE TABLE "audit_log" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"at" timestamptz NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"carrier_id" uuid,
+	"action" text NOT NULL,
+	"subject_id" uuid,
+	"facts" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"trip_id" uuid NOT NULL,
+	"from_stop" integer NOT NULL,
+	"to_stop" integer NOT NULL,
+	"status" text NOT NULL,
+	"total" integer NOT NULL,
+	"held_until" timestamptz NOT NULL,
+	"return_rule" json NOT NULL,
+	"tender" text NOT NULL,
+	"payment_id" uuid,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"code" text NOT NULL,
+	"status" text NOT NULL,
+	"fare_type" text NOT NULL,
+	"fare" integer NOT NULL,
+	"supplement" integer NOT NULL,
+	"refunded" integer DEFAULT 0 NOT NULL,
+	"place_id" text,
+	"previous_place_id" text,
+	"lap_of" uuid,
+	"full_name" text,
+	"birth_date" date,
+	"document_type" text,
+	"sealed_number" text,
+	"sex" text,
+	"citizenship" text,
+	"phone" text,
+	"traveller_key" text,
+	"used_at" timestamptz,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "tickets_code_unique" UNIQUE("code"),
+	CONSTRAINT "refunds_within_fare" CHECK (refunded between 0 and fare)
+);
+--> statement-breakpoint
+CREATE TABLE "carriers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"support_phone" text,
+	"child_under_age" integer DEFAULT 14 NOT NULL,
+	"lap_child_max_age" integer DEFAULT 5 NOT NULL,
+	"needs_sex_and_citizenship" boolean DEFAULT false NOT NULL,
+	"concession_text" text DEFAULT '' NOT NULL,
+	"concession_text_en" text DEFAULT '' NOT NULL,
+	"vat_code" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "staff" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"carrier_id" uuid NOT NULL,
+	"role" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"sealed_number" text NOT NULL,
+	"full_name" text NOT NULL,
+	"birth_date" date NOT NULL,
+	"sex" text,
+	"citizenship" text,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ledger" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"at" timestamptz NOT NULL,
+	"amount" integer NOT NULL,
+	"tender" text NOT NULL,
+	"purpose" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"user_id" uuid,
+	"trip_id" uuid,
+	"carrier_id" uuid,
+	"captain_id" uuid,
+	"payment_id" uuid,
+	"refund_id" uuid,
+	"taken_by" uuid,
+	"shift_id" uuid,
+	CONSTRAINT "money_has_a_source" CHECK (case when tender = 'online' then payment_id else taken_by end is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"purpose" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"user_id" uuid,
+	"trip_id" uuid,
+	"carrier_id" uuid,
+	"captain_id" uuid,
+	"attempt" integer NOT NULL,
+	"method" text NOT NULL,
+	"status" text NOT NULL,
+	"amount" integer NOT NULL,
+	"promised_back" integer DEFAULT 0 NOT NULL,
+	"refunded_amount" integer DEFAULT 0 NOT NULL,
+	"description" text NOT NULL,
+	"receipt" json NOT NULL,
+	"provider_id" text,
+	"pay_url" text,
+	"failure" text,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamptz NOT NULL,
+	CONSTRAINT "refunds_within_payment" CHECK (refunded_amount <= promised_back and promised_back <= amount)
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"purpose" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"user_id" uuid,
+	"trip_id" uuid,
+	"carrier_id" uuid,
+	"captain_id" uuid,
+	"payment_id" uuid,
+	"ticket_id" uuid,
+	"amount" integer NOT NULL,
+	"reason" text NOT NULL,
+	"status" text NOT NULL,
+	"idempotency_key" uuid NOT NULL,
+	"provider_id" text,
+	"failure" text,
+	"created_at" timestamptz NOT NULL,
+	CONSTRAINT "refund_is_money" CHECK (amount > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "piers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"name_en" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"time_zone" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "departures" (
+	"trip_id" uuid NOT NULL,
+	"from_stop" integer NOT NULL,
+	"pier_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"leaves_at" timestamptz NOT NULL,
+	"prices" jsonb NOT NULL,
+	CONSTRAINT "departures_trip_id_from_stop_pk" PRIMARY KEY("trip_id","from_stop")
+);
+--> statement-breakpoint
+CREATE TABLE "place_claims" (
+	"trip_id" uuid NOT NULL,
+	"place_id" text,
+	"from_stop" integer NOT NULL,
+	"to_stop" integer NOT NULL,
+	"state" text NOT NULL,
+	"held_until" timestamptz,
+	"booking_id" uuid,
+	"ticket_id" uuid,
+	"traveller_key" text,
+	CONSTRAINT "claim_has_a_leg" CHECK (from_stop < to_stop),
+	CONSTRAINT "only_holds_lapse" CHECK ((state = 'held') = (held_until is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "trips" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"status" text DEFAULT 'scheduled' NOT NULL,
+	"carrier_id" uuid,
+	"vessel_id" uuid,
+	"line_id" uuid,
+	"source_key" text,
+	"captain_id" uuid,
+	"vessel_name" text NOT NULL,
+	"capacity" integer NOT NULL,
+	"layout_id" text NOT NULL,
+	"stops" json NOT NULL,
+	"fares" json NOT NULL,
+	"return_rule" json NOT NULL,
+	"notice" text,
+	"depart_at" timestamptz NOT NULL,
+	"arrive_at" timestamptz NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "crew" (
+	"vessel_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "crew_vessel_id_user_id_pk" PRIMARY KEY("vessel_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "layouts" (
+	"id" text PRIMARY KEY NOT NULL,
+	"layout" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "vessels" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"carrier_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"reg_number" text DEFAULT '' NOT NULL,
+	"capacity" integer NOT NULL,
+	"layout_id" text NOT NULL,
+	"is_from_feed" boolean DEFAULT false NOT NULL,
+	"created_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "answers" (
+	"user_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"fingerprint" text NOT NULL,
+	"outcome" json NOT NULL,
+	"created_at" timestamptz NOT NULL,
+	CONSTRAINT "answers_user_id_client_id_pk" PRIMARY KEY("user_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "jobs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"lane" text NOT NULL,
+	"payload" jsonb NOT NULL,
+	"run_at" timestamptz,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"last_error" text,
+	"created_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "keys" (
+	"id" text PRIMARY KEY NOT NULL,
+	"purpose" text NOT NULL,
+	"wrapped" text NOT NULL,
+	"created_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "quotas" (
+	"name" text PRIMARY KEY NOT NULL,
+	"used" integer NOT NULL,
+	"resets_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "server_facts" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "local_mail" (
+	"id" text PRIMARY KEY NOT NULL,
+	"position" bigserial NOT NULL,
+	"to" text NOT NULL,
+	"subject" text NOT NULL,
+	"text" text NOT NULL,
+	"html" text NOT NULL,
+	"attachments" json NOT NULL,
+	"sent_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bank_payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"method" text NOT NULL,
+	"amount" integer NOT NULL,
+	"description" text NOT NULL,
+	"return_url" text NOT NULL,
+	"status" text NOT NULL,
+	"succeeds_at" timestamptz,
+	"created_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bank_refunds" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"amount" integer NOT NULL,
+	"created_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff" ADD CONSTRAINT "staff_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff" ADD CONSTRAINT "staff_carrier_id_carriers_id_fk" FOREIGN KEY ("carrier_id") REFERENCES "public"."carriers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "departures" ADD CONSTRAINT "departures_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "departures" ADD CONSTRAINT "departures_pier_id_piers_id_fk" FOREIGN KEY ("pier_id") REFERENCES "public"."piers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "place_claims" ADD CONSTRAINT "place_claims_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_carrier_id_carriers_id_fk" FOREIGN KEY ("carrier_id") REFERENCES "public"."carriers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_vessel_id_vessels_id_fk" FOREIGN KEY ("vessel_id") REFERENCES "public"."vessels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_captain_id_users_id_fk" FOREIGN KEY ("captain_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_layout_id_layouts_id_fk" FOREIGN KEY ("layout_id") REFERENCES "public"."layouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crew" ADD CONSTRAINT "crew_vessel_id_vessels_id_fk" FOREIGN KEY ("vessel_id") REFERENCES "public"."vessels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crew" ADD CONSTRAINT "crew_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vessels" ADD CONSTRAINT "vessels_carrier_id_carriers_id_fk" FOREIGN KEY ("carrier_id") REFERENCES "public"."carriers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vessels" ADD CONSTRAINT "vessels_layout_id_layouts_id_fk" FOREIGN KEY ("layout_id") REFERENCES "public"."layouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_refunds" ADD CONSTRAINT "bank_refunds_payment_id_bank_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."bank_payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "attention_items_kind_subject_id_index" ON "attention_items" USING btree ("kind","subject_id") WHERE settled_at is null;--> statement-breakpoint
+CREATE INDEX "attention_items_carrier_id_created_at_index" ON "attention_items" USING btree ("carrier_id","created_at");--> statement-breakpoint
+CREATE INDEX "audit_log_carrier_id_id_index" ON "audit_log" USING btree ("carrier_id","id");--> statement-breakpoint
+CREATE INDEX "bookings_user_id_id_index" ON "bookings" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "bookings_trip_id_index" ON "bookings" USING btree ("trip_id");--> statement-breakpoint
+CREATE INDEX "live_holds_of_user" ON "bookings" USING btree ("user_id") WHERE status = 'held';--> statement-breakpoint
+CREATE INDEX "live_holds_by_deadline" ON "bookings" USING btree ("held_until") WHERE status = 'held';--> statement-breakpoint
+CREATE INDEX "tickets_booking_id_index" ON "tickets" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "staff_carrier_id_index" ON "staff" USING btree ("carrier_id");--> statement-breakpoint
+CREATE INDEX "documents_user_id_index" ON "documents" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "ledger_payment_id_index" ON "ledger" USING btree ("payment_id") WHERE refund_id is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "ledger_refund_id_index" ON "ledger" USING btree ("refund_id") WHERE refund_id is not null;--> statement-breakpoint
+CREATE INDEX "ledger_carrier_id_at_index" ON "ledger" USING btree ("carrier_id","at");--> statement-breakpoint
+CREATE INDEX "ledger_captain_id_at_index" ON "ledger" USING btree ("captain_id","at") WHERE captain_id is not null;--> statement-breakpoint
+CREATE INDEX "ledger_taken_by_at_index" ON "ledger" USING btree ("taken_by","at") WHERE taken_by is not null;--> statement-breakpoint
+CREATE INDEX "payments_subject_id_index" ON "payments" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "refunds_subject_id_index" ON "refunds" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "refunds_provider_id_index" ON "refunds" USING btree ("provider_id");--> statement-breakpoint
+CREATE INDEX "departures_pier_id_date_index" ON "departures" USING btree ("pier_id","date");--> statement-breakpoint
+CREATE INDEX "place_claims_trip_id_booking_id_index" ON "place_claims" USING btree ("trip_id","booking_id");--> statement-breakpoint
+CREATE INDEX "trips_carrier_id_depart_at_index" ON "trips" USING btree ("carrier_id","depart_at");--> statement-breakpoint
+CREATE INDEX "trips_vessel_id_depart_at_index" ON "trips" USING btree ("vessel_id","depart_at");--> statement-breakpoint
+CREATE INDEX "trips_captain_id_depart_at_index" ON "trips" USING btree ("captain_id","depart_at") WHERE captain_id is not null;--> statement-breakpoint
+CREATE INDEX "trips_depart_at_index" ON "trips" USING btree ("depart_at") WHERE kind = 'shared';--> statement-breakpoint
+CREATE UNIQUE INDEX "trips_carrier_id_source_key_index" ON "trips" USING btree ("carrier_id","source_key");--> statement-breakpoint
+CREATE INDEX "crew_user_id_index" ON "crew" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "vessels_carrier_id_index" ON "vessels" USING btree ("carrier_id");--> statement-breakpoint
+CREATE INDEX "answers_created_at_index" ON "answers" USING brin ("created_at");--> statement-breakpoint
+CREATE INDEX "jobs_lane_run_at_index" ON "jobs" USING btree ("lane","run_at");--> statement-breakpoint
+CREATE INDEX "bank_refunds_payment_id_index" ON "bank_refunds" USING btree ("payment_id");

@@ -1,0 +1,80 @@
+import { Refusal } from '@river-ferry/contract/refusal';
+import { getReady } from '@river-ferry/contract/service';
+import { isoUtc } from '@river-ferry/domain/time';
+import type { FastifyInstance } from 'fastify';
+import { authenticate } from './features/accounts/index.ts';
+import { allFeatures } from './features/all.ts';
+import { repeat } from './infra/clock.ts';
+import type { App, Chore, Feature } from './infra/feature.ts';
+import { handle } from './infra/handlers.ts';
+import { createHttpServer } from './infra/http/server.ts';
+import { createHub } from './infra/hub.ts';
+import { createWorkers, type Workers } from './infra/jobs/workers.ts';
+import { loadKeyring } from './infra/keyring.ts';
+import { claimMode } from './infra/mode.ts';
+import { forgetOldAnswers } from './infra/once.ts';
+import type { Services } from './infra/services.ts';
+import { createDataAccess } from './infra/transaction.ts';
+
+export interface Instance {
+  app: App;
+  /** Not listening yet. */
+  server: FastifyInstance;
+  workers: Workers;
+  /** Starts jobs and chores, and makes `/api/ready` answer 200. */
+  start(): void;
+  /** Runs every chore once. */
+  runChores(): Promise<void>;
+  /** Finishes the requests and jobs under way. The database stays open: it is the caller's. */
+  stop(): Promise<void>;
+}
+
+/** Puts one server together on a migrated database. */
+export async function createInstance(
+  parts: Omit<Services, 'keyring' | 'hub'>,
+  extraFeatures: readonly Feature[] = [],
+): Promise<Instance> {
+  const { database, settings, clock, timers, random, log } = parts;
+  const keyring = await database.withConnection(async ({ db }) => {
+    await claimMode(db, settings.mode);
+    return loadKeyring(db, settings, random, clock.now());
+  });
+  const hub = await createHub(random.uuid(), database.channel, timers, log);
+  const services = { ...parts, keyring, hub };
+
+  let isReady = false;
+  const ready = handle(getReady, async () => {
+    if (!isReady) throw new Refusal(503, { code: 'not_ready', message: 'The server is starting or stopping.' });
+    return { mode: settings.mode, now: isoUtc(clock.now()), mapStyleUrl: settings.mapStyleUrl };
+  });
+  const features = [...allFeatures, ...extraFeatures, { endpoints: [ready], chores: [forgetOldAnswers] }];
+  const app: App = { ...services, ...createDataAccess({ ...services, wakeJobs: () => workers.wake() }), features };
+  const workers = createWorkers(app);
+  const server = await createHttpServer(app, authenticate);
+
+  const chores = features.flatMap((feature) => feature.chores ?? []);
+  let stopChores: (() => Promise<void>)[] = [];
+  async function runLogged(chore: Chore): Promise<void> {
+    await chore.run(app).catch((err: unknown) => log.warn({ err, chore: chore.name }, 'A chore failed'));
+  }
+
+  return {
+    app,
+    server,
+    workers,
+    start() {
+      workers.start();
+      stopChores = chores.map((chore) => repeat(timers, chore.every, () => runLogged(chore)));
+      isReady = true;
+    },
+    async runChores() {
+      for (const chore of chores) await chore.run(app);
+    },
+    async stop() {
+      isReady = false;
+      await server.close();
+      await Promise.all([workers.stop(), ...stopChores.map((stop) => stop())]);
+      await hub.flush();
+    },
+  };
+}

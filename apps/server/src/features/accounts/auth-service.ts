@@ -1,0 +1,121 @@
+import { accountRefusals, type User } from '@river-ferry/contract/accounts';
+import type { Language } from '@river-ferry/contract/fields';
+import { commonRefusals, Refusal } from '@river-ferry/contract/refusal';
+import {
+  CODE_LIFE,
+  GUESSES_PER_CODE,
+  RESEND_WAIT,
+  type SignInWait,
+  waitBeforeCode,
+  waitBeforeGuess,
+  within,
+} from '@river-ferry/domain/sign-in';
+import { DAY, HOUR, type Instant, SECOND } from '@river-ferry/domain/time';
+import { eq, sql } from 'drizzle-orm';
+import type { App } from '../../infra/feature.ts';
+import { spendQuota } from '../../infra/quota.ts';
+import type { Tx } from '../../infra/scope.ts';
+import { accountFor, readProfile } from './profile.ts';
+import { openSession } from './sessions.ts';
+import { signIns } from './tables.ts';
+
+/** The same rules run in both modes. Only the source of codes differs. */
+export interface AuthService {
+  requestCode(phone: string): Promise<void>;
+  verifyCode(phone: string, code: string): Promise<{ token: string; user: User }>;
+}
+
+interface Visitor {
+  address: string;
+  language?: Language;
+}
+
+const LOOPBACK = /^(::1$|(::ffff:)?127\.)/;
+
+export function authServiceFor(app: App, { address, language = 'ru' }: Visitor): AuthService {
+  return {
+    async requestCode(phone) {
+      if (!app.settings.signIn.allowedPrefixes.some((prefix) => phone.startsWith(prefix))) {
+        throw accountRefusals.country_not_served();
+      }
+      const code = app.providers.signInCodes.create();
+      await app.transaction((tx) => saveCode(tx, phone, code, address));
+      try {
+        await app.providers.signInCodes.deliver({ phone, code, language, address });
+      } catch (err) {
+        app.log.warn({ err }, 'A sign-in code was not sent');
+        // "Try again" must work at once. The attempt still counts toward the hour's five.
+        const history = sql`${signIns.history} || '{"resendAt": null}'`;
+        await app.transaction(async (tx) => tx.db.update(signIns).set({ history }).where(eq(signIns.phone, phone)));
+        throw accountRefusals.code_not_sent();
+      }
+    },
+
+    async verifyCode(phone, code) {
+      const outcome = await app.transaction(async (tx) => {
+        const refusal = await spendGuess(tx, phone, code);
+        if (refusal) return refusal;
+        const userId = await accountFor(tx, phone, language);
+        return { token: await openSession(tx, userId), user: await readProfile(tx, userId) };
+      });
+      if (outcome instanceof Refusal) throw outcome;
+      return outcome;
+    },
+  };
+}
+
+async function saveCode(tx: Tx, phone: string, code: string, address: string): Promise<void> {
+  const [row] = await tx.db
+    .insert(signIns)
+    .values({ phone, sentAt: tx.now })
+    .onConflictDoUpdate({ target: signIns.phone, set: { phone } })
+    .returning();
+  if (!row) throw new Error('The upsert returned no row');
+  const wait = waitBeforeCode(row.history, tx.now);
+  if (wait) throw waitRefusal(wait, tx.now);
+  await guardSmsBill(tx, address);
+
+  const sentAt = [...within(row.history.sentAt, HOUR, tx.now), tx.now];
+  await tx.db
+    .update(signIns)
+    .set({
+      codeHash: tx.keyring.hash(`${phone} ${code}`),
+      sentAt: tx.now,
+      guessesLeft: GUESSES_PER_CODE,
+      history: { ...row.history, sentAt, resendAt: tx.now + RESEND_WAIT },
+    })
+    .where(eq(signIns.phone, phone));
+}
+
+async function guardSmsBill(tx: Tx, address: string): Promise<void> {
+  const limits = tx.settings.signIn;
+  if (limits.sparesLoopback && LOOPBACK.test(address)) return;
+  const until =
+    (await spendQuota(tx, `codes to ${tx.keyring.hash(address)}`, limits.codesPerAddressHour, HOUR)) ??
+    (await spendQuota(tx, 'codes', limits.codesPerDay, DAY));
+  if (until !== null) throw commonRefusals.rate_limited({ retryAfterSeconds: secondsUntil(until, tx.now) });
+}
+
+/** Gives the refusal rather than throwing it, since a wrong guess must be committed. */
+async function spendGuess(tx: Tx, phone: string, code: string): Promise<Refusal | null> {
+  const [row] = await tx.db.select().from(signIns).where(eq(signIns.phone, phone)).for('update');
+  const wait = row && waitBeforeGuess(row.history, tx.now);
+  if (wait) return waitRefusal(wait, tx.now);
+  if (!row || row.guessesLeft === 0 || tx.now >= row.sentAt + CODE_LIFE) return accountRefusals.code_expired();
+
+  const isRight = row.codeHash === tx.keyring.hash(`${phone} ${code}`);
+  const guessesLeft = isRight ? 0 : row.guessesLeft - 1;
+  const history = isRight
+    ? { ...row.history, resendAt: null }
+    : { ...row.history, wrongAt: [...within(row.history.wrongAt, DAY, tx.now), tx.now] };
+  await tx.db.update(signIns).set({ guessesLeft, history }).where(eq(signIns.phone, phone));
+  return isRight ? null : accountRefusals.wrong_code({ guessesLeft });
+}
+
+function waitRefusal({ cause, until }: SignInWait, now: Instant): Refusal {
+  return accountRefusals[cause]({ retryAfterSeconds: secondsUntil(until, now) });
+}
+
+function secondsUntil(until: Instant, now: Instant): number {
+  return Math.ceil((until - now) / SECOND);
+}

@@ -1,0 +1,18 @@
+import type { Feature } from '../infra/feature.ts';
+import { accountsFeature } from './accounts/index.ts';
+import { actionsFeature } from './actions/index.ts';
+import { bookingPayable, bookingsFeature } from './bookings/index.ts';
+import { documentsFeature } from './documents/index.ts';
+import { paymentsFeature } from './payments/index.ts';
+import { piersFeature } from './piers/index.ts';
+import { tripsFeature } from './trips/index.ts';
+
+export const allFeatures: readonly Feature[] = [
+  accountsFeature,
+  actionsFeature,
+  bookingsFeature,
+  documentsFeature,
+  paymentsFeature([bookingPayable]),
+  piersFeature,
+  tripsFeature,
+];

@@ -1,0 +1,90 @@
+import { bookingRefusals, type SharedRideHold, type Traveller, type VoyageHold } from '@river-ferry/contract/bookings';
+import { paymentRefusals } from '@river-ferry/contract/payments';
+import { commonRefusals } from '@river-ferry/contract/refusal';
+import { hasTickets, MAX_LIVE_HOLDS } from '@river-ferry/domain/booking';
+import type { Fare } from '@river-ferry/domain/fares';
+import type { Instant } from '@river-ferry/domain/time';
+import { and, count, eq, gt } from 'drizzle-orm';
+import { atInstant } from '../../infra/database/columns.ts';
+import { prepared, type Slots } from '../../infra/database/prepared.ts';
+import type { Caller } from '../../infra/feature.ts';
+import type { Tx } from '../../infra/scope.ts';
+import { requireProfile } from '../accounts/index.ts';
+import { readDocuments } from '../documents/index.ts';
+import { fareBetween, lockTrip } from '../trips/index.ts';
+import type { Trip } from '../trips/tables.ts';
+import { issueTickets } from './issue.ts';
+import { failHolds, isHeld, lockPlaces } from './places.ts';
+import { type BookingRecord, lockBooking, readOwnBooking } from './record.ts';
+import { type Person, personNamed, personWith, type Rider, reserve, travellerKeysOf } from './reserve.ts';
+import { bookings } from './tables.ts';
+
+type HoldRequest = VoyageHold | SharedRideHold;
+
+const countLiveHolds = prepared((db, slot: Slots<{ userId: string; now: Instant }>) =>
+  db
+    .select({ holds: count() })
+    .from(bookings)
+    .where(and(eq(bookings.userId, slot.userId), isHeld, gt(bookings.heldUntil, atInstant(slot.now)))),
+);
+
+/** A passenger's hold. The caller's commands take turns, so their count of holds can't race. */
+export async function hold(tx: Tx, caller: Caller, request: HoldRequest): Promise<BookingRecord> {
+  requireProfile(caller);
+  const { userId } = caller;
+  const tripId = 'voyageId' in request ? request.voyageId : request.sharedRideId;
+  const riders: Rider[] =
+    'voyageId' in request
+      ? await ridersOf(tx, userId, request.travellers)
+      : Array.from({ length: request.seats }, () => ({ person: personNamed(caller.name), fareType: 'adult' }));
+
+  // If the new hold is refused, this rolls back with it and the old one stands.
+  if (request.replaces) await release(tx, userId, request.replaces, tripId);
+  const [[live], locked] = await Promise.all([
+    countLiveHolds(tx, { userId, now: tx.now }),
+    lockPlaces(tx, tripId, travellerKeysOf(riders)),
+  ]);
+  if ((live?.holds ?? 0) >= MAX_LIVE_HOLDS) throw bookingRefusals.too_many_holds();
+  if (locked.trip.captainId === userId) throw bookingRefusals.own_ride();
+
+  const record = await reserve(tx, locked, {
+    userId,
+    tender: 'online',
+    fare: fareOf(locked.trip, request, tx.now),
+    riders,
+  });
+  return record.booking.total === 0 ? issueTickets(tx, record, null) : record;
+}
+
+/** `nextTripId` is a trip that the transaction will lock next, which must come first if its id does. */
+export async function release(tx: Tx, userId: string, bookingId: string, nextTripId?: string): Promise<void> {
+  const own = await readOwnBooking(tx, userId, bookingId);
+  if (nextTripId && nextTripId < own.trip.id) await lockTrip(tx, nextTripId);
+  const { booking } = await lockBooking(tx, own.booking);
+  if (hasTickets(booking.status)) throw paymentRefusals.already_paid();
+  await failHolds(tx, booking.tripId, [booking.id]);
+}
+
+function fareOf(trip: Trip, request: HoldRequest, now: Instant): Fare {
+  if ('voyageId' in request && trip.kind === 'voyage') return fareBetween(trip, request, now);
+  const [wholeRide] = trip.fares;
+  if ('sharedRideId' in request && trip.kind === 'shared' && wholeRide) return wholeRide;
+  throw commonRefusals.not_found({ what: 'trip' });
+}
+
+async function ridersOf(tx: Tx, userId: string, travellers: readonly Traveller[]): Promise<Rider[]> {
+  const namesSaved = travellers.some((traveller) => traveller.documentId ?? traveller.lapChild?.documentId);
+  const saved = namesSaved ? await readDocuments(tx, userId) : [];
+  function identify({ document, documentId }: Pick<Traveller, 'document' | 'documentId'>): Person {
+    const details = document ?? saved.find(({ id }) => id === documentId);
+    if (!details) throw commonRefusals.not_found({ what: 'document' });
+    return personWith(tx, userId, details);
+  }
+  return travellers.map((traveller) => ({
+    person: identify(traveller),
+    fareType: traveller.fareType,
+    placeId: traveller.placeId,
+    phone: traveller.phone,
+    lapChild: traveller.lapChild && identify(traveller.lapChild),
+  }));
+}

@@ -1,0 +1,106 @@
+import {
+  getBooking,
+  getReturnQuote,
+  holdPlaces,
+  listBookings,
+  payBooking,
+  releaseHold,
+  returnTicket,
+} from '@river-ferry/contract/bookings';
+import { SECOND } from '@river-ferry/domain/time';
+import { and, eq, exists, gt, inArray, lt, lte, ne, or } from 'drizzle-orm';
+import type { App, Caller, Feature } from '../../infra/feature.ts';
+import { handle, handleCommand, handleRead } from '../../infra/handlers.ts';
+import type { Scope } from '../../infra/scope.ts';
+import { paymentView, startPayment } from '../payments/index.ts';
+import { payments } from '../payments/tables.ts';
+import { hold, release } from './hold.ts';
+import { billForBooking, bookingPayable } from './pay.ts';
+import { isHeld, lockPlaces } from './places.ts';
+import { type BookingRecord, readBooking, readBookings, readOwnBooking } from './record.ts';
+import { lockTicket, type MayTouch, quoteFor, readTicket, returnUnderRule } from './return.ts';
+import { bookings } from './tables.ts';
+import { bookingView } from './view.ts';
+
+export { bookingPaidJob, issueTickets } from './issue.ts';
+export { bookingPayable } from './pay.ts';
+export { failHolds, findPlaces, holdClaims, type LockedPlaces, lockPlaces, requirePlaced } from './places.ts';
+export * from './record.ts';
+export { refundTickets } from './refund.ts';
+export * from './reserve.ts';
+export * from './return.ts';
+export * from './trip-changes.ts';
+export { bookingView } from './view.ts';
+
+function ownedBy(caller: Caller): MayTouch {
+  return ({ booking }) => booking.userId === caller.userId;
+}
+
+/** A hold that ended unpaid is of no further interest, unless money came for it or still may. */
+function readWorthShowing(
+  scope: Scope,
+  userId: string,
+  before: string | undefined,
+  limit: number,
+): Promise<BookingRecord[]> {
+  const moneyMoved = scope.db
+    .select({ id: payments.id })
+    .from(payments)
+    .where(and(eq(payments.subjectId, bookings.id), ne(payments.status, 'cancelled')));
+  const isWorthShowing = or(
+    inArray(bookings.status, ['paid', 'partly_refunded', 'refunded']),
+    and(isHeld, gt(bookings.heldUntil, scope.now)),
+    exists(moneyMoved),
+  );
+  return readBookings(
+    scope,
+    and(eq(bookings.userId, userId), before ? lt(bookings.id, before) : undefined, isWorthShowing),
+    limit,
+  );
+}
+
+/** Reads and sales already ignore lapsed holds. Sweeping them is what makes open seat maps hear of it. */
+async function sweepLapsedHolds(app: App): Promise<void> {
+  const lapsed = await app.read(async ({ db, now }) =>
+    db
+      .selectDistinct({ tripId: bookings.tripId })
+      .from(bookings)
+      .where(and(isHeld, lte(bookings.heldUntil, now))),
+  );
+  for (const { tripId } of lapsed) await app.transaction((tx) => lockPlaces(tx, tripId));
+}
+
+export const bookingsFeature: Feature = {
+  endpoints: [
+    handleCommand(holdPlaces, async (tx, { caller, body }) => bookingView(tx, await hold(tx, caller, body))),
+    handleCommand(releaseHold, async (tx, { caller, params }) => {
+      await release(tx, caller.userId, params.id);
+      return bookingView(tx, await readBooking(tx, params.id));
+    }),
+    handleRead(getBooking, async (scope, { caller, params }) =>
+      bookingView(scope, await readOwnBooking(scope, caller.userId, params.id)),
+    ),
+    handleRead(listBookings, async (scope, { caller, query: { cursor, limit } }) => {
+      const records = await readWorthShowing(scope, caller.userId, cursor, limit + 1);
+      const items = records.slice(0, limit).map((record) => bookingView(scope, record));
+      return { items, nextCursor: records.length > limit ? (items.at(-1)?.id ?? null) : null };
+    }),
+    handle(payBooking, async (app, { caller, params: { id }, body }) =>
+      paymentView(
+        await startPayment(app, bookingPayable, {
+          caller,
+          subjectId: id,
+          request: body,
+          bill: (tx) => billForBooking(tx, caller, id),
+        }),
+      ),
+    ),
+    handleRead(getReturnQuote, async (scope, { caller, params }) =>
+      quoteFor(await readTicket(scope, params.id, ownedBy(caller)), scope.now),
+    ),
+    handleCommand(returnTicket, async (tx, { caller, params, body }) =>
+      returnUnderRule(tx, await lockTicket(tx, params.id, ownedBy(caller)), body.refund),
+    ),
+  ],
+  chores: [{ name: 'sweep lapsed holds', every: 2 * SECOND, run: sweepLapsedHolds }],
+};

@@ -1,0 +1,59 @@
+import { bookingRefusals } from '@river-ferry/contract/bookings';
+import { commonRefusals } from '@river-ferry/contract/refusal';
+import type { Kopecks } from '@river-ferry/domain/money';
+import { quoteReturn, type ReturnQuote } from '@river-ferry/domain/returns';
+import type { Instant } from '@river-ferry/domain/time';
+import { leavesAt, stopAt } from '@river-ferry/domain/trip';
+import { and, eq, ne } from 'drizzle-orm';
+import type { Scope, Tx } from '../../infra/scope.ts';
+import { lockTrip } from '../trips/index.ts';
+import { type BookingRecord, readBooking } from './record.ts';
+import { refundTickets } from './refund.ts';
+import { type TicketRow, tickets } from './tables.ts';
+
+export interface TicketRecord extends BookingRecord {
+  ticket: TicketRow;
+}
+
+/** Whether the caller has anything to do with this booking. If not, its tickets don't exist for them. */
+export type MayTouch = (record: BookingRecord) => boolean;
+
+export async function readTicket(scope: Scope, ticketId: string, mayTouch: MayTouch): Promise<TicketRecord> {
+  const [issued] = await scope.db
+    .select({ bookingId: tickets.bookingId })
+    .from(tickets)
+    .where(and(eq(tickets.id, ticketId), ne(tickets.status, 'reserved')));
+  const record = issued && (await readBooking(scope, issued.bookingId));
+  const ticket = record?.tickets.find(({ id }) => id === ticketId);
+  if (!record || !ticket || !mayTouch(record)) throw commonRefusals.not_found({ what: 'ticket' });
+  return { ...record, ticket };
+}
+
+export async function lockTicket(tx: Tx, ticketId: string, mayTouch: MayTouch): Promise<TicketRecord> {
+  const { trip } = await readTicket(tx, ticketId, mayTouch);
+  await lockTrip(tx, trip.id);
+  return readTicket(tx, ticketId, mayTouch);
+}
+
+export function quoteFor({ ticket, booking, trip }: TicketRecord, now: Instant): ReturnQuote {
+  return quoteReturn(
+    {
+      status: ticket.status === 'reserved' ? 'refunded' : ticket.status,
+      fare: ticket.fare,
+      isLapChild: ticket.lapOf !== null,
+      rule: booking.returnRule,
+      leavesAt: leavesAt(trip.stops, booking.fromStop),
+      delayMin: stopAt(trip.stops, booking.fromStop).delayMin,
+    },
+    now,
+  );
+}
+
+/** Returns a locked ticket under its rule, but only for the amount that the passenger was shown. */
+export function returnUnderRule(tx: Tx, record: TicketRecord, shown: Kopecks): ReturnQuote & { refundIds: string[] } {
+  const quote = quoteFor(record, tx.now);
+  const { refund, refundPct, obstacle } = quote;
+  if (obstacle) throw bookingRefusals.not_returnable({ obstacle });
+  if (refund !== shown) throw bookingRefusals.refund_changed({ refund, refundPct });
+  return { ...quote, refundIds: refundTickets(tx, record, [{ ticket: record.ticket, amount: refund }], 'returned') };
+}

@@ -1,0 +1,82 @@
+import { SEXES } from '@river-ferry/contract/documents';
+import { BOOKING_STATUSES, TICKET_STATUSES } from '@river-ferry/domain/booking';
+import { DOCUMENT_TYPES } from '@river-ferry/domain/documents';
+import { FARE_TYPES } from '@river-ferry/domain/fares';
+import { TENDERS } from '@river-ferry/domain/payments';
+import type { ReturnRule } from '@river-ferry/domain/returns';
+import { sql } from 'drizzle-orm';
+import { check, date, index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../../infra/database/columns.ts';
+import { users } from '../accounts/tables.ts';
+import { trips } from '../trips/tables.ts';
+
+export const bookings = pgTable(
+  'bookings',
+  {
+    id: uuid().primaryKey(),
+    /** Null for a sale at the pier. */
+    userId: uuid().references(() => users.id),
+    tripId: uuid()
+      .notNull()
+      .references(() => trips.id),
+    fromStop: integer().notNull(),
+    toStop: integer().notNull(),
+    /** A lapsed hold still reads `held` until it is swept: go through `bookingStatusAt`. */
+    status: text({ enum: BOOKING_STATUSES }).notNull(),
+    total: integer().notNull(),
+    heldUntil: instant().notNull(),
+    /** As it stood at the sale. */
+    returnRule: json().$type<ReturnRule>().notNull(),
+    tender: text({ enum: TENDERS }).notNull(),
+    /** The payment that stands; any other is refunded. */
+    paymentId: uuid(),
+    version: integer().notNull().default(1),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.userId, table.id),
+    index().on(table.tripId),
+    index('live_holds_of_user').on(table.userId).where(sql`status = 'held'`),
+    index('live_holds_by_deadline').on(table.heldUntil).where(sql`status = 'held'`),
+  ],
+);
+
+export type BookingRow = typeof bookings.$inferSelect;
+
+/** Written with the hold, as `reserved`, and shown to nobody until paid. It keeps its own copy of the traveller. */
+export const tickets = pgTable(
+  'tickets',
+  {
+    id: uuid().primaryKey(),
+    bookingId: uuid()
+      .notNull()
+      .references(() => bookings.id),
+    position: integer().notNull(),
+    code: text().notNull().unique(),
+    status: text({ enum: ['reserved', ...TICKET_STATUSES] }).notNull(),
+    fareType: text({ enum: FARE_TYPES }).notNull(),
+    /** With the supplement. */
+    fare: integer().notNull(),
+    supplement: integer().notNull(),
+    /** Every refund asked for, confirmed or not. */
+    refunded: integer().notNull().default(0),
+    placeId: text(),
+    previousPlaceId: text(),
+    /** For a lap child, the adult's ticket. */
+    lapOf: uuid(),
+    fullName: text(),
+    birthDate: date(),
+    documentType: text({ enum: DOCUMENT_TYPES }),
+    sealedNumber: text(),
+    sex: text({ enum: SEXES }),
+    citizenship: text(),
+    phone: text(),
+    travellerKey: text(),
+    usedAt: instant(),
+    /** Raise it with every change: a booking's version is the sum of its parts'. */
+    version: integer().notNull().default(1),
+  },
+  (table) => [index().on(table.bookingId), check('refunds_within_fare', sql`refunded between 0 and fare`)],
+);
+
+export type TicketRow = typeof tickets.$inferSelect;

@@ -1,0 +1,64 @@
+import type { Booking, BookingLine, Ticket } from '@river-ferry/contract/bookings';
+import { bookingStatusAt } from '@river-ferry/domain/booking';
+import { cabinOf } from '@river-ferry/domain/layout';
+import { sumOf } from '@river-ferry/domain/money';
+import { writeTicketQr } from '@river-ferry/domain/ticket-qr';
+import { isoUtc } from '@river-ferry/domain/time';
+import type { Scope } from '../../infra/scope.ts';
+import { isoIn } from '../../infra/zones.ts';
+import { paymentView, refundView } from '../payments/index.ts';
+import { legView } from '../trips/index.ts';
+import { type BookingRecord, legOf } from './record.ts';
+import type { TicketRow } from './tables.ts';
+
+/** It names each field because replies are stored, and a stored reply must hold no document number. */
+export function bookingView({ now, keyring }: Pick<Scope, 'now' | 'keyring'>, record: BookingRecord): Booking {
+  const { booking, trip, carrier, tickets, payments, refunds } = record;
+  const leg = legOf(booking);
+  const { from, to } = legView(trip, leg);
+  const isVoyage = trip.kind === 'voyage';
+  const signer = keyring.signer();
+
+  function lineOf({ fullName, fareType, placeId, fare, supplement, lapOf }: TicketRow): BookingLine {
+    return { fullName, fareType, placeId: isVoyage ? placeId : null, fare, supplement, isLapChild: lapOf !== null };
+  }
+
+  function issued(ticket: TicketRow): Ticket[] {
+    const { id, code, status, usedAt, lapOf, previousPlaceId } = ticket;
+    if (status === 'reserved') return [];
+    const line = lineOf(ticket);
+    const claim = { ...leg, keyId: signer.id, code, tripId: trip.id, placeId: line.placeId, fareType: line.fareType };
+    const qr = writeTicketQr(claim, signer.sign);
+    const used = usedAt === null ? null : isoIn(from.timeZone, usedAt);
+    return [{ ...line, id, code, qr, status, usedAt: used, cabinId: cabinOf(line.placeId), lapOf, previousPlaceId }];
+  }
+
+  const lines = tickets.map(lineOf);
+  return {
+    id: booking.id,
+    kind: trip.kind,
+    voyageId: isVoyage ? trip.id : null,
+    sharedRideId: isVoyage ? null : trip.id,
+    status: bookingStatusAt(booking, now),
+    total: booking.total,
+    heldUntil: isoUtc(booking.heldUntil),
+    placeIds: lines.flatMap((line) => line.placeId ?? []),
+    trip: {
+      id: trip.id,
+      status: trip.status,
+      vesselName: trip.vesselName,
+      carrierName: carrier?.name ?? null,
+      supportPhone: carrier?.supportPhone ?? null,
+      notice: trip.notice,
+      from,
+      to,
+    },
+    returnRule: booking.returnRule,
+    lines,
+    tickets: tickets.flatMap(issued),
+    payments: payments.map(paymentView),
+    refunds: refunds.map(refundView),
+    createdAt: isoUtc(booking.createdAt),
+    version: sumOf([booking, trip, ...tickets, ...payments], (part) => part.version),
+  };
+}

@@ -1,0 +1,107 @@
+import { MAX_PAYMENT_ATTEMPTS, type PaymentRequest, paymentRefusals } from '@river-ferry/contract/payments';
+import { sumOf } from '@river-ferry/domain/money';
+import { type Instant, MINUTE, SECOND } from '@river-ferry/domain/time';
+import { count, eq } from 'drizzle-orm';
+import { insertInto, prepared, type Slots } from '../../infra/database/prepared.ts';
+import type { App, Caller } from '../../infra/feature.ts';
+import { enqueue, jobKind } from '../../infra/jobs/queue.ts';
+import { once } from '../../infra/once.ts';
+import type { Tx } from '../../infra/scope.ts';
+import type { Receipt } from '../../providers/payments/payment-service.ts';
+import { ProviderRefused } from '../../providers/providers.ts';
+import { trailOf } from './ledger.ts';
+import type { Payable } from './payable.ts';
+import { cancelPayment, findPayment, settle } from './settle.ts';
+import { type PaymentRow, payments, type Trail } from './tables.ts';
+
+/** What is due now. Its amount is the sum of the receipt's items. */
+export interface Bill extends Trail {
+  description: string;
+  receipt: Receipt;
+}
+
+export interface PaymentOrder {
+  caller: Caller;
+  subjectId: string;
+  request: PaymentRequest;
+  /** Refuses unless the caller may pay for the subject now. */
+  bill(tx: Tx): Promise<Bill>;
+}
+
+/** It has the payment's id, so that settling can remove it. */
+export const watchPaymentJob = jobKind<{ paymentId: string }>('payment.watch', 'money');
+
+const insertPayments = insertInto(payments);
+const countAttempts = prepared((db, slot: Slots<{ subjectId: string }>) =>
+  db.select({ attempts: count() }).from(payments).where(eq(payments.subjectId, slot.subjectId)),
+);
+
+/** The attempt and its watcher are committed before the provider hears of it, so a crash can't lose its money. */
+export async function startPayment(app: App, payable: Payable, order: PaymentOrder): Promise<PaymentRow> {
+  const { caller, subjectId, request } = order;
+  let created: PaymentRow | undefined;
+  const id = await once(
+    app,
+    { userId: caller.userId, clientId: request.clientId, content: [payable.purpose, subjectId, request] },
+    async (tx) => {
+      created = await recordAttempt(tx, order);
+      return created.id;
+    },
+  );
+  const [payment] = created?.id === id ? [created] : await app.read((scope) => findPayment(scope, { id }));
+  if (!payment) throw new Error(`Payment ${id} is missing`);
+  if (payment.providerId !== null || payment.status !== 'pending') return payment;
+
+  return askProvider(app, payable, payment).catch((err: unknown) => {
+    // The outcome is unknown. The watcher asks again with the same key, and the app finds the link by polling.
+    app.log.warn({ err, paymentId: id }, 'The provider did not answer');
+    return payment;
+  });
+}
+
+async function recordAttempt(tx: Tx, { subjectId, request, bill: billFor }: PaymentOrder): Promise<PaymentRow> {
+  const [bill, [earlier]] = await Promise.all([billFor(tx), countAttempts(tx, { subjectId })]);
+  const attempt = (earlier?.attempts ?? 0) + 1;
+  if (attempt > MAX_PAYMENT_ATTEMPTS) throw paymentRefusals.too_many_payments();
+  const payment: PaymentRow = {
+    ...trailOf(bill),
+    id: tx.random.uuid(),
+    attempt,
+    method: request.method,
+    status: 'pending',
+    amount: sumOf(bill.receipt.items, (item) => item.amount),
+    promisedBack: 0,
+    refundedAmount: 0,
+    description: bill.description,
+    receipt: bill.receipt,
+    providerId: null,
+    payUrl: null,
+    failure: null,
+    version: 1,
+    createdAt: tx.now,
+  };
+  tx.queue(insertPayments, [payment]);
+  enqueue(tx, watchPaymentJob, { paymentId: payment.id }, { id: payment.id, runAt: nextLook(tx.now, tx.now) });
+  return payment;
+}
+
+export async function askProvider(app: App, payable: Payable, payment: PaymentRow): Promise<PaymentRow> {
+  const provider = app.providers.payments;
+  if (payment.providerId !== null) return settle(app, payable, payment, await provider.getStatus(payment.providerId));
+  try {
+    const { id: paymentId, method, amount, description, receipt } = payment;
+    const returnUrl = `${app.settings.publicUrl}/pay/done`;
+    const remote = await provider.createPayment({ paymentId, method, amount, description, returnUrl, receipt });
+    return await settle(app, payable, payment, remote);
+  } catch (err) {
+    if (!(err instanceof ProviderRefused)) throw err;
+    app.log.error({ err, paymentId: payment.id }, 'The provider refused to create a payment');
+    await app.transaction((tx) => cancelPayment(tx, payment, 'provider_refused'));
+    return { ...payment, status: 'cancelled', failure: 'provider_refused' };
+  }
+}
+
+/** Often while someone is probably waiting, and seldom later. */
+export function nextLook(createdAt: Instant, now: Instant): Instant {
+  return now + Math.min(5 * MINUTE, Math.max(3 * SECOND, Math.round((now - createdAt) / 10)));
+}

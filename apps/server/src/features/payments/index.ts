@@ -1,0 +1,52 @@
+import type { App, Feature } from '../../infra/feature.ts';
+import { handleJob } from '../../infra/jobs/queue.ts';
+import type { Hint } from '../../providers/payments/payment-service.ts';
+import { askProvider, nextLook, watchPaymentJob } from './attempts.ts';
+import type { Payable } from './payable.ts';
+import { advanceRefund, sendRefundJob } from './refunds.ts';
+import { RETURN_PAGE } from './return-page.ts';
+import { findPayment, settle } from './settle.ts';
+import type { PaymentRow } from './tables.ts';
+
+export { NO_VAT } from '../../providers/payments/payment-service.ts';
+export { type Bill, startPayment } from './attempts.ts';
+export { tellPayer, writeLedger } from './ledger.ts';
+export type { LockedPayable, Payable } from './payable.ts';
+export { refundConfirmedJob, retryRefund, startRefund } from './refunds.ts';
+export { paymentView, refundView } from './views.ts';
+
+export function paymentsFeature(payables: readonly Payable[]): Feature {
+  function payableOf(payment: PaymentRow): Payable {
+    const payable = payables.find(({ purpose }) => purpose === payment.purpose);
+    if (!payable) throw new Error(`Nothing takes payments for "${payment.purpose}"`);
+    return payable;
+  }
+
+  async function followHint(app: App, { about, providerId }: Hint): Promise<void> {
+    if (about === 'refund') return void (await advanceRefund(app, { providerId }));
+    const remote = await app.providers.payments.getStatus(providerId);
+    // Found by our own id, since a callback can beat the reply that tells us the provider's.
+    const { paymentId: id } = remote;
+    const [payment] = id === null ? [] : await app.read((scope) => findPayment(scope, { id }));
+    if (payment && (payment.providerId ?? providerId) === providerId)
+      await settle(app, payableOf(payment), payment, remote);
+  }
+
+  return {
+    jobs: [
+      handleJob(watchPaymentJob, async (app, { paymentId }) => {
+        const [payment] = await app.read((scope) => findPayment(scope, { id: paymentId }));
+        if (payment?.status !== 'pending') return;
+        const { status } = await askProvider(app, payableOf(payment), payment);
+        return status === 'pending' ? nextLook(payment.createdAt, app.clock.now()) : undefined;
+      }),
+      handleJob(sendRefundJob, async (app, { refundId }, job) =>
+        (await advanceRefund(app, { id: refundId })) ? nextLook(job.createdAt, app.clock.now()) : undefined,
+      ),
+    ],
+    mount(server, app) {
+      app.providers.payments.onCallback((hint) => followHint(app, hint));
+      server.get('/pay/done', (_, reply) => reply.type('text/html; charset=utf-8').send(RETURN_PAGE));
+    },
+  };
+}

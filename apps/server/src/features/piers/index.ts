@@ -1,0 +1,19 @@
+import { listPiers } from '@river-ferry/contract/piers';
+import type { Landing } from '@river-ferry/domain/trip';
+import type { Feature } from '../../infra/feature.ts';
+import { handleRead } from '../../infra/handlers.ts';
+import { offsetIn } from '../../infra/zones.ts';
+import { type PierRow, piers } from './tables.ts';
+
+export function landingAt({ id, ...pier }: PierRow): Landing {
+  return { ...pier, pierId: id };
+}
+
+export const piersFeature: Feature = {
+  endpoints: [
+    handleRead(listPiers, async ({ db, now }) => {
+      const rows = await db.select().from(piers).orderBy(piers.name);
+      return { items: rows.map((pier) => ({ ...pier, utcOffsetMinutes: offsetIn(pier.timeZone, now) })) };
+    }),
+  ],
+};

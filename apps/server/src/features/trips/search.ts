@@ -1,0 +1,109 @@
+import type { VoyageSummary } from '@river-ferry/contract/trips';
+import { headlineFareType, type Party, partyPrice, partySize } from '@river-ferry/domain/fares';
+import type { Kopecks } from '@river-ferry/domain/money';
+import { freePlaceCount, lowestSupplement } from '@river-ferry/domain/places';
+import { addDays, type CalendarDate, type Instant } from '@river-ferry/domain/time';
+import { expectedDeparture, stopAt } from '@river-ferry/domain/trip';
+import { and, eq, gt, gte, lt, type SQL, sql } from 'drizzle-orm';
+import { atInstant } from '../../infra/database/columns.ts';
+import { prepared, type Slots } from '../../infra/database/prepared.ts';
+import type { Scope } from '../../infra/scope.ts';
+import { isoIn } from '../../infra/zones.ts';
+import { readSeating } from '../vessels/index.ts';
+import { liveClaims } from './claims.ts';
+import { fareBetween } from './legs.ts';
+import { departures, trips } from './tables.ts';
+import { arrivalOf } from './views.ts';
+
+interface Wanted {
+  from: string;
+  to: string;
+  date: CalendarDate;
+}
+
+function stillToLeave(slot: Slots<Wanted & { now: Instant }>): SQL | undefined {
+  return and(
+    eq(departures.pierId, slot.from),
+    gt(departures.leavesAt, atInstant(slot.now)),
+    sql`${departures.prices} ? ${slot.to}::text`,
+  );
+}
+
+const findVoyages = prepared((db, slot: Slots<Wanted & { now: Instant }>) =>
+  db
+    .select({
+      id: trips.id,
+      status: trips.status,
+      stops: trips.stops,
+      fares: trips.fares,
+      vesselName: trips.vesselName,
+      capacity: trips.capacity,
+      layoutId: trips.layoutId,
+      fromStop: departures.fromStop,
+      claims: liveClaims(slot.now),
+    })
+    .from(departures)
+    .innerJoin(trips, eq(trips.id, departures.tripId))
+    .where(and(stillToLeave(slot), eq(departures.date, slot.date)))
+    .orderBy(departures.leavesAt, departures.tripId),
+);
+
+const findNextDate = prepared((db, slot: Slots<Wanted & { now: Instant }>) =>
+  db
+    .select({ date: departures.date })
+    .from(departures)
+    .where(and(stillToLeave(slot), gt(departures.date, slot.date)))
+    .orderBy(departures.date)
+    .limit(1),
+);
+
+const findDays = prepared((db, slot: Slots<Wanted & { now: Instant; end: CalendarDate; fareType: string }>) =>
+  db
+    .select({
+      date: departures.date,
+      lowestPrice: sql<Kopecks>`min((prices -> ${slot.to}::text ->> ${slot.fareType}::text)::int)`,
+    })
+    .from(departures)
+    .where(and(stillToLeave(slot), gte(departures.date, slot.date), lt(departures.date, slot.end)))
+    .groupBy(departures.date)
+    .orderBy(departures.date),
+);
+
+export async function findVoyagesOn(
+  scope: Scope,
+  query: Wanted & Party,
+): Promise<{ items: VoyageSummary[]; nextDate: CalendarDate | null }> {
+  const wanted = { ...query, now: scope.now };
+  const [voyages, [next]] = await Promise.all([findVoyages(scope, wanted), findNextDate(scope, wanted)]);
+  const party = partySize(query) > 0 ? query : { ...query, adult: 1 };
+
+  const items: VoyageSummary[] = [];
+  for (const voyage of voyages) {
+    const { places, hasCabins } = await readSeating(scope, voyage.layoutId);
+    const fare = fareBetween(voyage, { ...query, fromStop: voyage.fromStop }, scope.now);
+    const origin = stopAt(voyage.stops, fare.from);
+    const supplement = hasCabins ? lowestSupplement(places, voyage.claims, fare) : 0;
+    items.push({
+      id: voyage.id,
+      fromStop: fare.from,
+      departAt: isoIn(origin.timeZone, expectedDeparture(origin)),
+      arriveAt: arrivalOf(voyage, fare),
+      delayMin: origin.delayMin,
+      stopsBetween: voyage.stops.slice(fare.from + 1, fare.to).filter((stop) => !stop.dropped).length,
+      vesselName: voyage.vesselName,
+      hasCabins,
+      lowestPrice: fare[headlineFareType(party)] + supplement,
+      partyPrice: partyPrice(fare, party) + supplement * partySize(party),
+      freePlaces: freePlaceCount({ placeCount: places.length, capacity: voyage.capacity }, voyage.claims, fare),
+    });
+  }
+  return { items, nextDate: next?.date ?? null };
+}
+
+export function findVoyageDays(
+  scope: Scope,
+  query: Party & { from: string; to: string; start: CalendarDate; days: number },
+): Promise<{ date: CalendarDate; lowestPrice: Kopecks }[]> {
+  const end = addDays(query.start, query.days);
+  return findDays(scope, { ...query, date: query.start, end, fareType: headlineFareType(query), now: scope.now });
+}

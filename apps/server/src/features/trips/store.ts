@@ -1,0 +1,134 @@
+import { commonRefusals } from '@river-ferry/contract/refusal';
+import { changed, topic } from '@river-ferry/contract/topics';
+import type { Prices } from '@river-ferry/domain/fares';
+import {
+  directLegs,
+  expectedArrival,
+  expectedDeparture,
+  isOnSale,
+  leavesAt,
+  type Stop,
+  stopAt,
+} from '@river-ferry/domain/trip';
+import { eq } from 'drizzle-orm';
+import type { Db } from '../../infra/database/database.ts';
+import { insertInto, prepared, type Slots } from '../../infra/database/prepared.ts';
+import type { Scope, Tx } from '../../infra/scope.ts';
+import { dateIn } from '../../infra/zones.ts';
+import { type Carrier, carriers } from '../carriers/tables.ts';
+import { readSeating } from '../vessels/index.ts';
+import type { Vessel } from '../vessels/tables.ts';
+import { departures, type Trip, trips } from './tables.ts';
+
+export interface TripWithCarrier {
+  trip: Trip;
+  /** Null for a shared ride. */
+  carrier: Carrier | null;
+}
+
+type Derived = 'departAt' | 'arriveAt' | 'version';
+export type NewTrip = Omit<typeof trips.$inferInsert, 'id' | Derived> & { id?: string };
+export type TripChanges = Partial<Omit<Trip, 'id' | 'kind' | 'carrierId' | Derived>>;
+
+const ROWS_PER_INSERT = 500;
+const insertTrips = insertInto(trips);
+const insertDepartures = insertInto(departures);
+
+const selectTrip = (db: Db, slot: Slots<{ id: string }>) =>
+  db
+    .select({ trip: trips, carrier: carriers })
+    .from(trips)
+    .leftJoin(carriers, eq(carriers.id, trips.carrierId))
+    .where(eq(trips.id, slot.id));
+const findTrip = prepared(selectTrip);
+const findAndLockTrip = prepared((db, slot: Slots<{ id: string }>) =>
+  selectTrip(db, slot).for('no key update', { of: trips }),
+);
+
+function theTrip([found]: TripWithCarrier[]): TripWithCarrier {
+  if (!found) throw commonRefusals.not_found({ what: 'trip' });
+  return found;
+}
+
+export function readTrip(scope: Scope, id: string): Promise<TripWithCarrier> {
+  return findTrip(scope, { id }).then(theTrip);
+}
+
+/** Whatever changes a trip, its places or its tickets takes this lock first. Two trips are locked in id order. */
+export function lockTrip(tx: Tx, id: string): Promise<TripWithCarrier> {
+  return findAndLockTrip(tx, { id }).then(theTrip);
+}
+
+/** The part of a voyage that its vessel decides. */
+export function sailedBy(
+  vessel: Vessel,
+): Pick<Trip, 'carrierId' | 'vesselId' | 'vesselName' | 'capacity' | 'layoutId'> {
+  const { carrierId, id: vesselId, name: vesselName, capacity, layoutId } = vessel;
+  return { carrierId, vesselId, vesselName, capacity, layoutId };
+}
+
+export async function createTrips(tx: Tx, drafts: readonly NewTrip[]): Promise<string[]> {
+  const ids: string[] = [];
+  for (let start = 0; start < drafts.length; start += ROWS_PER_INSERT) {
+    const rows = drafts.slice(start, start + ROWS_PER_INSERT).map((draft) => ({
+      ...draft,
+      ...span(draft.stops),
+      id: draft.id ?? tx.random.uuid(),
+      status: draft.status ?? 'scheduled',
+    }));
+    await insertTrips(tx, rows);
+    await indexForSearch(tx, rows);
+    ids.push(...rows.map((row) => row.id));
+  }
+  return ids;
+}
+
+/** Saves a locked trip. A change that can touch a hold or a ticket goes through `changeTrip` in bookings. */
+export async function saveTrip(tx: Tx, before: Trip, changes: TripChanges): Promise<Trip> {
+  const written = { ...changes, ...span(changes.stops ?? before.stops), version: before.version + 1 };
+  const trip = { ...before, ...written };
+  await tx.db.update(trips).set(written).where(eq(trips.id, trip.id));
+  await tx.db.delete(departures).where(eq(departures.tripId, trip.id));
+  await indexForSearch(tx, [trip]);
+  announcePlaces(tx, trip.id);
+  tx.publish(topic('trip_crew', trip.id), changed('trip', trip.id));
+  return trip;
+}
+
+export function announcePlaces(tx: Tx, tripId: string): void {
+  tx.publish(topic('trip_places', tripId), changed('places', tripId));
+}
+
+function span(stops: readonly Stop[]): Pick<Trip, 'departAt' | 'arriveAt'> {
+  return { departAt: expectedDeparture(stopAt(stops, 0)), arriveAt: expectedArrival(stopAt(stops, stops.length - 1)) };
+}
+
+async function indexForSearch(
+  tx: Tx,
+  saved: readonly Pick<Trip, 'id' | 'kind' | 'status' | 'stops' | 'fares' | 'layoutId'>[],
+): Promise<void> {
+  const rows: (typeof departures.$inferInsert)[] = [];
+  for (const trip of saved.filter(({ kind }) => kind === 'voyage')) {
+    const { places } = await readSeating(tx, trip.layoutId);
+    const extra = Math.min(...places.map((place) => place.supplement));
+    const fares = directLegs(trip.stops, trip.fares).filter((fare) => isOnSale(trip, fare, tx.now));
+    for (const [fromStop, stop] of trip.stops.entries()) {
+      const prices: Record<string, Prices> = {};
+      for (const { to, adult, child, concession } of fares.filter((fare) => fare.from === fromStop)) {
+        const price = { adult: adult + extra, child: child + extra, concession: concession + extra };
+        prices[String(stopAt(trip.stops, to).pierId)] = price;
+      }
+      if (stop.pierId === null || Object.keys(prices).length === 0) continue;
+      const date = dateIn(stop.timeZone, expectedDeparture(stop));
+      rows.push({
+        tripId: trip.id,
+        fromStop,
+        pierId: stop.pierId,
+        date,
+        leavesAt: leavesAt(trip.stops, fromStop),
+        prices,
+      });
+    }
+  }
+  if (rows.length > 0) await insertDepartures(tx, rows);
+}

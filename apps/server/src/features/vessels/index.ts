@@ -1,0 +1,2 @@
+export { createVessel, type NewVessel } from './create.ts';
+export { readSeating, type Seating, saveLayout } from './layouts.ts';

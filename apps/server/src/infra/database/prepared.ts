@@ -1,0 +1,83 @@
+import { type Column, getTableColumns, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { Db } from './database.ts';
+
+export type Slots<Values> = { [Name in keyof Values]-?: Placeholder<Name & string, Values[Name]> };
+
+/** Sends its SQL before it returns, so statements run in the order of their calls even when awaited together. */
+export type Statement<Values, Result> = (scope: { db: Db }, values: Values) => Promise<Result>;
+
+interface Executable<Result> {
+  execute(values: Record<string, unknown>): Promise<Result>;
+}
+
+const slots = new Proxy({}, { get: (_, name: string) => sql.placeholder(name) });
+let statementCount = 0;
+
+/** For hot paths: Drizzle builds the SQL, and PostgreSQL plans it, once for each connection. */
+export function prepared<Values extends object, Result>(
+  build: (db: Db, slot: Slots<Values>) => { prepare(name: string): Executable<Result> },
+): Statement<Values, Result> {
+  statementCount += 1;
+  const name = `s${statementCount}`;
+  const built = new WeakMap<Db, Executable<Result>>();
+  return ({ db }, values) => {
+    const statement = built.get(db) ?? build(db, slots as Slots<Values>).prepare(name);
+    built.set(db, statement);
+    return statement.execute(values as Record<string, unknown>);
+  };
+}
+
+function columnsOf(table: PgTable): { key: string; name: string; column: Column; isJson: boolean }[] {
+  return Object.entries(getTableColumns(table)).map(([key, column]) => ({
+    key,
+    name: toSnakeCase(key),
+    column,
+    isJson: column.dataType === 'json' || column.dataType === 'array',
+  }));
+}
+
+/** Inserts any number of rows through one prepared statement. Only constant column defaults are applied. */
+export function insertInto<Table extends PgTable>(table: Table): Statement<readonly Table['$inferInsert'][], unknown> {
+  const columns = columnsOf(table);
+  const names = sql.raw(columns.map(({ name }) => `"${name}"`).join(', '));
+  const insert = prepared((db, slot: Slots<{ rows: string }>) =>
+    db
+      .insert(table)
+      .select(sql`select ${names} from json_populate_recordset(null::${table}, ${slot.rows}::text::json)`),
+  );
+  function encode(row: Record<string, unknown>): Record<string, unknown> {
+    const encoded: Record<string, unknown> = {};
+    for (const { key, name, column, isJson } of columns) {
+      const value = row[key] === undefined ? column.default : row[key];
+      if (value !== undefined && value !== null) encoded[name] = isJson ? value : column.mapToDriverValue(value);
+    }
+    return encoded;
+  }
+  return (scope, rows) => insert(scope, { rows: JSON.stringify(rows.map(encode)) });
+}
+
+/** A table's matching rows as one field of an outer query, so that a whole record comes from one snapshot. */
+export function nestedRows<Table extends PgTable>(
+  table: Table,
+  where: SQL | undefined,
+  order: SQL,
+): SQL<Table['$inferSelect'][]> {
+  const columns = columnsOf(table);
+  const values = sql.join(
+    columns.map(({ column }) => column),
+    sql`, `,
+  );
+  const decode = (row: unknown[]): Table['$inferSelect'] => {
+    const decoded: Record<string, unknown> = {};
+    for (const [position, { key, column, isJson }] of columns.entries()) {
+      const value = row[position];
+      decoded[key] = value === null || isJson ? value : column.mapFromDriverValue(value);
+    }
+    return decoded as Table['$inferSelect'];
+  };
+  return sql`(select coalesce(json_agg(json_build_array(${values}) order by ${order}), '[]') from ${table} where ${where})`.mapWith(
+    (rows: unknown[][]) => rows.map(decode),
+  );
+}

@@ -1,0 +1,31 @@
+export interface Settings {
+  mode: 'demo' | 'serve';
+  /** Where passengers reach the service, with no trailing slash. Links in mail and payments start with it. */
+  publicUrl: string;
+  mapStyleUrl: string;
+  /** 32 bytes. It wraps the keys that the database holds. */
+  masterKey: Buffer;
+  /** Given for one start after `masterKey` is replaced. */
+  previousMasterKey?: Buffer;
+  signIn: SignInLimits;
+}
+
+export interface SignInLimits {
+  allowedPrefixes: readonly string[];
+  /** Generous, since a whole pier may share one address. */
+  codesPerAddressHour: number;
+  codesPerDay: number;
+  sparesLoopback: boolean;
+}
+
+export const DEFAULT_SIGN_IN_LIMITS: SignInLimits = {
+  allowedPrefixes: ['+79'],
+  codesPerAddressHour: 300,
+  codesPerDay: 5000,
+  sparesLoopback: false,
+};
+
+/** A fault that whoever starts the server can mend. Its message is shown as one line, with no stack. */
+export class StartError extends Error {
+  override readonly name = 'StartError';
+}

@@ -1,0 +1,23 @@
+import { tzOffset } from '@date-fns/tz';
+import { type CalendarDate, DAY, type Instant, isoWithOffset, MINUTE } from '@river-ferry/domain/time';
+
+export function offsetIn(timeZone: string, instant: Instant): number {
+  return tzOffset(timeZone, new Date(instant));
+}
+
+/** The form in which a pier's times travel: `2027-06-01T12:00:00+04:00`. */
+export function isoIn(timeZone: string, instant: Instant): string {
+  return isoWithOffset(instant, offsetIn(timeZone, instant));
+}
+
+export function dateIn(timeZone: string, instant: Instant): CalendarDate {
+  return isoIn(timeZone, instant).slice(0, 10);
+}
+
+/** When the zone's clocks show `HH:MM` on a date: the first time if that comes twice, an hour on if it is skipped. */
+export function instantIn(timeZone: string, date: CalendarDate, time = '00:00'): Instant {
+  const asUtc = Date.parse(`${date}T${time}Z`);
+  const before = asUtc - offsetIn(timeZone, asUtc - DAY) * MINUTE;
+  const after = asUtc - offsetIn(timeZone, asUtc + DAY) * MINUTE;
+  return [before, after].find((instant) => instant + offsetIn(timeZone, instant) * MINUTE === asUtc) ?? before;
+}
