@@ -43,6 +43,8 @@ export interface Demo {
 }
 
 const SNAPSHOTS = join(ROOT, '.cache', 'demo-snapshots');
+// A demo's clock runs on while it is stopped, so a snapshot is seeded early and each copy is wound up to the time.
+const SNAPSHOT_LEAD_MS = 3_600_000;
 const originOf = (port: number): string => `http://localhost:${port}`;
 const digestOf = (text: string): string => createHash('sha1').update(text).digest('hex');
 
@@ -52,19 +54,22 @@ async function launch(port: number, args: string[], env?: NodeJS.ProcessEnv): Pr
   return command;
 }
 
-function seedArguments({ now = DEMO_NOW, empty, gtfs }: DemoOptions): string[] {
-  return ['--now', now, ...(empty ? ['--empty'] : []), ...(gtfs ? ['--gtfs', gtfs] : [])];
+function seedArguments({ empty, gtfs }: DemoOptions, now: number): string[] {
+  return ['--now', new Date(now).toISOString(), ...(empty ? ['--empty'] : []), ...(gtfs ? ['--gtfs', gtfs] : [])];
 }
 
 /** A data folder seeded once per build of the server: copying it is much quicker than seeding again. */
 async function seededSnapshot(seed: string[]): Promise<string> {
   const build = await readFile(join(ROOT, '.cache', 'builds', 'server'), 'utf8');
-  const snapshot = join(SNAPSHOTS, `${build}-${digestOf(seed.join(' '))}`);
+  const period = Math.floor(Date.now() / (SNAPSHOT_LEAD_MS / 2));
+  const snapshot = join(SNAPSHOTS, `${build}-${period}-${digestOf(seed.join(' '))}`);
   if (existsSync(snapshot)) return snapshot;
 
   await mkdir(SNAPSHOTS, { recursive: true });
   for (const name of await readdir(SNAPSHOTS)) {
-    if (!name.startsWith(build)) await rm(join(SNAPSHOTS, name), { recursive: true, force: true });
+    const [itsBuild, itsPeriod] = name.split('-');
+    const isInUse = itsBuild === build && Number(itsPeriod) >= period - 1;
+    if (!isInUse) await rm(join(SNAPSHOTS, name), { recursive: true, force: true });
   }
   const draft = await mkdtemp(`${snapshot}-draft-`);
   const seeding = await launch(await freePorts(3), ['--data', draft, '--no-bots', ...seed]);
@@ -78,8 +83,9 @@ async function seededSnapshot(seed: string[]): Promise<string> {
 export async function startDemo(options: DemoOptions = {}): Promise<Demo> {
   const dataFolder = await mkdtemp(join(tmpdir(), 'river-ferry-test-'));
   const args = ['--data', dataFolder, ...(options.bots ? [] : ['--no-bots'])];
-  const seed = seedArguments(options);
+  const startsAt = Date.parse(options.now ?? DEMO_NOW);
   const seedsItself = Boolean(options.gtfs || options.env?.DATABASE_URL);
+  const seed = seedArguments(options, seedsItself ? startsAt : startsAt - SNAPSHOT_LEAD_MS);
   if (!seedsItself) await cp(await seededSnapshot(seed), dataFolder, { recursive: true });
 
   const port = await freePorts(3);
@@ -95,6 +101,8 @@ export async function startDemo(options: DemoOptions = {}): Promise<Demo> {
   async function advance(advanceSeconds: number): Promise<number> {
     return Date.parse((await call<{ now: string }>('POST', '/demo/clock', { advanceSeconds })).now);
   }
+
+  if (!seedsItself) await advance(Math.max(0, startsAt - (await advance(0))) / 1000);
 
   return {
     urls: { passenger: originOf(port), captain: originOf(port + 1), office: originOf(port + 2) },

@@ -131,6 +131,17 @@ CREATE TABLE "documents" (
 	"created_at" timestamptz NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "news" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"title_en" text,
+	"body_en" text,
+	"image_url" text,
+	"published_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "ledger" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"at" timestamptz NOT NULL,
@@ -367,6 +378,7 @@ CREATE INDEX "live_holds_by_deadline" ON "bookings" USING btree ("held_until") W
 CREATE INDEX "tickets_booking_id_index" ON "tickets" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "staff_carrier_id_index" ON "staff" USING btree ("carrier_id");--> statement-breakpoint
 CREATE INDEX "documents_user_id_index" ON "documents" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "news_published_at_index" ON "news" USING btree ("published_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_payment_id_index" ON "ledger" USING btree ("payment_id") WHERE refund_id is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_refund_id_index" ON "ledger" USING btree ("refund_id") WHERE refund_id is not null;--> statement-breakpoint
 CREATE INDEX "ledger_carrier_id_at_index" ON "ledger" USING btree ("carrier_id","at");--> statement-breakpoint

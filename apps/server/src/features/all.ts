@@ -3,6 +3,7 @@ import { accountsFeature } from './accounts/index.ts';
 import { actionsFeature } from './actions/index.ts';
 import { bookingPayable, bookingsFeature } from './bookings/index.ts';
 import { documentsFeature } from './documents/index.ts';
+import { newsFeature } from './news/index.ts';
 import { paymentsFeature } from './payments/index.ts';
 import { piersFeature } from './piers/index.ts';
 import { tripsFeature } from './trips/index.ts';
@@ -12,6 +13,7 @@ export const allFeatures: readonly Feature[] = [
   actionsFeature,
   bookingsFeature,
   documentsFeature,
+  newsFeature,
   paymentsFeature([bookingPayable]),
   piersFeature,
   tripsFeature,

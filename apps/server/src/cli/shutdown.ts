@@ -1,0 +1,15 @@
+const SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
+const PATIENCE_MS = 20_000;
+
+/** Runs `stop` once on Ctrl-C or a termination signal, then exits. npm passes a Ctrl-C on, so it comes twice. */
+export function stopOnSignal(stop: () => Promise<void>): void {
+  let isStopping = false;
+  async function stopAndExit(): Promise<void> {
+    if (isStopping) return;
+    isStopping = true;
+    setTimeout(() => process.exit(1), PATIENCE_MS);
+    await stop();
+    process.exit(0);
+  }
+  for (const signal of SIGNALS) process.on(signal, stopAndExit);
+}
