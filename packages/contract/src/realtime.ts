@@ -9,10 +9,19 @@ export const MAX_TOPICS = 50;
 /** A socket may send this many frames, and ask for this many topics, in any `RATE_WINDOW`. */
 export const MAX_FRAMES_PER_WINDOW = 200;
 export const RATE_WINDOW = 10 * SECOND;
-/** A client pings this often; the server hangs up on one that stays silent for three of them. */
+export const MAX_SOCKETS_PER_USER = 20;
+/** A client pings this often. */
 export const HEARTBEAT_INTERVAL = 20 * SECOND;
+/** Longer than a minute, which is how seldom a browser lets a hidden tab's timers run. */
+export const SILENCE_LIMIT = 90 * SECOND;
 
-export const CLOSE_CODES = { notSignedIn: 4401, silent: 4408, tooFast: 4429, goingAway: 1001 } as const;
+export const CLOSE_CODES = {
+  notSignedIn: 4401,
+  silent: 4408,
+  tooFast: 4429,
+  goingAway: 1001,
+  serverError: 1011,
+} as const;
 
 /** Something a phone tells the server often and never queues, such as its position. */
 export interface Report {
@@ -52,4 +61,5 @@ export type ServerFrame = z.infer<typeof ServerFrame>;
 
 export const realtimeRefusals = refusals({
   too_many_topics: { status: 409, message: `A socket follows at most ${MAX_TOPICS} topics.` },
+  too_many_sockets: { status: 429, message: `An account has at most ${MAX_SOCKETS_PER_USER} sockets open.` },
 });

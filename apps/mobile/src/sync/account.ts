@@ -38,8 +38,8 @@ export class Account {
   readonly userId: string | null;
   readonly outbox: Outbox;
   readonly realtime: Realtime;
-  readonly #ports: Ports;
-  readonly #link: Link;
+  readonly ports: Ports;
+  readonly link: Link;
   readonly #store: Store;
   readonly #bearerApi: Api;
   readonly #shared: CollectionContext;
@@ -52,8 +52,8 @@ export class Account {
   constructor({ ports, store, link, userId, token }: AccountContext) {
     this.userId = userId;
     this.#token = token;
-    this.#ports = ports;
-    this.#link = link;
+    this.ports = ports;
+    this.link = link;
     this.#store = store.fork();
     this.#bearerApi = link.api(token);
     this.#poll = new Timer(ports.clock);
@@ -94,7 +94,7 @@ export class Account {
   };
 
   async load(): Promise<void> {
-    await deleteExpired(this.#store, this.#link.now());
+    await deleteExpired(this.#store, this.link.now());
     await this.outbox.load();
     await this.open(userResource).loaded;
     this.#planPoll();
@@ -121,7 +121,7 @@ export class Account {
 
   /** After a start, a reconnection or a return to the foreground: send the outbox, then refresh. */
   async catchUp(): Promise<void> {
-    if (this.#token === null || !this.#link.isOnline) return;
+    if (this.#token === null || !this.link.isOnline) return;
     this.#catchUps++;
     try {
       this.realtime.start(this.#token);
@@ -133,7 +133,7 @@ export class Account {
     const collections = [...this.#collections.values()];
     await Promise.all(collections.map((collection) => collection.resume()));
     const isFresh = this.#shared.canRefresh() && collections.every((collection) => !collection.view().error);
-    if (isFresh) await this.outbox.forgetDelivered().catch(this.#ports.onError);
+    if (isFresh) await this.outbox.forgetDelivered().catch(this.ports.onError);
   }
 
   close(): void {
@@ -170,7 +170,7 @@ export class Account {
     const settled = new Promise<void>((resolve) => {
       stopListening = this.realtime.settled.listen(resolve);
     });
-    await waitAtMost(this.#ports.clock, SOCKET_HEAD_START, settled);
+    await waitAtMost(this.ports.clock, SOCKET_HEAD_START, settled);
     stopListening?.();
   }
 
@@ -196,11 +196,11 @@ export class Account {
       this.#planPoll();
       this.realtime.resubscribe();
       for (const collection of this.#collections.values()) collection.poll();
-      this.#dropExpired().catch(this.#ports.onError);
+      this.#dropExpired().catch(this.ports.onError);
     });
   }
 
   async #dropExpired(): Promise<void> {
-    for (const id of await deleteExpired(this.#store, this.#link.now())) await this.#collections.get(id)?.reload();
+    for (const id of await deleteExpired(this.#store, this.link.now())) await this.#collections.get(id)?.reload();
   }
 }

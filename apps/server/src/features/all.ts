@@ -4,8 +4,10 @@ import { actionsFeature } from './actions/index.ts';
 import { bookingPayable, bookingsFeature } from './bookings/index.ts';
 import { documentsFeature } from './documents/index.ts';
 import { newsFeature } from './news/index.ts';
+import { notificationsFeature } from './notifications/index.ts';
 import { paymentsFeature } from './payments/index.ts';
 import { piersFeature } from './piers/index.ts';
+import { realtimeFeature } from './realtime/index.ts';
 import { tripsFeature } from './trips/index.ts';
 
 export const allFeatures: readonly Feature[] = [
@@ -14,7 +16,9 @@ export const allFeatures: readonly Feature[] = [
   bookingsFeature,
   documentsFeature,
   newsFeature,
+  notificationsFeature,
   paymentsFeature([bookingPayable]),
   piersFeature,
+  realtimeFeature([]),
   tripsFeature,
 ];

@@ -1,0 +1,1 @@
+export { BoardingReminders, Notices } from './notices.tsx';

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import { showToast } from '../ui/toast.tsx';
+
+export interface Notice {
+  id: string;
+  title: string;
+  body: string;
+  /** The screen that a tap opens. */
+  path: string;
+}
+
+export interface ScheduledNotice extends Notice {
+  /** Milliseconds from now: the phone's clock may be wrong, but it runs at the right speed. */
+  delay: number;
+}
+
+export interface Notifications {
+  /** Makes taps open their screens, until the returned function is called. `channelName` shows in Android's settings. */
+  start(channelName: string): () => void;
+  /** Asks the system's permission if it never has. Everything works without it. */
+  askPermission(): Promise<boolean>;
+  show(notice: Notice): Promise<void>;
+  /** Replaces everything that was scheduled. */
+  schedule(notices: ScheduledNotice[]): Promise<void>;
+  /** Removes what is scheduled and what is on show. */
+  clear(): Promise<void>;
+}
+
+export function openNotice(path: string): void {
+  router.navigate(path);
+}
+
+export function toastNotice({ title, body, path }: Notice): void {
+  showToast(title, { message: body, tone: 'info', onPress: () => openNotice(path) });
+}

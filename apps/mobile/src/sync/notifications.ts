@@ -1,0 +1,91 @@
+import {
+  type AppName,
+  listNotifications,
+  MAX_NOTIFICATIONS,
+  markNotificationsShown,
+  NOTIFICATION_EVENT,
+  NOTIFICATION_LIFETIME,
+  Notification,
+} from '@river-ferry/contract/notifications';
+import { type TopicEvent, topic } from '@river-ferry/contract/topics';
+import { z } from 'zod';
+import type { Account } from './account.ts';
+import type { Cancel } from './ports.ts';
+import { compareText, defineList, type FetchContext } from './resource.ts';
+import { defineSetting, type Settings } from './settings.ts';
+
+/** Oldest first. No event makes it stale, since each notification comes whole; it is fetched after a gap. */
+const notificationsResource = defineList({
+  name: 'notifications',
+  schema: Notification,
+  key: ({ id }) => id,
+  compare: (a, b) => compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id),
+  fetch: async ({ api, params: app }: FetchContext<readonly Notification[], AppName>) =>
+    (await api(listNotifications, { query: { app } })).items,
+  refreshOn: [],
+});
+
+/** When each shown notification was made, by id. The server may not have heard that it was shown. */
+const shownSetting = defineSetting({
+  name: 'shown-notifications',
+  schema: z.record(z.string(), z.number()),
+  initial: {},
+});
+
+/** Hands each of the account's notifications to `show` once, whether it came over the socket or waited on the server. */
+export function watchNotifications(
+  account: Account,
+  settings: Settings,
+  app: AppName,
+  show: (notification: Notification) => void,
+): Cancel {
+  const { link, ports } = account;
+  const inbox = account.open(notificationsResource, app);
+  const reported = new Set<string>();
+
+  function showNew(notifications: readonly Notification[]): void {
+    const isAlive = (createdAt: number): boolean => createdAt + NOTIFICATION_LIFETIME > link.now();
+    const shown = settings.get(shownSetting);
+    const fresh = notifications.filter(({ id, createdAt }) => !(id in shown) && isAlive(Date.parse(createdAt)));
+    if (fresh.length === 0) return;
+    const remembered = [
+      ...Object.entries(shown).filter(([, createdAt]) => isAlive(createdAt + NOTIFICATION_LIFETIME)),
+      ...fresh.map(({ id, createdAt }) => [id, Date.parse(createdAt)] as const),
+    ];
+    // Of several that waited about one thing, only the last is still true.
+    const latest = new Map(fresh.map((notification) => [`${notification.type} ${notification.refId}`, notification]));
+    settings
+      .set(shownSetting, Object.fromEntries(remembered))
+      .then(() => [...latest.values()].forEach(show))
+      .catch(ports.onError);
+  }
+
+  function reportShown(notifications: readonly Notification[]): void {
+    const ids = notifications.flatMap(({ id }) => (reported.has(id) ? [] : [id])).slice(0, MAX_NOTIFICATIONS);
+    if (ids.length === 0 || !link.isOnline) return;
+    for (const id of ids) reported.add(id);
+    account.api(markNotificationsShown, { body: { ids } }).catch(() => {
+      for (const id of ids) reported.delete(id);
+    });
+  }
+
+  function onInboxChanged(): void {
+    showNew(inbox.view().data);
+    reportShown(inbox.view().data);
+  }
+
+  function onEvent(event: TopicEvent): void {
+    if (event.kind !== 'data' || event.what !== NOTIFICATION_EVENT) return;
+    const notification = Notification.safeParse(event.data).data;
+    if (notification?.opens.app === app) inbox.save(notification).catch(ports.onError);
+  }
+
+  const cancels = [
+    inbox.changed.listen(onInboxChanged),
+    inbox.hold(),
+    account.realtime.follow(topic('user', account.userId ?? ''), { onEvent }),
+  ];
+  return () => {
+    for (const cancel of cancels) cancel();
+  };
+}

@@ -1,0 +1,48 @@
+import {
+  listNotifications,
+  MAX_NOTIFICATIONS,
+  markNotificationsShown,
+  NOTIFICATION_LIFETIME,
+} from '@river-ferry/contract/notifications';
+import { MINUTE } from '@river-ferry/domain/time';
+import { and, desc, eq, gt, inArray, lte, type SQL } from 'drizzle-orm';
+import type { Feature } from '../../infra/feature.ts';
+import { handleRead, handleWrite } from '../../infra/handlers.ts';
+import type { Scope } from '../../infra/scope.ts';
+import { jobs } from '../../infra/tables.ts';
+import { notificationView, pushJob } from './notify.ts';
+import { type NotificationRow, notifications } from './tables.ts';
+
+export { type NewNotification, notificationView, notify, pushJob } from './notify.ts';
+
+/** Those that no phone has shown and whose hour hasn't passed, newest first. */
+export function readUnshown({ db, now }: Scope, where: SQL | undefined): Promise<NotificationRow[]> {
+  return db
+    .select()
+    .from(notifications)
+    .where(and(where, gt(notifications.createdAt, now - NOTIFICATION_LIFETIME)))
+    .orderBy(desc(notifications.id))
+    .limit(MAX_NOTIFICATIONS);
+}
+
+async function dropLapsed({ db, now }: Scope): Promise<void> {
+  const before = now - NOTIFICATION_LIFETIME;
+  await db.delete(notifications).where(lte(notifications.createdAt, before));
+  await db.delete(jobs).where(and(eq(jobs.kind, pushJob.name), lte(jobs.createdAt, before)));
+}
+
+export const notificationsFeature: Feature = {
+  endpoints: [
+    handleRead(listNotifications, async (scope, { caller, query: { app } }) => {
+      const isWanted = and(eq(notifications.userId, caller.userId), app && eq(notifications.app, app));
+      return { items: (await readUnshown(scope, isWanted)).map(notificationView) };
+    }),
+    handleWrite(markNotificationsShown, async ({ db }, { caller, body }) => {
+      await db
+        .delete(notifications)
+        .where(and(eq(notifications.userId, caller.userId), inArray(notifications.id, body.ids)));
+      return {};
+    }),
+  ],
+  chores: [{ name: 'drop lapsed notifications', every: MINUTE, run: (app) => app.read(dropLapsed) }],
+};
