@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@river-ferry/domain/language';
 import { MAX_PRICE } from '@river-ferry/domain/money';
 import { normalizePhone } from '@river-ferry/domain/phone';
 import { z } from 'zod';
@@ -62,7 +63,7 @@ export const Email = z
     'Not an e-mail address',
   );
 
-export const LANGUAGES = ['ru', 'en'] as const;
+export { LANGUAGES };
 export const Language = z.enum(LANGUAGES);
 export type Language = z.infer<typeof Language>;
 

@@ -1,9 +1,9 @@
-import { type Format, formats } from './format.ts';
+import { type Format, formats } from '@river-ferry/domain/format';
 import { useLanguage } from './language.ts';
 
+export { type Format, formats } from '@river-ferry/domain/format';
 export { defineTexts } from './define-texts.ts';
 export { defineRefusals, errorText, useErrorText } from './error-text.ts';
-export { type Format, formats } from './format.ts';
 export { languageSetting, useLanguage } from './language.ts';
 
 export function useFormat(): Format {

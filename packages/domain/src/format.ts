@@ -1,9 +1,9 @@
-import type { Language } from '@river-ferry/contract/fields';
-import type { Kopecks } from '@river-ferry/domain/money';
-import { type CalendarDate, DAY, HOUR, type Instant, MINUTE, SECOND, wallClock } from '@river-ferry/domain/time';
 import { format as formatDate } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { ru } from 'date-fns/locale/ru';
+import type { Language } from './language.ts';
+import type { Kopecks } from './money.ts';
+import { type CalendarDate, DAY, HOUR, type Instant, MINUTE, SECOND, wallClock } from './time.ts';
 
 const NBSP = '\u00A0';
 

@@ -1,6 +1,6 @@
-import { HOUR, MINUTE, SECOND } from '@river-ferry/domain/time';
 import { afterEach, expect, test, vi } from 'vitest';
 import { formats } from './format.ts';
+import { HOUR, MINUTE, SECOND } from './time.ts';
 
 const { en, ru } = formats;
 const spaced = (text) => text.replaceAll('\u00A0', ' ');
