@@ -1,0 +1,120 @@
+/**
+ * Seats are held, paid for and returned as any booking is. Events: `changed('shared_ride', id)` on the captain's
+ * `user` topic for their own changes; sales and returns show on `trip_crew:{id}`, and holds on `trip_places:{id}`.
+ */
+import { BOOKING_STATUSES } from '@river-ferry/domain/booking';
+import { MAX_BOAT_CAPACITY } from '@river-ferry/domain/captain';
+import { isSamePlace } from '@river-ferry/domain/geo';
+import {
+  MAX_DAYS_AHEAD,
+  MAX_RIDE_POINTS,
+  MAX_UPCOMING_RIDES,
+  SHARED_RIDE_STATUSES,
+} from '@river-ferry/domain/shared-ride';
+import { z } from 'zod';
+import { CaptainCard } from './captains.ts';
+import { ById, Coordinates, Day, Done, Id, line, listOf, Money, Time, TimeInput, Version } from './fields.ts';
+import { refusals } from './refusal.ts';
+import { action, route } from './route.ts';
+import { Fare } from './taxi.ts';
+import { ReturnRule } from './trips.ts';
+
+const RideStatus = z.enum(SHARED_RIDE_STATUSES);
+
+export const SharedRide = z.object({
+  id: Id,
+  status: RideStatus,
+  points: z.array(Coordinates.extend({ name: z.string(), nameEn: z.string(), pierId: Id.nullable() })),
+  departAt: Time.describe('At the first point, with the offset of the pier nearest to it'),
+  arriveAt: Time.describe('At the last point; an estimate'),
+  seats: z.int(),
+  freeSeats: z.int().describe('Neither held nor paid'),
+  seatPrice: Money,
+  returnRule: ReturnRule,
+  captain: CaptainCard,
+});
+export type SharedRide = z.infer<typeof SharedRide>;
+
+export const OwnSharedRide = SharedRide.omit({ captain: true }).extend({
+  paidSeats: z.int(),
+  heldSeats: z.int(),
+  bookings: z.array(
+    z.object({
+      id: Id,
+      status: z.enum(BOOKING_STATUSES),
+      name: z.string().nullable().describe('Null until paid, and from a day after the ride'),
+      seats: z.int().describe('Returned ones left out'),
+      boarded: z.int(),
+    }),
+  ),
+  version: Version.describe("Rises with the captain's changes; sales leave it alone"),
+});
+export type OwnSharedRide = z.infer<typeof OwnSharedRide>;
+
+export const RidePlan = z.object({
+  id: Id,
+  points: z
+    .array(Coordinates.extend({ name: line(100, 0).nullish().describe("Left out: a nearby pier's name") }))
+    .min(2)
+    .max(MAX_RIDE_POINTS)
+    .refine(
+      (points) => points.slice(1).every((point, index) => !isSamePlace(point, points[index] ?? point)),
+      'A point is the same as the one before it',
+    ),
+  departAt: TimeInput,
+  seats: z.int().min(1).max(MAX_BOAT_CAPACITY),
+  seatPrice: Fare,
+});
+export type RidePlan = z.infer<typeof RidePlan>;
+
+export const sharedRideRefusals = refusals({
+  seats_over_capacity: {
+    status: 422,
+    message: 'The boat takes {capacity} passengers at most.',
+    facts: z.object({ capacity: z.int() }),
+  },
+  departure_out_of_range: { status: 422, message: `The departure must be within the next ${MAX_DAYS_AHEAD} days.` },
+  too_many_rides: { status: 409, message: `No more than ${MAX_UPCOMING_RIDES} upcoming rides are taken.` },
+  ride_has_bookings: { status: 409, message: 'Once a seat is held or sold, only more seats can be added.' },
+  too_early_to_start: { status: 409, message: 'A ride can start an hour before its time at the earliest.' },
+  ride_out_of_order: {
+    status: 409,
+    message: "That can't be done while the ride is {status}.",
+    facts: z.object({ status: RideStatus }),
+  },
+});
+
+const OfRide = z.object({ rideId: Id });
+
+export const publishRide = action({ name: 'sharedRide.publish', payload: RidePlan, result: ById });
+export const changeRide = action({ name: 'sharedRide.change', payload: RidePlan, result: Done });
+export const startRide = action({ name: 'sharedRide.start', payload: OfRide, result: Done });
+export const finishRide = action({ name: 'sharedRide.finish', payload: OfRide, result: Done });
+/** Refunds every ticket in full. */
+export const cancelRide = action({ name: 'sharedRide.cancel', payload: OfRide, result: Done });
+
+export const searchSharedRides = route({
+  method: 'GET',
+  path: '/api/shared-rides',
+  access: 'user',
+  summary: 'Rides still to leave on a day that pass within 3 km of one pier and then of another, full ones too',
+  query: z.object({ from: Id, to: Id, date: Day }),
+  reply: listOf(SharedRide).extend({ nextDate: Day.nullable().describe('The next later day with such a ride') }),
+});
+
+export const getSharedRide = route({
+  method: 'GET',
+  path: '/api/shared-rides/:id',
+  access: 'user',
+  summary: 'A ride that is on sale, or that the caller runs or has booked',
+  params: ById,
+  reply: SharedRide,
+});
+
+export const listOwnRides = route({
+  method: 'GET',
+  path: '/api/captain/shared-rides',
+  access: 'user',
+  summary: "The caller's unfinished rides and those of the last 30 days, with their bookings, by departure",
+  reply: listOf(OwnSharedRide),
+});
