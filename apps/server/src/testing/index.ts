@@ -1,6 +1,7 @@
 import { onTestFinished } from 'vitest';
 import { openWorld, type World, type WorldOptions } from './open-world.ts';
 
+export * from './books.ts';
 export * from './open-world.ts';
 export * from './people.ts';
 export * from './steps.ts';

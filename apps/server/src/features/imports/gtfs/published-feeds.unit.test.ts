@@ -41,7 +41,10 @@ test('every Washington trip is on sale once, at its own times, and no vessel sel
   const stopTimes = new Map<string | undefined, Record<string, string>[]>();
   for (const row of table('stop_times.txt')) addTo(stopTimes, row.trip_id, row);
   const listed = new Set<string>();
-  const byVesselDay = new Map<string, { key: string; from?: string; to?: string; departAt: number; arriveAt: number }[]>();
+  const byVesselDay = new Map<
+    string,
+    { key: string; from?: string; to?: string; departAt: number; arriveAt: number }[]
+  >();
   for (const { trip_id, service_id = '', block_id = '' } of table('trips.txt')) {
     const day = Date.parse(service_id.replace(/(....)(..)(..)/, '$1-$2-$3')) / DAY;
     const [departAt = 0, arriveAt = 0] = (stopTimes.get(trip_id) ?? []).map(({ arrival_time = '' }) => {

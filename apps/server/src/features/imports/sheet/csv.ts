@@ -38,7 +38,8 @@ export async function readCsv(bytes: Buffer): Promise<Sheet> {
     on_record: (cells: string[]) => {
       // Excel writes out every empty row that once had a format.
       rows.push(cells.some(Boolean) ? cells : []);
-      if (rows.length > LIMITS.sheetRowsWithEmpty) throw new UnreadableFile('too_many_rows', { limit: LIMITS.sheetRows });
+      if (rows.length > LIMITS.sheetRowsWithEmpty)
+        throw new UnreadableFile('too_many_rows', { limit: LIMITS.sheetRows });
       return null;
     },
   });
