@@ -3,6 +3,7 @@ import { accountsFeature } from './accounts/index.ts';
 import { actionsFeature } from './actions/index.ts';
 import { bookingPayable, bookingsFeature } from './bookings/index.ts';
 import { documentsFeature } from './documents/index.ts';
+import { messagesFeature } from './messages/index.ts';
 import { newsFeature } from './news/index.ts';
 import { notificationsFeature } from './notifications/index.ts';
 import { paymentsFeature } from './payments/index.ts';
@@ -15,6 +16,7 @@ export const allFeatures: readonly Feature[] = [
   actionsFeature,
   bookingsFeature,
   documentsFeature,
+  messagesFeature,
   newsFeature,
   notificationsFeature,
   paymentsFeature([bookingPayable]),

@@ -44,24 +44,15 @@ test.each([
 
 /** Every buyer has read the free places before any writes, which is what the lock prevents. */
 function removeTripLock(buyers) {
-  const { promise: allRead, resolve } = withResolvers();
-  let readers = 0;
+  const waiting = [];
   vi.spyOn(trips, 'lockTrip').mockImplementation(async (tx, id) => {
     const found = await trips.readTrip(tx, id);
     await tx.db.execute(sql`select`);
-    readers += 1;
-    if (readers === buyers) resolve();
-    await allRead;
+    await new Promise((proceed) => {
+      if (waiting.push(proceed) >= buyers) for (const release of waiting) release();
+    });
     return found;
   });
-}
-
-function withResolvers() {
-  let resolve;
-  const promise = new Promise((settle) => {
-    resolve = settle;
-  });
-  return { promise, resolve };
 }
 
 test('with the lock removed, the constraint alone still sells no place twice', async () => {

@@ -1,0 +1,46 @@
+import type { Booking } from '@river-ferry/contract/bookings';
+import { formats } from '@river-ferry/domain/format';
+import type { Language } from '@river-ferry/domain/language';
+import { allowsFullReturn } from '@river-ferry/domain/returns';
+import type { Disruption } from '../bookings/index.ts';
+import { helpNotes, journeyOf, placeOf, routeOf, vesselFacts } from './booking-words.ts';
+import type { Fact, Letter } from './letter.ts';
+import { TEXTS } from './texts.ts';
+
+/** One or two sentences with no names in them, fit for a lock screen or an SMS. */
+export function disruptionSummary(booking: Booking, cause: Disruption, language: Language): string {
+  const [texts, format] = [TEXTS[language].disruption, formats[language]];
+  const { from, vesselName } = booking.trip;
+  const route = routeOf(booking, language);
+  if (cause === 'rescheduled') {
+    const say = from.delayMin > 0 ? texts.later : from.delayMin < 0 ? texts.earlier : texts.onTime;
+    return say(route, format.dateTime(from.departAt));
+  }
+  const trip = `${route}, ${format.dateTime(from.departAt)}`;
+  return cause === 'vessel_changed' ? texts.otherVessel(trip, vesselName) : texts.cannotCarry(trip);
+}
+
+export function disruptionLetter(booking: Booking, cause: Disruption, language: Language): Letter {
+  const texts = TEXTS[language].disruption;
+  const { notice, from } = booking.trip;
+  const places = booking.tickets
+    .filter((ticket) => ticket.status !== 'refunded')
+    .map((ticket): Fact => {
+      const was = ticket.previousPlaceId ? ` (${texts.was(ticket.previousPlaceId)})` : '';
+      return [ticket.fullName ?? TEXTS[language].passenger, `${placeOf(ticket, language) ?? ''}${was}`];
+    });
+  return {
+    language,
+    subject: `${texts.headings[cause]}: ${routeOf(booking, language)}`,
+    heading: texts.headings[cause],
+    paragraphs: [
+      disruptionSummary(booking, cause, language),
+      ...(notice ? [texts.reason(notice)] : []),
+      ...(cause === 'rescheduled' && allowsFullReturn(from.delayMin) ? [texts.fullReturn] : []),
+      ...(cause === 'vessel_changed' ? [texts.codesStand] : []),
+    ],
+    journey: journeyOf(booking, language),
+    facts: [...vesselFacts(booking, language), ...places],
+    notes: [TEXTS[language].localTimes, ...helpNotes(booking, language)],
+  };
+}

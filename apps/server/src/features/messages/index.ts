@@ -1,0 +1,76 @@
+import type { Booking } from '@river-ferry/contract/bookings';
+import type { Feature, JobHandler } from '../../infra/feature.ts';
+import { enqueue, handleJob, handleJobOnce, type JobKind, jobKind } from '../../infra/jobs/queue.ts';
+import type { Scope, Tx } from '../../infra/scope.ts';
+import type { Attachment } from '../../providers/mail/mailer.ts';
+import { raiseAttention } from '../attention/index.ts';
+import { bookingDisruptedJob, bookingPaidJob, bookingView, type Disruption, readBooking } from '../bookings/index.ts';
+import { notify } from '../notifications/index.ts';
+import { refundConfirmedJob } from '../payments/index.ts';
+import { type Draft, draftDisruption, draftRefundReceipt, draftTicketReceipt } from './compose.ts';
+import { disruptionSummary } from './disruptions.ts';
+import { type Letter, renderLetter } from './letter.ts';
+import { TEXTS } from './texts.ts';
+
+/** With the back-off between them, about nine hours of trying. */
+const MAIL_ATTEMPTS = 20;
+
+const disruptionMailJob = jobKind<{ bookingId: string; cause: Disruption }>('booking.disrupted.mail', 'messages');
+
+// Loaded on first use: the PDF library is large, and the server starts without it.
+const attachments = (): Promise<typeof import('./attachments.ts')> => import('./attachments.ts');
+
+function mailJob<Payload>(
+  kind: JobKind<Payload>,
+  draft: (scope: Scope, payload: Payload) => Promise<Draft>,
+  attach?: (letter: Letter, booking: Booking) => Promise<Attachment[]>,
+): JobHandler {
+  return handleJob(
+    kind,
+    async (app, payload, { id }) => {
+      const { to, letter, booking } = await app.read((scope) => draft(scope, payload));
+      if (to === null) return;
+      const files = booking && (await attach?.(letter, booking));
+      await app.providers.mail.send({ id, to, ...renderLetter({ ...letter, attachments: files }) });
+    },
+    {
+      after: MAIL_ATTEMPTS,
+      async tell(tx, payload, job) {
+        const { carrierId, tripId, subjectId } = (await draft(tx, payload)).about;
+        const facts = { letter: kind.name, about: subjectId };
+        await raiseAttention(tx, { kind: 'mail_gave_up', subjectId: job.id, carrierId, tripId, facts });
+      },
+    },
+  );
+}
+
+async function announceDisruption(
+  tx: Tx,
+  { bookingId, cause }: { bookingId: string; cause: Disruption },
+): Promise<void> {
+  const record = await readBooking(tx, bookingId);
+  const { userId } = record.booking;
+  if (userId === null) return;
+  const booking = bookingView(tx, record);
+  await notify(tx, userId, {
+    type: 'status',
+    refId: bookingId,
+    title: { en: TEXTS.en.disruption.headings[cause], ru: TEXTS.ru.disruption.headings[cause] },
+    body: { en: disruptionSummary(booking, cause, 'en'), ru: disruptionSummary(booking, cause, 'ru') },
+    opens: { app: 'passenger', path: `/booking/${bookingId}` },
+  });
+  enqueue(tx, disruptionMailJob, { bookingId, cause });
+}
+
+export const messagesFeature: Feature = {
+  jobs: [
+    mailJob(bookingPaidJob, draftTicketReceipt, async (letter, booking) =>
+      (await attachments()).ticketAttachments(letter, booking),
+    ),
+    mailJob(refundConfirmedJob, draftRefundReceipt),
+    handleJobOnce(bookingDisruptedJob, announceDisruption),
+    mailJob(disruptionMailJob, draftDisruption, async (letter, booking) =>
+      booking.status === 'refunded' ? [] : [(await attachments()).calendarEntry(booking, letter)],
+    ),
+  ],
+};
