@@ -1,0 +1,109 @@
+import type { Payment, PaymentRequest } from '@river-ferry/contract/payments';
+import { isRefusal } from '@river-ferry/contract/refusal';
+import type { PaymentMethod } from '@river-ferry/domain/payments';
+import { assign, fromPromise, setup } from 'xstate';
+
+export interface PaymentPorts {
+  start(request: PaymentRequest): Promise<Payment>;
+  newId(): string;
+}
+
+interface PaymentContext extends PaymentPorts {
+  method: PaymentMethod;
+  /** The attempts as the server last told them, oldest first. */
+  payments: readonly Payment[];
+  /** The attempt on screen: waited for, or declined. */
+  attempt: Payment | null;
+  /** Ids of requests that got no answer. Each may have landed, so it is repeated rather than replaced. */
+  unanswered: Partial<Record<PaymentMethod, string>>;
+  error: unknown;
+}
+
+type PaymentEvent =
+  | { type: 'choose'; method: PaymentMethod }
+  | { type: 'pay' }
+  | { type: 'payAnotherWay' }
+  | { type: 'seen'; payments: readonly Payment[] };
+
+function openAttempt({ payments, attempt, method }: PaymentContext): Payment | undefined {
+  return [attempt, ...payments].findLast((each) => each?.status === 'pending' && each.method === method) ?? undefined;
+}
+
+/** A pending attempt only ever gains a link or an outcome, so the copy that has one is the newer. */
+function freshest(attempt: Payment | null, payments: readonly Payment[]): Payment | null {
+  const seen = payments.find(({ id }) => id === attempt?.id);
+  return seen && attempt?.status === 'pending' && (seen.status !== 'pending' || seen.payUrl) ? seen : attempt;
+}
+
+/** One payer's attempts at one bill. Whether the bill is paid is for the owner of the bill to say. */
+export const paymentMachine = setup({
+  types: {
+    context: {} as PaymentContext,
+    events: {} as PaymentEvent,
+    input: {} as PaymentPorts & { payments: readonly Payment[] },
+  },
+  actors: {
+    start: fromPromise<Payment, PaymentContext>(({ input: { start, method, unanswered } }) =>
+      start({ method, clientId: String(unanswered[method]) }),
+    ),
+  },
+}).createMachine({
+  id: 'payment',
+  context: ({ input }) => {
+    const last = input.payments.at(-1);
+    const attempt = last && last.status !== 'succeeded' ? last : null;
+    return { ...input, attempt, method: attempt?.method ?? 'sbp', unanswered: {}, error: null };
+  },
+  initial: 'waiting',
+  on: {
+    seen: {
+      actions: assign(({ context, event: { payments } }) => ({
+        payments,
+        attempt: freshest(context.attempt, payments),
+      })),
+    },
+  },
+  states: {
+    choosing: {
+      on: {
+        choose: { actions: assign({ method: ({ event }) => event.method }) },
+        pay: [
+          {
+            // A second open link for the same method would only invite paying twice.
+            guard: ({ context }) => openAttempt(context) !== undefined,
+            target: 'waiting',
+            actions: assign({ attempt: ({ context }) => openAttempt(context) ?? null }),
+          },
+          { target: 'starting' },
+        ],
+      },
+      exit: assign({ error: null }),
+    },
+    starting: {
+      entry: assign(({ context: { unanswered, method, newId } }) => ({
+        attempt: null,
+        unanswered: { ...unanswered, [method]: unanswered[method] ?? newId() },
+      })),
+      invoke: {
+        src: 'start',
+        input: ({ context }) => context,
+        onDone: {
+          target: 'waiting',
+          actions: assign({ attempt: ({ context, event }) => freshest(event.output, context.payments) }),
+        },
+        onError: {
+          target: 'choosing',
+          actions: assign(({ context: { unanswered, method }, event: { error } }) => ({
+            error,
+            unanswered: isRefusal(error) ? { ...unanswered, [method]: undefined } : unanswered,
+          })),
+        },
+      },
+    },
+    waiting: {
+      entry: assign({ unanswered: ({ context }) => ({ ...context.unanswered, [context.method]: undefined }) }),
+      always: { guard: ({ context: { attempt } }) => !attempt || attempt.status === 'cancelled', target: 'choosing' },
+      on: { payAnotherWay: 'choosing' },
+    },
+  },
+});

@@ -1,0 +1,158 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Email } from '@river-ferry/contract/fields';
+import type { Payment, PaymentRequest } from '@river-ferry/contract/payments';
+import { isRefusal } from '@river-ferry/contract/refusal';
+import type { Kopecks } from '@river-ferry/domain/money';
+import { PAYMENT_METHODS } from '@river-ferry/domain/payments';
+import { useMachine } from '@xstate/react';
+import { randomUUID } from 'expo-crypto';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Landmark from 'lucide-react-native/icons/landmark';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useIsOnline, useSession } from '../../data/index.ts';
+import { useErrorText } from '../../i18n/index.ts';
+import { Banner, Button, FormField, ListGroup, RadioRow, Screen, Text } from '../../ui/index.ts';
+import { paymentMachine } from './payment-machine.ts';
+import { openPayment, PendingPayment } from './pending-payment.tsx';
+import { useComeBackHere } from './resume-payment.tsx';
+import { useTexts } from './texts.ts';
+import { usePaymentPolling } from './use-polling.ts';
+
+const ICONS = { sbp: Landmark, card: CreditCard };
+const WORDED_FAILURES = [
+  'insufficient_funds',
+  'card_expired',
+  'payment_method_limit_exceeded',
+  'expired_on_confirmation',
+] as const;
+const ReceiptForm = z.object({ email: Email });
+
+export interface PaymentScreenProps {
+  /** This screen's own address, to come back to if the app is killed in the bank app. */
+  path: string;
+  amount: Kopecks;
+  /** The bill's attempts, oldest first. */
+  payments: readonly Payment[];
+  /** Calls the bill's own payment route. */
+  start(request: PaymentRequest): Promise<Payment>;
+  /** Fetches the bill again. */
+  refresh(): Promise<unknown>;
+  /** Above everything, such as a countdown. */
+  notice?: ReactNode;
+  /** What is being paid for. */
+  children?: ReactNode;
+}
+
+/** Takes the money for any bill. Render it while the bill is open, and something else once it is paid or has lapsed. */
+export function PaymentScreen(props: PaymentScreenProps): ReactElement {
+  const { path, amount, payments, refresh, notice, children } = props;
+  const t = useTexts();
+  const errorText = useErrorText();
+  const isOnline = useIsOnline();
+  const { user, saveProfile } = useSession();
+  const form = useForm({ defaultValues: { email: '' }, resolver: zodResolver(ReceiptForm) });
+  const typedEmail = useRef<string | null>(null);
+  const opensCardForm = useRef(false);
+
+  async function start(request: PaymentRequest): Promise<Payment> {
+    try {
+      if (typedEmail.current) await saveProfile({ email: typedEmail.current });
+      return await props.start(request);
+    } catch (error) {
+      // "Already paid" and "the hold has ended" are news about the bill.
+      if (isRefusal(error)) void refresh();
+      throw error;
+    }
+  }
+
+  const [state, send] = useMachine(paymentMachine, { input: { payments, start, newId: randomUUID } });
+  const { method, attempt, error } = state.context;
+  const awaited = state.matches('waiting') ? attempt : null;
+  useEffect(() => send({ type: 'seen', payments }), [send, payments]);
+  usePaymentPolling(awaited !== null || payments.some(({ status }) => status === 'pending'), refresh);
+  useComeBackHere(path, !state.matches('choosing'));
+  useEffect(() => {
+    if (!opensCardForm.current || !awaited?.payUrl) return;
+    opensCardForm.current = false;
+    if (awaited.status === 'pending') openPayment(awaited);
+  }, [awaited]);
+
+  function pay(email: string | null): void {
+    typedEmail.current = email;
+    opensCardForm.current = method === 'card';
+    send({ type: 'pay' });
+  }
+
+  if (awaited) {
+    const footer = (
+      <>
+        <Button
+          label={t(awaited.method === 'sbp' ? 'openBank' : 'openCard')}
+          icon={ICONS[awaited.method]}
+          disabled={awaited.payUrl === null}
+          onPress={() => openPayment(awaited)}
+        />
+        <Button label={t('otherWay')} variant="plain" compact onPress={() => send({ type: 'payAnotherWay' })} />
+      </>
+    );
+    return (
+      <Screen key="waiting" title={t('title')} footer={footer}>
+        {notice}
+        <PendingPayment payment={awaited} />
+        {children}
+      </Screen>
+    );
+  }
+
+  const submit = user?.email ? () => pay(null) : form.handleSubmit(({ email }) => pay(email));
+  const failure = WORDED_FAILURES.find((reason) => reason === attempt?.failure) ?? 'declinedGeneral';
+  const footer = (
+    <>
+      {error !== null && isOnline && <Banner tone="bad" title={errorText(error)} />}
+      {!isOnline && (
+        <Text role="status" variant="label" color="warn" align="center">
+          {t('offline')}
+        </Text>
+      )}
+      <Button label={t('pay', { amount })} disabled={!isOnline} busy={state.matches('starting')} onPress={submit} />
+    </>
+  );
+  return (
+    <Screen key="choosing" title={t('title')} footer={footer}>
+      {notice}
+      {attempt?.status === 'cancelled' && <Banner tone="bad" title={t('declined')} message={t(failure)} />}
+      <ListGroup role="radiogroup" aria-label={t('method')}>
+        {PAYMENT_METHODS.map((option) => (
+          <RadioRow
+            key={option}
+            icon={ICONS[option]}
+            title={t(option)}
+            subtitle={t(`${option}Hint`)}
+            selected={option === method}
+            onPress={() => send({ type: 'choose', method: option })}
+          />
+        ))}
+      </ListGroup>
+      {!user?.email && (
+        <FormField
+          control={form.control}
+          name="email"
+          label={t('email')}
+          invalidText={t('emailInvalid')}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      )}
+      {children}
+      {user?.email && (
+        <Text variant="small" color="quiet" align="center">
+          {t('receiptTo', { email: user.email })}
+        </Text>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import type { Pier } from '@river-ferry/contract/piers';
+import { FlashList } from '@shopify/flash-list';
+import Anchor from 'lucide-react-native/icons/anchor';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { piersResource, useResource } from '../../data/index.ts';
+import { useFormat } from '../../i18n/index.ts';
+import { Divider, EmptyState, ListRow, Sheet, space, TextField } from '../../ui/index.ts';
+import { matchPiers } from './match-piers.ts';
+import { useTexts } from './texts.ts';
+
+interface PierPickerProps {
+  title: string;
+  onPick: (pier: Pier) => void;
+  onClose: () => void;
+}
+
+/** A sheet of all piers that narrows as one types. It is open for as long as it is rendered. */
+export function PierPicker({ title, onPick, onClose }: PierPickerProps): ReactElement {
+  const t = useTexts();
+  const format = useFormat();
+  const { data: piers } = useResource(piersResource);
+  const [typed, setTyped] = useState('');
+  const alphabetical = [...piers].sort((a, b) => format.name(a).localeCompare(format.name(b)));
+  const matches = matchPiers(alphabetical, typed);
+  const otherName = (pier: Pier): string | undefined =>
+    [pier.name, pier.nameEn].find((name) => name !== format.name(pier));
+
+  return (
+    <Sheet visible tall title={title} onClose={onClose}>
+      <TextField
+        label={t('pierName')}
+        hideLabel
+        placeholder={t('pierName')}
+        icon={Search}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={() => typed.trim() && matches[0] && onPick(matches[0])}
+        autoFocus
+        autoCorrect={false}
+        autoComplete="off"
+        enterKeyHint="search"
+      />
+      <View style={styles.list}>
+        <FlashList
+          data={matches}
+          keyExtractor={(pier) => pier.id}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          ItemSeparatorComponent={Divider}
+          ListEmptyComponent={<EmptyState icon={Search} title={t('noPier')} message={t('noPierHint')} />}
+          renderItem={({ item }) => (
+            <ListRow icon={Anchor} title={format.name(item)} subtitle={otherName(item)} onPress={() => onPick(item)} />
+          )}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1, marginHorizontal: -space.lg, marginBottom: -space.lg } });
