@@ -1,0 +1,97 @@
+import { Box, Button, Stack } from '@mui/material';
+import { commonRefusals, isRefusal } from '@river-ferry/contract/refusal';
+import { type BaseSyntheticEvent, type ReactNode, useState } from 'react';
+import { useWarnWhenUnsavedChanges } from 'react-admin';
+import {
+  type DefaultValues,
+  type FieldValues,
+  FormProvider,
+  type Path,
+  type UseFormReturn,
+  useForm,
+} from 'react-hook-form';
+import { Failure } from './states.tsx';
+import { useKitTexts } from './texts.ts';
+
+export interface FormProps<Values extends FieldValues> {
+  defaultValues: Values;
+  /** A rejection is worded above the button, and what was typed stays. */
+  onSubmit(values: Values): Promise<unknown>;
+  submitLabel?: string;
+  /** react-admin's inputs, and ours. */
+  children: ReactNode;
+}
+
+interface Submission<Values extends FieldValues> {
+  form: UseFormReturn<Values>;
+  error: unknown;
+  submit(event: BaseSyntheticEvent): void;
+}
+
+export function useSubmission<Values extends FieldValues>({
+  defaultValues,
+  onSubmit,
+}: Pick<FormProps<Values>, 'defaultValues' | 'onSubmit'>): Submission<Values> {
+  const t = useKitTexts();
+  const form = useForm<Values>({ defaultValues: defaultValues as DefaultValues<Values> });
+  const [error, setError] = useState<unknown>(null);
+
+  async function send(values: Values): Promise<void> {
+    setError(null);
+    try {
+      await onSubmit(values);
+      form.reset(values, { keepValues: true });
+    } catch (failure) {
+      setError(failure);
+      const facts = isRefusal(failure) ? commonRefusals.invalid_request.facts.safeParse(failure.facts).data : undefined;
+      for (const path of facts?.fields.map((field) => field.path as Path<Values>) ?? []) {
+        if (path && form.getValues(path) !== undefined) form.setError(path, { message: t('invalid') });
+      }
+    }
+  }
+
+  function submit(event: BaseSyntheticEvent): void {
+    // React carries a dialog's submit up to a form on the page behind it.
+    event.stopPropagation();
+    void form.handleSubmit(send)(event);
+  }
+  return { form, error, submit };
+}
+
+/** A form on a page. It asks before its changes are left behind; a page has one such form at most. */
+export function SaveForm<Values extends FieldValues>({
+  actions,
+  ...props
+}: FormProps<Values> & { actions?: ReactNode }): ReactNode {
+  const t = useKitTexts();
+  const { form, error, submit } = useSubmission(props);
+  useWarnWhenUnsavedChanges(true, undefined, form.control as UseFormReturn['control']);
+  return (
+    <FormProvider {...form}>
+      <Stack component="form" noValidate onSubmit={submit} gap={2}>
+        {props.children}
+        <Failure error={error} />
+        <Stack direction="row" gap={1} flexWrap="wrap">
+          <Button type="submit" variant="contained" loading={form.formState.isSubmitting}>
+            {props.submitLabel ?? t('save')}
+          </Button>
+          {actions}
+        </Stack>
+      </Stack>
+    </FormProvider>
+  );
+}
+
+/** Fields side by side, as many as fit. */
+export function FormRow({ children, min = 200 }: { children: ReactNode; min?: number }): ReactNode {
+  return (
+    <Box
+      display="grid"
+      gap={2}
+      alignItems="start"
+      gridTemplateColumns={`repeat(auto-fit, minmax(min(${min}px, 100%), 1fr))`}
+    >
+      {children}
+    </Box>
+  );
+}

@@ -1,0 +1,16 @@
+export { defineRefusals } from '@river-ferry/texts/error-text';
+export { api, downloadFile, serverNow } from './api.ts';
+export { useCommand, usePages, usePiers, useRead, useWrite } from './data.ts';
+export { ConfirmDialog, FormDialog } from './dialogs.tsx';
+export { defineFeature, type LinePanelProps, type Role, type VoyagePanelProps } from './feature.ts';
+export { FormRow, SaveForm } from './form.tsx';
+export { defineTexts, useErrorText, useFormat, useLanguage } from './i18n.ts';
+export { MoneyField, MoneyInput, PhoneInput, PierInput, roublesText } from './inputs.tsx';
+export { Badge, Page, Panel, type Tone } from './page.tsx';
+export { useDone, useSearchParam } from './page-state.ts';
+export { Panels } from './panels.tsx';
+export { PierTime } from './pier-time.tsx';
+export { Empty, Failure, Loaded } from './states.tsx';
+export { type Column, PagedTable, Table } from './table.tsx';
+export { useKitTexts } from './texts.ts';
+export { useRoles, useUser } from './user.ts';

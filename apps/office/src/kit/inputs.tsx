@@ -1,0 +1,118 @@
+import { InputAdornment, TextField, type TextFieldProps } from '@mui/material';
+import type { Pier } from '@river-ferry/contract/piers';
+import { type Kopecks, MAX_PRICE } from '@river-ferry/domain/money';
+import { normalizePhone } from '@river-ferry/domain/phone';
+import { readRoubles } from '@river-ferry/domain/roubles';
+import { formats } from '@river-ferry/texts/format';
+import { type ReactNode, useState } from 'react';
+import { AutocompleteInput, required, TextInput } from 'react-admin';
+import { useController } from 'react-hook-form';
+import { usePiers } from './data.ts';
+import { currentLanguage, useFormat } from './i18n.ts';
+import { useKitTexts } from './texts.ts';
+
+/** An amount as it stands in a field: `1 250,50`. */
+export function roublesText(amount: Kopecks | null): string {
+  return amount === null || Number.isNaN(amount) ? '' : formats[currentLanguage()].money(amount).slice(0, -2);
+}
+
+type MoneyFieldProps = Omit<TextFieldProps, 'value' | 'onChange'> & {
+  /** Null when empty, NaN while the text is no amount. */
+  value: Kopecks | null;
+  onChange(value: Kopecks | null): void;
+  max?: Kopecks;
+  /** Names a field that shows no label. */
+  ariaLabel?: string;
+};
+
+/** Roubles on screen, kopecks outside. */
+export function MoneyField({ value, onChange, max = MAX_PRICE, ariaLabel, ...field }: MoneyFieldProps): ReactNode {
+  const t = useKitTexts();
+  const [typed, setTyped] = useState<{ text: string; value: Kopecks | null } | null>(null);
+  const [hasFocus, setHasFocus] = useState(false);
+  const isOwn = typed !== null && Object.is(typed.value, value) && (hasFocus || Number.isNaN(value));
+  const text = isOwn ? typed.text : roublesText(value);
+  const reading = Number.isNaN(value) && (!hasFocus || field.error) ? readRoubles(text, max) : null;
+  const problem = reading && 'problem' in reading ? t(reading.problem, { max }) : null;
+
+  function change(text: string): void {
+    const read = readRoubles(text, max);
+    const amount = 'value' in read ? read.value : Number.NaN;
+    const value = text.trim() === '' ? null : amount;
+    setTyped({ text, value });
+    onChange(value);
+  }
+
+  return (
+    <TextField
+      {...field}
+      value={text}
+      onChange={(event) => change(event.target.value)}
+      onFocus={() => setHasFocus(true)}
+      onBlur={() => setHasFocus(false)}
+      error={field.error || problem !== null}
+      helperText={problem ?? field.helperText}
+      autoComplete="off"
+      slotProps={{
+        htmlInput: { inputMode: 'decimal', 'aria-label': ariaLabel },
+        input: { endAdornment: <InputAdornment position="end">₽</InputAdornment> },
+      }}
+    />
+  );
+}
+
+interface InputProps {
+  source: string;
+  label: string;
+  helperText?: string;
+  isRequired?: boolean;
+  autoFocus?: boolean;
+}
+
+/** `MoneyField` in a form. */
+export function MoneyInput(props: InputProps & { max?: Kopecks; hideLabel?: boolean }): ReactNode {
+  const { source, label, isRequired, hideLabel, helperText, ...rest } = props;
+  const t = useKitTexts();
+  const validate = (value: Kopecks | null | undefined): string | true => {
+    if (Number.isNaN(value)) return t('bad_fare');
+    return isRequired && typeof value !== 'number' ? t('required') : true;
+  };
+  const { field, fieldState } = useController({ name: source, rules: { validate } });
+  return (
+    <MoneyField
+      {...rest}
+      {...(hideLabel ? { ariaLabel: label } : { label, required: isRequired })}
+      value={field.value ?? null}
+      onChange={field.onChange}
+      inputRef={field.ref}
+      error={fieldState.invalid}
+      helperText={fieldState.error?.message ?? helperText}
+    />
+  );
+}
+
+/** Holds the number as typed, which the contract's `Phone` accepts. */
+export function PhoneInput({ isRequired, ...input }: InputProps): ReactNode {
+  const t = useKitTexts();
+  const isPhone = (typed: string | null): string | undefined =>
+    typed && !normalizePhone(typed) ? t('badPhone') : undefined;
+  return <TextInput {...input} type="tel" validate={isRequired ? [required(), isPhone] : isPhone} />;
+}
+
+const fold = (text: string): string => text.toLowerCase().replaceAll('ё', 'е').trim();
+
+/** Holds a pier's id. It finds a pier by its name in either language. */
+export function PierInput({ isRequired, ...input }: InputProps): ReactNode {
+  const format = useFormat();
+  return (
+    <AutocompleteInput
+      {...input}
+      choices={usePiers()}
+      optionText={format.name}
+      translateChoice={false}
+      autoHighlight
+      matchSuggestion={(typed, pier) => fold(`${(pier as Pier).name} ${(pier as Pier).nameEn}`).includes(fold(typed))}
+      validate={isRequired ? required() : undefined}
+    />
+  );
+}

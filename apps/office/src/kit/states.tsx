@@ -1,0 +1,69 @@
+import { Alert, Button, Skeleton, Stack, Typography } from '@mui/material';
+import { isRefusal } from '@river-ferry/contract/refusal';
+import type { LucideIcon } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useErrorText } from './i18n.ts';
+import { useKitTexts } from './texts.ts';
+
+export function Waiting(): ReactNode {
+  const t = useKitTexts();
+  return (
+    <Stack gap={1.5} role="status" aria-label={t('loading')}>
+      <Skeleton variant="rounded" height={40} width="40%" />
+      <Skeleton variant="rounded" height={140} />
+    </Stack>
+  );
+}
+
+/** Words an error; nothing when there is none. */
+export function Failure({ error, retry }: { error: unknown; retry?: () => unknown }): ReactNode {
+  const t = useKitTexts();
+  const errorText = useErrorText();
+  if (!error) return null;
+  const action = retry && (
+    <Button color="inherit" size="small" onClick={() => retry()}>
+      {t('retry')}
+    </Button>
+  );
+  return (
+    <Alert severity="error" action={action}>
+      {errorText(error)}
+    </Alert>
+  );
+}
+
+interface LoadedProps<Data> {
+  query: { data: Data | undefined; error: unknown; refetch(): unknown };
+  children(data: Data): ReactNode;
+}
+
+/** A skeleton, then the data or the failure. When only a refresh fails, the data stays, and so does a form on it. */
+export function Loaded<Data>({ query: { data, error, refetch }, children }: LoadedProps<Data>): ReactNode {
+  if (data === undefined && !error) return <Waiting />;
+  return (
+    <>
+      <Failure error={error} retry={isRefusal(error) ? undefined : refetch} />
+      {data !== undefined && children(data)}
+    </>
+  );
+}
+
+interface EmptyProps {
+  icon: LucideIcon;
+  title: string;
+  hint?: string;
+  action?: ReactNode;
+}
+
+export function Empty({ icon: Icon, title, hint, action }: EmptyProps): ReactNode {
+  return (
+    <Stack alignItems="center" textAlign="center" gap={1} py={4} color="text.secondary">
+      <Icon size={36} strokeWidth={1.5} />
+      <Typography fontWeight={600} color="text.primary">
+        {title}
+      </Typography>
+      {hint && <Typography maxWidth={440}>{hint}</Typography>}
+      {action}
+    </Stack>
+  );
+}

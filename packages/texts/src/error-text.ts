@@ -1,0 +1,55 @@
+import { Unreachable } from '@river-ferry/contract/client';
+import type { Language } from '@river-ferry/contract/fields';
+import { isRefusal, RefusalBody } from '@river-ferry/contract/refusal';
+import { addTexts, catalog, type Texts } from './catalog.ts';
+
+const NAMESPACE = 'refusals';
+
+/**
+ * Gives words to the server's refusal codes; a refusal's facts fill the `{{placeholders}}`.
+ * Call it in a feature's `refusals.ts`, which the app loads at start.
+ */
+export function defineRefusals<En extends Record<string, string>>(texts: Texts<En>): void {
+  addTexts(NAMESPACE, texts);
+}
+
+defineRefusals({
+  en: {
+    unreachable: 'The server isn’t answering. Check your connection and try again.',
+    unexpected: 'Something went wrong. Please try again.',
+    invalid_request: 'Some of the details weren’t accepted. Check them and try again.',
+    not_signed_in: 'Your session has ended. Sign in again.',
+    forbidden: 'Your account isn’t allowed to do this.',
+    not_found: 'This no longer exists.',
+    client_id_reused: 'This was already sent with other details. Start again.',
+    id_taken: 'This was already sent with other details. Start again.',
+    too_large: 'This is too large to send.',
+    rate_limited: 'Too many requests. Try again in {{retryAfterSeconds, wait}}.',
+    action_failed: 'The server couldn’t carry this out. Our staff have been told.',
+  },
+  ru: {
+    unreachable: 'Сервер не отвечает. Проверьте связь и попробуйте ещё раз.',
+    unexpected: 'Что-то пошло не так. Попробуйте ещё раз.',
+    invalid_request: 'Часть данных не принята. Проверьте их и попробуйте ещё раз.',
+    not_signed_in: 'Сеанс завершён. Войдите снова.',
+    forbidden: 'У вашего аккаунта нет на это прав.',
+    not_found: 'Этого больше не существует.',
+    client_id_reused: 'Это уже отправлено с другими данными. Начните заново.',
+    id_taken: 'Это уже отправлено с другими данными. Начните заново.',
+    too_large: 'Слишком большой объём для отправки.',
+    rate_limited: 'Слишком много запросов. Повторите через {{retryAfterSeconds, wait}}.',
+    action_failed: 'Сервер не смог это выполнить. Наши сотрудники уже знают.',
+  },
+});
+
+function wordsFor(error: unknown, lng: Language): string {
+  const facts = isRefusal(error) ? error.body : RefusalBody.safeParse(error).data;
+  const code = error instanceof Unreachable ? 'unreachable' : (facts?.code ?? 'unexpected');
+  return catalog.t([code, 'unexpected'], { lng, ns: NAMESPACE, replace: facts ?? {} });
+}
+
+/** Puts any failure into a language: a `Refusal`, a stored refusal's body, no answer, or a fault of ours. */
+export const errorTexts: Record<Language, (error: unknown) => string> = {
+  en: (error) => wordsFor(error, 'en'),
+  ru: (error) => wordsFor(error, 'ru'),
+};
