@@ -1,7 +1,7 @@
 import { LANGUAGES, type Language } from '@river-ferry/contract/fields';
+import { type Format, formats } from '@river-ferry/domain/format';
 import { SECOND } from '@river-ferry/domain/time';
 import { createInstance } from 'i18next';
-import { type Format, formats } from './format.ts';
 
 export type English = Record<string, string | { one: string; other: string }>;
 

@@ -1,7 +1,7 @@
 import type { Language } from '@river-ferry/contract/fields';
+import { type Format, formats } from '@river-ferry/domain/format';
 import { textsIn } from '@river-ferry/texts/define-texts';
 import { errorTexts } from '@river-ferry/texts/error-text';
-import { type Format, formats } from '@river-ferry/texts/format';
 import { localStorageStore, type Store, useLocaleState } from 'react-admin';
 
 /** Holds only this browser's preferences, which outlive a sign-out. */

@@ -1,9 +1,9 @@
 import { InputAdornment, TextField, type TextFieldProps } from '@mui/material';
 import type { Pier } from '@river-ferry/contract/piers';
+import { formats } from '@river-ferry/domain/format';
 import { type Kopecks, MAX_PRICE } from '@river-ferry/domain/money';
 import { normalizePhone } from '@river-ferry/domain/phone';
 import { readRoubles } from '@river-ferry/domain/roubles';
-import { formats } from '@river-ferry/texts/format';
 import { type ReactNode, useState } from 'react';
 import { AutocompleteInput, required, TextInput } from 'react-admin';
 import { useController } from 'react-hook-form';
