@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { useLanguage } from '../i18n/index.ts';
 import { dressHost } from '../platform/host.ts';
-import { type AppRole, ThemeProvider, ToastHost, themeSetting, useTheme } from '../ui/index.ts';
+import { type AppRole, ThemeProvider, themeSetting, useTheme } from '../ui/index.ts';
 
 function Dressed({ children }: { children: ReactNode }): ReactElement {
   const { colors, scheme } = useTheme();
@@ -18,12 +18,11 @@ function Dressed({ children }: { children: ReactNode }): ReactElement {
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.ground }}>
         {children}
       </KeyboardAvoidingView>
-      <ToastHost />
     </NavigationTheme>
   );
 }
 
-/** What every screen needs even when the phone's store can't be opened: theme, toasts and room for the keyboard. */
+/** What every screen needs even when the phone's store can't be opened: the theme, and room for the keyboard. */
 export function AppFrame({ app, children }: { app: AppRole; children: ReactNode }): ReactElement {
   return (
     <ThemeProvider app={app}>

@@ -4,7 +4,7 @@ import { Children, Fragment, isValidElement, type ReactElement, type ReactNode }
 import { View } from 'react-native';
 import { Card } from './card.tsx';
 import { type Glyph, Icon, IconTile } from './icon.tsx';
-import { Column, Divider } from './layout.tsx';
+import { Column, Divider, Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { makeStyles, type Tone } from './theme.tsx';
 import { radius, size, space } from './tokens.ts';
@@ -13,11 +13,13 @@ import { Touchable } from './touchable.tsx';
 interface RowContent {
   title: string;
   subtitle?: string;
+  /** A badge under the words. */
+  below?: ReactNode;
   icon?: Glyph;
   tone?: Tone;
 }
 
-function Content({ title, subtitle, icon, tone }: RowContent): ReactElement {
+function Content({ title, subtitle, below, icon, tone }: RowContent): ReactElement {
   return (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
@@ -30,6 +32,7 @@ function Content({ title, subtitle, icon, tone }: RowContent): ReactElement {
             {subtitle}
           </Text>
         ) : null}
+        {below ? <Row style={{ marginTop: space.xs }}>{below}</Row> : null}
       </Column>
     </>
   );

@@ -47,6 +47,8 @@ export interface ScreenProps {
   back?: false | (() => void);
   /** Icon buttons at the end of the header. */
   actions?: ReactNode;
+  /** A drawing from edge to edge, which scrolls with the content under it. */
+  hero?: ReactNode;
   /** The main action. It stays under the thumb and above the keyboard. */
   footer?: ReactNode;
   /** `false` gives the children the whole area, unpadded, for a list or a map. */
@@ -78,7 +80,7 @@ function Header({ title, subtitle, back, actions }: ScreenProps): ReactElement {
 
 /** The frame of every screen. The app's root adds the offline and demo banners above it and makes room for the keyboard. */
 export function Screen(props: ScreenProps): ReactElement {
-  const { title, footer, scroll = true, onRefresh, children } = props;
+  const { title, hero, footer, scroll = true, onRefresh, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const pull = usePullToRefresh(onRefresh);
@@ -92,9 +94,10 @@ export function Screen(props: ScreenProps): ReactElement {
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <RefreshControl {...pull} />}
-          contentContainerStyle={[styles.content, { paddingBottom: space.xl + bottom }]}
+          contentContainerStyle={styles.scrolled}
         >
-          {children}
+          {hero}
+          <View style={[styles.content, { paddingBottom: space.xl + bottom }]}>{children}</View>
         </ScrollView>
       ) : (
         <View style={[styles.fill, hasHeader && [column, { paddingBottom: bottom }]]}>{children}</View>
@@ -112,6 +115,7 @@ export function Screen(props: ScreenProps): ReactElement {
 
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
+  scrolled: { flexGrow: 1 },
   fill: { flex: 1 },
   header: { ...column, minHeight: 56, paddingVertical: space.xs, paddingLeft: space.xs, paddingRight: space.sm },
   largeHeader: { minHeight: 68, paddingTop: space.md, paddingLeft: space.lg },

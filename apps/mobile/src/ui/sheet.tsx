@@ -47,7 +47,7 @@ export function Sheet({ visible, title, onClose, children, footer, tall }: Sheet
           {tall ? (
             <View style={[styles.content, styles.fill]}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
           )}

@@ -1,5 +1,6 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import { type ReactElement, useEffect, useState } from 'react';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Animated, type DimensionValue, Platform, StyleSheet } from 'react-native';
 import { useErrorText } from '../i18n/index.ts';
 import { Button, type ButtonProps } from './button.tsx';
@@ -92,6 +93,22 @@ export function ErrorState({ error, title, onRetry }: ErrorStateProps): ReactEle
       action={{ label: t('retry'), variant: 'secondary', onPress: onRetry }}
     />
   );
+}
+
+interface SavedDataStateProps {
+  /** What `useResource` or `useRow` returned. */
+  of: { status: 'loading' | 'ready' | 'failed' | 'offline'; error?: unknown; refresh(): Promise<unknown> };
+  /** What to show when the data has been fetched and there is none. */
+  children?: ReactNode;
+}
+
+/** For data with nothing to show: says whether it is loading, has failed, was never saved, or is really empty. */
+export function SavedDataState({ of, children }: SavedDataStateProps): ReactNode {
+  const t = useTexts();
+  if (of.status === 'loading') return <LoadingState cards={2} />;
+  if (of.status === 'failed') return <ErrorState error={of.error} onRetry={of.refresh} />;
+  if (of.status === 'ready') return children;
+  return <EmptyState icon={WifiOff} tone="neutral" title={t('notSaved')} message={t('notSavedMessage')} />;
 }
 
 const styles = StyleSheet.create({

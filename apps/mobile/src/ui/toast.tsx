@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { errorText } from '../i18n/index.ts';
 import { Banner } from './banner.tsx';
 import { Card } from './card.tsx';
 import type { Tone } from './theme.tsx';
@@ -25,6 +26,11 @@ export function showToast(title: string, { message, tone = 'good', onPress }: To
   });
 }
 
+/** Says why something that the user just did has failed. */
+export function showFailure(error: unknown): void {
+  showToast(errorText(error), { tone: 'bad' });
+}
+
 function Notice({ isVisible, text1 = '', text2, props, hide }: ToastConfigParams<ToastOptions>): ReactElement | null {
   // The library only moves a toast off screen, where screen readers would still find it.
   if (!isVisible) return null;
@@ -33,7 +39,7 @@ function Notice({ isVisible, text1 = '', text2, props, hide }: ToastConfigParams
     props.onPress?.();
   };
   return (
-    <Card flush onPress={open} style={styles.toast}>
+    <Card flush onPress={props.onPress && open} pointerEvents={props.onPress ? 'auto' : 'none'} style={styles.toast}>
       <Banner title={text1} message={text2} tone={props.tone} />
     </Card>
   );

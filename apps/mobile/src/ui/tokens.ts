@@ -93,7 +93,7 @@ export const scenery = {
     window: '#0B4F7C',
   },
   dark: {
-    skyTop: '#0C1720',
+    skyTop: '#112537',
     skyLow: '#1F3D57',
     sun: '#F6DFB4',
     cloud: '#2B4860',

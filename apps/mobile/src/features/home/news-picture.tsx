@@ -5,8 +5,8 @@ import { Cloud, Ferry, Firs, Launch, Ripples, Town } from '../../ui/river-parts.
 
 function Bridge(): ReactElement {
   const { scenery } = useTheme();
-  const arches = [-170, -90, -10, 70].map((x) => `M${x + 14} 74q0 -28 32 -28t32 28z`).join('');
-  return <Path d={`M-200 38H200V74H-200z${arches}`} fill={scenery.walls} fillRule="evenodd" />;
+  const arches = [-206, -126, -46, 34, 114].map((x) => `M${x + 14} 74q0 -28 32 -28t32 28z`).join('');
+  return <Path d={`M-210 38H210V74H-210z${arches}`} fill={scenery.walls} fillRule="evenodd" />;
 }
 
 const MOTIFS: (() => ReactElement)[] = [

@@ -1,17 +1,101 @@
-import { THEMES } from '@river-ferry/contract/accounts';
-import type { ReactElement } from 'react';
-import { Screen, Section, Segmented, themeSetting } from '../../ui/index.ts';
+import type { User } from '@river-ferry/contract/accounts';
+import { formatPhone } from '@river-ferry/domain/phone';
+import { router } from 'expo-router';
+import IdCard from 'lucide-react-native/icons/id-card';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { documentsResource, useResource, useSession } from '../../data/index.ts';
+import {
+  Card,
+  Column,
+  IconButton,
+  ListGroup,
+  ListRow,
+  makeStyles,
+  Row,
+  radius,
+  Screen,
+  Text,
+  useTheme,
+} from '../../ui/index.ts';
+import { Settings } from './settings.tsx';
+import { SignOut } from './sign-out.tsx';
 import { useTexts } from './texts.ts';
 
-export function ProfileScreen(): ReactElement {
+function Identity({ user }: { user: User }): ReactElement {
   const t = useTexts();
-  const theme = themeSetting.useValue();
-  const options = THEMES.map((value) => ({ value, label: t(value) }));
+  const styles = useStyles();
+  const initials = (user.name ?? '').split(/\s+/, 2).map(([first]) => first?.toUpperCase());
+  return (
+    <Card>
+      <Row gap="md">
+        <View aria-hidden style={styles.avatar}>
+          <Text variant="heading" color="onAction" maxFontSizeMultiplier={1}>
+            {initials.join('')}
+          </Text>
+        </View>
+        <Column gap="none" grow>
+          <Text variant="heading">{user.name}</Text>
+          <Text variant="small" color="quiet" tabular>
+            {formatPhone(user.phone)}
+          </Text>
+          <Text variant="small" color="quiet" numberOfLines={1}>
+            {user.email ?? t('noEmail')}
+          </Text>
+        </Column>
+        <IconButton label={t('edit')} icon={Pencil} variant="secondary" onPress={() => router.push('/profile/edit')} />
+      </Row>
+    </Card>
+  );
+}
+
+function DocumentsRow(): ReactElement {
+  const t = useTexts();
+  const count = useResource(documentsResource).data.length;
+  return (
+    <ListGroup>
+      <ListRow
+        icon={IdCard}
+        title={t('documents')}
+        subtitle={count > 0 ? t('documentCount', { count }) : t('noDocuments')}
+        onPress={() => router.push('/documents')}
+      />
+    </ListGroup>
+  );
+}
+
+interface ProfileScreenProps {
+  /** Other features' cards under the user's own, such as a captain's boat. */
+  children?: ReactNode;
+  /** Other features' cards under the settings. */
+  afterSettings?: ReactNode;
+}
+
+export function ProfileScreen({ children, afterSettings }: ProfileScreenProps): ReactElement | null {
+  const t = useTexts();
+  const { role } = useTheme();
+  const { user } = useSession();
+  if (!user) return null;
   return (
     <Screen title={t('title')} back={false}>
-      <Section title={t('theme')}>
-        <Segmented label={t('theme')} options={options} value={theme} onChange={themeSetting.set} />
-      </Section>
+      <Identity user={user} />
+      {role === 'passenger' && <DocumentsRow />}
+      {children}
+      <Settings notifications={user.notifications} />
+      {afterSettings}
+      <SignOut />
     </Screen>
   );
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+  avatar: {
+    width: 52,
+    height: 52,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.action,
+  },
+}));

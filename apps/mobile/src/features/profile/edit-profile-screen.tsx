@@ -1,0 +1,34 @@
+import { updateProfile } from '@river-ferry/contract/accounts';
+import { formatPhone } from '@river-ferry/domain/phone';
+import type { ReactElement } from 'react';
+import { useEnqueue, useSession } from '../../data/index.ts';
+import { Button, DiscardGuard, goBack, Screen, showFailure, showToast, Text } from '../../ui/index.ts';
+import { ContactFields, useContactForm } from './contact-form.tsx';
+import { useTexts } from './texts.ts';
+
+export function EditProfileScreen(): ReactElement {
+  const t = useTexts();
+  const { user } = useSession();
+  const enqueue = useEnqueue();
+  const form = useContactForm(user);
+  const { isDirty, isSubmitting } = form.formState;
+  const save = form.handleSubmit(async (contact) => {
+    await enqueue(updateProfile, contact);
+    showToast(t('saved'));
+    goBack('/profile');
+  });
+  return (
+    <Screen
+      title={t('edit')}
+      footer={<Button label={t('save')} busy={isSubmitting} onPress={() => save().catch(showFailure)} />}
+    >
+      <ContactFields form={form} />
+      {user && (
+        <Text variant="small" color="quiet">
+          {t('phoneFixed', { phone: formatPhone(user.phone) })}
+        </Text>
+      )}
+      <DiscardGuard when={isDirty && !isSubmitting} />
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { ContactFields, useContactForm } from './contact-form.tsx';

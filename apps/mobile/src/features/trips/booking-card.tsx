@@ -1,0 +1,90 @@
+import type { Booking } from '@river-ferry/contract/bookings';
+import { daysBetween, type Instant, isoWithOffset, MINUTE, SECOND, wallClock } from '@river-ferry/domain/time';
+import { router } from 'expo-router';
+import Ship from 'lucide-react-native/icons/ship';
+import Timer from 'lucide-react-native/icons/timer';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useCountdown } from '../../data/index.ts';
+import { useFormat } from '../../i18n/index.ts';
+import { Badge, Card, Column, Icon, JourneyLine, Perforation, Row, Text } from '../../ui/index.ts';
+import type { Standing } from './standing.ts';
+import { useTexts } from './texts.ts';
+
+function HoldBadge({ heldUntil }: { heldUntil: string }): ReactElement {
+  const t = useTexts();
+  const time = useFormat().countdown(useCountdown(Date.parse(heldUntil)) * SECOND);
+  return <Badge tone="warn" icon={Timer} label={t('payWithin', { time })} />;
+}
+
+function StatusBadge({ booking, phase }: Standing): ReactElement {
+  const t = useTexts();
+  const format = useFormat();
+  const { delayMin, departedAt } = booking.trip.from;
+  if (phase === 'held') return <HoldBadge heldUntil={booking.heldUntil} />;
+  if (phase === 'cancelled') return <Badge tone="bad" label={t(phase)} />;
+  if (phase === 'aboard') return <Badge tone="info" label={t(phase)} />;
+  if (phase !== 'booked') return <Badge label={t(phase)} />;
+  if (delayMin !== 0 && departedAt === null) {
+    const time = format.duration(Math.abs(delayMin) * MINUTE);
+    return <Badge tone="warn" label={t(delayMin > 0 ? 'delayedBy' : 'earlierBy', { time })} />;
+  }
+  return <Badge tone="good" label={t(booking.status === 'partly_refunded' ? 'partlyReturned' : 'paid')} />;
+}
+
+function useDayLabel(departAt: string, now: Instant): string {
+  const t = useTexts();
+  const format = useFormat();
+  const { date, offsetMinutes } = wallClock(departAt);
+  const today = wallClock(isoWithOffset(now, offsetMinutes)).date;
+  const nearDay = (['today', 'tomorrow'] as const)[daysBetween(today, date)];
+  if (nearDay) return `${t(nearDay)}, ${format.date(date, 'dayMonth')}`;
+  return format.date(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'full');
+}
+
+function usePartyLabel({ kind, tickets, lines }: Booking): string {
+  const t = useTexts();
+  const kept = tickets.filter((ticket) => ticket.status !== 'refunded');
+  const party = kept.length > 0 ? kept : lines;
+  const places = kind === 'voyage' ? party.flatMap(({ placeId }) => placeId ?? []) : [];
+  const fitsOneLine = places.length > 0 && places.length <= 3;
+  return fitsOneLine ? t('places', { count: places.length, places }) : t('tickets', { count: party.length });
+}
+
+export function BookingCard({ standing, now }: { standing: Standing; now: Instant }): ReactElement {
+  const t = useTexts();
+  const format = useFormat();
+  const { booking, phase, isUpcoming } = standing;
+  const { from, to, vesselName } = booking.trip;
+  const day = useDayLabel(from.departAt, now);
+  const party = usePartyLabel(booking);
+  const isShared = booking.kind === 'shared';
+  return (
+    <Card onPress={() => router.push(`/booking/${booking.id}${phase === 'held' ? '/pay' : ''}`)}>
+      <Row justify="space-between" wrap>
+        <Text variant="label">{day}</Text>
+        <StatusBadge {...standing} />
+      </Row>
+      <JourneyLine
+        departAt={from.departAt}
+        arriveAt={Date.parse(to.arriveAt) > standing.departAt ? to.arriveAt : undefined}
+        from={format.name(from)}
+        to={format.name(to)}
+        muted={!isUpcoming || phase === 'cancelled'}
+      />
+      <Perforation />
+      <Row gap="md">
+        <Icon icon={isShared ? Users : Ship} color="quiet" size={20} />
+        <Column gap="none" grow>
+          <Text variant="label">{party}</Text>
+          <Text variant="small" color="quiet">
+            {isShared ? `${t('sharedRide')} · ${vesselName}` : vesselName}
+          </Text>
+        </Column>
+        <Text variant="heading" tabular>
+          {format.money(booking.total)}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
