@@ -34,7 +34,7 @@ export const oneOf = (...allowed: number[]): Field<number> => ({
 
 export const degrees = (limit: number): Field<number> => ({
   problem: 'bad_coordinate',
-  read: (value) => (/^[+-]?\d*\.?\d+(e-?\d+)?$/i.test(value) && Math.abs(+value) <= limit ? +value : undefined),
+  read: (value) => (/^[+-]?\d*\.?\d+(e[+-]?\d+)?$/i.test(value) && Math.abs(+value) <= limit ? +value : undefined),
 });
 
 /** Seconds from the start of the service day; hours go on past 24. */

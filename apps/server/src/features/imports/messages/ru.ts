@@ -39,7 +39,7 @@ export const ru: Messages = {
   missing_calendar: () => 'В фиде нет ни calendar.txt, ни calendar_dates.txt.',
   not_commas: () => 'В GTFS значения разделяются запятыми, а в этом файле — нет.',
   bad_name: ({ value }) =>
-    `«${value}» — слишком длинное название, либо файл не в кодировке UTF-8, которой требует GTFS.`,
+    `«${value}» — не в кодировке UTF-8, которой требует GTFS, либо содержит управляющие символы, либо слишком длинно для названия.`,
   bad_number: ({ value }) => `«${value}» — не целое число.`,
   bad_code: ({ value }) => `Значение «${value}» здесь в GTFS недопустимо.`,
   bad_coordinate: ({ value }) => `«${value}» — не координата в градусах, например 55.771.`,
