@@ -3,6 +3,7 @@ import { accountsFeature } from './accounts/index.ts';
 import { actionsFeature } from './actions/index.ts';
 import { bookingPayable, bookingsFeature } from './bookings/index.ts';
 import { documentsFeature } from './documents/index.ts';
+import { importsFeature } from './imports/index.ts';
 import { messagesFeature } from './messages/index.ts';
 import { newsFeature } from './news/index.ts';
 import { notificationsFeature } from './notifications/index.ts';
@@ -19,6 +20,7 @@ export const allFeatures: readonly Feature[] = [
   messagesFeature,
   newsFeature,
   notificationsFeature,
+  importsFeature,
   paymentsFeature([bookingPayable]),
   piersFeature,
   realtimeFeature([]),

@@ -31,6 +31,11 @@ export class Findings {
   readonly warnings: Finding[] = [];
   problemCount = 0;
 
+  copy(): Findings {
+    const { problems, warnings, problemCount } = this;
+    return Object.assign(new Findings(), { problems: [...problems], warnings: [...warnings], problemCount });
+  }
+
   problem<Code extends FindingCode>(origin: Origin, code: Code, facts: FactsOf<Code>): undefined {
     if (++this.problemCount <= LIMITS.listedFindings) {
       this.problems.push({ ...origin, code, message: word(code, facts) });

@@ -1,10 +1,11 @@
+import { MAX_IMPORT_BYTES } from '@river-ferry/contract/office/imports';
 import { MAX_STOPS } from '@river-ferry/contract/trips';
 
 const MB = 1024 * 1024;
 
 /** All well above real use; docs/timetable-files.md states them. */
 export const LIMITS = {
-  fileBytes: 50 * MB,
+  fileBytes: MAX_IMPORT_BYTES,
   zipEntries: 1_000,
   lineChars: 65_536,
   /** Of the files that are read: a city's whole feed, buses included, fits. */

@@ -5,6 +5,8 @@ import type { Findings } from './findings.ts';
 export interface Timetable {
   kind: 'gtfs' | 'spreadsheet';
   voyages: TimetableVoyage[];
+  /** The time that the file speaks for: a voyage that it doesn't list then is one that it has dropped. */
+  period: { from: number; until: number };
   findings: Findings;
 }
 

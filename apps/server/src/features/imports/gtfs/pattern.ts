@@ -8,6 +8,8 @@ import type { StopTime, Trip } from './trips.ts';
 export interface Pattern {
   trip: Trip;
   calls: Call[];
+  /** The stop_sequence of its first and last stop. */
+  ends: [number, number];
   hasEstimates: boolean;
 }
 
@@ -87,5 +89,6 @@ export function patternOf(
   const [first, last] = [itemAt(calls, 0), itemAt(calls, -1)];
   Object.assign(first, { arriveAt: first.departAt, mayAlight: false });
   Object.assign(last, { departAt: last.arriveAt, mayBoard: false });
-  return { trip, calls, hasEstimates: stopTimes.some(({ arrive }) => arrive === undefined) };
+  const ends: Pattern['ends'] = [itemAt(stopTimes, 0).sequence, itemAt(stopTimes, -1).sequence];
+  return { trip, calls, ends, hasEstimates: stopTimes.some(({ arrive }) => arrive === undefined) };
 }

@@ -75,7 +75,7 @@ function noteGuesses(voyages: TimetableVoyage[], patterns: Pattern[], findings: 
 export async function readFeed(files: PackedFile[], options: FeedOptions): Promise<Timetable> {
   const findings = new Findings();
   const schedule = await readSchedule({ files: findFeed(files), findings });
-  if (!schedule) return { kind: 'gtfs', voyages: [], findings };
+  if (!schedule) return { kind: 'gtfs', voyages: [], period: { from: 0, until: 0 }, findings };
 
   const { patterns, services } = schedule;
   const { timeZone } = itemAt(patterns, 0).trip.route.agency;
@@ -94,5 +94,8 @@ export async function readFeed(files: PackedFile[], options: FeedOptions): Promi
     const lastRead = Math.round((until - serviceDayStart(span.last, timeZone)) / DAY) + span.last - 1;
     findings.warn({}, 'feed_goes_on', { until: isoDay(lastRead), last: isoDay(span.last) });
   }
-  return { kind: 'gtfs', voyages, findings };
+  // A feed says nothing of the days outside its calendar, which another edition may cover.
+  const from = Math.max(window.from, span ? serviceDayStart(span.first, timeZone) : 0);
+  const period = { from, until: Math.min(until, span ? serviceDayStart(span.last + 1, timeZone) : 0) };
+  return { kind: 'gtfs', voyages, period, findings };
 }

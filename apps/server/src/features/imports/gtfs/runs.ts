@@ -1,5 +1,5 @@
-import { tzOffset } from '@date-fns/tz';
-import { DAY, HOUR, MINUTE } from '@river-ferry/domain/time';
+import { DAY, HOUR } from '@river-ferry/domain/time';
+import { instantIn } from '../../../infra/zones.ts';
 import { isoDay } from '../days.ts';
 import { UnreadableFile } from '../findings.ts';
 import { LIMITS } from '../limits.ts';
@@ -27,9 +27,7 @@ export function keyOf({ pattern: { trip }, day, repeat }: Run): string {
 
 /** GTFS counts from noon less twelve hours, which is not midnight on a day when the clocks change. */
 export function serviceDayStart(day: number, timeZone: string): number {
-  const noon = day * DAY + 12 * HOUR;
-  const nearNoon = noon - tzOffset(timeZone, new Date(noon)) * MINUTE;
-  return noon - tzOffset(timeZone, new Date(nearNoon)) * MINUTE - 12 * HOUR;
+  return instantIn(timeZone, isoDay(day), '12:00') - 12 * HOUR;
 }
 
 function* runsOf(pattern: Pattern, day: number, dayStart: number): Generator<Run> {

@@ -103,14 +103,30 @@ export async function findSailings(runs: Run[]): Promise<Sailing[]> {
     for (const run of runsOfMinute) addTo(byPier, originOf(run), run);
     for (const [pier, leaving] of byPier) depart(pier, minute, leaving);
   });
+  for (const { visits } of sailings) visits.sort((a, b) => (a.departAt ?? a.arriveAt) - (b.departAt ?? b.arriveAt));
   return sailings;
 }
 
-/** The sailing's calls in order of time, and its listed pairs by their indexes. */
+/** The trips that our own export makes of one voyage carry its stop numbers, so nothing needs guessing. */
+export function namedSailing(runs: Run[]): Sailing {
+  const sailing: Sailing = { runs: runs.toSorted((a, b) => departureOf(a) - departureOf(b)), visits: [], pairs: [] };
+  const visits = new Map<number, Visit>();
+  for (const run of sailing.runs) {
+    const [start, end] = run.pattern.ends;
+    const from = visits.get(start) ?? { sailing, pier: originOf(run), arriveAt: departureOf(run) };
+    const to = visits.get(end) ?? { sailing, pier: destinationOf(run), arriveAt: arrivalOf(run) };
+    from.departAt = departureOf(run);
+    visits.set(start, from).set(end, to);
+    sailing.pairs.push({ from, to, arriveAt: arrivalOf(run) });
+  }
+  sailing.visits = [...visits].sort(([a], [b]) => a - b).map(([, visit]) => visit);
+  return sailing;
+}
+
+/** The sailing's calls, and its listed pairs by their indexes. */
 export function layOut({ visits, pairs }: Sailing): { calls: Call[]; pairs: ListedPair[] } {
-  const ordered = visits.toSorted((a, b) => (a.departAt ?? a.arriveAt) - (b.departAt ?? b.arriveAt));
   let clock = 0;
-  const calls = ordered.map((visit) => {
+  const calls = visits.map((visit) => {
     const arriveAt = Math.max(clock, visit.arriveAt);
     clock = Math.max(arriveAt, visit.departAt ?? 0);
     return {
@@ -123,6 +139,6 @@ export function layOut({ visits, pairs }: Sailing): { calls: Call[]; pairs: List
   });
   return {
     calls,
-    pairs: pairs.map((pair) => ({ ...pair, from: ordered.indexOf(pair.from), to: ordered.indexOf(pair.to) })),
+    pairs: pairs.map((pair) => ({ ...pair, from: visits.indexOf(pair.from), to: visits.indexOf(pair.to) })),
   };
 }

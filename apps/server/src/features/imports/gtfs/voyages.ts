@@ -1,7 +1,8 @@
 import { forEachPaced } from '../pace.ts';
 import { addTo, itemAt, startOf, type TimetableVoyage } from '../timetable.ts';
 import { arrivalOf, departureOf, keyOf, type Run } from './runs.ts';
-import { findSailings, layOut, type Sailing } from './sailings.ts';
+import { findSailings, layOut, namedSailing, type Sailing } from './sailings.ts';
+import type { Agency } from './trips.ts';
 
 function voyageOf(run: Run): TimetableVoyage {
   const { pattern, shift } = run;
@@ -52,18 +53,20 @@ function isSameJourney(a: TimetableVoyage, b: TimetableVoyage): boolean {
 /** Turns dated trips into voyages, by departure. */
 export async function voyagesOf(runs: Run[], mergePairs: boolean): Promise<TimetableVoyage[]> {
   const whole: TimetableVoyage[] = [];
-  const pieces = new Map<unknown, Run[]>();
+  const voyages: TimetableVoyage[] = [];
+  const named = new Map<string, Run[]>();
+  const byAgency = new Map<Agency, Run[]>();
   await forEachPaced(runs, (run) => {
     const { trip, calls } = run.pattern;
-    if (calls.length > 2) whole.push(voyageOf(run));
-    else if (trip.voyageId) addTo(pieces, `${trip.voyageId} ${run.day}`, run);
-    else if (mergePairs) addTo(pieces, trip.route.agency, run);
+    if (trip.voyageId && calls.length === 2) addTo(named, `${trip.voyageId} ${run.day}`, run);
+    else if (trip.voyageId || !mergePairs) voyages.push(voyageOf(run));
+    else if (calls.length === 2) addTo(byAgency, trip.route.agency, run);
     else whole.push(voyageOf(run));
   });
-  const voyages = mergePairs ? withoutRepeats(whole) : whole;
-  for (const [group, members] of pieces) {
-    const isGuess = typeof group !== 'string';
-    await forEachPaced(await findSailings(members), (sailing) => voyages.push(voyageOfSailing(sailing, isGuess)));
+  await forEachPaced(withoutRepeats(whole), (voyage) => voyages.push(voyage));
+  await forEachPaced(named.values(), (pairs) => voyages.push(voyageOfSailing(namedSailing(pairs), false)));
+  for (const pairs of byAgency.values()) {
+    await forEachPaced(await findSailings(pairs), (sailing) => voyages.push(voyageOfSailing(sailing, true)));
   }
   return voyages.sort((a, b) => startOf(a) - startOf(b) || (a.sourceKey < b.sourceKey ? -1 : 1));
 }

@@ -1,9 +1,10 @@
 import { MAX_PRICE } from '@river-ferry/domain/money';
 import { formats } from './formats.ts';
 
-const { number, day } = formats('en-GB');
+const { number, day, moment } = formats('en-GB');
 
 type Value = { value: string };
+type Voyage = { value: string; at: string };
 type Limit = { limit: number };
 type Count = { count: number };
 
@@ -41,7 +42,8 @@ export const en = {
   missing_file: ({ value }: Value) => `The feed has no ${value}.`,
   missing_calendar: () => 'The feed has neither calendar.txt nor calendar_dates.txt.',
   not_commas: () => 'GTFS separates values with commas, and this file does not.',
-  bad_name: ({ value }: Value) => `“${value}” is not in UTF-8, which GTFS requires, or has control characters, or is too long for a name.`,
+  bad_name: ({ value }: Value) =>
+    `“${value}” is not in UTF-8, which GTFS requires, or has control characters, or is too long for a name.`,
   bad_number: ({ value }: Value) => `“${value}” is not a whole number.`,
   bad_code: ({ value }: Value) => `“${value}” is not one of the values that GTFS allows here.`,
   bad_coordinate: ({ value }: Value) => `“${value}” is not a coordinate in degrees, such as 55.771.`,
@@ -110,4 +112,20 @@ export const en = {
   repeated_voyage: ({ row }: { row: number }) => `The same voyage is already in row ${row}.`,
   unused_column: ({ value }: Value) => `The column “${value}” is not imported.`,
   unused_sheet: ({ value }: Value) => `The sheet “${value}” has no timetable header and is left out.`,
+
+  // Against what is saved
+  vessel_twice: ({ row }: { row: number }) => `The vessel is still on the voyage in row ${row} at this time.`,
+  vessel_busy: ({ value, at }: Voyage) => `The vessel is on another voyage at this time: ${value}, ${moment(at)}.`,
+  past_voyages: ({ count }: Count) => `Voyages that have already left are not imported: ${number(count)}.`,
+  kept_sold: ({ value, at }: Voyage) =>
+    `${value}, ${moment(at)} has tickets, so it stays as it is unless you ask to change it.`,
+  kept_booked: ({ value, at }: Voyage) =>
+    `${value}, ${moment(at)} has bookings or places off sale, so an import cannot change its vessel or stops. Do that on the voyage’s page.`,
+  kept_cancelled: ({ value, at }: Voyage) => `${value}, ${moment(at)} was cancelled and stays cancelled.`,
+  kept_under_way: ({ value, at }: Voyage) => `${value}, ${moment(at)} has begun and stays as it is.`,
+  missing_stays: ({ value, at }: Voyage) =>
+    `${value}, ${moment(at)} was imported earlier and is not in this file. It stays on sale.`,
+  missing_removed: ({ value, at }: Voyage) => `${value}, ${moment(at)} is not in this file and is removed.`,
+  missing_booked: ({ value, at }: Voyage) =>
+    `${value}, ${moment(at)} is not in this file, but it has bookings and stays on sale. If it will not run, cancel it.`,
 };

@@ -2,7 +2,7 @@ import { MAX_PRICE } from '@river-ferry/domain/money';
 import type { Messages } from '../findings.ts';
 import { formats } from './formats.ts';
 
-const { number, day } = formats('ru');
+const { number, day, moment } = formats('ru');
 
 export const ru: Messages = {
   // The file as a whole
@@ -104,4 +104,20 @@ export const ru: Messages = {
   repeated_voyage: ({ row }) => `Такой же рейс уже есть в строке ${row}.`,
   unused_column: ({ value }) => `Столбец «${value}» не загружается.`,
   unused_sheet: ({ value }) => `На листе «${value}» нет заголовка расписания, он пропущен.`,
+
+  // Against what is saved
+  vessel_twice: ({ row }) => `В это время судно ещё в рейсе из строки ${row}.`,
+  vessel_busy: ({ value, at }) => `В это время судно в другом рейсе: ${value}, ${moment(at)}.`,
+  past_voyages: ({ count }) => `Рейсы, которые уже ушли, не загружаются: ${number(count)}.`,
+  kept_sold: ({ value, at }) =>
+    `На рейс ${value}, ${moment(at)} проданы билеты: он не изменится, пока вы этого не разрешите.`,
+  kept_booked: ({ value, at }) =>
+    `На рейсе ${value}, ${moment(at)} есть брони или снятые с продажи места, поэтому загрузка не меняет его судно и остановки. Сделайте это на странице рейса.`,
+  kept_cancelled: ({ value, at }) => `Рейс ${value}, ${moment(at)} отменён и останется отменённым.`,
+  kept_under_way: ({ value, at }) => `Рейс ${value}, ${moment(at)} уже начался и не изменится.`,
+  missing_stays: ({ value, at }) =>
+    `Рейс ${value}, ${moment(at)} был загружен раньше, а в этом файле его нет. Он остаётся в продаже.`,
+  missing_removed: ({ value, at }) => `Рейса ${value}, ${moment(at)} нет в этом файле, он удаляется.`,
+  missing_booked: ({ value, at }) =>
+    `Рейса ${value}, ${moment(at)} нет в этом файле, но на нём есть брони, и он остаётся в продаже. Если он не состоится, отмените его.`,
 };

@@ -1,7 +1,9 @@
+import { addDays } from '@river-ferry/domain/time';
+import { dateIn, instantIn } from '../../../infra/zones.ts';
 import { Findings, UnreadableFile } from '../findings.ts';
 import { LIMITS } from '../limits.ts';
 import { forEachPaced } from '../pace.ts';
-import type { Timetable, TimetableVoyage } from '../timetable.ts';
+import { itemAt, startOf, type Timetable, type TimetableVoyage } from '../timetable.ts';
 import { type Cell, cellText } from './cells.ts';
 import { HEADERS, type Header, isHeader, readHeader } from './columns.ts';
 import { type Known, rowReader } from './row.ts';
@@ -75,5 +77,16 @@ export async function readSheets(sheets: Sheet[], known: Known): Promise<Timetab
 
   if (!hasHeader) findings.problem({ row: 1 }, 'no_header', {});
   else if (voyages.length === 0 && findings.problemCount === 0) findings.problem({ row: 1 }, 'no_rows', {});
-  return { kind: 'spreadsheet', voyages, findings };
+  return { kind: 'spreadsheet', voyages, period: periodOf(voyages), findings };
+}
+
+/** From the midnight before the first voyage to the midnight after the last. */
+function periodOf(voyages: TimetableVoyage[]): Timetable['period'] {
+  const sorted = voyages.toSorted((a, b) => startOf(a) - startOf(b));
+  function midnight(voyage: TimetableVoyage | undefined, daysLater: number): number {
+    if (!voyage) return 0;
+    const { timeZone } = itemAt(voyage.calls, 0).pier;
+    return instantIn(timeZone, addDays(dateIn(timeZone, startOf(voyage)), daysLater));
+  }
+  return { from: midnight(sorted[0], 0), until: midnight(sorted.at(-1), 1) };
 }

@@ -1,5 +1,5 @@
-import { tzOffset } from '@date-fns/tz';
 import { DAY, MINUTE } from '@river-ferry/domain/time';
+import { offsetIn } from '../../../infra/zones.ts';
 import type { Findings } from '../findings.ts';
 import { nameIndex, nameKey } from '../names.ts';
 import type { Origin, TimetablePier, TimetableVoyage } from '../timetable.ts';
@@ -9,20 +9,20 @@ import type { Column, Header } from './columns.ts';
 /** The saved piers and the carrier's vessels, which a spreadsheet refers to by name. */
 export interface Known {
   piers: TimetablePier[];
-  vessels: { name: string; nameEn?: string | null }[];
+  vessels: { name: string; nameEn?: string }[];
 }
 
 /** When a pier's clock shows this time: never in the hour that spring skips, twice in the one that autumn repeats. */
 function instantsOf(day: number, { seconds }: ClockTime, { timeZone }: TimetablePier): number[] {
   const shown = day * DAY + seconds * 1000;
-  const offsetAt = (instant: number): number => tzOffset(timeZone, new Date(instant)) * MINUTE;
+  const offsetAt = (instant: number): number => offsetIn(timeZone, instant) * MINUTE;
   const offsets = new Set([offsetAt(shown - DAY), offsetAt(shown + DAY)]);
   return [...offsets].map((offset) => shown - offset).filter((instant) => instant + offsetAt(instant) === shown);
 }
 
 /** The first day on which the pier's clock shows this time after the departure. Westward, it can be the day before. */
 function arrivalDay(departureDay: number, departAt: number, time: ClockTime, pier: TimetablePier): number {
-  const shownAtDeparture = departAt + tzOffset(pier.timeZone, new Date(departAt)) * MINUTE;
+  const shownAtDeparture = departAt + offsetIn(pier.timeZone, departAt) * MINUTE;
   const days = [departureDay - 1, departureDay, departureDay + 1];
   return days.find((day) => day * DAY + time.seconds * 1000 >= shownAtDeparture) ?? departureDay + 2;
 }
