@@ -56,6 +56,22 @@ CREATE TABLE "audit_log" (
 	"facts" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "scans" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"code" text,
+	"ticket_id" uuid,
+	"stop" integer,
+	"verdict" text NOT NULL,
+	"boarded" boolean NOT NULL,
+	"reason" text,
+	"scanned_by" uuid NOT NULL,
+	"scanned_at" timestamptz NOT NULL,
+	"received_at" timestamptz NOT NULL,
+	"undone_at" timestamptz,
+	"undone_by" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "bookings" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid,
@@ -360,6 +376,8 @@ CREATE TABLE "bank_refunds" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_scanned_by_users_id_fk" FOREIGN KEY ("scanned_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -384,6 +402,7 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE UNIQUE INDEX "attention_items_kind_subject_id_index" ON "attention_items" USING btree ("kind","subject_id") WHERE settled_at is null;--> statement-breakpoint
 CREATE INDEX "attention_items_carrier_id_created_at_index" ON "attention_items" USING btree ("carrier_id","created_at");--> statement-breakpoint
 CREATE INDEX "audit_log_carrier_id_id_index" ON "audit_log" USING btree ("carrier_id","id");--> statement-breakpoint
+CREATE INDEX "scans_trip_id_ticket_id_index" ON "scans" USING btree ("trip_id","ticket_id");--> statement-breakpoint
 CREATE INDEX "bookings_user_id_id_index" ON "bookings" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "bookings_trip_id_index" ON "bookings" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "live_holds_of_user" ON "bookings" USING btree ("user_id") WHERE status = 'held';--> statement-breakpoint

@@ -1,6 +1,7 @@
 import type { Feature } from '../infra/feature.ts';
 import { accountsFeature } from './accounts/index.ts';
 import { actionsFeature } from './actions/index.ts';
+import { boardingFeature } from './boarding/index.ts';
 import { bookingPayable, bookingsFeature } from './bookings/index.ts';
 import { documentsFeature } from './documents/index.ts';
 import { importsFeature } from './imports/index.ts';
@@ -15,6 +16,7 @@ import { tripsFeature } from './trips/index.ts';
 export const allFeatures: readonly Feature[] = [
   accountsFeature,
   actionsFeature,
+  boardingFeature,
   bookingsFeature,
   documentsFeature,
   messagesFeature,
