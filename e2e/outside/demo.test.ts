@@ -100,16 +100,29 @@ test("the night ship has cabins, and yesterday's is still on sale further down",
   expect(places.items).toContainEqual({ placeId: '101-4', kind: 'cabin', cabinId: '101', state: 'free' });
 });
 
-test('the bank confirms and refunds by itself, under the return rule', async () => {
-  const buyer = await signedIn(origin);
+test('the bank confirms and refunds by itself, under the return rule, and both are mailed', async () => {
+  const buyer = await signedIn(origin, '+79001112233');
   const { bookingId } = await checkOut(buyer, await toGorodets('2027-06-03'));
   const booking = () => buyer(`GET /api/bookings/${bookingId}`);
   await expect.poll(booking).toMatchObject({ status: 'paid', total: 55_000, payments: [{ status: 'succeeded' }] });
+  const mail = async () => (await guest('GET /demo/mail')).items.filter(({ to }) => to === '79001112233@example.com');
+  await expect.poll(mail).toHaveLength(1);
 
   const path = `/api/tickets/${(await booking()).tickets[0].id}/return`;
   expect(await buyer(`GET ${path}`)).toMatchObject({ refund: 49_500, refundPct: 90 });
   await buyer(`POST ${path}`, { clientId: randomUUID(), refund: 49_500 });
   await expect.poll(booking).toMatchObject({ status: 'refunded', payments: [{ refundedAmount: 49_500 }] });
+
+  await expect.poll(mail).toMatchObject([
+    { subject: expect.any(String), text: expect.stringMatching(/550\s₽/) },
+    { subject: expect.any(String), text: expect.stringMatching(/495\s₽/) },
+  ]);
+  const [receipt] = await mail();
+  const page = await fetch(origin + receipt.htmlUrl);
+  expect(page.headers.get('content-security-policy')).toContain('sandbox');
+  expect(await page.text()).toContain('src="data:image/png;base64,');
+  const pdf = receipt.attachments.find(({ contentType }) => contentType === 'application/pdf');
+  expect(await (await fetch(origin + pdf.url)).text()).toMatch(/^%PDF/);
 });
 
 test('with auto off a payment waits, and is settled before the reply', async () => {

@@ -45,7 +45,7 @@ const TARGETS = {
     label: 'the back office',
     inputs: ['apps/office/**'],
     output: 'apps/office/dist/index.html',
-    build: () => runCommand(['npm', 'run', 'build', '-w', 'apps/office', '--if-present']),
+    build: () => runCommand(['npm', 'run', 'build', '-w', 'apps/office']),
   },
 } satisfies Record<string, Target>;
 
