@@ -28,6 +28,7 @@ export interface Demo {
   dataFolder: string;
   accounts: DemoAccounts;
   output(): string;
+  pid(): number | undefined;
   now(): Promise<number>;
   advance(seconds: number): Promise<number>;
   /** Oldest first. */
@@ -109,6 +110,7 @@ export async function startDemo(options: DemoOptions = {}): Promise<Demo> {
     dataFolder,
     accounts: await call('GET', '/demo/accounts'),
     output: () => command.output(),
+    pid: () => command.pid,
     now: () => advance(0),
     advance,
     mail: async () => (await call<{ items: DemoMail[] }>('GET', '/demo/mail')).items,
