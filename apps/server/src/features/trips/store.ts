@@ -10,7 +10,7 @@ import {
   type Stop,
   stopAt,
 } from '@river-ferry/domain/trip';
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Db } from '../../infra/database/database.ts';
 import { insertInto, prepared, type Slots } from '../../infra/database/prepared.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
@@ -32,6 +32,7 @@ export type TripChanges = Partial<Omit<Trip, 'id' | 'kind' | 'carrierId' | Deriv
 
 const ROWS_PER_INSERT = 500;
 const insertTrips = insertInto(trips);
+const overwriteTrips = insertInto(trips, trips.id);
 const insertDepartures = insertInto(departures);
 
 const selectTrip = (db: Db, slot: Slots<{ id: string }>) =>
@@ -85,14 +86,32 @@ export async function createTrips(tx: Tx, drafts: readonly NewTrip[]): Promise<s
 
 /** Saves a locked trip. A change that can touch a hold or a ticket goes through `changeTrip` in bookings. */
 export async function saveTrip(tx: Tx, before: Trip, changes: TripChanges): Promise<Trip> {
-  const written = { ...changes, ...span(changes.stops ?? before.stops), version: before.version + 1 };
+  const written = withDerived(before, changes);
   const trip = { ...before, ...written };
   await tx.db.update(trips).set(written).where(eq(trips.id, trip.id));
-  await tx.db.delete(departures).where(eq(departures.tripId, trip.id));
-  await indexForSearch(tx, [trip]);
-  announcePlaces(tx, trip.id);
-  tx.publish(topic('trip_crew', trip.id), changed('trip', trip.id));
+  await followSave(tx, [trip]);
   return trip;
+}
+
+/** `saveTrip` for hundreds of locked trips at once. It writes whole rows, so each `before` must be current. */
+export async function saveTrips(tx: Tx, edits: readonly { before: Trip; changes: TripChanges }[]): Promise<void> {
+  const saved = edits.map(({ before, changes }) => ({ ...before, ...withDerived(before, changes) }));
+  await overwriteTrips(tx, saved);
+  await followSave(tx, saved);
+}
+
+function withDerived(before: Trip, changes: TripChanges): TripChanges & Pick<Trip, Derived> {
+  return { ...changes, ...span(changes.stops ?? before.stops), version: before.version + 1 };
+}
+
+async function followSave(tx: Tx, saved: readonly Trip[]): Promise<void> {
+  const ids = saved.map(({ id }) => id);
+  await tx.db.delete(departures).where(inArray(departures.tripId, ids));
+  await indexForSearch(tx, saved);
+  for (const id of ids) {
+    announcePlaces(tx, id);
+    tx.publish(topic('trip_crew', id), changed('trip', id));
+  }
 }
 
 export function announcePlaces(tx: Tx, tripId: string): void {

@@ -1,6 +1,6 @@
 import { type Column, getTableColumns, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import type { PgTable } from 'drizzle-orm/pg-core';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from './database.ts';
 
 export type Slots<Values> = { [Name in keyof Values]-?: Placeholder<Name & string, Values[Name]> };
@@ -38,15 +38,24 @@ function columnsOf(table: PgTable): { key: string; name: string; column: Column;
   }));
 }
 
-/** Inserts any number of rows through one prepared statement. Only constant column defaults are applied. */
-export function insertInto<Table extends PgTable>(table: Table): Statement<readonly Table['$inferInsert'][], unknown> {
+/**
+ * Inserts any number of rows through one prepared statement. Only constant column defaults are applied.
+ * Given a unique column, it writes over the rows that already have that value.
+ */
+export function insertInto<Table extends PgTable>(
+  table: Table,
+  overwriteBy?: PgColumn,
+): Statement<readonly Table['$inferInsert'][], unknown> {
   const columns = columnsOf(table);
   const names = sql.raw(columns.map(({ name }) => `"${name}"`).join(', '));
-  const insert = prepared((db, slot: Slots<{ rows: string }>) =>
-    db
-      .insert(table)
-      .select(sql`select ${names} from json_populate_recordset(null::${table}, ${slot.rows}::text::json)`),
-  );
+  const insert = prepared((db, slot: Slots<{ rows: string }>) => {
+    const query = db
+      .insert(table as PgTable)
+      .select(sql`select ${names} from json_populate_recordset(null::${table}, ${slot.rows}::text::json)`);
+    if (!overwriteBy) return query;
+    const set = Object.fromEntries(columns.map(({ key, name }) => [key, sql.raw(`excluded."${name}"`)]));
+    return query.onConflictDoUpdate({ target: overwriteBy, set });
+  });
   function encode(row: Record<string, unknown>): Record<string, unknown> {
     const encoded: Record<string, unknown> = {};
     for (const { key, name, column, isJson } of columns) {

@@ -6,7 +6,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Tx } from '../../../infra/scope.ts';
 import { changeTrip } from '../../bookings/index.ts';
 import { piers } from '../../piers/tables.ts';
-import { createTrips, type NewTrip, sailedBy, saveTrip, type TripChanges } from '../../trips/index.ts';
+import { createTrips, type NewTrip, sailedBy, saveTrips, type TripChanges } from '../../trips/index.ts';
 import { type Trip, trips } from '../../trips/tables.ts';
 import { createVessel } from '../../vessels/index.ts';
 import { type Vessel, vessels } from '../../vessels/tables.ts';
@@ -122,10 +122,14 @@ export async function applyPlan(tx: Tx, plan: Plan, { layout, removed, onProgres
     ),
   );
   await inBatches(changed, async (batch) => {
+    const unsold: { before: Trip; changes: TripChanges }[] = [];
     for (const entry of batch) {
-      const saved = known(entry.saved, 'the voyage that it changes');
-      await (entry.hasTickets ? changeTrip : saveTrip)(tx, saved, changesTo(entry, saved, vesselOf(entry)));
+      const before = known(entry.saved, 'the voyage that it changes');
+      const changes = changesTo(entry, before, vesselOf(entry));
+      if (entry.hasTickets) await changeTrip(tx, before, changes);
+      else unsold.push({ before, changes });
     }
+    await saveTrips(tx, unsold);
   });
   await inBatches(added, (batch) =>
     createTrips(
