@@ -64,8 +64,7 @@ export class Collection<Data, Row, Params> {
     this.#topics = resource.refreshOn ? (resource.topics?.(this.#scope) ?? [topic('user', userId)]) : [];
     this.#overlay = new Overlay(resource, this.#scope);
     this.#saved = new SavedRows(store, id, {
-      schema: resource.schema,
-      key: resource.key,
+      ...resource,
       expiresAt: (rows) =>
         resource.expiresAt?.(resource.fromRows(rows), params) ??
         (params === undefined ? null : now() + DEFAULT_LIFETIME),

@@ -92,8 +92,9 @@ export class Link {
       const { now: _, ...service } = await this.#probeApi(getReady);
       this.#settings.set(serviceSetting, service).catch(this.#ports.onError);
     } catch {
-      if (this.#isClosed) return;
-      if (this.#answers === answersBefore) this.#setOnline(false);
+      // A server that is still starting has answered, and so has one that took another request meanwhile.
+      if (this.#isClosed || this.#answers > answersBefore) return;
+      this.#setOnline(false);
       this.#reprobe.retry(() => void this.probe());
     }
   }
@@ -150,5 +151,5 @@ export class Link {
 
 /** A captive portal answers too, but without our header. */
 function isOurAnswer(response: HttpResponse): boolean {
-  return response.status < 500 && response.headers.get(SERVER_TIME_HEADER) !== null;
+  return response.headers.get(SERVER_TIME_HEADER) !== null;
 }

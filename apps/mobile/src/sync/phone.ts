@@ -12,7 +12,7 @@ import type { ReplyOf } from '@river-ferry/contract/route';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { Account } from './account.ts';
-import { Link } from './link.ts';
+import { Link, serviceSetting } from './link.ts';
 import type { Ports } from './ports.ts';
 import { bookingsResource } from './resources/bookings.ts';
 import { documentsResource } from './resources/documents.ts';
@@ -73,13 +73,17 @@ export class Phone {
   async verifyCode(phone: string, code: string, language?: Language): Promise<User> {
     const { token, user } = await this.link.api(null)(verifyCode, { body: { phone, code, language } });
     await this.signIn(token, user);
+    if (this.settings.get(serviceSetting) === null) void this.link.probe();
     return user;
   }
 
   /** The order of the steps means that a crash between any two never pairs one user's token with another's data. */
   signIn(token: string, user: User): Promise<void> {
     return this.#switching.runExclusive(async () => {
-      await this.#leave(this.settings.get(ownerSetting) === user.id, async () => {
+      // A server that was set up afresh may give a new account an old id.
+      const { createdAt } = this.#account.open(userResource).view().data ?? user;
+      const isSameUser = this.settings.get(ownerSetting) === user.id && createdAt === user.createdAt;
+      await this.#leave(isSameUser, async () => {
         await this.settings.set(ownerSetting, user.id);
         await this.ports.secrets.set(TOKEN, token);
         await this.#enter(user.id, token, user);

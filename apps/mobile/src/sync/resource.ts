@@ -24,6 +24,8 @@ interface Definition<Data, Row, Params, A extends Action> {
   name: string;
   /** Parses a saved row. A row with a numeric `version` is never replaced by one with a lower. */
   schema: z.ZodType<Row>;
+  /** For rows whose version can start over. Then only the order of the requests decides. */
+  ignoresVersions?: boolean;
   /** Everything that the server lists: a saved row that is left out is removed. So is all, after a 403 or 404. */
   fetch(context: FetchContext<Data, Params>): Promise<Data>;
   /** The `what` of the `changed` events that make it stale. It is polled while its topics aren't live. */

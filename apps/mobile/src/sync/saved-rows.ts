@@ -20,6 +20,7 @@ export interface Fetched<Row> {
 
 interface Shape<Row> {
   schema: z.ZodType<Row>;
+  ignoresVersions?: boolean;
   key(row: Row): string;
   expiresAt(rows: Row[]): Instant | null;
 }
@@ -84,7 +85,7 @@ export class SavedRows<Row> {
       for (const key of removed) byKey.delete(key);
       for (const [key, row] of listed) {
         const saved = byKey.get(key);
-        const ahead = versionOf(row) - versionOf(saved);
+        const ahead = this.#shape.ignoresVersions ? 0 : versionOf(row) - versionOf(saved);
         if (row === saved || ahead < 0 || !(ahead > 0 || isNews(key))) continue;
         const json = JSON.stringify(row);
         if (saved !== undefined && json === this.#json.get(key)) continue;

@@ -5,6 +5,8 @@ import { compareText, defineList } from '../resource.ts';
 export const documentsResource = defineList({
   name: 'documents',
   schema: SavedDocument,
+  // Deleted on one phone while edited on another, a document comes back at version 1.
+  ignoresVersions: true,
   key: (document) => document.id,
   compare: (a, b) => compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id),
   fetch: async ({ api }) => (await api(listDocuments)).items,

@@ -1,28 +1,18 @@
 import { MAX_FRAME_BYTES, SOCKET_PATH } from '@river-ferry/contract/realtime';
 import { WebSocketServer } from 'ws';
-import type { App, Feature } from '../../infra/feature.ts';
-import { createGateway, type Gateway } from './gateway.ts';
+import type { Feature } from '../../infra/feature.ts';
+import { createGateway } from './gateway.ts';
 import type { ReportHandler } from './reports.ts';
 
-export type { Wire } from './connection.ts';
-export type { Gateway } from './gateway.ts';
 export { handleReport, type ReportHandler } from './reports.ts';
-
-const gateways = new WeakMap<App, Gateway>();
-
-/** The way in for a client in the same process, which needs no port. */
-export function gatewayOf(app: App): Gateway {
-  const gateway = gateways.get(app);
-  if (!gateway) throw new Error('This server has no realtime feature');
-  return gateway;
-}
 
 /** The socket. It takes upgrades from the HTTP server directly, so that an open socket keeps no request alive. */
 export function realtimeFeature(reports: readonly ReportHandler[]): Feature {
   return {
     mount(server, app) {
       const gateway = createGateway(app, reports);
-      gateways.set(app, gateway);
+      // The way in for a client in the same process, such as a simulated phone.
+      server.decorate('gateway', gateway);
       const sockets = new WebSocketServer({ noServer: true, path: SOCKET_PATH, maxPayload: MAX_FRAME_BYTES });
 
       server.server.on('upgrade', (request, stream, head) => {

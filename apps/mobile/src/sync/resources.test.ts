@@ -1,0 +1,195 @@
+import { returnTicket } from '@river-ferry/contract/bookings';
+import { deleteDocument, saveDocument } from '@river-ferry/contract/documents';
+import { commonRefusals } from '@river-ferry/contract/refusal';
+import { DAY, HOUR, MINUTE, SECOND } from '@river-ferry/domain/time';
+import { expect, test } from 'vitest';
+import { z } from 'zod';
+import { act, addPerson, addPier, addVoyage, buy, createWorld, hold } from '../../../server/src/testing/index.ts';
+import { defineList } from './resource.ts';
+import { bookingsResource } from './resources/bookings.ts';
+import { documentsResource } from './resources/documents.ts';
+import { newsResource } from './resources/news.ts';
+import { piersResource } from './resources/piers.ts';
+import { createFleet } from './testing/index.ts';
+
+async function setUp(options = {}) {
+  const world = await createWorld();
+  const fleet = createFleet(world);
+  const person = await addPerson(world);
+  const phone = await fleet.addPhone(person, options);
+  const bookings = () => phone.account.open(bookingsResource);
+  return { world, fleet, person, phone, bookings };
+}
+
+const listOfNumbers = (options) =>
+  defineList({
+    name: 'numbers',
+    schema: z.object({ n: z.int() }),
+    key: ({ n }) => String(n),
+    compare: (a, b) => a.n - b.n,
+    fetch: async () => Array.from({ length: 1200 }, (_, n) => ({ n })),
+    ...options,
+  });
+
+const savedRows = async ({ disk }, name) =>
+  (await disk.query('select count(*) from rows where collection like ?', [`${name}%`]))[0][0];
+
+test('tickets are stored as soon as they are paid, with no screen open', async () => {
+  const { world, fleet, person, phone } = await setUp();
+  const { tickets } = await buy(world, person, await addVoyage(world), { travellers: 3 });
+  await fleet.settle();
+  phone.setSignal('down');
+  await phone.restart();
+  const { data, status, updatedAt } = await phone.show(bookingsResource);
+  expect(data[0].tickets).toEqual(tickets);
+  expect({ status, updatedAt }).toEqual({ status: 'ready', updatedAt: world.clock.now() });
+});
+
+test('a lower version never replaces a saved row', async () => {
+  const { world, fleet, person, bookings } = await setUp();
+  const held = await hold(world, person, await addVoyage(world));
+  await bookings().save({ ...held, status: 'paid', version: held.version + 1 });
+  await bookings().save(held);
+  await bookings().refresh();
+  await fleet.settle();
+  expect(bookings().view().data).toMatchObject([{ status: 'paid' }]);
+});
+
+test("a slow list doesn't remove a booking that was saved while it travelled", async () => {
+  const { world, fleet, person, phone, bookings } = await setUp({ blocksSockets: true });
+  phone.network.spoilNext('/api/bookings', { delayReply: 2 * SECOND });
+  void bookings().refresh();
+  await fleet.settle();
+  await bookings().save(await buy(world, person, await addVoyage(world)));
+  await fleet.pass(3 * SECOND);
+  expect(bookings().view().data).toHaveLength(1);
+});
+
+test('a refresh removes what the server no longer lists', async () => {
+  const { world, fleet, person, phone } = await setUp();
+  const id = world.random.uuid();
+  await act(world, person, saveDocument, { id, type: 'other', number: '1', fullName: 'Test', birthDate: '1990-01-01' });
+  await fleet.settle();
+  expect(await savedRows(phone, 'documents')).toBe(1);
+  await act(world, person, deleteDocument, { id });
+  await fleet.settle();
+  expect(await savedRows(phone, 'documents')).toBe(0);
+  expect(await phone.show(documentsResource)).toMatchObject({ data: [], status: 'ready' });
+});
+
+test('a lapsed hold stays while its screen is open, and a booking of someone else is not found', async () => {
+  const { world, fleet, person, bookings } = await setUp();
+  const voyage = await addVoyage(world);
+  const { id } = await hold(world, person, voyage);
+  const release = bookings().hold(id);
+  await fleet.settle();
+  world.clock.advance(16 * MINUTE);
+  await bookings().refresh();
+  await fleet.settle();
+  expect(bookings().rowView(id).data.status).toBe('expired');
+  release();
+  await bookings().refresh();
+  expect(bookings().view().data).toEqual([]);
+
+  const foreign = await hold(world, await addPerson(world), voyage);
+  bookings().hold(foreign.id);
+  await fleet.settle();
+  expect(bookings().rowView(foreign.id)).toMatchObject({ data: null, status: 'failed', error: { code: 'not_found' } });
+});
+
+test('a long history is fetched whole once; later refreshes stop at what is settled', async () => {
+  const { world, fleet, person, phone, bookings } = await setUp({ blocksSockets: true });
+  phone.kill();
+  const past = await addVoyage(world, { seats: 120 });
+  for (let count = 0; count < 115; count++) await buy(world, person, past);
+  world.clock.advance(10 * DAY);
+  const upcoming = await buy(world, person, await addVoyage(world));
+  await phone.restart();
+  await fleet.settle();
+  expect(bookings().view().data).toHaveLength(116);
+
+  const [{ id }] = upcoming.tickets;
+  await person.api(returnTicket, { params: { id }, body: { clientId: world.random.uuid(), refund: 49_500 } });
+  phone.network.requests.length = 0;
+  await fleet.pass(15 * SECOND);
+  expect(phone.network.requests.filter(({ url }) => url.startsWith('/api/bookings'))).toHaveLength(1);
+  expect(bookings().view().data).toHaveLength(116);
+  expect(bookings().view().data[0].status).toBe('refunded');
+});
+
+test('the bundled piers show until the first refresh', async () => {
+  const { world, fleet, person } = await setUp();
+  const pier = await addPier(world);
+  const phone = await fleet.addPhone();
+  phone.setSignal('down');
+  await phone.signIn(person);
+  await fleet.settle();
+  expect((await phone.show(piersResource)).data).toHaveLength(17);
+  expect((await phone.show(newsResource)).status).toBe('offline');
+  phone.setSignal('up');
+  await fleet.settle();
+  expect((await phone.show(piersResource)).data).toMatchObject([{ id: pier.id }]);
+  expect((await phone.show(newsResource)).status).toBe('ready');
+});
+
+test('a damaged row is left out, and fetched again', async () => {
+  const { world, fleet, person, phone } = await setUp();
+  const voyage = await addVoyage(world);
+  const [damaged] = [await buy(world, person, voyage), await buy(world, person, voyage)];
+  await fleet.settle();
+  phone.setSignal('down');
+  await phone.disk.query('update rows set json = substr(json, 1, 50) where key = ?', [damaged.id]);
+  await phone.restart();
+  expect((await phone.show(bookingsResource)).data).toHaveLength(1);
+  phone.setSignal('up');
+  await fleet.pass(SECOND);
+  expect((await phone.show(bookingsResource)).data).toHaveLength(2);
+});
+
+test('a collection leaves the phone at its time, with no signal and no screen', async () => {
+  const { world, fleet, phone } = await setUp();
+  const start = world.clock.now();
+  const numbers = listOfNumbers({ expiresAt: (_, hours) => start + hours * HOUR });
+  await Promise.all([phone.show(numbers, 1), phone.show(numbers, 2)]);
+  await fleet.settle();
+  phone.setSignal('down');
+  expect(await savedRows(phone, 'numbers')).toBe(2400);
+
+  await fleet.settle();
+  world.clock.advance(HOUR);
+  await fleet.settle();
+  expect(await phone.show(numbers, 1)).toMatchObject({ data: [], status: 'offline' });
+  phone.kill();
+  world.clock.advance(HOUR);
+  await phone.restart();
+  expect(await savedRows(phone, 'numbers')).toBe(0);
+});
+
+test('a collection leaves the phone when access to it ends', async () => {
+  const { fleet, phone } = await setUp();
+  const answers = [async () => [{ n: 1 }], () => Promise.reject(commonRefusals.not_found({ what: 'trip' }))];
+  const numbers = listOfNumbers({ fetch: () => answers.shift()() });
+  await phone.show(numbers);
+  await fleet.settle();
+  expect(await savedRows(phone, 'numbers')).toBe(1);
+  await phone.account.open(numbers).refresh();
+  expect(await savedRows(phone, 'numbers')).toBe(0);
+  expect(await phone.show(numbers)).toMatchObject({ data: [], status: 'failed' });
+});
+
+test('a large list is written in a few statements, and an unchanged one keeps its identity', async () => {
+  const { phone } = await setUp();
+  const numbers = phone.account.open(listOfNumbers({}));
+  await numbers.loaded;
+  const { query } = phone.disk;
+  const inserts = [];
+  phone.disk.query = (sql, params) => {
+    if (sql.startsWith('insert into "rows"')) inserts.push(sql);
+    return query(sql, params);
+  };
+  await numbers.refresh();
+  const { data } = numbers.view();
+  await numbers.refresh();
+  expect(inserts).toHaveLength(3);
+  expect(numbers.view().data).toBe(data);
+});
