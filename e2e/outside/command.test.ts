@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, readdirSync, symlinkSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
 import pg from 'pg';
@@ -77,7 +78,15 @@ test('a data folder has one holder, and keeps its tickets, bank and clock throug
     tickets: [{ status: 'valid' }],
   });
   expect((await search(again, 'Казань', 'Самара', '2030-06-03')).items).toHaveLength(1);
-  expect(await second.stop('SIGINT')).toBe(0);
+
+  // A request under way when Ctrl-C comes is still answered.
+  const headers = { 'content-type': 'application/json', expect: '100-continue' };
+  const slow = request(`${second.origin}/demo/clock`, { method: 'POST', headers });
+  await once(slow, 'continue');
+  const exited = second.stop('SIGINT');
+  await expect.poll(() => fetch(`${second.origin}/api/ready`).catch(() => 'closed')).toBe('closed');
+  const [reply] = await once(slow.end('{"advanceSeconds": 1}'), 'response');
+  expect([reply.statusCode, await exited]).toEqual([200, 0]);
 });
 
 test('--empty seeds only the administrator, in a temporary folder that goes with the demo', async () => {

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { WebSocket } from 'ws';
+import { signIn } from '../support/account.ts';
 import { startDemo } from '../support/demo.ts';
 import { callerAt, checkOut, departureTimes, search, signedIn } from './support.ts';
 
@@ -27,6 +30,17 @@ test('each of the three origins serves the API, which takes a token everywhere b
     }
   }
   await expect(guest('GET /demo/nothing')).rejects.toMatchObject({ status: 404, code: 'not_found' });
+});
+
+test('each of the three origins serves the WebSocket', async () => {
+  const { token } = await signIn(demo);
+  for (const url of Object.values(demo.urls)) {
+    const socket = new WebSocket(`${url}/api/socket`);
+    await once(socket, 'open');
+    socket.send(JSON.stringify({ type: 'hello', token }));
+    expect(JSON.parse((await once(socket, 'message'))[0])).toMatchObject({ type: 'ready' });
+    socket.close();
+  }
 });
 
 test('it listens on loopback only', async () => {

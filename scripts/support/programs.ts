@@ -9,7 +9,8 @@ import which from 'which';
 export const isRoot = process.getuid?.() === 0;
 
 const OLDEST_POSTGRES = 15;
-const CONDA_POSTGRES = join(homedir(), '.cache', 'river-ferry', 'postgresql');
+// Under root the server runs as another user, who can't enter root's home.
+const CONDA_POSTGRES = join(isRoot ? '/var/cache' : join(homedir(), '.cache'), 'river-ferry', 'postgresql');
 
 /** A program that the tests need and npm cannot bring. */
 export interface Program {
@@ -56,6 +57,7 @@ export const postgresProgram: Program = {
     return server && dirname(server);
   },
   installers() {
+    if (process.env.POSTGRES_BIN) return [];
     const create = ['micromamba', 'create', '--yes', '--prefix', CONDA_POSTGRES, '-c', 'conda-forge', 'postgresql'];
     return [...withApt('postgresql'), ...(onPath('micromamba') ? [[create]] : [])];
   },
@@ -76,6 +78,7 @@ export const chromiumProgram: Program = {
     return browsers.find((path) => path && existsSync(path));
   },
   installers() {
+    if (process.env.CHROMIUM_BIN) return [];
     return [...withApt('chromium'), [['npx', 'playwright', 'install', '--no-shell', 'chromium']]];
   },
 };

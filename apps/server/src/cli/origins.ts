@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import { createServer, type Server, type ServerResponse } from 'node:http';
 import { InvalidArgumentError } from 'commander';
 import { StartError } from '../infra/settings.ts';
 
@@ -19,8 +19,8 @@ export function parseFirstPort(text: string): number {
 export interface Origins {
   /** From now on requests and WebSockets go to `target`, which itself listens nowhere. */
   open(target: Server): void;
-  /** Takes no more connections. Requests under way go on. */
-  close(): void;
+  /** Takes no more connections, and waits for the requests under way. WebSockets are the target's to close. */
+  close(): Promise<void>;
 }
 
 // Longer than a proxy's or a browser's idle time, so that it is never the server that hangs up on a request.
@@ -39,9 +39,11 @@ function explain(error: NodeJS.ErrnoException, host: string, port: number, first
 export async function claimOrigins(host: string, firstPort: number): Promise<Origins> {
   let target: Server | undefined;
   const listeners: Server[] = [];
+  const underWay = new Set<ServerResponse>();
 
   function createListener(): Server {
     return createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) => {
+      underWay.add(response.once('close', () => underWay.delete(response)));
       if (target) return void target.emit('request', request, response);
       response.writeHead(503, { 'content-type': 'application/json', 'retry-after': '1' });
       response.end(JSON.stringify({ code: 'starting', message: 'The server is starting.' }));
@@ -69,8 +71,9 @@ export async function claimOrigins(host: string, firstPort: number): Promise<Ori
     open(server) {
       target = server;
     },
-    close() {
+    async close() {
       for (const listener of listeners) listener.close();
+      await Promise.allSettled([...underWay].map((response) => once(response, 'close')));
     },
   };
 }

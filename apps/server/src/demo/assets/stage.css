@@ -119,7 +119,7 @@ li {
 
   & a {
     display: inline-block;
-    padding: 2px 0;
+    min-height: 24px;
   }
 }
 
