@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BoardingReminders, Notices } from '../../../features/notifications/index.ts';
+import { ResumePayment } from '../../../features/payment/index.ts';
 
 // A screen opened by a link still has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -12,6 +13,7 @@ export default function SignedIn(): ReactElement {
       <Stack screenOptions={{ headerShown: false }} />
       <Notices app="passenger" />
       <BoardingReminders />
+      <ResumePayment />
     </>
   );
 }

@@ -1,0 +1,153 @@
+import { type Booking, payBooking, releaseHold } from '@river-ferry/contract/bookings';
+import { hasTickets } from '@river-ferry/domain/booking';
+import { MINUTE, SECOND } from '@river-ferry/domain/time';
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import Timer from 'lucide-react-native/icons/timer';
+import { type ReactElement, useEffect, useState } from 'react';
+import { bookingsResource, useApi, useCountdown, useIsOnline, useNow, useRow, useSaveRow } from '../../data/index.ts';
+import { useErrorText, useFormat } from '../../i18n/index.ts';
+import {
+  Button,
+  Card,
+  ConfirmDialog,
+  Divider,
+  FieldError,
+  Icon,
+  LoadingState,
+  Row,
+  radius,
+  Screen,
+  space,
+  Text,
+  tones,
+  useTheme,
+} from '../../ui/index.ts';
+import { PaymentScreen, PriceLines } from '../payment/index.ts';
+import { BookingNotHere, ReturnRuleCard, TripNotice, TripSummary, useTicketWords } from '../ticket/index.ts';
+import { HoldEnded } from './hold-ended.tsx';
+import { isHeldAt } from './own-holds.ts';
+import { useTexts } from './texts.ts';
+import { useCheckout } from './use-checkout.ts';
+
+const RUNNING_OUT = 2 * MINUTE;
+
+function Countdown({ heldUntil }: { heldUntil: string }): ReactElement {
+  const t = useTexts();
+  const format = useFormat();
+  const { colors } = useTheme();
+  const left = useCountdown(Date.parse(heldUntil)) * SECOND;
+  const { ink, ground } = tones[left > RUNNING_OUT ? 'info' : 'warn'];
+  return (
+    <Row role="timer" style={{ padding: space.md, borderRadius: radius.control, backgroundColor: colors[ground] }}>
+      <Icon icon={Timer} color={ink} size={20} />
+      <Text variant="label" color={ink} style={{ flex: 1 }}>
+        {t('heldFor')}
+      </Text>
+      <Text variant="heading" color={ink} tabular>
+        {format.countdown(left)}
+      </Text>
+    </Row>
+  );
+}
+
+function Bill({ booking: { trip, lines, total } }: { booking: Booking }): ReactElement {
+  const t = useTexts();
+  const words = useTicketWords();
+  const priced = lines.map((line, index) => {
+    const supplement = line.supplement > 0 && t('withSupplement', { amount: line.supplement });
+    return {
+      key: String(index),
+      label: line.fullName ?? t('passenger', { number: index + 1 }),
+      detail: [words.fare(line.fareType), words.placeOf(line), supplement].filter(Boolean).join(' · '),
+      amount: line.fare,
+    };
+  });
+  return (
+    <Card>
+      <TripSummary trip={trip} />
+      <Divider />
+      <PriceLines lines={priced} total={total} />
+    </Card>
+  );
+}
+
+function Release({ id }: { id: string }): ReactElement {
+  const t = useTexts();
+  const errorText = useErrorText();
+  const api = useApi();
+  const isOnline = useIsOnline();
+  const [clientId, setClientId] = useState<string | null>(null);
+  const release = useMutation({
+    mutationFn: (body: { clientId: string }) => api(releaseHold, { params: { id }, body }),
+    onSuccess: useSaveRow(bookingsResource),
+  });
+  return (
+    <>
+      <Button label={t('release')} variant="plain" disabled={!isOnline} onPress={() => setClientId(randomUUID())} />
+      {clientId && (
+        <ConfirmDialog
+          visible
+          destructive
+          title={t('releaseTitle')}
+          message={t('releaseMessage')}
+          confirmLabel={t('release')}
+          cancelLabel={t('keepHold')}
+          busy={release.isPending}
+          onConfirm={() => release.mutate({ clientId })}
+          onCancel={() => setClientId(null)}
+        >
+          {release.isError && <FieldError>{errorText(release.error)}</FieldError>}
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}
+
+/** Swaps the whole checkout for the ticket, so that going back from it leads home. */
+function Paid({ id }: { id: string }): ReactElement {
+  const t = useTexts();
+  const checkout = useCheckout();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    if (router.canDismiss()) router.dismissAll();
+    router.push(`/booking/${id}`);
+    checkout.send({ type: 'paid', bookingId: id });
+  }, [checkout, id, isFocused]);
+  return (
+    <Screen title={t('paymentTitle')}>
+      <LoadingState cards={1} />
+    </Screen>
+  );
+}
+
+/** Pays for a voyage or a shared ride. */
+export function BookingPayScreen(): ReactElement {
+  const t = useTexts();
+  const api = useApi();
+  const now = useNow();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const row = useRow(bookingsResource, id);
+  const booking = row.data;
+  if (!booking) return <BookingNotHere title={t('paymentTitle')} row={row} />;
+  if (hasTickets(booking.status)) return <Paid id={id} />;
+  if (!isHeldAt(booking, now)) return <HoldEnded booking={booking} refresh={row.refresh} />;
+  return (
+    <PaymentScreen
+      key={id}
+      path={`/booking/${id}/pay`}
+      amount={booking.total}
+      payments={booking.payments}
+      start={(body) => api(payBooking, { params: { id }, body })}
+      refresh={row.refresh}
+      notice={<Countdown heldUntil={booking.heldUntil} />}
+    >
+      <TripNotice trip={booking.trip} />
+      <Bill booking={booking} />
+      <ReturnRuleCard rule={booking.returnRule} />
+      <Release id={id} />
+    </PaymentScreen>
+  );
+}

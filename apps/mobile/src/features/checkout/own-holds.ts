@@ -1,0 +1,29 @@
+import type { Booking } from '@river-ferry/contract/bookings';
+import { bookingStatusAt, MAX_LIVE_HOLDS } from '@river-ferry/domain/booking';
+import type { Instant } from '@river-ferry/domain/time';
+import type { Sailing } from './draft.ts';
+
+export function isHeldAt({ status, heldUntil }: Booking, now: Instant): boolean {
+  return bookingStatusAt({ status, heldUntil: Date.parse(heldUntil) }, now) === 'held';
+}
+
+export function isBeingPaid({ payments }: Booking): boolean {
+  return payments.some(({ status }) => status === 'pending');
+}
+
+export function holdOn(voyageId: string, holds: readonly Booking[]): Booking | undefined {
+  return holds.find((hold) => hold.voyageId === voyageId);
+}
+
+/**
+ * The own hold that a new one supersedes: the one on this voyage, or one for another sailing between the same piers,
+ * or the oldest if there is no room for more. A hold on another voyage is left alone while it is being paid for.
+ */
+export function holdToReplace({ voyageId, from, to }: Sailing, newestFirst: readonly Booking[]): Booking | undefined {
+  const idle = newestFirst.filter((hold) => !isBeingPaid(hold));
+  return (
+    holdOn(voyageId, newestFirst) ??
+    idle.find(({ trip }) => trip.from.pierId === from && trip.to.pierId === to) ??
+    (newestFirst.length >= MAX_LIVE_HOLDS ? idle.at(-1) : undefined)
+  );
+}

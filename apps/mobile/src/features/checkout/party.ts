@@ -1,0 +1,85 @@
+import type { Traveller } from '@river-ferry/contract/bookings';
+import { DocumentDetails, type SavedDocument } from '@river-ferry/contract/documents';
+import type { Voyage } from '@river-ferry/contract/trips';
+import { documentIdentity } from '@river-ferry/domain/documents';
+import { type FareType, type TravellerProblem, travellerProblem } from '@river-ferry/domain/fares';
+import { placesOf } from '@river-ferry/domain/layout';
+import type { Kopecks } from '@river-ferry/domain/money';
+import { normalizePhone } from '@river-ferry/domain/phone';
+import { wallClock } from '@river-ferry/domain/time';
+import type { DraftTraveller, Person } from './draft.ts';
+
+export type TravelsAs = FareType | 'lap';
+
+export interface CheckedPerson {
+  document: DocumentDetails | null;
+  problem: TravellerProblem | 'missing' | 'twice' | null;
+}
+
+export interface CheckedTraveller {
+  draft: DraftTraveller;
+  person: CheckedPerson;
+  lapChild: CheckedPerson | null;
+  hasBadPhone: boolean;
+  /** What to ask the server for; null while anything is wrong. */
+  request: Traveller | null;
+}
+
+export const identityOf = ({ type, number }: DocumentDetails): string => documentIdentity(type, number);
+
+export function problemWith(document: DocumentDetails, travelsAs: TravelsAs, voyage: Voyage): TravellerProblem | null {
+  return travellerProblem(travelsAs, document, wallClock(voyage.from.departAt).date, voyage.carrier);
+}
+
+/** Checks the travellers by the rules that the server will apply. */
+export function checkParty(
+  travellers: readonly DraftTraveller[],
+  saved: readonly SavedDocument[],
+  voyage: Voyage,
+): CheckedTraveller[] {
+  const seen = new Set<string>();
+  function check({ documentId, typed }: Person, travelsAs: TravelsAs): CheckedPerson {
+    const source = documentId ? saved.find(({ id }) => id === documentId) : typed;
+    const details = DocumentDetails.safeParse(
+      source && { ...source, citizenship: source.citizenship?.trim() || null },
+    ).data;
+    if (!details) return { document: null, problem: 'missing' };
+    const isRepeated = seen.has(identityOf(details));
+    seen.add(identityOf(details));
+    return { document: details, problem: isRepeated ? 'twice' : problemWith(details, travelsAs, voyage) };
+  }
+
+  // The carrier learns sex and citizenship only if it asks for them.
+  const told = ({ sex, citizenship, ...rest }: DocumentDetails): DocumentDetails =>
+    voyage.carrier.needsSexAndCitizenship ? { ...rest, sex, citizenship } : rest;
+
+  return travellers.map((draft) => {
+    const { fareType, placeId } = draft;
+    const person = check(draft.person, fareType);
+    const lapChild = draft.lapChild && fareType !== 'child' ? check(draft.lapChild, 'lap') : null;
+    const phone = draft.phone?.trim() ? normalizePhone(draft.phone) : undefined;
+    const lap = lapChild?.document ? { document: told(lapChild.document) } : undefined;
+    const isRight = person.problem === null && !lapChild?.problem && phone !== null;
+    const request =
+      isRight && person.document ? { fareType, placeId, document: told(person.document), phone, lapChild: lap } : null;
+    return { draft, person, lapChild, hasBadPhone: phone === null, request };
+  });
+}
+
+export interface PriceList {
+  /** With the place's supplement. A place that is left to the server counts as the cheapest there is. */
+  of(traveller: Pick<DraftTraveller, 'fareType' | 'placeId'>): Kopecks;
+  /** Whether a place that is left to the server could cost more than that. */
+  varies: boolean;
+}
+
+export function priceListOf({ layout, fares }: Voyage): PriceList {
+  const supplements = new Map<string | null, Kopecks>(
+    placesOf(layout).map((place) => [place.placeId, place.supplement]),
+  );
+  const least = Math.min(...supplements.values());
+  return {
+    of: ({ fareType, placeId }) => fares[fareType] + (supplements.get(placeId) ?? least),
+    varies: new Set(supplements.values()).size > 1,
+  };
+}

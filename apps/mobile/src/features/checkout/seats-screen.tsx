@@ -1,0 +1,160 @@
+import type { Booking } from '@river-ferry/contract/bookings';
+import { type PlaceState, tripRefusals, type Voyage } from '@river-ferry/contract/trips';
+import { sumOf } from '@river-ferry/domain/money';
+import { legsOverlap } from '@river-ferry/domain/trip';
+import { useSelector } from '@xstate/react';
+import { router, useIsFocused } from 'expo-router';
+import Timer from 'lucide-react-native/icons/timer';
+import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useErrorText, useFormat } from '../../i18n/index.ts';
+import { Banner, Button, goBack, Row, Screen, Segmented } from '../../ui/index.ts';
+import { placeIdsOn } from './deck-grid.ts';
+import { DeckPlan } from './deck-plan.tsx';
+import type { DraftTraveller, Sailing } from './draft.ts';
+import { holdOn, isBeingPaid } from './own-holds.ts';
+import { priceListOf } from './party.ts';
+import { PartyStrip } from './party-strip.tsx';
+import { Legend, type PlaceLook } from './place-mark.tsx';
+import { LostPlaces, StepNotReady, useSailingCaption, WithSailing } from './step-frame.tsx';
+import { useTexts } from './texts.ts';
+import { useCheckout, useOwnHolds, useVoyage } from './use-checkout.ts';
+import { usePlaces } from './use-places.ts';
+
+interface SeatsProps {
+  voyage: Voyage;
+  places: { items: PlaceState[]; freePlaces: number };
+  travellers: DraftTraveller[];
+}
+
+/** The places of an own hold that is about to be replaced are as good as free. */
+function ownPlaces(hold: Booking | undefined, { from, to }: Voyage): string[] {
+  const leg = { from: from.index, to: to.index };
+  return hold && legsOverlap(leg, { from: hold.trip.from.index, to: hold.trip.to.index }) ? hold.placeIds : [];
+}
+
+function Seats({ voyage, places, travellers }: SeatsProps): ReactElement {
+  const t = useTexts();
+  const format = useFormat();
+  const errorText = useErrorText();
+  const captionOf = useSailingCaption();
+  const checkout = useCheckout();
+  const isFocused = useIsFocused();
+  const hold = holdOn(voyage.id, useOwnHolds());
+  const own = ownPlaces(hold, voyage);
+  const states = useMemo(() => new Map(places.items.map(({ placeId, state }) => [placeId, state])), [places]);
+  const prices = useMemo(() => priceListOf(voyage), [voyage]);
+  const stateOf = (placeId: string): PlaceState['state'] =>
+    states.get(placeId) === 'held' && own.includes(placeId) ? 'free' : (states.get(placeId) ?? 'sold');
+  const chosen = travellers.flatMap(({ placeId }) => placeId ?? []);
+  const lookOf = (placeId: string): PlaceLook => (chosen.includes(placeId) ? 'chosen' : stateOf(placeId));
+
+  const lost = chosen.filter((placeId) => stateOf(placeId) !== 'free');
+  useEffect(() => {
+    if (isFocused && lost.length > 0) checkout.send({ type: 'placesLost', placeIds: lost });
+  });
+
+  const decks = voyage.layout.decks.map((deck, index) => ({ deck, value: String(index), placeIds: placeIdsOn(deck) }));
+  const freeOn = ({ placeIds }: (typeof decks)[number]): number =>
+    placeIds.filter((id) => stateOf(id) === 'free').length;
+  const [deckValue, setDeckValue] = useState(
+    () => (decks.find(({ placeIds }) => placeIds.includes(chosen[0] ?? '')) ?? decks.find(freeOn))?.value,
+  );
+  const shown = decks.find(({ value }) => value === deckValue) ?? decks[0];
+
+  const [markedKey, setMarkedKey] = useState<number>();
+  const active =
+    travellers.find(({ key }) => key === markedKey) ?? travellers.find(({ placeId }) => !placeId) ?? travellers.at(-1);
+  const activeKey = useRef(active?.key);
+  useEffect(() => {
+    activeKey.current = active?.key;
+  });
+  const onPress = useCallback(
+    (placeId: string) => {
+      const sitter = checkout.getSnapshot().context.travellers.find((traveller) => traveller.placeId === placeId);
+      const key = sitter?.key ?? activeKey.current;
+      if (key !== undefined) checkout.send({ type: 'edit', key, change: { placeId: sitter ? null : placeId } });
+      setMarkedKey(undefined);
+    },
+    [checkout],
+  );
+
+  function goOn(): void {
+    router.push('/checkout/travellers');
+  }
+
+  const free = places.freePlaces + own.length;
+  const footer =
+    free < travellers.length ? (
+      <>
+        <Banner tone="bad" title={errorText(tripRefusals.too_few_places({ wanted: travellers.length, free }))} />
+        <Button label={t('changeSearch')} onPress={() => goBack('/search')} />
+      </>
+    ) : (
+      <>
+        <LostPlaces />
+        <PartyStrip travellers={travellers} activeKey={active?.key} onActivate={setMarkedKey} />
+        <Row wrap align="stretch">
+          <Button
+            label={t('chooseForMe')}
+            variant={chosen.length > 0 ? 'secondary' : 'primary'}
+            style={styles.half}
+            onPress={() => {
+              checkout.send({ type: 'chooseForMe' });
+              goOn();
+            }}
+          />
+          <Button
+            label={
+              chosen.length > 0 ? `${t('continue')}\n${format.money(sumOf(travellers, prices.of))}` : t('continue')
+            }
+            disabled={chosen.length === 0}
+            style={styles.half}
+            onPress={goOn}
+          />
+        </Row>
+      </>
+    );
+
+  return (
+    <Screen title={t('seatsTitle', { count: travellers.length })} subtitle={captionOf(voyage)} footer={footer}>
+      {hold && (
+        <Banner
+          icon={Timer}
+          title={t('ownHold')}
+          message={t(isBeingPaid(hold) ? 'ownHoldPaying' : 'ownHoldHint')}
+          action={{ label: t('payForThem'), onPress: () => router.push(`/booking/${hold.id}/pay`) }}
+        />
+      )}
+      {decks.length > 1 && (
+        <Segmented
+          kind="tabs"
+          label={t('decks')}
+          value={shown?.value}
+          onChange={setDeckValue}
+          options={decks.map((each, index) => ({
+            value: each.value,
+            label: `${format.name(each.deck) || t('deck', { number: index + 1 })}\n${t('deckFree', { count: freeOn(each) })}`,
+          }))}
+        />
+      )}
+      <Legend />
+      {shown && <DeckPlan key={shown.value} deck={shown.deck} lookOf={lookOf} onPress={onPress} />}
+    </Screen>
+  );
+}
+
+function SeatsStep({ sailing }: { sailing: Sailing }): ReactElement {
+  const t = useTexts();
+  const voyage = useVoyage(sailing);
+  const places = usePlaces(sailing);
+  const travellers = useSelector(useCheckout(), ({ context }) => context.travellers);
+  if (voyage.data && places.data) return <Seats voyage={voyage.data} places={places.data} travellers={travellers} />;
+  return <StepNotReady title={t('seatsTitle', { count: travellers.length })} queries={[voyage, places]} />;
+}
+
+export function SeatsScreen(): ReactElement {
+  return <WithSailing step={SeatsStep} />;
+}
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: '40%', minHeight: 60 } });

@@ -1,0 +1,126 @@
+import { bookingRefusals } from '@river-ferry/contract/bookings';
+import { isRefusal } from '@river-ferry/contract/refusal';
+import type { Voyage } from '@river-ferry/contract/trips';
+import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
+import { sumOf } from '@river-ferry/domain/money';
+import { useSelector } from '@xstate/react';
+import { router, useIsFocused } from 'expo-router';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { documentsResource, useIsOnline, useResource } from '../../data/index.ts';
+import { useErrorText } from '../../i18n/index.ts';
+import { Banner, Button, FieldError, goBack, Screen, Text } from '../../ui/index.ts';
+import { Total } from '../payment/index.ts';
+import type { Sailing } from './draft.ts';
+import { checkParty, identityOf, priceListOf } from './party.ts';
+import { LostPlaces, StepNotReady, useSailingCaption, WithSailing } from './step-frame.tsx';
+import { useTexts } from './texts.ts';
+import { TravellerCard } from './traveller-card.tsx';
+import { useCheckout, useVoyage } from './use-checkout.ts';
+
+/** Every refusal about one traveller says who; only this one also names a booking. */
+const Objection = bookingRefusals.document_in_use.facts.partial({ bookingId: true });
+
+function Travellers({ sailing, voyage }: { sailing: Sailing; voyage: Voyage }): ReactElement {
+  const t = useTexts();
+  const errorText = useErrorText();
+  const captionOf = useSailingCaption();
+  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+  const checkout = useCheckout();
+  const state = useSelector(checkout, (snapshot) => snapshot);
+  const { travellers, error } = state.context;
+  const { data: saved } = useResource(documentsResource);
+  const [hasTried, setHasTried] = useState(false);
+
+  useEffect(() => {
+    if (!isFocused) return;
+    return checkout.on('held', ({ bookingId }) => router.push(`/booking/${bookingId}/pay`)).unsubscribe;
+  }, [checkout, isFocused]);
+
+  const party = checkParty(travellers, saved, voyage);
+  const inUse = party.flatMap(({ person, lapChild }) => [person, lapChild].flatMap((each) => each?.document ?? []));
+  const unused = saved.filter((document) => !inUse.map(identityOf).includes(identityOf(document)));
+  const unready = party.findIndex(({ request }) => request === null);
+  const prices = useMemo(() => priceListOf(voyage), [voyage]);
+  const total = sumOf(travellers, prices.of);
+  const mayCostMore = prices.varies && travellers.some(({ placeId }) => placeId === null);
+  const objection = isRefusal(error) ? Objection.safeParse(error.facts).data : undefined;
+
+  function submit(): void {
+    setHasTried(unready >= 0);
+    if (unready < 0)
+      checkout.send({ type: 'submit', sailing, travellers: party.flatMap(({ request }) => request ?? []) });
+  }
+
+  const footer = (
+    <>
+      <LostPlaces onChooseAgain={() => goBack('/checkout/seats')} />
+      {error !== null && isOnline && (
+        <Banner
+          tone="bad"
+          title={objection ? t('checkDetails', { number: objection.traveller + 1 }) : errorText(error)}
+          action={
+            objection?.bookingId
+              ? { label: t('openBooking'), onPress: () => router.push(`/booking/${objection.bookingId}`) }
+              : undefined
+          }
+        />
+      )}
+      {hasTried && unready >= 0 && <FieldError>{t('checkDetails', { number: unready + 1 })}</FieldError>}
+      {!isOnline && (
+        <Text role="status" variant="label" color="warn" align="center">
+          {t('holdOffline')}
+        </Text>
+      )}
+      <Total label={mayCostMore ? t('totalFrom') : undefined} amount={total} />
+      <Button
+        label={t(total === 0 && !mayCostMore ? 'getTickets' : 'toPayment')}
+        disabled={!isOnline}
+        busy={state.matches('holding')}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('travellersTitle')} subtitle={captionOf(voyage)} footer={footer}>
+      {party.map((traveller, index) => {
+        const { key } = traveller.draft;
+        return (
+          <TravellerCard
+            key={key}
+            voyage={voyage}
+            traveller={traveller}
+            number={index + 1}
+            price={prices.of(traveller.draft)}
+            unused={unused}
+            marksBlanks={hasTried}
+            refusal={objection?.traveller === index ? { ...objection, text: errorText(error) } : undefined}
+            onChange={(change) => checkout.send({ type: 'edit', key, change })}
+            onRemove={party.length > 1 ? () => checkout.send({ type: 'remove', key }) : undefined}
+          />
+        );
+      })}
+      {party.length < MAX_TRAVELLERS && (
+        <Button
+          label={t('addPassenger')}
+          icon={UserPlus}
+          variant="secondary"
+          onPress={() => checkout.send({ type: 'add' })}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function TravellersStep({ sailing }: { sailing: Sailing }): ReactElement {
+  const t = useTexts();
+  const voyage = useVoyage(sailing);
+  if (!voyage.data) return <StepNotReady title={t('travellersTitle')} queries={[voyage]} />;
+  return <Travellers sailing={sailing} voyage={voyage.data} />;
+}
+
+export function TravellersScreen(): ReactElement {
+  return <WithSailing step={TravellersStep} />;
+}

@@ -1,0 +1,141 @@
+import { type Booking, returnTicket, type Ticket } from '@river-ferry/contract/bookings';
+import { isRefusal } from '@river-ferry/contract/refusal';
+import type { Kopecks } from '@river-ferry/domain/money';
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
+import { bookingsResource, useApi, useIsOnline, useRow } from '../../data/index.ts';
+import { useErrorText } from '../../i18n/index.ts';
+import {
+  Banner,
+  Button,
+  Card,
+  Column,
+  ConfirmDialog,
+  Divider,
+  goBack,
+  Screen,
+  showToast,
+  Text,
+} from '../../ui/index.ts';
+import { PriceLines } from '../payment/index.ts';
+import { BookingNotHere, ReturnRuleCard, TripSummary } from './booking-parts.tsx';
+import { useTexts } from './texts.ts';
+import { useReturnQuote } from './use-return-quote.ts';
+import { useTicketWords } from './words.ts';
+
+interface Confirmation {
+  clientId: string;
+  /** The amount that the passenger saw. The server refuses any other. */
+  refund: Kopecks;
+}
+
+interface ReturnProps {
+  booking: Booking;
+  ticket: Ticket;
+  refresh: () => Promise<void>;
+}
+
+function Return({ booking, ticket, refresh }: ReturnProps): ReactElement {
+  const t = useTexts();
+  const words = useTicketWords();
+  const errorText = useErrorText();
+  const api = useApi();
+  const isOnline = useIsOnline();
+  const { refund, refundPct, obstacle } = useReturnQuote(booking, ticket);
+  const [firstShown] = useState(refund);
+  const [confirming, setConfirming] = useState<Confirmation | null>(null);
+  const request = useMutation({
+    mutationFn: (body: Confirmation) => api(returnTicket, { params: { id: ticket.id }, body }),
+    // Whatever the answer, or the lack of one, the booking tells what happened.
+    onSettled: () => refresh().then(() => setConfirming(null)),
+  });
+
+  const isReturned = ticket.status === 'refunded' || request.isSuccess;
+  useEffect(() => {
+    if (!isReturned) return;
+    showToast(useTexts.now('returned'));
+    goBack(`/booking/${booking.id}`);
+  }, [isReturned, booking.id]);
+
+  function askToConfirm(): void {
+    const unanswered = isRefusal(request.error) ? undefined : request.variables;
+    setConfirming(unanswered?.refund === refund ? unanswered : { clientId: randomUUID(), refund });
+  }
+
+  const hasChanged = obstacle === null && refund !== firstShown;
+  const isExplained = obstacle !== null || (hasChanged && isRefusal(request.error, 'refund_changed'));
+  const hindrance = obstacle ? t(obstacle) : isOnline ? null : t('returnOffline');
+  const lapChild = booking.tickets.find(({ lapOf }) => lapOf === ticket.id);
+  const lines = [
+    { key: 'paid', label: t('paid'), amount: ticket.fare },
+    ...(refund < ticket.fare ? [{ key: 'kept', label: t('kept'), amount: refund - ticket.fare }] : []),
+  ];
+  const footer = (
+    <>
+      {request.isError && !isExplained && <Banner tone="bad" title={errorText(request.error)} />}
+      {hindrance && (
+        <Text role="status" variant="label" color="warn" align="center">
+          {hindrance}
+        </Text>
+      )}
+      <Button
+        label={obstacle ? t('returnTicket') : t('returnFor', { refund })}
+        disabled={hindrance !== null}
+        onPress={askToConfirm}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('returnTitle')} footer={footer}>
+      {hasChanged && (
+        <Banner tone="warn" title={t('changed')} message={t('changedFrom', { before: firstShown, now: refund })} />
+      )}
+      <Card>
+        <TripSummary trip={booking.trip} />
+        <Divider />
+        <Column gap="none">
+          <Text variant="strong">{ticket.fullName ?? t('passenger')}</Text>
+          <Text variant="small" color="quiet">
+            {`${words.fare(ticket.fareType)} · ${words.placeOf(ticket)}`}
+          </Text>
+        </Column>
+      </Card>
+      {lapChild && <Banner title={t('withLapChild', { name: lapChild.fullName ?? '' })} />}
+      {obstacle === null && (
+        <Card>
+          <PriceLines lines={lines} total={refund} totalLabel={t('refund', { percent: refundPct })} />
+          <Text variant="small" color="quiet">
+            {t('refundHint')}
+          </Text>
+        </Card>
+      )}
+      <ReturnRuleCard rule={booking.returnRule} />
+      {confirming && (
+        <ConfirmDialog
+          visible
+          destructive
+          title={t('confirmTitle')}
+          message={t('confirmMessage', { refund: confirming.refund })}
+          confirmLabel={t('confirm')}
+          cancelLabel={t('keep')}
+          busy={request.isPending}
+          onConfirm={() => request.mutate(confirming)}
+          onCancel={() => setConfirming(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function ReturnScreen(): ReactElement {
+  const t = useTexts();
+  const { id, ticket: ticketId } = useLocalSearchParams<{ id: string; ticket?: string }>();
+  const row = useRow(bookingsResource, id);
+  if (!row.data) return <BookingNotHere title={t('returnTitle')} row={row} />;
+  const ticket = row.data.tickets.find((each) => each.id === ticketId);
+  if (!ticket) return <Redirect href={`/booking/${id}`} />;
+  return <Return booking={row.data} ticket={ticket} refresh={row.refresh} />;
+}

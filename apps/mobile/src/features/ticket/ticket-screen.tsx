@@ -1,0 +1,117 @@
+import type { Booking, Ticket } from '@river-ferry/contract/bookings';
+import { FARE_TYPES } from '@river-ferry/domain/fares';
+import { formatPhone } from '@river-ferry/domain/phone';
+import { wallClock } from '@river-ferry/domain/time';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { type ReactElement, useState } from 'react';
+import { bookingsResource, useRow } from '../../data/index.ts';
+import { useFormat } from '../../i18n/index.ts';
+import { openInMaps, openLink } from '../../platform/links.ts';
+import { useBrightScreen } from '../../platform/screen-light.ts';
+import { Button, Column, ListGroup, ListRow, Screen, showToast, Text } from '../../ui/index.ts';
+import { RefundNotice } from '../payment/index.ts';
+import { BookingNotHere } from './booking-parts.tsx';
+import { PassPager } from './pass-pager.tsx';
+import { useTexts } from './texts.ts';
+import { TripNotice } from './trip-notice.tsx';
+import { useReturnQuote } from './use-return-quote.ts';
+
+function searchTheWayBack({ trip: { from, to }, lines }: Booking): void {
+  const seated = lines.filter((line) => !line.isLapChild);
+  const party = FARE_TYPES.map((type) => [type, seated.filter((line) => line.fareType === type).length]);
+  const params = { from: to.pierId, to: from.pierId, date: wallClock(to.arriveAt).date, ...Object.fromEntries(party) };
+  router.push({ pathname: '/search', params });
+}
+
+function TripLinks({ booking }: { booking: Booking }): ReactElement {
+  const t = useTexts();
+  const format = useFormat();
+  const { from, to, supportPhone, carrierName } = booking.trip;
+  const pier = format.name(from);
+  const apologise = (): void => showToast(t('cannotOpen'), { tone: 'bad' });
+  return (
+    <ListGroup>
+      <ListRow
+        icon={MapPin}
+        title={t('pier', { pier })}
+        subtitle={t('pierHint')}
+        onPress={() => openInMaps(from, pier).catch(apologise)}
+      />
+      {booking.kind === 'voyage' && (
+        <ListRow
+          icon={Repeat}
+          title={t('wayBack')}
+          subtitle={`${format.name(to)} — ${pier}`}
+          onPress={() => searchTheWayBack(booking)}
+        />
+      )}
+      {supportPhone && (
+        <ListRow
+          icon={Phone}
+          title={t('callCarrier')}
+          subtitle={[carrierName, formatPhone(supportPhone)].filter(Boolean).join('\n')}
+          onPress={() => openLink(`tel:${supportPhone}`).catch(apologise)}
+        />
+      )}
+    </ListGroup>
+  );
+}
+
+function ReturnButton({ booking, ticket }: { booking: Booking; ticket: Ticket }): ReactElement {
+  const t = useTexts();
+  const { obstacle } = useReturnQuote(booking, ticket);
+  return (
+    <Column gap="sm">
+      <Button
+        label={t('returnTicket')}
+        icon={Undo2}
+        variant="secondary"
+        disabled={obstacle !== null}
+        onPress={() => router.push(`/booking/${booking.id}/return?ticket=${ticket.id}`)}
+      />
+      {obstacle && (
+        <Text variant="small" color="quiet" align="center">
+          {t(obstacle)}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+function Tickets({ booking, refresh }: { booking: Booking; refresh: () => Promise<void> }): ReactElement {
+  const t = useTexts();
+  const { tickets, trip } = booking;
+  const [index, setIndex] = useState(() =>
+    Math.max(
+      0,
+      tickets.findIndex(({ status }) => status === 'valid'),
+    ),
+  );
+  const ticket = tickets[index];
+  const refunds = booking.refunds.filter(({ ticketId }) => ticketId === null || ticketId === ticket?.id);
+  useBrightScreen(tickets.some(({ status }) => status === 'valid'));
+  return (
+    <Screen title={t('title', { count: tickets.length })} onRefresh={refresh}>
+      <TripNotice trip={trip} />
+      <PassPager booking={booking} index={index} onTurn={setIndex} />
+      {refunds.map((refund) => (
+        <RefundNotice key={refund.id} refund={refund} />
+      ))}
+      <TripLinks booking={booking} />
+      {ticket && ticket.status !== 'refunded' && <ReturnButton booking={booking} ticket={ticket} />}
+    </Screen>
+  );
+}
+
+export function TicketScreen(): ReactElement {
+  const t = useTexts();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const row = useRow(bookingsResource, id);
+  if (!row.data) return <BookingNotHere title={t('title', { count: 1 })} row={row} />;
+  if (row.data.tickets.length === 0) return <Redirect href={`/booking/${id}/pay`} />;
+  return <Tickets key={id} booking={row.data} refresh={row.refresh} />;
+}

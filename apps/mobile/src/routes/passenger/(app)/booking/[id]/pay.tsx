@@ -1,0 +1,1 @@
+export { BookingPayScreen as default } from '../../../../../features/checkout/booking-pay-screen.tsx';

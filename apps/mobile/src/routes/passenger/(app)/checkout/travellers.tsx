@@ -1,0 +1,1 @@
+export { TravellersScreen as default } from '../../../../features/checkout/travellers-screen.tsx';
