@@ -1,5 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 import { isoWithOffset } from '@river-ferry/domain/time';
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { soldPairs } from '../legs.ts';
 import { readTimetable } from '../read-timetable.ts';
@@ -189,6 +190,22 @@ describe('a sailing listed as every pair of its stops', () => {
     expect(voyages[0]?.isGuess).toBe(true);
     expect(findings.warnings.map(({ code }) => code)).toEqual(['merged_trips']);
     expect(await onSale(feed, { ...JUNE_1, mergePairs: false })).toHaveLength(5);
+  });
+
+  test('whatever pairs are listed, exactly those are on sale, each once and in order', async () => {
+    const clock = (step: number) => new Date((480 + step * 5) * 60_000).toISOString().slice(11, 16);
+    const pair = fc
+      .tuple(fc.shuffledSubarray([...'abcd'], { minLength: 2, maxLength: 2 }), fc.nat(6), fc.nat(5))
+      .map(([[from, to], start, length]) => `${from} ${clock(start)} ${to} ${clock(start + length)}`);
+    await fc.assert(
+      fc.asyncProperty(fc.uniqueArray(pair, { minLength: 1, maxLength: 14 }), async (pairs) => {
+        const { voyages } = await read(pairTrips(...pairs));
+        const sold = voyages.flatMap(journeys).map((text) => text.replace(/([A-D])[a-z]+/g, '$1').toLowerCase());
+        expect(sold.sort()).toEqual(pairs.toSorted());
+        expect(voyages.flatMap(soldPairs).filter(({ from, to }) => from >= to)).toEqual([]);
+      }),
+      { seed: 24_053, numRuns: 150 },
+    );
   });
 
   test('leaves alone a connection, a return, and a slow boat beside a fast one', async () => {

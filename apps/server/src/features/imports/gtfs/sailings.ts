@@ -103,7 +103,8 @@ export async function findSailings(runs: Run[]): Promise<Sailing[]> {
     for (const run of runsOfMinute) addTo(byPier, originOf(run), run);
     for (const [pier, leaving] of byPier) depart(pier, minute, leaving);
   });
-  for (const { visits } of sailings) visits.sort((a, b) => (a.departAt ?? a.arriveAt) - (b.departAt ?? b.arriveAt));
+  const lastSeen = (visit: Visit): number => Math.max(visit.arriveAt, visit.departAt ?? 0);
+  for (const { visits } of sailings) visits.sort((a, b) => lastSeen(a) - lastSeen(b));
   return sailings;
 }
 

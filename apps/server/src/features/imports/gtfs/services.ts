@@ -42,14 +42,13 @@ export async function readServices(feed: Feed, trips: Trip[]): Promise<Map<strin
     const value = row.text('service_id');
     const service = services.get(value);
     if (!service) return false;
-    const isRepeated = listed.has(value);
     listed.add(value);
     const weekdays = WEEKDAYS.map((column) => row.required(column, flag) === 1);
     const first = row.required('start_date', field.date);
     const last = row.required('end_date', field.date);
     if (first === undefined || last === undefined) return false;
     if (last < first) return findings.problem(row.at('end_date'), 'ends_before_start', {});
-    if (isRepeated) return findings.problem(row.at('service_id'), 'repeated_id', { value });
+    // Some publishers give one service several periods, which can mean only one thing.
     service.weeks.push({ first, last, weekdays });
     return true;
   });
