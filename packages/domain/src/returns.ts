@@ -4,6 +4,13 @@ import { HOUR, type Instant } from './time.ts';
 
 export type ReturnRule = readonly { hoursBefore: number; refundPct: number }[];
 
+/** What a voyage gets until its carrier says otherwise. */
+export const USUAL_RETURN_RULE: ReturnRule = [
+  { hoursBefore: 24, refundPct: 90 },
+  { hoursBefore: 2, refundPct: 50 },
+  { hoursBefore: 0, refundPct: 0 },
+];
+
 export const RETURN_OBSTACLES = ['used', 'already_returned', 'lap_child', 'departed', 'too_late'] as const;
 export type ReturnObstacle = (typeof RETURN_OBSTACLES)[number];
 

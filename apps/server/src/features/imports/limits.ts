@@ -23,7 +23,8 @@ export const LIMITS = {
   sheetBytes: 5 * MB,
   sheetUnpackedBytes: 30 * MB,
   sheetRows: 20_000,
-  sheetRowsWithEmpty: 100_000,
+  /** Empty ones included. */
+  sheetLines: 100_000,
   sheetCells: 2_000_000,
   /** Findings listed one by one; the rest are counted. */
   listedFindings: 1_000,

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import type { ImportProgress } from '@river-ferry/contract/office/imports';
 import type { Layout } from '@river-ferry/domain/layout';
-import type { ReturnRule } from '@river-ferry/domain/returns';
+import { USUAL_RETURN_RULE } from '@river-ferry/domain/returns';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Tx } from '../../../infra/scope.ts';
 import { changeTrip } from '../../bookings/index.ts';
@@ -18,13 +18,6 @@ import { type Entry, type ImportTerms, type Plan, planImport } from './plan.ts';
 import { type Review, review, touchedBy } from './review.ts';
 
 const IMPORT_LOCK = 7_401_002;
-
-/** For a spreadsheet's new voyages, when no other is given. */
-const USUAL_RULE: ReturnRule = [
-  { hoursBefore: 24, refundPct: 90 },
-  { hoursBefore: 2, refundPct: 50 },
-  { hoursBefore: 0, refundPct: 0 },
-];
 
 /** Locks the voyages that the plan writes to, and tells whether all are still as it saw them. */
 async function lockTouched(tx: Tx, plan: Plan): Promise<boolean> {
@@ -64,7 +57,7 @@ function newTrip(entry: Entry, id: string, vessel: Vessel): NewTrip {
     sourceKey: savedKey(entry.voyage.sourceKey, id),
     stops,
     fares: faresOf(entry, known(entry.prices, 'fares'), stops),
-    returnRule: entry.returnRule ?? USUAL_RULE,
+    returnRule: entry.returnRule ?? USUAL_RETURN_RULE,
   };
 }
 

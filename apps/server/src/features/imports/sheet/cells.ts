@@ -1,12 +1,11 @@
-import { MAX_PRICE } from '@river-ferry/domain/money';
+import { type RoublesProblem, readRoubles } from '@river-ferry/domain/roubles';
 import { DAY } from '@river-ferry/domain/time';
 import { dayNumber } from '../days.ts';
 
 /** A cell as CSV or Excel gives it. Excel's dates and times come as a Date whose UTC fields are what the cell shows. */
 export type Cell = string | number | boolean | Date | null | undefined;
 
-export type CellProblem =
-  'bad_date' | 'month_first' | 'bad_time' | 'number_for_time' | 'bad_fare' | 'ambiguous_fare' | 'fare_too_high';
+export type CellProblem = 'bad_date' | 'month_first' | 'bad_time' | 'number_for_time' | RoublesProblem;
 export type Reading<T> = { value: T } | { problem: CellProblem };
 
 /** A time of day, and its day when the cell names one too. */
@@ -117,22 +116,10 @@ export function readTime(cell: Cell): Reading<ClockTime> {
   return 'value' in date ? { value: { seconds, day: date.value } } : { problem: 'bad_time' };
 }
 
-const ROUBLES = /^(?:₽|rub|руб\.?) ?| ?(?:₽|rub|rur|руб(?:лей|ля|ль)?\.?|р\.?)$/g;
-const FARE_FORMS = [
-  /^(?<whole>\d+)(?:[.,](?<cents>\d\d?)(?:00+)?)?$/,
-  /^(?<whole>[1-9]\d{0,2}(?:[ '’]\d{3})+)(?:[.,](?<cents>\d\d?)0*)?$/,
-  /^(?<whole>[1-9]\d{0,2}(?:,\d{3})+)\.(?<cents>\d\d?)$/,
-  /^(?<whole>[1-9]\d{0,2}(?:\.\d{3})+),(?<cents>\d\d?)$/,
-];
-
 /** Roubles, as kopecks. */
 export function readFare(cell: Cell): Reading<number> {
   if (cell instanceof Date) return { problem: 'bad_fare' };
+  if (typeof cell !== 'number') return readRoubles(cellText(cell));
   // A formula's result can be off by a hair: 1250 * 0.7 is 874.9999999999999.
-  const text = typeof cell === 'number' ? String(+cell.toFixed(6)) : cellText(cell).toLowerCase().replace(ROUBLES, '');
-  if (/^\d+[.,]\d{3}$/.test(text)) return { problem: typeof cell === 'number' ? 'bad_fare' : 'ambiguous_fare' };
-  const parts = FARE_FORMS.map((form) => form.exec(text)?.groups).find(Boolean);
-  if (!parts?.whole) return { problem: 'bad_fare' };
-  const value = Number(parts.whole.replace(/\D/g, '')) * 100 + Number((parts.cents ?? '').padEnd(2, '0'));
-  return value > MAX_PRICE ? { problem: 'fare_too_high' } : { value };
+  return readRoubles(cell.toFixed(6));
 }

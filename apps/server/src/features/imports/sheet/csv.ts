@@ -11,17 +11,21 @@ import type { Sheet } from './read-sheets.ts';
 /** What Russian and English spreadsheets are saved in. A timetable has too few words to tell among all encodings. */
 const ENCODINGS = /^(UTF-8|UTF-16[LB]E|windows-1251)$/;
 const DELIMITERS = [';', ',', '\t', '|'];
+const LINE_END = /\r\n?|\n/;
 const CHUNK_BYTES = 8_192;
 const HEADER_WITHIN_LINES = 100;
 
 /** The delimiter is whichever makes the most headers of some line near the top. */
 function delimiterOf(text: string): string {
-  const lines = text.slice(0, LIMITS.lineChars).split(/\r\n?|\n/, HEADER_WITHIN_LINES);
+  const lines = text.slice(0, LIMITS.lineChars).split(LINE_END, HEADER_WITHIN_LINES);
   const score = (delimiter: string): number => Math.max(...lines.map((line) => countColumns(line.split(delimiter))));
   return DELIMITERS.reduce((best, delimiter) => (score(delimiter) > score(best) ? delimiter : best));
 }
 
 export async function readCsv(bytes: Buffer): Promise<Sheet> {
+  if (bytes.toString('latin1').split(LINE_END, LIMITS.sheetLines).length === LIMITS.sheetLines) {
+    throw new UnreadableFile('too_many_rows', { limit: LIMITS.sheetRows });
+  }
   const encoding = chardet.analyse(bytes).find(({ name }) => ENCODINGS.test(name))?.name ?? 'windows-1251';
   const text = iconv.decode(bytes, encoding);
   if (text.includes('\0') || text.startsWith('%PDF')) throw new UnreadableFile('not_a_timetable', {});
@@ -38,8 +42,6 @@ export async function readCsv(bytes: Buffer): Promise<Sheet> {
     on_record: (cells: string[]) => {
       // Excel writes out every empty row that once had a format.
       rows.push(cells.some(Boolean) ? cells : []);
-      if (rows.length > LIMITS.sheetRowsWithEmpty)
-        throw new UnreadableFile('too_many_rows', { limit: LIMITS.sheetRows });
       return null;
     },
   });
