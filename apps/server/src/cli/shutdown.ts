@@ -1,5 +1,6 @@
 const SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 const PATIENCE_MS = 20_000;
+const LOOK_EVERY_MS = 100;
 
 /** Runs `stop` once on Ctrl-C or a termination signal, then exits. npm passes a Ctrl-C on, so it comes twice. */
 export function stopOnSignal(stop: () => Promise<void>): void {
@@ -12,4 +13,10 @@ export function stopOnSignal(stop: () => Promise<void>): void {
     process.exit(0);
   }
   for (const signal of SIGNALS) process.on(signal, stopAndExit);
+
+  // npm signals only the shell that it put between us, and some shells then die without passing the signal on.
+  if (['start', 'npx'].includes(process.env.npm_lifecycle_event ?? '')) {
+    const shell = process.ppid;
+    setInterval(() => process.ppid !== shell && stopAndExit(), LOOK_EVERY_MS).unref();
+  }
 }
