@@ -1,4 +1,4 @@
-import type { Api } from '@river-ferry/contract/client';
+import { type Api, Unreachable } from '@river-ferry/contract/client';
 import type { Report } from '@river-ferry/contract/realtime';
 import { commonRefusals, isRefusal } from '@river-ferry/contract/refusal';
 import { SECOND } from '@river-ferry/domain/time';
@@ -16,6 +16,8 @@ import type { Store } from './store/store.ts';
 import { Timer, waitAtMost } from './timers.ts';
 
 export const POLL_INTERVAL = 15 * SECOND;
+/** Every so many polls, live topics are polled too: a server that dies just after a commit never sends its event. */
+const POLLS_PER_FULL_ROUND = 20;
 /** Subscribing first saves a second refresh, but a blocked socket mustn't keep anyone waiting. */
 const SOCKET_HEAD_START = SECOND;
 
@@ -48,6 +50,7 @@ export class Account {
   readonly #cancels: Cancel[];
   #token: string | null;
   #catchUps = 0;
+  #polls = 0;
 
   constructor({ ports, store, link, userId, token }: AccountContext) {
     this.userId = userId;
@@ -132,8 +135,8 @@ export class Account {
     }
     const collections = [...this.#collections.values()];
     await Promise.all(collections.map((collection) => collection.resume()));
-    const isFresh = this.#shared.canRefresh() && collections.every((collection) => !collection.view().error);
-    if (isFresh) await this.outbox.forgetDelivered().catch(this.ports.onError);
+    const hasFailed = collections.some((collection) => collection.view().error instanceof Unreachable);
+    if (this.#shared.canRefresh() && !hasFailed) await this.outbox.forgetDelivered().catch(this.ports.onError);
   }
 
   close(): void {
@@ -195,7 +198,8 @@ export class Account {
     this.#poll.set(POLL_INTERVAL, () => {
       this.#planPoll();
       this.realtime.resubscribe();
-      for (const collection of this.#collections.values()) collection.poll();
+      const isFullRound = ++this.#polls % POLLS_PER_FULL_ROUND === 0;
+      for (const collection of this.#collections.values()) collection.poll(isFullRound);
       this.#dropExpired().catch(this.ports.onError);
     });
   }

@@ -127,8 +127,8 @@ export class Collection<Data, Row, Params> {
     await Promise.all([this.#whole, ...this.#rows.values()].map((refresher) => refresher.resume()));
   }
 
-  poll(): void {
-    if (!this.#isLive()) this.invalidate();
+  poll(evenIfLive: boolean): void {
+    if (evenIfLive ? this.#topics.length > 0 : !this.#isLive()) this.invalidate();
   }
 
   shows(actionName: string): boolean {

@@ -69,11 +69,21 @@ test('on reconnection the outbox goes first, then each resource is refreshed onc
 
 test('with the socket up, changes come at once and nothing is polled', async () => {
   const { fleet, phone, rename, shownName } = await setUp();
-  await fleet.pass(5 * MINUTE);
+  await fleet.pass(4 * MINUTE);
   expect(phone.network.requests).toEqual([]);
   await rename('Live Name');
   await fleet.settle();
   expect(shownName()).toBe('Live Name');
+});
+
+test('a change whose event was never sent still shows within 5 minutes', async () => {
+  const { world, fleet, rename, shownName } = await setUp();
+  world.app.hub.publish = () => undefined;
+  await rename('Unannounced Name');
+  await fleet.settle();
+  expect(shownName()).toBe('Test Passenger');
+  await fleet.pass(5 * MINUTE);
+  expect(shownName()).toBe('Unannounced Name');
 });
 
 test('with sockets blocked, changes come within 15 s or on returning to the app', async () => {

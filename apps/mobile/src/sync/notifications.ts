@@ -14,7 +14,7 @@ import type { Cancel } from './ports.ts';
 import { compareText, defineList, type FetchContext } from './resource.ts';
 import { defineSetting, type Settings } from './settings.ts';
 
-/** Oldest first. No event makes it stale, since each notification comes whole; it is fetched after a gap. */
+/** Oldest first. Each notification comes whole over the socket, so this is fetched only after a gap. */
 const notificationsResource = defineList({
   name: 'notifications',
   schema: Notification,
@@ -22,7 +22,7 @@ const notificationsResource = defineList({
   compare: (a, b) => compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id),
   fetch: async ({ api, params: app }: FetchContext<readonly Notification[], AppName>) =>
     (await api(listNotifications, { query: { app } })).items,
-  refreshOn: [],
+  refreshOn: [NOTIFICATION_EVENT],
 });
 
 /** When each shown notification was made, by id. The server may not have heard that it was shown. */

@@ -1,6 +1,10 @@
+import { MAX_ACTIONS_PER_REQUEST } from '@river-ferry/contract/actions';
 import { RefusalBody } from '@river-ferry/contract/refusal';
 import type { Action } from '@river-ferry/contract/route';
 import { z } from 'zod';
+
+/** Keeps a batch of long messages under the server's limit on a body, and short enough for a weak link. */
+const MAX_BATCH_CHARACTERS = 60_000;
 
 export const OutboxItem = z.object({
   /** The order of sending. A phone's clock can't be trusted for that. */
@@ -60,4 +64,18 @@ export function asPending(item: OutboxItem, action: Action): Pending<Action> | n
     parsedItems.set(item, success ? { action: action.name, payload, result, clientId, createdAt, state } : null);
   }
   return parsedItems.get(item) ?? null;
+}
+
+export function nextBatch(items: readonly OutboxItem[]): OutboxItem[] {
+  const heldSubjects = new Set<string | undefined>();
+  const batch: OutboxItem[] = [];
+  let characters = 0;
+  for (const item of items) {
+    if (item.state === 'held' && item.subject !== undefined) heldSubjects.add(item.subject);
+    if (item.state !== 'queued' || heldSubjects.has(item.subject)) continue;
+    batch.push(item);
+    characters += JSON.stringify(item.payload ?? null).length;
+    if (batch.length === MAX_ACTIONS_PER_REQUEST || characters >= MAX_BATCH_CHARACTERS) break;
+  }
+  return batch;
 }

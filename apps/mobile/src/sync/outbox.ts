@@ -1,4 +1,4 @@
-import { type ActionResult, MAX_ACTIONS_PER_REQUEST, sendActions } from '@river-ferry/contract/actions';
+import { type ActionResult, sendActions } from '@river-ferry/contract/actions';
 import { type Api, Unreachable } from '@river-ferry/contract/client';
 import { invalidRequest, isRefusal } from '@river-ferry/contract/refusal';
 import type { Action } from '@river-ferry/contract/route';
@@ -6,15 +6,13 @@ import { DAY, type Instant, isoUtc } from '@river-ferry/domain/time';
 import { Mutex } from 'async-mutex';
 import { inArray, max, sql } from 'drizzle-orm';
 import type { z } from 'zod';
-import { type EnqueueOptions, isUnsent, OutboxItem } from './outbox-item.ts';
+import { type EnqueueOptions, isUnsent, nextBatch, OutboxItem } from './outbox-item.ts';
 import type { Ports } from './ports.ts';
 import { Signal } from './signal.ts';
 import { inBatches, parseJson, type Store } from './store/store.ts';
 import { collections, outbox } from './store/tables.ts';
 import { Backoff, Timer } from './timers.ts';
 
-/** Keeps a batch of long messages under the server's limit on a body, and short enough for a weak link. */
-const MAX_BATCH_CHARACTERS = 60_000;
 const KEEP_DONE_FOR = DAY;
 
 export interface OutboxContext {
@@ -93,7 +91,8 @@ export class Outbox {
       holdAt: askAfter === undefined ? undefined : createdAt + askAfter,
     };
     await this.#change(() => ({ put: [item] }));
-    if (!this.#retry.isSet) void this.drain();
+    // A new item doesn't cut short the wait after a failure.
+    void this.#draining.runExclusive(() => (this.#retry.isSet ? undefined : this.#sendAll()));
     return item.clientId;
   }
 
@@ -144,19 +143,21 @@ export class Outbox {
 
   /** Sends until nothing is left or an attempt fails. It never rejects: a failure sets up the next attempt. */
   drain(): Promise<void> {
-    return this.#draining.runExclusive(async () => {
-      try {
-        while (this.#context.canSend() && (await this.#sendBatch())) this.#retry.reset();
-      } catch (error) {
-        if (!(error instanceof Unreachable || isRefusal(error))) this.#context.ports.onError(error);
-        if (this.#context.canSend()) this.#retry.retry(() => void this.drain());
-      }
-    });
+    return this.#draining.runExclusive(() => this.#sendAll());
   }
 
   close(): void {
     this.#retry.clear();
     this.#nextHold.clear();
+  }
+
+  async #sendAll(): Promise<void> {
+    try {
+      while (this.#context.canSend() && (await this.#sendBatch())) this.#retry.reset();
+    } catch (error) {
+      if (!(error instanceof Unreachable || isRefusal(error))) this.#context.ports.onError(error);
+      if (this.#context.canSend()) this.#retry.retry(() => void this.drain());
+    }
   }
 
   async #sendBatch(): Promise<boolean> {
@@ -216,20 +217,6 @@ export class Outbox {
     if (times.length === 0) this.#nextHold.clear();
     else this.#nextHold.set(Math.min(...times) + 1 - now(), () => void this.holdOverdue().catch(ports.onError));
   }
-}
-
-function nextBatch(items: readonly OutboxItem[]): OutboxItem[] {
-  const heldSubjects = new Set<string | undefined>();
-  const batch: OutboxItem[] = [];
-  let characters = 0;
-  for (const item of items) {
-    if (item.state === 'held' && item.subject !== undefined) heldSubjects.add(item.subject);
-    if (item.state !== 'queued' || heldSubjects.has(item.subject)) continue;
-    batch.push(item);
-    characters += JSON.stringify(item.payload ?? null).length;
-    if (batch.length === MAX_ACTIONS_PER_REQUEST || characters >= MAX_BATCH_CHARACTERS) break;
-  }
-  return batch;
 }
 
 function writeItems({ store, userId }: OutboxContext, put: OutboxItem[], remove: OutboxItem[]): Promise<void> {

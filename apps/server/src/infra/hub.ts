@@ -32,6 +32,7 @@ export async function createHub(instance: string, channel: Channel | null, timer
   // A set, so that a burst of equal hints travels once.
   let outgoing = new Set<string>();
   let cancelFlush: Cancel | null = null;
+  let hasLostEvents = false;
 
   function deliver([topic, event]: Message): void {
     for (const listener of [...(listeners.get(topic) ?? [])]) {
@@ -66,18 +67,32 @@ export async function createHub(instance: string, channel: Channel | null, timer
     outgoing = new Set();
     cancelFlush?.();
     cancelFlush = null;
-    await Promise.all(batches.map((batch) => channel?.send(`["${instance}",[${batch.join(',')}]]`))).catch((err) =>
-      log.warn({ err }, 'Events did not reach the other instances'),
-    );
+    await send(batches.map((batch) => `["${instance}",[${batch.join(',')}]]`));
+  }
+
+  async function send(payloads: string[]): Promise<void> {
+    await Promise.all(payloads.map((payload) => channel?.send(payload))).catch((err) => {
+      hasLostEvents = true;
+      log.warn({ err }, 'Events did not reach the other instances');
+    });
+  }
+
+  function tellOfGap(): void {
+    for (const callback of gapCallbacks) callback();
   }
 
   await channel?.listen(
     (payload) => {
-      const [sender, messages]: [string, Message[]] = JSON.parse(payload);
-      if (sender !== instance) messages.forEach(deliver);
+      const [sender, messages]: [string, Message[] | 'gap'] = JSON.parse(payload);
+      if (sender === instance) return;
+      if (messages === 'gap') tellOfGap();
+      else messages.forEach(deliver);
     },
     () => {
-      for (const callback of gapCallbacks) callback();
+      tellOfGap();
+      // The others kept listening, so they can't know what this instance failed to send.
+      if (hasLostEvents) void send([JSON.stringify([instance, 'gap'])]);
+      hasLostEvents = false;
     },
   );
 

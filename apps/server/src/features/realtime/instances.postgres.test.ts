@@ -47,3 +47,14 @@ test('after the channel between instances breaks, sockets are told to catch up a
   world.app.hub.publish(own, changed('user'));
   await expect.poll(() => socket.framesOf('event')).toHaveLength(1);
 });
+
+test('an instance that could not send its events makes the others catch up', async () => {
+  const { world, socket, own } = await setUp();
+  await world.app.read(({ db }) =>
+    db.execute(sql`select pg_terminate_backend(pid, 10000) from pg_stat_activity
+      where datname = current_database() and query like 'select pg_notify%'`),
+  );
+  world.app.hub.publish(own, changed('user'));
+  // On a slow machine the channel may be back before the event leaves.
+  await expect.poll(() => [...socket.framesOf('gap'), ...socket.framesOf('event')]).toHaveLength(1);
+});
