@@ -147,6 +147,18 @@ CREATE TABLE "documents" (
 	"created_at" timestamptz NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "lines" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"carrier_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"vessel_id" uuid NOT NULL,
+	"calls" json NOT NULL,
+	"other_starts" json NOT NULL,
+	"fares" json NOT NULL,
+	"return_rule" json NOT NULL,
+	"season" json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "news" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"kind" text NOT NULL,
@@ -384,6 +396,8 @@ ALTER TABLE "tickets" ADD CONSTRAINT "tickets_booking_id_bookings_id_fk" FOREIGN
 ALTER TABLE "staff" ADD CONSTRAINT "staff_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_carrier_id_carriers_id_fk" FOREIGN KEY ("carrier_id") REFERENCES "public"."carriers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lines" ADD CONSTRAINT "lines_carrier_id_carriers_id_fk" FOREIGN KEY ("carrier_id") REFERENCES "public"."carriers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lines" ADD CONSTRAINT "lines_vessel_id_vessels_id_fk" FOREIGN KEY ("vessel_id") REFERENCES "public"."vessels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departures" ADD CONSTRAINT "departures_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -410,6 +424,7 @@ CREATE INDEX "live_holds_by_deadline" ON "bookings" USING btree ("held_until") W
 CREATE INDEX "tickets_booking_id_index" ON "tickets" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "staff_carrier_id_index" ON "staff" USING btree ("carrier_id");--> statement-breakpoint
 CREATE INDEX "documents_user_id_index" ON "documents" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "lines_carrier_id_index" ON "lines" USING btree ("carrier_id");--> statement-breakpoint
 CREATE INDEX "news_published_at_index" ON "news" USING btree ("published_at");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_index" ON "notifications" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
@@ -425,6 +440,7 @@ CREATE INDEX "departures_pier_id_date_index" ON "departures" USING btree ("pier_
 CREATE INDEX "place_claims_trip_id_booking_id_index" ON "place_claims" USING btree ("trip_id","booking_id");--> statement-breakpoint
 CREATE INDEX "trips_carrier_id_depart_at_index" ON "trips" USING btree ("carrier_id","depart_at");--> statement-breakpoint
 CREATE INDEX "trips_vessel_id_depart_at_index" ON "trips" USING btree ("vessel_id","depart_at");--> statement-breakpoint
+CREATE INDEX "trips_line_id_depart_at_index" ON "trips" USING btree ("line_id","depart_at") WHERE line_id is not null;--> statement-breakpoint
 CREATE INDEX "trips_captain_id_depart_at_index" ON "trips" USING btree ("captain_id","depart_at") WHERE captain_id is not null;--> statement-breakpoint
 CREATE INDEX "trips_depart_at_index" ON "trips" USING btree ("depart_at") WHERE kind = 'shared';--> statement-breakpoint
 CREATE UNIQUE INDEX "trips_carrier_id_source_key_index" ON "trips" USING btree ("carrier_id","source_key");--> statement-breakpoint

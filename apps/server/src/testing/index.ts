@@ -3,6 +3,7 @@ import { openWorld, type World, type WorldOptions } from './open-world.ts';
 
 export * from './books.ts';
 export * from './open-world.ts';
+export * from './operators.ts';
 export * from './people.ts';
 export * from './steps.ts';
 export * from './voyages.ts';

@@ -16,6 +16,7 @@ import { legView, stopView } from './views.ts';
 export { liveClaims, readClaims } from './claims.ts';
 export { fareBetween, type PierPair } from './legs.ts';
 export * from './store.ts';
+export { readUse, type Use } from './use.ts';
 export { legView, stopView } from './views.ts';
 
 /** Why a place is off sale is the carrier's business. */

@@ -55,6 +55,7 @@ export const trips = pgTable(
   (table) => [
     index().on(table.carrierId, table.departAt),
     index().on(table.vesselId, table.departAt),
+    index().on(table.lineId, table.departAt).where(sql`line_id is not null`),
     index().on(table.captainId, table.departAt).where(sql`captain_id is not null`),
     index().on(table.departAt).where(sql`kind = 'shared'`),
     uniqueIndex().on(table.carrierId, table.sourceKey),
