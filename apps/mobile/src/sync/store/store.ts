@@ -29,6 +29,8 @@ export class Store {
       const found = await driver.query(statement, params);
       return { rows: method === 'get' ? (found[0] as unknown[]) : found };
     });
+    // A browser reads the file page by page, slowly, so large pages speed up a start with many trips saved.
+    await db.run(sql`pragma page_size = 32768`);
     // Without it, deleted passports stay readable in the file's free pages.
     await db.run(sql`pragma secure_delete = on`);
     const [applied] = await db.get<[number]>(sql`pragma user_version`);
