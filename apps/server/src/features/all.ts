@@ -13,6 +13,7 @@ import { newsFeature } from './news/index.ts';
 import { notificationsFeature } from './notifications/index.ts';
 import { paymentsFeature } from './payments/index.ts';
 import { piersFeature } from './piers/index.ts';
+import { pushFeature } from './push/index.ts';
 import { realtimeFeature } from './realtime/index.ts';
 import { tripsFeature } from './trips/index.ts';
 import { voyagesFeature } from './voyages/index.ts';
@@ -32,6 +33,7 @@ export const allFeatures: readonly Feature[] = [
   importsFeature,
   paymentsFeature([bookingPayable]),
   piersFeature,
+  pushFeature,
   realtimeFeature([]),
   tripsFeature,
   voyagesFeature,

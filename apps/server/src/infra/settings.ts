@@ -8,6 +8,8 @@ export interface Settings {
   /** Given for one start after `masterKey` is replaced. */
   previousMasterKey?: Buffer;
   signIn: SignInLimits;
+  /** A cap on SMS about disrupted trips, apart from the one on sign-in codes. */
+  disruptionSmsPerDay?: number;
 }
 
 export interface SignInLimits {

@@ -12,11 +12,15 @@ import { type BookingRow, bookings, type TicketRow } from './tables.ts';
 
 export type Disruption = 'trip_cancelled' | 'stop_dropped' | 'rescheduled' | 'vessel_changed';
 
-/** A ticket holder must be told. For `rescheduled`, `shiftMin` is how far this change moved their departure. */
-export const bookingDisruptedJob = jobKind<{ bookingId: string; cause: Disruption; shiftMin: number }>(
-  'booking.disrupted',
-  'messages',
-);
+export interface BookingDisruption {
+  bookingId: string;
+  cause: Disruption;
+  /** How far this change moved the booking's departure. */
+  shiftMin: number;
+}
+
+/** A ticket holder must be told. */
+export const bookingDisruptedJob = jobKind<BookingDisruption>('booking.disrupted', 'messages');
 
 export interface LiveBooking {
   booking: BookingRow;

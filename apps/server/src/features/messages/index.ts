@@ -4,12 +4,20 @@ import { enqueue, handleJob, handleJobOnce, type JobKind, jobKind } from '../../
 import type { Scope, Tx } from '../../infra/scope.ts';
 import type { Attachment } from '../../providers/mail/mailer.ts';
 import { raiseAttention } from '../attention/index.ts';
-import { bookingDisruptedJob, bookingPaidJob, bookingView, type Disruption, readBooking } from '../bookings/index.ts';
+import {
+  type BookingDisruption,
+  bookingDisruptedJob,
+  bookingPaidJob,
+  bookingView,
+  type Disruption,
+  readBooking,
+} from '../bookings/index.ts';
 import { notify } from '../notifications/index.ts';
 import { refundConfirmedJob } from '../payments/index.ts';
 import { type Draft, draftDisruption, draftRefundReceipt, draftTicketReceipt } from './compose.ts';
 import { disruptionSummary } from './disruptions.ts';
 import { type Letter, renderLetter } from './letter.ts';
+import { disruptionTexter, textTravellers } from './sms.ts';
 import { TEXTS } from './texts.ts';
 
 /** With the back-off between them, about nine hours of trying. */
@@ -44,11 +52,9 @@ function mailJob<Payload>(
   );
 }
 
-async function announceDisruption(
-  tx: Tx,
-  { bookingId, cause }: { bookingId: string; cause: Disruption },
-): Promise<void> {
+async function announceDisruption(tx: Tx, { bookingId, cause, shiftMin }: BookingDisruption): Promise<void> {
   const record = await readBooking(tx, bookingId);
+  await textTravellers(tx, record, cause, shiftMin);
   const { userId } = record.booking;
   if (userId === null) return;
   const booking = bookingView(tx, record);
@@ -69,6 +75,7 @@ export const messagesFeature: Feature = {
     ),
     mailJob(refundConfirmedJob, draftRefundReceipt),
     handleJobOnce(bookingDisruptedJob, announceDisruption),
+    disruptionTexter,
     mailJob(disruptionMailJob, draftDisruption, async (letter, booking) =>
       booking.status === 'refunded' ? [] : [(await attachments()).calendarEntry(booking, letter)],
     ),

@@ -89,9 +89,17 @@ export async function askProvider(app: App, payable: Payable, payment: PaymentRo
   const provider = app.providers.payments;
   if (payment.providerId !== null) return settle(app, payable, payment, await provider.getStatus(payment.providerId));
   try {
-    const { id: paymentId, method, amount, description, receipt } = payment;
+    const { id: paymentId, method, amount, description, receipt, createdAt } = payment;
     const returnUrl = `${app.settings.publicUrl}/pay/done`;
-    const remote = await provider.createPayment({ paymentId, method, amount, description, returnUrl, receipt });
+    const remote = await provider.createPayment({
+      paymentId,
+      method,
+      amount,
+      description,
+      returnUrl,
+      receipt,
+      createdAt,
+    });
     return await settle(app, payable, payment, remote);
   } catch (err) {
     if (!(err instanceof ProviderRefused)) throw err;

@@ -2,6 +2,7 @@ import type { App, Feature } from '../../infra/feature.ts';
 import { handleJob } from '../../infra/jobs/queue.ts';
 import type { Hint } from '../../providers/payments/payment-service.ts';
 import { askProvider, nextLook, watchPaymentJob } from './attempts.ts';
+import { receiptWatcher } from './fiscal-receipts.ts';
 import type { Payable } from './payable.ts';
 import { advanceRefund, sendRefundJob } from './refunds.ts';
 import { RETURN_PAGE } from './return-page.ts';
@@ -34,6 +35,7 @@ export function paymentsFeature(payables: readonly Payable[]): Feature {
 
   return {
     jobs: [
+      receiptWatcher,
       handleJob(watchPaymentJob, async (app, { paymentId }) => {
         const [payment] = await app.read((scope) => findPayment(scope, { id: paymentId }));
         if (payment?.status !== 'pending') return;

@@ -8,6 +8,7 @@ import type { Tx } from '../../infra/scope.ts';
 import type { PaymentService, ProviderRefund } from '../../providers/payments/payment-service.ts';
 import { ProviderRefused } from '../../providers/providers.ts';
 import { raiseAttention } from '../attention/index.ts';
+import { watchReceipt } from './fiscal-receipts.ts';
 import { tellPayer, trailOf, writeLedger } from './ledger.ts';
 import { type PaymentRow, payments, type RefundRow, refunds, type Trail } from './tables.ts';
 
@@ -70,29 +71,36 @@ export async function advanceRefund(app: App, by: { id: string } | { providerId:
   if (found?.refund.status !== 'pending') return false;
   const answer = await askAbout(app.providers.payments, found.refund, found.payment);
   await app.transaction((tx) => recordAnswer(tx, found.refund, found.payment, answer));
-  return answer.status === 'pending';
+  return answer.status === 'pending' || answer.isWorthRetrying;
 }
 
-type Answer = Omit<ProviderRefund, 'providerId'> & { providerId: string | null };
+type Answer = Omit<ProviderRefund, 'providerId' | 'amount'> & { providerId: string | null };
 
 async function askAbout(provider: PaymentService, refund: RefundRow, payment: PaymentRow): Promise<Answer> {
   if (refund.providerId !== null) return provider.getRefund(refund.providerId);
-  const { idempotencyKey, amount } = refund;
+  const { id: refundId, idempotencyKey, amount } = refund;
   const items = [{ description: payment.description, amount }];
   const receipt = amount === payment.amount ? null : { ...payment.receipt, items };
   try {
-    return await provider.refund({ idempotencyKey, providerPaymentId: String(payment.providerId), amount, receipt });
+    return await provider.refund({
+      refundId,
+      idempotencyKey,
+      providerPaymentId: String(payment.providerId),
+      amount,
+      receipt,
+    });
   } catch (error) {
     if (!(error instanceof ProviderRefused)) throw error;
-    return { providerId: null, status: 'cancelled', failure: error.message };
+    return { providerId: null, status: 'cancelled', failure: error.message, isWorthRetrying: false, receipt: 'none' };
   }
 }
 
 async function recordAnswer(tx: Tx, refund: RefundRow, payment: PaymentRow, answer: Answer): Promise<void> {
-  const status = answer.status === 'cancelled' ? 'failed' : answer.status;
+  const status = answer.isWorthRetrying ? 'pending' : answer.status === 'cancelled' ? 'failed' : answer.status;
+  const afresh = answer.isWorthRetrying && { providerId: null, idempotencyKey: tx.random.uuid() };
   const [isNews] = await tx.db
     .update(refunds)
-    .set({ status, providerId: answer.providerId, failure: answer.failure })
+    .set({ status, providerId: answer.providerId, failure: answer.failure, ...afresh })
     .where(
       and(eq(refunds.id, refund.id), eq(refunds.status, 'pending'), eq(refunds.idempotencyKey, refund.idempotencyKey)),
     )
@@ -112,4 +120,5 @@ async function recordAnswer(tx: Tx, refund: RefundRow, payment: PaymentRow, answ
   }
   writeLedger(tx, refund, { amount: -amount, tender: 'online', paymentId: payment.id, refundId });
   enqueue(tx, refundConfirmedJob, { refundId });
+  watchReceipt(tx, 'refund', refund, answer);
 }

@@ -5,6 +5,7 @@ import { deleteJob } from '../../infra/jobs/queue.ts';
 import type { Tx } from '../../infra/scope.ts';
 import type { ProviderPayment } from '../../providers/payments/payment-service.ts';
 import { raiseAttention } from '../attention/index.ts';
+import { watchReceipt } from './fiscal-receipts.ts';
 import { tellPayer, writeLedger } from './ledger.ts';
 import type { Payable } from './payable.ts';
 import { startRefund } from './refunds.ts';
@@ -68,6 +69,7 @@ export async function settle(
     writeLedger(tx, payment, { amount: payment.amount, tender: 'online', paymentId: payment.id });
     tx.queue(deleteJob, payment);
     tellPayer(tx, payment);
+    watchReceipt(tx, 'payment', payment, remote);
     const reason = await subject.receive();
     if (reason) startRefund(tx, payment, { paymentId: payment.id, amount: payment.amount, reason });
   });

@@ -1,5 +1,6 @@
 import type { Kopecks } from '@river-ferry/domain/money';
 import type { PaymentMethod, PaymentStatus } from '@river-ferry/domain/payments';
+import type { Instant } from '@river-ferry/domain/time';
 
 /** The VAT code for a seller who charges none. */
 export const NO_VAT = 1;
@@ -11,6 +12,9 @@ export interface Receipt {
   items: { description: string; amount: Kopecks }[];
 }
 
+/** A fiscal receipt is registered apart from its money, and can fail alone. */
+export type ReceiptState = 'none' | 'pending' | 'registered' | 'failed';
+
 export interface NewPayment {
   /** Our id. It is also the idempotency key, and the provider echoes it. */
   paymentId: string;
@@ -18,6 +22,8 @@ export interface NewPayment {
   amount: Kopecks;
   description: string;
   returnUrl: string;
+  /** When we first asked, which tells the adapter whether the provider still remembers the key. */
+  createdAt: Instant;
   receipt: Receipt;
 }
 
@@ -30,9 +36,11 @@ export interface ProviderPayment {
   currency: string;
   payUrl: string | null;
   failure: string | null;
+  receipt: ReceiptState;
 }
 
 export interface NewRefund {
+  refundId: string;
   /** A retry after a refusal takes a new one; a retry after an unknown outcome, the same. */
   idempotencyKey: string;
   providerPaymentId: string;
@@ -44,7 +52,17 @@ export interface NewRefund {
 export interface ProviderRefund {
   providerId: string;
   status: PaymentStatus;
+  amount: Kopecks;
   failure: string | null;
+  /** It was cancelled for a passing reason, and should be sent again under a new key. */
+  isWorthRetrying: boolean;
+  receipt: ReceiptState;
+}
+
+/** All that was created in a period, in any status. */
+export interface ProviderBooks {
+  payments: ProviderPayment[];
+  refunds: ProviderRefund[];
 }
 
 /** A callback says only where to look. Nothing else in it is believed. */
@@ -58,5 +76,6 @@ export interface PaymentService {
   getStatus(providerId: string): Promise<ProviderPayment>;
   refund(refund: NewRefund): Promise<ProviderRefund>;
   getRefund(providerId: string): Promise<ProviderRefund>;
+  readBooks(from: Instant, until: Instant): Promise<ProviderBooks>;
   onCallback(listener: (hint: Hint) => Promise<void>): void;
 }

@@ -1,0 +1,101 @@
+import { signOut } from '@river-ferry/contract/accounts';
+import { listNotifications, markNotificationsShown } from '@river-ferry/contract/notifications';
+import { setPushToken } from '@river-ferry/contract/push';
+import { HOUR, MINUTE, SECOND } from '@river-ferry/domain/time';
+import { pino } from 'pino';
+import { afterAll, beforeEach, expect, test, vi } from 'vitest';
+import { addPerson, createWorld } from '../../testing/index.ts';
+import { startExpoPush } from '../../testing/simulators/expo-push.ts';
+import { notify } from '../notifications/index.ts';
+
+const expo = await startExpoPush();
+vi.stubEnv('EXPO_BASE_URL', expo.baseUrl);
+const { createExpoPush } = await import('../../providers/push/expo-push.ts');
+afterAll(expo.close);
+beforeEach(() => {
+  expo.delivered.length = 0;
+  expo.ticketErrors.clear();
+  expo.receiptErrors.clear();
+});
+
+const token = 'ExponentPushToken[device-1]';
+
+async function setUp() {
+  const world = await createWorld({ providers: () => ({ push: createExpoPush({}, pino({ level: 'silent' })) }) });
+  const person = await addPerson(world);
+  await person.api(setPushToken, { body: { app: 'passenger', token } });
+  const queue = (app = 'passenger', body = 'Body') =>
+    world.app.transaction((tx) =>
+      notify(tx, person.userId, {
+        type: 'boarding',
+        refId: person.userId,
+        title: { en: 'Title', ru: '' },
+        body: { en: body, ru: '' },
+        opens: { app, path: '/trips' },
+      }),
+    );
+  async function tell(...args) {
+    await queue(...args);
+    await world.advance(3 * SECOND);
+  }
+  const unshown = async () => (await person.api(listNotifications, { query: {} })).items;
+  return { world, person, queue, tell, unshown };
+}
+
+test("what no open app has shown is pushed to that app's devices for the rest of its hour, and not shown again", async () => {
+  const { world, person, queue, tell, unshown } = await setUp();
+  await tell('passenger', 'long '.repeat(300));
+  expect(expo.delivered).toMatchObject([
+    { to: token, title: 'Title', data: { path: '/trips' }, ttl: 3597, priority: 'high', channelId: 'trips' },
+  ]);
+  expect(await unshown()).toEqual([]);
+
+  await queue();
+  await person.api(markNotificationsShown, { body: { ids: (await unshown()).map(({ id }) => id) } });
+  await world.advance(MINUTE);
+  await tell('captain');
+  expect(expo.delivered).toHaveLength(1);
+});
+
+test('a failure is retried within the hour, and not after it', async () => {
+  const { world, tell } = await setUp();
+  expo.failNext(500);
+  await tell();
+  expo.ticketErrors.set(token, 'MessageRateExceeded');
+  await world.advance(MINUTE);
+  expo.ticketErrors.clear();
+  await world.advance(MINUTE);
+  expect(expo.delivered).toMatchObject([{ ttl: 3477 }]);
+
+  expo.failNext(503);
+  await tell();
+  await world.advance(HOUR);
+  expect(expo.delivered).toHaveLength(1);
+});
+
+test.each([
+  ['ticketErrors', 0],
+  ['receiptErrors', 1],
+])('a token reported dead in %s is not used again', async (where, deliveries) => {
+  const { world, tell, unshown } = await setUp();
+  expo[where].set(token, 'DeviceNotRegistered');
+  await tell();
+  await world.advance(15 * MINUTE);
+  expo[where].clear();
+  await tell();
+  expect(expo.delivered).toHaveLength(deliveries);
+  expect(await unshown()).toHaveLength(2 - deliveries);
+});
+
+test.each([
+  ['signs out', ({ person }) => person.api(signOut)],
+  [
+    'passes to someone else',
+    async ({ world }) => (await addPerson(world)).api(setPushToken, { body: { app: 'passenger', token } }),
+  ],
+])('a device that %s gets no more pushes', async (_, leave) => {
+  const scene = await setUp();
+  await leave(scene);
+  await scene.tell();
+  expect(expo.delivered).toEqual([]);
+});

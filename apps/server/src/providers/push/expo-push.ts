@@ -1,0 +1,42 @@
+import { PUSH_CHANNEL } from '@river-ferry/contract/push';
+import { Expo, type ExpoPushReceipt, type ExpoPushTicket } from 'expo-server-sdk';
+import type { Logger } from 'pino';
+import type { PushOutcome, PushSender } from './push-sender.ts';
+
+export function createExpoPush({ accessToken }: { accessToken?: string }, log: Logger): PushSender {
+  const expo = new Expo({ accessToken });
+
+  function errorOf(answer: ExpoPushTicket | ExpoPushReceipt | undefined): string | null {
+    if (answer?.status !== 'error') return null;
+    const error = answer.details?.error ?? 'Unknown';
+    // Only the code: Expo's message quotes the token.
+    if (error !== 'DeviceNotRegistered') log.error({ error }, 'Expo did not deliver a push');
+    return error;
+  }
+
+  return {
+    async send({ tokens, title, body, path, lifeSeconds: ttl, isUrgent }) {
+      const priority = isUrgent ? 'high' : 'default';
+      const tickets = await expo.sendPushNotificationsAsync([
+        { to: tokens, title, body, data: { path }, ttl, priority, sound: 'default', channelId: PUSH_CHANNEL },
+      ]);
+      const errors = tickets.map(errorOf);
+      if (errors.every((error) => error === 'MessageRateExceeded')) throw new Error('Expo asks us to slow down');
+
+      const outcome: PushOutcome = { accepted: {}, deadTokens: [] };
+      for (const [index, token] of tokens.entries()) {
+        const ticket = tickets[index];
+        if (ticket?.status === 'ok') outcome.accepted[ticket.id] = token;
+        if (errors[index] === 'DeviceNotRegistered') outcome.deadTokens.push(token);
+      }
+      return outcome;
+    },
+
+    async findDeadTokens(accepted) {
+      const receipts = await expo.getPushNotificationReceiptsAsync(Object.keys(accepted));
+      return Object.entries(accepted).flatMap(([id, token]) =>
+        errorOf(receipts[id]) === 'DeviceNotRegistered' ? token : [],
+      );
+    },
+  };
+}
