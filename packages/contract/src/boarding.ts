@@ -20,7 +20,7 @@ const TripBasics = z.object({
   status: z.enum(TRIP_STATUSES),
   vesselName: z.string(),
 });
-const Landing = TripStop.pick({ name: true, nameEn: true });
+const Landing = TripStop.pick({ index: true, name: true, nameEn: true });
 
 export const CrewTripSummary = TripBasics.extend({
   from: Landing,

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { ListDownloads } from '../../../features/boarding/index.ts';
 import { Notices } from '../../../features/notifications/index.ts';
 
 // A screen opened by a link still has the tabs behind it.
@@ -10,6 +11,7 @@ export default function SignedIn(): ReactElement {
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />
+      <ListDownloads />
       <Notices app="captain" />
     </>
   );

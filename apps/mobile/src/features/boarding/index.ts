@@ -1,0 +1,2 @@
+export { ListDownloads, type ListProps, useAboardText, useListStatus, WithPassengerList } from './passenger-list.tsx';
+export { PassengerSheet } from './passenger-sheet.tsx';

@@ -1,0 +1,1 @@
+export { VoyagesScreen as default } from '../../../../features/crew/voyages-screen.tsx';
