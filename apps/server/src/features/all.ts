@@ -3,8 +3,10 @@ import { accountsFeature } from './accounts/index.ts';
 import { actionsFeature } from './actions/index.ts';
 import { boardingFeature } from './boarding/index.ts';
 import { bookingPayable, bookingsFeature } from './bookings/index.ts';
+import { captainsFeature, positionHandler } from './captains/index.ts';
 import { carrierTermsFeature } from './carrier-terms/index.ts';
 import { documentsFeature } from './documents/index.ts';
+import { earningsFeature } from './earnings/index.ts';
 import { fleetFeature } from './fleet/index.ts';
 import { importsFeature } from './imports/index.ts';
 import { linesFeature } from './lines/index.ts';
@@ -12,9 +14,12 @@ import { messagesFeature } from './messages/index.ts';
 import { newsFeature } from './news/index.ts';
 import { notificationsFeature } from './notifications/index.ts';
 import { paymentsFeature } from './payments/index.ts';
+import { photosFeature } from './photos/index.ts';
 import { piersFeature } from './piers/index.ts';
 import { pushFeature } from './push/index.ts';
 import { realtimeFeature } from './realtime/index.ts';
+import { hasTicketFrom, sharedRidesFeature } from './shared-rides/index.ts';
+import { hasOfferFrom, orderPayable, taxiFeature } from './taxi/index.ts';
 import { tripsFeature } from './trips/index.ts';
 import { voyagesFeature } from './voyages/index.ts';
 
@@ -27,14 +32,19 @@ export const allFeatures: readonly Feature[] = [
   documentsFeature,
   fleetFeature,
   linesFeature,
+  captainsFeature,
+  earningsFeature,
   messagesFeature,
   newsFeature,
   notificationsFeature,
   importsFeature,
-  paymentsFeature([bookingPayable]),
+  paymentsFeature([bookingPayable, orderPayable]),
+  photosFeature([hasOfferFrom, hasTicketFrom]),
   piersFeature,
   pushFeature,
-  realtimeFeature([]),
+  realtimeFeature([positionHandler]),
+  sharedRidesFeature,
+  taxiFeature,
   tripsFeature,
   voyagesFeature,
 ];

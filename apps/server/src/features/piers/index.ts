@@ -5,6 +5,8 @@ import { handleRead } from '../../infra/handlers.ts';
 import { offsetIn } from '../../infra/zones.ts';
 import { type PierRow, piers } from './tables.ts';
 
+export { FALLBACK_ZONE, readSurroundings, type Surroundings } from './locate.ts';
+
 export function landingAt({ id, ...pier }: PierRow): Landing {
   return { ...pier, pierId: id };
 }

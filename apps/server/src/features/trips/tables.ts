@@ -57,7 +57,8 @@ export const trips = pgTable(
     index().on(table.vesselId, table.departAt),
     index().on(table.lineId, table.departAt).where(sql`line_id is not null`),
     index().on(table.captainId, table.departAt).where(sql`captain_id is not null`),
-    index().on(table.departAt).where(sql`kind = 'shared'`),
+    index().on(table.departAt).where(sql`kind = 'shared' and status in ('scheduled', 'boarding')`),
+    uniqueIndex('one_shared_ride_under_way').on(table.captainId).where(sql`kind = 'shared' and status = 'departed'`),
     uniqueIndex().on(table.carrierId, table.sourceKey),
   ],
 );

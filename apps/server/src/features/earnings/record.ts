@@ -1,0 +1,25 @@
+import { changed, topic } from '@river-ferry/contract/topics';
+import { takingsOf } from '@river-ferry/domain/earnings';
+import type { Kopecks } from '@river-ferry/domain/money';
+import type { Tx } from '../../infra/scope.ts';
+import { type EarningRow, earnings, payouts } from './tables.ts';
+
+type Earning = Omit<EarningRow, 'gross' | 'commission'> & { fare: Kopecks; commissionPct: number };
+
+export async function recordEarning(tx: Tx, { fare, commissionPct, ...ride }: Earning): Promise<void> {
+  const { gross, commission } = takingsOf(fare, commissionPct, ride.settlement);
+  const money = { gross, commission, settlement: ride.settlement };
+  await tx.db
+    .insert(earnings)
+    .values({ ...ride, ...money })
+    .onConflictDoUpdate({ target: [earnings.id, earnings.kind], set: money });
+  tx.publish(topic('user', ride.captainId), changed('earnings'));
+}
+
+/** Gives the payout's id. */
+export async function recordPayout(tx: Tx, payout: Omit<typeof payouts.$inferInsert, 'id' | 'at'>): Promise<string> {
+  const id = tx.random.uuid();
+  await tx.db.insert(payouts).values({ ...payout, id, at: tx.now });
+  tx.publish(topic('user', payout.captainId), changed('earnings'));
+  return id;
+}

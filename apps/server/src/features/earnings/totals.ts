@@ -1,0 +1,87 @@
+import type { Balance, PeriodTotal } from '@river-ferry/contract/earnings';
+import { nextPeriodStart, type Period } from '@river-ferry/domain/earnings';
+import type { Kopecks } from '@river-ferry/domain/money';
+import { addDays, type CalendarDate, type Instant } from '@river-ferry/domain/time';
+import { and, count, desc, eq, gte, lt, not, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
+import { atInstant } from '../../infra/database/columns.ts';
+import type { Scope } from '../../infra/scope.ts';
+import { instantIn } from '../../infra/zones.ts';
+import { FALLBACK_ZONE } from '../piers/index.ts';
+import { earnings, payouts } from './tables.ts';
+
+const net = sql`${earnings.gross} - ${earnings.commission}`;
+const isOnline = sql`${earnings.settlement} = 'online'`;
+const isDirect = sql`${earnings.settlement} = 'direct'`;
+const isUnpaid = sql`${earnings.settlement} is null`;
+
+function total(amount: SQLWrapper, where: SQL = sql`true`): SQL<Kopecks> {
+  return sql`coalesce(sum(${amount}) filter (where ${where}), 0)`.mapWith(Number);
+}
+
+/** The zone of the captain's latest ride. */
+export async function readCaptainZone(scope: Scope, captainId: string): Promise<string> {
+  const [latest] = await scope.db
+    .select({ timeZone: earnings.timeZone })
+    .from(earnings)
+    .where(eq(earnings.captainId, captainId))
+    .orderBy(desc(earnings.endedAt))
+    .limit(1);
+  return latest?.timeZone ?? FALLBACK_ZONE;
+}
+
+export function finishedBetween(captainId: string, from: Instant, until: Instant): SQL | undefined {
+  const isInSpan = and(gte(earnings.endedAt, from), lt(earnings.endedAt, until));
+  return and(eq(earnings.captainId, captainId), not(earnings.isFee), isInSpan);
+}
+
+export async function readPeriodTotals(
+  scope: Scope,
+  captainId: string,
+  zone: string,
+  period: Period,
+  starts: readonly CalendarDate[],
+): Promise<PeriodTotal[]> {
+  const bounds = starts.map((start) => instantIn(zone, start));
+  const until = Math.max(...starts.map((start) => instantIn(zone, nextPeriodStart(period, start))));
+  const rows = await scope.db
+    .select({
+      bucket: sql<number>`width_bucket(${earnings.endedAt}, array[${sql.join(bounds.map(atInstant), sql`, `)}])`,
+      rides: count(),
+      net: total(net),
+      commission: total(earnings.commission),
+      online: total(net, isOnline),
+      direct: total(net, isDirect),
+      unpaid: total(net, isUnpaid),
+    })
+    .from(earnings)
+    .where(finishedBetween(captainId, Math.min(...bounds), until))
+    .groupBy(sql`1`);
+  const nothing = { rides: 0, net: 0, commission: 0, online: 0, direct: 0, unpaid: 0 };
+  return starts.map((start, index) => ({
+    ...(rows.find(({ bucket }) => bucket === index + 1) ?? nothing),
+    start,
+    end: addDays(nextPeriodStart(period, start), -1),
+  }));
+}
+
+export async function readBalance(scope: Scope, captainId: string): Promise<Balance> {
+  const [[earned], [paid]] = await Promise.all([
+    scope.db
+      .select({
+        collected: total(net, isOnline),
+        commissionKept: total(earnings.commission, isDirect),
+        unpaid: total(net, isUnpaid),
+        direct: total(earnings.gross, isDirect),
+        fees: total(net, sql`${isOnline} and ${earnings.isFee}`),
+      })
+      .from(earnings)
+      .where(eq(earnings.captainId, captainId)),
+    scope.db
+      .select({ net: total(payouts.amount), paidOut: total(payouts.amount, sql`${payouts.amount} > 0`) })
+      .from(payouts)
+      .where(eq(payouts.captainId, captainId)),
+  ]);
+  if (!earned || !paid) throw new Error('A sum gave no row');
+  const { collected, commissionKept, ...apart } = earned;
+  return { ...apart, owed: collected - commissionKept - paid.net, paidOut: paid.paidOut };
+}

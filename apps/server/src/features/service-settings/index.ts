@@ -1,0 +1,19 @@
+import { DEFAULT_SERVICE_SETTINGS, type ServiceSettings } from '@river-ferry/contract/service-settings';
+import { sql } from 'drizzle-orm';
+import type { Scope, Tx } from '../../infra/scope.ts';
+import { serviceSettings } from './tables.ts';
+
+// One JSON text each way: drivers disagree about a JSON value that is a bare string.
+export async function readServiceSettings(scope: Scope): Promise<ServiceSettings> {
+  const [row] = await scope.db
+    .select({ changed: sql<Partial<ServiceSettings> | null>`json_object_agg(name, value)` })
+    .from(serviceSettings);
+  return { ...DEFAULT_SERVICE_SETTINGS, ...row?.changed };
+}
+
+export async function changeServiceSettings(tx: Tx, changes: Partial<ServiceSettings>): Promise<void> {
+  await tx.db
+    .insert(serviceSettings)
+    .select(sql`select key, value from jsonb_each(${JSON.stringify(changes)}::text::jsonb)`)
+    .onConflictDoUpdate({ target: serviceSettings.name, set: { value: sql`excluded.value` } });
+}

@@ -1,0 +1,117 @@
+import { setPresence } from '@river-ferry/contract/captains';
+import {
+  acceptOffer,
+  cancelOrder,
+  createOrder,
+  disputeOrder,
+  dropOffer,
+  getBoatPosition,
+  getFeed,
+  getOrder,
+  listCaptainOrders,
+  listMessages,
+  listOrders,
+  markPaidDirectly,
+  payOrder,
+  rateOrder,
+  reportNoShow,
+  sendMessage,
+  sendOffer,
+  setRideStatus,
+} from '@river-ferry/contract/taxi';
+import { SECOND } from '@river-ferry/domain/time';
+import type { Feature } from '../../infra/feature.ts';
+import { handle, handleAction, handleCommand, handleRead, handleWrite } from '../../infra/handlers.ts';
+import { requireProfile } from '../accounts/index.ts';
+import { findCaptain, positionView } from '../captains/index.ts';
+import { paymentView, startPayment } from '../payments/index.ts';
+import { postMessage, readChat } from './chat.ts';
+import { readFeed } from './feed.ts';
+import { billForOrder, openDispute, orderPayable, takeDirectly } from './money.ts';
+import { accept, dropOwnOffer, makeOffer } from './offers.ts';
+import { placeOrder, sweepLapsedOrders } from './orders.ts';
+import { changePresence } from './presence.ts';
+import { cancel, giveUpWaiting, rate, takeStep } from './ride.ts';
+import { readOwnOrder } from './store.ts';
+import { taxiTopics } from './topics.ts';
+import { showOrder, showOrders } from './view.ts';
+
+export { orderPaidJob, orderPayable, settleDispute } from './money.ts';
+export { hasOfferFrom, voidOffersOf } from './offers.ts';
+export { readDebts } from './orders.ts';
+export { callOffUnlessAboard } from './ride.ts';
+export { type OrderRecord, placeName, readOrder, readOrders } from './store.ts';
+export { showOrder, showOrders } from './view.ts';
+
+const done = (): Record<string, never> => ({});
+
+export const taxiFeature: Feature = {
+  endpoints: [
+    handleWrite(setPresence, (tx, { caller, body }) => changePresence(tx, caller.userId, body)),
+    handleRead(getFeed, (scope, { caller }) => readFeed(scope, caller.userId)),
+    handleRead(listOrders, (scope, { caller, query }) => showOrders(scope, caller.userId, 'passengerId', query)),
+    handleRead(listCaptainOrders, (scope, { caller, query }) => showOrders(scope, caller.userId, 'captainId', query)),
+    handleRead(getOrder, async (scope, { caller: { userId }, params }) =>
+      showOrder(scope, userId, await readOwnOrder(scope, userId, 'either', params.id)),
+    ),
+    handleCommand(acceptOffer, async (tx, { caller: { userId }, params, body }) =>
+      showOrder(tx, userId, await accept(tx, userId, params.id, body.offerId)),
+    ),
+    handle(payOrder, async (app, { caller, params: { id }, body }) =>
+      paymentView(
+        await startPayment(app, orderPayable, {
+          caller,
+          subjectId: id,
+          request: body,
+          bill: (tx) => billForOrder(tx, caller, id),
+        }),
+      ),
+    ),
+    handleRead(getBoatPosition, async (scope, { caller, params }) => {
+      const { order } = await readOwnOrder(scope, caller.userId, 'passenger', params.id);
+      const captain = order.captainId ? await findCaptain(scope, order.captainId) : null;
+      const isOnThisRide = captain?.rideKind === 'taxi' && captain.rideId === order.id;
+      return { position: isOnThisRide && captain.position ? positionView(captain.position) : null };
+    }),
+    handleRead(listMessages, async (scope, { caller, params, query }) => ({
+      items: await readChat(scope, caller.userId, params.id, query.after),
+    })),
+  ],
+  actions: [
+    handleAction(createOrder, async (tx, { caller, payload }) => {
+      requireProfile(caller);
+      await placeOrder(tx, caller.userId, payload);
+      return { id: payload.id };
+    }),
+    handleAction(cancelOrder, async (tx, { caller, payload }) => ({
+      fee: await cancel(tx, caller.userId, payload.orderId, payload.fee),
+    })),
+    handleAction(sendOffer, async (tx, { caller, payload, actedAt }) => {
+      await makeOffer(tx, caller.userId, payload, actedAt);
+      return { id: payload.id };
+    }),
+    handleAction(dropOffer, (tx, { caller, payload }) =>
+      dropOwnOffer(tx, caller.userId, payload.orderId, payload.offerId).then(done),
+    ),
+    handleAction(setRideStatus, (tx, { caller, payload, actedAt }) =>
+      takeStep(tx, caller.userId, payload.orderId, payload.status, actedAt).then(done),
+    ),
+    handleAction(reportNoShow, (tx, { caller, payload }) =>
+      giveUpWaiting(tx, caller.userId, payload.orderId).then(done),
+    ),
+    handleAction(markPaidDirectly, (tx, { caller, payload }) =>
+      takeDirectly(tx, caller.userId, payload.orderId).then(done),
+    ),
+    handleAction(rateOrder, (tx, { caller, payload }) =>
+      rate(tx, caller.userId, payload.orderId, payload.rating).then(done),
+    ),
+    handleAction(disputeOrder, (tx, { caller, payload }) =>
+      openDispute(tx, caller.userId, payload.orderId, payload.reason).then(done),
+    ),
+    handleAction(sendMessage, async (tx, { caller, payload, clientId }) => ({
+      id: await postMessage(tx, { ...payload, senderId: caller.userId, clientId }),
+    })),
+  ],
+  topics: taxiTopics,
+  chores: [{ name: 'sweep lapsed orders', every: 2 * SECOND, run: sweepLapsedOrders }],
+};

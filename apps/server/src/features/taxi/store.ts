@@ -1,0 +1,130 @@
+import { commonRefusals } from '@river-ferry/contract/refusal';
+import type { Pin } from '@river-ferry/contract/taxi';
+import { changed, topic } from '@river-ferry/contract/topics';
+import { coordinatesText } from '@river-ferry/domain/geo';
+import { chargeOf, isActive, type OrderStatus, orderStatusAt } from '@river-ferry/domain/taxi';
+import type { Instant } from '@river-ferry/domain/time';
+import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import type { Db } from '../../infra/database/database.ts';
+import { nestedRows, prepared, type Slots } from '../../infra/database/prepared.ts';
+import type { Scope, Tx } from '../../infra/scope.ts';
+import { users } from '../accounts/tables.ts';
+import { lockCaptain } from '../captains/index.ts';
+import { recordEarning } from '../earnings/index.ts';
+import { type PaymentRow, payments, type RefundRow, refunds } from '../payments/tables.ts';
+import { type OfferRow, type OrderRow, offers, orders } from './tables.ts';
+
+/** An order with all that belongs to it, from one snapshot. */
+export interface OrderRecord {
+  order: OrderRow;
+  passengerName: string | null;
+  offers: OfferRow[];
+  payments: PaymentRow[];
+  refunds: RefundRow[];
+}
+
+/** Whose order it must be. `either` is its passenger or its accepted captain. */
+export type Party = 'passenger' | 'captain' | 'either';
+
+// A phone chooses an order's id, so it could be a booking's too.
+const ofOrder = (table: typeof payments | typeof refunds): SQL | undefined =>
+  and(eq(table.subjectId, orders.id), sql`${table.purpose} = 'order'`);
+
+const selectRecords = (db: Db, where: SQL | undefined) =>
+  db
+    .select({
+      order: orders,
+      passengerName: users.name,
+      offers: nestedRows(offers, eq(offers.orderId, orders.id), sql`${offers.number}`),
+      payments: nestedRows(payments, ofOrder(payments), sql`${payments.attempt}`),
+      refunds: nestedRows(refunds, ofOrder(refunds), sql`${refunds.id}`),
+    })
+    .from(orders)
+    .innerJoin(users, eq(users.id, orders.passengerId))
+    .where(where);
+
+const findRecord = prepared((db, slot: Slots<{ id: string }>) => selectRecords(db, eq(orders.id, slot.id)));
+export const findOrderRow = prepared((db, slot: Slots<{ id: string }>) =>
+  db.select().from(orders).where(eq(orders.id, slot.id)),
+);
+const lockRow = prepared((db, slot: Slots<{ id: string }>) =>
+  db.select({ id: orders.id }).from(orders).where(eq(orders.id, slot.id)).for('no key update'),
+);
+
+export async function readOrder(scope: Scope, id: string): Promise<OrderRecord> {
+  const [record] = await findRecord(scope, { id });
+  if (!record) throw commonRefusals.not_found({ what: 'order' });
+  return record;
+}
+
+/** Newest first. */
+export async function readOrders(scope: Scope, where: SQL | undefined, limit: number): Promise<OrderRecord[]> {
+  return selectRecords(scope.db, where).orderBy(desc(orders.createdAt), desc(orders.id)).limit(limit);
+}
+
+export function isParty(order: OrderRow, userId: string, party: Party): boolean {
+  return (party !== 'captain' && order.passengerId === userId) || (party !== 'passenger' && order.captainId === userId);
+}
+
+export async function readOwnOrder(scope: Scope, userId: string, party: Party, id: string): Promise<OrderRecord> {
+  const record = await readOrder(scope, id);
+  if (!isParty(record.order, userId, party)) throw commonRefusals.not_found({ what: 'order' });
+  return record;
+}
+
+export async function lockOrder(tx: Tx, id: string): Promise<OrderRecord> {
+  const [, record] = await Promise.all([lockRow(tx, { id }), readOrder(tx, id)]);
+  return record;
+}
+
+/** Locks the order's captain, then the order. Only its passenger gives it a captain, and their commands take turns. */
+export async function lockOwnOrder(tx: Tx, userId: string, party: Party, id: string): Promise<OrderRecord> {
+  const { order } = await readOwnOrder(tx, userId, party, id);
+  if (order.captainId) await lockCaptain(tx, order.captainId);
+  return lockOrder(tx, id);
+}
+
+export function statusOf({ order, offers: made }: Pick<OrderRecord, 'order' | 'offers'>, now: Instant): OrderStatus {
+  const status = orderStatusAt(order, now);
+  return status === 'searching' && made.some((offer) => offer.status === 'sent') ? 'offered' : status;
+}
+
+export function placeName(pin: Pin): { name: string; nameEn: string } {
+  return { name: pin.pier?.name ?? coordinatesText(pin), nameEn: pin.pier?.nameEn ?? coordinatesText(pin) };
+}
+
+export function tellOrder(
+  tx: Tx,
+  { id, passengerId, captainId }: Pick<OrderRow, 'id' | 'passengerId' | 'captainId'>,
+): void {
+  const event = changed('order', id);
+  tx.publish(topic('taxi_order', id), event);
+  tx.publish(topic('user', passengerId), event);
+  if (captainId) tx.publish(topic('user', captainId), event);
+}
+
+/** Saves a locked order, and keeps its captain's earnings in step with it. */
+export async function saveOrder(
+  tx: Tx,
+  before: OrderRow,
+  changes: Partial<Omit<OrderRow, 'id' | 'version'>>,
+): Promise<OrderRow> {
+  const written = { ...changes, version: before.version + 1 };
+  const order = { ...before, ...written };
+  await tx.db.update(orders).set(written).where(eq(orders.id, order.id));
+  tellOrder(tx, order);
+
+  const { id, captainId, endedAt, timeZone, commissionPct, settlement } = order;
+  const hasMoneyChanged = order.status !== before.status || settlement !== before.settlement;
+  if (hasMoneyChanged && captainId && endedAt !== null && !isActive(order.status) && chargeOf(order) > 0) {
+    await recordEarning(tx, {
+      ...{ id, captainId, endedAt, timeZone, commissionPct, settlement },
+      kind: 'taxi',
+      isFee: order.status === 'cancelled',
+      route: { from: placeName(order.pickup), to: placeName(order.dropoff) },
+      passengers: order.pax,
+      fare: chargeOf(order),
+    });
+  }
+  return order;
+}
