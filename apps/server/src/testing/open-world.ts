@@ -4,6 +4,7 @@ import { pino } from 'pino';
 import { createInstance, type Instance } from '../app.ts';
 import type { Timers } from '../infra/clock.ts';
 import type { Feature } from '../infra/feature.ts';
+import { injectInto } from '../infra/http/inject.ts';
 import type { Random } from '../infra/random.ts';
 import { DEFAULT_SIGN_IN_LIMITS, type Settings } from '../infra/settings.ts';
 import { createLocalProviders, type LocalProviders } from '../providers/local.ts';
@@ -76,7 +77,7 @@ export async function openWorld(options: WorldOptions = {}): Promise<World> {
       local.payments.close();
       return instance.stop();
     });
-    const transport = injectInto(instance);
+    const transport = injectInto(instance.server);
     return {
       ...instance,
       bank: local.payments,
@@ -105,18 +106,5 @@ export async function openWorld(options: WorldOptions = {}): Promise<World> {
       for (const close of closers.splice(0).reverse()) await close();
       borrowed.giveBack();
     },
-  };
-}
-
-function injectInto({ server }: Instance): Transport {
-  return async ({ method, url, headers, body }) => {
-    const payload = body instanceof Uint8Array ? Buffer.from(body) : body;
-    const response = await server.inject({ method, url, headers, payload });
-    return {
-      status: response.statusCode,
-      headers: { get: (name) => response.headers[name]?.toString() ?? null },
-      text: async () => response.body,
-      arrayBuffer: async () => new Uint8Array(response.rawPayload).buffer,
-    };
   };
 }

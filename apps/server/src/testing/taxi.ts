@@ -1,4 +1,5 @@
 import { setPresence } from '@river-ferry/contract/captains';
+import type { Payment } from '@river-ferry/contract/payments';
 import {
   acceptOffer,
   createOrder,
@@ -9,7 +10,6 @@ import {
   sendOffer,
   setRideStatus,
 } from '@river-ferry/contract/taxi';
-import type { Payment } from '@river-ferry/contract/payments';
 import { KM_PER_DEGREE, type Point } from '@river-ferry/domain/geo';
 import { RIDE_STEPS, type RideStep } from '@river-ferry/domain/taxi';
 import { verifyCaptain } from '../features/captain-review/index.ts';

@@ -20,7 +20,12 @@ import { sharedRides } from './tables.ts';
 
 type Planned = Pick<Trip, 'vesselName' | 'capacity' | 'layoutId' | 'stops' | 'fares'>;
 
-async function tripFor(tx: Tx, captain: CaptainRecord, { pierAt, zoneAt }: Surroundings, plan: RidePlan): Promise<Planned> {
+async function tripFor(
+  tx: Tx,
+  captain: CaptainRecord,
+  { pierAt, zoneAt }: Surroundings,
+  plan: RidePlan,
+): Promise<Planned> {
   const { points, seats, seatPrice } = plan;
   const departAt = Date.parse(plan.departAt);
   requireVerified(captain);

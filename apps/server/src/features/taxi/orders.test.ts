@@ -1,11 +1,21 @@
 import { setPresence } from '@river-ferry/contract/captains';
 import { listNotifications } from '@river-ferry/contract/notifications';
-import { createOrder, dropOffer, getFeed, listOrders, sendOffer, cancelOrder } from '@river-ferry/contract/taxi';
+import { cancelOrder, createOrder, dropOffer, getFeed, listOrders, sendOffer } from '@river-ferry/contract/taxi';
 import { MAX_FARE } from '@river-ferry/domain/taxi';
 import { isoUtc, MINUTE } from '@river-ferry/domain/time';
 import { describe, expect, it } from 'vitest';
 import { act, addPerson, addPier, createWorld } from '../../testing/index.ts';
-import { acceptBid, addCaptain, addRide, bid, fetchOrder, goOnline, kmNorth, orderTaxi, PICKUP } from '../../testing/taxi.ts';
+import {
+  acceptBid,
+  addCaptain,
+  addRide,
+  bid,
+  fetchOrder,
+  goOnline,
+  kmNorth,
+  orderTaxi,
+  PICKUP,
+} from '../../testing/taxi.ts';
 
 const feedIds = async (captain) => (await captain.api(getFeed)).items.map(({ id }) => id);
 
@@ -28,8 +38,12 @@ describe('ordering', () => {
     const world = await createWorld();
     const [passenger, captain] = [await addPerson(world), await addCaptain(world)];
     const invalid = (path) => ({ code: 'invalid_request', message: expect.stringContaining(path) });
-    await expect(orderTaxi(world, passenger, { pickup: { lat: 91, lon: 0 } })).rejects.toMatchObject(invalid('pickup.lat'));
-    await expect(orderTaxi(world, passenger, { dropoff: { lat: 0, lon: 181 } })).rejects.toMatchObject(invalid('dropoff.lon'));
+    await expect(orderTaxi(world, passenger, { pickup: { lat: 91, lon: 0 } })).rejects.toMatchObject(
+      invalid('pickup.lat'),
+    );
+    await expect(orderTaxi(world, passenger, { dropoff: { lat: 0, lon: 181 } })).rejects.toMatchObject(
+      invalid('dropoff.lon'),
+    );
     await expect(orderTaxi(world, passenger, { dropoff: PICKUP })).rejects.toMatchObject(invalid('same as the pickup'));
     await expect(orderTaxi(world, passenger, { pax: 0 })).rejects.toMatchObject(invalid('pax'));
     expect((await passenger.api(listOrders, { query: {} })).items).toEqual([]);
@@ -71,7 +85,8 @@ describe('ordering', () => {
     const [passenger, captain] = [await addPerson(world, { language: 'ru' }), await addCaptain(world)];
     await bid(world, captain, await orderTaxi(world, passenger), 125_000);
     await world.advance(10 * MINUTE);
-    const titles = async (person) => (await person.api(listNotifications, { query: {} })).items.map(({ title }) => title);
+    const titles = async (person) =>
+      (await person.api(listNotifications, { query: {} })).items.map(({ title }) => title);
     expect(await titles(passenger)).toEqual(['Время заказа истекло', 'Новое предложение: 1\u00A0250\u00A0₽']);
     expect(await titles(captain)).toContain('New order nearby');
   });
@@ -104,7 +119,9 @@ describe('the feed', () => {
       on_ride: (await addRide(world, 'accepted')).captain,
     };
     const orderId = await orderTaxi(world, passenger);
-    expect((await near.api(getFeed)).items).toMatchObject([{ id: orderId, distanceKm: expect.closeTo(14.99), offer: null }]);
+    expect((await near.api(getFeed)).items).toMatchObject([
+      { id: orderId, distanceKm: expect.closeTo(14.99), offer: null },
+    ]);
     for (const [obstacle, captain] of Object.entries(barred)) {
       expect(await feedIds(captain)).toEqual([]);
       await expect(bid(world, captain, orderId)).rejects.toMatchObject({ code: 'cannot_bid', facts: { obstacle } });
@@ -156,7 +173,10 @@ describe('offers', () => {
     const elsewhere = await bid(world, winner, otherId);
     const before = await fetchOrder(other, otherId);
 
-    expect((await acceptBid(world, passenger, orderId, won)).offers).toMatchObject([{ status: 'accepted' }, { status: 'void' }]);
+    expect((await acceptBid(world, passenger, orderId, won)).offers).toMatchObject([
+      { status: 'accepted' },
+      { status: 'void' },
+    ]);
     const after = await fetchOrder(other, otherId);
     expect(after).toMatchObject({ status: 'searching', offers: [{ status: 'void' }] });
     expect(after.version).toBeGreaterThan(before.version);
@@ -171,7 +191,9 @@ describe('offers', () => {
     const orderId = await orderTaxi(world, passenger);
     const [declined, withdrawn] = [await bid(world, one, orderId), await bid(world, two, orderId)];
     await bid(world, three, orderId);
-    await expect(act(world, two, dropOffer, { orderId, offerId: declined })).rejects.toMatchObject({ code: 'not_found' });
+    await expect(act(world, two, dropOffer, { orderId, offerId: declined })).rejects.toMatchObject({
+      code: 'not_found',
+    });
     await act(world, passenger, dropOffer, { orderId, offerId: declined });
     await act(world, two, dropOffer, { orderId, offerId: withdrawn });
     await three.api(setPresence, { body: { online: false } });
