@@ -115,6 +115,33 @@ CREATE TABLE "tickets" (
 	CONSTRAINT "refunds_within_fare" CHECK (refunded between 0 and fare)
 );
 --> statement-breakpoint
+CREATE TABLE "boat_positions" (
+	"captain_id" uuid PRIMARY KEY NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"heading" double precision,
+	"at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "captains" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"status" text NOT NULL,
+	"status_note" text,
+	"boat_name" text NOT NULL,
+	"reg_number" text NOT NULL,
+	"capacity" integer NOT NULL,
+	"sealed_licence" text NOT NULL,
+	"photo_id" uuid,
+	"online" boolean DEFAULT false NOT NULL,
+	"ride_kind" text,
+	"ride_id" uuid,
+	"rating_sum" integer DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamptz NOT NULL,
+	CONSTRAINT "ride_has_a_kind" CHECK ((ride_id is null) = (ride_kind is null))
+);
+--> statement-breakpoint
 CREATE TABLE "carriers" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -145,6 +172,31 @@ CREATE TABLE "documents" (
 	"citizenship" text,
 	"version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "earnings" (
+	"id" uuid NOT NULL,
+	"captain_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"is_fee" boolean NOT NULL,
+	"route" json NOT NULL,
+	"passengers" integer NOT NULL,
+	"ended_at" timestamptz NOT NULL,
+	"time_zone" text NOT NULL,
+	"gross" integer NOT NULL,
+	"commission" integer NOT NULL,
+	"settlement" text,
+	CONSTRAINT "earnings_id_kind_pk" PRIMARY KEY("id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "captain_payouts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"captain_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	"note" text NOT NULL,
+	"recorded_by" uuid NOT NULL,
+	"at" timestamptz NOT NULL,
+	CONSTRAINT "captain_payout_is_money" CHECK (amount <> 0)
 );
 --> statement-breakpoint
 CREATE TABLE "lines" (
@@ -244,6 +296,15 @@ CREATE TABLE "refunds" (
 	CONSTRAINT "refund_is_money" CHECK (amount > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"jpeg" "bytea" NOT NULL,
+	"is_used" boolean DEFAULT false NOT NULL,
+	"created_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "piers" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -258,6 +319,78 @@ CREATE TABLE "push_tokens" (
 	"token" text NOT NULL,
 	"app" text NOT NULL,
 	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "service_settings" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shared_rides" (
+	"trip_id" uuid PRIMARY KEY NOT NULL,
+	"commission_pct" integer NOT NULL,
+	"south" double precision NOT NULL,
+	"north" double precision NOT NULL,
+	"west" double precision NOT NULL,
+	"east" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "chat_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"client_id" uuid NOT NULL,
+	"sent_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"captain_id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"status" text NOT NULL,
+	"price" integer NOT NULL,
+	"eta_min" integer NOT NULL,
+	"cancel_fee" integer NOT NULL,
+	"commission_pct" integer NOT NULL,
+	"created_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "taxi_orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"passenger_id" uuid NOT NULL,
+	"pickup" jsonb NOT NULL,
+	"dropoff" jsonb NOT NULL,
+	"pax" integer NOT NULL,
+	"time_zone" text NOT NULL,
+	"status" text NOT NULL,
+	"accepted_offer_id" uuid,
+	"captain_id" uuid,
+	"price" integer,
+	"eta_min" integer,
+	"cancel_fee" integer DEFAULT 0 NOT NULL,
+	"commission_pct" integer DEFAULT 0 NOT NULL,
+	"fee" integer DEFAULT 0 NOT NULL,
+	"cancel_cause" text,
+	"settlement" text,
+	"payment_id" uuid,
+	"dispute_status" text,
+	"dispute_reason" text,
+	"dispute_answer" text,
+	"disputed_at" timestamptz,
+	"rating" integer,
+	"passenger_messages" integer DEFAULT 0 NOT NULL,
+	"captain_messages" integer DEFAULT 0 NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamptz NOT NULL,
+	"expires_at" timestamptz NOT NULL,
+	"accepted_at" timestamptz,
+	"arrived_at" timestamptz,
+	"started_at" timestamptz,
+	"ended_at" timestamptz,
+	CONSTRAINT "fee_was_shown" CHECK (fee in (0, cancel_fee))
 );
 --> statement-breakpoint
 CREATE TABLE "departures" (
@@ -400,14 +533,28 @@ ALTER TABLE "scans" ADD CONSTRAINT "scans_scanned_by_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "boat_positions" ADD CONSTRAINT "boat_positions_captain_id_captains_id_fk" FOREIGN KEY ("captain_id") REFERENCES "public"."captains"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "captains" ADD CONSTRAINT "captains_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "captains" ADD CONSTRAINT "captains_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_carrier_id_carriers_id_fk" FOREIGN KEY ("carrier_id") REFERENCES "public"."carriers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "earnings" ADD CONSTRAINT "earnings_captain_id_captains_id_fk" FOREIGN KEY ("captain_id") REFERENCES "public"."captains"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "captain_payouts" ADD CONSTRAINT "captain_payouts_captain_id_captains_id_fk" FOREIGN KEY ("captain_id") REFERENCES "public"."captains"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "captain_payouts" ADD CONSTRAINT "captain_payouts_recorded_by_users_id_fk" FOREIGN KEY ("recorded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lines" ADD CONSTRAINT "lines_carrier_id_carriers_id_fk" FOREIGN KEY ("carrier_id") REFERENCES "public"."carriers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lines" ADD CONSTRAINT "lines_vessel_id_vessels_id_fk" FOREIGN KEY ("vessel_id") REFERENCES "public"."vessels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shared_rides" ADD CONSTRAINT "shared_rides_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_order_id_taxi_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."taxi_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_order_id_taxi_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."taxi_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_captain_id_captains_id_fk" FOREIGN KEY ("captain_id") REFERENCES "public"."captains"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "taxi_orders" ADD CONSTRAINT "taxi_orders_passenger_id_users_id_fk" FOREIGN KEY ("passenger_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "taxi_orders" ADD CONSTRAINT "taxi_orders_captain_id_captains_id_fk" FOREIGN KEY ("captain_id") REFERENCES "public"."captains"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departures" ADD CONSTRAINT "departures_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departures" ADD CONSTRAINT "departures_pier_id_piers_id_fk" FOREIGN KEY ("pier_id") REFERENCES "public"."piers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "place_claims" ADD CONSTRAINT "place_claims_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -432,6 +579,8 @@ CREATE INDEX "live_holds_by_deadline" ON "bookings" USING btree ("held_until") W
 CREATE INDEX "tickets_booking_id_index" ON "tickets" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "staff_carrier_id_index" ON "staff" USING btree ("carrier_id");--> statement-breakpoint
 CREATE INDEX "documents_user_id_index" ON "documents" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "earnings_captain_id_ended_at_id_index" ON "earnings" USING btree ("captain_id","ended_at","id");--> statement-breakpoint
+CREATE INDEX "captain_payouts_captain_id_at_index" ON "captain_payouts" USING btree ("captain_id","at");--> statement-breakpoint
 CREATE INDEX "lines_carrier_id_index" ON "lines" USING btree ("carrier_id");--> statement-breakpoint
 CREATE INDEX "news_published_at_index" ON "news" USING btree ("published_at");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_index" ON "notifications" USING btree ("user_id");--> statement-breakpoint
@@ -444,13 +593,26 @@ CREATE INDEX "ledger_taken_by_at_index" ON "ledger" USING btree ("taken_by","at"
 CREATE INDEX "payments_subject_id_index" ON "payments" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "refunds_subject_id_index" ON "refunds" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "refunds_provider_id_index" ON "refunds" USING btree ("provider_id");--> statement-breakpoint
+CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "photos_created_at_index" ON "photos" USING btree ("created_at") WHERE not is_used;--> statement-breakpoint
+CREATE UNIQUE INDEX "chat_messages_order_id_number_index" ON "chat_messages" USING btree ("order_id","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "offers_order_id_number_index" ON "offers" USING btree ("order_id","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_live_offer_each" ON "offers" USING btree ("captain_id","order_id") WHERE status = 'sent';--> statement-breakpoint
+CREATE UNIQUE INDEX "one_order_per_passenger" ON "taxi_orders" USING btree ("passenger_id") WHERE status in ('searching', 'accepted', 'arriving', 'on_board');--> statement-breakpoint
+CREATE UNIQUE INDEX "one_ride_per_captain" ON "taxi_orders" USING btree ("captain_id") WHERE status in ('accepted', 'arriving', 'on_board');--> statement-breakpoint
+CREATE UNIQUE INDEX "one_open_dispute_each" ON "taxi_orders" USING btree ("passenger_id") WHERE dispute_status = 'open';--> statement-breakpoint
+CREATE INDEX "unsettled_orders" ON "taxi_orders" USING btree ("passenger_id") WHERE settlement is null and (status = 'finished' or fee > 0);--> statement-breakpoint
+CREATE INDEX "open_orders" ON "taxi_orders" USING btree ("expires_at") WHERE status = 'searching';--> statement-breakpoint
+CREATE INDEX "taxi_orders_passenger_id_created_at_id_index" ON "taxi_orders" USING btree ("passenger_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "taxi_orders_captain_id_created_at_id_index" ON "taxi_orders" USING btree ("captain_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "departures_pier_id_date_index" ON "departures" USING btree ("pier_id","date");--> statement-breakpoint
 CREATE INDEX "place_claims_trip_id_booking_id_index" ON "place_claims" USING btree ("trip_id","booking_id");--> statement-breakpoint
 CREATE INDEX "trips_carrier_id_depart_at_index" ON "trips" USING btree ("carrier_id","depart_at");--> statement-breakpoint
 CREATE INDEX "trips_vessel_id_depart_at_index" ON "trips" USING btree ("vessel_id","depart_at");--> statement-breakpoint
 CREATE INDEX "trips_line_id_depart_at_index" ON "trips" USING btree ("line_id","depart_at") WHERE line_id is not null;--> statement-breakpoint
 CREATE INDEX "trips_captain_id_depart_at_index" ON "trips" USING btree ("captain_id","depart_at") WHERE captain_id is not null;--> statement-breakpoint
-CREATE INDEX "trips_depart_at_index" ON "trips" USING btree ("depart_at") WHERE kind = 'shared';--> statement-breakpoint
+CREATE INDEX "trips_depart_at_index" ON "trips" USING btree ("depart_at") WHERE kind = 'shared' and status in ('scheduled', 'boarding');--> statement-breakpoint
+CREATE UNIQUE INDEX "one_shared_ride_under_way" ON "trips" USING btree ("captain_id") WHERE kind = 'shared' and status = 'departed';--> statement-breakpoint
 CREATE UNIQUE INDEX "trips_carrier_id_source_key_index" ON "trips" USING btree ("carrier_id","source_key");--> statement-breakpoint
 CREATE INDEX "crew_user_id_index" ON "crew" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "vessels_carrier_id_index" ON "vessels" USING btree ("carrier_id");--> statement-breakpoint
