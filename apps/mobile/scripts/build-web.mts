@@ -8,7 +8,7 @@ import { generateSW } from 'workbox-build';
 import profiles from '../profiles.json' with { type: 'json' };
 import { appFolder, ROLES, type Role, resolveModule, runExpo } from './expo.mts';
 
-const MAP_FILES = ['maplibre-gl-worker.mjs', 'maplibre-gl-shared.mjs', 'maplibre-gl.css'];
+const MAP_FILES = ['maplibre-gl-worker.mjs', 'maplibre-gl.css'];
 const COMPRESSIBLE = /\.(js|mjs|css|html|json|wasm|webmanifest|ico)$/;
 
 /** Libraries that would otherwise fetch these from a CDN are pointed at /vendor. */

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button.tsx';
 import { Column, Row } from './layout.tsx';
@@ -32,7 +32,8 @@ export function Sheet({ visible, title, onClose, children, footer, tall }: Sheet
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // On the web a modal gets its role and its focus only when an animation has ended.
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
     >
