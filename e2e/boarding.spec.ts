@@ -57,7 +57,7 @@ test('With no camera, the crew boards by typed code, by name and by party, stop 
     ...journey,
     travellers: [adultTraveller('First Family'), adultTraveller('Second Family'), { fareType: 'child', document }],
   });
-  await passenger.buy({ ...journey, from: 'Gorodets', travellers: [adultTraveller('Пётр Пробный')] });
+  await passenger.buy({ ...journey, from: 'Chkalovsk', travellers: [adultTraveller('Пётр Пробный')] });
 
   const { page } = await open('captain', { permissions: [] });
   const press = (name) => page.getByRole('button', { name }).last().click();
@@ -83,7 +83,7 @@ test('With no camera, the crew boards by typed code, by name and by party, stop 
   await press('Undo check-in: Second Family');
   await page.getByRole('textbox', { name: 'Name, place or code' }).fill('пробный петр');
   await press('Board: Пётр Пробный');
-  await expect(verdict).toContainText(/Wrong stop.*from Gorodets/);
+  await expect(verdict).toContainText(/Wrong stop.*from Chkalovsk/);
   await press('Admit anyway');
   await press('Agreed to board earlier');
   await expect(verdict).toContainText(/Accepted.*Пётр Пробный/);

@@ -305,6 +305,40 @@ CREATE TABLE "photos" (
 	"created_at" timestamptz NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "keeps" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"line_keep_id" uuid,
+	"carrier_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"from_stop" integer NOT NULL,
+	"to_stop" integer NOT NULL,
+	"count" integer NOT NULL,
+	"state" text NOT NULL,
+	"phone_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "line_keeps" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"line_id" uuid NOT NULL,
+	"carrier_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"from_stop" integer NOT NULL,
+	"to_stop" integer NOT NULL,
+	"count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shifts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"carrier_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"opened_at" timestamptz NOT NULL,
+	"closed_at" timestamptz,
+	"closed_by" uuid,
+	"counted_cash" integer
+);
+--> statement-breakpoint
 CREATE TABLE "piers" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -547,6 +581,14 @@ ALTER TABLE "lines" ADD CONSTRAINT "lines_vessel_id_vessels_id_fk" FOREIGN KEY (
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "keeps" ADD CONSTRAINT "keeps_line_keep_id_line_keeps_id_fk" FOREIGN KEY ("line_keep_id") REFERENCES "public"."line_keeps"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "keeps" ADD CONSTRAINT "keeps_carrier_id_carriers_id_fk" FOREIGN KEY ("carrier_id") REFERENCES "public"."carriers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "keeps" ADD CONSTRAINT "keeps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "line_keeps" ADD CONSTRAINT "line_keeps_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "line_keeps" ADD CONSTRAINT "line_keeps_carrier_id_carriers_id_fk" FOREIGN KEY ("carrier_id") REFERENCES "public"."carriers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "line_keeps" ADD CONSTRAINT "line_keeps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_carrier_id_carriers_id_fk" FOREIGN KEY ("carrier_id") REFERENCES "public"."carriers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shared_rides" ADD CONSTRAINT "shared_rides_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_order_id_taxi_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."taxi_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -590,11 +632,19 @@ CREATE UNIQUE INDEX "ledger_refund_id_index" ON "ledger" USING btree ("refund_id
 CREATE INDEX "ledger_carrier_id_at_index" ON "ledger" USING btree ("carrier_id","at");--> statement-breakpoint
 CREATE INDEX "ledger_captain_id_at_index" ON "ledger" USING btree ("captain_id","at") WHERE captain_id is not null;--> statement-breakpoint
 CREATE INDEX "ledger_taken_by_at_index" ON "ledger" USING btree ("taken_by","at") WHERE taken_by is not null;--> statement-breakpoint
+CREATE INDEX "ledger_subject_id_index" ON "ledger" USING btree ("subject_id") WHERE taken_by is not null;--> statement-breakpoint
+CREATE INDEX "ledger_shift_id_index" ON "ledger" USING btree ("shift_id") WHERE shift_id is not null;--> statement-breakpoint
 CREATE INDEX "payments_subject_id_index" ON "payments" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "refunds_subject_id_index" ON "refunds" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "refunds_provider_id_index" ON "refunds" USING btree ("provider_id");--> statement-breakpoint
+CREATE INDEX "owed_refunds" ON "refunds" USING btree ("subject_id") WHERE status = 'owed';--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "photos_created_at_index" ON "photos" USING btree ("created_at") WHERE not is_used;--> statement-breakpoint
+CREATE INDEX "keeps_trip_id_index" ON "keeps" USING btree ("trip_id");--> statement-breakpoint
+CREATE INDEX "keeps_user_id_state_index" ON "keeps" USING btree ("user_id","state");--> statement-breakpoint
+CREATE UNIQUE INDEX "keeps_line_keep_id_trip_id_index" ON "keeps" USING btree ("line_keep_id","trip_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "shifts_user_id_carrier_id_kind_index" ON "shifts" USING btree ("user_id","carrier_id","kind") WHERE closed_at is null;--> statement-breakpoint
+CREATE INDEX "shifts_carrier_id_id_index" ON "shifts" USING btree ("carrier_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "chat_messages_order_id_number_index" ON "chat_messages" USING btree ("order_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "offers_order_id_number_index" ON "offers" USING btree ("order_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_live_offer_each" ON "offers" USING btree ("captain_id","order_id") WHERE status = 'sent';--> statement-breakpoint

@@ -15,6 +15,7 @@ import { newsFeature } from './news/index.ts';
 import { notificationsFeature } from './notifications/index.ts';
 import { paymentsFeature } from './payments/index.ts';
 import { photosFeature } from './photos/index.ts';
+import { pierSalesFeature } from './pier-sales/index.ts';
 import { piersFeature } from './piers/index.ts';
 import { pushFeature } from './push/index.ts';
 import { realtimeFeature } from './realtime/index.ts';
@@ -40,6 +41,7 @@ export const allFeatures: readonly Feature[] = [
   importsFeature,
   paymentsFeature([bookingPayable, orderPayable]),
   photosFeature([hasOfferFrom, hasTicketFrom]),
+  pierSalesFeature,
   piersFeature,
   pushFeature,
   realtimeFeature([positionHandler]),

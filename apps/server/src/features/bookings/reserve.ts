@@ -68,8 +68,13 @@ export function travellerKeysOf(riders: readonly Rider[]): string[] {
 
 /** Holds places for a whole party or refuses. Every sale of every kind starts here. */
 export async function reserve(tx: Tx, locked: LockedPlaces, reservation: Reservation): Promise<BookingRecord> {
+  if (!isOnSale(locked.trip, reservation.fare, tx.now)) throw tripRefusals.not_on_sale();
+  return placeParty(tx, locked, reservation);
+}
+
+/** `reserve` whatever the time, for a crew that sells after the vessel has left. */
+export async function placeParty(tx: Tx, locked: LockedPlaces, reservation: Reservation): Promise<BookingRecord> {
   const { fare, riders } = reservation;
-  if (!isOnSale(locked.trip, fare, tx.now)) throw tripRefusals.not_on_sale();
   checkTravellers(locked, reservation);
   const wishes = riders.map((rider) => rider.placeId ?? null);
   const lapChildren = riders.filter((rider) => rider.lapChild).length;

@@ -68,7 +68,12 @@ export const refunds = pgTable(
     failure: text(),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.subjectId), index().on(table.providerId), check('refund_is_money', sql`amount > 0`)],
+  (table) => [
+    index().on(table.subjectId),
+    index().on(table.providerId),
+    index('owed_refunds').on(table.subjectId).where(sql`status = 'owed'`),
+    check('refund_is_money', sql`amount > 0`),
+  ],
 );
 
 export type RefundRow = typeof refunds.$inferSelect;
@@ -94,6 +99,8 @@ export const ledger = pgTable(
     index().on(table.carrierId, table.at),
     index().on(table.captainId, table.at).where(sql`captain_id is not null`),
     index().on(table.takenBy, table.at).where(sql`taken_by is not null`),
+    index().on(table.subjectId).where(sql`taken_by is not null`),
+    index().on(table.shiftId).where(sql`shift_id is not null`),
     check('money_has_a_source', sql`case when tender = 'online' then payment_id else taken_by end is not null`),
   ],
 );

@@ -1,0 +1,173 @@
+import type { KeptSale, sellKeptPlaces } from '@river-ferry/contract/pier-sales';
+import { commonRefusals } from '@river-ferry/contract/refusal';
+import { fareFor } from '@river-ferry/domain/fares';
+import type { Place } from '@river-ferry/domain/layout';
+import { sumOf } from '@river-ferry/domain/money';
+import { type SaleConflict, withoutLeg } from '@river-ferry/domain/pier-sales';
+import { allocate, type Claims, peakLoad } from '@river-ferry/domain/places';
+import { canCarry } from '@river-ferry/domain/trip';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { z } from 'zod';
+import type { ActionCall } from '../../infra/feature.ts';
+import { RecordedRefusal } from '../../infra/once.ts';
+import type { Tx } from '../../infra/scope.ts';
+import { raiseAttention } from '../attention/index.ts';
+import { setBoarded } from '../boarding/index.ts';
+import {
+  type BookingRecord,
+  draftBooking,
+  holdClaims,
+  type LockedPlaces,
+  lockPlaces,
+  refundTickets,
+  writeBooking,
+} from '../bookings/index.ts';
+import { tickets } from '../bookings/tables.ts';
+import { readClaims } from '../trips/index.ts';
+import { placeClaims, type Trip, trips } from '../trips/tables.ts';
+import { readSeating } from '../vessels/index.ts';
+import { tellPhone, unsoldOf } from './keeps.ts';
+import { personOf, takeMoney } from './sale.ts';
+import { type KeepRow, keeps } from './tables.ts';
+
+type SaleCall = ActionCall<typeof sellKeptPlaces>;
+
+/** Each person of the sale in the order of the booking's tickets: a lap child follows their adult. */
+function peopleOf(sale: KeptSale): { code: string; fare: number }[] {
+  return sale.tickets.flatMap((ticket) => [ticket, ...(ticket.lapChild ? [{ ...ticket.lapChild, fare: 0 }] : [])]);
+}
+
+/** Frees the sold leg of each place. Its other legs stay kept. */
+async function unkeep(tx: Tx, own: readonly KeepRow[], sale: KeptSale): Promise<void> {
+  const placeIds = sale.tickets.map(({ placeId }) => placeId);
+  const lifted = await tx.db
+    .delete(placeClaims)
+    .where(and(unsoldOf(own), inArray(placeClaims.placeId, placeIds)))
+    .returning();
+  const legs = lifted.map((claim) => ({ ...claim, from: claim.fromStop, to: claim.toStop }));
+  const left = withoutLeg(legs, placeIds, sale).map(({ from, to, ...claim }) => ({
+    ...claim,
+    fromStop: from,
+    toStop: to,
+  }));
+  if (left.length > 0) await tx.db.insert(placeClaims).values(left);
+}
+
+/** The place that the phone gave, or else another, or else none: the traveller is aboard whatever we find. */
+async function seat(tx: Tx, trip: Trip, before: readonly Claims[], sale: KeptSale): Promise<(Place | undefined)[]> {
+  const vessel = { places: (await readSeating(tx, trip.layoutId)).places, capacity: Number.POSITIVE_INFINITY };
+  const given: Claims = { from: sale.from, to: sale.to, state: 'sold', placeIds: [] };
+  function take(wish: string | null): Place | undefined {
+    const found = allocate(vessel, [...before, given], { leg: sale, wishes: [wish], lapChildren: 0 }, tx.random.below);
+    const [place] = found.outcome === 'placed' ? found.places : [];
+    if (place) given.placeIds.push(place.placeId);
+    return place;
+  }
+  return sale.tickets.map(({ placeId }) => take(placeId)).map((place) => place ?? take(null));
+}
+
+/** The booking as the phone sold it: with its codes, at the fares that it had downloaded. */
+function draftAsSold(tx: Tx, locked: LockedPlaces, sale: KeptSale, places: (Place | undefined)[]): BookingRecord {
+  const riders = sale.tickets.map(({ fareType, lapChild, ...person }) => ({
+    fareType,
+    person: personOf(tx, person),
+    lapChild: lapChild && personOf(tx, lapChild),
+  }));
+  const fare = { from: sale.from, to: sale.to, adult: 0, child: 0, concession: 0 };
+  const draft = draftBooking(tx, locked, { userId: null, tender: sale.tender, fare, riders }, places);
+  const people = peopleOf(sale);
+  const sold = draft.tickets.map((ticket, position) => {
+    const { code, fare } = people[position] ?? ticket;
+    return { ...ticket, code, fare, supplement: Math.min(ticket.supplement, fare) };
+  });
+  return { ...draft, tickets: sold, booking: { ...draft.booking, total: sumOf(sold, ({ fare }) => fare) } };
+}
+
+function conflictsOf(
+  trip: Trip,
+  claims: readonly Claims[],
+  sale: KeptSale,
+  places: (Place | undefined)[],
+): SaleConflict[] {
+  const prices = fareFor(trip.fares, sale);
+  const found: [SaleConflict, boolean][] = [
+    ['not_carried', !canCarry(trip, sale)],
+    ['place_taken', sale.tickets.some(({ placeId }, index) => places[index]?.placeId !== placeId)],
+    ['over_capacity', peakLoad(claims, sale) + peopleOf(sale).length > trip.capacity],
+    [
+      'fare_changed',
+      sale.tickets.some(
+        ({ fare, fareType }, index) => !prices || fare !== prices[fareType] + (places[index]?.supplement ?? 0),
+      ),
+    ],
+  ];
+  return found.flatMap(([conflict, isSo]) => (isSo ? [conflict] : []));
+}
+
+function flag(
+  tx: Tx,
+  { caller, payload }: SaleCall,
+  keep: KeepRow,
+  subjectId: string,
+  conflicts: SaleConflict[],
+): Promise<void> {
+  const placeIds = payload.tickets.map(({ placeId }) => placeId);
+  const amount = sumOf(payload.tickets, ({ fare }) => fare);
+  return raiseAttention(tx, {
+    kind: 'sale_conflict',
+    subjectId,
+    carrierId: keep.carrierId,
+    tripId: keep.tripId,
+    facts: {
+      conflicts,
+      placeIds,
+      amount,
+      tender: payload.tender,
+      code: payload.tickets[0]?.code,
+      userId: caller.userId,
+    },
+    sealed: conflicts.includes('trip_gone') ? tx.keyring.seal(JSON.stringify(payload)) : null,
+  });
+}
+
+/**
+ * A sale that was made with no signal. The money is taken and the traveller is aboard, so no rule refuses it now, and
+ * a seller who has since left the crew is still heard. Whatever is wrong with it goes to the attention list.
+ */
+export async function recordQueuedSale(tx: Tx, call: SaleCall): Promise<z.output<typeof sellKeptPlaces.result>> {
+  const { caller, payload: sale, actedAt, clientId } = call;
+  const own = await tx.db
+    .select()
+    .from(keeps)
+    .where(and(eq(keeps.tripId, sale.tripId), eq(keeps.userId, caller.userId)));
+  const [keep] = own;
+  if (!keep) throw commonRefusals.not_found({ what: 'keep' });
+  const locked = (await tx.db.$count(trips, eq(trips.id, sale.tripId))) > 0 ? await lockPlaces(tx, sale.tripId) : null;
+  if (!locked?.trip.stops[sale.to]) {
+    throw new RecordedRefusal(commonRefusals.action_failed(), (next) =>
+      flag(next, call, keep, clientId, ['trip_gone']),
+    );
+  }
+  const codes = peopleOf(sale).map(({ code }) => code);
+  const isRepeated =
+    new Set(codes).size < codes.length || (await tx.db.$count(tickets, inArray(tickets.code, codes))) > 0;
+  if (isRepeated) throw commonRefusals.id_taken();
+
+  await unkeep(tx, own, sale);
+  const claims = await readClaims(tx, sale.tripId);
+  const places = await seat(tx, locked.trip, claims, sale);
+  const held = draftAsSold(tx, locked, sale, places);
+  writeBooking(tx, held);
+  holdClaims(tx, held.booking, held.tickets);
+  const sold = await takeMoney(tx, { userId: caller.userId, carrierId: keep.carrierId, kind: 'aboard' }, held);
+  await setBoarded(tx, sold.booking, sold.tickets, actedAt);
+  tellPhone(tx, caller.userId);
+
+  const conflicts = conflictsOf(locked.trip, claims, sale, places);
+  if (conflicts.includes('not_carried')) {
+    const whole = sold.tickets.map((ticket) => ({ ticket, amount: ticket.fare }));
+    refundTickets(tx, sold, whole, locked.trip.status === 'cancelled' ? 'trip_cancelled' : 'stop_dropped');
+  }
+  if (conflicts.length > 0) await flag(tx, call, keep, sold.booking.id, conflicts);
+  return { bookingId: sold.booking.id, hasConflict: conflicts.length > 0 };
+}

@@ -1,0 +1,56 @@
+import type { Place } from './layout.ts';
+import { MINUTE } from './time.ts';
+import { type Leg, legsOverlap } from './trip.ts';
+
+export const PIER_TENDERS = ['cash', 'terminal'] as const;
+export type PierTender = (typeof PIER_TENDERS)[number];
+
+/** `recalled` waits for the phone to confirm that it has stopped selling. */
+export const KEEP_STATES = ['kept', 'recalled', 'returned'] as const;
+export type KeepState = (typeof KEEP_STATES)[number];
+
+export const SALE_CONFLICTS = ['place_taken', 'over_capacity', 'fare_changed', 'not_carried', 'trip_gone'] as const;
+export type SaleConflict = (typeof SALE_CONFLICTS)[number];
+
+/** How long a cashier may void their own sale: a declined card, a wrong key. */
+export const VOID_WITHIN = 15 * MINUTE;
+
+/** A place that is kept for a crew phone on these legs and not yet sold. */
+export type KeptPlace = Leg & Pick<Place, 'placeId' | 'supplement'>;
+
+/** What stays kept once a place is sold for a leg. Taking the same leg out twice changes nothing. */
+export function withoutLeg<Kept extends Leg & { placeId: string | null }>(
+  kept: readonly Kept[],
+  placeIds: readonly string[],
+  leg: Leg,
+): Kept[] {
+  return kept.flatMap((place) => {
+    if (place.placeId === null || !placeIds.includes(place.placeId) || !legsOverlap(place, leg)) return [place];
+    return [
+      { ...place, to: leg.from },
+      { ...place, from: leg.to },
+    ].filter(({ from, to }) => from < to);
+  });
+}
+
+/** The kept places that cover a leg: the cheapest first, then the tightest fit, which leaves long rides possible. */
+export function keptFor(kept: readonly KeptPlace[], leg: Leg): KeptPlace[] {
+  return kept
+    .filter(({ from, to }) => from <= leg.from && leg.to <= to)
+    .sort((a, b) => a.supplement - b.supplement || a.to - b.to || b.from - a.from);
+}
+
+interface Landed {
+  arrivedAt: unknown;
+  departedAt: unknown;
+  dropped: boolean;
+}
+
+/** Aboard, a ride is sold after its stop was left too, until the vessel reaches its end. */
+export function isSoldAboard(trip: { status: string; stops: readonly Landed[] }, leg: Leg): boolean {
+  const isRunning = trip.status !== 'cancelled' && trip.status !== 'arrived';
+  const isServed = [leg.from, leg.to].every((index) => trip.stops[index]?.dropped === false);
+  return (
+    isRunning && isServed && trip.stops.slice(leg.to).every((stop) => (stop.arrivedAt ?? stop.departedAt) === null)
+  );
+}
