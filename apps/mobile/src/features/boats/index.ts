@@ -1,0 +1,1 @@
+export { BoatPhoto } from './boat-photo.tsx';

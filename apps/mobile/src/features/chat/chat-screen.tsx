@@ -1,0 +1,80 @@
+import type { Order } from '@river-ferry/contract/taxi';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import Lock from 'lucide-react-native/icons/lock';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useResource, useSession } from '../../data/index.ts';
+import { messagesResource } from '../../sync/resources/messages.ts';
+import { Banner, EmptyState, goBack, SavedDataState, Screen, space } from '../../ui/index.ts';
+import { Bubble } from './bubble.tsx';
+import { useChatMemo, useIsChatOpen } from './chat-state.ts';
+import { Composer } from './composer.tsx';
+import { useTexts } from './texts.ts';
+import { type Line, useLines } from './use-lines.ts';
+
+const FOLLOWS_NEWEST = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+
+interface ChatScreenProps {
+  order: Order;
+  /** Sent with one tap. */
+  quickReplies?: readonly string[];
+}
+
+/** The same for the passenger and the captain. */
+export function ChatScreen({ order, quickReplies = [] }: ChatScreenProps): ReactElement {
+  const t = useTexts();
+  const list = useRef<FlashListRef<Line>>(null);
+  const messages = useResource(messagesResource, order.id);
+  const lines = useLines(order.id, messages.data);
+  const isOpen = useIsChatOpen(order);
+  const isPassenger = useSession().user?.id === order.passenger.id;
+  const otherName = (isPassenger ? order.captain?.name : order.passenger.name) || t('chat');
+
+  const [{ readCount }, remember] = useChatMemo(order.id);
+  const incoming = lines.filter(({ state }) => state === 'incoming').length;
+  const markRead = useEffectEvent((count: number) => count > readCount && remember({ readCount: count }));
+  useEffect(() => void markRead(incoming), [incoming]);
+
+  return (
+    <Screen
+      title={otherName}
+      subtitle={isPassenger ? order.captain?.boat.name : t('passenger')}
+      back={() => goBack(`/order/${order.id}`)}
+      scroll={false}
+      footer={
+        isOpen ? (
+          <Composer orderId={order.id} quickReplies={quickReplies} onSent={() => list.current?.scrollToEnd()} />
+        ) : (
+          <Banner tone="neutral" icon={Lock} title={t('closed')} message={t('closedMessage')} />
+        )
+      }
+    >
+      {lines.length > 0 ? (
+        <FlashList
+          ref={list}
+          role="log"
+          aria-label={t('messages')}
+          tabIndex={0}
+          data={lines}
+          keyExtractor={(line) => line.key}
+          renderItem={({ item }) => <Bubble line={item} otherName={otherName} />}
+          maintainVisibleContentPosition={FOLLOWS_NEWEST}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.lines}
+        />
+      ) : (
+        <View style={styles.empty}>
+          <SavedDataState of={messages}>
+            <EmptyState icon={MessageCircle} title={t('emptyTitle')} message={isOpen ? t('emptyMessage') : undefined} />
+          </SavedDataState>
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { paddingVertical: space.sm },
+  empty: { flex: 1, overflow: 'hidden', padding: space.lg },
+});

@@ -1,0 +1,3 @@
+export { ChatButton } from './chat-button.tsx';
+export { ChatScreen } from './chat-screen.tsx';
+export { useIsChatOpen, useUnreadCount } from './chat-state.ts';
