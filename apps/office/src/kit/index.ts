@@ -10,6 +10,7 @@ export { Badge, Page, Panel, type Tone } from './page.tsx';
 export { useDone, useSearchParam } from './page-state.ts';
 export { Panels } from './panels.tsx';
 export { PierTime } from './pier-time.tsx';
+export { ReturnRuleInput } from './return-rule-input.tsx';
 export { Empty, Failure, Loaded } from './states.tsx';
 export { type Column, PagedTable, Table } from './table.tsx';
 export { useKitTexts } from './texts.ts';
