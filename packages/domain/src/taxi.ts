@@ -5,6 +5,8 @@ import { DAY, type Instant, MINUTE } from './time.ts';
 
 export const ORDER_LIFETIME = 10 * MINUTE;
 export const NO_SHOW_WAIT = 10 * MINUTE;
+/** A ride that is never finished ends this long after its start, since its passenger can't order until it does. */
+export const LONGEST_RIDE = DAY;
 export const CHAT_AFTER_RIDE = DAY;
 export const FEED_RADIUS_KM = 15;
 export const MAX_PARTY = 20;

@@ -206,6 +206,7 @@ describe('running', () => {
       (await Promise.all([abandoned, scanned, started].map(view))).map(({ status }) => status);
     expect(await statuses()).toEqual(['cancelled', 'open', 'departed']);
     await expect(press(world, abandoned, startRide)).rejects.toMatchObject({ code: 'ride_out_of_order' });
+    await act(world, abandoned.captain, scanTicket, { tripId: abandoned.id, code: stranded.booking.tickets[0].code });
     await world.advance(0);
     expect(await statuses()).toEqual(['cancelled', 'open', 'departed']);
     expect((await refetch(stranded.passenger, stranded.booking)).status).toBe('refunded');

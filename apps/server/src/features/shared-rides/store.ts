@@ -2,7 +2,7 @@ import { commonRefusals } from '@river-ferry/contract/refusal';
 import { changed, topic } from '@river-ferry/contract/topics';
 import { sumOf } from '@river-ferry/domain/money';
 import type { Claims } from '@river-ferry/domain/places';
-import { type SharedRideStatus, sharedRideStatusAt } from '@river-ferry/domain/shared-ride';
+import { ABANDONED_AFTER, type SharedRideStatus, sharedRideStatusAt } from '@river-ferry/domain/shared-ride';
 import type { Instant } from '@river-ferry/domain/time';
 import { eq, type SQL, sql } from 'drizzle-orm';
 import type { Scope, Tx } from '../../infra/scope.ts';
@@ -24,9 +24,11 @@ export interface Ride {
 /** Neither started nor cancelled. Spelled out to match a partial index. */
 export const isWaitingRide = sql`${trips.kind} = 'shared' and ${trips.status} in ('scheduled', 'boarding')`;
 
+/** A scan made after the ride was abandoned doesn't bring it back. */
 export const hasScan = sql<boolean>`exists (
   select from bookings join tickets on tickets.booking_id = bookings.id
-  where bookings.trip_id = trips.id and tickets.used_at is not null)`;
+  where bookings.trip_id = trips.id and
+    tickets.used_at < trips.depart_at + ${ABANDONED_AFTER}::float8 * interval '1 millisecond')`;
 
 function seatsIn(claims: readonly Claims[], state: Claims['state']): number {
   return sumOf(claims, (group) => (group.state === state ? group.placeIds.length : 0));

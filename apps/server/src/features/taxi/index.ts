@@ -19,7 +19,7 @@ import {
   sendOffer,
   setRideStatus,
 } from '@river-ferry/contract/taxi';
-import { SECOND } from '@river-ferry/domain/time';
+import { MINUTE, SECOND } from '@river-ferry/domain/time';
 import type { Feature } from '../../infra/feature.ts';
 import { handle, handleAction, handleCommand, handleRead, handleWrite } from '../../infra/handlers.ts';
 import { requireProfile } from '../accounts/index.ts';
@@ -31,7 +31,7 @@ import { billForOrder, openDispute, orderPayable, takeDirectly } from './money.t
 import { accept, dropOwnOffer, makeOffer } from './offers.ts';
 import { placeOrder, sweepLapsedOrders } from './orders.ts';
 import { changePresence } from './presence.ts';
-import { cancel, giveUpWaiting, rate, takeStep } from './ride.ts';
+import { cancel, finishForgottenRides, giveUpWaiting, rate, takeStep } from './ride.ts';
 import { readOwnOrder } from './store.ts';
 import { taxiTopics } from './topics.ts';
 import { showOrder, showOrders } from './view.ts';
@@ -113,5 +113,8 @@ export const taxiFeature: Feature = {
     })),
   ],
   topics: taxiTopics,
-  chores: [{ name: 'sweep lapsed orders', every: 2 * SECOND, run: sweepLapsedOrders }],
+  chores: [
+    { name: 'sweep lapsed orders', every: 2 * SECOND, run: sweepLapsedOrders },
+    { name: 'finish forgotten rides', every: MINUTE, run: finishForgottenRides },
+  ],
 };

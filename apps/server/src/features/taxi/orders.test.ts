@@ -4,7 +4,7 @@ import { cancelOrder, createOrder, dropOffer, getFeed, listOrders, sendOffer } f
 import { MAX_FARE } from '@river-ferry/domain/taxi';
 import { isoUtc, MINUTE } from '@river-ferry/domain/time';
 import { describe, expect, it } from 'vitest';
-import { act, addPerson, addPier, createWorld } from '../../testing/index.ts';
+import { act, addPerson, addPier, addVoyage, createWorld, hold } from '../../testing/index.ts';
 import {
   acceptBid,
   addCaptain,
@@ -60,6 +60,8 @@ describe('ordering', () => {
     const orderId = await orderTaxi(world, passenger);
     await expect(orderTaxi(world, passenger)).rejects.toMatchObject({ code: 'order_active', facts: { orderId } });
     await expect(orderTaxi(world, other, { id: orderId })).rejects.toMatchObject({ code: 'id_taken' });
+    const booking = await hold(world, passenger, await addVoyage(world));
+    await expect(orderTaxi(world, other, { id: booking.id })).rejects.toMatchObject({ code: 'id_taken' });
   });
 
   it('expires an order ten minutes after it arrives, offers or not, with no job run', async () => {

@@ -6,6 +6,7 @@ import { HOUR } from '@river-ferry/domain/time';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { App } from '../../infra/feature.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
+import { bookings } from '../bookings/tables.ts';
 import { readSurroundings } from '../piers/index.ts';
 import { tellFeedsOf } from './feed.ts';
 import { notifyCaptain, notifyPassenger } from './notices.ts';
@@ -40,6 +41,8 @@ export async function readDebts(scope: Scope, passengerId: string): Promise<Orde
 
 export async function placeOrder(tx: Tx, passengerId: string, { id, pickup, dropoff, pax }: NewOrder): Promise<void> {
   await requireClearSlate(tx, passengerId);
+  // Payments find what they are for by id alone, and a phone chooses this one.
+  if ((await tx.db.$count(bookings, eq(bookings.id, id))) > 0) throw commonRefusals.id_taken();
   const { pierAt, zoneAt } = await readSurroundings(tx);
   function pinAt(point: Point): Pin {
     const pier = pierAt(point);

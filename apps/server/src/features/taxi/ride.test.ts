@@ -43,6 +43,16 @@ describe('statuses', () => {
     expect(await activeRide(captain)).toBeNull();
   });
 
+  it('finishes a ride that its captain forgot, a day after its start', async () => {
+    const world = await createWorld();
+    const { orderId, passenger, captain } = await addRide(world, 'on_board');
+    await world.advance(DAY - 1);
+    expect((await fetchOrder(passenger, orderId)).status).toBe('on_board');
+    await world.advance(1);
+    expect(await fetchOrder(passenger, orderId)).toMatchObject({ status: 'finished', due: 100_000 });
+    expect(await activeRide(captain)).toBeNull();
+  });
+
   it('gives a replayed queue its stored answers, so that each action arrives once and in order', async () => {
     const world = await createWorld();
     const { orderId, passenger, captain } = await addRide(world, 'accepted');

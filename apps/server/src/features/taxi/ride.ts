@@ -4,12 +4,15 @@ import {
   type CancelCause,
   feeToCancel,
   isOpen,
+  LONGEST_RIDE,
   mayCancel,
   mayReportNoShow,
   nextStep,
   type RideStep,
 } from '@river-ferry/domain/taxi';
 import type { Instant } from '@river-ferry/domain/time';
+import { and, lte } from 'drizzle-orm';
+import type { App } from '../../infra/feature.ts';
 import { RecordedRefusal } from '../../infra/once.ts';
 import type { Tx } from '../../infra/scope.ts';
 import { raiseAttention } from '../attention/index.ts';
@@ -17,7 +20,7 @@ import { freeCaptain, lockCaptain, updateCaptain } from '../captains/index.ts';
 import { notifyCaptain, notifyPassenger } from './notices.ts';
 import { withdraw } from './orders.ts';
 import { lockOrder, lockOwnOrder, type OrderRecord, saveOrder, statusOf } from './store.ts';
-import type { OrderRow } from './tables.ts';
+import { isRiding, type OrderRow, orders } from './tables.ts';
 
 const TIME_OF_STEP = { arriving: 'arrivedAt', on_board: 'startedAt', finished: 'endedAt' } as const;
 
@@ -43,9 +46,28 @@ export async function takeStep(
     );
   }
   if (nextStep(order.status) !== step) throw outOfOrder(record, tx.now);
+  await advance(tx, order, step);
+}
+
+async function advance(tx: Tx, order: OrderRow, step: RideStep): Promise<void> {
   await saveOrder(tx, order, { status: step, [TIME_OF_STEP[step]]: tx.now });
-  if (step === 'finished') await freeCaptain(tx, captainId, orderId);
+  if (step === 'finished' && order.captainId) await freeCaptain(tx, order.captainId, order.id);
   await notifyPassenger(tx, order, step, order.price ?? 0);
+}
+
+export async function finishForgottenRides(app: App): Promise<void> {
+  const forgotten = await app.read(async ({ db, now }) =>
+    db
+      .select({ id: orders.id, passengerId: orders.passengerId })
+      .from(orders)
+      .where(and(isRiding, lte(orders.startedAt, now - LONGEST_RIDE))),
+  );
+  for (const { id, passengerId } of forgotten) {
+    await app.transaction(async (tx) => {
+      const { order } = await lockOwnOrder(tx, passengerId, 'passenger', id);
+      if (order.status === 'on_board') await advance(tx, order, 'finished');
+    });
+  }
 }
 
 async function endEarly(tx: Tx, order: OrderRow, cancelCause: CancelCause, fee: Kopecks): Promise<void> {

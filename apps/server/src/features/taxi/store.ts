@@ -4,7 +4,7 @@ import { changed, topic } from '@river-ferry/contract/topics';
 import { coordinatesText } from '@river-ferry/domain/geo';
 import { chargeOf, isActive, type OrderStatus, orderStatusAt } from '@river-ferry/domain/taxi';
 import type { Instant } from '@river-ferry/domain/time';
-import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../infra/database/database.ts';
 import { nestedRows, prepared, type Slots } from '../../infra/database/prepared.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
@@ -26,18 +26,14 @@ export interface OrderRecord {
 /** Whose order it must be. `either` is its passenger or its accepted captain. */
 export type Party = 'passenger' | 'captain' | 'either';
 
-// A phone chooses an order's id, so it could be a booking's too.
-const ofOrder = (table: typeof payments | typeof refunds): SQL | undefined =>
-  and(eq(table.subjectId, orders.id), sql`${table.purpose} = 'order'`);
-
 const selectRecords = (db: Db, where: SQL | undefined) =>
   db
     .select({
       order: orders,
       passengerName: users.name,
       offers: nestedRows(offers, eq(offers.orderId, orders.id), sql`${offers.number}`),
-      payments: nestedRows(payments, ofOrder(payments), sql`${payments.attempt}`),
-      refunds: nestedRows(refunds, ofOrder(refunds), sql`${refunds.id}`),
+      payments: nestedRows(payments, eq(payments.subjectId, orders.id), sql`${payments.attempt}`),
+      refunds: nestedRows(refunds, eq(refunds.subjectId, orders.id), sql`${refunds.id}`),
     })
     .from(orders)
     .innerJoin(users, eq(users.id, orders.passengerId))
