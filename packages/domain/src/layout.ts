@@ -30,7 +30,7 @@ export interface Place {
 }
 
 export const MAX_PLACES = 2000;
-const SEAT_LETTERS = 'ABCDEFGHJKLMNPQRSTUV';
+export const SEAT_LETTERS = 'ABCDEFGHJKLMNPQRSTUV';
 export const MAX_SEATS_PER_ROW = SEAT_LETTERS.length;
 
 export function berthIds(cabin: { id: string; berths: number }): string[] {

@@ -29,10 +29,11 @@ void catalog.init({
 const PLACEHOLDER_FORMATS = {
   money: (format: Format, kopecks: number) => format.money(kopecks),
   wait: (format: Format, seconds: number) => format.wait(seconds * SECOND),
+  dateTime: (format: Format, iso: string) => format.dateTime(iso),
   list: (_: Format, items: string[]) => items.join(', '),
 };
 for (const [name, write] of Object.entries(PLACEHOLDER_FORMATS)) {
-  catalog.services.formatter?.add(name, (value, language) => write(formats[language as Language], value));
+  catalog.services.formatter?.add(name, (value, language) => write(formats[language as Language], value as never));
 }
 
 type Entry = string | Record<string, string>;

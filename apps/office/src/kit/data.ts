@@ -29,6 +29,8 @@ const call = api as <R extends Route>(route: R, request: unknown) => Promise<Rep
 interface ReadOptions {
   enabled?: boolean;
   refetchInterval?: number;
+  /** 0 keeps no copy once the page closes, so that a form never starts from an old one. */
+  gcTime?: number;
   /** Shows the last answer while a changed request loads. Not for anything that a person confirms. */
   keepPrevious?: boolean;
 }

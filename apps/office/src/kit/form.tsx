@@ -1,21 +1,12 @@
-import { Box, Button, Stack } from '@mui/material';
+import { Box } from '@mui/material';
 import { commonRefusals, isRefusal } from '@river-ferry/contract/refusal';
 import { type BaseSyntheticEvent, type ReactNode, useState } from 'react';
-import { useWarnWhenUnsavedChanges } from 'react-admin';
-import {
-  type DefaultValues,
-  type FieldValues,
-  FormProvider,
-  type Path,
-  type UseFormReturn,
-  useForm,
-} from 'react-hook-form';
-import { Failure } from './states.tsx';
+import { type DefaultValues, type FieldValues, type Path, type UseFormReturn, useForm } from 'react-hook-form';
 import { useKitTexts } from './texts.ts';
 
 export interface FormProps<Values extends FieldValues> {
   defaultValues: Values;
-  /** A rejection is worded above the button, and what was typed stays. */
+  /** A rejection is worded above the button, and what was typed stays. `false` means that nothing was saved. */
   onSubmit(values: Values): Promise<unknown>;
   submitLabel?: string;
   /** react-admin's inputs, and ours. */
@@ -39,8 +30,7 @@ export function useSubmission<Values extends FieldValues>({
   async function send(values: Values): Promise<void> {
     setError(null);
     try {
-      await onSubmit(values);
-      form.reset(values, { keepValues: true });
+      if ((await onSubmit(values)) !== false) form.reset(values, { keepValues: true });
     } catch (failure) {
       setError(failure);
       const facts = isRefusal(failure) ? commonRefusals.invalid_request.facts.safeParse(failure.facts).data : undefined;
@@ -56,30 +46,6 @@ export function useSubmission<Values extends FieldValues>({
     void form.handleSubmit(send)(event);
   }
   return { form, error, submit };
-}
-
-/** A form on a page. It asks before its changes are left behind; a page has one such form at most. */
-export function SaveForm<Values extends FieldValues>({
-  actions,
-  ...props
-}: FormProps<Values> & { actions?: ReactNode }): ReactNode {
-  const t = useKitTexts();
-  const { form, error, submit } = useSubmission(props);
-  useWarnWhenUnsavedChanges(true, undefined, form.control as UseFormReturn['control']);
-  return (
-    <FormProvider {...form}>
-      <Stack component="form" noValidate onSubmit={submit} gap={2}>
-        {props.children}
-        <Failure error={error} />
-        <Stack direction="row" gap={1} flexWrap="wrap">
-          <Button type="submit" variant="contained" loading={form.formState.isSubmitting}>
-            {props.submitLabel ?? t('save')}
-          </Button>
-          {actions}
-        </Stack>
-      </Stack>
-    </FormProvider>
-  );
 }
 
 /** Fields side by side, as many as fit. */

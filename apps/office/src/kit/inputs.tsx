@@ -1,13 +1,14 @@
 import { InputAdornment, TextField, type TextFieldProps } from '@mui/material';
+import { listVessels } from '@river-ferry/contract/office/vessels';
 import type { Pier } from '@river-ferry/contract/piers';
 import { formats } from '@river-ferry/domain/format';
 import { type Kopecks, MAX_PRICE } from '@river-ferry/domain/money';
 import { normalizePhone } from '@river-ferry/domain/phone';
 import { readRoubles } from '@river-ferry/domain/roubles';
 import { type ReactNode, useState } from 'react';
-import { AutocompleteInput, required, TextInput } from 'react-admin';
-import { useController } from 'react-hook-form';
-import { usePiers } from './data.ts';
+import { AutocompleteInput, NumberInput, required, SelectInput, TextInput } from 'react-admin';
+import { type FieldValues, useController } from 'react-hook-form';
+import { usePiers, useRead } from './data.ts';
 import { currentLanguage, useFormat } from './i18n.ts';
 import { useKitTexts } from './texts.ts';
 
@@ -115,4 +116,43 @@ export function PierInput({ isRequired, ...input }: InputProps): ReactNode {
       validate={isRequired ? required() : undefined}
     />
   );
+}
+
+/** Holds the id of one of the carrier's vessels. */
+export function VesselInput({ isRequired, ...input }: InputProps): ReactNode {
+  const t = useKitTexts();
+  const { data, isPending } = useRead(listVessels);
+  const choices = data?.items.map(({ id, name, seats, berths }) => ({
+    id,
+    name: t('vesselPlaces', { name, count: seats + berths }),
+  }));
+  return (
+    <SelectInput
+      {...input}
+      choices={choices ?? []}
+      isPending={isPending}
+      translateChoice={false}
+      validate={isRequired ? required() : undefined}
+    />
+  );
+}
+
+interface CountProps extends Omit<InputProps, 'isRequired'> {
+  min: number;
+  max: number;
+  isOptional?: boolean;
+  /** A further rule, given all of the form's values. It words what is wrong. */
+  check?(value: number, values: FieldValues): string | undefined;
+}
+
+/** A whole number within bounds. */
+export function CountInput({ min, max, isOptional, check, ...input }: CountProps): ReactNode {
+  const t = useKitTexts();
+  function validate(value: number | null, values: FieldValues): string | undefined {
+    if (typeof value !== 'number') return isOptional ? undefined : t('required');
+    return Number.isInteger(value) && value >= min && value <= max
+      ? check?.(value, values)
+      : t('wholeNumber', { min, max });
+  }
+  return <NumberInput {...input} min={min} max={max} step={1} validate={validate} />;
 }

@@ -40,6 +40,8 @@ export const WATER = {
 };
 
 const TOUCH = 44;
+/** Each of these would keep an empty line for its error. */
+const INPUTS = ['Text', 'Number', 'Select', 'Autocomplete', 'Date', 'Boolean'];
 
 function themeFor(mode: 'light' | 'dark'): Theme {
   const colors = COLORS[mode];
@@ -72,6 +74,7 @@ function themeFor(mode: 'light' | 'dark'): Theme {
       button: { textTransform: 'none', fontWeight: 600 },
     },
     components: {
+      ...Object.fromEntries(INPUTS.map((name) => [`Ra${name}Input`, { defaultProps: { helperText: false } }])),
       MuiCssBaseline: {
         styleOverrides: {
           body: { fontVariantNumeric: 'tabular-nums' },
@@ -115,6 +118,7 @@ function themeFor(mode: 'light' | 'dark'): Theme {
       MuiFormControl: { defaultProps: { variant: 'outlined', size: 'small', fullWidth: true } },
       MuiAutocomplete: { defaultProps: { fullWidth: true } },
       MuiOutlinedInput: {
+        defaultProps: { notched: true },
         styleOverrides: {
           root: { minHeight: TOUCH, backgroundColor: colors.card },
           notchedOutline: { borderColor: colors.outline },

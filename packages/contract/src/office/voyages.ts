@@ -67,8 +67,8 @@ export type ManifestEntry = z.infer<typeof ManifestEntry>;
 export const voyageRefusals = refusals({
   vessel_busy: {
     status: 409,
-    message: 'The vessel is under way then: {route}, {departAt}.',
-    facts: z.object({ route: z.string(), departAt: Time, voyage: VoyageLabel }),
+    message: 'The vessel is on another voyage then, which leaves at {departAt}.',
+    facts: z.object({ voyageId: Id.nullable(), departAt: Time }),
   },
   leg_takes_no_time: {
     status: 422,

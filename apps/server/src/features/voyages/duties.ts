@@ -56,16 +56,8 @@ export async function clashesOf(
 }
 
 export function vesselBusy(other: Sailing): Refusal {
-  const { id, departAt, from, to } = labelOf(other);
-  const [origin, end] = [
-    { name: from.name, nameEn: from.nameEn },
-    { name: to.name, nameEn: to.nameEn },
-  ];
-  return voyageRefusals.vessel_busy({
-    route: `${from.name} — ${to.name}`,
-    departAt,
-    voyage: { id, departAt, from: origin, to: end },
-  });
+  const { id, departAt } = labelOf(other);
+  return voyageRefusals.vessel_busy({ voyageId: id, departAt });
 }
 
 export async function requireFreeVessel(scope: Scope, sailing: Sailing): Promise<void> {

@@ -1,20 +1,21 @@
 import type { ManifestEntry } from '@river-ferry/contract/office/voyages';
+import { and, eq, isNotNull, or } from 'drizzle-orm';
 import type { Scope } from '../../infra/scope.ts';
-import { legOf, readLiveBookings } from '../bookings/index.ts';
+import { bookings, tickets } from '../bookings/tables.ts';
 
-/** By boarding stop, with each party together. */
-export async function readManifest(scope: Scope, tripId: string): Promise<ManifestEntry[]> {
-  return (await readLiveBookings(scope, tripId))
-    .sort((a, b) => a.booking.fromStop - b.booking.fromStop)
-    .flatMap(({ booking, tickets }) =>
-      tickets
-        .filter(({ status }) => status === 'valid' || status === 'used')
-        .map((ticket) => ({
-          ...ticket,
-          ...legOf(booking),
-          ticketId: ticket.id,
-          documentNumber: ticket.sealedNumber && scope.keyring.open(ticket.sealedNumber),
-          isAboard: ticket.status === 'used',
-        })),
-    );
+/** By boarding stop, with each party together. Whoever boarded is on it, even with a ticket that was returned. */
+export async function readManifest({ db, keyring }: Scope, tripId: string): Promise<ManifestEntry[]> {
+  const rows = await db
+    .select({ ticket: tickets, from: bookings.fromStop, to: bookings.toStop })
+    .from(bookings)
+    .innerJoin(tickets, eq(tickets.bookingId, bookings.id))
+    .where(and(eq(bookings.tripId, tripId), or(eq(tickets.status, 'valid'), isNotNull(tickets.usedAt))))
+    .orderBy(bookings.fromStop, bookings.id, tickets.position);
+  return rows.map(({ ticket, ...leg }) => ({
+    ...ticket,
+    ...leg,
+    ticketId: ticket.id,
+    documentNumber: ticket.sealedNumber && keyring.open(ticket.sealedNumber),
+    isAboard: ticket.usedAt !== null,
+  }));
 }

@@ -35,7 +35,7 @@ export async function officeVoyageRows({ db, now }: Scope, where: SQL | undefine
   const { id, status, lineId, vesselId, vesselName, capacity, notice, stops, departAt } = trips;
   const aboard = sql<number>`(
     select count(*)::int from bookings join tickets on tickets.booking_id = bookings.id
-    where bookings.trip_id = trips.id and tickets.status = 'used')`;
+    where bookings.trip_id = trips.id and tickets.used_at is not null)`;
   const rows = await db
     .select({
       id,

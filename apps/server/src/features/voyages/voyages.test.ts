@@ -58,7 +58,7 @@ test('a single voyage is added once, needs a free vessel, and can be deleted unt
   const added = await add('2027-06-10', clientId);
   expect((await add('2027-06-10', clientId)).id).toBe(added.id);
   expect(added.stops[1].arriveAt).toBe('2027-06-10T12:00:00+03:00');
-  await expect(add('2027-06-10')).rejects.toMatchObject({ code: 'vessel_busy', facts: { voyage: { id: added.id } } });
+  await expect(add('2027-06-10')).rejects.toMatchObject({ code: 'vessel_busy', facts: { voyageId: added.id } });
   await expect(add('2027-05-31')).rejects.toMatchObject({ code: 'leaves_in_the_past' });
 
   await operator.api(deleteVoyage, { params: added });

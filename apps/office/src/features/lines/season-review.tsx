@@ -1,0 +1,62 @@
+import { Alert, Box, Typography } from '@mui/material';
+import type { SeasonOutcome } from '@river-ferry/contract/office/lines';
+import type { ReactNode } from 'react';
+import { ConfirmDialog, FormRow, type Review, Table, useKitTexts, VoyageName } from '../../kit/index.ts';
+import { useTexts } from './texts.ts';
+
+export function SeasonReview({ preview, answer }: Review<SeasonOutcome>): ReactNode {
+  const t = useTexts();
+  const kit = useKitTexts();
+  const { kept, keptCount, clashes, clashCount } = preview;
+  return (
+    <ConfirmDialog
+      title={t('reviewTitle')}
+      width="md"
+      confirmLabel={kit('save')}
+      canSubmit={clashCount === 0}
+      onConfirm={() => answer(true)}
+      onClose={() => answer(false)}
+    >
+      <FormRow min={140}>
+        {(['added', 'changed', 'removed'] as const).map((what) => (
+          <Box key={what} p={2} borderRadius={1} bgcolor="background.default">
+            <Typography variant="body2" color="text.secondary">
+              {t(what)}
+            </Typography>
+            <Typography variant="h1" component="p">
+              {preview[what]}
+            </Typography>
+          </Box>
+        ))}
+      </FormRow>
+      {clashCount > 0 && (
+        <>
+          <Alert severity="error">{t('clashes', { count: clashCount })}</Alert>
+          <Table
+            label={t('clashesWith')}
+            rows={clashes}
+            rowKey={({ voyage }) => voyage.departAt}
+            columns={[
+              { title: t('voyage'), cell: ({ voyage }) => <VoyageName voyage={voyage} /> },
+              { title: t('clashesWith'), cell: ({ other }) => <VoyageName voyage={other} /> },
+            ]}
+          />
+        </>
+      )}
+      {keptCount > 0 && (
+        <>
+          <Alert severity="warning">{t('kept', { count: keptCount })}</Alert>
+          <Table
+            label={t('why')}
+            rows={kept}
+            rowKey={({ id }) => String(id)}
+            columns={[
+              { title: t('voyage'), cell: (voyage) => <VoyageName voyage={voyage} /> },
+              { title: t('why'), cell: ({ reason }) => t(reason) },
+            ]}
+          />
+        </>
+      )}
+    </ConfirmDialog>
+  );
+}

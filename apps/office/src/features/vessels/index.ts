@@ -1,0 +1,1 @@
+export { DeckPlan, type PlaceLook } from './deck-plan.tsx';

@@ -1,0 +1,141 @@
+import { Alert } from '@mui/material';
+import {
+  deleteVessel,
+  getVessel,
+  MAX_CAPACITY,
+  type OfficeVessel,
+  previewVessel,
+  type RefitOutcome,
+  saveVessel,
+} from '@river-ferry/contract/office/vessels';
+import { type Layout, placesOf, saloonLayout } from '@river-ferry/domain/layout';
+import { type ReactNode, useState } from 'react';
+import { maxLength, required, TextInput } from 'react-admin';
+import { useNavigate, useParams } from 'react-router-dom';
+import { v4 as uuid } from 'uuid';
+import {
+  api,
+  ConfirmDialog,
+  CountInput,
+  DeleteButton,
+  FormRow,
+  Loaded,
+  Page,
+  Panel,
+  type Review,
+  SaveForm,
+  Table,
+  useDone,
+  useKitTexts,
+  useRead,
+  useReview,
+  useWrite,
+  VoyageName,
+} from '../../kit/index.ts';
+import { CrewPanel } from './crew-panel.tsx';
+import { LayoutEditor } from './layout-editor.tsx';
+import { useTexts } from './texts.ts';
+
+interface Values {
+  name: string;
+  regNumber: string | null;
+  /** Null follows the number of places. */
+  capacity: number | null;
+  layout: Layout;
+}
+
+function valuesOf(vessel?: OfficeVessel): Values {
+  if (!vessel) return { name: '', regNumber: '', capacity: null, layout: saloonLayout(40, 4) };
+  const { name, regNumber, capacity, layout, seats, berths } = vessel;
+  return { name, regNumber, layout, capacity: capacity === seats + berths ? null : capacity };
+}
+
+export default function VesselPage(): ReactNode {
+  const { id = 'new' } = useParams();
+  const vessel = useRead(getVessel, { params: { id } }, { enabled: id !== 'new', gcTime: 0 });
+  return id === 'new' ? <VesselForm /> : <Loaded query={vessel}>{(data) => <VesselForm vessel={data} />}</Loaded>;
+}
+
+function VesselForm({ vessel }: { vessel?: OfficeVessel }): ReactNode {
+  const t = useTexts();
+  const kit = useKitTexts();
+  const navigate = useNavigate();
+  const done = useDone();
+  const [params] = useState({ id: vessel?.id ?? uuid() });
+  const [save, remove] = [useWrite(saveVessel), useWrite(deleteVessel)];
+  const [review, ask] = useReview<RefitOutcome>();
+
+  async function submit({ name, regNumber, capacity, layout }: Values): Promise<boolean> {
+    const request = {
+      params,
+      body: { name, layout, regNumber: regNumber ?? '', capacity: capacity ?? placesOf(layout).length },
+    };
+    const outcome = await api(previewVessel, request);
+    if (outcome.updated + outcome.keptCount > 0 && !(await ask(outcome))) return false;
+    await save.mutateAsync(request);
+    done(kit('saved'));
+    if (!vessel) navigate(`/vessels/${params.id}`, { replace: true });
+    return true;
+  }
+
+  const deletion = vessel && (
+    <DeleteButton
+      question={t('deleteVessel', { name: vessel.name })}
+      onDelete={() => remove.mutateAsync({ params })}
+      thenGoTo="/vessels"
+    />
+  );
+  return (
+    <Page title={vessel?.name ?? t('newVessel')} back="/vessels" actions={deletion}>
+      {vessel && <CrewPanel vessel={vessel} />}
+      <SaveForm defaultValues={valuesOf(vessel)} onSubmit={submit}>
+        <Panel>
+          <FormRow>
+            <TextInput source="name" label={t('name')} validate={[required(), maxLength(60)]} />
+            <TextInput source="regNumber" label={t('regNumber')} validate={maxLength(40)} />
+            <CountInput
+              source="capacity"
+              label={t('capacity')}
+              helperText={t('capacityHint')}
+              min={1}
+              max={MAX_CAPACITY}
+              isOptional
+            />
+          </FormRow>
+        </Panel>
+        <LayoutEditor />
+      </SaveForm>
+      {review && <RefitReview {...review} />}
+    </Page>
+  );
+}
+
+function RefitReview({ preview: { updated, keptCount, kept }, answer }: Review<RefitOutcome>): ReactNode {
+  const t = useTexts();
+  const kit = useKitTexts();
+  return (
+    <ConfirmDialog
+      title={t('refitTitle')}
+      width="md"
+      confirmLabel={kit('save')}
+      onConfirm={() => answer(true)}
+      onClose={() => answer(false)}
+    >
+      {updated > 0 && <Alert severity="success">{t('refitUpdated', { count: updated })}</Alert>}
+      {keptCount > 0 && (
+        <>
+          <Alert severity="warning">{t('refitKept', { count: keptCount })}</Alert>
+          <Table
+            label={t('refitTitle')}
+            rows={kept}
+            rowKey={({ id }) => String(id)}
+            columns={[
+              { title: t('voyage'), cell: (voyage) => <VoyageName voyage={voyage} /> },
+              { title: t('takenPlaces'), cell: (voyage) => voyage.missingPlaceIds.join(', ') || t('overCapacity') },
+            ]}
+          />
+        </>
+      )}
+    </ConfirmDialog>
+  );
+}

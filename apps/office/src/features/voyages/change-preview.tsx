@@ -1,0 +1,64 @@
+import { Alert } from '@mui/material';
+import type { AffectedTicket, ChangePreview, VoyageChange } from '@river-ferry/contract/office/disruptions';
+import { cabinOf } from '@river-ferry/domain/layout';
+import { type Kopecks, sumOf } from '@river-ferry/domain/money';
+import type { ReactNode } from 'react';
+import { Table, useFormat, VoyageName } from '../../kit/index.ts';
+import { useChangeTexts } from './change-texts.ts';
+import { useRouteName } from './parts.tsx';
+import { useTexts } from './texts.ts';
+
+export function refundTotal({ tickets }: ChangePreview): Kopecks {
+  return sumOf(tickets, ({ refund }) => refund ?? 0);
+}
+
+/** Who a change affects and what is refunded. */
+export function Consequences({ change, preview }: { change: VoyageChange; preview: ChangePreview }): ReactNode {
+  const t = useChangeTexts();
+  const words = useTexts();
+  const format = useFormat();
+  const routeName = useRouteName();
+  const { stops, tickets, holdsEnded, offSaleEnded, clash } = preview;
+  const total = refundTotal(preview);
+  const unreachable = tickets.filter((ticket) => !ticket.isReachable).length;
+  const moved = change.kind === 'delay' ? stops[change.stop] : undefined;
+
+  function outcomeOf({ refund, placeId, newPlaceId: place, mayReturnInFull }: AffectedTicket): string {
+    if (refund !== null) return t('refunded', { amount: refund });
+    if (place !== null) return t(cabinOf(placeId) && !cabinOf(place) ? 'losesBerth' : 'moved', { place });
+    return t(mayReturnInFull ? 'mayReturn' : 'stands');
+  }
+
+  const summary = [
+    moved && t('newTime', { stop: format.name(moved), time: format.dateTime(moved.departAt) }),
+    tickets.length === 0 ? t('nobody') : t('affected', { count: tickets.length }),
+    total > 0 && t('refunds', { total }),
+    holdsEnded > 0 && t('holdsEnded', { count: holdsEnded }),
+    tickets.length > unreachable && t('told'),
+  ];
+  return (
+    <>
+      <Alert severity={total > 0 ? 'warning' : 'info'}>{summary.filter(Boolean).join(' ')}</Alert>
+      {unreachable > 0 && <Alert severity="warning">{t('unreachable', { count: unreachable })}</Alert>}
+      {offSaleEnded.length > 0 && <Alert severity="warning">{t('offSaleEnded', { places: offSaleEnded })}</Alert>}
+      {clash && (
+        <Alert severity="warning">
+          {t('clash')} <VoyageName voyage={clash} />
+        </Alert>
+      )}
+      {tickets.length > 0 && (
+        <Table
+          label={t('passengers')}
+          rows={tickets}
+          rowKey={({ ticketId }) => ticketId}
+          columns={[
+            { title: words('passenger'), cell: ({ fullName }) => fullName ?? words('unnamed') },
+            { title: words('route'), cell: (ticket) => routeName(stops, ticket) },
+            { title: words('place'), cell: ({ placeId }) => placeId ?? words('onLap') },
+            { title: t('outcome'), cell: outcomeOf },
+          ]}
+        />
+      )}
+    </>
+  );
+}

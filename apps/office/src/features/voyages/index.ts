@@ -1,0 +1,1 @@
+export { LoadBar, useRouteName, VoyageStatus } from './parts.tsx';

@@ -1,0 +1,57 @@
+import { Button, Stack } from '@mui/material';
+import { type ReactNode, useEffect } from 'react';
+import { type FieldValues, FormProvider } from 'react-hook-form';
+import { useBlocker } from 'react-router-dom';
+import { sessionToken } from './api.ts';
+import { ConfirmDialog } from './dialogs.tsx';
+import { type FormProps, useSubmission } from './form.tsx';
+import { Failure } from './states.tsx';
+import { useKitTexts } from './texts.ts';
+
+function LeaveGuard(): ReactNode {
+  const t = useKitTexts();
+  const blocker = useBlocker(
+    ({ currentLocation, nextLocation }) =>
+      sessionToken.get() !== null && currentLocation.pathname !== nextLocation.pathname,
+  );
+  useEffect(() => {
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, []);
+  if (blocker.state !== 'blocked') return null;
+  return (
+    <ConfirmDialog
+      title={t('unsaved')}
+      confirmLabel={t('leave')}
+      isDestructive
+      onConfirm={async () => blocker.proceed()}
+      onClose={blocker.reset}
+    />
+  );
+}
+
+/** A form on a page. It asks before its changes are left behind. */
+export function SaveForm<Values extends FieldValues>({
+  actions,
+  ...props
+}: FormProps<Values> & { actions?: ReactNode }): ReactNode {
+  const t = useKitTexts();
+  const { form, error, submit } = useSubmission(props);
+  const { isDirty, isSubmitting } = form.formState;
+  return (
+    <FormProvider {...form}>
+      <Stack component="form" noValidate onSubmit={submit} gap={2}>
+        {props.children}
+        <Failure error={error} />
+        <Stack direction="row" gap={1} flexWrap="wrap">
+          <Button type="submit" variant="contained" loading={isSubmitting}>
+            {props.submitLabel ?? t('save')}
+          </Button>
+          {actions}
+        </Stack>
+      </Stack>
+      {isDirty && !isSubmitting && <LeaveGuard />}
+    </FormProvider>
+  );
+}
