@@ -1,0 +1,105 @@
+import { LinearProgress, Stack, Typography } from '@mui/material';
+import { type ImportProgress, type ImportResult, importTimetable } from '@river-ferry/contract/office/imports';
+import { isRefusal } from '@river-ferry/contract/refusal';
+import { type ReactNode, useState } from 'react';
+import { BooleanInput } from 'react-admin';
+import { useFormContext } from 'react-hook-form';
+import { Failure, Panel, useLanguage, useUser, useWrite } from '../../kit/index.ts';
+import { type Choices, layoutQuery, previewQuery } from './choices.ts';
+import type { ChosenFile } from './file-picker.tsx';
+import { Findings } from './findings.tsx';
+import { followProgress } from './follow-progress.ts';
+import { SaveBar } from './save-bar.tsx';
+import { FeedTerms, RuleTerms } from './terms.tsx';
+import { useTexts } from './texts.ts';
+import { usePreview } from './use-preview.ts';
+import { VoyageList } from './voyage-list.tsx';
+
+export interface Outcome {
+  result: ImportResult;
+  removed: number;
+}
+
+/** One file from its preview to its saving. */
+export function Review({ file, onSaved }: { file: ChosenFile; onSaved(outcome: Outcome): void }): ReactNode {
+  const t = useTexts();
+  const language = useLanguage();
+  const user = useUser();
+  const form = useFormContext<Choices>();
+  const choices = form.watch();
+  // The name is only a first guess, which saves reading a feed twice; the server goes by the bytes.
+  const [isFeed, setIsFeed] = useState(/\.zip$/i.test(file.name));
+  const wanted = previewQuery(choices, isFeed, language);
+  const { query, result, isCurrent } = usePreview(file, wanted);
+  if (result && isFeed !== (result.kind === 'gtfs')) setIsFeed(!isFeed);
+
+  const write = useWrite(importTimetable);
+  const [progress, setProgress] = useState<ImportProgress | null>(null);
+  const removals = choices.removeMissing ? (result?.missingCount ?? 0) : 0;
+
+  async function save(): Promise<void> {
+    const request = { query: { ...wanted, ...(isFeed && layoutQuery(choices)) }, body: file.bytes };
+    setProgress(null);
+    await followProgress(user.id, setProgress, () => write.mutateAsync(request)).then(
+      (saved) => onSaved({ result: saved, removed: choices.removeMissing ? saved.missingCount : 0 }),
+      () => void query.refetch(),
+    );
+  }
+
+  const hasDates = Boolean(choices.firstDay || choices.lastDay);
+  const hasVoyages = Boolean(result?.voyages.length);
+  const total = (count: number): { total: string } => ({ total: count.toLocaleString(language) });
+  return (
+    <Stack component="form" noValidate gap={2.5} onSubmit={form.handleSubmit(save)}>
+      {query.isPending && (
+        <Panel>
+          <Typography role="status">{t('reading')}</Typography>
+          <LinearProgress aria-label={t('reading')} />
+        </Panel>
+      )}
+      <Failure error={query.error} retry={isRefusal(query.error) ? undefined : query.refetch} />
+      {result && (
+        <>
+          <Findings
+            severity="error"
+            title={t('problems', total(result.problemCount))}
+            hint={t('problemsHint')}
+            findings={result.problems}
+          />
+          <Findings
+            severity="warning"
+            title={t('warnings', total(result.warnings.length))}
+            findings={result.warnings}
+          />
+          {result.soldCount > 0 && (
+            <BooleanInput source="changeSold" label={t('changeSold', total(result.soldCount))} helperText={false} />
+          )}
+          {result.missingCount > 0 && (
+            <BooleanInput
+              source="removeMissing"
+              label={t('removeMissing', total(result.missingCount))}
+              helperText={false}
+            />
+          )}
+        </>
+      )}
+      {isFeed && (hasVoyages || hasDates) && (
+        <FeedTerms choices={choices} hasNewVessels={Boolean(result?.newVessels.length)} />
+      )}
+      {result && hasVoyages && (
+        <>
+          {result.problemCount === 0 && <RuleTerms isFeed={isFeed} hasOwnRule={choices.hasOwnRule} />}
+          <VoyageList preview={result} />
+          <SaveBar
+            preview={result}
+            isCurrent={isCurrent}
+            removals={removals}
+            isSaving={form.formState.isSubmitting}
+            progress={progress}
+            error={write.error}
+          />
+        </>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,63 @@
+import { Box, Button, LinearProgress, Paper, Stack, Typography } from '@mui/material';
+import type { ImportProgress, ImportResult } from '@river-ferry/contract/office/imports';
+import type { ReactNode } from 'react';
+import { Failure, useLanguage } from '../../kit/index.ts';
+import { useTexts } from './texts.ts';
+
+interface SaveBarProps {
+  preview: ImportResult;
+  isCurrent: boolean;
+  removals: number;
+  isSaving: boolean;
+  progress: ImportProgress | null;
+  error: unknown;
+}
+
+function Progress({ progress }: Pick<SaveBarProps, 'progress'>): ReactNode {
+  const t = useTexts();
+  const language = useLanguage();
+  const [done = '', total = ''] = [progress?.done, progress?.total].map((count) => count?.toLocaleString(language));
+  return (
+    <Box flex="1 1 200px">
+      <Typography variant="body2" mb={0.5}>
+        {progress ? t('progress', { done, total }) : t('saving')}
+      </Typography>
+      <LinearProgress
+        aria-label={t('saving')}
+        variant={progress ? 'determinate' : 'indeterminate'}
+        value={progress ? (100 * progress.done) / progress.total : undefined}
+      />
+    </Box>
+  );
+}
+
+export function SaveBar({ preview, isCurrent, removals, isSaving, progress, error }: SaveBarProps): ReactNode {
+  const t = useTexts();
+  const language = useLanguage();
+  const count = preview.counts.new + preview.counts.changed;
+  // Until a feed's fares are given, nobody can tell whether its saved voyages change.
+  const isIdle = count + removals === 0 && !preview.needs.includes('fares');
+  const obstacle = preview.problemCount > 0 ? t('hasProblems') : isIdle && t('nothingToSave');
+  return (
+    <Paper
+      variant="outlined"
+      sx={{ position: obstacle ? 'static' : 'sticky', bottom: 12, p: 1.5, zIndex: 2, boxShadow: 3 }}
+    >
+      <Stack gap={1.5}>
+        <Failure error={error} />
+        <Stack direction="row" gap={2} alignItems="center" justifyContent="flex-end" flexWrap="wrap">
+          {isSaving ? (
+            <Progress progress={progress} />
+          ) : (
+            <Typography role="status" color="text.secondary" flex="1 1 200px" px={0.5}>
+              {isCurrent ? obstacle || t('notSavedYet') : t('reading')}
+            </Typography>
+          )}
+          <Button type="submit" variant="contained" disabled={isSaving || !isCurrent || Boolean(obstacle)}>
+            {count > 0 ? t('save', { count, total: count.toLocaleString(language) }) : t('saveRemovals')}
+          </Button>
+        </Stack>
+      </Stack>
+    </Paper>
+  );
+}
