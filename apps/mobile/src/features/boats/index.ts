@@ -1,1 +1,2 @@
 export { BoatPhoto } from './boat-photo.tsx';
+export { CaptainLine } from './captain-line.tsx';

@@ -4,3 +4,4 @@ export { useTodayAt } from './days.ts';
 export { PierPicker } from './pier-picker.tsx';
 export { RecentRoutes, useRememberRoute } from './recent-routes.tsx';
 export { type PierRoute, RouteFields, SearchField } from './route-fields.tsx';
+export { SearchResults, useSearchForm } from './search-results.tsx';

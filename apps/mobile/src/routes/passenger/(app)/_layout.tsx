@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BoardingReminders, Notices } from '../../../features/notifications/index.ts';
 import { ResumePayment } from '../../../features/payment/index.ts';
+import { OrderWatch } from '../../../features/taxi/index.ts';
 
 // A screen opened by a link still has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -14,6 +15,7 @@ export default function SignedIn(): ReactElement {
       <Notices app="passenger" />
       <BoardingReminders />
       <ResumePayment />
+      <OrderWatch />
     </>
   );
 }

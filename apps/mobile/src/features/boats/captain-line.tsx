@@ -1,0 +1,72 @@
+import type { CaptainCard } from '@river-ferry/contract/captains';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement, ReactNode } from 'react';
+import { defineTexts, useFormat } from '../../i18n/index.ts';
+import { Column, Row, Text, useTheme } from '../../ui/index.ts';
+import { BoatPhoto } from './boat-photo.tsx';
+
+const useTexts = defineTexts('boats', {
+  en: {
+    unrated: 'New',
+    rated: { one: 'Rated {{rating}} by {{count}} passenger', other: 'Rated {{rating}} by {{count}} passengers' },
+  },
+  ru: {
+    unrated: 'Новый',
+    rated: {
+      one: 'Рейтинг {{rating}}, {{count}} оценка',
+      few: 'Рейтинг {{rating}}, {{count}} оценки',
+      many: 'Рейтинг {{rating}}, {{count}} оценок',
+    },
+  },
+});
+
+function Rating({ captain: { rating, ratingCount: count } }: { captain: CaptainCard }): ReactElement {
+  const t = useTexts();
+  const format = useFormat();
+  const { colors } = useTheme();
+  if (rating === null) {
+    return (
+      <Text variant="label" color="good">
+        {t('unrated')}
+      </Text>
+    );
+  }
+  const figure = format.decimal(rating);
+  return (
+    <Row gap="xs" role="img" aria-label={t('rated', { rating: figure, count })} accessible>
+      <Star size={14} color={colors.accent} fill={colors.accent} />
+      <Text variant="label" tabular>
+        {figure}
+      </Text>
+    </Row>
+  );
+}
+
+interface CaptainLineProps {
+  captain: CaptainCard;
+  /** False where the server would refuse the photo: before there is an offer or a ticket. */
+  showsPhoto?: boolean;
+  /** At the end of the line, such as a price. */
+  children?: ReactNode;
+}
+
+/** A boat with its captain's name and rating. */
+export function CaptainLine({ captain, showsPhoto = true, children }: CaptainLineProps): ReactElement {
+  return (
+    <Row gap="md">
+      <BoatPhoto photoId={showsPhoto ? captain.boat.photoId : null} style={{ width: 48, height: 48 }} />
+      <Column gap="none" grow>
+        <Text variant="strong" numberOfLines={2}>
+          {captain.boat.name}
+        </Text>
+        <Row>
+          <Rating captain={captain} />
+          <Text variant="small" color="quiet" numberOfLines={1} style={{ flex: 1 }}>
+            {captain.name}
+          </Text>
+        </Row>
+      </Column>
+      {children}
+    </Row>
+  );
+}

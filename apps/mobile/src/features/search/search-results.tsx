@@ -1,0 +1,117 @@
+import { Day } from '@river-ferry/contract/fields';
+import type { CalendarDate } from '@river-ferry/domain/time';
+import { FlashList } from '@shopify/flash-list';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
+import { piersResource, useIsOnline, useResource } from '../../data/index.ts';
+import { useFormat } from '../../i18n/index.ts';
+import {
+  Column,
+  EmptyState,
+  ErrorState,
+  ListGap,
+  LoadingState,
+  listContent,
+  Screen,
+  space,
+  usePullToRefresh,
+} from '../../ui/index.ts';
+import { DayStrip } from './day-strip.tsx';
+import { useTodayAt } from './days.ts';
+import { RecentRoutes } from './recent-routes.tsx';
+import { type PierRoute, RouteFields } from './route-fields.tsx';
+import { useTexts } from './texts.ts';
+
+interface SearchForm extends PierRoute {
+  today: CalendarDate;
+  date: CalendarDate;
+  setRoute(route: PierRoute): void;
+  setDay(day: CalendarDate): void;
+}
+
+/** Two piers and a day. A link may fill them in. */
+export function useSearchForm(): SearchForm {
+  const link = useLocalSearchParams<{ from?: string; to?: string; date?: string }>();
+  const { data: piers } = useResource(piersResource);
+  const [pierIds, setPierIds] = useState({ from: link.from, to: link.to });
+  const [wantedDay, setDay] = useState(Day.safeParse(link.date).data);
+  const [from, to] = [pierIds.from, pierIds.to].map((id) => piers.find((pier) => pier.id === id));
+  const today = useTodayAt(from ?? piers[0]);
+  return {
+    from,
+    to,
+    today,
+    date: wantedDay && wantedDay > today ? wantedDay : today,
+    setRoute: (route) => setPierIds({ from: route.from?.id, to: route.to?.id }),
+    setDay,
+  };
+}
+
+function NoTrips({ nextDate, form }: { nextDate: CalendarDate | null; form: SearchForm }): ReactElement {
+  const t = useTexts();
+  const format = useFormat();
+  if (!nextDate) return <EmptyState icon={CalendarX} title={t('noTrips')} message={t('noLaterTrips')} />;
+  return (
+    <EmptyState
+      icon={CalendarX}
+      title={t('noTrips')}
+      message={t('nextTrips', { day: format.date(nextDate, 'long') })}
+      action={{ label: t('showDay', { day: format.date(nextDate, 'dayMonth') }), onPress: () => form.setDay(nextDate) }}
+    />
+  );
+}
+
+interface SearchResultsProps<Trip> {
+  title: string;
+  form: SearchForm;
+  results: UseQueryResult<{ items: Trip[]; nextDate: CalendarDate | null }>;
+  refresh(): Promise<unknown>;
+  keyOf(trip: Trip): string;
+  render(trip: Trip): ReactElement | null;
+  prices?: ComponentProps<typeof DayStrip>['prices'];
+  /** More `SearchField`s under the piers. */
+  children?: ReactNode;
+}
+
+/** A search for trips of either kind: its form, and under it what was found or why nothing was. */
+export function SearchResults<Trip>(props: SearchResultsProps<Trip>): ReactElement {
+  const { title, form, results, refresh, keyOf, render, prices, children } = props;
+  const { from, to } = form;
+  const t = useTexts();
+  const isOnline = useIsOnline();
+  const pull = usePullToRefresh(async () => from && to && isOnline && refresh());
+
+  function whyEmpty(): ReactElement {
+    if (!from || !to) return <RecentRoutes onPick={form.setRoute} />;
+    if (results.data) return <NoTrips nextDate={results.data.nextDate} form={form} />;
+    if (!isOnline) return <EmptyState icon={WifiOff} title={t('offlineTitle')} message={t('offlineMessage')} />;
+    return results.isError ? <ErrorState error={results.error} onRetry={results.refetch} /> : <LoadingState />;
+  }
+
+  return (
+    <Screen title={title} scroll={false}>
+      <FlashList
+        data={results.data?.items ?? []}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => render(item)}
+        contentContainerStyle={listContent}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ItemSeparatorComponent={ListGap}
+        ListEmptyComponent={whyEmpty()}
+        ListHeaderComponent={
+          <Column style={{ paddingBottom: space.lg }}>
+            <RouteFields route={{ from, to }} onChange={form.setRoute}>
+              {children}
+            </RouteFields>
+            <DayStrip today={form.today} value={form.date} onChange={form.setDay} prices={prices} />
+          </Column>
+        }
+        {...pull}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import { type Booking, holdPlaces } from '@river-ferry/contract/bookings';
+import { isRefusal } from '@river-ferry/contract/refusal';
+import type { SharedRide } from '@river-ferry/contract/shared-rides';
+import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { bookingsResource, useApi, useIsOnline, useSaveRow } from '../../data/index.ts';
+import { useErrorText, useFormat } from '../../i18n/index.ts';
+import { Banner, Button, Card, Divider, Sheet, Stepper, Text } from '../../ui/index.ts';
+import { CaptainLine } from '../boats/index.ts';
+import { type MapPin, RiverMap } from '../map/index.ts';
+import { ReturnRuleCard } from '../ticket/index.ts';
+import { RideRoute } from './ride-card.tsx';
+import { useTexts } from './texts.ts';
+
+interface BookingSheetProps {
+  ride: SharedRide;
+  /** The user's own hold on this ride. */
+  hold: Booking | undefined;
+  /** The seats on sale have changed. */
+  onStale: () => void;
+  onClose: () => void;
+}
+
+export function BookingSheet({ ride, hold, onStale, onClose }: BookingSheetProps): ReactElement {
+  const t = useTexts();
+  const format = useFormat();
+  const errorText = useErrorText();
+  const api = useApi();
+  const isOnline = useIsOnline();
+  const saveBooking = useSaveRow(bookingsResource);
+  const [wanted, setWanted] = useState(hold?.lines.length ?? 1);
+  const most = Math.min(MAX_TRAVELLERS, ride.freeSeats + (hold?.lines.length ?? 0));
+  const seats = Math.max(1, Math.min(wanted, most));
+  // A request with no answer may have landed, so the same wish is repeated to the letter.
+  const unanswered = useRef<{ clientId: string; seats: number; replaces?: string }>(undefined);
+
+  const booking = useMutation({
+    async mutationFn(): Promise<Booking> {
+      if (hold?.lines.length === seats) return hold;
+      if (unanswered.current?.seats !== seats)
+        unanswered.current = { clientId: randomUUID(), seats, replaces: hold?.id };
+      const held = await api(holdPlaces, { body: { ...unanswered.current, sharedRideId: ride.id } });
+      await saveBooking(held);
+      return held;
+    },
+    onSuccess({ id }) {
+      onClose();
+      router.push(`/booking/${id}/pay`);
+    },
+    onError(error) {
+      if (isRefusal(error)) unanswered.current = undefined;
+      onStale();
+    },
+  });
+
+  const pins = ride.points.map((point, index): MapPin => {
+    const kind = index === 0 ? 'pickup' : index === ride.points.length - 1 ? 'dropoff' : 'stop';
+    return { kind, point, label: format.name(point) };
+  });
+  const footer = (
+    <>
+      {booking.isError && isOnline && <Banner tone="bad" title={errorText(booking.error)} />}
+      {!isOnline && (
+        <Text role="status" variant="label" color="warn" align="center">
+          {t('bookOffline')}
+        </Text>
+      )}
+      <Button
+        label={most > 0 ? t('book', { count: seats, total: seats * ride.seatPrice }) : t('full')}
+        disabled={!isOnline || most === 0}
+        busy={booking.isPending}
+        onPress={booking.mutate}
+      />
+    </>
+  );
+  return (
+    <Sheet visible title={`${t('ride')} · ${format.date(ride.departAt)}`} onClose={onClose} footer={footer}>
+      <Card>
+        <RideRoute ride={ride} />
+        <CaptainLine captain={ride.captain} showsPhoto={false} />
+        <Divider />
+        <Stepper
+          label={t('seats')}
+          hint={t('seatsLeft', { count: ride.freeSeats + (hold?.lines.length ?? 0) })}
+          value={seats}
+          min={1}
+          max={most}
+          onChange={setWanted}
+        />
+      </Card>
+      <Card flush style={styles.map}>
+        <RiverMap pins={pins} />
+      </Card>
+      <Text variant="small" color="quiet">
+        {t('noDocument')}
+      </Text>
+      <ReturnRuleCard rule={ride.returnRule} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ map: { height: 200 } });

@@ -1,0 +1,52 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { disputeOrder, type Order } from '@river-ferry/contract/taxi';
+import { mayDispute } from '@river-ferry/domain/taxi';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useEnqueue } from '../../data/index.ts';
+import { Banner, Button, FormField, Sheet, showFailure, Text } from '../../ui/index.ts';
+import { useTexts } from './texts.ts';
+
+const DisputeForm = disputeOrder.payload.pick({ reason: true });
+const TONES = { open: 'info', upheld: 'warn', waived: 'good' } as const;
+
+export function DisputeNotice({ order: { dispute } }: { order: Order }): ReactElement | null {
+  const t = useTexts();
+  if (!dispute) return null;
+  const message = dispute.status === 'open' ? t('disputeOpenMessage') : (dispute.answer ?? undefined);
+  return <Banner tone={TONES[dispute.status]} title={t(`dispute_${dispute.status}`)} message={message} />;
+}
+
+/** The form outlives its sheet, so closing the sheet loses nothing that was typed. */
+export function DisputeButton({ order }: { order: Order }): ReactElement | null {
+  const t = useTexts();
+  const enqueue = useEnqueue();
+  const [isOpen, setOpen] = useState(false);
+  const form = useForm({ defaultValues: { reason: '' }, resolver: zodResolver(DisputeForm) });
+  if (!mayDispute(order, order.dispute !== null)) return null;
+
+  const send = form.handleSubmit(({ reason }) =>
+    enqueue(disputeOrder, { orderId: order.id, reason }, { subject: order.id }).then(() => setOpen(false), showFailure),
+  );
+  return (
+    <>
+      <Button label={t('dispute')} variant="plain" compact onPress={() => setOpen(true)} />
+      <Sheet
+        visible={isOpen}
+        title={t('dispute')}
+        onClose={() => setOpen(false)}
+        footer={<Button label={t('sendDispute')} busy={form.formState.isSubmitting} onPress={send} />}
+      >
+        <Text color="quiet">{t('disputeMessage')}</Text>
+        <FormField
+          control={form.control}
+          name="reason"
+          label={t('disputeReason')}
+          multiline
+          numberOfLines={4}
+          textAlignVertical="top"
+        />
+      </Sheet>
+    </>
+  );
+}

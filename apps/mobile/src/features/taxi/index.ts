@@ -1,0 +1,1 @@
+export { OrderWatch, PressingRides, useRides } from './rides.tsx';

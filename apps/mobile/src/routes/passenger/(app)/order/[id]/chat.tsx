@@ -1,0 +1,1 @@
+export { OrderChatScreen as default } from '../../../../../features/taxi/order-chat-screen.tsx';

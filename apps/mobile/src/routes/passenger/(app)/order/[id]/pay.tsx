@@ -1,0 +1,1 @@
+export { OrderPayScreen as default } from '../../../../../features/taxi/order-pay-screen.tsx';

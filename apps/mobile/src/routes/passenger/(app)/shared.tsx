@@ -1,0 +1,1 @@
+export { SharedSearchScreen as default } from '../../../features/shared-search/shared-search-screen.tsx';
