@@ -1,5 +1,5 @@
 import { type Booking, payBooking, releaseHold } from '@river-ferry/contract/bookings';
-import { hasTickets } from '@river-ferry/domain/booking';
+import { HOLD_TIME, hasTickets } from '@river-ferry/domain/booking';
 import { MINUTE, SECOND } from '@river-ferry/domain/time';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
@@ -37,7 +37,8 @@ function Countdown({ heldUntil }: { heldUntil: string }): ReactElement {
   const t = useTexts();
   const format = useFormat();
   const { colors } = useTheme();
-  const left = useCountdown(Date.parse(heldUntil)) * SECOND;
+  // The phone's idea of the server's clock lags by the time that a reply takes.
+  const left = Math.min(HOLD_TIME, useCountdown(Date.parse(heldUntil)) * SECOND);
   const { ink, ground } = tones[left > RUNNING_OUT ? 'info' : 'warn'];
   return (
     <Row role="timer" style={{ padding: space.md, borderRadius: radius.control, backgroundColor: colors[ground] }}>
@@ -60,7 +61,7 @@ function Bill({ booking: { trip, lines, total } }: { booking: Booking }): ReactE
     return {
       key: String(index),
       label: line.fullName ?? t('passenger', { number: index + 1 }),
-      detail: [words.fare(line.fareType), words.placeOf(line), supplement].filter(Boolean).join(' · '),
+      detail: [`${words.fare(line.fareType)} · ${words.placeOf(line)}`, supplement].filter(Boolean).join('\n'),
       amount: line.fare,
     };
   });

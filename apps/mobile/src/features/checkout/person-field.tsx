@@ -86,7 +86,15 @@ export function PersonField(props: PersonFieldProps): ReactElement {
         </Row>
       )}
       {error && <FieldError>{error}</FieldError>}
-      {sheet === 'form' && <DocumentSheet voyage={voyage} travelsAs={travelsAs} person={person} onDone={choose} />}
+      {sheet === 'form' && (
+        <DocumentSheet
+          voyage={voyage}
+          travelsAs={travelsAs}
+          person={person}
+          onChange={onChange}
+          onClose={() => setSheet(null)}
+        />
+      )}
       <Sheet visible={sheet === 'list'} title={t('allDocuments')} onClose={() => setSheet(null)}>
         <ListGroup>
           {unused.map((each) => (

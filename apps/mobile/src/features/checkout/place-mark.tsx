@@ -71,6 +71,6 @@ const useStyles = makeStyles(({ colors }) => ({
   chosen: { backgroundColor: colors.action, borderColor: colors.action },
   held: { backgroundColor: colors.warnSoft, borderColor: colors.accent },
   sold: { backgroundColor: colors.sunken, borderColor: colors.line },
-  legend: { columnGap: space.md },
-  sample: { width: 20, height: 20 },
+  legend: { marginHorizontal: -space.md, marginVertical: -space.xs },
+  sample: { width: 18, height: 18 },
 }));

@@ -8,16 +8,17 @@ import Timer from 'lucide-react-native/icons/timer';
 import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useErrorText, useFormat } from '../../i18n/index.ts';
-import { Banner, Button, goBack, Row, Screen, Segmented } from '../../ui/index.ts';
+import { Banner, Button, goBack, Row, Screen } from '../../ui/index.ts';
+import { useTicketWords } from '../ticket/index.ts';
 import { placeIdsOn } from './deck-grid.ts';
 import { DeckPlan } from './deck-plan.tsx';
 import type { DraftTraveller, Sailing } from './draft.ts';
 import { holdOn, isBeingPaid } from './own-holds.ts';
 import { priceListOf } from './party.ts';
-import { PartyStrip } from './party-strip.tsx';
 import { Legend, type PlaceLook } from './place-mark.tsx';
 import { LostPlaces, StepNotReady, useSailingCaption, WithSailing } from './step-frame.tsx';
 import { useTexts } from './texts.ts';
+import { TileStrip } from './tile-strip.tsx';
 import { useCheckout, useOwnHolds, useVoyage } from './use-checkout.ts';
 import { usePlaces } from './use-places.ts';
 
@@ -36,6 +37,7 @@ function ownPlaces(hold: Booking | undefined, { from, to }: Voyage): string[] {
 function Seats({ voyage, places, travellers }: SeatsProps): ReactElement {
   const t = useTexts();
   const format = useFormat();
+  const words = useTicketWords();
   const errorText = useErrorText();
   const captionOf = useSailingCaption();
   const checkout = useCheckout();
@@ -54,13 +56,13 @@ function Seats({ voyage, places, travellers }: SeatsProps): ReactElement {
     if (isFocused && lost.length > 0) checkout.send({ type: 'placesLost', placeIds: lost });
   });
 
-  const decks = voyage.layout.decks.map((deck, index) => ({ deck, value: String(index), placeIds: placeIdsOn(deck) }));
+  const decks = voyage.layout.decks.map((deck, key) => ({ deck, key, placeIds: placeIdsOn(deck) }));
   const freeOn = ({ placeIds }: (typeof decks)[number]): number =>
     placeIds.filter((id) => stateOf(id) === 'free').length;
-  const [deckValue, setDeckValue] = useState(
-    () => (decks.find(({ placeIds }) => placeIds.includes(chosen[0] ?? '')) ?? decks.find(freeOn))?.value,
+  const [deckKey, setDeckKey] = useState(
+    () => (decks.find(({ placeIds }) => placeIds.includes(chosen[0] ?? '')) ?? decks.find(freeOn))?.key,
   );
-  const shown = decks.find(({ value }) => value === deckValue) ?? decks[0];
+  const shown = decks[deckKey ?? 0] ?? decks[0];
 
   const [markedKey, setMarkedKey] = useState<number>();
   const active =
@@ -93,7 +95,17 @@ function Seats({ voyage, places, travellers }: SeatsProps): ReactElement {
     ) : (
       <>
         <LostPlaces />
-        <PartyStrip travellers={travellers} activeKey={active?.key} onActivate={setMarkedKey} />
+        <TileStrip
+          kind="choice"
+          label={t('placesFor')}
+          activeKey={active?.key}
+          onActivate={setMarkedKey}
+          tiles={travellers.map(({ key, fareType, placeId }, index) => ({
+            key,
+            title: `${index + 1} · ${words.fare(fareType)}`,
+            detail: placeId ? words.place(placeId) : t('noPlaceYet'),
+          }))}
+        />
         <Row wrap align="stretch">
           <Button
             label={t('chooseForMe')}
@@ -127,19 +139,20 @@ function Seats({ voyage, places, travellers }: SeatsProps): ReactElement {
         />
       )}
       {decks.length > 1 && (
-        <Segmented
+        <TileStrip
           kind="tabs"
           label={t('decks')}
-          value={shown?.value}
-          onChange={setDeckValue}
-          options={decks.map((each, index) => ({
-            value: each.value,
-            label: `${format.name(each.deck) || t('deck', { number: index + 1 })}\n${t('deckFree', { count: freeOn(each) })}`,
+          activeKey={shown?.key}
+          onActivate={setDeckKey}
+          tiles={decks.map((each) => ({
+            key: each.key,
+            title: format.name(each.deck) || t('deck', { number: each.key + 1 }),
+            detail: t('deckFree', { count: freeOn(each) }),
           }))}
         />
       )}
       <Legend />
-      {shown && <DeckPlan key={shown.value} deck={shown.deck} lookOf={lookOf} onPress={onPress} />}
+      {shown && <DeckPlan key={shown.key} deck={shown.deck} lookOf={lookOf} onPress={onPress} />}
     </Screen>
   );
 }

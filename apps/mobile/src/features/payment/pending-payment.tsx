@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { useIsOnline } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
 import { openLink, openPage } from '../../platform/links.ts';
-import { Card, IconTile, QrCode, Row, showToast, Text, useTheme } from '../../ui/index.ts';
+import { Card, IconTile, QrCode, Row, showToast, space, Text, useTheme } from '../../ui/index.ts';
 import { useTexts } from './texts.ts';
 
 /** A transfer's link goes to the bank's app; a card form opens over ours. */
@@ -20,23 +20,23 @@ export function PendingPayment({ payment: { method, payUrl, amount } }: { paymen
   const isOnline = useIsOnline();
   const { colors } = useTheme();
   return (
-    <Card style={{ alignItems: 'center' }}>
+    <Card style={{ alignItems: 'center', gap: space.sm }}>
       {method === 'card' && <IconTile icon={CreditCard} size={64} />}
       <Text variant="display" tabular>
         {format.money(amount)}
       </Text>
-      {method === 'sbp' && payUrl && <QrCode value={payUrl} label={t('qr')} size={224} />}
-      {payUrl && (
-        <Text variant="small" color="quiet" align="center">
-          {t(`${method}Steps`)}
-        </Text>
-      )}
       <Row role="status">
         {isOnline && <ActivityIndicator aria-hidden color={colors.action} />}
         <Text variant="label" color={isOnline ? 'action' : 'warn'} align="center">
           {t(isOnline ? (payUrl ? 'waiting' : 'preparing') : 'offlineWaiting')}
         </Text>
       </Row>
+      {method === 'sbp' && payUrl && <QrCode value={payUrl} label={t('qr')} size={224} />}
+      {payUrl && (
+        <Text variant="small" color="quiet" align="center">
+          {t(`${method}Steps`)}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -46,10 +46,10 @@ export const useTexts = defineTexts('search', {
     fewPlaces: { one: 'Only {{count}} place left', other: 'Only {{count}} places left' },
     yourHold: 'Places held for you',
     fromPrice: 'from',
-    partyPrice: '{{price, money}} for {{people}}',
+    partyPrice: '{{price, money}} for everyone',
   },
   ru: {
-    title: 'Межгород',
+    title: 'Между городами',
     from: 'Откуда',
     to: 'Куда',
     choosePier: 'Выберите причал',
@@ -93,6 +93,6 @@ export const useTexts = defineTexts('search', {
     fewPlaces: { one: 'Осталось {{count}} место', few: 'Осталось {{count}} места', many: 'Осталось {{count}} мест' },
     yourHold: 'За вами держим места',
     fromPrice: 'от',
-    partyPrice: '{{price, money}} за {{people}}',
+    partyPrice: '{{price, money}} за всех',
   },
 });

@@ -43,7 +43,7 @@ export function VoyageCard({ voyage, from, to, people, ownPlaces, onOpen }: Voya
       <Row gap="md">
         <Column gap="none" grow>
           <Text variant="small" color="quiet">
-            {`${voyage.vesselName} · ${stops}`}
+            {`${voyage.vesselName} · ${stops.replaceAll(' ', '\u00A0')}`}
           </Text>
           {count > 0 && (
             <Text variant="label" color={isScarce ? 'warn' : 'good'}>
@@ -61,7 +61,7 @@ export function VoyageCard({ voyage, from, to, people, ownPlaces, onOpen }: Voya
             </Text>
             {people > 1 && (
               <Text variant="caption" color="quiet" tabular>
-                {t('partyPrice', { price: voyage.partyPrice, people })}
+                {t('partyPrice', { price: voyage.partyPrice })}
               </Text>
             )}
           </Column>

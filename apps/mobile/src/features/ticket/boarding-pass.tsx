@@ -20,6 +20,7 @@ import {
   space,
   Text,
 } from '../../ui/index.ts';
+import { RefundNotice } from '../payment/index.ts';
 import { LegLine } from './booking-parts.tsx';
 import { useTexts } from './texts.ts';
 import { useTicketWords } from './words.ts';
@@ -70,14 +71,14 @@ function Code({ ticket, isDrawn }: { ticket: Ticket; isDrawn: boolean }): ReactE
 }
 
 interface BoardingPassProps {
-  trip: Booking['trip'];
+  booking: Booking;
   ticket: Ticket;
   /** A QR is slow to draw, so only the passes in or next to view have theirs. */
   drawsQr: boolean;
 }
 
 /** The code comes first, so that it shows without scrolling on the smallest phone. */
-export function BoardingPass({ trip, ticket, drawsQr }: BoardingPassProps): ReactElement {
+export function BoardingPass({ booking: { trip, refunds }, ticket, drawsQr }: BoardingPassProps): ReactElement {
   const t = useTexts();
   const format = useFormat();
   const words = useTicketWords();
@@ -87,7 +88,7 @@ export function BoardingPass({ trip, ticket, drawsQr }: BoardingPassProps): Reac
   const ink = isVoid ? 'quiet' : 'onAction';
   const place = words.placeOf(ticket);
   return (
-    <Card>
+    <Card style={styles.pass}>
       <Row justify="space-between" wrap style={[styles.band, isVoid && styles.voidBand]}>
         <Text variant="strong" color={ink} level={2}>
           {ticket.fullName ?? t('passenger')}
@@ -103,7 +104,14 @@ export function BoardingPass({ trip, ticket, drawsQr }: BoardingPassProps): Reac
           message={t('movedFrom', { before: words.place(previousPlaceId), now: place })}
         />
       )}
-      <Code ticket={ticket} isDrawn={drawsQr} />
+      <View style={styles.middle}>
+        <Code ticket={ticket} isDrawn={drawsQr} />
+      </View>
+      {refunds
+        .filter(({ ticketId }) => ticketId === ticket.id)
+        .map((refund) => (
+          <RefundNotice key={refund.id} refund={refund} />
+        ))}
       <Perforation />
       <LegLine leg={trip} muted={isVoid} />
       <Row wrap align="flex-start" gap="md">
@@ -117,6 +125,7 @@ export function BoardingPass({ trip, ticket, drawsQr }: BoardingPassProps): Reac
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  pass: { flexGrow: 1 },
   band: {
     rowGap: 0,
     marginTop: -space.lg,
@@ -128,6 +137,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.action,
   },
   voidBand: { backgroundColor: colors.sunken },
+  middle: { flexGrow: 1, justifyContent: 'center' },
   returned: { paddingVertical: space.xl },
   code: { letterSpacing: 1.5 },
   fact: { flexGrow: 1, flexBasis: '40%' },

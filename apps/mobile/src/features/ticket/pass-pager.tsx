@@ -14,7 +14,8 @@ interface PassPagerProps {
 }
 
 /** The party's passes side by side, turned by a swipe or by the arrows. */
-export function PassPager({ booking: { trip, tickets }, index, onTurn }: PassPagerProps): ReactElement {
+export function PassPager({ booking, index, onTurn }: PassPagerProps): ReactElement {
+  const { tickets } = booking;
   const t = useTexts();
   const pager = useRef<ScrollView>(null);
   const width = Math.min(size.column, useWindowDimensions().width);
@@ -61,7 +62,7 @@ export function PassPager({ booking: { trip, tickets }, index, onTurn }: PassPag
       >
         {tickets.map((ticket, page) => (
           <View key={ticket.id} aria-hidden={page !== index} style={[styles.page, { width }]}>
-            <BoardingPass trip={trip} ticket={ticket} drawsQr={Math.abs(page - index) <= 1} />
+            <BoardingPass booking={booking} ticket={ticket} drawsQr={Math.abs(page - index) <= 1} />
           </View>
         ))}
       </ScrollView>

@@ -92,10 +92,11 @@ function Tickets({ booking, refresh }: { booking: Booking; refresh: () => Promis
     ),
   );
   const ticket = tickets[index];
-  const refunds = booking.refunds.filter(({ ticketId }) => ticketId === null || ticketId === ticket?.id);
+  const refunds = booking.refunds.filter(({ ticketId }) => ticketId === null);
   useBrightScreen(tickets.some(({ status }) => status === 'valid'));
   return (
-    <Screen title={t('title', { count: tickets.length })} onRefresh={refresh}>
+    // A return starts the screen from its top again, where the refund shows.
+    <Screen key={booking.refunds.length} title={t('title', { count: tickets.length })} onRefresh={refresh}>
       <TripNotice trip={trip} />
       <PassPager booking={booking} index={index} onTurn={setIndex} />
       {refunds.map((refund) => (

@@ -1,0 +1,101 @@
+import type { Booking, VoyageHold } from '@river-ferry/contract/bookings';
+import { Unreachable } from '@river-ferry/contract/client';
+import { tripRefusals } from '@river-ferry/contract/trips';
+import { expect, test } from 'vitest';
+import { createActor, waitFor } from 'xstate';
+import { checkoutMachine } from './checkout-machine.ts';
+import { Draft, EMPTY_DRAFT } from './draft.ts';
+import { holdToReplace } from './own-holds.ts';
+
+const SAILING = { voyageId: 'morning', from: 'kazan', to: 'samara', fromStop: 0 };
+const TWO_ADULTS = { adult: 2, child: 0, concession: 0 };
+
+function held(id: string, voyageId: string, to = 'samara', payments: object[] = []) {
+  return { id, voyageId, payments, trip: { from: { pierId: 'kazan' }, to: { pierId: to } } } as Booking;
+}
+
+/** A checkout whose requests fail in these ways, in turn, and then succeed. */
+function checkout(failures: Error[] = [], draft = EMPTY_DRAFT, holds: Booking[] = []) {
+  const requests: VoyageHold[] = [];
+  async function hold(request: VoyageHold) {
+    const failure = failures[requests.push(request) - 1];
+    if (failure) throw failure;
+    const booking = held(`hold-${requests.length}`, request.voyageId);
+    holds.splice(0, holds.length, booking);
+    return booking;
+  }
+  const ports = { hold, ownHolds: () => holds, newId: () => crypto.randomUUID() };
+  const actor = createActor(checkoutMachine, { input: { ports, draft } }).start();
+  const announced: string[] = [];
+  actor.on('held', ({ bookingId }) => announced.push(bookingId));
+  actor.send({ type: 'open', sailing: SAILING, party: TWO_ADULTS });
+  async function submit(documentId = 'passport') {
+    actor.send({ type: 'submit', sailing: SAILING, travellers: [{ fareType: 'adult', documentId }] });
+    return (await waitFor(actor, (state) => state.matches('editing'))).context;
+  }
+  return { actor, submit, requests, announced };
+}
+
+test('a request with no answer is repeated to the letter, even after a restart that has found its hold', async () => {
+  const before = checkout([new Unreachable()]);
+  const saved = Draft.parse(await before.submit());
+  const after = checkout([], saved, [held('landed', 'morning')]);
+  await after.submit();
+  expect(after.requests).toEqual(before.requests);
+});
+
+test('going on with nothing changed keeps the hold, and a change replaces it', async () => {
+  const { submit, requests, announced } = checkout();
+  await submit();
+  await submit();
+  await submit('another passport');
+  expect(announced).toEqual(['hold-1', 'hold-1', 'hold-2']);
+  expect(requests.map(({ replaces }) => replaces)).toEqual([null, 'hold-1']);
+});
+
+test('a taken place is dropped and named, the rest stays, and the next try has a new id', async () => {
+  const { actor, submit, requests } = checkout([tripRefusals.place_taken({ placeIds: ['1A'] })]);
+  actor.send({ type: 'edit', key: 1, change: { placeId: '1A', phone: '900' } });
+  actor.send({ type: 'edit', key: 2, change: { placeId: '1B' } });
+  expect(await submit()).toMatchObject({
+    lostPlaces: ['1A'],
+    travellers: [{ placeId: null, phone: '900' }, { placeId: '1B' }],
+  });
+  await submit();
+  expect(requests[1]?.clientId).not.toBe(requests[0]?.clientId);
+});
+
+test('another voyage and party keep the people but not their places', () => {
+  const { actor } = checkout();
+  const person = { documentId: 'passport', typed: null };
+  actor.send({ type: 'edit', key: 1, change: { placeId: '1A', person } });
+  actor.send({ type: 'open', sailing: { ...SAILING, voyageId: 'noon' }, party: { adult: 1, child: 1, concession: 0 } });
+  expect(actor.getSnapshot().context.travellers).toMatchObject([
+    { fareType: 'adult', placeId: null, person },
+    { fareType: 'child', person: { documentId: null } },
+  ]);
+});
+
+test('a document that was not to be saved leaves the phone with the purchase', async () => {
+  const { actor, submit } = checkout();
+  const typed = { type: 'passport', number: '4500123456', fullName: 'Test Guest', birthDate: '1990-01-15' } as const;
+  actor.send({ type: 'edit', key: 1, change: { person: { documentId: null, typed } } });
+  await submit(typed.number);
+  actor.send({ type: 'paid', bookingId: 'hold-1' });
+  expect(JSON.stringify(Draft.parse(actor.getSnapshot().context))).not.toContain(typed.number);
+});
+
+const PAYING = [{ status: 'pending' }];
+test.each([
+  [
+    'the one on this voyage, even while it is being paid',
+    [held('a', 'noon'), held('b', 'morning', 'bolgar', PAYING)],
+    'b',
+  ],
+  ['one for another sailing of the route', [held('a', 'noon')], 'a'],
+  ['none that is being paid elsewhere', [held('a', 'noon', 'samara', PAYING)], undefined],
+  ['none on another route', [held('a', 'x', 'bolgar'), held('b', 'y', 'bolgar')], undefined],
+  ['the oldest when there is no room', ['a', 'b', 'c'].map((id) => held(id, id, 'bolgar')), 'c'],
+])('a new hold replaces %s', (_, holds, replaced) => {
+  expect(holdToReplace(SAILING, holds)?.id).toBe(replaced);
+});
