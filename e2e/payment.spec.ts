@@ -49,7 +49,6 @@ test('Wrong clock face, false "offline", dark QR, killed in the bank app, and th
   const bytes = sizes.reduce((sum, size) => sum + size.requestBodySize + size.responseBodySize, 0);
   const paths = requests.map((request) => new URL(request.url()).pathname).join('\n');
   test.info().annotations.push({ type: 'traffic', description: `${requests.length} round trips, ${bytes} bytes` });
-  console.log(paths, bytes);
   expect(requests.length, paths).toBeLessThanOrEqual(MOST_ROUND_TRIPS);
   expect(bytes).toBeLessThan(MOST_BYTES);
 
@@ -62,7 +61,7 @@ test('Wrong clock face, false "offline", dark QR, killed in the bank app, and th
   await expect(page.getByRole('main')).toHaveText(/07:00.*12:00KazanUTC\+3UlyanovskUTC\+4/);
   expect(payments).toHaveLength(1);
 
-  await button(page, 'Back').click();
+  await button(page, /^Back$/).click();
   await expect(button(page, /^Intercity/)).toBeVisible();
 });
 

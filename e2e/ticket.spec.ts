@@ -1,5 +1,10 @@
+import { randomUUID } from 'node:crypto';
+import { scanTicket } from '@river-ferry/contract/boarding';
+import { changeVoyage, type VoyageChange } from '@river-ferry/contract/office/disruptions';
+import { saveVessel } from '@river-ferry/contract/office/vessels';
+import { seatRows } from '@river-ferry/domain/layout';
 import { formatTicketCode } from '@river-ferry/domain/ticket-code';
-import { button, latestBooking, shown } from './support/checkout.ts';
+import { button, latestBooking, searchPath, shown } from './support/checkout.ts';
 import { signInOnScreen } from './support/screens.ts';
 import { expect, expectAccessible, readQr, signIn, test } from './support/test.ts';
 
@@ -65,4 +70,53 @@ test('Acceptance check 5: a ticket returned 30 h before departure is refunded 90
     await expect(button(page, 'Return ticket')).toBeDisabled();
     await expect(shown(page, /nothing is refunded this close to departure/)).toBeVisible();
   });
+
+  await test.step('a day whose voyages have all left points to the next one', async () => {
+    await page.goto(await searchPath(account, { from: 'Kazan', to: 'Ulyanovsk' }));
+    await expect(shown(page, 'No trips for this date')).toBeVisible();
+    await button(page, 'Show 3 Jun').click();
+    await expect(button(page, /^07:00/)).toBeVisible();
+  });
+});
+
+test('A delay, a change of place, boarding and a cancellation show on the open ticket', async ({ demo, open }) => {
+  const [account, operator, crew] = await Promise.all([
+    signIn(demo),
+    signIn(demo, demo.accounts.operator),
+    signIn(demo, demo.accounts.crew),
+  ]);
+  const { id, trip, tickets } = await account.buy({ travellers: 2 });
+  const announce = (change: VoyageChange) =>
+    operator.api(changeVoyage, {
+      params: { id: trip.id },
+      body: { clientId: randomUUID(), reason: 'Fog on the river', change },
+    });
+  const { page } = await open('passenger');
+  await signInOnScreen(page, demo, account.phone);
+  await page.goto(`/booking/${id}`);
+  const screen = page.getByRole('main');
+
+  await announce({ kind: 'delay', stop: 0, delayMin: 75 });
+  await expect(screen).toContainText(
+    /Delayed by 1\sh 15\smin.*It now leaves at 09:15\.\sFog on the river\s.*full price/s,
+  );
+
+  await crew.act(scanTicket, { tripId: trip.id, code: String(tickets[0]?.code) });
+  await expect(screen).toContainText(/Boarded at 06:0\d/);
+  await expect(screen).toContainText('A used ticket can’t be returned');
+
+  const vesselId = randomUUID();
+  const layout = { decks: [{ name: 'Салон', nameEn: 'Saloon', rows: seatRows(12, 4, 50) }] };
+  await operator.api(saveVessel, {
+    params: { id: vesselId },
+    body: { name: 'Relief', regNumber: '', capacity: 12, layout },
+  });
+  await announce({ kind: 'swap', vesselId });
+  await expect(screen).toContainText(new RegExp(`Before: Seat ${tickets[0]?.placeId}\\. Now: Seat 5\\d[A-D]`));
+  await expectAccessible(page);
+
+  await announce({ kind: 'cancel' });
+  await expect(screen).toContainText('The trip is cancelled');
+  await expect(screen).toContainText(/550\s₽ has been refunded/);
+  await expect(page.getByRole('img', { name: 'Ticket QR code' })).toHaveCount(0);
 });

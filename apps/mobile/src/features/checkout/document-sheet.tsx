@@ -60,7 +60,8 @@ export function DocumentSheet({ voyage, travelsAs, person, onChange, onClose }: 
     if (twin && foldName(twin.fullName) !== foldName(details.fullName)) {
       return form.setError('number', { type: 'worded', message: t('savedForAnother', { name: twin.fullName }) });
     }
-    const id = (twin ?? edited)?.id ?? randomUUID();
+    // A certificate typed over a passport is a second document, and the passport stays saved.
+    const id = (twin ?? (edited?.type === details.type ? edited : undefined))?.id ?? randomUUID();
     await enqueue(saveDocument, { id, ...details });
     onDone({ documentId: id, typed: null });
   }

@@ -3,9 +3,9 @@ import { type PlaceState, tripRefusals, type Voyage } from '@river-ferry/contrac
 import { sumOf } from '@river-ferry/domain/money';
 import { legsOverlap } from '@river-ferry/domain/trip';
 import { useSelector } from '@xstate/react';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
-import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useErrorText, useFormat } from '../../i18n/index.ts';
 import { Banner, Button, goBack, Row, Screen } from '../../ui/index.ts';
@@ -41,7 +41,6 @@ function Seats({ voyage, places, travellers }: SeatsProps): ReactElement {
   const errorText = useErrorText();
   const captionOf = useSailingCaption();
   const checkout = useCheckout();
-  const isFocused = useIsFocused();
   const hold = holdOn(voyage.id, useOwnHolds());
   const own = ownPlaces(hold, voyage);
   const states = useMemo(() => new Map(places.items.map(({ placeId, state }) => [placeId, state])), [places]);
@@ -51,10 +50,12 @@ function Seats({ voyage, places, travellers }: SeatsProps): ReactElement {
   const chosen = travellers.flatMap(({ placeId }) => placeId ?? []);
   const lookOf = (placeId: string): PlaceLook => (chosen.includes(placeId) ? 'chosen' : stateOf(placeId));
 
-  const lost = chosen.filter((placeId) => stateOf(placeId) !== 'free');
-  useEffect(() => {
-    if (isFocused && lost.length > 0) checkout.send({ type: 'placesLost', placeIds: lost });
+  // Only fresh states can tell of a loss: in old ones an own hold that has since ended looks like someone else's.
+  const dropLostPlaces = useEffectEvent((fresh: typeof states) => {
+    const lost = chosen.filter((placeId) => fresh.get(placeId) !== 'free' && !own.includes(placeId));
+    if (lost.length > 0) checkout.send({ type: 'placesLost', placeIds: lost });
   });
+  useEffect(() => dropLostPlaces(states), [states]);
 
   const decks = voyage.layout.decks.map((deck, key) => ({ deck, key, placeIds: placeIdsOn(deck) }));
   const freeOn = ({ placeIds }: (typeof decks)[number]): number =>

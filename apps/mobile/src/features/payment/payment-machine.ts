@@ -35,6 +35,11 @@ function freshest(attempt: Payment | null, payments: readonly Payment[]): Paymen
   return seen && attempt?.status === 'pending' && (seen.status !== 'pending' || seen.payUrl) ? seen : attempt;
 }
 
+function takingUp(payments: readonly Payment[]): Pick<PaymentContext, 'payments' | 'attempt' | 'method'> {
+  const last = payments.at(-1);
+  return { payments, attempt: last && last.status !== 'succeeded' ? last : null, method: last?.method ?? 'sbp' };
+}
+
 /** One payer's attempts at one bill. Whether the bill is paid is for the owner of the bill to say. */
 export const paymentMachine = setup({
   types: {
@@ -49,11 +54,7 @@ export const paymentMachine = setup({
   },
 }).createMachine({
   id: 'payment',
-  context: ({ input }) => {
-    const last = input.payments.at(-1);
-    const attempt = last && last.status !== 'succeeded' ? last : null;
-    return { ...input, attempt, method: attempt?.method ?? 'sbp', unanswered: {}, error: null };
-  },
+  context: ({ input }) => ({ ...input, ...takingUp(input.payments), unanswered: {}, error: null }),
   initial: 'waiting',
   on: {
     seen: {
@@ -66,6 +67,19 @@ export const paymentMachine = setup({
   states: {
     choosing: {
       on: {
+        seen: {
+          // The app was killed before it had saved this attempt, or another device began it.
+          guard: ({ context: { payments, attempt, error }, event }) => {
+            const last = event.payments.at(-1);
+            return (
+              error === null &&
+              last?.status === 'pending' &&
+              ![attempt, ...payments].some((each) => each?.id === last.id)
+            );
+          },
+          target: 'waiting',
+          actions: assign(({ event }) => takingUp(event.payments)),
+        },
         choose: { actions: assign({ method: ({ event }) => event.method }) },
         pay: [
           {

@@ -60,3 +60,12 @@ test('a link that comes later is shown, and a stale copy never takes it away', a
   actor.send({ type: 'seen', payments: [attempt({ payUrl: null })] });
   expect(actor.getSnapshot().context.attempt?.payUrl).toBe('https://bank.example/first');
 });
+
+test('an attempt that the saved bill had missed is waited for once it is seen', () => {
+  const { actor } = payer([]);
+  actor.send({ type: 'seen', payments: [attempt({ method: 'card' })] });
+  expect(actor.getSnapshot()).toMatchObject({ value: 'waiting', context: { method: 'card' } });
+  actor.send({ type: 'payAnotherWay' });
+  actor.send({ type: 'seen', payments: [attempt({ method: 'card' })] });
+  expect(actor.getSnapshot().value).toBe('choosing');
+});

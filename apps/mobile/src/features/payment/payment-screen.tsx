@@ -59,7 +59,10 @@ export function PaymentScreen(props: PaymentScreenProps): ReactElement {
   async function start(request: PaymentRequest): Promise<Payment> {
     try {
       if (typedEmail.current) await saveProfile({ email: typedEmail.current });
-      return await props.start(request);
+      const payment = await props.start(request);
+      // The bank app is next, and ours may be killed behind it: save the attempt with the bill now.
+      void refresh();
+      return payment;
     } catch (error) {
       // "Already paid" and "the hold has ended" are news about the bill.
       if (isRefusal(error)) void refresh();
