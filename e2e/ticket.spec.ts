@@ -72,10 +72,10 @@ test('Acceptance check 5: a ticket returned 30 h before departure is refunded 90
   });
 
   await test.step('a day whose voyages have all left points to the next one', async () => {
-    await page.goto(await searchPath(account, { from: 'Kazan', to: 'Ulyanovsk' }));
+    await page.goto(await searchPath(account, { from: 'Kazan', to: 'Sviyazhsk' }));
     await expect(shown(page, 'No trips for this date')).toBeVisible();
     await button(page, 'Show 3 Jun').click();
-    await expect(button(page, /^07:00/)).toBeVisible();
+    await expect(button(page, /^10:00/)).toBeVisible();
   });
 });
 

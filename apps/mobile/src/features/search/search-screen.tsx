@@ -67,15 +67,20 @@ export function SearchScreen(): ReactElement {
   const isOnline = useIsOnline();
   const link = useLocalSearchParams<{ from?: string; to?: string; date?: string }>();
   const { data: piers } = useResource(piersResource);
-  const [pierIds, setPierIds] = useState({ from: link.from, to: link.to });
+  const [picked, setRoute] = useState<Record<keyof PierRoute, { id?: string; name?: string } | undefined>>({
+    from: { id: link.from },
+    to: { id: link.to },
+  });
   const [wantedDay, setDay] = useState(Day.safeParse(link.date).data);
   const [party, setParty] = useState<Party>(() => LinkedParty.parse(link));
   const holds = useOwnHolds();
   const startCheckout = useStartCheckout();
   const rememberRoute = useRememberRoute();
 
-  const [from, to] = [pierIds.from, pierIds.to].map((id) => piers.find((pier) => pier.id === id));
-  const setRoute = (route: PierRoute): void => setPierIds({ from: route.from?.id, to: route.to?.id });
+  // A pier picked from the bundled list may have another id once the server's list arrives.
+  const [from, to] = [picked.from, picked.to].map(
+    (pier) => piers.find(({ id }) => id === pier?.id) ?? piers.find(({ name }) => name === pier?.name),
+  );
   const today = useTodayAt(from ?? piers[0]);
   const date = wantedDay && wantedDay > today ? wantedDay : today;
   const start = stripStart(today, date);
