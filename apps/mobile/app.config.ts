@@ -60,6 +60,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: profile.identifier, supportsTablet: true },
   android: {
     package: profile.identifier,
+    // Android gets its pushes through Firebase.
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     // The phone's store holds travel documents.
     allowBackup: false,
     adaptiveIcon: {
@@ -70,6 +72,7 @@ const config: ExpoConfig = {
     blockedPermissions: unusedPermissions.map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: `${assets}/icon.png`, themeColor: profile.colour },
+  extra: { eas: { projectId: process.env.EXPO_PUBLIC_PROJECT_ID } },
   plugins: [
     ['expo-router', { root: `src/routes/${role}`, sitemap: false }],
     ['expo-splash-screen', { image: `${assets}/mark.png`, imageWidth: 240, backgroundColor: profile.colour }],

@@ -62,6 +62,12 @@ export const RidePlan = z.object({
       'A point is the same as the one before it',
     ),
   departAt: TimeInput,
+  isLocalTime: z
+    .boolean()
+    .optional()
+    .describe(
+      "`departAt` is the clock face at the start, and its offset a guess: a phone doesn't know when clocks change",
+    ),
   seats: z.int().min(1).max(MAX_BOAT_CAPACITY),
   seatPrice: Fare,
 });

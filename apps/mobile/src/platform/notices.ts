@@ -19,6 +19,8 @@ export interface Notifications {
   start(channelName: string): () => void;
   /** Asks the system's permission if it never has. Everything works without it. */
   askPermission(): Promise<boolean>;
+  /** Null without permission, which it never asks for, and in a build with no Expo project. */
+  pushToken(): Promise<string | null>;
   show(notice: Notice): Promise<void>;
   /** Replaces everything that was scheduled. */
   schedule(notices: ScheduledNotice[]): Promise<void>;

@@ -1,9 +1,10 @@
+import { PUSH_CHANNEL as channelId } from '@river-ferry/contract/push';
 import { SECOND } from '@river-ferry/domain/time';
 import { Mutex } from 'async-mutex';
 import * as System from 'expo-notifications';
 import { type Notice, type Notifications, openNotice, toastNotice } from './notices.ts';
 
-const channelId = 'trips';
+const projectId = process.env.EXPO_PUBLIC_PROJECT_ID;
 const planning = new Mutex();
 
 function contentOf({ title, body, path }: Notice): System.NotificationContentInput {
@@ -40,6 +41,11 @@ export const notifications: Notifications = {
   },
 
   askPermission,
+
+  async pushToken() {
+    if (!projectId || !(await System.getPermissionsAsync()).granted) return null;
+    return (await System.getExpoPushTokenAsync({ projectId })).data;
+  },
 
   async show(notice) {
     if (!(await askPermission())) return toastNotice(notice);

@@ -10,6 +10,7 @@ let timers: ReturnType<typeof setTimeout>[] = [];
 export const notifications: Notifications = {
   start: () => () => undefined,
   askPermission: async () => true,
+  pushToken: async () => null,
   show: async (notice) => toastNotice(notice),
   async schedule(notices) {
     timers.forEach(clearTimeout);

@@ -10,6 +10,7 @@ import { notifications } from '../../platform/notifications.ts';
 import { watchNotifications } from '../../sync/notifications.ts';
 import { type Reminder, watchReminders } from '../../sync/reminders.ts';
 import { useTexts } from './texts.ts';
+import { usePushToken } from './use-push-token.ts';
 
 /** Shows the account's notifications, whatever the screen. It draws nothing. */
 export function Notices({ app }: { app: AppName }): null {
@@ -24,6 +25,7 @@ export function Notices({ app }: { app: AppName }): null {
   });
 
   useEffect(() => notifications.start(channelName), [channelName]);
+  usePushToken(app);
 
   useEffect(() => {
     if (account.userId === null) return;

@@ -3,9 +3,11 @@ import { type RidePlan, sharedRideRefusals } from '@river-ferry/contract/shared-
 import { coordinatesText } from '@river-ferry/domain/geo';
 import { numberedLayout } from '@river-ferry/domain/layout';
 import { isPublishableTime, MAX_UPCOMING_RIDES, timedStops } from '@river-ferry/domain/shared-ride';
+import { wallClock } from '@river-ferry/domain/time';
 import { type Landing, stopAt } from '@river-ferry/domain/trip';
 import { and, eq, gt, inArray, ne } from 'drizzle-orm';
 import type { Tx } from '../../infra/scope.ts';
+import { instantIn } from '../../infra/zones.ts';
 import { changeTrip } from '../bookings/index.ts';
 import { bookings } from '../bookings/tables.ts';
 import { type CaptainRecord, lockCaptain, requireVerified } from '../captains/index.ts';
@@ -27,12 +29,13 @@ async function tripFor(
   plan: RidePlan,
 ): Promise<Planned> {
   const { points, seats, seatPrice } = plan;
-  const departAt = Date.parse(plan.departAt);
+  const timeZone = zoneAt(stopAt(points, 0));
+  const { date, time } = wallClock(plan.departAt);
+  const departAt = plan.isLocalTime ? instantIn(timeZone, date, time) : Date.parse(plan.departAt);
   requireVerified(captain);
   if (seats > captain.capacity) throw sharedRideRefusals.seats_over_capacity({ capacity: captain.capacity });
   if (!isPublishableTime(departAt, tx.now)) throw sharedRideRefusals.departure_out_of_range();
 
-  const timeZone = zoneAt(stopAt(points, 0));
   const landings = points.map(({ lat, lon, name: typed }): Landing => {
     const pier = pierAt({ lat, lon });
     const own = typed || coordinatesText({ lat, lon });

@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ListDownloads } from '../../../features/boarding/index.ts';
+import { Duty } from '../../../features/captain/index.ts';
+import { OfferOutcomes } from '../../../features/captain-orders/index.ts';
 import { Notices } from '../../../features/notifications/index.ts';
 
 // A screen opened by a link still has the tabs behind it.
@@ -12,6 +14,8 @@ export default function SignedIn(): ReactElement {
     <>
       <Stack screenOptions={{ headerShown: false }} />
       <ListDownloads />
+      <Duty />
+      <OfferOutcomes />
       <Notices app="captain" />
     </>
   );

@@ -1,0 +1,1 @@
+export { OfferOutcomes } from './offer-outcomes.tsx';

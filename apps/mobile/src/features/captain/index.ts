@@ -1,0 +1,8 @@
+export { useBoat } from './boat-state.ts';
+export { ConfirmedButton } from './confirmed-button.tsx';
+export { Duty } from './duty.tsx';
+export { LocationBanner } from './location-banner.tsx';
+export { PendingBadge, useIsUnsent } from './pending-badge.tsx';
+export { BoatRow, CaptainsTab, Standing } from './standing.tsx';
+export { FareField, fareAsTyped, TypedFare, typedInteger } from './typed-fields.tsx';
+export { useHasOnlyOwnBoat } from './use-has-only-own-boat.ts';

@@ -1,0 +1,172 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Captain } from '@river-ferry/contract/captains';
+import { changeRide, type OwnSharedRide, publishRide, RidePlan } from '@river-ferry/contract/shared-rides';
+import { nearestOf } from '@river-ferry/domain/geo';
+import { isPublishableTime, MAX_DAYS_AHEAD } from '@river-ferry/domain/shared-ride';
+import { isoWithOffset, MINUTE, wallClock } from '@river-ferry/domain/time';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { piersResource, useEnqueue, usePhone, useResource } from '../../data/index.ts';
+import { useFormat } from '../../i18n/index.ts';
+import { captainResource } from '../../sync/resources/captain.ts';
+import {
+  Banner,
+  Button,
+  Card,
+  DiscardGuard,
+  FormField,
+  goBack,
+  SavedDataState,
+  Screen,
+  Stepper,
+  showFailure,
+} from '../../ui/index.ts';
+import { FareField, fareAsTyped, Standing, TypedFare } from '../captain/index.ts';
+import { DayStrip, useTodayAt } from '../search/index.ts';
+import { type DraftRoute, RouteEditor } from './route-editor.tsx';
+import { useTexts } from './texts.ts';
+import { readTime } from './typed-time.ts';
+import { WithRide } from './with-ride.tsx';
+
+const TypedPlan = z.object({
+  points: z
+    .custom<DraftRoute>()
+    .transform((points): unknown => points)
+    .pipe(RidePlan.shape.points),
+  /** Null is today at the start, which may change with the start. */
+  date: z.string().nullable(),
+  time: z.string().transform(readTime).pipe(z.string()),
+  seats: RidePlan.shape.seats,
+  seatPrice: TypedFare,
+});
+
+function PlanForm({ captain, ride }: { captain: Captain; ride?: OwnSharedRide }): ReactElement {
+  const t = useTexts();
+  const format = useFormat();
+  const enqueue = useEnqueue();
+  const { link, ports } = usePhone();
+  const piers = useResource(piersResource).data;
+  const { capacity } = captain.boat;
+  const { control, formState, handleSubmit, setError, watch } = useForm({
+    resolver: zodResolver(TypedPlan),
+    defaultValues: {
+      points: ride?.points.map((point) => ({ lat: point.lat, lon: point.lon, name: format.name(point) })) ?? [
+        null,
+        null,
+      ],
+      date: ride ? wallClock(ride.departAt).date : null,
+      time: ride ? wallClock(ride.departAt).time : '',
+      seats: ride?.seats ?? capacity,
+      seatPrice: fareAsTyped(ride?.seatPrice),
+    },
+  });
+  const [start] = watch('points');
+  const pier = (start && nearestOf(piers, start)) ?? piers[0];
+  const offset = pier?.utcOffsetMinutes ?? 0;
+  const today = useTodayAt(pier);
+  const isBooked = ride !== undefined && ride.bookings.length > 0;
+
+  const submit = handleSubmit(async ({ date, time, ...terms }) => {
+    const [departAt, now] = [Date.parse(`${date ?? today}T${time}Z`) - offset * MINUTE, link.now()];
+    if (!isPublishableTime(departAt, now)) {
+      const message = departAt <= now ? t('timePast') : t('timeTooFar', { days: MAX_DAYS_AHEAD });
+      return setError('time', { type: 'worded', message }, { shouldFocus: true });
+    }
+    const id = ride?.id ?? ports.newId();
+    const plan = { ...terms, id, departAt: isoWithOffset(departAt, offset), isLocalTime: true };
+    await enqueue(ride ? changeRide : publishRide, plan, { subject: id });
+    if (ride) goBack(`/ride/${id}`);
+    else router.replace(`/ride/${id}`);
+  });
+
+  const seats = (
+    <Controller
+      control={control}
+      name="seats"
+      render={({ field: { value, onChange } }) => (
+        <Card>
+          <Stepper
+            label={t('seats')}
+            hint={t('seatsHint', { capacity })}
+            value={value}
+            min={isBooked ? ride.seats : 1}
+            max={capacity}
+            onChange={onChange}
+          />
+        </Card>
+      )}
+    />
+  );
+
+  return (
+    <Screen
+      title={t(ride ? 'changeTitle' : 'newTitle')}
+      footer={
+        <Button
+          label={t(ride ? 'save' : 'publish')}
+          busy={formState.isSubmitting}
+          onPress={() => submit().catch(showFailure)}
+        />
+      }
+    >
+      {isBooked ? (
+        <Banner title={t('onlySeats')} />
+      ) : (
+        <>
+          <Controller
+            control={control}
+            name="points"
+            render={({ field: { value, onChange }, fieldState: { invalid } }) => (
+              <RouteEditor
+                points={value}
+                onChange={onChange}
+                error={invalid ? t(value.includes(null) ? 'routeMissing' : 'routeRepeats') : undefined}
+              />
+            )}
+          />
+          <Controller
+            control={control}
+            name="date"
+            render={({ field }) => <DayStrip today={today} value={field.value ?? today} onChange={field.onChange} />}
+          />
+          <FormField
+            control={control}
+            name="time"
+            label={t('time')}
+            placeholder="09:30"
+            hint={start ? t('timeHint', { zone: format.zone(isoWithOffset(0, offset)) }) : undefined}
+            invalidText={t('timeInvalid')}
+            inputMode="decimal"
+            autoComplete="off"
+          />
+          <FormField control={control} name="seatPrice" label={t('seatPrice')} hint={t('fixedLater')} as={FareField} />
+        </>
+      )}
+      {seats}
+      <DiscardGuard when={formState.isDirty && !formState.isSubmitting} />
+    </Screen>
+  );
+}
+
+function ForVerified({ ride }: { ride?: OwnSharedRide }): ReactElement {
+  const t = useTexts();
+  const saved = useResource(captainResource);
+  if (saved.data?.status === 'verified') return <PlanForm captain={saved.data} ride={ride} />;
+  return (
+    <Screen title={t('ride')}>
+      <SavedDataState of={saved}>
+        <Standing captain={saved.data} />
+      </SavedDataState>
+    </Screen>
+  );
+}
+
+export function NewRideScreen(): ReactElement {
+  return <ForVerified />;
+}
+
+export function ChangeRideScreen(): ReactElement {
+  return <WithRide>{(ride) => <ForVerified ride={ride} />}</WithRide>;
+}

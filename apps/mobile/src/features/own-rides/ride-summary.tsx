@@ -1,0 +1,49 @@
+import type { OwnSharedRide } from '@river-ferry/contract/shared-rides';
+import { stopAt } from '@river-ferry/domain/trip';
+import type { ReactElement } from 'react';
+import { useFormat } from '../../i18n/index.ts';
+import { Badge, Card, Divider, JourneyLine, Row, Text } from '../../ui/index.ts';
+import { PendingBadge } from '../captain/index.ts';
+import { useTexts } from './texts.ts';
+
+const TONES = { open: 'info', full: 'good', departed: 'good', done: 'neutral', cancelled: 'bad' } as const;
+
+export function isOver({ status }: OwnSharedRide): boolean {
+  return status === 'done' || status === 'cancelled';
+}
+
+export function RideSummary({ ride, onPress }: { ride: OwnSharedRide; onPress?: () => void }): ReactElement {
+  const t = useTexts();
+  const format = useFormat();
+  const names = ride.points.map(format.name);
+  return (
+    <Card onPress={onPress}>
+      <Row justify="space-between" wrap>
+        <Text variant="label">{format.date(ride.departAt)}</Text>
+        <Row gap="xs">
+          <PendingBadge subject={ride.id} />
+          <Badge tone={TONES[ride.status]} label={t(ride.status)} />
+        </Row>
+      </Row>
+      <JourneyLine
+        departAt={ride.departAt}
+        arriveAt={ride.arriveAt}
+        from={stopAt(names, 0)}
+        to={stopAt(names, names.length - 1)}
+        muted={isOver(ride)}
+      />
+      {names.length > 2 && (
+        <Text variant="small" color="quiet">
+          {t('via', { names: names.slice(1, -1) })}
+        </Text>
+      )}
+      <Divider />
+      <Row justify="space-between" wrap>
+        <Text variant="label">{t('sold', { paid: ride.paidSeats, seats: ride.seats })}</Text>
+        <Text variant="small" color="quiet" tabular>
+          {t('perSeat', { price: ride.seatPrice })}
+        </Text>
+      </Row>
+    </Card>
+  );
+}

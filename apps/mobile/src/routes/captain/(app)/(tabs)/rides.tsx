@@ -1,0 +1,1 @@
+export { RidesScreen as default } from '../../../../features/own-rides/rides-screen.tsx';

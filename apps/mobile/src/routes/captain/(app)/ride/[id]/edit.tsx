@@ -1,0 +1,1 @@
+export { ChangeRideScreen as default } from '../../../../../features/own-rides/plan-screen.tsx';

@@ -1,0 +1,1 @@
+export { NewRideScreen as default } from '../../../../features/own-rides/plan-screen.tsx';

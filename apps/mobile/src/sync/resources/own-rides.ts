@@ -1,0 +1,77 @@
+import {
+  cancelRide,
+  changeRide,
+  finishRide,
+  listOwnRides,
+  OwnSharedRide,
+  publishRide,
+  type RidePlan,
+  startRide,
+} from '@river-ferry/contract/shared-rides';
+import { coordinatesText } from '@river-ferry/domain/geo';
+import { timedStops } from '@river-ferry/domain/shared-ride';
+import { isoWithOffset, wallClock } from '@river-ferry/domain/time';
+import { stopAt } from '@river-ferry/domain/trip';
+import type { Pending } from '../outbox-item.ts';
+import { compareText, defineList } from '../resource.ts';
+
+const ACTIONS = [publishRide, changeRide, startRide, finishRide, cancelRide];
+const NO_SALES = { paidSeats: 0, heldSeats: 0, bookings: [], returnRule: [], version: 0 };
+
+/** The shared rides that this captain runs, by departure. */
+export const ownRidesResource = defineList({
+  name: 'own-rides',
+  schema: OwnSharedRide,
+  key: (ride) => ride.id,
+  compare: (a, b) => Date.parse(a.departAt) - Date.parse(b.departAt) || compareText(a.id, b.id),
+  fetch: async ({ api }) => (await api(listOwnRides)).items,
+  refreshOn: ['shared_ride'],
+  actions: ACTIONS,
+  overlay(saved, pending) {
+    const rides = new Map(saved.map((ride) => [ride.id, ride]));
+    for (const item of pending) {
+      const ride = layOver(rides.get('rideId' in item.payload ? item.payload.rideId : item.payload.id), item);
+      if (ride) rides.set(ride.id, ride);
+    }
+    return [...rides.values()];
+  },
+});
+
+export function isWaitingRide({ status }: OwnSharedRide): boolean {
+  return status === 'open' || status === 'full';
+}
+
+function layOver(ride: OwnSharedRide | undefined, item: Pending<(typeof ACTIONS)[number]>): OwnSharedRide | undefined {
+  if (item.action === 'sharedRide.publish') return ride ?? planned(item.payload, NO_SALES);
+  if (!ride || ride.status === 'done' || ride.status === 'cancelled') return ride;
+  switch (item.action) {
+    case 'sharedRide.change':
+      return isWaitingRide(ride) ? planned(item.payload, ride) : ride;
+    case 'sharedRide.start':
+      return { ...ride, status: 'departed' };
+    case 'sharedRide.finish':
+      return ride.status === 'departed' ? { ...ride, status: 'done' } : ride;
+    case 'sharedRide.cancel':
+      return { ...ride, status: 'cancelled' };
+  }
+}
+
+function planned(plan: RidePlan, sales: Pick<OwnSharedRide, keyof typeof NO_SALES>): OwnSharedRide {
+  const { id, departAt, seats, seatPrice } = plan;
+  const points = plan.points.map((point) => {
+    const name = point.name || coordinatesText(point);
+    return { ...point, name, nameEn: name, pierId: null, timeZone: '' };
+  });
+  const { arriveAt } = stopAt(timedStops(points, Date.parse(departAt)), points.length - 1);
+  return {
+    ...sales,
+    id,
+    status: sales.paidSeats >= seats ? 'full' : 'open',
+    points,
+    departAt,
+    arriveAt: isoWithOffset(arriveAt, wallClock(departAt).offsetMinutes),
+    seats,
+    freeSeats: seats - sales.paidSeats - sales.heldSeats,
+    seatPrice,
+  };
+}
