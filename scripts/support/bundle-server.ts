@@ -4,29 +4,30 @@ import { build, type Plugin } from 'esbuild';
 import manifest from '../../package.json' with { type: 'json' };
 import { ROOT } from './commands.ts';
 
-const OUT = join(ROOT, 'dist');
-
 /** Keeps `import.meta.url` pointing at each source file, so migrations and web apps are found as they are unbundled. */
-const sourceUrls: Plugin = {
+const sourceUrls = (out: string): Plugin => ({
   name: 'source-urls',
   setup(bundler) {
     bundler.onLoad({ filter: /apps[\\/]server[\\/]src[\\/].*\.ts$/ }, async ({ path }) => {
-      const url = `new URL(${JSON.stringify(relative(OUT, path))}, import.meta.url).href`;
+      const url = `new URL(${JSON.stringify(relative(out, path))}, import.meta.url).href`;
       return { loader: 'ts', contents: (await readFile(path, 'utf8')).replaceAll('import.meta.url', url) };
     });
   },
-};
+});
 
 /**
  * Bundles the `river-ferry` command, which then starts without resolving thousands of modules.
  * The root package's `dependencies` stay outside: they carry native code, wasm or fonts of their own.
  */
-export async function bundleServer(): Promise<void> {
-  await rm(OUT, { recursive: true, force: true });
+export async function bundleServer(
+  entryPoints: Record<string, string> = { 'river-ferry': 'apps/server/src/cli.ts' },
+  out = join(ROOT, 'dist'),
+): Promise<void> {
+  await rm(out, { recursive: true, force: true });
   await build({
     absWorkingDir: ROOT,
-    entryPoints: { 'river-ferry': 'apps/server/src/cli.ts' },
-    outdir: OUT,
+    entryPoints,
+    outdir: out,
     bundle: true,
     splitting: true,
     format: 'esm',
@@ -34,7 +35,7 @@ export async function bundleServer(): Promise<void> {
     target: 'node20.19',
     charset: 'utf8',
     external: [...Object.keys(manifest.dependencies), 'pg-native'],
-    plugins: [sourceUrls],
+    plugins: [sourceUrls(out)],
     // Bundled CommonJS packages call `require` for Node's own modules.
     banner: {
       js: "import { createRequire as bundleRequire } from 'node:module'; const require = bundleRequire(import.meta.url);",
