@@ -5,6 +5,7 @@ import type { Scope } from '../../infra/scope.ts';
 import { users } from '../accounts/tables.ts';
 import { bookingView, type Disruption, readBooking } from '../bookings/index.ts';
 import { type PaymentRow, payments, refunds, type Trail } from '../payments/tables.ts';
+import { readOrder } from '../taxi/index.ts';
 import { disruptionLetter } from './disruptions.ts';
 import type { Letter } from './letter.ts';
 import { refundReceipt, rideReceipt, ticketReceipt } from './receipts.ts';
@@ -57,7 +58,8 @@ export async function draftRideReceipt(scope: Scope, { paymentId }: { paymentId:
   const [payment] = await scope.db.select().from(payments).where(eq(payments.id, paymentId));
   if (!payment) throw new Error(`Payment ${paymentId} is missing`);
   const { to, language } = await readerOf(scope, payment.userId, payment);
-  return { about: payment, to, letter: rideReceipt(payment, language) };
+  const { order } = await readOrder(scope, payment.subjectId);
+  return { about: payment, to, letter: rideReceipt(order, payment, language) };
 }
 
 export async function draftRefundReceipt(scope: Scope, { refundId }: { refundId: string }): Promise<Draft> {

@@ -14,7 +14,8 @@ import {
 } from '../bookings/index.ts';
 import { notify } from '../notifications/index.ts';
 import { refundConfirmedJob } from '../payments/index.ts';
-import { type Draft, draftDisruption, draftRefundReceipt, draftTicketReceipt } from './compose.ts';
+import { orderPaidJob } from '../taxi/index.ts';
+import { type Draft, draftDisruption, draftRefundReceipt, draftRideReceipt, draftTicketReceipt } from './compose.ts';
 import { disruptionSummary } from './disruptions.ts';
 import { type Letter, renderLetter } from './letter.ts';
 import { disruptionTexter, textTravellers } from './sms.ts';
@@ -73,6 +74,7 @@ export const messagesFeature: Feature = {
     mailJob(bookingPaidJob, draftTicketReceipt, async (letter, booking) =>
       (await attachments()).ticketAttachments(letter, booking),
     ),
+    mailJob(orderPaidJob, draftRideReceipt),
     mailJob(refundConfirmedJob, draftRefundReceipt),
     handleJobOnce(bookingDisruptedJob, announceDisruption),
     disruptionTexter,

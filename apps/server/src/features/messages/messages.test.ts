@@ -6,6 +6,7 @@ import { PNG } from 'pngjs';
 import { expect, test } from 'vitest';
 import { runJobNow } from '../../infra/jobs/queue.ts';
 import { addPerson, addPier, addVoyage, adult, alterTrip, buy, createWorld, mailTo } from '../../testing/index.ts';
+import { addRide, payForOrder } from '../../testing/taxi.ts';
 import { attentionItems } from '../attention/tables.ts';
 
 const plain = (text) => text.replaceAll('\u00A0', ' ');
@@ -16,7 +17,7 @@ async function setUp({ language = 'en', ...options } = {}) {
   const person = await addPerson(world, { language });
   const stops = [
     await addPier(world, { name: 'Казань', nameEn: 'Kazan' }),
-    await addPier(world, { name: 'Ульяновск', nameEn: 'Ulyanovsk', timeZone: 'Europe/Ulyanovsk' }),
+    await addPier(world, { name: 'Ульяновск', nameEn: 'Ulyanovsk', lat: 54.29, timeZone: 'Europe/Ulyanovsk' }),
   ];
   const voyage = await addVoyage(world, { stops, departsIn: 30 * HOUR, legTime: 4 * HOUR });
   return { world, person, voyage };
@@ -52,6 +53,14 @@ test("a refund has its receipt, in the passenger's language", async () => {
     'Билеты и квитанция: Казань — Ульяновск, 2 июн.',
     'Квитанция о возврате: 495 ₽',
   ]);
+});
+
+test('a taxi fare has its receipt', async () => {
+  const { world, person } = await setUp();
+  const { orderId } = await addRide(world, 'finished', { passenger: person });
+  await payForOrder(world, person, orderId);
+  const [mail] = await mailTo(world, person.email);
+  expect(plain(mail.text)).toMatch(/From: Kazan\n.*\nOrdered: Tue, 1 Jun, 01:00 \(UTC\+3\)\n.*\nTotal paid: 1 000 ₽/);
 });
 
 test('a delay and a cancellation are notified and mailed, and what people typed stays text', async () => {

@@ -3,7 +3,10 @@ import { formats } from '@river-ferry/domain/format';
 import type { Language } from '@river-ferry/domain/language';
 import { describeReturnRule } from '@river-ferry/domain/return-words';
 import { formatTicketCode } from '@river-ferry/domain/ticket-code';
+import { isoIn } from '../../infra/zones.ts';
 import type { PaymentRow, RefundRow } from '../payments/tables.ts';
+import { placeName } from '../taxi/index.ts';
+import type { OrderRow } from '../taxi/tables.ts';
 import { helpNotes, journeyOf, placeOf, routeOf, vesselFacts } from './booking-words.ts';
 import type { Fact, Letter } from './letter.ts';
 import { TEXTS } from './texts.ts';
@@ -38,15 +41,19 @@ export function ticketReceipt(booking: Booking, payment: PaymentRow | undefined,
   };
 }
 
-export function rideReceipt(payment: PaymentRow, language: Language): Letter {
-  const texts = TEXTS[language];
-  const amount = formats[language].money(payment.amount);
+export function rideReceipt(order: OrderRow, payment: PaymentRow, language: Language): Letter {
+  const [texts, format] = [TEXTS[language], formats[language]];
+  const amount = format.money(payment.amount);
+  const orderedAt = isoIn(order.timeZone, order.createdAt);
   return {
     language,
     subject: texts.ride.subject(amount),
     heading: texts.ride.heading,
-    paragraphs: [texts.ride.intro],
+    paragraphs: [order.status === 'cancelled' ? texts.ride.feeIntro : texts.ride.intro],
     facts: [
+      [texts.ride.from, format.name(placeName(order.pickup))],
+      [texts.ride.to, format.name(placeName(order.dropoff))],
+      [texts.ride.ordered, `${format.dateTime(orderedAt)} (${format.zone(orderedAt)})`],
       [texts.paidBy, texts.methods[payment.method]],
       [texts.total, amount],
     ],

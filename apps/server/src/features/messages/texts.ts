@@ -31,6 +31,10 @@ const en = {
     subject: (amount: string): string => `Water taxi receipt: ${amount}`,
     heading: 'Payment received',
     intro: 'Thank you for travelling with us. The ride is under Trips in the app.',
+    feeIntro: 'This is the fee for a ride that was cancelled after the boat had arrived.',
+    from: 'From',
+    to: 'To',
+    ordered: 'Ordered',
   },
   refund: {
     subject: (amount: string): string => `Refund receipt: ${amount}`,
@@ -99,6 +103,10 @@ const ru: typeof en = {
     subject: (amount) => `Квитанция за водное такси: ${amount}`,
     heading: 'Оплата получена',
     intro: 'Спасибо, что вы с нами. Поездка сохранена в приложении, в разделе «Поездки».',
+    feeIntro: 'Это плата за поездку, отменённую после прибытия катера.',
+    from: 'Откуда',
+    to: 'Куда',
+    ordered: 'Заказ',
   },
   refund: {
     subject: (amount) => `Квитанция о возврате: ${amount}`,
