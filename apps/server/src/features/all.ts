@@ -17,6 +17,7 @@ import { paymentsFeature } from './payments/index.ts';
 import { photosFeature } from './photos/index.ts';
 import { pierSalesFeature } from './pier-sales/index.ts';
 import { piersFeature } from './piers/index.ts';
+import { privacyFeature } from './privacy/index.ts';
 import { pushFeature } from './push/index.ts';
 import { realtimeFeature } from './realtime/index.ts';
 import { hasTicketFrom, sharedRidesFeature } from './shared-rides/index.ts';
@@ -43,6 +44,7 @@ export const allFeatures: readonly Feature[] = [
   photosFeature([hasOfferFrom, hasTicketFrom]),
   pierSalesFeature,
   piersFeature,
+  privacyFeature,
   pushFeature,
   realtimeFeature([positionHandler]),
   sharedRidesFeature,

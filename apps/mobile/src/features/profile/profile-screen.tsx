@@ -19,6 +19,7 @@ import {
   Text,
   useTheme,
 } from '../../ui/index.ts';
+import { PrivacyRow } from '../privacy/index.ts';
 import { Settings } from './settings.tsx';
 import { SignOut } from './sign-out.tsx';
 import { useTexts } from './texts.ts';
@@ -68,11 +69,9 @@ function DocumentsRow(): ReactElement {
 interface ProfileScreenProps {
   /** Other features' cards under the user's own, such as a captain's boat. */
   children?: ReactNode;
-  /** Other features' cards under the settings. */
-  afterSettings?: ReactNode;
 }
 
-export function ProfileScreen({ children, afterSettings }: ProfileScreenProps): ReactElement | null {
+export function ProfileScreen({ children }: ProfileScreenProps): ReactElement | null {
   const t = useTexts();
   const { role } = useTheme();
   const { user } = useSession();
@@ -83,7 +82,7 @@ export function ProfileScreen({ children, afterSettings }: ProfileScreenProps): 
       {role === 'passenger' && <DocumentsRow />}
       {children}
       <Settings notifications={user.notifications} />
-      {afterSettings}
+      <PrivacyRow />
       <SignOut />
     </Screen>
   );

@@ -1,0 +1,1 @@
+export { PrivacyRow } from './privacy-row.tsx';

@@ -1,0 +1,89 @@
+import { isoUtc } from '@river-ferry/domain/time';
+import { and, eq, inArray, or } from 'drizzle-orm';
+import type { Scope } from '../../infra/scope.ts';
+import { readProfile } from '../accounts/index.ts';
+import { sessions, users } from '../accounts/tables.ts';
+import { type BookingRecord, bookingView, readBookings } from '../bookings/index.ts';
+import { bookings } from '../bookings/tables.ts';
+import { boatPositions, captains } from '../captains/tables.ts';
+import { readDocuments } from '../documents/index.ts';
+import { earnings, payouts } from '../earnings/tables.ts';
+import { photos } from '../photos/tables.ts';
+import { showOrders } from '../taxi/index.ts';
+import { messages, orders } from '../taxi/tables.ts';
+
+/** Far more than a lifetime of travel. */
+const MAX_ROWS = 50_000;
+
+export async function gatherPersonalData(scope: Scope, userId: string): Promise<object> {
+  const { db } = scope;
+  const [consent] = await db
+    .select({ version: users.consentVersion, at: users.consentAt })
+    .from(users)
+    .where(eq(users.id, userId));
+  const signIns = await db.select({ at: sessions.createdAt }).from(sessions).where(eq(sessions.userId, userId));
+  const rides = db
+    .select({ id: orders.id })
+    .from(orders)
+    .where(or(eq(orders.passengerId, userId), eq(orders.captainId, userId)));
+  const said = await db
+    .select()
+    .from(messages)
+    .where(and(inArray(messages.orderId, rides), eq(messages.senderId, userId)));
+  return {
+    exportedAt: isoUtc(scope.now),
+    note: 'Amounts are in kopecks.',
+    profile: await readProfile(scope, userId),
+    consent: consent?.at ? { version: consent.version, at: isoUtc(consent.at) } : null,
+    signedInAt: signIns.map(({ at }) => isoUtc(at)),
+    documents: await readDocuments(scope, userId),
+    bookings: (await readBookings(scope, eq(bookings.userId, userId), MAX_ROWS)).map((record) =>
+      withTravellers(scope, record),
+    ),
+    taxiOrders: (await showOrders(scope, userId, 'passengerId', { limit: MAX_ROWS })).items,
+    messages: said.map(({ orderId, text, sentAt }) => ({ orderId, text, sentAt: isoUtc(sentAt) })),
+    captain: await gatherCaptainData(scope, userId),
+  };
+}
+
+function withTravellers(scope: Scope, record: BookingRecord): object {
+  const travellers = record.tickets.map(
+    ({ fullName, birthDate, documentType, sealedNumber, sex, citizenship, phone }) => ({
+      fullName,
+      birthDate,
+      documentType,
+      documentNumber: sealedNumber && scope.keyring.open(sealedNumber),
+      sex,
+      citizenship,
+      phone,
+    }),
+  );
+  return { ...bookingView(scope, record), travellers };
+}
+
+async function gatherCaptainData({ db, keyring }: Scope, userId: string): Promise<object | null> {
+  const [row] = await db
+    .select({ captain: captains, photo: photos.jpeg, position: boatPositions })
+    .from(captains)
+    .leftJoin(photos, eq(photos.id, captains.photoId))
+    .leftJoin(boatPositions, eq(boatPositions.captainId, captains.id))
+    .where(eq(captains.id, userId));
+  if (!row) return null;
+  const { status, boatName, regNumber, capacity, sealedLicence, ratingSum, ratingCount } = row.captain;
+  const earned = await db.select().from(earnings).where(eq(earnings.captainId, userId));
+  const paid = await db.select().from(payouts).where(eq(payouts.captainId, userId));
+  return {
+    status,
+    licenceNumber: keyring.open(sealedLicence),
+    rating: { sum: ratingSum, count: ratingCount },
+    boat: { name: boatName, regNumber, capacity, jpegInBase64: row.photo && Buffer.from(row.photo).toString('base64') },
+    lastPosition: row.position && { lat: row.position.lat, lon: row.position.lon, at: isoUtc(row.position.at) },
+    rides: earned.map(({ route, gross, commission, endedAt }) => ({
+      ...route,
+      gross,
+      commission,
+      endedAt: isoUtc(endedAt),
+    })),
+    payouts: paid.map(({ amount, note, at }) => ({ amount, note, at: isoUtc(at) })),
+  };
+}

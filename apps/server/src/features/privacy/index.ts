@@ -1,0 +1,48 @@
+import { deleteMyAccount, exportMyData, getDeletionObstacles, privacyRefusals } from '@river-ferry/contract/privacy';
+import { commonRefusals } from '@river-ferry/contract/refusal';
+import { DAY, HOUR, SECOND } from '@river-ferry/domain/time';
+import { lt } from 'drizzle-orm';
+import type { Feature } from '../../infra/feature.ts';
+import { handleRead, handleWrite } from '../../infra/handlers.ts';
+import { lockUser } from '../../infra/once.ts';
+import { spendQuota } from '../../infra/quota.ts';
+import type { Scope } from '../../infra/scope.ts';
+import { quotas } from '../../infra/tables.ts';
+import { sessions, signIns } from '../accounts/tables.ts';
+import { boatPositions } from '../captains/tables.ts';
+import { eraseAccount } from './erase.ts';
+import { gatherPersonalData } from './export.ts';
+import { readObstacles } from './obstacles.ts';
+
+const EXPORTS_PER_HOUR = 10;
+/** Longer than the gap between two river seasons. */
+const IDLE_SESSION_LIFE = 400 * DAY;
+
+async function clearAway({ db, now }: Scope): Promise<void> {
+  await db.delete(sessions).where(lt(sessions.usedAt, now - IDLE_SESSION_LIFE));
+  // Wrong guesses count for a day after the last code.
+  await db.delete(signIns).where(lt(signIns.sentAt, now - 2 * DAY));
+  await db.delete(boatPositions).where(lt(boatPositions.at, now - DAY));
+  await db.delete(quotas).where(lt(quotas.resetsAt, now));
+}
+
+export const privacyFeature: Feature = {
+  endpoints: [
+    handleRead(exportMyData, async (scope, { caller: { userId } }) => {
+      const until = await spendQuota(scope, `exports of ${userId}`, EXPORTS_PER_HOUR, HOUR);
+      if (until !== null)
+        throw commonRefusals.rate_limited({ retryAfterSeconds: Math.ceil((until - scope.now) / SECOND) });
+      const bytes = Buffer.from(JSON.stringify(await gatherPersonalData(scope, userId), null, 2));
+      return { contentType: 'application/json; charset=utf-8', fileName: 'river-ferry-data.json', bytes };
+    }),
+    handleRead(getDeletionObstacles, async (scope, { caller }) => ({ obstacles: await readObstacles(scope, caller) })),
+    handleWrite(deleteMyAccount, async (tx, { caller }) => {
+      await lockUser(tx, caller);
+      const obstacles = await readObstacles(tx, caller);
+      if (obstacles.length > 0) throw privacyRefusals.deletion_must_wait({ obstacles });
+      await eraseAccount(tx, caller.userId);
+      return {};
+    }),
+  ],
+  chores: [{ name: 'clear away old sessions and positions', every: HOUR, run: (app) => app.read(clearAway) }],
+};

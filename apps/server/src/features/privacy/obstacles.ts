@@ -1,0 +1,57 @@
+import { DELETION_OBSTACLES, type DeletionObstacle } from '@river-ferry/contract/privacy';
+import { and, eq, gt, inArray, isNotNull, isNull, ne, notInArray, or, type SQL } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { Caller } from '../../infra/feature.ts';
+import type { Scope } from '../../infra/scope.ts';
+import { users } from '../accounts/tables.ts';
+import { bookings } from '../bookings/tables.ts';
+import { captains } from '../captains/tables.ts';
+import { readBalance } from '../earnings/index.ts';
+import { payments, refunds } from '../payments/tables.ts';
+import { shifts } from '../pier-sales/tables.ts';
+import { readDebts } from '../taxi/index.ts';
+import { orders } from '../taxi/tables.ts';
+import { trips } from '../trips/tables.ts';
+
+export async function readObstacles(scope: Scope, { userId, isAdmin }: Caller): Promise<DeletionObstacle[]> {
+  const { db, now } = scope;
+  const hasAny = async (table: PgTable, ...where: (SQL | undefined)[]): Promise<boolean> =>
+    (await db.$count(table, and(...where))) > 0;
+
+  const isAhead = and(notInArray(trips.status, ['arrived', 'cancelled']), gt(trips.arriveAt, now));
+  const isLive = or(
+    inArray(bookings.status, ['paid', 'partly_refunded']),
+    and(eq(bookings.status, 'held'), gt(bookings.heldUntil, now)),
+  );
+  const booked = db
+    .select({ id: bookings.tripId })
+    .from(bookings)
+    .where(and(eq(bookings.userId, userId), isLive));
+  const isOrdering = or(
+    inArray(orders.status, ['accepted', 'arriving', 'on_board']),
+    and(eq(orders.status, 'searching'), gt(orders.expiresAt, now)),
+  );
+  // Payments and refunds are indexed by what they are for, not by who pays.
+  const bought = db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(eq(bookings.userId, userId))
+    .unionAll(db.select({ id: orders.id }).from(orders).where(eq(orders.passengerId, userId)));
+
+  const found: Record<DeletionObstacle, boolean> = {
+    upcoming_trip:
+      (await hasAny(trips, isAhead, inArray(trips.id, booked))) ||
+      (await hasAny(trips, isAhead, eq(trips.captainId, userId))),
+    active_ride:
+      (await hasAny(orders, eq(orders.passengerId, userId), isOrdering)) ||
+      (await hasAny(captains, eq(captains.id, userId), isNotNull(captains.rideId))),
+    unsettled_money:
+      (await hasAny(payments, inArray(payments.subjectId, bought), eq(payments.status, 'pending'))) ||
+      (await hasAny(refunds, inArray(refunds.subjectId, bought), ne(refunds.status, 'succeeded'))) ||
+      (await hasAny(shifts, eq(shifts.userId, userId), isNull(shifts.closedAt))) ||
+      (await readDebts(scope, userId)).length > 0 ||
+      (await readBalance(scope, userId)).owed !== 0,
+    last_admin: isAdmin && !(await hasAny(users, eq(users.isAdmin, true), ne(users.id, userId))),
+  };
+  return DELETION_OBSTACLES.filter((obstacle) => found[obstacle]);
+}

@@ -1,0 +1,127 @@
+import { getMe, requestCode, updateMe, verifyCode } from '@river-ferry/contract/accounts';
+import { listBookings, returnTicket } from '@river-ferry/contract/bookings';
+import { saveDocument } from '@river-ferry/contract/documents';
+import { deleteMyAccount, exportMyData, getDeletionObstacles } from '@river-ferry/contract/privacy';
+import { sendMessage } from '@river-ferry/contract/taxi';
+import { DAY } from '@river-ferry/domain/time';
+import { expect, test } from 'vitest';
+import { FIXED_CODE } from '../../providers/sign-in-codes/fixed-code.ts';
+import { act, addPerson, addVoyage, balances, buy, createWorld, hold, startPaying } from '../../testing/index.ts';
+import { addRide, fetchOrder, payForOrder } from '../../testing/taxi.ts';
+import { boatPositions } from '../captains/tables.ts';
+import { recordPayout } from '../earnings/index.ts';
+
+const obstaclesOf = async (person) => (await person.api(getDeletionObstacles)).obstacles;
+const exportOf = async (person) => JSON.parse(Buffer.from((await person.api(exportMyData)).bytes).toString());
+
+/** Every row of every table but the demo's own mailbox. */
+function everything(world) {
+  return world.app.database.withConnection(async ({ run }) => {
+    const { rows: tables } = await run(
+      "select tablename from pg_tables where schemaname = 'public' and tablename <> 'local_mail'",
+    );
+    const rows = [];
+    for (const { tablename } of tables) rows.push((await run(`select * from "${tablename}"`)).rows);
+    return JSON.stringify(rows);
+  });
+}
+
+async function travelledPassenger(world) {
+  const passenger = await addPerson(world);
+  await passenger.api(updateMe, { body: { name: 'Private Name' } });
+  const document = { type: 'passport', number: '4510 123456', fullName: 'Private Traveller', birthDate: '1984-03-07' };
+  await act(world, passenger, saveDocument, { id: world.random.uuid(), ...document });
+  await buy(world, passenger, await addVoyage(world), {
+    travellers: [{ fareType: 'adult', document, phone: '+79007770077' }],
+  });
+  const ride = await addRide(world, 'finished', { passenger });
+  await act(world, passenger, sendMessage, { orderId: ride.orderId, text: 'Private words' });
+  await payForOrder(world, passenger, ride.orderId);
+  return ride;
+}
+
+test("an export has all of one's own data, and nobody else's document", async () => {
+  const world = await createWorld();
+  const { passenger, captain } = await travelledPassenger(world);
+  expect(await exportOf(passenger)).toMatchObject({
+    profile: { name: 'Private Name', phone: passenger.phone },
+    consent: { version: 1 },
+    documents: [{ number: '4510 123456' }],
+    bookings: [{ total: 55_000, travellers: [{ documentNumber: '4510 123456', phone: '+79007770077' }] }],
+    taxiOrders: [{ status: 'finished' }],
+    messages: [{ text: 'Private words' }],
+    captain: null,
+  });
+  const captainsFile = await exportOf(captain);
+  expect(captainsFile.captain.rides).toMatchObject([{ gross: 100_000 }]);
+  expect(JSON.stringify(captainsFile)).not.toContain('Private');
+});
+
+test('deletion erases the person from every table and keeps the amounts', async () => {
+  const world = await createWorld();
+  const { passenger, captain, orderId } = await travelledPassenger(world);
+  await world.advance(2 * DAY);
+  const traces = new RegExp(['Private', '1984-03', '9007770077', passenger.phone.slice(3)].join('|'));
+  expect(await everything(world)).toMatch(traces);
+
+  await passenger.api(deleteMyAccount);
+  expect(await everything(world)).not.toMatch(traces);
+  expect(await balances(world)).toEqual({ ledger: 155_000, bank: 155_000 });
+  expect((await fetchOrder(captain, orderId)).price).toBe(100_000);
+  await expect(passenger.api(getMe)).rejects.toMatchObject({ status: 401 });
+
+  await world.apiFor(null)(requestCode, { body: passenger });
+  const { token, user } = await world.apiFor(null)(verifyCode, { body: { ...passenger, code: FIXED_CODE } });
+  expect(user.id).not.toBe(passenger.userId);
+  expect((await world.apiFor(token)(listBookings, { query: {} })).items).toEqual([]);
+});
+
+test('deletion waits for a trip, a payment and a refund', async () => {
+  const world = await createWorld();
+  const person = await addPerson(world);
+  const booking = await hold(world, person, await addVoyage(world));
+  const payment = await startPaying(world, person, booking);
+  await expect(person.api(deleteMyAccount)).rejects.toMatchObject({
+    code: 'deletion_must_wait',
+    facts: { obstacles: ['upcoming_trip', 'unsettled_money'] },
+  });
+  await world.bank.decide(payment.id, 'succeeded');
+  expect(await obstaclesOf(person)).toEqual(['upcoming_trip']);
+  const [{ tickets }] = (await person.api(listBookings, { query: {} })).items;
+  await person.api(returnTicket, { params: tickets[0], body: { clientId: world.random.uuid(), refund: 49_500 } });
+  expect(await obstaclesOf(person)).toEqual(['unsettled_money']);
+  await world.settle();
+  expect(await obstaclesOf(person)).toEqual([]);
+});
+
+test('deletion waits for a ride, its fare, the payout and another administrator', async () => {
+  const world = await createWorld();
+  const underWay = await addRide(world, 'on_board');
+  expect([await obstaclesOf(underWay.passenger), await obstaclesOf(underWay.captain)]).toEqual([
+    ['active_ride'],
+    ['active_ride'],
+  ]);
+
+  const { passenger, captain, orderId } = await addRide(world, 'finished');
+  expect(await obstaclesOf(passenger)).toEqual(['unsettled_money']);
+  await payForOrder(world, passenger, orderId);
+  expect(await obstaclesOf(captain)).toEqual(['unsettled_money']);
+  const admin = await addPerson(world, { isAdmin: true });
+  await world.app.transaction((tx) =>
+    recordPayout(tx, { captainId: captain.userId, amount: 100_000, note: '', recordedBy: admin.userId }),
+  );
+  await captain.api(deleteMyAccount);
+  expect((await fetchOrder(passenger, orderId)).status).toBe('finished');
+  expect(await obstaclesOf(admin)).toEqual(['last_admin']);
+});
+
+test('idle sessions and old positions are cleared away', async () => {
+  const world = await createWorld();
+  const { passenger, captain } = await addRide(world, 'finished');
+  await world.advance(399 * DAY);
+  expect(await world.app.read(async ({ db }) => db.select().from(boatPositions))).toEqual([]);
+  await captain.api(getMe);
+  await world.advance(2 * DAY);
+  await captain.api(getMe);
+  await expect(passenger.api(getMe)).rejects.toMatchObject({ status: 401 });
+});
