@@ -119,7 +119,7 @@ test('an operator draws a vessel, opens a season, and sees a voyage through a ba
     await button('Swap the vessel').click();
     await choose(dialog, /New vessel/, new RegExp(`^${demo.accounts.spareVessel},`));
     await expect(dialog.getByRole('row', { name: /Far Traveller.*Moves to/ })).toBeVisible();
-    await button('Swap the vessel', dialog).click();
+    await button(/Swap the vessel and refund 1\s250.50\s₽/, dialog).click();
     await expect(dialog).toBeHidden();
     expect((await refetch(far)).tickets[0]).toMatchObject({ code: far.tickets[0].code, previousPlaceId: '101-1' });
 
@@ -130,7 +130,7 @@ test('an operator draws a vessel, opens a season, and sees a voyage through a ba
 
     await button('Cancel the voyage').click();
     await dialog.getByLabel('Reason, for passengers').fill('Storm warning');
-    await button(/Cancel the voyage and refund 2\s750.50\s₽/, dialog).click();
+    await button(/Cancel the voyage and refund 1\s500\s₽/, dialog).click();
     await expect(page.getByText('Passengers were told: Storm warning')).toBeVisible();
     for (const booking of [near, far]) {
       await expect.poll(async () => (await refetch(booking)).payments[0].refundedAmount).toBe(booking.total);

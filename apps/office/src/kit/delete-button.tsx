@@ -27,7 +27,7 @@ export function DeleteButton({ question, onDelete, thenGoTo, children }: DeleteP
           title={question}
           confirmLabel={t('delete')}
           isDestructive
-          onConfirm={() => onDelete().then(() => navigate(thenGoTo, { replace: true }))}
+          onConfirm={() => onDelete().then(() => navigate(thenGoTo, { replace: true, state: { isDeleted: true } }))}
           onClose={() => setIsAsking(false)}
         >
           {children}

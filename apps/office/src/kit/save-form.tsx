@@ -8,16 +8,27 @@ import { type FormProps, useSubmission } from './form.tsx';
 import { Failure } from './states.tsx';
 import { useKitTexts } from './texts.ts';
 
+let unsavedForms = 0;
+
+/** Asks before something other than a link empties the page, such as a change of language. */
+export function mayDiscardForms(): boolean {
+  return unsavedForms === 0 || window.confirm(useKitTexts.now('discard'));
+}
+
 function LeaveGuard(): ReactNode {
   const t = useKitTexts();
-  const blocker = useBlocker(
-    ({ currentLocation, nextLocation }) =>
-      sessionToken.get() !== null && currentLocation.pathname !== nextLocation.pathname,
-  );
+  const blocker = useBlocker(({ currentLocation, nextLocation }) => {
+    const isMoot = sessionToken.get() === null || nextLocation.state?.isDeleted === true;
+    return !isMoot && currentLocation.pathname !== nextLocation.pathname;
+  });
   useEffect(() => {
     const ask = (event: Event): void => event.preventDefault();
     window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
+    unsavedForms += 1;
+    return () => {
+ window.removeEventListener('beforeunload', ask);
+ unsavedForms -= 1;
+};
   }, []);
   if (blocker.state !== 'blocked') return null;
   return (

@@ -4,6 +4,7 @@ import { Languages, Moon, Sun } from 'lucide-react';
 import { type ReactNode, useEffect } from 'react';
 import { useLocaleState, useTheme } from 'react-admin';
 import { useLanguage, useRead } from '../kit/index.ts';
+import { mayDiscardForms } from '../kit/save-form.tsx';
 import { useTexts } from './texts.ts';
 import { WATER } from './theme.ts';
 
@@ -67,7 +68,7 @@ export function Preferences(): ReactNode {
   const isDark = theme === 'dark';
   return (
     <>
-      <Button color="inherit" lang={other} startIcon={<Languages />} onClick={() => setLanguage(other)}>
+      <Button color="inherit" lang={other} startIcon={<Languages />} onClick={() => mayDiscardForms() && setLanguage(other)}>
         {t('otherLanguage')}
       </Button>
       <IconButton

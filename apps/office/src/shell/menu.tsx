@@ -7,6 +7,7 @@ import { NavLink } from 'react-router-dom';
 import { MENU_SECTIONS, type PageEntry, useOwnPages } from '../kit/feature.ts';
 import { useUser } from '../kit/index.ts';
 import { Brand, Preferences, Waves } from './brand.tsx';
+import { mayDiscardForms } from '../kit/save-form.tsx';
 import { useTexts } from './texts.ts';
 import { WATER } from './theme.ts';
 
@@ -83,7 +84,7 @@ export function Menu({ onChoose }: { onChoose?: () => void }): ReactNode {
         <Preferences />
         <IconButton
           aria-label={t('signOut')}
-          onClick={() => logout(undefined, undefined, false)}
+          onClick={() => mayDiscardForms() && logout(undefined, undefined, false)}
           sx={{ color: 'inherit' }}
         >
           <LogOut />

@@ -63,6 +63,7 @@ function themeFor(mode: 'light' | 'dark'): Theme {
       background: { default: colors.ground, paper: colors.card },
       text: { primary: colors.text, secondary: colors.quiet },
       divider: colors.line,
+      action: { selected: alpha(colors.action, 0.14) },
     },
     shape: { borderRadius: 12 },
     typography: {
@@ -74,7 +75,12 @@ function themeFor(mode: 'light' | 'dark'): Theme {
       button: { textTransform: 'none', fontWeight: 600 },
     },
     components: {
-      ...Object.fromEntries(INPUTS.map((name) => [`Ra${name}Input`, { defaultProps: { helperText: false } }])),
+      ...Object.fromEntries(
+        INPUTS.map((name) => [
+          `Ra${name}Input`,
+          { defaultProps: { helperText: false, ...(name === 'Select' && { margin: 'none' }) } },
+        ]),
+      ),
       MuiCssBaseline: {
         styleOverrides: {
           body: { fontVariantNumeric: 'tabular-nums' },
@@ -110,7 +116,12 @@ function themeFor(mode: 'light' | 'dark'): Theme {
       },
       MuiToggleButton: {
         styleOverrides: {
-          root: { minHeight: TOUCH, minWidth: TOUCH, color: colors.quiet, '&.Mui-selected': { color: colors.action } },
+          root: {
+            minHeight: TOUCH,
+            minWidth: TOUCH,
+            color: colors.quiet,
+            '&.Mui-selected': { color: colors.action, backgroundColor: alpha(colors.action, 0.14) },
+          },
         },
       },
       MuiPaper: { styleOverrides: { root: { backgroundImage: 'none' }, rounded: { borderRadius: 16 } } },

@@ -33,7 +33,7 @@ export const AffectedTicket = z.object({
   to: z.int(),
   placeId: z.string().nullable(),
   newPlaceId: z.string().nullable().describe('Null when the place stays'),
-  refund: Money.nullable().describe('Null when the ticket stands'),
+  refund: Money.nullable().describe('The fare, or with a new place the supplement that it is not worth'),
   mayReturnInFull: z.boolean(),
   isReachable: z.boolean().describe('False for a sale at the pier: no message goes out, and a refund waits there'),
 });

@@ -30,7 +30,7 @@ export function DeckSetup({ layout, index, onChange }: DeckProps): ReactNode {
     />
   );
   return (
-    <FormRow min={340}>
+    <FormRow min={420}>
       <Stack direction="row" gap={1}>
         {nameField('name', t('deckName'))}
         {nameField('nameEn', t('deckNameEn'))}

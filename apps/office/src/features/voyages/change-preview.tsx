@@ -1,6 +1,5 @@
 import { Alert } from '@mui/material';
 import type { AffectedTicket, ChangePreview, VoyageChange } from '@river-ferry/contract/office/disruptions';
-import { cabinOf } from '@river-ferry/domain/layout';
 import { type Kopecks, sumOf } from '@river-ferry/domain/money';
 import type { ReactNode } from 'react';
 import { Table, useFormat, VoyageName } from '../../kit/index.ts';
@@ -23,9 +22,9 @@ export function Consequences({ change, preview }: { change: VoyageChange; previe
   const unreachable = tickets.filter((ticket) => !ticket.isReachable).length;
   const moved = change.kind === 'delay' ? stops[change.stop] : undefined;
 
-  function outcomeOf({ refund, placeId, newPlaceId: place, mayReturnInFull }: AffectedTicket): string {
+  function outcomeOf({ refund, newPlaceId: place, mayReturnInFull }: AffectedTicket): string {
+    if (place !== null) return refund === null ? t('moved', { place }) : t('movedDown', { place, amount: refund });
     if (refund !== null) return t('refunded', { amount: refund });
-    if (place !== null) return t(cabinOf(placeId) && !cabinOf(place) ? 'losesBerth' : 'moved', { place });
     return t(mayReturnInFull ? 'mayReturn' : 'stands');
   }
 

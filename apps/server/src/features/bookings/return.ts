@@ -39,7 +39,8 @@ export function quoteFor({ ticket, booking, trip }: TicketRecord, now: Instant):
   return quoteReturn(
     {
       status: ticket.status === 'reserved' ? 'refunded' : ticket.status,
-      fare: ticket.fare,
+      // A supplement may have come back already, after a move to a cheaper place.
+      fare: ticket.fare - ticket.refunded,
       isLapChild: ticket.lapOf !== null,
       rule: booking.returnRule,
       leavesAt: leavesAt(trip.stops, booking.fromStop),

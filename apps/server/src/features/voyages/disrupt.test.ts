@@ -192,3 +192,36 @@ test('passengers are moved into their own vessel’s new layout, and told', asyn
     1,
   );
 });
+
+test('a move from a berth to a seat gives the supplement back once, and a later return counts only the rest', async () => {
+  const rows = [[{ kind: 'cabin', id: '7', berths: 2, supplement: 30_000 }]];
+  const { world, voyage, operator, passenger, preview, apply } = await scene({
+    stops: 2,
+    layout: { decks: [{ name: '', nameEn: '', rows }] },
+  });
+  const booking = await buy(world, passenger, voyage, { placeIds: ['7-1'] });
+  const held = await hold(world, passenger, voyage);
+  const vesselId = await addVesselOf(world, operator, vesselInput(4));
+  expect(await preview({ kind: 'swap', vesselId })).toMatchObject({
+    tickets: [{ newPlaceId: '1A', refund: 30_000 }],
+    holdsEnded: 1,
+  });
+  await apply({ kind: 'swap', vesselId });
+  const other = { decks: [{ name: '', nameEn: '', rows: [[{ kind: 'seat', id: '9Z' }]] }] };
+  await apply({
+    kind: 'swap',
+    vesselId: await addVesselOf(world, operator, vesselInput(1, { name: 'Other', layout: other })),
+  });
+  await world.settle();
+
+  expect(await refetch(passenger, booking)).toMatchObject({
+    status: 'paid',
+    placeIds: ['9Z'],
+    payments: [{ refundedAmount: 30_000 }],
+  });
+  expect((await refetch(passenger, held)).status).toBe('failed');
+  expect((await passenger.api(getReturnQuote, { params: booking.tickets[0] })).refund).toBe(49_500);
+  await apply({ kind: 'cancel' });
+  await world.settle();
+  expect(await balances(world)).toEqual({ ledger: 0, bank: 0 });
+});

@@ -56,7 +56,8 @@ export async function previewChange(
           fullName,
           placeId,
           newPlaceId: newPlaces.get(id) ?? null,
-          refund: impact?.refunds.find(({ ticket }) => ticket.id === id)?.amount ?? null,
+          refund:
+            impact?.refunds.find(({ ticket }) => ticket.id === id)?.amount ?? moves?.rebates.get(id)?.amount ?? null,
           mayReturnInFull: allowsFullReturn(stopAt(after.stops, booking.fromStop).delayMin),
           isReachable: booking.userId !== null,
         }),
@@ -96,7 +97,7 @@ export async function applyChange(
   const vessel = await lockOwnVessel(tx, carrierId, change.vesselId);
   const { trip } = await lockPlaces(tx, id);
   const moves = await planSwap(tx, trip, vessel);
-  await moveClaims(tx, id, moves);
+  await moveClaims(tx, trip, moves);
   if (vessel.id === trip.vesselId) {
     // `changeTrip` sees the same vessel and tells nobody.
     const moved = new Set(moves.moved.flatMap(({ state, bookingId }) => (state === 'sold' && bookingId) || []));

@@ -1,11 +1,11 @@
 import { findClashes } from '@river-ferry/domain/clashes';
 import type { Scope } from '../../../infra/scope.ts';
 import { isoIn } from '../../../infra/zones.ts';
+import { readUse, type Use } from '../../trips/index.ts';
 import type { Trip } from '../../trips/tables.ts';
 import { batchesOf } from '../pace.ts';
 import { endOf, itemAt, startOf } from '../timetable.ts';
 import type { Entry, Plan } from './plan.ts';
-import { readUse, type Use } from './saved.ts';
 
 export interface Review {
   /** Voyages with tickets whose times or fares differ. */

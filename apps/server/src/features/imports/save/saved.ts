@@ -1,6 +1,5 @@
 import type { Instant } from '@river-ferry/domain/time';
-import { and, eq, gte, inArray, lte, sql } from 'drizzle-orm';
-import { atInstant } from '../../../infra/database/columns.ts';
+import { and, eq, gte, inArray, lte } from 'drizzle-orm';
 import type { Scope } from '../../../infra/scope.ts';
 import { type Trip, trips } from '../../trips/tables.ts';
 import { batchesOf } from '../pace.ts';
@@ -18,27 +17,4 @@ export async function* voyagesBetween(
   for (const ids of batchesOf(listed.map(({ id }) => id))) {
     yield await db.select().from(trips).where(inArray(trips.id, ids)).orderBy(trips.departAt, trips.id);
   }
-}
-
-export interface Use {
-  /** Tickets that stand, or live holds. */
-  hasTickets: boolean;
-  /** Those, or places taken off sale: all are tied to the vessel's layout. */
-  hasClaims: boolean;
-  /** Those, or any booking that there has ever been: all are tied to the list of stops. */
-  hasHistory: boolean;
-}
-
-export async function readUse({ db, now }: Scope, ids: string[]): Promise<Map<string, Use>> {
-  const live = sql`select 1 from place_claims where trip_id = trips.id and coalesce(held_until > ${atInstant(now)}, true)`;
-  const rows = await db
-    .select({
-      id: trips.id,
-      hasTickets: sql<boolean>`exists (${live} and state in ('held', 'sold'))`,
-      hasClaims: sql<boolean>`exists (${live})`,
-      hasHistory: sql<boolean>`exists (select 1 from bookings where trip_id = trips.id) or exists (${live})`,
-    })
-    .from(trips)
-    .where(inArray(trips.id, ids));
-  return new Map(rows.map(({ id, ...use }) => [id, use]));
 }
