@@ -26,9 +26,9 @@ function LeaveGuard(): ReactNode {
     window.addEventListener('beforeunload', ask);
     unsavedForms += 1;
     return () => {
- window.removeEventListener('beforeunload', ask);
- unsavedForms -= 1;
-};
+      window.removeEventListener('beforeunload', ask);
+      unsavedForms -= 1;
+    };
   }, []);
   if (blocker.state !== 'blocked') return null;
   return (

@@ -68,7 +68,12 @@ export function Preferences(): ReactNode {
   const isDark = theme === 'dark';
   return (
     <>
-      <Button color="inherit" lang={other} startIcon={<Languages />} onClick={() => mayDiscardForms() && setLanguage(other)}>
+      <Button
+        color="inherit"
+        lang={other}
+        startIcon={<Languages />}
+        onClick={() => mayDiscardForms() && setLanguage(other)}
+      >
         {t('otherLanguage')}
       </Button>
       <IconButton

@@ -6,8 +6,8 @@ import { useLogout } from 'react-admin';
 import { NavLink } from 'react-router-dom';
 import { MENU_SECTIONS, type PageEntry, useOwnPages } from '../kit/feature.ts';
 import { useUser } from '../kit/index.ts';
-import { Brand, Preferences, Waves } from './brand.tsx';
 import { mayDiscardForms } from '../kit/save-form.tsx';
+import { Brand, Preferences, Waves } from './brand.tsx';
 import { useTexts } from './texts.ts';
 import { WATER } from './theme.ts';
 

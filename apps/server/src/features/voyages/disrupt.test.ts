@@ -22,6 +22,7 @@ import {
   refetch,
   vesselInput,
 } from '../../testing/index.ts';
+import { findFaults } from '../checks/index.ts';
 
 async function scene(options = {}) {
   const world = await createWorld();
@@ -217,10 +218,12 @@ test('a move from a berth to a seat gives the supplement back once, and a later 
   expect(await refetch(passenger, booking)).toMatchObject({
     status: 'paid',
     placeIds: ['9Z'],
+    tickets: [{ fare: 55_000, supplement: 0 }],
     payments: [{ refundedAmount: 30_000 }],
   });
   expect((await refetch(passenger, held)).status).toBe('failed');
   expect((await passenger.api(getReturnQuote, { params: booking.tickets[0] })).refund).toBe(49_500);
+  expect(await world.app.read(findFaults)).toEqual([]);
   await apply({ kind: 'cancel' });
   await world.settle();
   expect(await balances(world)).toEqual({ ledger: 0, bank: 0 });
