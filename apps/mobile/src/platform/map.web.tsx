@@ -30,14 +30,12 @@ interface Drawn {
 const DrawnContext = createContext<Drawn | null>(null);
 const FILL = { position: 'absolute', inset: 0 } as const;
 
-/** Tiles that fail don't hold up `load`, so a source that has failed and never worked counts as a failure. */
+/** `load` comes also when every tile has failed, so by then each source that was asked for one must have given one. */
 function watchOutcome(map: GlMap, report: MapCanvasProps['onOutcome']): void {
-  const sources = new Map<string, 'works' | 'fails'>();
+  const hasDelivered = new Map<string, boolean>();
   let [hasStyle, hasLoaded] = [false, false];
-  const judge = (): void => {
-    if ([...sources.values()].includes('fails')) report('failed');
-    else if (hasLoaded) report('shown');
-  };
+  const awaitTile = (sourceId: string): void => void hasDelivered.set(sourceId, hasDelivered.get(sourceId) ?? false);
+  const judge = (): void => report([...hasDelivered.values()].every(Boolean) ? 'shown' : 'failed');
   map.once('style.load', () => {
     hasStyle = true;
   });
@@ -45,16 +43,17 @@ function watchOutcome(map: GlMap, report: MapCanvasProps['onOutcome']): void {
     hasLoaded = true;
     judge();
   });
+  map.on('sourcedataloading', ({ sourceId, tile, source }) => {
+    if (tile && !hasLoaded && source.type !== 'geojson') awaitTile(sourceId);
+  });
   map.on('sourcedata', ({ sourceId, tile }) => {
-    if (tile?.state !== 'loaded' || sources.get(sourceId) === 'works') return;
-    sources.set(sourceId, 'works');
-    judge();
+    if (tile?.state !== 'loaded' || hasDelivered.get(sourceId)) return;
+    hasDelivered.set(sourceId, true);
+    if (hasLoaded) judge();
   });
   map.on('error', (event) => {
-    if (!hasStyle) return report('failed');
-    if (!('sourceId' in event) || sources.has(String(event.sourceId))) return;
-    sources.set(String(event.sourceId), 'fails');
-    judge();
+    if (!hasStyle) report('failed');
+    else if ('sourceId' in event) awaitTile(String(event.sourceId));
   });
 }
 

@@ -68,6 +68,7 @@ export function Composer({ orderId, quickReplies, onSent }: ComposerProps): Reac
         value={draft}
         onChangeText={type}
         multiline
+        style={styles.input}
         numberOfLines={Math.min(MAX_ROWS, Math.max(draft.split('\n').length, Math.ceil(length / CHARACTERS_PER_ROW)))}
         error={length > 0 && !isValid ? problem : undefined}
         hint={length >= COUNTED_FROM ? t('left', { count: -over }) : undefined}
@@ -89,5 +90,6 @@ export function Composer({ orderId, quickReplies, onSent }: ComposerProps): Reac
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -space.lg },
   replies: { gap: space.sm, paddingHorizontal: space.lg },
+  input: { lineHeight: 22, paddingVertical: 14 },
   send: { marginRight: -space.sm },
 });

@@ -56,7 +56,7 @@ export function PierName({ point, name }: { point: Point; name: string }): React
 export function BoatMarker({ boat, target }: { boat: MapBoat; target?: Point | null }): ReactElement {
   const t = useTexts();
   const { colors, scenery } = useTheme();
-  const pose = useGlide(boat);
+  const pose = useGlide(boat, target);
   return (
     <>
       {target && <MapLine id="course" points={[pose, target]} colour={colors.action} />}

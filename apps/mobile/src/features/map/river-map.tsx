@@ -15,7 +15,7 @@ import type { MapBoat } from './use-glide.ts';
 import { useMapStyle } from './use-map-style.ts';
 
 export interface RiverMapProps {
-  /** Joined in their order by a dotted line. */
+  /** Joined in their order by a dotted line, unless the boat's own line is drawn. */
   pins?: readonly MapPin[];
   boat?: MapBoat | null;
   /** A straight line is drawn from the boat to here. */
@@ -87,7 +87,9 @@ export function RiverMap(props: RiverMapProps): ReactElement {
             if (isByUser) setTakenAt(camera);
           }}
         >
-          {points.length > 1 && <MapLine id="route" points={points} colour={colors.quiet} dashed />}
+          {points.length > 1 && !(boat && boatTarget) && (
+            <MapLine id="route" points={points} colour={colors.quiet} dashed />
+          )}
           {view &&
             placesToName(piers, points, view).map((pier) => (
               <PierName key={pier.id} point={pier} name={format.name(pier)} />

@@ -13,8 +13,12 @@ const TURN_SPEED = 4;
 const LEAST_MOVE_KM = 0.005;
 
 /** Where to draw a boat: it sails to each new position in the time that the position took to come. */
-export function useGlide({ lat, lon, heading }: MapBoat): Pose {
-  const [pose, setPose] = useState<Pose>({ lat, lon, heading: heading ?? 0 });
+export function useGlide({ lat, lon, heading }: MapBoat, target?: Point | null): Pose {
+  const [pose, setPose] = useState<Pose>({
+    lat,
+    lon,
+    heading: heading ?? (target ? bearing({ lat, lon }, target) : 0),
+  });
   const drawn = useRef(pose);
   const lastReportAt = useRef(0);
   useEffect(() => {

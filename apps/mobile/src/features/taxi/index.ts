@@ -1,1 +1,2 @@
-export { OrderWatch, PressingRides, useRides } from './rides.tsx';
+export { OrderWatch } from './order-watch.ts';
+export { PressingRides, useRides } from './rides.tsx';

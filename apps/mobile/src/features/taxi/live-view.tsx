@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNow } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
-import { Badge, Banner, Button, Card, Column, Divider, makeStyles, Row, Text } from '../../ui/index.ts';
+import { Badge, Banner, Button, Card, Column, Divider, makeStyles, Row, space, Text } from '../../ui/index.ts';
 import { CaptainLine } from '../boats/index.ts';
 import { ChatButton } from '../chat/index.ts';
 import { MapScreen, pinName, routePins } from '../map/index.ts';
@@ -89,12 +89,12 @@ export function LiveView({ order }: { order: Order }): ReactElement {
       footer={
         <Row align="stretch">
           <ChatButton order={order} style={styles.half} />
-          {mayCancel(order.status) && <CancelButton order={order} variant="danger" style={styles.wider} />}
+          {mayCancel(order.status) && <CancelButton order={order} variant="plain" style={styles.half} />}
           {order.due > 0 && (
             <Button
               label={t('pay', { amount: order.due })}
               onPress={() => router.push(`/order/${order.id}/pay`)}
-              style={styles.wider}
+              style={styles.half}
             />
           )}
         </Row>
@@ -135,7 +135,6 @@ export function LiveView({ order }: { order: Order }): ReactElement {
 const useStyles = makeStyles(({ colors }) => ({
   step: { flex: 1, height: 4, borderRadius: 2, backgroundColor: colors.line },
   reached: { backgroundColor: colors.action },
-  card: { padding: 12 },
-  half: { flex: 2 },
-  wider: { flex: 3 },
+  card: { padding: space.md },
+  half: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,11 +1,7 @@
-import { router, usePathname } from 'expo-router';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { useIsOnline } from '../../data/index.ts';
-import { showToast } from '../../ui/index.ts';
+import type { ReactElement } from 'react';
 import type { TripSource } from '../trips/index.ts';
 import { RideCard } from './ride-card.tsx';
 import { isCurrent, isOwed } from './standing.ts';
-import { useTexts } from './texts.ts';
 import { useOrders } from './use-orders.ts';
 
 /** Taxi rides for the list of trips. An order that no captain took was no trip. */
@@ -26,20 +22,4 @@ export function useRides(): TripSource {
 export function PressingRides(): ReactElement[] {
   const pressing = useOrders().data.filter((standing) => isCurrent(standing) || isOwed(standing));
   return pressing.map((standing) => <RideCard key={standing.order.id} standing={standing} />);
-}
-
-/** Mounted once beside the signed-in screens: keeps orders fresh, and calls attention to one that waits for a word. */
-export function OrderWatch(): null {
-  const heldId = useOrders().data.find(({ stage }) => stage === 'held')?.order.id;
-  const isOnline = useIsOnline();
-  const shownPath = usePathname();
-  const ask = useEffectEvent((path: string) => {
-    if (path === shownPath) return;
-    const t = useTexts.now;
-    showToast(t('held'), { message: t('heldToast'), tone: 'warn', onPress: () => router.push(path) });
-  });
-  useEffect(() => {
-    if (heldId && isOnline) ask(`/order/${heldId}`);
-  }, [heldId, isOnline]);
-  return null;
 }

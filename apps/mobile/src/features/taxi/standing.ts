@@ -17,10 +17,10 @@ export function creationOf(orderId: string, outbox: readonly OutboxItem[]): Outb
 }
 
 export function stageOf(order: Order, outbox: readonly OutboxItem[], now: Instant): Stage {
+  if (!isProvisional(order))
+    return orderStatusAt({ status: order.status, expiresAt: Date.parse(order.expiresAt) }, now);
   const delivery = order.status === 'searching' && creationOf(order.id, outbox)?.state;
-  if (delivery === 'queued' || delivery === 'held') return delivery;
-  if (isProvisional(order)) return order.status;
-  return orderStatusAt({ status: order.status, expiresAt: Date.parse(order.expiresAt) }, now);
+  return delivery === 'queued' || delivery === 'held' ? delivery : order.status;
 }
 
 export function isCurrent({ stage }: Standing): boolean {

@@ -12,7 +12,7 @@ export const en = {
   location_denied: 'Location is off. Set the pickup by hand.',
   location_unavailable: 'Couldn’t find you. Set the pickup by hand.',
   passengers: 'Passengers',
-  party: { one: '{{count}} passenger', other: '{{count}} passengers' },
+  party: { one: '{{count}}\u00A0passenger', other: '{{count}}\u00A0passengers' },
   samePlace: 'The destination is the same as the pickup.',
   willQueue: 'The order will go out once you are connected.',
   find: 'Find a boat',
