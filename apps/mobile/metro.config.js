@@ -8,9 +8,13 @@ config.cacheVersion = JSON.stringify(compiledIn.sort());
 
 config.resolver.assetExts.push('wasm');
 
-// Metro keeps whatever a library imports. The apps use none of this, and it would be a quarter of the download.
+// Metro keeps whatever a library imports. The apps use none of this, and it weighs on the first download.
 const UNUSED = [
-  { from: /[\\/]zod[\\/]/, name: /locales\/index\.c?js$/ },
+  { from: /[\\/]zod[\\/]/, name: /\/(locales\/index|compile|serialize|deserialize|from-json-schema)\.c?js$/ },
+  {
+    from: /[\\/]libphonenumber-js[\\/](min|core)[\\/]index\.js$/,
+    name: /(find|search)\w*Numbers|Matcher|AsYouType|Incomplete/,
+  },
   { from: /[\\/]react-native-qrcode-svg[\\/]/, name: /LogoSVG/ },
 ];
 

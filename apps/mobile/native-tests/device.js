@@ -46,7 +46,7 @@ jest.mock('expo-secure-store', () => {
 
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: async () => {},
-  useAudioPlayer: () => ({ play() {}, seekTo: async () => {} }),
+  createAudioPlayer: () => ({ play() {}, seekTo: async () => {}, remove() {} }),
 }));
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
