@@ -69,12 +69,20 @@ test('check 10: the dark theme persists after a restart', async ({ demo, open })
   await tab(page, 'Profile').click();
   await expect(page.getByRole('main')).not.toHaveCSS('background-color', DARK_GROUND);
 
+  await button(page, 'Edit profile').click();
+  await field(page, 'Your name').fill('Renamed Passenger');
+  await button(page, 'Save changes').click();
   await page.getByRole('radio', { name: 'Dark' }).click();
   await page.getByRole('switch', { name: 'Boarding' }).click();
   await page.getByRole('radio', { name: 'Русский' }).click();
   await expect
     .poll(() => account.api(getMe))
-    .toMatchObject({ theme: 'dark', language: 'ru', notifications: { boarding: false, status: true } });
+    .toMatchObject({
+      name: 'Renamed Passenger',
+      theme: 'dark',
+      language: 'ru',
+      notifications: { boarding: false, status: true },
+    });
   await passenger.installed();
   await passenger.goOffline();
   await page.reload();

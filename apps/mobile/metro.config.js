@@ -3,7 +3,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 
 // These values are compiled into modules, and Metro's cache would hand one build's to the next.
-const compiledIn = Object.entries(process.env).filter(([name]) => /^(APP_ROLE$|EXPO_PUBLIC_)/.test(name));
+// The role gets in through the app's manifest, and only on the web: a run that is for phones alone can share.
+const names = process.env.PHONES_ONLY ? /^EXPO_PUBLIC_/ : /^(APP_ROLE$|EXPO_PUBLIC_)/;
+const compiledIn = Object.entries(process.env).filter(([name]) => names.test(name));
 config.cacheVersion = JSON.stringify(compiledIn.sort());
 
 config.resolver.assetExts.push('wasm');

@@ -49,6 +49,20 @@ jest.mock('expo-audio', () => ({
   createAudioPlayer: () => ({ play() {}, seekTo: async () => {}, remove() {} }),
 }));
 
+jest.mock('expo-camera', () => {
+  const permission = { status: 'granted', granted: true, canAskAgain: true };
+  const answer = async () => permission;
+  return {
+    CameraView: 'CameraView',
+    Camera: { getCameraPermissionsAsync: answer, requestCameraPermissionsAsync: answer },
+    useCameraPermissions: () => [permission, answer, answer],
+  };
+});
+
+jest.mock('@maplibre/maplibre-react-native', () =>
+  Object.fromEntries(['Map', 'Camera', 'Marker', 'GeoJSONSource', 'Layer'].map((name) => [name, name])),
+);
+
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 jest.mock('expo-notifications', () => ({

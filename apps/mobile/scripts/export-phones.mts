@@ -3,10 +3,14 @@ import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { appFolder, ROLES, runExpo } from './expo.mts';
 
+// Lets the second app reuse the first one's modules: see metro.config.js.
+process.env.PHONES_ONLY = '1';
+// Minifying takes long and proves nothing here. Hermes's compiler isn't published for every processor.
+const FLAGS = ['--platform', 'android', '--platform', 'ios', '--no-minify', '--no-bytecode'];
+
 for (const role of ROLES) {
   const out = join(appFolder, 'dist', `${role}.phones`);
-  // Hermes's compiler isn't published for every processor that this runs on.
-  runExpo(role, ['export', '--platform', 'android', '--platform', 'ios', '--no-bytecode', '--output-dir', out]);
+  runExpo(role, ['export', ...FLAGS, '--output-dir', out]);
   const { fileMetadata } = JSON.parse(await readFile(join(out, 'metadata.json'), 'utf8'));
   for (const platform of ['android', 'ios']) {
     const bundle = await readFile(join(out, fileMetadata[platform].bundle), 'utf8');
