@@ -6,6 +6,8 @@ import { adultTraveller, expect, expectAccessible, readQr, signIn, test } from '
 
 const MOST_ROUND_TRIPS = 8;
 const MOST_BYTES = 20_000;
+/** Status polls, and Home's own lists, whose first refresh may still be under way when the search opens. */
+const UNCOUNTED = /\/api\/(bookings\/[^/]+$|orders|notifications)/;
 
 test('Wrong clock face, false "offline", dark QR, killed in the bank app, and the traffic from search to ticket', async ({
   demo,
@@ -18,9 +20,8 @@ test('Wrong clock face, false "offline", dark QR, killed in the bank app, and th
   const firstRefresh = ['news', 'piers', 'documents'].map((list) => page.waitForResponse(`**/api/${list}*`));
   await Promise.all([signInOnScreen(page, demo, account.phone), ...firstRefresh]);
   const requests: Request[] = [];
-  const isStatusPoll = (request: Request) => /\/api\/bookings\/[^/]+$/.test(request.url());
   const count = (request: Request) =>
-    request.url().includes('/api/') && !isStatusPoll(request) && requests.push(request);
+    request.url().includes('/api/') && !UNCOUNTED.test(request.url()) && requests.push(request);
   page.on('request', count);
 
   await button(page, /^Intercity/).click();
