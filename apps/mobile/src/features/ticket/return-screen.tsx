@@ -22,7 +22,7 @@ import {
 import { PriceLines } from '../payment/index.ts';
 import { BookingNotHere, ReturnRuleCard, TripSummary } from './booking-parts.tsx';
 import { useTexts } from './texts.ts';
-import { fareStillPaid, useReturnQuote } from './use-return-quote.ts';
+import { useReturnQuote } from './use-return-quote.ts';
 import { useTicketWords } from './words.ts';
 
 interface Confirmation {
@@ -68,10 +68,9 @@ function Return({ booking, ticket, refresh }: ReturnProps): ReactElement {
   const isExplained = obstacle !== null || (hasChanged && isRefusal(request.error, 'refund_changed'));
   const hindrance = obstacle ? t(obstacle) : isOnline ? null : t('returnOffline');
   const lapChild = booking.tickets.find(({ lapOf }) => lapOf === ticket.id);
-  const paid = fareStillPaid(booking, ticket);
   const lines = [
-    { key: 'paid', label: t('paid'), amount: paid },
-    ...(refund < paid ? [{ key: 'kept', label: t('kept'), amount: refund - paid }] : []),
+    { key: 'paid', label: t('paid'), amount: ticket.fare },
+    ...(refund < ticket.fare ? [{ key: 'kept', label: t('kept'), amount: refund - ticket.fare }] : []),
   ];
   const footer = (
     <>
