@@ -57,7 +57,9 @@ export function RiverMap(props: RiverMapProps): ReactElement {
   const [box, setBox] = useState<LayoutRectangle | null>(null);
   const [view, setView] = useState<Bounds | null>(null);
   const [takenAt, setTakenAt] = useState<string | null>(null);
+  const [wordsHeight, setWordsHeight] = useState(0);
 
+  const hiddenTop = top + (style.hasFailed ? wordsHeight : 0);
   const camera = `${fitKey} ${style.attempt}`;
   const isTaken = takenAt === camera;
   const points = pins.map(({ point }) => point);
@@ -66,9 +68,9 @@ export function RiverMap(props: RiverMapProps): ReactElement {
   const frame = useMemo(
     () =>
       box && box.height > 0 && !isTaken && Number.isFinite(west)
-        ? frameOf([west, south, east, north], box, top, bottom)
+        ? frameOf([west, south, east, north], box, hiddenTop, bottom)
         : null,
-    [box, isTaken, west, south, east, north, top, bottom],
+    [box, isTaken, west, south, east, north, hiddenTop, bottom],
   );
 
   return (
@@ -107,7 +109,10 @@ export function RiverMap(props: RiverMapProps): ReactElement {
         {controls}
       </Column>
       {style.hasFailed && (
-        <View style={[styles.words, { top: top + space.sm }]}>
+        <View
+          style={[styles.words, { top: top + space.sm }]}
+          onLayout={({ nativeEvent }) => setWordsHeight(nativeEvent.layout.height)}
+        >
           <CoordinatesCard pins={pins} boat={boat} onReload={style.reload} />
         </View>
       )}

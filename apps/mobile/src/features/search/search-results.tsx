@@ -36,18 +36,17 @@ interface SearchForm extends PierRoute {
 export function useSearchForm(): SearchForm {
   const link = useLocalSearchParams<{ from?: string; to?: string; date?: string }>();
   const { data: piers } = useResource(piersResource);
-  const [pierIds, setPierIds] = useState({ from: link.from, to: link.to });
+  const [picked, setRoute] = useState<Record<keyof PierRoute, { id?: string; name?: string } | undefined>>({
+    from: { id: link.from },
+    to: { id: link.to },
+  });
   const [wantedDay, setDay] = useState(Day.safeParse(link.date).data);
-  const [from, to] = [pierIds.from, pierIds.to].map((id) => piers.find((pier) => pier.id === id));
+  // A pier picked from the bundled list may have another id once the server's list arrives.
+  const [from, to] = [picked.from, picked.to].map(
+    (pier) => piers.find(({ id }) => id === pier?.id) ?? piers.find(({ name }) => name === pier?.name),
+  );
   const today = useTodayAt(from ?? piers[0]);
-  return {
-    from,
-    to,
-    today,
-    date: wantedDay && wantedDay > today ? wantedDay : today,
-    setRoute: (route) => setPierIds({ from: route.from?.id, to: route.to?.id }),
-    setDay,
-  };
+  return { from, to, today, date: wantedDay && wantedDay > today ? wantedDay : today, setRoute, setDay };
 }
 
 function NoTrips({ nextDate, form }: { nextDate: CalendarDate | null; form: SearchForm }): ReactElement {
