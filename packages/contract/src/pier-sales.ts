@@ -113,7 +113,9 @@ export const sellKeptPlaces = action({
           fare: Money.min(0)
             .max(2 * MAX_PRICE)
             .describe('As downloaded, with the supplement'),
-          lapChild: SoldPerson.optional(),
+          lapChild: SoldPerson.extend({
+            roomOf: line(16).describe("A kept place given up to stay within the vessel's capacity"),
+          }).optional(),
         }),
       )
       .min(1)
@@ -122,5 +124,9 @@ export const sellKeptPlaces = action({
   result: z.object({ bookingId: Id, hasConflict: z.boolean() }),
 });
 export type KeptSale = z.output<typeof sellKeptPlaces.payload>;
+
+export function placesUsedBy({ tickets }: KeptSale): string[] {
+  return tickets.flatMap(({ placeId, lapChild }) => (lapChild ? [placeId, lapChild.roomOf] : [placeId]));
+}
 
 export const handBackKeep = action({ name: 'keep.handBack', payload: z.object({ keepId: Id }), result: Done });

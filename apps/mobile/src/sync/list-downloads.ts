@@ -1,6 +1,6 @@
 import type { CrewTripSummary } from '@river-ferry/contract/boarding';
 import { sumOf } from '@river-ferry/domain/money';
-import { DAY, HOUR, type Instant, MINUTE } from '@river-ferry/domain/time';
+import { DAY, HOUR, type Instant } from '@river-ferry/domain/time';
 import type { Account } from './account.ts';
 import type { Phone } from './phone.ts';
 import type { Cancel } from './ports.ts';
@@ -13,7 +13,6 @@ const RUNS_LATE_BY = 2 * HOUR;
 /** A commuter ferry's whole day. As many again are fetched for later trips that have passengers. */
 const MOST_LISTS = 30;
 const FOLLOWED_LIVE = 3;
-export const LOOK_AGAIN_EVERY = 5 * MINUTE;
 
 export function isOver({ status, arriveAt }: CrewTripSummary, now: Instant): boolean {
   return status === 'arrived' || Date.parse(arriveAt) + RUNS_LATE_BY <= now;
@@ -32,7 +31,6 @@ function worthSaving(trips: readonly CrewTripSummary[], now: Instant): CrewTripS
 
 /** Follows the nearest passenger lists live, and fetches the others one at a time when they have changed. */
 export function downloadLists({ ports, link }: Phone, account: Account): Cancel {
-  const { clock, onError } = ports;
   const trips = account.open(crewTripsResource);
   const followed = new Map<string, Cancel>();
   let seenAt: Instant | null | undefined;
@@ -63,19 +61,13 @@ export function downloadLists({ ports, link }: Phone, account: Account): Cancel 
     const { updatedAt } = trips.view();
     if (updatedAt === seenAt) return;
     seenAt = updatedAt;
-    download().catch(onError);
+    download().catch(ports.onError);
   }
 
-  // No event tells of sales on the trips that aren't followed, or of time passing.
-  let stopTimer = clock.after(LOOK_AGAIN_EVERY, function lookAgain() {
-    stopTimer = clock.after(LOOK_AGAIN_EVERY, lookAgain);
-    trips.invalidate();
-  });
   const cancels = [trips.changed.listen(onTripsChanged), trips.hold()];
   onTripsChanged();
   return () => {
     round += 1;
-    stopTimer();
     follow([]);
     for (const cancel of cancels) cancel();
   };

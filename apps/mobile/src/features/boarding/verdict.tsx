@@ -89,7 +89,7 @@ export function VerdictPanel({ list, outcome, gangway, onAdmit }: VerdictProps):
         {(boarded.length > 0 ? boarded : ticket ? [ticket] : []).map((person) => (
           <Column key={person.code} gap="none">
             <SolidText variant="heading">
-              {person.id === person.code ? t('soldLater') : describe.name(person)}
+              {person.id === person.code && isGood && !person.fullName ? t('soldLater') : describe.name(person)}
             </SolidText>
             <SolidText>{describe.details(person)}</SolidText>
           </Column>

@@ -8,6 +8,7 @@ import { type ReactElement, useState } from 'react';
 import { useFormat } from '../../i18n/index.ts';
 import { Banner, Button, Card, Column, ListGroup, ListRow, Row, Screen, Section, Text } from '../../ui/index.ts';
 import { type ListProps, PassengerSheet, useAboardText, useListStatus, WithPassengerList } from '../boarding/index.ts';
+import { SellRow } from '../selling/index.ts';
 import { MarkButton } from './mark-button.tsx';
 import { StatusBadge } from './status-badge.tsx';
 import { StopList } from './stop-list.tsx';
@@ -60,6 +61,7 @@ function Trip(props: ListProps): ReactElement {
       )}
       <ListGroup>
         <ListRow icon={Users} title={t('everybody')} subtitle={passengers} onPress={() => showEverybody(true)} />
+        {trip.kind === 'voyage' && <SellRow trip={trip} />}
       </ListGroup>
       <Section title={t('stops')}>
         <StopList list={list} />

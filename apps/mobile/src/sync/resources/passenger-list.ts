@@ -7,6 +7,7 @@ import {
   scanTicket,
   undoCheckIn,
 } from '@river-ferry/contract/boarding';
+import { type KeptSale, sellKeptPlaces } from '@river-ferry/contract/pier-sales';
 import { topic } from '@river-ferry/contract/topics';
 import { PASSENGER_LIST_LIFE, readScan, seatOwner, statusWhen } from '@river-ferry/domain/boarding';
 import { withMark } from '@river-ferry/domain/marks';
@@ -16,7 +17,7 @@ import { z } from 'zod';
 import type { Pending } from '../outbox-item.ts';
 import type { FetchContext, Resource } from '../resource.ts';
 
-const ACTIONS = [scanTicket, undoCheckIn, markVoyage];
+const ACTIONS = [scanTicket, undoCheckIn, markVoyage, sellKeptPlaces];
 type Queued = Pending<(typeof ACTIONS)[number]>;
 
 // Each ticket is a row of its own, so that a scan writes one row and not a thousand.
@@ -52,9 +53,29 @@ async function fetchChanges(context: FetchContext<PassengerList | null, string>)
 }
 
 /** Stands in for a ticket that was sold after the download, until the list has it. */
-export function ticketFromClaim({ code, from, to, placeId, fareType }: TicketClaim): ListedTicket {
+export function ticketFromClaim({ code, from, to, placeId, fareType }: Omit<TicketClaim, 'keyId'>): ListedTicket {
   const unknown = { usedAt: null, fullName: null, age: null, lapOf: null, part: -1 };
   return { ...unknown, id: code, bookingId: code, code, status: 'valid', from, to, placeId, fareType };
+}
+
+function ticketsSold(sale: KeptSale, usedAt: string): ListedTicket[] {
+  return sale.tickets.flatMap((ticket) =>
+    [ticket, ticket.lapChild].flatMap((person) => {
+      if (!person) return [];
+      const terms = person === ticket ? ticket : { placeId: null, fareType: 'child' as const };
+      const fullName = person.document?.fullName ?? person.fullName ?? null;
+      const lapOf = person === ticket ? null : ticket.code;
+      return [
+        {
+          ...ticketFromClaim({ ...sale, ...terms, code: person.code }),
+          fullName,
+          lapOf,
+          usedAt,
+          status: 'used' as const,
+        },
+      ];
+    }),
+  );
 }
 
 function layOver(saved: PassengerList, pending: Queued[]): PassengerList {
@@ -70,7 +91,7 @@ function layOver(saved: PassengerList, pending: Queued[]): PassengerList {
     const shown = tickets.get(code);
     if (!shown) return;
     const owner = seatOwner(shown);
-    const adult = shown.lapOf === null ? shown : saved.tickets.find(({ id }) => id === owner);
+    const adult = shown.lapOf === null ? shown : [...tickets.values()].find(({ id }) => id === owner);
     for (const member of [adult, ...lapChildren.filter(({ lapOf }) => lapOf === owner)]) {
       const ticket = member && tickets.get(member.code);
       if (!ticket) continue;
@@ -82,6 +103,13 @@ function layOver(saved: PassengerList, pending: Queued[]): PassengerList {
   for (const item of pending.filter(({ payload }) => payload.tripId === trip.id)) {
     if (item.action === 'ticket.scan' && item.payload.admitted) setBoarded(item.payload.code, item.createdAt);
     if (item.action === 'ticket.undoCheckIn') setBoarded(item.payload.code, null);
+    if (item.action === 'ticket.sellAboard') {
+      const sold = ticketsSold(item.payload, timeAt(item.payload.from, item.createdAt)).filter(
+        ({ code }) => !tickets.has(code),
+      );
+      for (const ticket of sold) tickets.set(ticket.code, ticket);
+      lapChildren.push(...sold.filter(({ lapOf }) => lapOf !== null));
+    }
     if (item.action === 'voyage.mark') {
       trip = { ...trip, ...withMark(trip, item.payload, timeAt(item.payload.stop, item.createdAt)) };
     }

@@ -10,7 +10,7 @@ import {
 } from '@river-ferry/contract/office/keeps';
 import { saveLine } from '@river-ferry/contract/office/lines';
 import { deleteVoyage, getManifest, listOfficeVoyages } from '@river-ferry/contract/office/voyages';
-import { closeShift, findSales, listShifts } from '@river-ferry/contract/office/window';
+import { closeShift, findSales, listShifts, returnAtWindow, sellAtWindow } from '@river-ferry/contract/office/window';
 import {
   collectStock,
   handBackKeep,
@@ -19,10 +19,11 @@ import {
   sellKeptPlaces,
 } from '@river-ferry/contract/pier-sales';
 import { listPlaces } from '@river-ferry/contract/trips';
+import { sumOf } from '@river-ferry/domain/money';
 import { newTicketCode } from '@river-ferry/domain/ticket-code';
 import { addDays, SECOND } from '@river-ferry/domain/time';
 import { describe, expect, test } from 'vitest';
-import { alterTrip } from '../../testing/books.ts';
+import { alterTrip, balances } from '../../testing/books.ts';
 import {
   act,
   addOperatorOf,
@@ -36,6 +37,7 @@ import {
   vesselInput,
 } from '../../testing/index.ts';
 import { attentionItems } from '../attention/tables.ts';
+import { ledger } from '../payments/tables.ts';
 import { crew } from '../vessels/tables.ts';
 
 async function setUp() {
@@ -138,17 +140,19 @@ describe('kept places', () => {
 describe('a queued sale', () => {
   test('counts as boarded, joins the manifest, leaves the other legs kept, and is cash to hand in', async () => {
     const { operator, command, newCode, keep, stock, sell, manifest, conflicts } = await setUp();
-    await keep({ count: 1 });
+    await keep();
     const code = newCode();
-    await sell({ code, fullName: 'Village Traveller', lapChild: { code: newCode() } });
+    await sell({ code, fullName: 'Village Traveller', lapChild: { code: newCode(), roomOf: '1B' } });
     expect(await manifest()).toMatchObject([
       { fullName: 'Village Traveller', placeId: '1A', isAboard: true },
       { isAboard: true },
     ]);
     expect(await stock()).toMatchObject({ cash: 55_000, recentSales: [code] });
-    expect((await stock()).trips[0].places.map(({ from, to }) => [from, to]).sort()).toEqual([
-      [0, 1],
-      [2, 3],
+    expect((await stock()).trips[0].places.map(({ placeId, from, to }) => `${placeId} ${from}-${to}`).sort()).toEqual([
+      '1A 0-1',
+      '1A 2-3',
+      '1B 0-1',
+      '1B 2-3',
     ]);
     await expect(sell({ code })).rejects.toMatchObject({ code: 'id_taken' });
     expect(await conflicts()).toEqual([]);
@@ -218,4 +222,21 @@ test('with a network the crew sells any free place, also under way, until the ri
   expect((await sell(2)).tickets).toMatchObject([{ placeId: '1D', status: 'used' }]);
   await expect(sell(2)).rejects.toMatchObject({ code: 'too_few_places' });
   expect((await stock()).cash).toBe(110_000);
+});
+
+test("on a sold-out voyage, the shift's, the crew's and the provider's totals add up to the ledger", async () => {
+  const { world, voyage, operator, passenger, command, keep, sell, free } = await setUp();
+  const { id: voyageId, from, to } = voyage;
+  const atWindow = (tender) =>
+    command(sellAtWindow, {}, { voyageId, from, to, tender, travellers: [{ fareType: 'adult' }] });
+  await keep({ count: 1 });
+  await command(returnAtWindow, (await atWindow('cash')).tickets[0], { refund: 148_500 });
+  await Promise.all([atWindow('cash'), atWindow('terminal'), buy(world, passenger, voyage), sell()]);
+  expect(await free()).toBe(0);
+
+  const { items } = await operator.api(listShifts, { query: {} });
+  const parts = [(await balances(world)).bank, ...items.flatMap(({ cash, terminal }) => [cash.net, terminal.net])];
+  const rows = await world.app.read(async ({ db }) => db.select().from(ledger));
+  expect(parts).toEqual([165_000, 55_000, 0, 181_500, 165_000]);
+  expect(sumOf(rows, ({ amount }) => amount)).toBe(sumOf(parts, Number));
 });

@@ -7,13 +7,12 @@ import {
   sellFreePlaces,
   sellKeptPlaces,
 } from '@river-ferry/contract/pier-sales';
-import { commonRefusals } from '@river-ferry/contract/refusal';
 import { SECOND } from '@river-ferry/domain/time';
 import type { Feature } from '../../infra/feature.ts';
 import { handle, handleAction, handleCommand, handleRead, handleWrite } from '../../infra/handlers.ts';
 import { once } from '../../infra/once.ts';
 import { audit } from '../audit/index.ts';
-import { readTrip } from '../trips/index.ts';
+import { readOwnVoyage } from '../voyages/index.ts';
 import { readOffers, sellFree } from './aboard.ts';
 import { handBack, keepPlaces, readCrew, readVoyageKeeps, recall } from './keeps.ts';
 import { addLineKeep, applyLineKeeps, endLineKeep, readLineKeeps } from './line-keeps.ts';
@@ -45,8 +44,7 @@ const atTheWindow = [
 
 const keepingPlaces = [
   handleRead(keepRoutes.listVoyageKeeps, async (scope, { caller, params }) => {
-    const { trip } = await readTrip(scope, params.id);
-    if (trip.carrierId !== caller.staff.carrierId) throw commonRefusals.not_found({ what: 'trip' });
+    const trip = await readOwnVoyage(scope, caller.staff.carrierId, params.id);
     return {
       stops: trip.stops,
       crew: await readCrew(scope, trip.vesselId),

@@ -9,7 +9,7 @@ import type { Scope, Tx } from '../../infra/scope.ts';
 import { users } from '../accounts/tables.ts';
 import { audit } from '../audit/index.ts';
 import { lockPlaces } from '../bookings/index.ts';
-import { type LineRecord, lines } from '../lines/tables.ts';
+import { readOwnLine } from '../lines/index.ts';
 import { piers } from '../piers/tables.ts';
 import { trips } from '../trips/tables.ts';
 import { readSeating } from '../vessels/index.ts';
@@ -27,15 +27,6 @@ function isComingVoyage({ now }: Scope): SQL | undefined {
 }
 
 const isItsKeep = and(eq(keeps.lineKeepId, lineKeeps.id), eq(keeps.tripId, trips.id));
-
-async function readOwnLine({ db }: Scope, carrierId: string, id: string): Promise<LineRecord> {
-  const [line] = await db
-    .select()
-    .from(lines)
-    .where(and(eq(lines.id, id), eq(lines.carrierId, carrierId)));
-  if (!line) throw commonRefusals.not_found({ what: 'line' });
-  return line;
-}
 
 export async function readLineKeeps(
   scope: Scope,

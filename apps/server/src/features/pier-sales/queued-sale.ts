@@ -1,4 +1,4 @@
-import type { KeptSale, sellKeptPlaces } from '@river-ferry/contract/pier-sales';
+import { type KeptSale, placesUsedBy, type sellKeptPlaces } from '@river-ferry/contract/pier-sales';
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { fareFor } from '@river-ferry/domain/fares';
 import type { Place } from '@river-ferry/domain/layout';
@@ -39,7 +39,7 @@ function peopleOf(sale: KeptSale): { code: string; fare: number }[] {
 
 /** Frees the sold leg of each place. Its other legs stay kept. */
 async function unkeep(tx: Tx, own: readonly KeepRow[], sale: KeptSale): Promise<void> {
-  const placeIds = sale.tickets.map(({ placeId }) => placeId);
+  const placeIds = placesUsedBy(sale);
   const lifted = await tx.db
     .delete(placeClaims)
     .where(and(unsoldOf(own), inArray(placeClaims.placeId, placeIds)))

@@ -4,6 +4,7 @@ import { ListDownloads } from '../../../features/boarding/index.ts';
 import { Duty } from '../../../features/captain/index.ts';
 import { OfferOutcomes } from '../../../features/captain-orders/index.ts';
 import { Notices } from '../../../features/notifications/index.ts';
+import { StockKeeper } from '../../../features/selling/index.ts';
 
 // A screen opened by a link still has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -16,6 +17,7 @@ export default function SignedIn(): ReactElement {
       <ListDownloads />
       <Duty />
       <OfferOutcomes />
+      <StockKeeper />
       <Notices app="captain" />
     </>
   );

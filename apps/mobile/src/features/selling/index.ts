@@ -1,0 +1,1 @@
+export { SellRow, StockKeeper } from './stock.tsx';

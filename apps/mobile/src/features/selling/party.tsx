@@ -1,0 +1,107 @@
+import type { DocumentDetails } from '@river-ferry/contract/documents';
+import type { PierTraveller } from '@river-ferry/contract/pier-sales';
+import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
+import { FARE_TYPES, type FareType, type Party, partySize } from '@river-ferry/domain/fares';
+import type { CalendarDate } from '@river-ferry/domain/time';
+import type { ReactElement } from 'react';
+import { Button, Card, Sheet, Stepper, Text, TextField } from '../../ui/index.ts';
+import { DocumentFields, useDocumentForm } from '../documents/index.ts';
+import { useTexts } from './texts.ts';
+
+export interface Riders extends Party {
+  lap: number;
+  name: string;
+}
+
+export const ONE_ADULT: Riders = { adult: 1, child: 0, concession: 0, lap: 0, name: '' };
+
+/** In the order in which their documents are asked for. */
+export function peopleIn(riders: Riders): (FareType | 'lap')[] {
+  return [...FARE_TYPES, 'lap' as const].flatMap((kind) => Array(riders[kind]).fill(kind));
+}
+
+export function travellersOf(riders: Riders, documents: readonly DocumentDetails[]): PierTraveller[] {
+  const fullName = riders.name.replace(/\s+/g, ' ').trim() || undefined;
+  const people = peopleIn(riders).map((kind, index) => ({ kind, document: documents[index] }));
+  const laps = people.filter(({ kind }) => kind === 'lap').map(({ document }) => ({ document }));
+  return people.flatMap(({ kind, document }, index) => {
+    if (kind === 'lap') return [];
+    const lapChild = kind === 'child' ? undefined : laps.shift();
+    return [{ fareType: kind, document, lapChild, fullName: index === 0 ? fullName : undefined }];
+  });
+}
+
+interface PartyCardProps {
+  riders: Riders;
+  asksName: boolean;
+  onChange(riders: Riders): void;
+}
+
+export function PartyCard({ riders, asksName, onChange }: PartyCardProps): ReactElement {
+  const t = useTexts();
+  const size = partySize(riders);
+  const change = (next: Riders): void => onChange({ ...next, lap: Math.min(next.lap, next.adult + next.concession) });
+  return (
+    <Card>
+      {FARE_TYPES.map((type) => (
+        <Stepper
+          key={type}
+          label={t(type)}
+          value={riders[type]}
+          min={size === 1 ? riders[type] : 0}
+          max={riders[type] + MAX_TRAVELLERS - size}
+          onChange={(count) => change({ ...riders, [type]: count })}
+        />
+      ))}
+      <Stepper
+        label={t('lap')}
+        hint={t('lapHint')}
+        value={riders.lap}
+        max={riders.adult + riders.concession}
+        onChange={(lap) => change({ ...riders, lap })}
+      />
+      {asksName && (
+        <TextField
+          label={t('name')}
+          value={riders.name}
+          onChangeText={(name) => change({ ...riders, name })}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          maxLength={150}
+        />
+      )}
+    </Card>
+  );
+}
+
+interface DocumentSheetProps {
+  riders: Riders;
+  /** From 0. */
+  position: number;
+  initial: DocumentDetails | undefined;
+  today: CalendarDate;
+  onDone(document: DocumentDetails): void;
+  onClose(): void;
+}
+
+export function DocumentSheet({ riders, position, initial, today, onDone, onClose }: DocumentSheetProps): ReactElement {
+  const t = useTexts();
+  const people = peopleIn(riders);
+  const kind = people[position] ?? 'adult';
+  const type = kind === 'adult' ? 'passport' : kind === 'concession' ? 'other' : 'birth_cert';
+  const form = useDocumentForm({ today, initial: initial ?? { type }, needsSexAndCitizenship: true });
+  return (
+    <Sheet
+      visible
+      title={t('document', { position: position + 1, count: people.length })}
+      onClose={onClose}
+      footer={
+        <Button label={t(position + 1 < people.length ? 'nextDocument' : 'sell')} onPress={form.handleSubmit(onDone)} />
+      }
+    >
+      <Text color="quiet">{`${t(kind)}. ${t('documentWhy')}`}</Text>
+      <DocumentFields form={form} types={kind === 'concession' ? ['other'] : undefined} />
+    </Sheet>
+  );
+}
