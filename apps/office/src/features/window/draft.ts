@@ -1,0 +1,77 @@
+import { DocumentDetails } from '@river-ferry/contract/documents';
+import type { LegOffer, PierPerson, PierTraveller } from '@river-ferry/contract/pier-sales';
+import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
+import { type DocumentType, normalizeDocumentNumber } from '@river-ferry/domain/documents';
+import { FARE_TYPES, partyPrice, partySize } from '@river-ferry/domain/fares';
+import type { Place } from '@river-ferry/domain/layout';
+import { type Kopecks, sumOf } from '@river-ferry/domain/money';
+
+export const KINDS = [...FARE_TYPES, 'lap'] as const;
+export type Kind = (typeof KINDS)[number];
+
+export interface Details {
+  place: Place | null;
+  fullName: string;
+  type: DocumentType;
+  number: string;
+  birthDate: string;
+  sex: string;
+  citizenship: string;
+}
+
+/** The travellers of a sale as the cashier is typing them. */
+export interface Draft {
+  counts: Record<Kind, number>;
+  /** By a person's `key`, so that changing a count moves nobody's details to someone else. */
+  details: Record<string, Partial<Details>>;
+}
+
+export interface DraftPerson extends Details {
+  key: string;
+  kind: Kind;
+}
+
+export const ONE_ADULT: Draft = { counts: { adult: 1, child: 0, concession: 0, lap: 0 }, details: {} };
+const USUAL_DOCUMENT = { adult: 'passport', child: 'birth_cert', concession: 'other', lap: 'birth_cert' } as const;
+const BLANK = { place: null, fullName: '', number: '', birthDate: '', sex: '', citizenship: '' };
+
+export function peopleOf({ counts, details }: Draft): DraftPerson[] {
+  return KINDS.flatMap((kind) =>
+    Array.from({ length: counts[kind] }, (_, index) => {
+      const key = `${kind}-${index}`;
+      return { ...BLANK, type: USUAL_DOCUMENT[kind], ...details[key], key, kind };
+    }),
+  );
+}
+
+export function partyProblem({ counts }: Draft): 'nobody' | 'tooMany' | 'tooManyLaps' | null {
+  if (partySize(counts) === 0) return 'nobody';
+  if (partySize(counts) > MAX_TRAVELLERS) return 'tooMany';
+  return counts.lap > counts.adult + counts.concession ? 'tooManyLaps' : null;
+}
+
+/** The fields of a person's document that are missing or can't be right. */
+export function faultsOf(person: Details): Set<PropertyKey> {
+  const faults = new Set(DocumentDetails.safeParse(person).error?.issues.flatMap(({ path }) => path));
+  return normalizeDocumentNumber(person.type, person.number) === null ? faults.add('number') : faults;
+}
+
+/** Those with no chosen place get the cheapest that are left. */
+export function totalOf(draft: Draft, offer: LegOffer): Kopecks {
+  const chosen = peopleOf(draft).flatMap(({ place }) => place?.supplement ?? []);
+  const cheapest = [...offer.supplements];
+  for (const supplement of chosen) if (cheapest.includes(supplement)) cheapest.splice(cheapest.indexOf(supplement), 1);
+  return partyPrice(offer, draft.counts) + sumOf([...chosen, ...cheapest].slice(0, partySize(draft.counts)), Number);
+}
+
+export function travellersOf(draft: Draft, withDocuments: boolean): PierTraveller[] {
+  const identify = (person: Details): PierPerson =>
+    withDocuments ? { document: DocumentDetails.parse(person) } : { fullName: person.fullName.trim() || undefined };
+  const people = peopleOf(draft);
+  const laps = people.filter(({ kind }) => kind === 'lap').map(identify);
+  return people.flatMap((person) => {
+    if (person.kind === 'lap') return [];
+    const lapChild = person.kind === 'child' ? undefined : laps.shift();
+    return [{ ...identify(person), fareType: person.kind, placeId: person.place?.placeId, lapChild }];
+  });
+}

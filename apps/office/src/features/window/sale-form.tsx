@@ -1,0 +1,134 @@
+import { Checkbox, FormControlLabel, Stack } from '@mui/material';
+import { type Departure, sellAtWindow } from '@river-ferry/contract/office/window';
+import { saleRefusals } from '@river-ferry/contract/pier-sales';
+import { isRefusal } from '@river-ferry/contract/refusal';
+import type { CarrierTerms } from '@river-ferry/contract/trips';
+import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
+import { type ReactNode, type SubmitEvent, useEffect, useRef, useState } from 'react';
+import { useCommand } from '../../kit/index.ts';
+import { faultsOf, ONE_ADULT, partyProblem, peopleOf, totalOf, travellersOf } from './draft.ts';
+import { JourneyChoice, keyOf } from './journey-choice.tsx';
+import { usePrint } from './printer.tsx';
+import { TicketSlips } from './slips.tsx';
+import { type Sold, SoldDialog } from './sold-dialog.tsx';
+import { useTexts } from './texts.ts';
+import { changeFor, type Payment, Till } from './till.tsx';
+import { PartyCounts, TravellerDetails } from './travellers.tsx';
+
+const EXACT_CASH: Payment = { tender: 'cash', received: null };
+
+interface SaleFormProps {
+  pierId: string;
+  carrier: CarrierTerms;
+  departures: Departure[];
+  onLater: (() => void) | undefined;
+}
+
+export function SaleForm({ pierId, carrier, departures, onLater }: SaleFormProps): ReactNode {
+  const t = useTexts();
+  const print = usePrint();
+  const sell = useCommand(sellAtWindow);
+  // When the chosen departure leaves, nothing takes its place: Enter must not sell the next one unasked.
+  const [departureKey, setDeparture] = useState(departures[0] && keyOf(departures[0]));
+  const [destinationId, setDestination] = useState<string>();
+  const [draft, setDraft] = useState(ONE_ADULT);
+  const [payment, setPayment] = useState(EXACT_CASH);
+  const [wantsDetails, setWantsDetails] = useState(false);
+  const [wasTried, setTried] = useState(false);
+  const [sold, setSold] = useState<Sold | null>();
+  const cashField = useRef<HTMLInputElement>(null);
+  const isSending = useRef(false);
+  useEffect(() => void (sold === null && cashField.current?.focus()), [sold]);
+
+  const departure = departures.find((each) => keyOf(each) === departureKey);
+  const stops = departure?.destinations ?? [];
+  const destination = stops.find((each) => each.pierId === destinationId) ?? stops.at(-1);
+  const ride = departure &&
+    destination && { voyageId: departure.voyageId, from: pierId, to: destination.pierId, fromStop: departure.fromStop };
+  const needsDocuments = carrier.needsSexAndCitizenship;
+  const problem = partyProblem(draft);
+  const obstacle = ride ? problem && t(problem, { max: MAX_TRAVELLERS }) : t('chooseDeparture');
+
+  // What was last sent: a price that the server corrected, or one that got no answer, holds for that very sale.
+  const content = JSON.stringify([ride, draft, payment.tender]);
+  const [sent, setSent] = useState<string>();
+  const failure = sent === content ? sell.error : null;
+  const corrected = isRefusal(failure, 'price_changed') && saleRefusals.price_changed.facts.parse(failure.facts).total;
+  const unanswered = failure && !isRefusal(failure) ? sell.variables?.body.total : undefined;
+  const total = corrected || (unanswered ?? (destination ? totalOf(draft, destination) : 0));
+
+  function submit(event: SubmitEvent<HTMLFormElement>): void {
+    event.preventDefault();
+    if (!ride || obstacle || sold || isSending.current) return;
+    const change = changeFor(payment, total);
+    const hasFaults = needsDocuments && peopleOf(draft).some((person) => faultsOf(person).size > 0);
+    setTried(true);
+    if (hasFaults || !((change ?? 0) >= 0)) {
+      const form = event.currentTarget;
+      requestAnimationFrame(() =>
+        form.querySelector<HTMLElement>('input[aria-invalid="true"], select[aria-invalid="true"]')?.focus(),
+      );
+      return;
+    }
+    isSending.current = true;
+    setSent(content);
+    sell.mutate(
+      { body: { ...ride, travellers: travellersOf(draft, needsDocuments), tender: payment.tender, total } },
+      {
+        onSuccess(sale) {
+          setSold({ sale, change });
+          setDraft(ONE_ADULT);
+          setPayment(EXACT_CASH);
+          setTried(false);
+          print(<TicketSlips sale={sale} />);
+        },
+        onSettled() {
+          isSending.current = false;
+        },
+      },
+    );
+  }
+
+  function showDetails(isShown: boolean): void {
+    setWantsDetails(isShown);
+    if (!isShown) setDraft({ ...draft, details: {} });
+  }
+
+  return (
+    // A held Enter would otherwise sell, dismiss and sell again.
+    <Stack onKeyDownCapture={(event) => event.key === 'Enter' && event.repeat && event.preventDefault()}>
+      <Stack component="form" noValidate onSubmit={submit} gap={2}>
+        <JourneyChoice
+          departures={departures}
+          departure={departure}
+          destination={destination}
+          onDeparture={setDeparture}
+          onDestination={setDestination}
+          onLater={onLater}
+        />
+        <PartyCounts draft={draft} carrier={carrier} onChange={setDraft} />
+        {!needsDocuments && (
+          <FormControlLabel
+            label={t('details')}
+            control={<Checkbox checked={wantsDetails} onChange={(_, checked) => showDetails(checked)} />}
+            sx={{ my: -1, alignSelf: 'flex-start' }}
+          />
+        )}
+        {ride && (wantsDetails || needsDocuments) && (
+          <TravellerDetails draft={draft} carrier={carrier} ride={ride} showsFaults={wasTried} onChange={setDraft} />
+        )}
+        <Till
+          payment={payment}
+          total={total}
+          obstacle={obstacle}
+          wasTried={wasTried}
+          isSelling={sell.isPending}
+          error={failure}
+          cashRef={cashField}
+          onChange={setPayment}
+        />
+      </Stack>
+      {sold && <SoldDialog {...sold} onClose={() => setSold(null)} />}
+    </Stack>
+  );
+}

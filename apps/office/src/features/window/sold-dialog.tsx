@@ -1,0 +1,67 @@
+import { Box, Button, Dialog, DialogActions, DialogContent, DialogTitle, Stack, Typography } from '@mui/material';
+import type { Sale } from '@river-ferry/contract/office/window';
+import type { Kopecks } from '@river-ferry/domain/money';
+import { type ReactNode, useId } from 'react';
+import { useFormat } from '../../kit/index.ts';
+import { usePrint } from './printer.tsx';
+import { TicketSlips, usePlaceText } from './slips.tsx';
+import { useTexts } from './texts.ts';
+
+export function Amount({ label, amount }: { label: string; amount: Kopecks }): ReactNode {
+  return (
+    <Box role="group" aria-label={label}>
+      <Typography variant="body2" color="text.secondary">
+        {label}
+      </Typography>
+      <Typography fontSize="1.75rem" fontWeight={700} lineHeight={1.15} whiteSpace="nowrap">
+        {useFormat().money(amount)}
+      </Typography>
+    </Box>
+  );
+}
+
+export interface Sold {
+  sale: Sale;
+  change: Kopecks | null;
+}
+
+/** It stands between one sale and the next, so that a second click or Enter can't sell again. */
+export function SoldDialog({ sale, change, onClose }: Sold & { onClose(): void }): ReactNode {
+  const t = useTexts();
+  const format = useFormat();
+  const print = usePrint();
+  const placeText = usePlaceText();
+  const titleId = useId();
+  const { from, to } = sale.trip;
+  return (
+    <Dialog
+      open
+      fullWidth
+      maxWidth="xs"
+      transitionDuration={0}
+      disableRestoreFocus
+      aria-labelledby={titleId}
+      onClose={(_, reason) => reason === 'escapeKeyDown' && onClose()}
+    >
+      <DialogTitle id={titleId}>{t('sold')}</DialogTitle>
+      <DialogContent>
+        <Stack gap={2}>
+          <Stack direction="row" gap={4} flexWrap="wrap">
+            <Amount label={t(sale.tender === 'cash' ? 'takeCash' : 'takeTerminal')} amount={sale.total} />
+            {change !== null && <Amount label={t('change')} amount={change} />}
+          </Stack>
+          <div>
+            <Typography fontWeight={600}>{`${format.name(to)} · ${format.dateTime(from.departAt)}`}</Typography>
+            <Typography color="text.secondary">{`${t('seat')}: ${sale.tickets.map(placeText).join('; ')}`}</Typography>
+          </div>
+        </Stack>
+      </DialogContent>
+      <DialogActions>
+        <Button onClick={() => print(<TicketSlips sale={sale} />)}>{t('reprint')}</Button>
+        <Button variant="contained" autoFocus onClick={onClose}>
+          {t('nextSale')}
+        </Button>
+      </DialogActions>
+    </Dialog>
+  );
+}

@@ -1,0 +1,180 @@
+import { Autocomplete, Box, Stack, TextField, type TextFieldProps, Typography } from '@mui/material';
+import { SEXES } from '@river-ferry/contract/documents';
+import { type CarrierTerms, getVoyage, listPlaces } from '@river-ferry/contract/trips';
+import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
+import { DOCUMENT_TYPES } from '@river-ferry/domain/documents';
+import { type Place, placesOf } from '@river-ferry/domain/layout';
+import { asLatin, compact } from '@river-ferry/domain/look-alikes';
+import type { ReactNode } from 'react';
+import { FormRow, useFormat, useKitTexts, useRead } from '../../kit/index.ts';
+import { type Details, type Draft, type DraftPerson, faultsOf, KINDS, type Kind, peopleOf } from './draft.ts';
+import { useTexts } from './texts.ts';
+
+interface DraftProps {
+  draft: Draft;
+  carrier: CarrierTerms;
+  onChange(draft: Draft): void;
+}
+
+function useKindText(): (kind: Kind) => string {
+  const [t, kit] = [useTexts(), useKitTexts()];
+  return (kind) => (kind === 'lap' ? t('lap') : kit(kind));
+}
+
+export function PartyCounts({ draft, carrier, onChange }: DraftProps): ReactNode {
+  const t = useTexts();
+  const kindText = useKindText();
+  const format = useFormat();
+  const { counts } = draft;
+  const reminders = [
+    counts.child > 0 && t('checkChild', { age: carrier.childUnderAge }),
+    counts.lap > 0 && t('checkLap', { age: carrier.lapChildMaxAge }),
+    counts.concession > 0 && format.name({ name: carrier.concessionText, nameEn: carrier.concessionTextEn }),
+  ].filter(Boolean);
+  function setCount(kind: Kind, typed: string): void {
+    const count = Math.min(MAX_TRAVELLERS, Math.max(0, Math.trunc(Number(typed)) || 0));
+    onChange({ ...draft, counts: { ...counts, [kind]: count } });
+  }
+  return (
+    <Stack gap={1}>
+      <FormRow min={100}>
+        {KINDS.map((kind) => (
+          <TextField
+            key={kind}
+            type="number"
+            label={kindText(kind)}
+            value={String(counts[kind])}
+            onChange={({ target }) => setCount(kind, target.value)}
+            onFocus={({ target }) => target.select()}
+          />
+        ))}
+      </FormRow>
+      {reminders.length > 0 && (
+        <Typography variant="body2" color="text.secondary">
+          {reminders.join(' ')}
+        </Typography>
+      )}
+    </Stack>
+  );
+}
+
+export interface Ride {
+  voyageId: string;
+  from: string;
+  to: string;
+  fromStop: number;
+}
+
+function useFreePlaces({ voyageId: id, ...query }: Ride): Place[] {
+  const request = { params: { id }, query };
+  const voyage = useRead(getVoyage, request).data;
+  const states = useRead(listPlaces, request).data?.items ?? [];
+  const free = new Set(states.filter(({ state }) => state === 'free').map(({ placeId }) => placeId));
+  return voyage ? placesOf(voyage.layout).filter(({ placeId }) => free.has(placeId)) : [];
+}
+
+interface PersonProps {
+  person: DraftPerson;
+  places: Place[];
+  needsDocument: boolean;
+  showsFaults: boolean;
+  onChange(details: Partial<Details>): void;
+}
+
+function PersonFields({ person, places, needsDocument, showsFaults, onChange }: PersonProps): ReactNode {
+  const t = useTexts();
+  const kit = useKitTexts();
+  const format = useFormat();
+  const faults = showsFaults && needsDocument ? faultsOf(person) : new Set();
+  const shape = person.type === 'other' ? undefined : t(`${person.type}Shape`);
+  const field = (
+    name: Exclude<keyof Details, 'place'>,
+    why = kit(person[name] ? 'invalid' : 'required'),
+  ): TextFieldProps => ({
+    value: person[name],
+    onChange: ({ target }) => onChange({ [name]: target.value }),
+    error: faults.has(name),
+    helperText: faults.has(name) && why,
+    required: needsDocument,
+    autoComplete: 'off',
+  });
+  const native = { select: true, slotProps: { select: { native: true } } };
+  return (
+    <FormRow min={170}>
+      <TextField {...field('fullName')} label={t('fullName')} slotProps={{ htmlInput: { maxLength: 150 } }} />
+      {needsDocument && (
+        <>
+          <TextField {...field('type')} {...native} label={t('documentType')}>
+            {DOCUMENT_TYPES.map((type) => (
+              <option key={type} value={type}>
+                {t(type)}
+              </option>
+            ))}
+          </TextField>
+          <TextField {...field('number', shape)} label={t('number')} />
+          <TextField {...field('birthDate')} type="date" label={t('birthDate')} />
+          <TextField {...field('sex')} {...native} label={t('sex')}>
+            <option />
+            {SEXES.map((sex) => (
+              <option key={sex} value={sex}>
+                {t(sex)}
+              </option>
+            ))}
+          </TextField>
+          <TextField {...field('citizenship')} label={t('citizenship')} />
+        </>
+      )}
+      {person.kind !== 'lap' && (
+        <Autocomplete
+          autoHighlight
+          autoSelect
+          options={person.place && !places.includes(person.place) ? [person.place, ...places] : places}
+          value={person.place}
+          onChange={(_, place) => onChange({ place })}
+          getOptionLabel={({ placeId, supplement }) =>
+            supplement ? `${placeId} (+${format.money(supplement)})` : placeId
+          }
+          filterOptions={(options, { inputValue }) =>
+            options.filter(({ placeId }) => signOf(placeId).startsWith(signOf(inputValue)))
+          }
+          renderInput={(input) => <TextField {...input} label={t('seat')} placeholder={t('anySeat')} />}
+        />
+      )}
+    </FormRow>
+  );
+}
+
+/** A place as it is typed on either keyboard. */
+function signOf(text: string): string {
+  return asLatin(compact(text));
+}
+
+export function TravellerDetails({
+  draft,
+  carrier,
+  onChange,
+  ride,
+  showsFaults,
+}: DraftProps & { ride: Ride; showsFaults: boolean }): ReactNode {
+  const t = useTexts();
+  const kindText = useKindText();
+  const people = peopleOf(draft);
+  const places = useFreePlaces(ride).filter(({ placeId }) => !people.some(({ place }) => place?.placeId === placeId));
+  return people.map((person, index) => (
+    <Box key={person.key} component="fieldset" m={0} p={0} border={0} minWidth={0}>
+      <Typography component="legend" variant="body2" fontWeight={600} p={0} mb={1.5}>
+        {t('traveller', { position: index + 1, kind: kindText(person.kind).toLowerCase() })}
+      </Typography>
+      <PersonFields
+        person={person}
+        places={places}
+        needsDocument={carrier.needsSexAndCitizenship}
+        showsFaults={showsFaults}
+        onChange={(details) => {
+          const changed = { ...draft.details[person.key], ...details };
+          onChange({ ...draft, details: { ...draft.details, [person.key]: changed } });
+        }}
+      />
+    </Box>
+  ));
+}

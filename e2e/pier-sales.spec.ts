@@ -1,0 +1,195 @@
+import { randomUUID } from 'node:crypto';
+import { scanTicket } from '@river-ferry/contract/boarding';
+import { cancelVoyage } from '@river-ferry/contract/office/disruptions';
+import { addCrew, saveVessel } from '@river-ferry/contract/office/vessels';
+import { addVoyage, getManifest } from '@river-ferry/contract/office/voyages';
+import { listShifts } from '@river-ferry/contract/office/window';
+import { listPiers } from '@river-ferry/contract/piers';
+import { saloonLayout } from '@river-ferry/domain/layout';
+import { signInToOffice } from './support/office.ts';
+import { signInOnScreen } from './support/screens.ts';
+import { adultTraveller, expect, expectAccessible, readQr, signIn, test } from './support/test.ts';
+
+const DATE = '2027-06-01';
+const STOPS = ['Makaryevo', 'Kozmodemyansk', 'Cheboksary'];
+
+/** Six seats over three stops at 06:40, at 500 ₽ a leg, with a cashier at the first. */
+async function setScene(demo, open) {
+  const operator = await signIn(demo, demo.accounts.operator);
+  const vessel = { id: randomUUID() };
+  const body = { name: 'Test Launch', regNumber: '', capacity: 6, layout: saloonLayout(6, 2) };
+  await operator.api(saveVessel, { params: vessel, body });
+  await operator.api(addCrew, { params: vessel, body: { phone: demo.accounts.crew } });
+  const { items: piers } = await operator.api(listPiers);
+  const calls = STOPS.map((name, index) => {
+    const time = `0${6 + index}:40`;
+    return { pierId: piers.find(({ nameEn }) => nameEn === name).id, arrive: time, depart: time };
+  });
+  const fare = (from, to) => ({ from, to, adult: 50_000 * (to - from), child: 25_000, concession: 25_000 });
+  const tariff = { fares: [fare(0, 1), fare(1, 2), fare(0, 2)], returnRule: [{ hoursBefore: 0, refundPct: 50 }] };
+  const voyage = await operator.api(addVoyage, {
+    body: { clientId: randomUUID(), date: DATE, vesselId: vessel.id, calls, ...tariff },
+  });
+
+  const { page } = await open('office');
+  // The browser's print dialog would stop the page.
+  await page.evaluate(() => Object.assign(window, { printed: 0, print: () => window.printed++ }));
+  await signInToOffice(page, demo, demo.accounts.cashier);
+  await page.getByRole('link', { name: 'Ticket window' }).click();
+  await page.getByRole('combobox', { name: 'Pier' }).selectOption({ label: STOPS[0] });
+  await expect(page.getByRole('radio', { name: /06:40.*Test Launch/ })).toBeFocused();
+  const sold = page.getByRole('dialog', { name: 'Sold' });
+  const nextSale = async () => {
+    await expect(sold.getByRole('button', { name: 'Next sale' })).toBeFocused();
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('textbox', { name: 'Cash received' })).toBeFocused();
+  };
+  return { operator, voyage, page, sold, nextSale };
+}
+
+test('A cashier, an online passenger and an offline crew phone sell out one multi-stop voyage between them', async ({
+  demo,
+  open,
+}) => {
+  const { operator, voyage, page, sold, nextSale } = await setScene(demo, open);
+  const passenger = await signIn(demo);
+  const crew = await open('captain');
+
+  await test.step('the operator keeps two places for the crew, whose phone then loses its network', async () => {
+    const { page: desk } = await open('office');
+    await signInToOffice(desk, demo, demo.accounts.operator);
+    await desk.goto(`/voyages/${voyage.id}`);
+    await desk.getByRole('button', { name: 'Keep places' }).click();
+    await desk.getByRole('textbox', { name: 'Which places' }).fill('3а, 3b');
+    await desk.getByRole('dialog').getByRole('button', { name: 'Keep places' }).click();
+    await expect(desk.getByRole('row', { name: /3A, 3B Not on the phone yet/ })).toBeVisible();
+    await desk.close();
+
+    await signInOnScreen(crew.page, demo, demo.accounts.crew);
+    await crew.page.goto(`/trip/${voyage.id}`);
+    await expect(crew.page.getByText('2 places kept for you')).toBeVisible();
+    await crew.goOffline();
+  });
+
+  await test.step('a place that went online a moment earlier is refused by name', async () => {
+    await page.getByRole('checkbox', { name: 'Names and seats' }).check();
+    await page.getByRole('combobox', { name: 'Seat' }).fill('1a');
+    await page.getByRole('option', { name: '1A' }).click();
+    await passenger.buy({
+      date: DATE,
+      from: STOPS[0],
+      to: STOPS[2],
+      travellers: [{ ...adultTraveller(), placeId: '1A' }],
+    });
+    await page.getByRole('button', { name: 'Sell for 1 000 ₽' }).click();
+    await expect(page.getByRole('alert')).toContainText(/Already taken: 1A.*Take no money/);
+    await page.getByRole('checkbox', { name: 'Names and seats' }).uncheck();
+  });
+
+  await test.step('the cashier sells by keyboard: with change, a repeat in two keystrokes, and on the terminal', async () => {
+    await page.getByRole('textbox', { name: 'Cash received' }).fill('5 000');
+    await page.keyboard.press('Enter');
+    await expect(sold.getByRole('group', { name: 'Change' })).toContainText('4 000 ₽');
+    await nextSale();
+    await page.keyboard.press('Enter');
+    await nextSale();
+    await expectAccessible(page);
+
+    for (const key of ['Shift+Tab', 'ArrowRight', 'F2', 'Tab', 'ArrowUp', 'Enter']) await page.keyboard.press(key);
+    await expect(sold.getByRole('group', { name: 'Charge on the terminal' })).toContainText('500 ₽');
+    await nextSale();
+    await passenger.buy({ date: DATE, from: STOPS[1], to: STOPS[2] });
+  });
+
+  await test.step('the crew sells in three taps, and sells one seat again for its other leg', async () => {
+    const press = (name) => crew.page.getByRole('button', { name }).click();
+    const sellTo = async (stop, seat) => {
+      await crew.page.getByRole('radio', { name: stop }).click();
+      await press(/^Take .* in cash/);
+      await expect(crew.page.getByRole('dialog')).toContainText(seat);
+      await press('Done');
+    };
+    await press(/Sell aboard/);
+    await sellTo(STOPS[2], 'Seat 3A');
+    await sellTo(STOPS[1], 'Seat 3B');
+    await expect(crew.page.getByRole('button', { name: 'Too few places' })).toBeDisabled();
+    await press(/^From/);
+    await crew.page.getByRole('dialog').getByRole('radio', { name: STOPS[1] }).click();
+    await sellTo(STOPS[2], 'Seat 3B');
+    await expect(crew.page.getByText('Cash to hand in').locator('..')).toContainText('2 000 ₽');
+    await expectAccessible(crew.page);
+    await crew.goOnline();
+  });
+
+  const manifest = async () => (await operator.api(getManifest, { params: voyage })).items;
+  await expect.poll(manifest).toHaveLength(8);
+  const entries = await manifest();
+  for (const leg of [0, 1]) {
+    const seats = entries.filter(({ from, to }) => from <= leg && leg < to).map(({ placeId }) => placeId);
+    expect(seats.sort()).toEqual(['1A', '1B', '2A', '2B', '3A', '3B']);
+  }
+  expect(entries.filter(({ isAboard }) => isAboard)).toHaveLength(3);
+
+  await page.getByRole('button', { name: 'Close shift' }).click();
+  await page.getByRole('textbox', { name: 'Cash counted' }).fill('2000');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('It opens with your first sale.')).toBeVisible();
+  expect((await operator.api(listShifts, { query: {} })).items).toMatchObject([
+    { kind: 'aboard', closedAt: null, cash: { net: 200_000 }, terminal: { net: 0 } },
+    { kind: 'window', countedCash: 200_000, cash: { net: 200_000 }, terminal: { net: 50_000 } },
+  ]);
+});
+
+test('The printed ticket’s QR decodes on A4 and on an 80 mm roll, and boards; the window reprints, returns and pays out', async ({
+  demo,
+  open,
+}) => {
+  const { operator, voyage, page, sold, nextSale } = await setScene(demo, open);
+  async function readPrintout(widthMm) {
+    const viewport = page.viewportSize();
+    await page.emulateMedia({ media: 'print' });
+    await page.setViewportSize({ width: Math.round((widthMm / 25.4) * 96), height: 800 });
+    const overflow = await page.evaluate(() => document.documentElement.scrollWidth - window.innerWidth);
+    const qr = await readQr(page);
+    await expect(page.getByRole('main')).toBeHidden();
+    await page.emulateMedia({ media: 'screen' });
+    await page.setViewportSize(viewport);
+    expect(overflow).toBe(0);
+    return qr;
+  }
+  const printed = () => page.evaluate(() => window.printed);
+  const confirm = async (name) => {
+    await page.getByRole('button', { name }).click();
+    await page.getByRole('dialog').getByRole('button', { name }).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  };
+
+  await page.getByRole('button', { name: 'Sell for 1 000 ₽' }).dblclick();
+  await expect.poll(printed).toBe(1);
+  const qr = await readPrintout(186);
+  await sold.getByRole('button', { name: 'Next sale' }).click();
+
+  await page.getByRole('combobox', { name: 'Printer' }).selectOption('roll');
+  await page.keyboard.press('F4');
+  await page.keyboard.insertText(qr);
+  await page.getByRole('button', { name: 'Print again' }).click();
+  await expect.poll(printed).toBe(2);
+  expect(await readPrintout(72)).toBe(qr);
+  expect((await operator.api(getManifest, { params: voyage })).items).toHaveLength(1);
+  const crew = await signIn(demo, demo.accounts.crew);
+  expect((await crew.act(scanTicket, { tripId: voyage.id, code: qr, stop: 0 })).verdict).toBe('accepted');
+
+  await page.getByRole('checkbox', { name: 'Names and seats' }).check();
+  await page.getByRole('textbox', { name: 'Full name' }).fill('Пётр Пробный');
+  await page.keyboard.press('Enter');
+  await nextSale();
+  await page.getByRole('searchbox', { name: 'Code or name' }).fill('петр');
+  await expect(page.getByRole('listitem').filter({ hasText: 'Пётр Пробный' })).toBeVisible();
+  await confirm('Return for 500 ₽');
+
+  await operator.api(cancelVoyage, { params: voyage, body: { clientId: randomUUID(), reason: 'Fog' } });
+  await page.getByRole('searchbox', { name: 'Code or name' }).clear();
+  await page.getByRole('checkbox', { name: 'Only with money owed' }).check();
+  await confirm('Pay out 1 000 ₽');
+  await expect(page.getByRole('row', { name: 'Cash 2 000 ₽ 1 500 ₽ 500 ₽' })).toBeVisible();
+});
