@@ -1,11 +1,25 @@
+import './plural-rules.ts';
 import { type Format, formats } from '@river-ferry/domain/format';
-import { useLanguage } from './language.ts';
+import { textsIn } from '@river-ferry/texts/define-texts';
+import { errorTexts } from '@river-ferry/texts/error-text';
+import { languageSetting, useLanguage } from './language.ts';
 
 export { type Format, formats } from '@river-ferry/domain/format';
-export { defineTexts } from './define-texts.ts';
-export { defineRefusals, errorText, useErrorText } from './error-text.ts';
+export { defineRefusals } from '@river-ferry/texts/error-text';
 export { languageSetting, useLanguage } from './language.ts';
+
+export const defineTexts = textsIn(languageSetting);
 
 export function useFormat(): Format {
   return formats[useLanguage()];
+}
+
+/** Puts any failure into the user's language. */
+export function useErrorText(): (error: unknown) => string {
+  return errorTexts[useLanguage()];
+}
+
+/** The same, outside components. */
+export function errorText(error: unknown): string {
+  return errorTexts[languageSetting.get()](error);
 }
