@@ -26,7 +26,7 @@ export interface Person {
   goOnline(): Promise<void>;
   /** Waits until the app has saved itself, so that `page.reload()` restarts it with no network. */
   installed(): Promise<void>;
-  /** Uncaught errors and requests to outside hosts. Any that are left here fail the test. */
+  /** Uncaught errors, breaches of the CSP and requests to outside hosts. Any that are left here fail the test. */
   faults: string[];
   leave(): Promise<void>;
 }
@@ -61,6 +61,9 @@ export async function openPerson(
     if (/^(http|ws)s?:/.test(url) && !isLoopback(url)) faults.push(`The ${app} app called an outside host: ${url}`);
   };
   context.on('weberror', (fault) => faults.push(`The ${app} app threw ${fault.error().stack || fault.error()}`));
+  context.on('console', (message) => {
+    if (message.type() === 'error' && message.text().includes('Content Security Policy')) faults.push(message.text());
+  });
   context.on('request', (request) => noteIfOutside(request.url()));
   context.on('page', (opened) => opened.on('websocket', (socket) => noteIfOutside(socket.url())));
 

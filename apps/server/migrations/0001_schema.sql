@@ -518,7 +518,7 @@ CREATE TABLE "keys" (
 	"id" text PRIMARY KEY NOT NULL,
 	"purpose" text NOT NULL,
 	"wrapped" text NOT NULL,
-	"created_at" timestamptz NOT NULL
+	"used_from" timestamptz NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "quotas" (

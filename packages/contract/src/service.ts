@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { Time } from './fields.ts';
 import { route } from './route.ts';
 
-export const ServiceInfo = z.object({ mode: z.enum(['demo', 'serve']), now: Time, mapStyleUrl: z.string() });
+export const ServiceInfo = z.object({
+  mode: z.enum(['demo', 'serve']),
+  now: Time,
+  mapStyleUrl: z.string(),
+  takesCrashReports: z.boolean().optional(),
+});
 export type ServiceInfo = z.infer<typeof ServiceInfo>;
 
 export const getReady = route({

@@ -1,4 +1,5 @@
 import './feature-refusals.ts';
+import { reportCrash } from '@river-ferry/contract/crashes';
 import { type ErrorBoundaryProps, Stack } from 'expo-router';
 import { Fragment, type ReactElement, useEffect } from 'react';
 import { DataProvider, useSession } from '../data/index.ts';
@@ -50,7 +51,8 @@ export function AppRoot({ app }: { app: AppRole }): ReactElement {
   );
 }
 
-export function AppCrash({ app, retry }: ErrorBoundaryProps & { app: AppRole }): ReactElement {
+export function AppCrash({ app, error, retry }: ErrorBoundaryProps & { app: AppRole }): ReactElement {
+  useEffect(() => void reportCrash(fetch, serverUrl, app, error), [app, error]);
   return (
     <AppFrame app={app}>
       <StoppedScreen reason="crashed" onRetry={retry} />

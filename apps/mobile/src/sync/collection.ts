@@ -106,7 +106,7 @@ export class Collection<Data, Row, Params> {
 
   /** Saves a row that a direct request returned. */
   async save(row: Row): Promise<void> {
-    await this.#saved.merge({ since: this.#saved.beginFetch(), rows: [row] });
+    await this.#saved.merge({ since: this.#saved.beginFetch(), rows: [row], mayBeOld: true });
     this.changed.emit();
   }
 

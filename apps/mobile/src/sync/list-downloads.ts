@@ -50,7 +50,7 @@ export function downloadLists({ ports, link }: Phone, account: Account): Cancel 
       await list.loaded;
       if (own !== round) return;
       const { data } = list.view();
-      if (data && data.trip.version + sumOf(data.tally, Number) >= listVersion) continue;
+      if (data && data.trip.version + sumOf(data.tally, Number) === listVersion) continue;
       const release = list.hold();
       await list.resume();
       release();

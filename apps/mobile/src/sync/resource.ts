@@ -22,7 +22,7 @@ export interface FetchContext<Data, Params> extends Scope<Params> {
 interface Definition<Data, Row, Params, A extends Action> {
   /** Unique in the app: the saved rows are filed under it. */
   name: string;
-  /** Parses a saved row. A row with a numeric `version` is never replaced by one with a lower. */
+  /** Parses a saved row. A row with a numeric `version` takes a lower one only from a fetch that began after it was saved. */
   schema: z.ZodType<Row>;
   /** For rows whose version can start over. Then only the order of the requests decides. */
   ignoresVersions?: boolean;

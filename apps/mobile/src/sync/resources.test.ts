@@ -45,14 +45,21 @@ test('tickets are stored as soon as they are paid, with no screen open', async (
   expect({ status, updatedAt }).toEqual({ status: 'ready', updatedAt: world.clock.now() });
 });
 
-test('a lower version never replaces a saved row', async () => {
-  const { world, fleet, person, bookings } = await setUp();
+test('a lower version replaces a saved row only when the server itself has gone back to it', async () => {
+  const { world, fleet, person, phone, bookings } = await setUp({ blocksSockets: true });
   const held = await hold(world, person, await addVoyage(world));
+  phone.network.spoilNext('/api/bookings', { delayReply: 2 * SECOND });
+  const slowRefresh = bookings().refresh();
+  await fleet.pass(SECOND);
   await bookings().save({ ...held, status: 'paid', version: held.version + 1 });
   await bookings().save(held);
-  await bookings().refresh();
-  await fleet.settle();
+  await fleet.pass(SECOND);
+  await slowRefresh;
   expect(bookings().view().data).toMatchObject([{ status: 'paid' }]);
+
+  // The server never had the newer row, as after a restore from a backup.
+  await bookings().refresh();
+  expect(bookings().view().data).toMatchObject([{ status: 'held' }]);
 });
 
 test("a slow list doesn't remove a booking that was saved while it travelled", async () => {

@@ -12,6 +12,8 @@ export interface Fetched<Row> {
   /** From `beginFetch`, taken before the request left. */
   since: number;
   rows: readonly Row[];
+  /** The answer to a command, which may be a replay of its first answer. */
+  mayBeOld?: boolean;
   /** Keys that the server no longer has. */
   gone?: readonly string[];
   /** Given when `rows` is the whole list, so that every other row goes. */
@@ -33,6 +35,8 @@ export class SavedRows<Row> {
   readonly #mutex = new Mutex();
   /** For each key, the newest fetch that has spoken of it, removals included. */
   readonly #heardAt = new Map<string, number>();
+  /** For each key, the last fetch that had begun when its row was saved. */
+  readonly #savedAt = new Map<string, number>();
   readonly #json = new Map<string, string>();
   #wholeHeardAt = 0;
   #fetches = 0;
@@ -74,7 +78,7 @@ export class SavedRows<Row> {
 
   merge(fetched: Fetched<Row>): Promise<void> {
     return this.#mutex.runExclusive(async () => {
-      const { since, whole, gone = [] } = fetched;
+      const { since, whole, gone = [], mayBeOld } = fetched;
       const isNews = (key: string): boolean => since >= Math.max(this.#heardAt.get(key) ?? 0, this.#wholeHeardAt);
       const listed = new Map(fetched.rows.map((row) => [this.#shape.key(row), row]));
       const absent = whole ? [...this.#json.keys()].filter((key) => !listed.has(key)) : gone;
@@ -86,7 +90,9 @@ export class SavedRows<Row> {
       for (const [key, row] of listed) {
         const saved = byKey.get(key);
         const ahead = this.#shape.ignoresVersions ? 0 : versionOf(row) - versionOf(saved);
-        if (row === saved || ahead < 0 || !(ahead > 0 || isNews(key))) continue;
+        // A lower version that lost no race means that the server was restored from a backup, and it has the last word.
+        const isOvertaken = ahead < 0 && (mayBeOld || since <= (this.#savedAt.get(key) ?? 0));
+        if (row === saved || isOvertaken || !(ahead > 0 || isNews(key))) continue;
         const json = JSON.stringify(row);
         if (saved !== undefined && json === this.#json.get(key)) continue;
         written.push({ key, json });
@@ -101,6 +107,7 @@ export class SavedRows<Row> {
       this.header = header;
       if (written.length + removed.length > 0) this.byKey = byKey;
       for (const { key, json } of written) this.#json.set(key, json);
+      for (const { key } of written) this.#savedAt.set(key, this.#fetches);
       for (const key of removed) this.#json.delete(key);
       if (isNewestWhole) this.#wholeHeardAt = since;
       else if (!whole) for (const key of [...listed.keys(), ...gone]) if (isNews(key)) this.#heardAt.set(key, since);

@@ -27,16 +27,32 @@ export interface Origins {
 const KEEP_ALIVE_MS = 72_000;
 const NO_SUCH_ADDRESS = ['EADDRNOTAVAIL', 'EAFNOSUPPORT'];
 
-function explain(error: NodeJS.ErrnoException, host: string, port: number, firstPort: number): StartError {
+/** How the person who starts the server sets its host and port. */
+interface Names {
+  host: string;
+  port: string;
+}
+
+function explain(
+  error: NodeJS.ErrnoException,
+  host: string,
+  port: number,
+  firstPort: number,
+  names: Names,
+): StartError {
   const needed = `ports ${firstPort} to ${firstPort + WEB_APPS.length - 1} are needed`;
   if (error.code === 'EADDRINUSE') {
-    return new StartError(`Port ${port} is in use and ${needed}: stop what holds it, or choose others with --port.`);
+    return new StartError(
+      `Port ${port} is in use and ${needed}: stop what holds it, or choose others with ${names.port}.`,
+    );
   }
-  return new StartError(`Cannot listen on ${host}, port ${port} (${error.code}): check --host and --port.`);
+  return new StartError(
+    `Cannot listen on ${host}, port ${port} (${error.code}): check ${names.host} and ${names.port}.`,
+  );
 }
 
 /** Takes the ports at once, so that a busy one is told before any slow work, and answers 503 until opened. */
-export async function claimOrigins(host: string, firstPort: number): Promise<Origins> {
+export async function claimOrigins(host: string, firstPort: number, names: Names): Promise<Origins> {
   let target: Server | undefined;
   const listeners: Server[] = [];
   const underWay = new Set<ServerResponse>();
@@ -62,7 +78,8 @@ export async function claimOrigins(host: string, firstPort: number): Promise<Ori
         listeners.push(listener);
       } catch (thrown) {
         const error = thrown as NodeJS.ErrnoException;
-        if (index === 0 || !NO_SUCH_ADDRESS.includes(error.code ?? '')) throw explain(error, host, port, firstPort);
+        if (index === 0 || !NO_SUCH_ADDRESS.includes(error.code ?? ''))
+          throw explain(error, host, port, firstPort, names);
       }
     }
   }

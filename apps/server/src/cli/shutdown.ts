@@ -1,14 +1,13 @@
 const SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
-const PATIENCE_MS = 20_000;
 const LOOK_EVERY_MS = 100;
 
 /** Runs `stop` once on Ctrl-C or a termination signal, then exits. npm passes a Ctrl-C on, so it comes twice. */
-export function stopOnSignal(stop: () => Promise<void>): void {
+export function stopOnSignal(stop: () => Promise<void>, patience = 20_000): void {
   let isStopping = false;
   async function stopAndExit(): Promise<void> {
     if (isStopping) return;
     isStopping = true;
-    setTimeout(() => process.exit(1), PATIENCE_MS);
+    setTimeout(() => process.exit(1), patience);
     await stop();
     process.exit(0);
   }

@@ -10,7 +10,22 @@ export interface Settings {
   signIn: SignInLimits;
   /** A cap on SMS about disrupted trips, apart from the one on sign-in codes. */
   disruptionSmsPerDay?: number;
+  /** Address ranges whose `X-Forwarded-For` is believed. */
+  trustedProxies?: readonly string[];
+  /** Where the map's tiles, glyphs and sprites are, if not beside its style. */
+  mapOrigins?: readonly string[];
+  requestLimits?: RequestLimits;
+  takesCrashReports?: boolean;
 }
+
+/** Requests in a minute, at one instance. */
+export interface RequestLimits {
+  /** A whole pier, or a mobile network's town, may share one address. */
+  perAddress: number;
+  perAccount: number;
+}
+
+export const DEFAULT_REQUEST_LIMITS: RequestLimits = { perAddress: 12_000, perAccount: 1200 };
 
 export interface SignInLimits {
   allowedPrefixes: readonly string[];

@@ -10,7 +10,8 @@ export const keys = pgTable('keys', {
   purpose: text({ enum: ['sealing', 'hashing', 'signing'] }).notNull(),
   /** Encrypted with the master key. */
   wrapped: text().notNull(),
-  createdAt: instant().notNull(),
+  /** In the future for a signing key that is published but signs nothing yet. */
+  usedFrom: instant().notNull(),
 });
 
 export const jobs = pgTable(

@@ -13,6 +13,7 @@ import {
 import { DAY, HOUR, type Instant, SECOND } from '@river-ferry/domain/time';
 import { eq, sql } from 'drizzle-orm';
 import type { App } from '../../infra/feature.ts';
+import { isLoopback } from '../../infra/http/rate-limits.ts';
 import { spendQuota } from '../../infra/quota.ts';
 import type { Tx } from '../../infra/scope.ts';
 import { accountFor, readProfile } from './profile.ts';
@@ -29,8 +30,6 @@ interface Visitor {
   address: string;
   language?: Language;
 }
-
-const LOOPBACK = /^(::1$|(::ffff:)?127\.)/;
 
 export function authServiceFor(app: App, { address, language = 'ru' }: Visitor): AuthService {
   return {
@@ -89,7 +88,7 @@ async function saveCode(tx: Tx, phone: string, code: string, address: string): P
 
 async function guardSmsBill(tx: Tx, address: string): Promise<void> {
   const limits = tx.settings.signIn;
-  if (limits.sparesLoopback && LOOPBACK.test(address)) return;
+  if (limits.sparesLoopback && isLoopback(address)) return;
   const until =
     (await spendQuota(tx, `codes to ${tx.keyring.hash(address)}`, limits.codesPerAddressHour, HOUR)) ??
     (await spendQuota(tx, 'codes', limits.codesPerDay, DAY));

@@ -3,7 +3,7 @@ import { Id, TimeInput } from '@river-ferry/contract/fields';
 import { commonRefusals, invalidRequest, Refusal } from '@river-ferry/contract/refusal';
 import { DAY } from '@river-ferry/domain/time';
 import { z } from 'zod';
-import { QueryError } from '../../infra/database/database.ts';
+import { DatabaseDown, QueryError } from '../../infra/database/database.ts';
 import type { App, Caller, Feature } from '../../infra/feature.ts';
 import { handle } from '../../infra/handlers.ts';
 import { type OnceRequest, once, RecordedRefusal } from '../../infra/once.ts';
@@ -40,6 +40,7 @@ async function carryOut(app: App, caller: Caller, queued: QueuedAction): Promise
 }
 
 async function hasCrashedTooOften(app: App, { userId, clientId }: OnceRequest, error: unknown): Promise<boolean> {
+  if (error instanceof DatabaseDown) return false;
   if (error instanceof QueryError && PASSING_FAULT.test(error.code ?? '08')) return false;
   const name = `crashes of ${userId} ${clientId}`;
   return (await app.read((scope) => spendQuota(scope, name, MAX_CRASHES - 1, 90 * DAY))) !== null;

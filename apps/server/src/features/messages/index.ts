@@ -21,6 +21,8 @@ import { type Letter, renderLetter } from './letter.ts';
 import { disruptionTexter, textTravellers } from './sms.ts';
 import { TEXTS } from './texts.ts';
 
+export { DEFAULT_SMS_PER_DAY } from './sms.ts';
+
 /** With the back-off between them, about nine hours of trying. */
 const MAIL_ATTEMPTS = 20;
 

@@ -9,7 +9,7 @@ import { type UserRow, users } from '../accounts/tables.ts';
 import { type BookingRecord, bookingView, type Disruption, readBooking } from '../bookings/index.ts';
 import { disruptionSummary } from './disruptions.ts';
 
-const DEFAULT_SMS_PER_DAY = 20_000;
+export const DEFAULT_SMS_PER_DAY = 20_000;
 const WORTH_AN_SMS_FROM_MIN = 30;
 const ATTEMPTS = 8;
 

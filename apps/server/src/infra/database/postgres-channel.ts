@@ -1,11 +1,12 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
-import type { Channel } from './database.ts';
+import type { Channel, Database } from './database.ts';
 
 const RECONNECT_PAUSE = 500;
+const PING = { text: 'select 1', query_timeout: 5000 };
 
 /** LISTEN and NOTIFY on a connection of their own, which is opened again whenever it breaks. */
-export function openChannel(config: pg.ClientConfig, log: Logger): Channel & { close(): Promise<void> } {
+export function openChannel(config: pg.ClientConfig, log: Logger): Channel & Pick<Database, 'isUp' | 'close'> {
   let client: pg.Client | null = null;
   let retry: NodeJS.Timeout | undefined;
   let isClosed = false;
@@ -31,6 +32,8 @@ export function openChannel(config: pg.ClientConfig, log: Logger): Channel & { c
       if (!client) throw new Error('The channel between instances is down');
       await client.query({ name: 'notify', text: "select pg_notify('river_ferry', $1)", values: [payload] });
     },
+    // A ping that times out also ends its connection, which is how one that died in silence gets replaced.
+    isUp: async () => Boolean(await client?.query(PING).catch(() => null)),
     async close() {
       isClosed = true;
       clearTimeout(retry);

@@ -4,6 +4,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } fro
 import type { App, Caller, Endpoint } from '../feature.ts';
 import type { Scope } from '../scope.ts';
 import { requireAccess } from './access.ts';
+import type { AccountLimit } from './rate-limits.ts';
 
 export type Authenticate = (scope: Scope, token: string) => Promise<Caller | null>;
 
@@ -25,7 +26,12 @@ function sendFile(reply: FastifyReply, { contentType, fileName, bytes }: FileRep
   return reply.type(contentType).send(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength));
 }
 
-export function mountEndpoint(server: FastifyInstance, app: App, authenticate: Authenticate, endpoint: Endpoint): void {
+export interface Guards {
+  authenticate: Authenticate;
+  limitAccount: AccountLimit;
+}
+
+export function mountEndpoint(server: FastifyInstance, app: App, guards: Guards, endpoint: Endpoint): void {
   const { route } = endpoint;
   const callers = new WeakMap<FastifyRequest, Caller>();
 
@@ -39,7 +45,8 @@ export function mountEndpoint(server: FastifyInstance, app: App, authenticate: A
       reply.header('cache-control', 'no-store');
       if (route.access === 'public') return;
       const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
-      const caller = token ? await app.read((scope) => authenticate(scope, token)) : null;
+      const caller = token ? await app.read((scope) => guards.authenticate(scope, token)) : null;
+      if (caller) await guards.limitAccount(request, caller.userId);
       callers.set(request, requireAccess(app, route.access, caller));
     },
     async handler(request, reply) {

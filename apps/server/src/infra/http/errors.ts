@@ -1,8 +1,18 @@
 import { commonRefusals, invalidRequest, Refusal } from '@river-ferry/contract/refusal';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { DatabaseDown } from '../database/database.ts';
 
-function asRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal | null {
+export function notReady(): Refusal {
+  const message = 'The server is starting, stopping or waiting for its database.';
+  return new Refusal(503, { code: 'not_ready', message, retryAfterSeconds: 1 });
+}
+
+function asRefusal(error: FastifyError | Refusal | DatabaseDown, request: FastifyRequest): Refusal | null {
   if (error instanceof Refusal) return error;
+  if (error instanceof DatabaseDown) {
+    request.log.warn({ err: error }, 'The database is out of reach');
+    return notReady();
+  }
   const status = error.statusCode ?? 500;
   if (status === 413) return commonRefusals.too_large({ maxBytes: request.routeOptions.bodyLimit });
   if (status < 400 || status >= 500) return null;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
@@ -9,6 +10,8 @@ import type { z } from 'zod';
 import type { App } from '../feature.ts';
 import { type Authenticate, mountEndpoint } from './endpoints.ts';
 import { sendError } from './errors.ts';
+import { limitRates } from './rate-limits.ts';
+import { securityHeaders } from './security-headers.ts';
 
 const MAX_BODY_BYTES = 1024 * 1024;
 
@@ -18,6 +21,8 @@ export async function createHttpServer(app: App, authenticate: Authenticate): Pr
     loggerInstance: app.log as FastifyBaseLogger,
     // A URL may hold a phone number or a name.
     logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    trustProxy: app.settings.trustedProxies ? [...app.settings.trustedProxies] : false,
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: sendError,
   });
@@ -39,6 +44,13 @@ export async function createHttpServer(app: App, authenticate: Authenticate): Pr
     done(null, payload);
   });
 
+  const headersFor = securityHeaders(app.settings);
+  server.addHook('onRequest', (request, reply, done) => {
+    reply.headers(headersFor(request.routeOptions.url));
+    done();
+  });
+  const limitAccount = await limitRates(server, app.settings);
+
   await server.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await server.register(swagger, {
     openapi: {
@@ -52,7 +64,7 @@ export async function createHttpServer(app: App, authenticate: Authenticate): Pr
 
   for (const feature of app.features) await feature.mount?.(server, app);
   for (const endpoint of app.features.flatMap((feature) => feature.endpoints ?? [])) {
-    mountEndpoint(server, app, authenticate, endpoint);
+    mountEndpoint(server, app, { authenticate, limitAccount }, endpoint);
   }
   server.all('/api/*', () => Promise.reject(commonRefusals.not_found({ what: 'route' })));
   return server;
