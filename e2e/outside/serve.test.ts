@@ -3,7 +3,7 @@ import { connect } from 'node:net';
 import { getMe, requestCode, verifyCode } from '@river-ferry/contract/accounts';
 import { getBooking } from '@river-ferry/contract/bookings';
 import { CRASH_PATH } from '@river-ferry/contract/crashes';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { openSocket } from '../../apps/server/src/testing/sockets.ts';
 import { freePorts } from '../../scripts/support/ports.ts';
 import { startPostgres } from '../../scripts/support/postgres.ts';
@@ -40,7 +40,7 @@ describe('two instances on one PostgreSQL', () => {
     // Both start before their empty database does, and then migrate it at the same moment.
     await cluster.halt();
     const starting = Promise.all([first.start(), second.start()]);
-    await expect.poll(() => service.output().match(/Waiting for the database/g)?.length).toBe(2);
+    await vi.waitUntil(() => service.output().match(/Waiting for the database/g)?.length === 2, 60_000);
     expect(await statusOf(`${first.metricsOrigin}/health`)).toBe(200);
     await cluster.resume();
     await starting;
@@ -58,10 +58,16 @@ describe('two instances on one PostgreSQL', () => {
     for (const path of ['/demo/clock', '/demo/bank/1', CRASH_PATH]) {
       expect(await statusOf(first.origin + path, { method: 'POST' }), path).toBe(404);
     }
-    expect(await service.run(['demo', '--port', String(await freePorts(3))])).toMatchObject({ code: 1, output: expect.stringMatching(/belongs to "river-ferry serve"/) });
+    expect(await service.run(['demo', '--port', String(await freePorts(3))])).toMatchObject({
+      code: 1,
+      output: expect.stringMatching(/belongs to "river-ferry serve"/),
+    });
 
     const phone = '+79001112233';
-    expect(await service.run(['admin', 'add', 'nobody'])).toMatchObject({ code: 1, output: expect.stringMatching(/not a phone number/) });
+    expect(await service.run(['admin', 'add', 'nobody'])).toMatchObject({
+      code: 1,
+      output: expect.stringMatching(/not a phone number/),
+    });
     expect(await service.run(['admin', 'add', '8', '900', '111-22-33'])).toMatchObject({ code: 0 });
     await apiAt(first.origin)(requestCode, { body: { phone } });
     const { code } = service.accounts;
@@ -78,7 +84,9 @@ describe('two instances on one PostgreSQL', () => {
     booking = await buyer.buy({ travellers: 2 });
     expect(booking.tickets).toHaveLength(2);
     // Once for the hold on the first instance, and once for the callback on the second.
-    await expect.poll(() => socket.eventsOn(own).filter(({ id }) => id === booking.id).length).toBeGreaterThan(1);
+    await expect
+      .poll(async () => (await socket.eventsOn(own)).filter(({ id }) => id === booking.id).length)
+      .toBeGreaterThan(1);
     await expect.poll(() => service.smtp.received.flatMap(({ to }) => to)).toEqual([buyer.user.email]);
 
     const checked = await service.run(['check', '--from', '2020-01-01']);
@@ -91,14 +99,27 @@ describe('two instances on one PostgreSQL', () => {
   test('metrics are on their own port, and logs are JSON with routes and request ids but nothing personal', async () => {
     const { headers } = await fetch(`${first.origin}/api/bookings/${booking.id}?name=Secretname`);
     const metrics = await (await fetch(`${first.metricsOrigin}/metrics`)).text();
-    expect(metrics).toContain('river_ferry_request_seconds_count{method="GET",route="/api/bookings/:id",status="401"} 1');
+    expect(metrics).toContain(
+      'river_ferry_request_seconds_count{method="GET",route="/api/bookings/:id",status="401"} 1',
+    );
     expect(metrics).toMatch(/river_ferry_database_up 1.*river_ferry_job_delay_seconds\{lane="money"\} /s);
     expect(await (await fetch(`${first.origin}/metrics`)).text()).not.toContain('river_ferry_');
 
     const lines = () => service.output().trim().split('\n').map(JSON.parse);
-    const line = expect.objectContaining({ reqId: headers.get('x-request-id'), route: '/api/bookings/:id', status: 401 });
+    const line = expect.objectContaining({
+      reqId: headers.get('x-request-id'),
+      route: '/api/bookings/:id',
+      status: 401,
+    });
     await expect.poll(lines).toContainEqual(line);
-    for (const secret of [buyer.phone.slice(2), 'Secretname', 'Test Traveller', buyer.token, booking.id, service.env.MASTER_KEY]) {
+    for (const secret of [
+      buyer.phone.slice(2),
+      'Secretname',
+      'Test Traveller',
+      buyer.token,
+      booking.id,
+      service.env.MASTER_KEY,
+    ]) {
       expect(service.output()).not.toContain(secret);
     }
   });
@@ -140,7 +161,13 @@ describe('two instances on one PostgreSQL', () => {
       const { tickets } = await apiAt(origin, buyer.token)(getBooking, { params: { id: booking.id } });
       expect(tickets).toEqual(booking.tickets);
     }
-    expect(await service.run(['keys', 'rotate-signing'])).toMatchObject({ code: 1, output: expect.stringMatching(/master key/) });
-    expect(await service.run(['keys', 'rotate-signing'], { MASTER_KEY })).toMatchObject({ code: 0, output: expect.stringMatching(/signs tickets from/) });
+    expect(await service.run(['keys', 'rotate-signing'])).toMatchObject({
+      code: 1,
+      output: expect.stringMatching(/master key/),
+    });
+    expect(await service.run(['keys', 'rotate-signing'], { MASTER_KEY })).toMatchObject({
+      code: 0,
+      output: expect.stringMatching(/signs tickets from/),
+    });
   });
 });

@@ -61,13 +61,11 @@ test("the demo's captains bid, and a cancellation in arriving costs its fee", as
   await act(passenger, 'order.cancel', { orderId: id, fee: 30_000 });
   const payment = await passenger(`POST /api/orders/${id}/payments`, { clientId: randomUUID(), method: 'card' });
   expect(payment).toMatchObject({ status: 'pending', payUrl: expect.any(String) });
-  await expect
-    .poll(order, PATIENTLY)
-    .toMatchObject({
-      status: 'cancelled',
-      fee: 30_000,
-      payments: [{ id: payment.id, status: 'succeeded', amount: 30_000 }],
-    });
+  await expect.poll(order, PATIENTLY).toMatchObject({
+    status: 'cancelled',
+    fee: 30_000,
+    payments: [{ id: payment.id, status: 'succeeded', amount: 30_000 }],
+  });
 });
 
 test('a simulated captain bids and takes the ride to its end', async () => {

@@ -19,7 +19,9 @@ export async function startReverseProxy(targets: number[]): Promise<ReverseProxy
   function serverFor(port: number): Server {
     return createServer((incoming, reply) => {
       const onward = onwardOf(incoming, port).on('error', () => reply.destroy());
-      onward.on('response', (response) => response.pipe(reply.writeHead(response.statusCode ?? 502, response.rawHeaders)));
+      onward.on('response', (response) =>
+        response.pipe(reply.writeHead(response.statusCode ?? 502, response.rawHeaders)),
+      );
       incoming.pipe(onward);
     }).on('upgrade', (incoming, client) => {
       const onward = onwardOf(incoming, port).on('error', () => client.destroy());

@@ -10,7 +10,11 @@ export const isRoot = process.getuid?.() === 0;
 
 const OLDEST_POSTGRES = 15;
 // Under root the server runs as another user, who can't enter root's home.
-const CONDA_POSTGRES = join(isRoot ? '/var/cache' : join(homedir(), '.cache'), 'river-ferry', 'postgresql');
+const CONDA_FOLDER = join(isRoot ? '/var/cache' : join(homedir(), '.cache'), 'river-ferry');
+const CONDA_POSTGRES = join(CONDA_FOLDER, 'postgresql');
+/** The Dockerfile uses the same. */
+const NODE_LTS = 26;
+const CONDA_NODE = join(CONDA_FOLDER, `node-${NODE_LTS}`);
 
 /** A program that the tests need and npm cannot bring. */
 export interface Program {
@@ -37,6 +41,12 @@ function withApt(debianPackage: string): string[][][] {
   ];
 }
 
+function withConda(prefix: string, wanted: string): string[][][] {
+  return onPath('micromamba')
+    ? [[['micromamba', 'create', '--yes', '--prefix', prefix, '-c', 'conda-forge', wanted]]]
+    : [];
+}
+
 function isRecentPostgres(server: string): boolean {
   const version = execFileSync(server, ['--version'], { encoding: 'utf8' }).match(/\d+/);
   return Number(version?.[0]) >= OLDEST_POSTGRES;
@@ -58,8 +68,7 @@ export const postgresProgram: Program = {
   },
   installers() {
     if (process.env.POSTGRES_BIN) return [];
-    const create = ['micromamba', 'create', '--yes', '--prefix', CONDA_POSTGRES, '-c', 'conda-forge', 'postgresql'];
-    return [...withApt('postgresql'), ...(onPath('micromamba') ? [[create]] : [])];
+    return [...withApt('postgresql'), ...withConda(CONDA_POSTGRES, 'postgresql')];
   },
 };
 
@@ -81,6 +90,17 @@ export const chromiumProgram: Program = {
     if (process.env.CHROMIUM_BIN) return [];
     return [...withApt('chromium'), [['npx', 'playwright', 'install', '--no-shell', 'chromium']]];
   },
+};
+
+/** `find` gives the executable, which has its own npm beside it. */
+export const nodeLtsProgram: Program = {
+  name: `Node ${NODE_LTS}`,
+  remedy: `install Node ${NODE_LTS}, and set NODE_LTS_BIN to its executable`,
+  find() {
+    const own = process.versions.node.startsWith(`${NODE_LTS}.`) ? process.execPath : undefined;
+    return [process.env.NODE_LTS_BIN ?? own ?? join(CONDA_NODE, 'bin', 'node')].find((path) => existsSync(path));
+  },
+  installers: () => (process.env.NODE_LTS_BIN ? [] : withConda(CONDA_NODE, `nodejs=${NODE_LTS}`)),
 };
 
 export function requireProgram(program: Program): string {

@@ -2,7 +2,7 @@ import { dirname } from 'node:path';
 import { globSync } from 'tinyglobby';
 import { ALL_TARGETS, type TargetName } from './builds.ts';
 import { CORES, ROOT } from './commands.ts';
-import { chromiumProgram, type Program, postgresProgram } from './programs.ts';
+import { chromiumProgram, nodeLtsProgram, type Program, postgresProgram } from './programs.ts';
 
 export interface Tier {
   name: string;
@@ -47,6 +47,6 @@ export const TIERS: Tier[] = [
 
 /** The slow checks, for `npm run test:release`. */
 export const RELEASE_TIERS: Tier[] = [
-  { ...vitest('release', WORKERS), builds: ALL_TARGETS, programs: [postgresProgram] },
+  { ...vitest('release', WORKERS), builds: ALL_TARGETS, programs: [postgresProgram, nodeLtsProgram] },
   { ...playwright('release-journeys'), programs: [chromiumProgram, postgresProgram] },
 ];

@@ -20,7 +20,12 @@ export const systemTimers: Timers = {
 };
 
 /** Runs `work` again and again, `pause` after each run ends. The result stops it and waits for a run under way. */
-export function repeat(timers: Timers, pause: number, work: () => Promise<void>, firstPause = pause): () => Promise<void> {
+export function repeat(
+  timers: Timers,
+  pause: number,
+  work: () => Promise<void>,
+  firstPause = pause,
+): () => Promise<void> {
   let isStopped = false;
   let running = Promise.resolve();
   let cancel = timers.after(firstPause, run);

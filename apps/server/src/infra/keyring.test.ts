@@ -37,7 +37,9 @@ test('a new signing key reaches running instances and crews before it signs, and
 
 test('an hourly chore runs soon after a start, so that frequent restarts do not starve it', async () => {
   let runs = 0;
-  const world = await createWorld({ features: [{ chores: [{ name: 'count', every: HOUR, run: async () => (runs += 1) }] }] });
+  const world = await createWorld({
+    features: [{ chores: [{ name: 'count', every: HOUR, run: async () => (runs += 1) }] }],
+  });
   world.start();
   world.clock.advance(MINUTE);
   await expect.poll(() => runs).toBe(1);

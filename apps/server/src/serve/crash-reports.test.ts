@@ -7,7 +7,9 @@ import { createCrashReports } from './crash-reports.ts';
 async function startCollector() {
   const received = [];
   const server = Fastify({ forceCloseConnections: true });
-  server.addContentTypeParser('application/x-sentry-envelope', { parseAs: 'string' }, (_, body, done) => done(null, body));
+  server.addContentTypeParser('application/x-sentry-envelope', { parseAs: 'string' }, (_, body, done) =>
+    done(null, body),
+  );
   server.post('/errors/api/7/envelope/', async ({ headers, body }) => {
     received.push({ auth: headers['x-sentry-auth'], body, event: JSON.parse(body.split('\n')[2]) });
     return {};

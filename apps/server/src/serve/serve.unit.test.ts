@@ -70,6 +70,7 @@ test('no setting can reach the demo, a test code or pretend money, because serve
     bundle: true,
     packages: 'external',
     platform: 'node',
+    format: 'esm',
     write: false,
     metafile: true,
   });
