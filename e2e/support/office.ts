@@ -5,7 +5,9 @@ import type { Demo } from './demo.ts';
 export async function signInToOffice(page: Page, demo: Demo, phone: string): Promise<void> {
   await page.getByRole('textbox', { name: /Phone number|Номер телефона/ }).fill(phone);
   await page.getByRole('button', { name: /Get code|Получить код/ }).click();
-  await page.getByRole('textbox', { name: /^(Code|Код)$/ }).fill(demo.accounts.code);
+  const code = page.getByRole('textbox', { name: /^(Code|Код)$/ });
+  await code.waitFor();
+  await code.fill(demo.accounts.code);
   await page.getByRole('button', { name: /Sign in|Войти/ }).click();
   await expect(page).not.toHaveURL(/\/login/);
 }
