@@ -113,7 +113,7 @@ test('A cashier, an online passenger and an offline crew phone sell out one mult
     await sellTo(STOPS[2], 'Seat 3A');
     await sellTo(STOPS[1], 'Seat 3B');
     await expect(crew.page.getByRole('button', { name: 'Too few places' })).toBeDisabled();
-    await press(/^From/);
+    await press(/Boarding point/);
     await crew.page.getByRole('dialog').getByRole('radio', { name: STOPS[1] }).click();
     await sellTo(STOPS[2], 'Seat 3B');
     await expect(crew.page.getByText('Cash to hand in').locator('..')).toContainText('2 000 ₽');

@@ -24,7 +24,7 @@ import {
   Sheet,
   Text,
 } from '../../ui/index.ts';
-import { type ListProps, StopSheet, useListStatus, WithPassengerList } from '../boarding/index.ts';
+import { type ListProps, StopSheet, WithPassengerList } from '../boarding/index.ts';
 import { useTicketWords } from '../ticket/index.ts';
 import { DocumentSheet, ONE_ADULT, PartyCard, peopleIn, travellersOf } from './party.tsx';
 import { useStock } from './stock.tsx';
@@ -63,13 +63,11 @@ function SoldSheet({ sold, onClose }: { sold: Sold; onClose(): void }): ReactEle
   );
 }
 
-function Seller(props: ListProps): ReactElement {
-  const { trip } = props.list;
+function Seller({ list: { trip } }: ListProps): ReactElement {
   const t = useTexts();
   const format = useFormat();
   const errorText = useErrorText();
   const isOnline = useIsOnline();
-  const status = useListStatus(props);
   const { stock, kept } = useStock(trip);
   const [pickedFrom, setFrom] = useState<number>();
   const [to, setTo] = useState<number>();
@@ -126,7 +124,7 @@ function Seller(props: ListProps): ReactElement {
   return (
     <Screen
       title={t('title')}
-      subtitle={status}
+      subtitle={`${format.dateTime(from.departAt)} · ${trip.vesselName}`}
       footer={
         <>
           {outcome.error !== undefined && (
@@ -162,7 +160,7 @@ function Seller(props: ListProps): ReactElement {
       )}
       {trip.stops.length > 2 && (
         <ListGroup>
-          <ListRow icon={MapPin} title={t('from')} value={format.name(from)} onPress={() => pickStop(true)} />
+          <ListRow icon={MapPin} title={format.name(from)} subtitle={t('from')} onPress={() => pickStop(true)} />
         </ListGroup>
       )}
       <Section title={t('to')}>

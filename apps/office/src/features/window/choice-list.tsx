@@ -28,7 +28,15 @@ export function ChoiceList({ label, name, choices, value, onChange, autoFocus, c
       <Typography variant="h3" id={id}>
         {label}
       </Typography>
-      <Box height={290} overflow="auto" border={1} borderColor="divider" borderRadius={1} position="relative">
+      <Box
+        height={{ sm: 290 }}
+        maxHeight={290}
+        overflow="auto"
+        border={1}
+        borderColor="divider"
+        borderRadius={1}
+        position="relative"
+      >
         <RadioGroup aria-labelledby={id} name={name} value={value ?? ''} onChange={(_, chosen) => onChange(chosen)}>
           {choices.map((choice) => (
             <Stack

@@ -3,7 +3,7 @@ import { defineTexts } from '../../kit/index.ts';
 export const useTexts = defineTexts('window', {
   en: {
     window: 'Ticket window',
-    keys: 'Arrows choose, Tab moves on, Enter sells. F2 goes to the departures, F4 to the search.',
+    keys: 'Arrows choose · Tab moves on · Enter sells · F2 departures · F4 search',
     pier: 'Pier',
     fromDay: 'From day',
     paper: 'Printer',
@@ -114,7 +114,7 @@ export const useTexts = defineTexts('window', {
   },
   ru: {
     window: 'Касса',
-    keys: 'Стрелки выбирают, Tab ведёт дальше, Enter продаёт. F2 — к рейсам, F4 — к поиску.',
+    keys: 'Стрелки: выбор · Tab: дальше · Enter: продать · F2: рейсы · F4: поиск',
     pier: 'Причал',
     fromDay: 'Начиная с',
     paper: 'Принтер',

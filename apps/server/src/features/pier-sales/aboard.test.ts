@@ -37,6 +37,7 @@ import {
   vesselInput,
 } from '../../testing/index.ts';
 import { attentionItems } from '../attention/tables.ts';
+import { findFaults } from '../checks/index.ts';
 import { ledger } from '../payments/tables.ts';
 import { crew } from '../vessels/tables.ts';
 
@@ -172,6 +173,7 @@ describe('a queued sale', () => {
     expect([(await sell()).hasConflict, (await sell()).hasConflict]).toEqual([true, true]);
     expect((await manifest()).map(({ placeId }) => placeId)).toEqual(['1A', '1B', '1C', '1D', null]);
     expect(await conflicts()).toEqual([['place_taken'], ['place_taken', 'over_capacity']]);
+    expect(await world.app.read(findFaults)).toEqual([]);
   });
 
   test('stands at the downloaded fare, from a seller who has since left the crew, on a vessel since swapped', async () => {
@@ -188,11 +190,12 @@ describe('a queued sale', () => {
   });
 
   test('on a voyage that was cancelled meanwhile is recorded, and its refund waits at the window', async () => {
-    const { voyage, operator, command, keep, stock, sell, conflicts } = await setUp();
+    const { world, voyage, operator, command, keep, stock, sell, conflicts } = await setUp();
     await keep();
     await command(cancelVoyage, voyage, { reason: 'Fog' });
     await sell();
     expect([(await stock()).cash, await conflicts()]).toEqual([55_000, [['not_carried']]]);
+    expect(await world.app.read(findFaults)).toEqual([]);
     expect((await operator.api(findSales, { body: { onlyOwed: true } })).items).toMatchObject([{ owed: 55_000 }]);
   });
 
@@ -239,4 +242,5 @@ test("on a sold-out voyage, the shift's, the crew's and the provider's totals ad
   const rows = await world.app.read(async ({ db }) => db.select().from(ledger));
   expect(parts).toEqual([165_000, 55_000, 0, 181_500, 165_000]);
   expect(sumOf(rows, ({ amount }) => amount)).toBe(sumOf(parts, Number));
+  expect(await world.app.read(findFaults)).toEqual([]);
 });
