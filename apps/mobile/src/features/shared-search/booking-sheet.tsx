@@ -78,7 +78,7 @@ export function BookingSheet({ ride, hold, onStale, onClose }: BookingSheetProps
     </>
   );
   return (
-    <Sheet visible title={`${t('ride')} · ${format.date(ride.departAt)}`} onClose={onClose} footer={footer}>
+    <Sheet visible title={t('ride', { day: format.date(ride.departAt, 'dayMonth') })} onClose={onClose} footer={footer}>
       <Card>
         <RideRoute ride={ride} />
         <CaptainLine captain={ride.captain} showsPhoto={false} />

@@ -9,7 +9,7 @@ export const useTexts = defineTexts('sharedSearch', {
     full: 'Full',
     allHeld: 'The last seats are on hold',
     yourHold: 'Held for you',
-    ride: 'Shared ride',
+    ride: 'Ride on {{day}}',
     seats: 'Seats',
     noDocument: 'No documents are needed. The departure time is for the first point; the arrival is an estimate.',
     book: { one: 'Book {{count}} seat for {{total, money}}', other: 'Book {{count}} seats for {{total, money}}' },
@@ -23,7 +23,7 @@ export const useTexts = defineTexts('sharedSearch', {
     full: 'Мест нет',
     allHeld: 'Последние места забронированы',
     yourHold: 'Ваша бронь',
-    ride: 'Попутная поездка',
+    ride: 'Поездка {{day}}',
     seats: 'Места',
     noDocument: 'Документы не нужны. Время отправления указано для первой точки, остальное — примерно.',
     book: {
