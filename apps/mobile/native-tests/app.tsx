@@ -6,15 +6,15 @@ import { getMockContext } from 'expo-router/testing-library';
 import { startPhone } from '../src/data/index.ts';
 import type { AppRole } from '../src/ui/index.ts';
 
-const scene = JSON.parse(process.env.SCENE ?? '');
+export const scene = JSON.parse(process.env.SCENE ?? '');
 
 /** Only catches a hang. */
 export const PATIENCE = { timeout: 60_000 };
 
-export async function launchAndSignIn(role: AppRole): Promise<void> {
+export async function launchAndSignIn(role: AppRole, phone: string = scene.phones[role]): Promise<void> {
   // Not `renderRouter`: it fakes the timers, and a real server needs real ones.
   render(<ExpoRoot context={getMockContext(`./src/routes/${role}`)} location="/profile" />);
-  fireEvent.changeText(await screen.findByLabelText('Phone number', {}, PATIENCE), scene.phones[role]);
+  fireEvent.changeText(await screen.findByLabelText('Phone number', {}, PATIENCE), phone);
   fireEvent.press(screen.getByRole('button', { name: 'Get code' }));
   fireEvent.changeText(await screen.findByLabelText('Code from the text message', {}, PATIENCE), scene.code);
   await screen.findByRole('tab', { name: 'Profile' }, PATIENCE);

@@ -70,6 +70,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   SchedulableTriggerInputTypes: {},
   getPermissionsAsync: async () => ({ status: 'granted', granted: true }),
+  getExpoPushTokenAsync: async ({ projectId }) => ({ data: `ExpoPushToken[${projectId}]` }),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   getLastNotificationResponse: () => null,
@@ -78,6 +79,27 @@ jest.mock('expo-notifications', () => ({
   cancelAllScheduledNotificationsAsync: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
 }));
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+
+jest.mock('expo-location', () => {
+  const running = new Set();
+  return {
+    Accuracy: {},
+    ActivityType: {},
+    requestForegroundPermissionsAsync: async () => ({ granted: true }),
+    hasServicesEnabledAsync: async () => true,
+    getCurrentPositionAsync: async () => ({ coords: { latitude: 55.77, longitude: 49.09 } }),
+    startLocationUpdatesAsync: async (task) => void running.add(task),
+    stopLocationUpdatesAsync: async (task) => void running.delete(task),
+    hasStartedLocationUpdatesAsync: async (task) => running.has(task),
+  };
+});
+
+jest.mock('@maplibre/maplibre-react-native', () => {
+  const { View } = require('react-native');
+  return { Map: View, Marker: View, GeoJSONSource: View, Camera: () => null, Layer: () => null };
+});
 
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock.js'));
 
