@@ -8,7 +8,10 @@ import { signInOnScreen } from './support/screens.ts';
 import { pickPier, pierNamed } from './support/taxi.ts';
 import { expect, expectAccessible, signIn, test } from './support/test.ts';
 
-test('Captain onboarding: the boat is pending, then verified, then blocked, each explained', async ({ demo, open }) => {
+test('Captain onboarding: a boat is registered with its photo, and its standing is explained', async ({
+  demo,
+  open,
+}) => {
   const account = await signIn(demo);
   const { page } = await open('captain');
   await signInOnScreen(page, demo, account.phone);

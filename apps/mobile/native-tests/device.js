@@ -96,11 +96,6 @@ jest.mock('expo-location', () => {
   };
 });
 
-jest.mock('@maplibre/maplibre-react-native', () => {
-  const { View } = require('react-native');
-  return { Map: View, Marker: View, GeoJSONSource: View, Camera: () => null, Layer: () => null };
-});
-
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock.js'));
 
 // Nothing is laid out here, and a list of no size draws no rows. FlashList's own jestSetup is broken in 2.0.2.

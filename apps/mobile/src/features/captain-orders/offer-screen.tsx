@@ -38,9 +38,9 @@ function OfferStanding({ order: { id, offer } }: { order: FeedOrder }): ReactEle
   if (offer?.status !== 'sent') return null;
   return (
     <Banner
-      tone={isUnsent ? 'warn' : 'good'}
+      tone={isUnsent ? 'neutral' : 'good'}
       title={t('yourOffer', { price: offer.price, minutes: offer.etaMin })}
-      message={t(isUnsent && !isOnline ? 'offerUnsent' : 'waitingForAnswer')}
+      message={t(isUnsent ? (isOnline ? 'offerSending' : 'offerUnsent') : 'waitingForAnswer')}
     />
   );
 }

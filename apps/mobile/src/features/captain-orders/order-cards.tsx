@@ -1,5 +1,6 @@
 import type { FeedOrder, Order } from '@river-ferry/contract/taxi';
 import { distanceKm } from '@river-ferry/domain/geo';
+import { ORDER_LIFETIME } from '@river-ferry/domain/taxi';
 import type { Instant } from '@river-ferry/domain/time';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -43,7 +44,7 @@ export function FeedCard({ order, now }: { order: FeedOrder; now: Instant }): Re
           {t('away', { distance: format.distance(1000 * order.distanceKm) })}
         </Text>
         <Text variant="small" color="quiet" tabular>
-          {t('timeLeft', { wait: format.wait(Date.parse(order.expiresAt) - now) })}
+          {t('timeLeft', { wait: format.wait(Math.min(ORDER_LIFETIME, Date.parse(order.expiresAt) - now)) })}
         </Text>
       </Row>
       <RouteLines order={order} />

@@ -46,7 +46,7 @@ export function BarChart({ period, totals, chosen, onChoose }: BarChartProps): R
               <View style={[styles.bar, { height }, !isChosen && styles.otherBar]} />
             </View>
             <Text variant="caption" color={isChosen ? 'action' : 'quiet'} align="center" maxFontSizeMultiplier={1.2}>
-              {format.date(total.start, AXIS_STYLE[period])}
+              {format.date(total.start, AXIS_STYLE[period]).replace(' ', '\n')}
             </Text>
           </Touchable>
         );

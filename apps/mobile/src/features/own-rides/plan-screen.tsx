@@ -66,6 +66,7 @@ function PlanForm({ captain, ride }: { captain: Captain; ride?: OwnSharedRide })
   const pier = (start && nearestOf(piers, start)) ?? piers[0];
   const offset = pier?.utcOffsetMinutes ?? 0;
   const today = useTodayAt(pier);
+  const typedTime = readTime(watch('time'));
   const isBooked = ride !== undefined && ride.bookings.length > 0;
 
   const submit = handleSubmit(async ({ date, time, ...terms }) => {
@@ -136,7 +137,11 @@ function PlanForm({ captain, ride }: { captain: Captain; ride?: OwnSharedRide })
             name="time"
             label={t('time')}
             placeholder="09:30"
-            hint={start ? t('timeHint', { zone: format.zone(isoWithOffset(0, offset)) }) : undefined}
+            hint={
+              start && typedTime
+                ? t('timeHint', { time: typedTime, zone: format.zone(isoWithOffset(0, offset)) })
+                : undefined
+            }
             invalidText={t('timeInvalid')}
             inputMode="decimal"
             autoComplete="off"
