@@ -81,3 +81,17 @@ export function pageOf<Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
+
+function knownZone(name: string): string | null {
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
+  } catch {
+    return null;
+  }
+}
+
+/** Not an offset or an abbreviation, which PostgreSQL and `Intl` read differently. */
+export const TimeZone = line(64).refine(
+  (name) => name === 'UTC' || (/^[A-Z]\w+\/[A-Z]/.test(name) && knownZone(name) !== null),
+  'Not an IANA time zone, such as Europe/Moscow',
+);

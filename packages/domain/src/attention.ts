@@ -20,3 +20,18 @@ export const ATTENTION_KINDS = [
   'sale_conflict',
 ] as const;
 export type AttentionKind = (typeof ATTENTION_KINDS)[number];
+
+/** `retry` runs the failed work again, `paid_outside` records a refund made by other means, `close` only takes note. */
+export const REMEDIES = ['retry', 'paid_outside', 'close'] as const;
+export type Remedy = (typeof REMEDIES)[number];
+
+/** The likeliest first. A failed refund can't just be closed: the passenger is still owed the money. */
+export function remediesFor(kind: AttentionKind): Remedy[] {
+  if (kind === 'refund_failed') return ['retry', 'paid_outside'];
+  return kind === 'mail_gave_up' ? ['retry', 'close'] : ['close'];
+}
+
+/** Where money was put right by hand, the note is its only trace. */
+export function needsNote(kind: AttentionKind, remedy: Remedy): boolean {
+  return remedy === 'paid_outside' || kind === 'payment_mismatch' || kind === 'returned_but_boarded';
+}

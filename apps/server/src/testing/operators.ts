@@ -11,6 +11,10 @@ export function addOperatorOf(world: World, { carrierId }: { carrierId: string }
   return addPerson(world, { name: 'Test Operator', staff: { carrierId, role: 'operator' } });
 }
 
+export function addAdmin(world: World): Promise<TestPerson> {
+  return addPerson(world, { name: 'Test Administrator', isAdmin: true });
+}
+
 export function vesselInput(seats: number, details: Partial<VesselInput> = {}): VesselInput {
   return { name: 'Spare Vessel', regNumber: '', capacity: seats, layout: saloonLayout(seats, 4), ...details };
 }

@@ -7,6 +7,7 @@ import type { ReturnRule } from '@river-ferry/domain/returns';
 import { sql } from 'drizzle-orm';
 import { check, date, index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../infra/database/columns.ts';
+import { wordsOf } from '../../infra/database/names.ts';
 import { users } from '../accounts/tables.ts';
 import { trips } from '../trips/tables.ts';
 
@@ -76,7 +77,12 @@ export const tickets = pgTable(
     /** Raise it with every change: a booking's version is the sum of its parts'. */
     version: integer().notNull().default(1),
   },
-  (table) => [index().on(table.bookingId), check('refunds_within_fare', sql`refunded between 0 and fare`)],
+  (table) => [
+    index().on(table.bookingId),
+    index().on(table.phone).where(sql`phone is not null`),
+    index('tickets_by_name').using('gin', wordsOf(sql`full_name`)),
+    check('refunds_within_fare', sql`refunded between 0 and fare`),
+  ],
 );
 
 export type TicketRow = typeof tickets.$inferSelect;

@@ -7,6 +7,8 @@ import { users } from '../accounts/tables.ts';
 export const carriers = pgTable('carriers', {
   id: uuid().primaryKey(),
   name: text().notNull(),
+  /** Its reports count days in it. */
+  timeZone: text().notNull().default('Europe/Moscow'),
   supportPhone: text(),
   childUnderAge: integer().notNull().default(DEFAULT_TRAVELLER_RULES.childUnderAge),
   lapChildMaxAge: integer().notNull().default(DEFAULT_TRAVELLER_RULES.lapChildMaxAge),

@@ -9,7 +9,7 @@ import { type EarningRow, earnings, payouts } from './tables.ts';
 import { finishedBetween, readBalance, readCaptainZone, readPeriodTotals } from './totals.ts';
 
 export { recordEarning, recordPayout } from './record.ts';
-export { readBalance } from './totals.ts';
+export { readBalance, readBalances } from './totals.ts';
 
 const PAYOUTS_SHOWN = 100;
 

@@ -1,9 +1,8 @@
 import type { Balance, PeriodTotal } from '@river-ferry/contract/earnings';
 import { nextPeriodStart, type Period } from '@river-ferry/domain/earnings';
-import type { Kopecks } from '@river-ferry/domain/money';
 import { addDays, type CalendarDate, type Instant } from '@river-ferry/domain/time';
-import { and, count, desc, eq, gte, lt, not, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
-import { atInstant } from '../../infra/database/columns.ts';
+import { and, count, desc, eq, gte, lt, not, type SQL, sql } from 'drizzle-orm';
+import { atInstant, total } from '../../infra/database/columns.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { instantIn } from '../../infra/zones.ts';
 import { FALLBACK_ZONE } from '../piers/index.ts';
@@ -13,10 +12,6 @@ const net = sql`${earnings.gross} - ${earnings.commission}`;
 const isOnline = sql`${earnings.settlement} = 'online'`;
 const isDirect = sql`${earnings.settlement} = 'direct'`;
 const isUnpaid = sql`${earnings.settlement} is null`;
-
-function total(amount: SQLWrapper, where: SQL = sql`true`): SQL<Kopecks> {
-  return sql`coalesce(sum(${amount}) filter (where ${where}), 0)`.mapWith(Number);
-}
 
 /** The zone of the captain's latest ride. */
 export async function readCaptainZone(scope: Scope, captainId: string): Promise<string> {
@@ -64,10 +59,14 @@ export async function readPeriodTotals(
   }));
 }
 
-export async function readBalance(scope: Scope, captainId: string): Promise<Balance> {
-  const [[earned], [paid]] = await Promise.all([
+const NO_BALANCE: Balance = { owed: 0, unpaid: 0, direct: 0, fees: 0, paidOut: 0 };
+
+/** By captain: of one, or of all who have earned or been paid. */
+export async function readBalances(scope: Scope, onlyOf?: string): Promise<Map<string, Balance>> {
+  const [earned, paid] = await Promise.all([
     scope.db
       .select({
+        captainId: earnings.captainId,
         collected: total(net, isOnline),
         commissionKept: total(earnings.commission, isDirect),
         unpaid: total(net, isUnpaid),
@@ -75,13 +74,28 @@ export async function readBalance(scope: Scope, captainId: string): Promise<Bala
         fees: total(net, sql`${isOnline} and ${earnings.isFee}`),
       })
       .from(earnings)
-      .where(eq(earnings.captainId, captainId)),
+      .where(onlyOf ? eq(earnings.captainId, onlyOf) : undefined)
+      .groupBy(earnings.captainId),
     scope.db
-      .select({ net: total(payouts.amount), paidOut: total(payouts.amount, sql`${payouts.amount} > 0`) })
+      .select({
+        captainId: payouts.captainId,
+        net: total(payouts.amount),
+        paidOut: total(payouts.amount, sql`${payouts.amount} > 0`),
+      })
       .from(payouts)
-      .where(eq(payouts.captainId, captainId)),
+      .where(onlyOf ? eq(payouts.captainId, onlyOf) : undefined)
+      .groupBy(payouts.captainId),
   ]);
-  if (!earned || !paid) throw new Error('A sum gave no row');
-  const { collected, commissionKept, ...apart } = earned;
-  return { ...apart, owed: collected - commissionKept - paid.net, paidOut: paid.paidOut };
+  const balances = new Map<string, Balance>();
+  for (const { captainId, collected, commissionKept, ...apart } of earned)
+    balances.set(captainId, { ...apart, owed: collected - commissionKept, paidOut: 0 });
+  for (const { captainId, net, paidOut } of paid) {
+    const before = balances.get(captainId) ?? NO_BALANCE;
+    balances.set(captainId, { ...before, owed: before.owed - net, paidOut });
+  }
+  return balances;
+}
+
+export async function readBalance(scope: Scope, captainId: string): Promise<Balance> {
+  return (await readBalances(scope, captainId)).get(captainId) ?? NO_BALANCE;
 }

@@ -1,22 +1,80 @@
+import { ById } from '@river-ferry/contract/fields';
 import { listNews } from '@river-ferry/contract/news';
+import { deleteNews, listOfficeNews, saveNews } from '@river-ferry/contract/office/news';
+import { commonRefusals } from '@river-ferry/contract/refusal';
 import { isoUtc } from '@river-ferry/domain/time';
-import { desc, lte } from 'drizzle-orm';
+import { and, desc, eq, lte, type SQL, sql } from 'drizzle-orm';
 import type { Feature } from '../../infra/feature.ts';
-import { handleRead } from '../../infra/handlers.ts';
+import { handleRead, handleWrite } from '../../infra/handlers.ts';
+import { pageFrom } from '../../infra/paging.ts';
+import type { Scope, Tx } from '../../infra/scope.ts';
+import { auditAdmin } from '../audit/index.ts';
+import { deletePhoto, keepPhoto } from '../photos/index.ts';
+import { photos } from '../photos/tables.ts';
 import { news } from './tables.ts';
 
 export const FEED_LENGTH = 30;
 
+/** Outside `/api`, since an image element sends no token. Only a published item's picture is there. */
+const PICTURES = '/news-pictures';
+
+type Item = Omit<typeof news.$inferSelect, 'publishedAt'> & { publishedAt: string };
+
+async function readNews({ db }: Scope, where: SQL | undefined, limit: number): Promise<Item[]> {
+  const rows = await db.select().from(news).where(where).orderBy(desc(news.publishedAt), desc(news.id)).limit(limit);
+  return rows.map((item) => ({ ...item, publishedAt: isoUtc(item.publishedAt) }));
+}
+
+async function readPicture({ db, now }: Scope, id: string): Promise<Uint8Array | undefined> {
+  const [picture] = await db
+    .select({ jpeg: photos.jpeg })
+    .from(news)
+    .innerJoin(photos, eq(photos.id, news.photoId))
+    .where(and(eq(news.photoId, id), lte(news.publishedAt, now)))
+    .limit(1);
+  return picture?.jpeg;
+}
+
+async function dropIfUnused(tx: Tx, photoId: string | null | undefined): Promise<void> {
+  if (photoId && (await tx.db.$count(news, eq(news.photoId, photoId))) === 0) await deletePhoto(tx, photoId);
+}
+
 export const newsFeature: Feature = {
   endpoints: [
-    handleRead(listNews, async ({ db, now }) => {
-      const rows = await db
-        .select()
-        .from(news)
-        .where(lte(news.publishedAt, now))
-        .orderBy(desc(news.publishedAt), desc(news.id))
-        .limit(FEED_LENGTH);
-      return { items: rows.map((item) => ({ ...item, publishedAt: isoUtc(item.publishedAt) })) };
+    handleRead(listNews, async (scope) => {
+      const items = await readNews(scope, lte(news.publishedAt, scope.now), FEED_LENGTH);
+      return { items: items.map((item) => ({ ...item, imageUrl: item.photoId && `${PICTURES}/${item.photoId}` })) };
+    }),
+    handleRead(listOfficeNews, async (scope, { query: { cursor, limit } }) => {
+      const isPastCursor = sql`(published_at, id) < (select published_at, id from news where id = ${cursor})`;
+      return pageFrom(await readNews(scope, cursor ? isPastCursor : undefined, limit + 1), limit);
+    }),
+    handleWrite(saveNews, async (tx, { caller, params: { id }, body }) => {
+      const [before] = await tx.db.select().from(news).where(eq(news.id, id)).for('update');
+      if (body.photoId) await keepPhoto(tx, body.photoId, 'news');
+      const item = { ...body, publishedAt: body.publishedAt ? Date.parse(body.publishedAt) : tx.now };
+      await tx.db
+        .insert(news)
+        .values({ ...item, id })
+        .onConflictDoUpdate({ target: news.id, set: item });
+      await dropIfUnused(tx, before?.photoId);
+      auditAdmin(tx, caller, 'news.save', id, { name: body.title });
+      return {};
+    }),
+    handleWrite(deleteNews, async (tx, { caller, params: { id } }) => {
+      const [gone] = await tx.db.delete(news).where(eq(news.id, id)).returning();
+      if (!gone) throw commonRefusals.not_found({ what: 'news' });
+      await dropIfUnused(tx, gone.photoId);
+      auditAdmin(tx, caller, 'news.delete', id, { name: gone.title });
+      return {};
     }),
   ],
+  mount(server, app) {
+    server.get(`${PICTURES}/:id`, async (request, reply) => {
+      const id = ById.safeParse(request.params).data?.id;
+      const jpeg = id && (await app.read((scope) => readPicture(scope, id)));
+      if (!jpeg) throw commonRefusals.not_found({ what: 'picture' });
+      return reply.type('image/jpeg').header('cache-control', 'public, max-age=86400').send(Buffer.from(jpeg));
+    });
+  },
 };

@@ -1,6 +1,7 @@
 import type { NewsItem } from '@river-ferry/contract/news';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../infra/database/columns.ts';
+import { photos } from '../photos/tables.ts';
 
 export const news = pgTable(
   'news',
@@ -11,7 +12,7 @@ export const news = pgTable(
     body: text().notNull(),
     titleEn: text(),
     bodyEn: text(),
-    imageUrl: text(),
+    photoId: uuid().references(() => photos.id, { onDelete: 'set null' }),
     /** An item dated ahead stays out of the feed until then. */
     publishedAt: instant().notNull(),
   },

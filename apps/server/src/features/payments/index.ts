@@ -13,7 +13,7 @@ export { NO_VAT } from '../../providers/payments/payment-service.ts';
 export { type Bill, startPayment } from './attempts.ts';
 export { tellPayer, writeLedger } from './ledger.ts';
 export type { LockedPayable, Payable } from './payable.ts';
-export { refundConfirmedJob, retryRefund, startRefund } from './refunds.ts';
+export { refundConfirmedJob, retryRefund, settleRefundOutside, startRefund } from './refunds.ts';
 export { paymentView, refundView } from './views.ts';
 
 export function paymentsFeature(payables: readonly Payable[]): Feature {

@@ -59,6 +59,21 @@ export async function retryRefund(tx: Tx, refundId: string): Promise<boolean> {
   return true;
 }
 
+/** Records that staff paid a refused refund by other means. False if it is not a refused one. */
+export async function settleRefundOutside(tx: Tx, refundId: string, paidBy: string): Promise<boolean> {
+  const [refund] = await tx.db
+    .update(refunds)
+    .set({ status: 'succeeded' })
+    .where(and(eq(refunds.id, refundId), eq(refunds.status, 'failed')))
+    .returning();
+  if (!refund?.paymentId) return false;
+  // Nothing more is promised; the new version makes the payer's phone take the change.
+  tx.queue(promiseBack, { paymentId: refund.paymentId, amount: 0 });
+  writeLedger(tx, refund, { amount: -refund.amount, tender: 'outside', refundId, takenBy: paidBy });
+  tellPayer(tx, refund);
+  return true;
+}
+
 /** Sends a refund, or asks after it. True while the provider is still at work on it. */
 export async function advanceRefund(app: App, by: { id: string } | { providerId: string }): Promise<boolean> {
   const [found] = await app.read(async ({ db }) =>

@@ -85,7 +85,8 @@ export const ledger = pgTable(
     id: uuid().primaryKey(),
     at: instant().notNull(),
     amount: integer().notNull(),
-    tender: text({ enum: TENDERS }).notNull(),
+    /** `outside` is a refund that the provider refused and staff made by other means. */
+    tender: text({ enum: [...TENDERS, 'outside'] }).notNull(),
     ...trail,
     paymentId: uuid(),
     refundId: uuid(),

@@ -1,6 +1,10 @@
+import { getServiceSettings, saveServiceSettings } from '@river-ferry/contract/office/settings';
 import { DEFAULT_SERVICE_SETTINGS, type ServiceSettings } from '@river-ferry/contract/service-settings';
 import { sql } from 'drizzle-orm';
+import type { Feature } from '../../infra/feature.ts';
+import { handleRead, handleWrite } from '../../infra/handlers.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
+import { auditAdmin } from '../audit/index.ts';
 import { serviceSettings } from './tables.ts';
 
 // One JSON text each way: drivers disagree about a JSON value that is a bare string.
@@ -17,3 +21,14 @@ export async function changeServiceSettings(tx: Tx, changes: Partial<ServiceSett
     .select(sql`select key, value from jsonb_each(${JSON.stringify(changes)}::text::jsonb)`)
     .onConflictDoUpdate({ target: serviceSettings.name, set: { value: sql`excluded.value` } });
 }
+
+export const serviceSettingsFeature: Feature = {
+  endpoints: [
+    handleRead(getServiceSettings, readServiceSettings),
+    handleWrite(saveServiceSettings, async (tx, { caller, body }) => {
+      await changeServiceSettings(tx, body);
+      auditAdmin(tx, caller, 'settings.save', null, body);
+      return body;
+    }),
+  ],
+};

@@ -1,5 +1,5 @@
 import { type Instant, isoUtc } from '@river-ferry/domain/time';
-import { type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { type Placeholder, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import { customType } from 'drizzle-orm/pg-core';
 
 const toDriver = (value: Instant | null): string | null => (value === null ? null : isoUtc(value));
@@ -17,3 +17,8 @@ export function atInstant(value: Instant | Placeholder): SQL {
 }
 
 export const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
+
+/** A sum as a number, and 0 over no rows. */
+export function total(amount: SQLWrapper, where: SQL = sql`true`): SQL<number> {
+  return sql`coalesce(sum(${amount}) filter (where ${where}), 0)`.mapWith(Number);
+}

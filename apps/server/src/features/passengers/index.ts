@@ -1,0 +1,77 @@
+import {
+  findBookings,
+  getOfficeBooking,
+  MAX_RESENDS_PER_HOUR,
+  type OfficeBooking,
+  passengerRefusals,
+  refundOutsideRule,
+  resendTickets,
+} from '@river-ferry/contract/office/passengers';
+import { commonRefusals } from '@river-ferry/contract/refusal';
+import { sumOf } from '@river-ferry/domain/money';
+import { HOUR, SECOND } from '@river-ferry/domain/time';
+import type { Call, Feature } from '../../infra/feature.ts';
+import { handleCommand, handleRead } from '../../infra/handlers.ts';
+import { enqueue } from '../../infra/jobs/queue.ts';
+import { pageFrom } from '../../infra/paging.ts';
+import { spendQuota } from '../../infra/quota.ts';
+import type { Scope, Tx } from '../../infra/scope.ts';
+import { audit } from '../audit/index.ts';
+import { type BookingRecord, bookingPaidJob, lockBooking, readBooking, refundTickets } from '../bookings/index.ts';
+import { officeViews, search } from './find.ts';
+
+type BookingCall = Call<typeof getOfficeBooking>;
+
+async function readOwn(scope: Scope, { caller, params }: BookingCall): Promise<BookingRecord> {
+  const record = await readBooking(scope, params.id);
+  if (record.trip.carrierId !== caller.staff.carrierId) throw commonRefusals.not_found({ what: 'booking' });
+  return record;
+}
+
+async function viewOwn(scope: Scope, call: BookingCall): Promise<OfficeBooking> {
+  const [view] = await officeViews(scope, [await readOwn(scope, call)]);
+  if (!view) throw new Error('A booking gave no view');
+  return view;
+}
+
+async function refund(tx: Tx, call: Call<typeof refundOutsideRule>): Promise<{ refunded: number }> {
+  const record = await lockBooking(tx, (await readOwn(tx, call)).booking);
+  const refunds = call.body.tickets.map(({ id, amount }) => {
+    const ticket = record.tickets.find((each) => each.id === id && each.status !== 'reserved');
+    if (!ticket) throw commonRefusals.not_found({ what: 'ticket' });
+    if (ticket.lapOf !== null) throw passengerRefusals.lap_child_goes_with_adult();
+    const refundable = ticket.fare - ticket.refunded;
+    if (amount > refundable) throw passengerRefusals.beyond_fare({ ticketId: id, refundable });
+    return { ticket, amount };
+  });
+  refundTickets(tx, record, refunds, 'by_carrier');
+  const amount = sumOf(refunds, (each) => each.amount);
+  audit(tx, call.caller, 'booking.refund', record.booking.id, {
+    amount,
+    count: refunds.length,
+    reason: call.body.reason,
+  });
+  return { refunded: amount };
+}
+
+export const passengersFeature: Feature = {
+  endpoints: [
+    handleRead(findBookings, async (scope, { caller, body, query: { cursor, limit } }) => {
+      const records = await search(scope, caller.staff.carrierId, body.text, cursor, limit + 1);
+      return pageFrom(await officeViews(scope, records), limit);
+    }),
+    handleRead(getOfficeBooking, viewOwn),
+    handleCommand(resendTickets, async (tx, call) => {
+      const { id, buyer, tickets } = await viewOwn(tx, call);
+      if (tickets.every(({ status }) => status === 'refunded')) throw passengerRefusals.nothing_to_send();
+      if (!buyer?.email) throw passengerRefusals.nowhere_to_send();
+      const waitUntil = await spendQuota(tx, `resends of ${id}`, MAX_RESENDS_PER_HOUR, HOUR);
+      if (waitUntil !== null)
+        throw commonRefusals.rate_limited({ retryAfterSeconds: Math.ceil((waitUntil - tx.now) / SECOND) });
+      enqueue(tx, bookingPaidJob, { bookingId: id });
+      audit(tx, call.caller, 'booking.resend', id);
+      return {};
+    }),
+    handleCommand(refundOutsideRule, refund),
+  ],
+};

@@ -1,0 +1,46 @@
+import { exportLedger, getReport } from '@river-ferry/contract/office/reports';
+import { getToday, MAX_DEPARTURES_TODAY } from '@river-ferry/contract/office/today';
+import { DAY } from '@river-ferry/domain/time';
+import { and, between, eq, gt, lte, ne, or, sql } from 'drizzle-orm';
+import { atInstant } from '../../infra/database/columns.ts';
+import type { Feature } from '../../infra/feature.ts';
+import { handle, handleRead } from '../../infra/handlers.ts';
+import { writeCsv, writeXlsx } from '../../infra/spreadsheet.ts';
+import { dateIn } from '../../infra/zones.ts';
+import { trips } from '../trips/tables.ts';
+import { LONGEST_VOYAGE, officeVoyageRows } from '../voyages/index.ts';
+import { readReport } from './figures.ts';
+import { readLedgerSheet } from './ledger-sheet.ts';
+import { readCarrierZone, readPeriod } from './period.ts';
+
+export const reportsFeature: Feature = {
+  endpoints: [
+    handleRead(getToday, async (scope, { caller: { staff } }) => {
+      const { now } = scope;
+      const zone = sql`(${trips.stops} -> 0 ->> 'timeZone')`;
+      const leavesToday = and(
+        gt(trips.departAt, now - 2 * DAY),
+        sql`(${trips.departAt} at time zone ${zone})::date = (${atInstant(now)} at time zone ${zone})::date`,
+      );
+      const isUnderWay = and(lte(trips.departAt, now), gt(trips.arriveAt, now), ne(trips.status, 'cancelled'));
+      const where = and(
+        eq(trips.carrierId, staff.carrierId),
+        between(trips.departAt, now - LONGEST_VOYAGE, now + 2 * DAY),
+        or(isUnderWay, leavesToday),
+      );
+      const rows = await officeVoyageRows(scope, where, MAX_DEPARTURES_TODAY + 1);
+      return {
+        date: dateIn(await readCarrierZone(scope, staff.carrierId), now),
+        items: rows.slice(0, MAX_DEPARTURES_TODAY),
+        hasMore: rows.length > MAX_DEPARTURES_TODAY,
+      };
+    }),
+    handleRead(getReport, async (scope, { caller: { staff }, query }) =>
+      readReport(scope, staff.carrierId, await readPeriod(scope, staff.carrierId, query)),
+    ),
+    handle(exportLedger, async (app, call) => {
+      const sheet = await app.read((scope) => readLedgerSheet(scope, call));
+      return call.query.format === 'csv' ? writeCsv(sheet, call.query.language) : writeXlsx(sheet);
+    }),
+  ],
+};
