@@ -145,6 +145,7 @@ CREATE TABLE "captains" (
 CREATE TABLE "carriers" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
+	"time_zone" text DEFAULT 'Europe/Moscow' NOT NULL,
 	"support_phone" text,
 	"child_under_age" integer DEFAULT 14 NOT NULL,
 	"lap_child_max_age" integer DEFAULT 5 NOT NULL,
@@ -218,7 +219,7 @@ CREATE TABLE "news" (
 	"body" text NOT NULL,
 	"title_en" text,
 	"body_en" text,
-	"image_url" text,
+	"photo_id" uuid,
 	"published_at" timestamptz NOT NULL
 );
 --> statement-breakpoint
@@ -294,6 +295,16 @@ CREATE TABLE "refunds" (
 	"failure" text,
 	"created_at" timestamptz NOT NULL,
 	CONSTRAINT "refund_is_money" CHECK (amount > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "carrier_payouts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"carrier_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	"note" text NOT NULL,
+	"recorded_by" uuid NOT NULL,
+	"at" timestamptz NOT NULL,
+	CONSTRAINT "carrier_payout_is_money" CHECK (amount <> 0)
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (
@@ -578,8 +589,11 @@ ALTER TABLE "captain_payouts" ADD CONSTRAINT "captain_payouts_captain_id_captain
 ALTER TABLE "captain_payouts" ADD CONSTRAINT "captain_payouts_recorded_by_users_id_fk" FOREIGN KEY ("recorded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lines" ADD CONSTRAINT "lines_carrier_id_carriers_id_fk" FOREIGN KEY ("carrier_id") REFERENCES "public"."carriers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lines" ADD CONSTRAINT "lines_vessel_id_vessels_id_fk" FOREIGN KEY ("vessel_id") REFERENCES "public"."vessels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news" ADD CONSTRAINT "news_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "carrier_payouts" ADD CONSTRAINT "carrier_payouts_carrier_id_carriers_id_fk" FOREIGN KEY ("carrier_id") REFERENCES "public"."carriers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "carrier_payouts" ADD CONSTRAINT "carrier_payouts_recorded_by_users_id_fk" FOREIGN KEY ("recorded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "keeps" ADD CONSTRAINT "keeps_line_keep_id_line_keeps_id_fk" FOREIGN KEY ("line_keep_id") REFERENCES "public"."line_keeps"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "keeps" ADD CONSTRAINT "keeps_carrier_id_carriers_id_fk" FOREIGN KEY ("carrier_id") REFERENCES "public"."carriers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -619,6 +633,8 @@ CREATE INDEX "bookings_trip_id_index" ON "bookings" USING btree ("trip_id");--> 
 CREATE INDEX "live_holds_of_user" ON "bookings" USING btree ("user_id") WHERE status = 'held';--> statement-breakpoint
 CREATE INDEX "live_holds_by_deadline" ON "bookings" USING btree ("held_until") WHERE status = 'held';--> statement-breakpoint
 CREATE INDEX "tickets_booking_id_index" ON "tickets" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "tickets_phone_index" ON "tickets" USING btree ("phone") WHERE phone is not null;--> statement-breakpoint
+CREATE INDEX "tickets_by_name" ON "tickets" USING gin (array_to_tsvector(array_remove(regexp_split_to_array(translate(lower(full_name::text), 'АБВГДЕЖЗИЙКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯЁё', 'абвгдежзийклмнопрстуфхцчшщъыьэюяее'), '[\s.,()"''’\u00a0\u2010-\u2015-]+'), '')));--> statement-breakpoint
 CREATE INDEX "staff_carrier_id_index" ON "staff" USING btree ("carrier_id");--> statement-breakpoint
 CREATE INDEX "documents_user_id_index" ON "documents" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "earnings_captain_id_ended_at_id_index" ON "earnings" USING btree ("captain_id","ended_at","id");--> statement-breakpoint
@@ -638,6 +654,7 @@ CREATE INDEX "payments_subject_id_index" ON "payments" USING btree ("subject_id"
 CREATE INDEX "refunds_subject_id_index" ON "refunds" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "refunds_provider_id_index" ON "refunds" USING btree ("provider_id");--> statement-breakpoint
 CREATE INDEX "owed_refunds" ON "refunds" USING btree ("subject_id") WHERE status = 'owed';--> statement-breakpoint
+CREATE INDEX "carrier_payouts_carrier_id_id_index" ON "carrier_payouts" USING btree ("carrier_id","id");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "photos_created_at_index" ON "photos" USING btree ("created_at") WHERE not is_used;--> statement-breakpoint
 CREATE INDEX "keeps_trip_id_index" ON "keeps" USING btree ("trip_id");--> statement-breakpoint

@@ -39,10 +39,7 @@ test.each([
   const world = await t.createWorld();
   const admin = await t.addAdmin(world);
   const { orderId, passenger, captain } = await addRide(world, 'finished');
-  await passenger.api(disputeOrder, {
-    params: { id: orderId },
-    body: { clientId: world.random.uuid(), reason: 'Late' },
-  });
+  await t.act(world, passenger, disputeOrder, { orderId, reason: 'Late' });
   const list = async (state) => (await admin.api(listDisputes, { query: { state } })).items;
   expect(await list('open')).toMatchObject([{ id: orderId, charge: 100_000, captainPhone: captain.phone }]);
   await admin.api(decideDispute, {
