@@ -1,8 +1,15 @@
 import { tzOffset } from '@date-fns/tz';
 import { type CalendarDate, DAY, type Instant, isoWithOffset, MINUTE } from '@river-ferry/domain/time';
+import { LRUCache } from 'lru-cache';
+
+// Asking Intl is slow, and a reply asks about the same few times over and over.
+const offsets = new LRUCache<string, number>({ max: 10_000 });
 
 export function offsetIn(timeZone: string, instant: Instant): number {
-  return tzOffset(timeZone, new Date(instant));
+  const key = `${timeZone} ${Math.floor(instant / MINUTE)}`;
+  const offset = offsets.get(key) ?? tzOffset(timeZone, new Date(instant));
+  offsets.set(key, offset);
+  return offset;
 }
 
 /** The form in which a pier's times travel: `2027-06-01T12:00:00+04:00`. */

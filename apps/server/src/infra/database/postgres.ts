@@ -10,6 +10,7 @@ import {
   migrationsFolder,
   withoutParameters,
 } from './database.ts';
+import { GatheringSocket } from './gathering-socket.ts';
 import { openChannel } from './postgres-channel.ts';
 
 const MIGRATION_LOCK = 7_401_001;
@@ -30,7 +31,13 @@ export function openPostgres(url: string, log: Logger, poolSize = 20): Database 
     idle_in_transaction_session_timeout: 60_000,
     options: '-c TimeZone=UTC -c jit=off',
   };
-  const pool = new pg.Pool({ ...config, max: poolSize, idleTimeoutMillis: 300_000, pipeline: true });
+  const pool = new pg.Pool({
+    ...config,
+    max: poolSize,
+    idleTimeoutMillis: 300_000,
+    pipeline: true,
+    stream: () => new GatheringSocket(),
+  });
   pool.on('error', (error) => log.warn({ reason: error.message }, 'An idle database connection broke'));
   // A break in use also fails the query under way, which is where it is handled.
   const broken = new WeakSet<pg.PoolClient>();
