@@ -3,7 +3,7 @@ import { changed, topic } from '@river-ferry/contract/topics';
 import type { Leg } from '@river-ferry/domain/trip';
 import { eq, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../infra/database/database.ts';
-import { nestedRows, prepared, type Slots } from '../../infra/database/prepared.ts';
+import { nestedRows, prepared, type Slots, wholeRow, wholeRowOrNull } from '../../infra/database/prepared.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { carriers } from '../carriers/tables.ts';
 import { type PaymentRow, payments, type RefundRow, refunds, type Trail } from '../payments/tables.ts';
@@ -24,9 +24,9 @@ export const ticketsOfBooking = nestedRows(tickets, eq(tickets.bookingId, bookin
 const selectRecords = (db: Db, where: SQL | undefined) =>
   db
     .select({
-      booking: bookings,
-      trip: trips,
-      carrier: carriers,
+      booking: wholeRow(bookings),
+      trip: wholeRow(trips),
+      carrier: wholeRowOrNull(carriers),
       tickets: ticketsOfBooking,
       payments: nestedRows(payments, eq(payments.subjectId, bookings.id), sql`${payments.attempt}`),
       refunds: nestedRows(refunds, eq(refunds.subjectId, bookings.id), sql`${refunds.id}`),

@@ -12,7 +12,7 @@ import {
 } from '@river-ferry/domain/trip';
 import { eq, inArray } from 'drizzle-orm';
 import type { Db } from '../../infra/database/database.ts';
-import { insertInto, prepared, type Slots } from '../../infra/database/prepared.ts';
+import { insertInto, prepared, type Slots, wholeRow, wholeRowOrNull } from '../../infra/database/prepared.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { dateIn } from '../../infra/zones.ts';
 import { type Carrier, carriers } from '../carriers/tables.ts';
@@ -37,7 +37,7 @@ const insertDepartures = insertInto(departures);
 
 const selectTrip = (db: Db, slot: Slots<{ id: string }>) =>
   db
-    .select({ trip: trips, carrier: carriers })
+    .select({ trip: wholeRow(trips), carrier: wholeRowOrNull(carriers) })
     .from(trips)
     .leftJoin(carriers, eq(carriers.id, trips.carrierId))
     .where(eq(trips.id, slot.id));

@@ -67,26 +67,44 @@ export function insertInto<Table extends PgTable>(
   return (scope, rows) => insert(scope, { rows: JSON.stringify(rows.map(encode)) });
 }
 
+function packing<Table extends PgTable>(table: Table): { packed: SQL; unpack(row: unknown[]): Table['$inferSelect'] } {
+  const columns = columnsOf(table);
+  const values = columns.map(({ name }) => sql`${table}.${sql.identifier(name)}`);
+  return {
+    packed: sql`json_build_array(${sql.join(values, sql`, `)})`,
+    unpack(row) {
+      const unpacked: Record<string, unknown> = {};
+      for (const [position, { key, column, isJson }] of columns.entries()) {
+        const value = row[position];
+        unpacked[key] = value === null || isJson ? value : column.mapFromDriverValue(value);
+      }
+      return unpacked as Table['$inferSelect'];
+    },
+  };
+}
+
+/** A row as one field. The driver's cost grows with a reply's columns, which tells on a hot, wide query. */
+export function wholeRow<Table extends PgTable>(table: Table): SQL<Table['$inferSelect']> {
+  const { packed, unpack } = packing(table);
+  return packed.mapWith(unpack);
+}
+
+/** The same for the outer side of a join. */
+export function wholeRowOrNull<Table extends PgTable & { id: Column }>(
+  table: Table,
+): SQL<Table['$inferSelect'] | null> {
+  const { packed, unpack } = packing(table);
+  return sql`case when ${table.id} is not null then ${packed} end`.mapWith(unpack);
+}
+
 /** A table's matching rows as one field of an outer query, so that a whole record comes from one snapshot. */
 export function nestedRows<Table extends PgTable>(
   table: Table,
   where: SQL | undefined,
   order: SQL,
 ): SQL<Table['$inferSelect'][]> {
-  const columns = columnsOf(table);
-  const values = sql.join(
-    columns.map(({ column }) => column),
-    sql`, `,
-  );
-  const decode = (row: unknown[]): Table['$inferSelect'] => {
-    const decoded: Record<string, unknown> = {};
-    for (const [position, { key, column, isJson }] of columns.entries()) {
-      const value = row[position];
-      decoded[key] = value === null || isJson ? value : column.mapFromDriverValue(value);
-    }
-    return decoded as Table['$inferSelect'];
-  };
-  return sql`(select coalesce(json_agg(json_build_array(${values}) order by ${order}), '[]') from ${table} where ${where})`.mapWith(
-    (rows: unknown[][]) => rows.map(decode),
+  const { packed, unpack } = packing(table);
+  return sql`(select coalesce(json_agg(${packed} order by ${order}), '[]') from ${table} where ${where})`.mapWith(
+    (rows: unknown[][]) => rows.map(unpack),
   );
 }
