@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { users } from '../features/accounts/tables.ts';
 import { addPerson, createWorld } from '../testing/index.ts';
 import { insertInto } from './database/prepared.ts';
-import { enqueue, handleJob, jobKind } from './jobs/queue.ts';
+import { enqueue, handleJob, jobKind, resumeJobs } from './jobs/queue.ts';
 import { serverFacts } from './tables.ts';
 import { instantIn, isoIn } from './zones.ts';
 
@@ -57,6 +57,24 @@ test('a job is retried with growing pauses until it gives up and tells', async (
   await world.advance(600 * MINUTE);
   expect(runs.map((at) => (at - runs[0]) / 1000)).toEqual([0, 2, 6, 14]);
   expect(told).toEqual([{ n: 1 }]);
+});
+
+test('a lone server resumes at once the job that it died in, and leaves later ones to their time', async () => {
+  const kind = jobKind('test.hangs', 'messages');
+  const runs = [];
+  const run = (_, { n }) => (runs.push(n) === 1 ? new Promise(() => {}) : Promise.resolve());
+  const world = await createWorld({ features: [{ jobs: [handleJob(kind, run)] }] });
+  await world.app.transaction(async (tx) => {
+    enqueue(tx, kind, { n: 'cut short' });
+    enqueue(tx, kind, { n: 'later' }, { runAt: tx.now + MINUTE });
+  });
+  void world.settle();
+  await expect.poll(() => runs.length).toBe(1);
+  expect(await world.workers.drain()).toBe(0);
+
+  await world.app.transaction(resumeJobs);
+  await world.settle();
+  expect(runs).toEqual(['cut short', 'cut short']);
 });
 
 test('a database refuses the other mode and a strange key, and takes a new key beside the old', async () => {

@@ -1,5 +1,5 @@
 import type { Instant } from '@river-ferry/domain/time';
-import { eq } from 'drizzle-orm';
+import { and, eq, gt, isNotNull } from 'drizzle-orm';
 import { insertInto, prepared, type Slots } from '../database/prepared.ts';
 import type { JobHandler } from '../feature.ts';
 import type { Tx } from '../scope.ts';
@@ -42,6 +42,14 @@ export async function runJobNow(tx: Tx, id: string): Promise<boolean> {
   const found = await tx.db.update(jobs).set({ runAt: tx.now, attempts: 0 }).where(eq(jobs.id, id)).returning();
   tx.wakeJobs();
   return found.length > 0;
+}
+
+/** For a server that starts alone: the jobs that it died in need not wait out their lease. */
+export async function resumeJobs(tx: Tx): Promise<void> {
+  await tx.db
+    .update(jobs)
+    .set({ runAt: tx.now })
+    .where(and(gt(jobs.attempts, 0), isNotNull(jobs.runAt)));
 }
 
 /** For work outside the database. It runs at least once, so it must bear repeating. */
