@@ -2,15 +2,17 @@ import { z } from 'zod';
 import { RefusalBody } from './refusal.ts';
 import { route } from './route.ts';
 
-export const MAX_ACTIONS_PER_REQUEST = 200;
+export const MAX_ACTIONS_PER_REQUEST = 1000;
 
 /** Loose on purpose: each action is validated alone, so that one bad item can't jam a phone's queue. */
-export const QueuedAction = z.object({
-  clientId: z.string().max(100),
-  action: z.string().max(100),
-  payload: z.unknown().optional(),
-  createdAt: z.unknown().optional().describe('ISO 8601: when the person acted'),
-});
+export const QueuedAction = z
+  .object({
+    clientId: z.string().max(100).catch(''),
+    action: z.string().max(100).catch(''),
+    payload: z.unknown().optional(),
+    createdAt: z.unknown().optional().describe('ISO 8601: when the person acted'),
+  })
+  .catch({ clientId: '', action: '' });
 export type QueuedAction = z.infer<typeof QueuedAction>;
 
 export const ActionResult = z.discriminatedUnion('ok', [

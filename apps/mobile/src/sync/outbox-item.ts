@@ -1,10 +1,10 @@
-import { MAX_ACTIONS_PER_REQUEST } from '@river-ferry/contract/actions';
 import { RefusalBody } from '@river-ferry/contract/refusal';
 import type { Action } from '@river-ferry/contract/route';
 import { z } from 'zod';
 
 /** Keeps a batch of long messages under the server's limit on a body, and short enough for a weak link. */
 const MAX_BATCH_CHARACTERS = 60_000;
+const MAX_BATCH_ACTIONS = 200;
 
 export const OutboxItem = z.object({
   /** The order of sending. A phone's clock can't be trusted for that. */
@@ -75,7 +75,7 @@ export function nextBatch(items: readonly OutboxItem[]): OutboxItem[] {
     if (item.state !== 'queued' || heldSubjects.has(item.subject)) continue;
     batch.push(item);
     characters += JSON.stringify(item.payload ?? null).length;
-    if (batch.length === MAX_ACTIONS_PER_REQUEST || characters >= MAX_BATCH_CHARACTERS) break;
+    if (batch.length === MAX_BATCH_ACTIONS || characters >= MAX_BATCH_CHARACTERS) break;
   }
   return batch;
 }

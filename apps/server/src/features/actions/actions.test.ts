@@ -4,6 +4,7 @@ import { listDocuments, saveDocument } from '@river-ferry/contract/documents';
 import { action } from '@river-ferry/contract/route';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
+import { DatabaseDown } from '../../infra/database/database.ts';
 import { handleAction } from '../../infra/handlers.ts';
 import { act, addPeople, addPerson, adult, createWorld } from '../../testing/index.ts';
 import { attentionItems } from '../attention/tables.ts';
@@ -36,6 +37,33 @@ test('actions run alone and in order, and a refusal blocks none behind it', asyn
     true,
   ]);
   expect((await person.api(getMe)).name).toBe('Last');
+});
+
+test('an item that is no action at all is refused alone', async () => {
+  const world = await createWorld();
+  const person = await addPerson(world);
+  const good = queued(world, 'profile.update', { name: 'Last' });
+  const actions = [null, { action: 'profile.update', payload: {} }, { clientId: world.random.uuid(), action: 7 }, good];
+  const refused = { ok: false, error: { code: 'invalid_request' } };
+  expect(await send(person, actions)).toMatchObject([
+    refused,
+    refused,
+    { ...refused, clientId: actions[2].clientId },
+    { ok: true },
+  ]);
+});
+
+test('an outage of the database never counts against an action', async () => {
+  const save = action({ name: 'test.save', payload: z.object({}), result: z.object({}) });
+  let isDown = true;
+  const run = async () => (isDown ? Promise.reject(new DatabaseDown(new Error('Connection terminated'))) : {});
+  const world = await createWorld({ features: [{ actions: [handleAction(save, run)] }] });
+  world.app.log.level = 'silent';
+  const person = await addPerson(world);
+  const batch = [queued(world, 'test.save', {})];
+  for (let attempt = 0; attempt < 6; attempt += 1) expect(await send(person, batch)).toEqual([]);
+  isDown = false;
+  expect(await send(person, batch)).toMatchObject([{ ok: true }]);
 });
 
 test('a replayed action gives its first result and does nothing more', async () => {
