@@ -1,4 +1,5 @@
 import { bookingStatusAt } from '@river-ferry/domain/booking';
+import { hasReached } from '@river-ferry/domain/disruptions';
 import { canCarry, leavesAt, stopAt } from '@river-ferry/domain/trip';
 import { and, eq, inArray } from 'drizzle-orm';
 import { enqueue, jobKind } from '../../infra/jobs/queue.ts';
@@ -10,7 +11,7 @@ import { legOf, tellOwner, ticketsOfBooking } from './record.ts';
 import { refundTickets, type TicketRefund } from './refund.ts';
 import { type BookingRow, bookings, type TicketRow } from './tables.ts';
 
-export type Disruption = 'trip_cancelled' | 'stop_dropped' | 'rescheduled' | 'vessel_changed';
+export type Disruption = 'trip_cancelled' | 'stop_dropped' | 'rescheduled' | 'arrival_changed' | 'vessel_changed';
 
 export interface BookingDisruption {
   bookingId: string;
@@ -58,7 +59,10 @@ export function impactsOf(before: Trip, after: Trip, live: readonly LiveBooking[
         .map((ticket) => ({ ticket, amount: ticket.fare - ticket.refunded }));
       return [{ ...impact, refunds, cause: after.status === 'cancelled' ? 'trip_cancelled' : 'stop_dropped' }];
     }
+    if (hasReached(after.stops, booking.toStop)) return [];
     if (impact.shiftMin !== 0) return [{ ...impact, cause: 'rescheduled' }];
+    if (stopAt(before.stops, booking.toStop).delayMin !== stopAt(after.stops, booking.toStop).delayMin)
+      return [{ ...impact, cause: 'arrival_changed' }];
     return before.vesselId === after.vesselId ? [] : [{ ...impact, cause: 'vessel_changed' }];
   });
 }

@@ -10,8 +10,9 @@ import { TEXTS } from './texts.ts';
 /** One or two sentences with no names in them, fit for a lock screen or an SMS. */
 export function disruptionSummary(booking: Booking, cause: Disruption, language: Language): string {
   const [texts, format] = [TEXTS[language].disruption, formats[language]];
-  const { from, vesselName } = booking.trip;
+  const { from, to, vesselName } = booking.trip;
   const route = routeOf(booking, language);
+  if (cause === 'arrival_changed') return texts.arrives(route, format.dateTime(to.arriveAt));
   if (cause === 'rescheduled') {
     const say = from.delayMin > 0 ? texts.later : from.delayMin < 0 ? texts.earlier : texts.onTime;
     return say(route, format.dateTime(from.departAt));

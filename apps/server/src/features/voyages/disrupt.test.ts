@@ -85,6 +85,21 @@ test('a delay holds from its stop on, counts from the timetable and may allow a 
   expect((await passenger.api(getReturnQuote, { params: later.tickets[0] })).refundPct).toBe(100);
 });
 
+test('a delay after boarding is mailed to those who will arrive later, and to nobody who has got off', async () => {
+  const { world, voyage, passenger, leg, apply } = await scene();
+  const delivered = await addPerson(world);
+  await buy(world, passenger, voyage, leg(0, 3));
+  await buy(world, delivered, voyage, leg(0, 1));
+  const crew = await addPerson(world, { crewOf: voyage.vesselId });
+  await act(world, crew, markVoyage, { tripId: voyage.id, stop: 1, mark: 'arrived' });
+
+  await apply({ kind: 'delay', stop: 1, delayMin: 90 }, 'The lock is closed');
+  const [, letter] = await mailTo(world, passenger.email);
+  expect(letter?.subject).toMatch(/^Arrival time changed/);
+  expect(letter?.text).toMatch(/now arrives .*19:30.*The lock is closed/s);
+  expect(await mailTo(world, delivered.email)).toHaveLength(1);
+});
+
 test('impossible changes are refused by their cause', async () => {
   const { world, voyage, apply } = await scene({ departsIn: HOUR });
   const codeOf = (change) =>
