@@ -1,6 +1,6 @@
 import { type CaptainStatus, isPositionFresh } from './captain.ts';
 import { distanceKm, type Point } from './geo.ts';
-import type { Kopecks } from './money.ts';
+import { type Kopecks, percentOf } from './money.ts';
 import { DAY, type Instant, MINUTE } from './time.ts';
 
 export const ORDER_LIFETIME = 10 * MINUTE;
@@ -79,6 +79,12 @@ export function nextStep(status: OrderStatus): RideStep | null {
 
 export function mayCancel(status: OrderStatus): boolean {
   return isActive(status) && status !== 'on_board';
+}
+
+/** A fee that no provider would take is dropped, since unpaid it would bar the passenger's next order. */
+export function cancelFeeOf(price: Kopecks, percent: number): Kopecks {
+  const fee = percentOf(price, percent);
+  return fee < MIN_FARE ? 0 : fee;
 }
 
 /** What cancelling costs the passenger now. `cancelFee` is the one shown with the accepted offer. */

@@ -73,10 +73,10 @@ export async function occupyCaptain(tx: Tx, captain: CaptainRecord, rideKind: Ri
   await updateCaptain(tx, captain, { rideKind, rideId });
 }
 
-/** Does nothing unless this is their active ride. */
-export async function freeCaptain(tx: Tx, captainId: string, rideId: string): Promise<void> {
+/** Does nothing unless this is their active ride. Phones choose the ids, so an order and a trip may share one. */
+export async function freeCaptain(tx: Tx, captainId: string, rideKind: RideKind, rideId: string): Promise<void> {
   const captain = await lockCaptain(tx, captainId);
-  if (captain.rideId !== rideId) return;
+  if (captain.rideKind !== rideKind || captain.rideId !== rideId) return;
   await updateCaptain(tx, captain, { rideKind: null, rideId: null });
   tx.recheck(topic('boat_position', captainId));
 }

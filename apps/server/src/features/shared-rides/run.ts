@@ -32,7 +32,7 @@ export async function finish(tx: Tx, captainId: string, rideId: string): Promise
   if (status !== 'departed') throw sharedRideRefusals.ride_out_of_order({ status });
   const last = trip.stops.length - 1;
   await changeTrip(tx, trip, { status: 'arrived', stops: marked(trip.stops, last, { arrivedAt: tx.now }) });
-  await freeCaptain(tx, captainId, rideId);
+  await freeCaptain(tx, captainId, 'shared', rideId);
   tellCaptain(tx, captainId, rideId);
 
   const sold = await tx.db
@@ -70,7 +70,7 @@ export async function cancel(tx: Tx, captainId: string, rideId: string): Promise
   if (ride.status === 'done' || ride.status === 'cancelled')
     throw sharedRideRefusals.ride_out_of_order({ status: ride.status });
   await callOff(tx, ride);
-  await freeCaptain(tx, captainId, rideId);
+  await freeCaptain(tx, captainId, 'shared', rideId);
 }
 
 /**

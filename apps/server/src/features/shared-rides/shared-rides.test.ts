@@ -213,3 +213,10 @@ describe('running', () => {
     expect(await balances(world)).toEqual({ ledger: 50_000, bank: 50_000 });
   });
 });
+
+it("cancelling a shared ride that has a taxi order's id leaves the captain on that order", async () => {
+  const world = await createWorld();
+  const { orderId, captain } = await addRide(world, 'on_board');
+  await press(world, await addSharedRide(world, { id: orderId, captain }), cancelRide);
+  expect((await captain.api(getCaptain)).captain.activeRide).toEqual({ kind: 'taxi', id: orderId });
+});

@@ -1,7 +1,6 @@
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { MAX_OFFERS_PER_CAPTAIN, type NewOffer, taxiRefusals } from '@river-ferry/contract/taxi';
-import { percentOf } from '@river-ferry/domain/money';
-import { bidObstacle, isOpen } from '@river-ferry/domain/taxi';
+import { bidObstacle, cancelFeeOf, isOpen } from '@river-ferry/domain/taxi';
 import type { Instant } from '@river-ferry/domain/time';
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import type { Scope, Tx } from '../../infra/scope.ts';
@@ -46,7 +45,9 @@ export async function makeOffer(tx: Tx, captainId: string, offer: NewOffer, acte
   ]);
   const { order } = record;
   // An offer may have waited out a dead zone, so the position need only have been fresh when it was made.
-  const obstacle = bidObstacle(bidderOf(captain, captain.position), order, Math.max(actedAt, order.createdAt));
+  // A time before the order existed comes from a wrong clock and proves nothing.
+  const madeAt = actedAt < order.createdAt ? tx.now : actedAt;
+  const obstacle = bidObstacle(bidderOf(captain, captain.position), order, madeAt);
   if (obstacle) throw taxiRefusals.cannot_bid({ obstacle });
   requireOpen(record, tx.now);
   if (record.offers.filter((made) => made.captainId === captainId).length >= MAX_OFFERS_PER_CAPTAIN)
@@ -58,7 +59,7 @@ export async function makeOffer(tx: Tx, captainId: string, offer: NewOffer, acte
     captainId,
     number: record.offers.length + 1,
     status: 'sent',
-    cancelFee: percentOf(offer.price, cancelFeePct),
+    cancelFee: cancelFeeOf(offer.price, cancelFeePct),
     commissionPct,
     createdAt: tx.now,
   };

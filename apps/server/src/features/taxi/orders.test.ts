@@ -145,6 +145,9 @@ describe('the feed', () => {
     expect(await captain.api(getFeed)).toMatchObject({ items: [], obstacle: 'no_position' });
     await expect(bid(world, captain, orderId)).rejects.toMatchObject({ facts: { obstacle: 'no_position' } });
     const offer = { id: world.random.uuid(), orderId, price: 50_000, etaMin: 3 };
+    await expect(act(world, captain, sendOffer, offer, { createdAt: '2020-01-01T00:00:00Z' })).rejects.toMatchObject({
+      facts: { obstacle: 'no_position' },
+    });
     expect(await act(world, captain, sendOffer, offer, { createdAt })).toEqual({ id: offer.id });
   });
 });

@@ -121,6 +121,13 @@ describe('cancelling', () => {
     expect((await fetchOrder(captain, (await addRide(world, 'arriving', { captain })).orderId)).fee).toBe(50_000);
   });
 
+  it('costs nothing when the fee would be too small to pay, since that debt would bar the next order', async () => {
+    const world = await createWorld();
+    const { orderId, passenger } = await addRide(world, 'arriving', { price: 450 });
+    expect(await act(world, passenger, cancelOrder, { orderId, fee: 90 })).toEqual({ fee: 0 });
+    expect(await fetchOrder(passenger, orderId)).toMatchObject({ due: 0, offers: [{ cancelFee: 0 }] });
+  });
+
   it('is free when the captain does it, and open to nobody once aboard', async () => {
     const world = await createWorld();
     const { orderId, passenger, captain } = await addRide(world, 'arriving');

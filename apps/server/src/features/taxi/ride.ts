@@ -51,7 +51,7 @@ export async function takeStep(
 
 async function advance(tx: Tx, order: OrderRow, step: RideStep): Promise<void> {
   await saveOrder(tx, order, { status: step, [TIME_OF_STEP[step]]: tx.now });
-  if (step === 'finished' && order.captainId) await freeCaptain(tx, order.captainId, order.id);
+  if (step === 'finished' && order.captainId) await freeCaptain(tx, order.captainId, 'taxi', order.id);
   await notifyPassenger(tx, order, step, order.price ?? 0);
 }
 
@@ -72,10 +72,11 @@ export async function finishForgottenRides(app: App): Promise<void> {
 
 async function endEarly(tx: Tx, order: OrderRow, cancelCause: CancelCause, fee: Kopecks): Promise<void> {
   if (isOpen(order.status)) await withdraw(tx, order);
-  if (order.captainId) await freeCaptain(tx, order.captainId, order.id);
+  if (order.captainId) await freeCaptain(tx, order.captainId, 'taxi', order.id);
   await saveOrder(tx, order, { status: 'cancelled', cancelCause, fee, endedAt: tx.now });
   if (cancelCause === 'passenger' || cancelCause === 'service') await notifyCaptain(tx, order, 'cancelled');
-  if (cancelCause !== 'passenger') await notifyPassenger(tx, order, fee > 0 ? 'no_show' : 'cancelled', fee);
+  if (cancelCause !== 'passenger')
+    await notifyPassenger(tx, order, cancelCause === 'no_show' ? 'no_show' : 'cancelled', fee);
 }
 
 /** Gives what it cost. A passenger pays no more than the fee that they were shown. */
