@@ -15,6 +15,7 @@ import { earningsFeature } from './earnings/index.ts';
 import { fleetFeature } from './fleet/index.ts';
 import { importsFeature } from './imports/index.ts';
 import { linesFeature } from './lines/index.ts';
+import { linksFeature } from './links/index.ts';
 import { messagesFeature } from './messages/index.ts';
 import { newsFeature } from './news/index.ts';
 import { notificationsFeature } from './notifications/index.ts';
@@ -54,6 +55,7 @@ export const allFeatures: readonly Feature[] = [
   documentsFeature,
   fleetFeature,
   linesFeature,
+  linksFeature,
   captainsFeature,
   earningsFeature,
   messagesFeature,

@@ -14,6 +14,7 @@ import { Badge, Banner, Button, Card, Column, Divider, makeStyles, Row, space, T
 import { CaptainLine } from '../boats/index.ts';
 import { ChatButton } from '../chat/index.ts';
 import { MapScreen, pinName, routePins } from '../map/index.ts';
+import { ShareRow } from '../sharing/index.ts';
 import { CancelButton } from './cancel-button.tsx';
 import { useTexts } from './texts.ts';
 import { useBoatPosition } from './use-boat-position.ts';
@@ -122,6 +123,7 @@ export function LiveView({ order }: { order: Order }): ReactElement {
           </Row>
         </Card>
       )}
+      <ShareRow kind="order" id={order.id} />
       {step === 'on_board' && order.settlement && <Banner tone="good" title={t(`settled_${order.settlement}`)} />}
       {step !== 'on_board' && cancelFee > 0 && (
         <Text variant="small" color="quiet">

@@ -23,6 +23,10 @@ export function journeyOf({ trip }: Booking, language: Language): JourneyEnd[] {
   return [end(texts.departs, trip.from, trip.from.departAt), end(texts.arrives, trip.to, trip.to.arriveAt)];
 }
 
+export function fareOf({ fareType }: Ticket, language: Language): string {
+  return TEXTS[language].fares[fareType];
+}
+
 export function placeOf({ placeId, cabinId, isLapChild }: Ticket, language: Language): string | null {
   const texts = TEXTS[language];
   if (placeId === null) return isLapChild ? texts.onLap : null;

@@ -71,6 +71,8 @@ async function announceDisruption(tx: Tx, { bookingId, cause, shiftMin }: Bookin
   enqueue(tx, disruptionMailJob, { bookingId, cause });
 }
 
+export { fareOf, journeyOf, placeOf, vesselFacts } from './booking-words.ts';
+
 export const messagesFeature: Feature = {
   jobs: [
     mailJob(bookingPaidJob, draftTicketReceipt, async (letter, booking) =>

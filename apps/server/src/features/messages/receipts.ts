@@ -7,7 +7,7 @@ import { isoIn } from '../../infra/zones.ts';
 import type { PaymentRow, RefundRow } from '../payments/tables.ts';
 import { placeName } from '../taxi/index.ts';
 import type { OrderRow } from '../taxi/tables.ts';
-import { helpNotes, journeyOf, placeOf, routeOf, vesselFacts } from './booking-words.ts';
+import { fareOf, helpNotes, journeyOf, placeOf, routeOf, vesselFacts } from './booking-words.ts';
 import type { Fact, Letter } from './letter.ts';
 import { TEXTS } from './texts.ts';
 
@@ -25,7 +25,7 @@ export function ticketReceipt(booking: Booking, payment: PaymentRow | undefined,
       .filter((ticket) => ticket.status !== 'refunded')
       .map((ticket) => ({
         name: ticket.fullName ?? texts.passenger,
-        details: [texts.fares[ticket.fareType], placeOf(ticket, language), format.money(ticket.fare)]
+        details: [fareOf(ticket, language), placeOf(ticket, language), format.money(ticket.fare)]
           .filter(Boolean)
           .join(' · '),
         code: formatTicketCode(ticket.code),

@@ -10,6 +10,7 @@ import { bookings, tickets } from '../bookings/tables.ts';
 import { boatPositions, captains } from '../captains/tables.ts';
 import { staff } from '../carriers/tables.ts';
 import { documents } from '../documents/tables.ts';
+import { shareLinks } from '../links/tables.ts';
 import { notifications } from '../notifications/tables.ts';
 import { payments } from '../payments/tables.ts';
 import { photos } from '../photos/tables.ts';
@@ -57,7 +58,7 @@ export async function eraseAccount(tx: Tx, userId: string): Promise<void> {
   await db
     .delete(signIns)
     .where(inArray(signIns.phone, db.select({ phone: users.phone }).from(users).where(eq(users.id, userId))));
-  for (const table of [documents, notifications, answers, sessions, staff, crew]) {
+  for (const table of [documents, notifications, answers, sessions, shareLinks, staff, crew]) {
     await db.delete(table).where(eq(table.userId, userId));
   }
   await updateUser(tx, userId, { phone: null, name: null, email: null, isAdmin: false });

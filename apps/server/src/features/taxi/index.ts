@@ -23,7 +23,6 @@ import { MINUTE, SECOND } from '@river-ferry/domain/time';
 import type { Feature } from '../../infra/feature.ts';
 import { handle, handleAction, handleCommand, handleRead, handleWrite } from '../../infra/handlers.ts';
 import { requireProfile } from '../accounts/index.ts';
-import { findCaptain, positionView } from '../captains/index.ts';
 import { paymentView, startPayment } from '../payments/index.ts';
 import { postMessage, readChat } from './chat.ts';
 import { readFeed } from './feed.ts';
@@ -34,14 +33,14 @@ import { changePresence } from './presence.ts';
 import { cancel, finishForgottenRides, giveUpWaiting, rate, takeStep } from './ride.ts';
 import { readOwnOrder } from './store.ts';
 import { taxiTopics } from './topics.ts';
-import { showOrder, showOrders } from './view.ts';
+import { readBoatPosition, showOrder, showOrders } from './view.ts';
 
 export { orderPaidJob, orderPayable, settleDispute } from './money.ts';
 export { hasOfferFrom, voidOffersOf } from './offers.ts';
 export { readDebts } from './orders.ts';
 export { callOffUnlessAboard } from './ride.ts';
 export { type OrderRecord, placeName, readOrder, readOrders } from './store.ts';
-export { showOrder, showOrders } from './view.ts';
+export { readBoatPosition, showOrder, showOrders } from './view.ts';
 
 const done = (): Record<string, never> => ({});
 
@@ -69,9 +68,7 @@ export const taxiFeature: Feature = {
     ),
     handleRead(getBoatPosition, async (scope, { caller, params }) => {
       const { order } = await readOwnOrder(scope, caller.userId, 'passenger', params.id);
-      const captain = order.captainId ? await findCaptain(scope, order.captainId) : null;
-      const isOnThisRide = captain?.rideKind === 'taxi' && captain.rideId === order.id;
-      return { position: isOnThisRide && captain.position ? positionView(captain.position) : null };
+      return { position: await readBoatPosition(scope, order) };
     }),
     handleRead(listMessages, async (scope, { caller, params, query }) => ({
       items: await readChat(scope, caller.userId, params.id, query.after),

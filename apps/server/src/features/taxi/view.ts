@@ -1,3 +1,4 @@
+import type { BoatPosition } from '@river-ferry/contract/captains';
 import type { FeedOrder, Order } from '@river-ferry/contract/taxi';
 import { sumOf } from '@river-ferry/domain/money';
 import { amountDue, feeToCancel } from '@river-ferry/domain/taxi';
@@ -5,7 +6,7 @@ import type { Instant } from '@river-ferry/domain/time';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Scope } from '../../infra/scope.ts';
 import { isoIn } from '../../infra/zones.ts';
-import { type CardFinder, readCards } from '../captains/index.ts';
+import { type CardFinder, findCaptain, positionView, readCards } from '../captains/index.ts';
 import { paymentView, refundView } from '../payments/index.ts';
 import { type OrderRecord, readOrders, statusOf } from './store.ts';
 import { type OfferRow, type OrderRow, orders } from './tables.ts';
@@ -57,6 +58,13 @@ function orderView(record: OrderRecord, viewerId: string, now: Instant, cardOf: 
     version:
       sumOf([order, ...payments], (part) => part.version) + sumOf(offers, (offer) => (offer.status === 'sent' ? 1 : 2)),
   };
+}
+
+/** Null unless the captain is on this very ride: where the boat goes afterwards is their own business. */
+export async function readBoatPosition(scope: Scope, order: OrderRow): Promise<BoatPosition | null> {
+  const captain = order.captainId ? await findCaptain(scope, order.captainId) : null;
+  const isOnThisRide = captain?.rideKind === 'taxi' && captain.rideId === order.id;
+  return isOnThisRide && captain.position ? positionView(captain.position) : null;
 }
 
 const biddersOf = (record: OrderRecord): string[] => record.offers.map((offer) => offer.captainId);

@@ -1,0 +1,1 @@
+export { ShareRow } from './share-row.tsx';
