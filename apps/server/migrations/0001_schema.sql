@@ -84,6 +84,7 @@ CREATE TABLE "bookings" (
 	"return_rule" json NOT NULL,
 	"tender" text NOT NULL,
 	"payment_id" uuid,
+	"exchange" json,
 	"version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamptz NOT NULL
 );
@@ -210,6 +211,16 @@ CREATE TABLE "lines" (
 	"fares" json NOT NULL,
 	"return_rule" json NOT NULL,
 	"season" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "share_links" (
+	"kind" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"sealed_token" text NOT NULL,
+	CONSTRAINT "share_links_kind_subject_id_pk" PRIMARY KEY("kind","subject_id"),
+	CONSTRAINT "share_links_tokenHash_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "news" (
@@ -589,6 +600,7 @@ ALTER TABLE "captain_payouts" ADD CONSTRAINT "captain_payouts_captain_id_captain
 ALTER TABLE "captain_payouts" ADD CONSTRAINT "captain_payouts_recorded_by_users_id_fk" FOREIGN KEY ("recorded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lines" ADD CONSTRAINT "lines_carrier_id_carriers_id_fk" FOREIGN KEY ("carrier_id") REFERENCES "public"."carriers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lines" ADD CONSTRAINT "lines_vessel_id_vessels_id_fk" FOREIGN KEY ("vessel_id") REFERENCES "public"."vessels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_links" ADD CONSTRAINT "share_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "news" ADD CONSTRAINT "news_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -640,6 +652,7 @@ CREATE INDEX "documents_user_id_index" ON "documents" USING btree ("user_id");--
 CREATE INDEX "earnings_captain_id_ended_at_id_index" ON "earnings" USING btree ("captain_id","ended_at","id");--> statement-breakpoint
 CREATE INDEX "captain_payouts_captain_id_at_index" ON "captain_payouts" USING btree ("captain_id","at");--> statement-breakpoint
 CREATE INDEX "lines_carrier_id_index" ON "lines" USING btree ("carrier_id");--> statement-breakpoint
+CREATE INDEX "share_links_user_id_index" ON "share_links" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "news_published_at_index" ON "news" USING btree ("published_at");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_index" ON "notifications" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint

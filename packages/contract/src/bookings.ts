@@ -85,6 +85,10 @@ export const Booking = z.object({
     to: TripStop,
   }),
   returnRule: ReturnRule,
+  exchange: z
+    .object({ bookingId: Id, ticketIds: z.array(Id), refund: Money.describe('Promised while the hold lasts') })
+    .nullable()
+    .describe('For a change of date: the tickets that are returned once this booking is paid'),
   lines: z.array(BookingLine),
   tickets: z.array(Ticket).describe('Empty until paid'),
   payments: z.array(Payment).describe('Oldest first'),

@@ -45,6 +45,11 @@ export function fareFor(fares: readonly Fare[], leg: Leg): Fare | undefined {
   return fares.find((fare) => fare.from === leg.from && fare.to === leg.to);
 }
 
+export function partyOf(travellers: readonly { fareType: FareType }[]): Party {
+  const count = (type: FareType): number => travellers.filter(({ fareType }) => fareType === type).length;
+  return { adult: count('adult'), child: count('child'), concession: count('concession') };
+}
+
 export function partySize(party: Party): number {
   return party.adult + party.child + party.concession;
 }

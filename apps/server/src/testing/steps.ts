@@ -1,5 +1,6 @@
 import { sendActions } from '@river-ferry/contract/actions';
 import { type Booking, getBooking, holdPlaces, payBooking, type Traveller } from '@river-ferry/contract/bookings';
+import { type ExchangeHold, holdExchange } from '@river-ferry/contract/exchanges';
 import type { Payment } from '@river-ferry/contract/payments';
 import { Refusal } from '@river-ferry/contract/refusal';
 import type { Action } from '@river-ferry/contract/route';
@@ -49,6 +50,20 @@ export function hold(
     (typeof party === 'number' ? Array.from({ length: party }, () => adult(world)) : party);
   const clientId = options.clientId ?? world.random.uuid();
   return person.api(holdPlaces, { body: { clientId, voyageId: voyage.id, from, to, travellers, replaces } });
+}
+
+/** Holds places on `voyage` for a booking's travellers who have a place, or for those of `tickets`. */
+export function holdChange(
+  world: World,
+  person: TestPerson,
+  old: Booking,
+  voyage: TestVoyage,
+  terms: Pick<ExchangeHold, 'refund'> & Partial<ExchangeHold>,
+): Promise<Booking> {
+  const tickets = old.tickets.filter(({ isLapChild }) => !isLapChild).map(({ id }) => ({ ticketId: id }));
+  const { id: voyageId, from, to } = voyage;
+  const body = { clientId: world.random.uuid(), bookingId: old.id, voyageId, from, to, tickets, ...terms };
+  return person.api(holdExchange, { body });
 }
 
 export function startPaying(

@@ -19,6 +19,7 @@ import {
   Row,
   radius,
   Screen,
+  showToast,
   space,
   Text,
   tones,
@@ -26,10 +27,11 @@ import {
 } from '../../ui/index.ts';
 import { PaymentScreen, PriceLines } from '../payment/index.ts';
 import { BookingNotHere, ReturnRuleCard, TripNotice, TripSummary, useTicketWords } from '../ticket/index.ts';
+import { ExchangeCost } from './exchange-cost.tsx';
 import { HoldEnded } from './hold-ended.tsx';
 import { isHeldAt } from './own-holds.ts';
 import { useTexts } from './texts.ts';
-import { useCheckout } from './use-checkout.ts';
+import { EXCHANGE, PURCHASE, useCheckout } from './use-checkout.ts';
 
 const RUNNING_OUT = 2 * MINUTE;
 
@@ -107,16 +109,18 @@ function Release({ id }: { id: string }): ReactElement {
 }
 
 /** Swaps the whole checkout for the ticket, so that going back from it leads home. */
-function Paid({ id }: { id: string }): ReactElement {
+function Paid({ booking: { id, exchange } }: { booking: Booking }): ReactElement {
   const t = useTexts();
-  const checkout = useCheckout();
+  const isExchange = exchange !== null;
+  const checkout = useCheckout(isExchange ? EXCHANGE : PURCHASE);
   const isFocused = useIsFocused();
   useEffect(() => {
     if (!isFocused) return;
     if (router.canDismiss()) router.dismissAll();
     router.push(`/booking/${id}`);
     checkout.send({ type: 'paid', bookingId: id });
-  }, [checkout, id, isFocused]);
+    if (isExchange) showToast(useTexts.now('changed'), { message: useTexts.now('changedMessage') });
+  }, [checkout, id, isExchange, isFocused]);
   return (
     <Screen title={t('paymentTitle')}>
       <LoadingState cards={1} />
@@ -133,7 +137,7 @@ export function BookingPayScreen(): ReactElement {
   const row = useRow(bookingsResource, id);
   const booking = row.data;
   if (!booking) return <BookingNotHere title={t('paymentTitle')} row={row} />;
-  if (hasTickets(booking.status)) return <Paid id={id} />;
+  if (hasTickets(booking.status)) return <Paid booking={booking} />;
   if (!isHeldAt(booking, now)) return <HoldEnded booking={booking} refresh={row.refresh} />;
   return (
     <PaymentScreen
@@ -146,6 +150,7 @@ export function BookingPayScreen(): ReactElement {
       notice={<Countdown heldUntil={booking.heldUntil} />}
     >
       <TripNotice trip={booking.trip} />
+      {booking.exchange && <ExchangeCost price={booking.total} refund={booking.exchange.refund} />}
       <Bill booking={booking} />
       <ReturnRuleCard rule={booking.returnRule} />
       <Release id={id} />

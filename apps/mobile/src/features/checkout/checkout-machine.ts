@@ -1,4 +1,5 @@
-import type { Booking, Traveller, VoyageHold } from '@river-ferry/contract/bookings';
+import type { Booking, Ticket, VoyageHold } from '@river-ferry/contract/bookings';
+import type { ExchangeHold } from '@river-ferry/contract/exchanges';
 import { isRefusal } from '@river-ferry/contract/refusal';
 import { tripRefusals } from '@river-ferry/contract/trips';
 import type { Party } from '@river-ferry/domain/fares';
@@ -8,6 +9,7 @@ import {
   type Draft,
   type DraftTraveller,
   opened,
+  openedForExchange,
   type Sailing,
   withNewTraveller,
   withoutPlaces,
@@ -15,7 +17,7 @@ import {
 import { holdToReplace } from './own-holds.ts';
 
 export interface CheckoutPorts {
-  hold(request: VoyageHold): Promise<Booking>;
+  hold(request: VoyageHold | ExchangeHold): Promise<Booking>;
   /** The user's live holds, newest first. */
   ownHolds(): readonly Booking[];
   newId(): string;
@@ -29,10 +31,12 @@ interface CheckoutContext extends Draft {
   lostPlaces: string[];
 }
 
-type Submit = { type: 'submit'; sailing: Sailing; travellers: Traveller[] };
+type Who = Pick<VoyageHold, 'travellers'> | Pick<ExchangeHold, 'bookingId' | 'tickets' | 'refund'>;
+type Submit = { type: 'submit'; sailing: Sailing } & Who;
 
 export type CheckoutEvent =
   | { type: 'open'; sailing: Sailing; party: Party }
+  | { type: 'openExchange'; sailing: Sailing; bookingId: string; tickets: readonly Ticket[] }
   | { type: 'edit'; key: number; change: Partial<DraftTraveller> }
   | { type: 'add' }
   | { type: 'remove'; key: number }
@@ -43,7 +47,7 @@ export type CheckoutEvent =
 
 const UNTROUBLED = { error: null, lostPlaces: [] };
 
-const contentOf = ({ sailing, travellers }: Submit): string => JSON.stringify([sailing, travellers]);
+const contentOf = (submit: Submit): string => JSON.stringify(submit);
 
 function requestFor({ sent, ports }: CheckoutContext, submit: Submit): Draft['sent'] {
   const content = contentOf(submit);
@@ -76,7 +80,8 @@ export const checkoutMachine = setup({
       async ({ input: { context, event } }) => {
         if (event.type !== 'submit' || !context.sent) throw new Error('Only a submitted draft can be held');
         const { clientId, replaces } = context.sent;
-        return context.ports.hold({ clientId, replaces, ...event.sailing, travellers: event.travellers });
+        const { type, sailing, ...who } = event;
+        return context.ports.hold({ clientId, replaces, ...sailing, ...who });
       },
     ),
   },
@@ -91,6 +96,13 @@ export const checkoutMachine = setup({
     open: {
       target: '.editing',
       actions: assign(({ context, event }) => ({ ...opened(context, event.sailing, event.party), ...UNTROUBLED })),
+    },
+    openExchange: {
+      target: '.editing',
+      actions: assign(({ event: { sailing, bookingId, tickets } }) => ({
+        ...openedForExchange(sailing, bookingId, tickets),
+        ...UNTROUBLED,
+      })),
     },
   },
   states: {

@@ -1,3 +1,4 @@
+import type { Ticket } from '@river-ferry/contract/bookings';
 import { SEXES } from '@river-ferry/contract/documents';
 import { DOCUMENT_TYPES } from '@river-ferry/domain/documents';
 import { FARE_TYPES, type FareType, type Party } from '@river-ferry/domain/fares';
@@ -40,6 +41,8 @@ export const Draft = z.object({
   /** As it was searched for; the travellers may have been changed since. */
   party: z.record(z.enum(FARE_TYPES), z.int()).nullable(),
   travellers: z.array(DraftTraveller),
+  /** For a change of date: the old tickets, one for each traveller in the same order. */
+  exchange: z.object({ bookingId: z.string(), ticketIds: z.array(z.string()) }).nullable(),
   /** The last request for a hold, until it is refused. `bookingId` is null while it has no answer. */
   sent: z
     .object({
@@ -51,7 +54,7 @@ export const Draft = z.object({
     .nullable(),
 });
 export type Draft = z.infer<typeof Draft>;
-export const EMPTY_DRAFT: Draft = { sailing: null, party: null, travellers: [], sent: null };
+export const EMPTY_DRAFT: Draft = { sailing: null, party: null, travellers: [], exchange: null, sent: null };
 
 export function withNewTraveller(travellers: readonly DraftTraveller[], fareType: FareType): DraftTraveller[] {
   const key = Math.max(0, ...travellers.map((traveller) => traveller.key)) + 1;
@@ -77,7 +80,17 @@ export function opened(draft: Draft, sailing: Sailing, party: Party): Draft {
   const isSameParty = FARE_TYPES.every((type) => draft.party?.[type] === party[type]);
   const isSameSailing = Sailing.keyof().options.every((field) => draft.sailing?.[field] === sailing[field]);
   const travellers = isSameParty ? draft.travellers : fitTo(party, draft.travellers);
-  return { sailing, party, travellers: isSameSailing ? travellers : withoutPlaces(travellers), sent: draft.sent };
+  return { ...draft, sailing, party, travellers: isSameSailing ? travellers : withoutPlaces(travellers) };
+}
+
+/** The server copies the people from their tickets, so all that is left to choose is their places. */
+export function openedForExchange(
+  sailing: Sailing,
+  bookingId: string,
+  tickets: readonly Ticket[],
+): Omit<Draft, 'sent'> {
+  const travellers = tickets.map(({ fareType }) => fareType).reduce(withNewTraveller, [] as DraftTraveller[]);
+  return { sailing, party: null, travellers, exchange: { bookingId, ticketIds: tickets.map(({ id }) => id) } };
 }
 
 /** After a purchase the saved people stay, ready for the way back. A document that wasn't to be saved is forgotten. */

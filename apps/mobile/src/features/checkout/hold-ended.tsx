@@ -22,17 +22,21 @@ export function HoldEnded({ booking, refresh }: { booking: Booking; refresh: () 
   function bookAgain(): void {
     const isInDraft = checkout.getSnapshot().context.sent?.bookingId === booking.id && trip.status !== 'cancelled';
     const params = { from: trip.from.pierId, to: trip.to.pierId, date: wallClock(trip.from.departAt).date };
-    if (booking.kind === 'shared') router.dismissTo('/shared');
+    if (booking.exchange) router.dismissTo(`/booking/${booking.exchange.bookingId}`);
+    else if (booking.kind === 'shared') router.dismissTo('/shared');
     else router.dismissTo(isInDraft ? '/checkout/seats' : { pathname: '/search', params });
   }
 
   return (
-    <Screen title={t('paymentTitle')} footer={<Button label={t('bookAgain')} onPress={bookAgain} />}>
+    <Screen
+      title={t('paymentTitle')}
+      footer={<Button label={t(booking.exchange ? 'backToOld' : 'bookAgain')} onPress={bookAgain} />}
+    >
       {trip.status === 'cancelled' && <TripNotice trip={trip} />}
       <EmptyState
         icon={TimerOff}
         tone="warn"
-        title={t(hasFailed ? 'failed' : 'expired')}
+        title={t(booking.exchange ? 'notChanged' : hasFailed ? 'failed' : 'expired')}
         message={t(hasFailed ? 'failedMessage' : 'expiredMessage')}
       />
       {refunds.map((refund) => (

@@ -1,2 +1,2 @@
 export { holdOn } from './own-holds.ts';
-export { useOwnHolds, useStartCheckout } from './use-checkout.ts';
+export { useOwnHolds, useStartCheckout, useStartExchange } from './use-checkout.ts';

@@ -16,6 +16,8 @@ defineRefusals({
     too_many_holds: 'You have too many unpaid bookings. Pay for or cancel one of them in Trips.',
     own_ride: 'You can’t book a ride of your own.',
     hold_ended: 'The hold has ended. Choose places again.',
+    not_exchangeable: 'A ticket can be changed only to another voyage.',
+    exchange_ended: 'The old ticket has been used or returned, so it can’t be changed any more.',
   },
   ru: {
     route_not_sold: 'На этот рейс не продают билеты между этими причалами.',
@@ -32,5 +34,7 @@ defineRefusals({
     too_many_holds: 'Слишком много неоплаченных броней. Оплатите или отмените одну из них в «Поездках».',
     own_ride: 'Нельзя забронировать собственную поездку.',
     hold_ended: 'Время брони вышло. Выберите места заново.',
+    not_exchangeable: 'Билет можно обменять только на другой рейс.',
+    exchange_ended: 'Прежний билет уже использован или возвращён, обменять его нельзя.',
   },
 });

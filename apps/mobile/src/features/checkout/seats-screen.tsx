@@ -5,7 +5,16 @@ import { legsOverlap } from '@river-ferry/domain/trip';
 import { useSelector } from '@xstate/react';
 import { router } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
-import { type ReactElement, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { useErrorText, useFormat } from '../../i18n/index.ts';
 import { Banner, Button, goBack, Row, Screen } from '../../ui/index.ts';
@@ -19,7 +28,7 @@ import { Legend, type PlaceLook } from './place-mark.tsx';
 import { LostPlaces, StepNotReady, useSailingCaption, WithSailing } from './step-frame.tsx';
 import { useTexts } from './texts.ts';
 import { TileStrip } from './tile-strip.tsx';
-import { useCheckout, useOwnHolds, useVoyage } from './use-checkout.ts';
+import { EXCHANGE, FlowContext, useCheckout, useOwnHolds, useVoyage } from './use-checkout.ts';
 import { usePlaces } from './use-places.ts';
 
 interface SeatsProps {
@@ -41,6 +50,7 @@ function Seats({ voyage, places, travellers }: SeatsProps): ReactElement {
   const errorText = useErrorText();
   const captionOf = useSailingCaption();
   const checkout = useCheckout();
+  const { paths } = useContext(FlowContext);
   const hold = holdOn(voyage.id, useOwnHolds());
   const own = ownPlaces(hold, voyage);
   const states = useMemo(() => new Map(places.items.map(({ placeId, state }) => [placeId, state])), [places]);
@@ -83,7 +93,7 @@ function Seats({ voyage, places, travellers }: SeatsProps): ReactElement {
   );
 
   function goOn(): void {
-    router.push('/checkout/travellers');
+    router.push(paths.next);
   }
 
   const free = places.freePlaces + own.length;
@@ -91,7 +101,7 @@ function Seats({ voyage, places, travellers }: SeatsProps): ReactElement {
     free < travellers.length ? (
       <>
         <Banner tone="bad" title={errorText(tripRefusals.too_few_places({ wanted: travellers.length, free }))} />
-        <Button label={t('changeSearch')} onPress={() => goBack('/search')} />
+        <Button label={t('changeSearch')} onPress={() => goBack(paths.search)} />
       </>
     ) : (
       <>
@@ -169,6 +179,14 @@ function SeatsStep({ sailing }: { sailing: Sailing }): ReactElement {
 
 export function SeatsScreen(): ReactElement {
   return <WithSailing step={SeatsStep} />;
+}
+
+export function ExchangeSeatsScreen(): ReactElement {
+  return (
+    <FlowContext value={EXCHANGE}>
+      <SeatsScreen />
+    </FlowContext>
+  );
 }
 
 const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: '40%', minHeight: 60 } });

@@ -3,22 +3,23 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useSelector } from '@xstate/react';
 import { Redirect } from 'expo-router';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ComponentType, type ReactElement, useState } from 'react';
+import { type ComponentType, type ReactElement, useContext, useState } from 'react';
 import { useIsOnline } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
 import { Banner, EmptyState, ErrorState, LoadingState, Screen } from '../../ui/index.ts';
 import { useTicketWords } from '../ticket/index.ts';
 import type { Sailing } from './draft.ts';
 import { useTexts } from './texts.ts';
-import { useCheckout } from './use-checkout.ts';
+import { FlowContext, useCheckout } from './use-checkout.ts';
 
 /** Shows a step of the checkout, or the search if no voyage has been chosen. */
 export function WithSailing({ step: Step }: { step: ComponentType<{ sailing: Sailing }> }): ReactElement | null {
   const sailing = useSelector(useCheckout(), ({ context }) => context.sailing);
+  const { paths } = useContext(FlowContext);
   // A purchase empties the draft just as its steps are dismissed, and they must not redirect on their way out.
   const [wasOpenedEmpty] = useState(sailing === null);
   if (sailing) return <Step sailing={sailing} />;
-  return wasOpenedEmpty ? <Redirect href="/search" /> : null;
+  return wasOpenedEmpty ? <Redirect href={paths.search} /> : null;
 }
 
 /** The screen of a step whose data hasn't come yet. */

@@ -4,9 +4,9 @@ import type { Voyage } from '@river-ferry/contract/trips';
 import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
 import { sumOf } from '@river-ferry/domain/money';
 import { useSelector } from '@xstate/react';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { documentsResource, useIsOnline, useResource } from '../../data/index.ts';
 import { useErrorText } from '../../i18n/index.ts';
 import { Banner, Button, FieldError, goBack, Screen, Text } from '../../ui/index.ts';
@@ -16,27 +16,23 @@ import { checkParty, identityOf, priceListOf } from './party.ts';
 import { LostPlaces, StepNotReady, useSailingCaption, WithSailing } from './step-frame.tsx';
 import { useTexts } from './texts.ts';
 import { TravellerCard } from './traveller-card.tsx';
-import { useCheckout, useVoyage } from './use-checkout.ts';
+import { useCheckout, usePayOnceHeld, useVoyage } from './use-checkout.ts';
 
 /** Every refusal about one traveller says who; only this one also names a booking. */
-const Objection = bookingRefusals.document_in_use.facts.partial({ bookingId: true });
+export const Objection = bookingRefusals.document_in_use.facts.partial({ bookingId: true });
 
 function Travellers({ sailing, voyage }: { sailing: Sailing; voyage: Voyage }): ReactElement {
   const t = useTexts();
   const errorText = useErrorText();
   const captionOf = useSailingCaption();
   const isOnline = useIsOnline();
-  const isFocused = useIsFocused();
   const checkout = useCheckout();
   const state = useSelector(checkout, (snapshot) => snapshot);
   const { travellers, error } = state.context;
   const { data: saved } = useResource(documentsResource);
   const [hasTried, setHasTried] = useState(false);
 
-  useEffect(() => {
-    if (!isFocused) return;
-    return checkout.on('held', ({ bookingId }) => router.push(`/booking/${bookingId}/pay`)).unsubscribe;
-  }, [checkout, isFocused]);
+  usePayOnceHeld(checkout);
 
   const party = checkParty(travellers, saved, voyage);
   const inUse = party.flatMap(({ person, lapChild }) => [person, lapChild].flatMap((each) => each?.document ?? []));

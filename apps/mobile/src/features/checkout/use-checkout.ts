@@ -1,11 +1,13 @@
-import { type Booking, holdPlaces } from '@river-ferry/contract/bookings';
+import { type Booking, holdPlaces, type Ticket } from '@river-ferry/contract/bookings';
+import { holdExchange } from '@river-ferry/contract/exchanges';
 import { isRefusal } from '@river-ferry/contract/refusal';
 import { getVoyage, type Voyage } from '@river-ferry/contract/trips';
 import type { Party } from '@river-ferry/domain/fares';
 import { MINUTE, SECOND } from '@river-ferry/domain/time';
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
+import { createContext, useContext, useEffect } from 'react';
 import { type Actor, createActor } from 'xstate';
 import {
   bookingsResource,
@@ -22,11 +24,34 @@ import { isHeldAt } from './own-holds.ts';
 
 export type Checkout = Actor<typeof checkoutMachine>;
 
-const savedDraft = defineSetting({ name: 'checkout.draft', schema: Draft, initial: EMPTY_DRAFT });
-const checkoutByAccount = new WeakMap<object, Checkout>();
+interface Flow {
+  savedDraft: ReturnType<typeof defineSetting<Draft>>;
+  checkoutByAccount: WeakMap<object, Checkout>;
+  paths: { search: string; seats: string; next: string };
+}
 
-/** The account's one checkout. It outlives its screens, so going back loses nothing. */
-export function useCheckout(): Checkout {
+function flowOf(name: string, paths: Flow['paths']): Flow {
+  const savedDraft = defineSetting({ name, schema: Draft, initial: EMPTY_DRAFT });
+  return { savedDraft, checkoutByAccount: new WeakMap<object, Checkout>(), paths };
+}
+
+/** A change of date goes through the steps of a purchase, but has its own draft: starting one loses nothing typed. */
+export const PURCHASE = flowOf('checkout.draft', {
+  search: '/search',
+  seats: '/checkout/seats',
+  next: '/checkout/travellers',
+});
+export const EXCHANGE = flowOf('checkout.exchange', {
+  search: '/trips',
+  seats: '/change/seats',
+  next: '/change/review',
+});
+export const FlowContext = createContext(PURCHASE);
+
+/** The account's one checkout of a flow. It outlives its screens, so going back loses nothing. */
+export function useCheckout(flow?: Flow): Checkout {
+  const flowOnScreen = useContext(FlowContext);
+  const { savedDraft, checkoutByAccount } = flow ?? flowOnScreen;
   const phone = usePhone();
   const account = useAccount();
   const running = checkoutByAccount.get(account);
@@ -38,7 +63,9 @@ export function useCheckout(): Checkout {
     ownHolds: () => bookings.view().data.filter((booking) => isHeldAt(booking, phone.link.now())),
     async hold(body) {
       try {
-        const booking = await account.api(holdPlaces, { body });
+        const booking = await ('travellers' in body
+          ? account.api(holdPlaces, { body })
+          : account.api(holdExchange, { body }));
         await bookings.save(booking);
         return booking;
       } catch (error) {
@@ -61,8 +88,25 @@ export function useStartCheckout(): (sailing: Sailing, party: Party) => void {
   const checkout = useCheckout();
   return (sailing, party) => {
     checkout.send({ type: 'open', sailing, party });
-    router.push('/checkout/seats');
+    router.push(PURCHASE.paths.seats);
   };
+}
+
+export function useStartExchange(): (sailing: Sailing, bookingId: string, tickets: readonly Ticket[]) => void {
+  const checkout = useCheckout(EXCHANGE);
+  return (sailing, bookingId, tickets) => {
+    checkout.send({ type: 'openExchange', sailing, bookingId, tickets });
+    router.push(EXCHANGE.paths.seats);
+  };
+}
+
+/** Opens the payment when the checkout gets its hold, if this screen is still in front. */
+export function usePayOnceHeld(checkout: Checkout): void {
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    return checkout.on('held', ({ bookingId }) => router.push(`/booking/${bookingId}/pay`)).unsubscribe;
+  }, [checkout, isFocused]);
 }
 
 /** The user's live holds, newest first. */

@@ -25,16 +25,19 @@ import { RecentRoutes } from './recent-routes.tsx';
 import { type PierRoute, RouteFields } from './route-fields.tsx';
 import { useTexts } from './texts.ts';
 
-interface SearchForm extends PierRoute {
+export interface SearchForm extends PierRoute {
   today: CalendarDate;
   date: CalendarDate;
   setRoute(route: PierRoute): void;
   setDay(day: CalendarDate): void;
 }
 
-/** Two piers and a day. A link may fill them in. */
-export function useSearchForm(): SearchForm {
-  const link = useLocalSearchParams<{ from?: string; to?: string; date?: string }>();
+type FilledIn = { from?: string; to?: string; date?: string };
+
+/** Two piers and a day. A link may fill them in, unless `given` does. */
+export function useSearchForm(given?: FilledIn): SearchForm {
+  const params = useLocalSearchParams<FilledIn>();
+  const link = given ?? params;
   const { data: piers } = useResource(piersResource);
   const [picked, setRoute] = useState<Record<keyof PierRoute, { id?: string; name?: string } | undefined>>({
     from: { id: link.from },
@@ -63,7 +66,7 @@ function NoTrips({ nextDate, form }: { nextDate: CalendarDate | null; form: Sear
   );
 }
 
-interface SearchResultsProps<Trip> {
+export interface SearchResultsProps<Trip> {
   title: string;
   form: SearchForm;
   results: UseQueryResult<{ items: Trip[]; nextDate: CalendarDate | null }>;
@@ -73,11 +76,13 @@ interface SearchResultsProps<Trip> {
   prices?: ComponentProps<typeof DayStrip>['prices'];
   /** More `SearchField`s under the piers. */
   children?: ReactNode;
+  /** Stands in place of the fields, where the piers are fixed. */
+  header?: ReactNode;
 }
 
 /** A search for trips of either kind: its form, and under it what was found or why nothing was. */
 export function SearchResults<Trip>(props: SearchResultsProps<Trip>): ReactElement {
-  const { title, form, results, refresh, keyOf, render, prices, children } = props;
+  const { title, form, results, refresh, keyOf, render, prices, children, header } = props;
   const { from, to } = form;
   const t = useTexts();
   const isOnline = useIsOnline();
@@ -103,9 +108,11 @@ export function SearchResults<Trip>(props: SearchResultsProps<Trip>): ReactEleme
         ListEmptyComponent={whyEmpty()}
         ListHeaderComponent={
           <Column style={{ paddingBottom: space.lg }}>
-            <RouteFields route={{ from, to }} onChange={form.setRoute}>
-              {children}
-            </RouteFields>
+            {header ?? (
+              <RouteFields route={{ from, to }} onChange={form.setRoute}>
+                {children}
+              </RouteFields>
+            )}
             <DayStrip today={form.today} value={form.date} onChange={form.setDay} prices={prices} />
           </Column>
         }

@@ -1,20 +1,17 @@
 import { queryInt } from '@river-ferry/contract/fields';
-import { listVoyageDays, searchVoyages, type VoyageSummary } from '@river-ferry/contract/trips';
+import type { VoyageSummary } from '@river-ferry/contract/trips';
 import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
 import { type Party, partySize } from '@river-ferry/domain/fares';
-import { MINUTE, SECOND } from '@river-ferry/domain/time';
-import { skipToken, useQuery } from '@tanstack/react-query';
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { z } from 'zod';
-import { useApi } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
 import { holdOn, useOwnHolds, useStartCheckout } from '../checkout/index.ts';
-import { STRIP_DAYS, stripStart } from './days.ts';
 import { PartyField } from './party-field.tsx';
 import { useRememberRoute } from './recent-routes.tsx';
 import { SearchResults, useSearchForm } from './search-results.tsx';
 import { useTexts } from './texts.ts';
+import { useVoyages } from './use-voyages.ts';
 import { VoyageCard } from './voyage-card.tsx';
 
 const Heads = queryInt(0, MAX_TRAVELLERS).default(0);
@@ -28,7 +25,6 @@ const LinkedParty = z
 export function SearchScreen(): ReactElement {
   const t = useTexts();
   const format = useFormat();
-  const api = useApi();
   const link = useLocalSearchParams();
   const form = useSearchForm();
   const [party, setParty] = useState<Party>(() => LinkedParty.parse(link));
@@ -36,23 +32,8 @@ export function SearchScreen(): ReactElement {
   const startCheckout = useStartCheckout();
   const rememberRoute = useRememberRoute();
 
-  const { from, to, today, date } = form;
-  const start = stripStart(today, date);
-  const wanted = from && to && { from: from.id, to: to.id, ...party };
-  // Behind another screen the search is left alone, and on coming back it is fetched again if it is stale.
-  const subscribed = useIsFocused();
-  const voyages = useQuery({
-    queryKey: ['voyages', wanted, date],
-    queryFn: wanted ? () => api(searchVoyages, { query: { ...wanted, date } }) : skipToken,
-    staleTime: 10 * SECOND,
-    subscribed,
-  });
-  const days = useQuery({
-    queryKey: ['voyage-days', wanted, start],
-    queryFn: wanted ? () => api(listVoyageDays, { query: { ...wanted, start, days: STRIP_DAYS } }) : skipToken,
-    staleTime: 5 * MINUTE,
-    subscribed,
-  });
+  const found = useVoyages(form, party);
+  const { from, to } = form;
 
   function renderVoyage(item: VoyageSummary): ReactElement | null {
     if (!from || !to) return null;
@@ -72,15 +53,7 @@ export function SearchScreen(): ReactElement {
   }
 
   return (
-    <SearchResults
-      title={t('title')}
-      form={form}
-      results={voyages}
-      refresh={() => Promise.all([voyages.refetch(), days.refetch()])}
-      keyOf={({ id, fromStop }) => `${id}:${fromStop}`}
-      render={renderVoyage}
-      prices={days.data?.items}
-    >
+    <SearchResults title={t('title')} form={form} {...found} render={renderVoyage}>
       <PartyField party={party} onChange={setParty} />
     </SearchResults>
   );

@@ -47,6 +47,10 @@ export const useTexts = defineTexts('search', {
     yourHold: 'Places held for you',
     fromPrice: 'from',
     partyPrice: '{{price, money}} for everyone',
+    changeTitle: 'Change the date',
+    whoChanges: 'Whose tickets to change',
+    oldRefund: '{{refund, money}} comes back ({{percent}} %) once the new trip is paid for.',
+    yourVoyage: 'Your voyage',
   },
   ru: {
     title: 'Между городами',
@@ -94,5 +98,9 @@ export const useTexts = defineTexts('search', {
     yourHold: 'За вами держим места',
     fromPrice: 'от',
     partyPrice: '{{price, money}} за всех',
+    changeTitle: 'Изменить дату',
+    whoChanges: 'Чьи билеты меняем',
+    oldRefund: 'После оплаты новой поездки вернём {{refund, money}} ({{percent}} %).',
+    yourVoyage: 'Ваш рейс',
   },
 });

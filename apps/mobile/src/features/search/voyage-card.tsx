@@ -18,10 +18,12 @@ interface VoyageCardProps {
   people: number;
   /** Places that the user holds here, which a new hold can have. */
   ownPlaces: number;
+  /** The voyage that is being changed from, which can't be picked. */
+  isBooked?: boolean;
   onOpen: () => void;
 }
 
-export function VoyageCard({ voyage, from, to, people, ownPlaces, onOpen }: VoyageCardProps): ReactElement {
+export function VoyageCard({ voyage, from, to, people, ownPlaces, isBooked, onOpen }: VoyageCardProps): ReactElement {
   const t = useTexts();
   const format = useFormat();
   const words = useTicketWords();
@@ -30,7 +32,7 @@ export function VoyageCard({ voyage, from, to, people, ownPlaces, onOpen }: Voya
   const isScarce = count <= FEW_PLACES || count < people;
   const stops = stopsBetween > 0 ? t('stops', { count: stopsBetween }) : t('direct');
   return (
-    <Card onPress={count > 0 ? onOpen : undefined}>
+    <Card onPress={count > 0 && !isBooked ? onOpen : undefined}>
       {(delayMin !== 0 || hasCabins || ownPlaces > 0) && (
         <Row wrap>
           {delayMin !== 0 && <Badge tone="warn" icon={Clock} label={words.delay(delayMin)} />}
@@ -38,21 +40,21 @@ export function VoyageCard({ voyage, from, to, people, ownPlaces, onOpen }: Voya
           {hasCabins && <Badge icon={BedDouble} label={t('cabins')} />}
         </Row>
       )}
-      <JourneyLine departAt={departAt} arriveAt={arriveAt} from={from} to={to} muted={count === 0} />
+      <JourneyLine departAt={departAt} arriveAt={arriveAt} from={from} to={to} muted={count === 0 || isBooked} />
       <Divider />
       <Row gap="md">
         <Column gap="none" grow>
           <Text variant="small" color="quiet">
             {`${voyage.vesselName} · ${stops.replaceAll(' ', '\u00A0')}`}
           </Text>
-          {count > 0 && (
+          {count > 0 && !isBooked && (
             <Text variant="label" color={isScarce ? 'warn' : 'good'}>
               {t(isScarce ? 'fewPlaces' : 'places', { count })}
             </Text>
           )}
         </Column>
-        {count === 0 ? (
-          <Badge label={t('soldOut')} />
+        {count === 0 || isBooked ? (
+          <Badge label={t(isBooked ? 'yourVoyage' : 'soldOut')} />
         ) : (
           <Column gap="none" align="flex-end">
             <Text variant="title" color="action" tabular>

@@ -1,3 +1,4 @@
 export { BookingNotHere, ReturnRuleCard, TripSummary } from './booking-parts.tsx';
 export { TripNotice } from './trip-notice.tsx';
+export { useExchangeQuote } from './use-return-quote.ts';
 export { useTicketWords } from './words.ts';

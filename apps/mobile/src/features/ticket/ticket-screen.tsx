@@ -1,19 +1,22 @@
 import type { Booking, Ticket } from '@river-ferry/contract/bookings';
-import { FARE_TYPES } from '@river-ferry/domain/fares';
+import { partyOf } from '@river-ferry/domain/fares';
+import { hasLinkLapsed } from '@river-ferry/domain/links';
 import { formatPhone } from '@river-ferry/domain/phone';
-import { wallClock } from '@river-ferry/domain/time';
+import { MINUTE, wallClock } from '@river-ferry/domain/time';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useState } from 'react';
-import { bookingsResource, useRow } from '../../data/index.ts';
+import { bookingsResource, useNow, useRow } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
 import { openInMaps, openLink } from '../../platform/links.ts';
 import { useBrightScreen } from '../../platform/screen-light.ts';
 import { Button, Column, ListGroup, ListRow, Screen, showToast, Text } from '../../ui/index.ts';
 import { RefundNotice } from '../payment/index.ts';
+import { ShareRow } from '../sharing/index.ts';
 import { BookingNotHere } from './booking-parts.tsx';
 import { PassPager } from './pass-pager.tsx';
 import { useTexts } from './texts.ts';
@@ -21,9 +24,8 @@ import { TripNotice } from './trip-notice.tsx';
 import { useReturnQuote } from './use-return-quote.ts';
 
 function searchTheWayBack({ trip: { from, to }, lines }: Booking): void {
-  const seated = lines.filter((line) => !line.isLapChild);
-  const party = FARE_TYPES.map((type) => [type, seated.filter((line) => line.fareType === type).length]);
-  const params = { from: to.pierId, to: from.pierId, date: wallClock(to.arriveAt).date, ...Object.fromEntries(party) };
+  const party = partyOf(lines.filter((line) => !line.isLapChild));
+  const params = { from: to.pierId, to: from.pierId, date: wallClock(to.arriveAt).date, ...party };
   router.push({ pathname: '/search', params });
 }
 
@@ -61,11 +63,20 @@ function TripLinks({ booking }: { booking: Booking }): ReactElement {
   );
 }
 
-function ReturnButton({ booking, ticket }: { booking: Booking; ticket: Ticket }): ReactElement {
+function ChangeOfPlans({ booking, ticket }: { booking: Booking; ticket: Ticket }): ReactElement {
   const t = useTexts();
   const { obstacle } = useReturnQuote(booking, ticket);
   return (
     <Column gap="sm">
+      {booking.kind === 'voyage' && (
+        <Button
+          label={t('changeDate')}
+          icon={CalendarSync}
+          variant="secondary"
+          disabled={obstacle !== null}
+          onPress={() => router.push(`/booking/${booking.id}/change`)}
+        />
+      )}
       <Button
         label={t('returnTicket')}
         icon={Undo2}
@@ -93,6 +104,9 @@ function Tickets({ booking, refresh }: { booking: Booking; refresh: () => Promis
   );
   const ticket = tickets[index];
   const refunds = booking.refunds.filter(({ ticketId }) => ticketId === null);
+  const { arrivedAt, arriveAt } = trip.to;
+  const end = { endedAt: arrivedAt === null ? null : Date.parse(arrivedAt), expectedAt: Date.parse(arriveAt) };
+  const isOver = hasLinkLapsed(end, useNow(MINUTE));
   useBrightScreen(tickets.some(({ status }) => status === 'valid'));
   return (
     // A return starts the screen from its top again, where the refund shows.
@@ -102,8 +116,9 @@ function Tickets({ booking, refresh }: { booking: Booking; refresh: () => Promis
       {refunds.map((refund) => (
         <RefundNotice key={refund.id} refund={refund} />
       ))}
+      {ticket && ticket.status !== 'refunded' && !isOver && <ShareRow key={ticket.id} kind="ticket" id={ticket.id} />}
       <TripLinks booking={booking} />
-      {ticket && ticket.status !== 'refunded' && <ReturnButton booking={booking} ticket={ticket} />}
+      {ticket && ticket.status !== 'refunded' && <ChangeOfPlans booking={booking} ticket={ticket} />}
     </Screen>
   );
 }

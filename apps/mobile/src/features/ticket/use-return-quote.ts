@@ -1,9 +1,21 @@
 import type { Booking, Ticket } from '@river-ferry/contract/bookings';
-import { quoteReturn, type ReturnQuote } from '@river-ferry/domain/returns';
+import { quoteExchange } from '@river-ferry/domain/exchanges';
+import { quoteReturn, type ReturnableTicket, type ReturnQuote } from '@river-ferry/domain/returns';
 import { useNow } from '../../data/index.ts';
 
+function returnable({ returnRule, trip: { from } }: Booking, ticket: Ticket): ReturnableTicket {
+  return { ...ticket, rule: returnRule, leavesAt: Date.parse(from.leavesAt), delayMin: from.delayMin };
+}
+
 /** What returning the ticket would bring at this moment of the server's clock. It needs no network. */
-export function useReturnQuote({ returnRule, trip: { from } }: Booking, ticket: Ticket): ReturnQuote {
-  const terms = { rule: returnRule, leavesAt: Date.parse(from.leavesAt), delayMin: from.delayMin };
-  return quoteReturn({ ...ticket, ...terms }, useNow());
+export function useReturnQuote(booking: Booking, ticket: Ticket): ReturnQuote {
+  return quoteReturn(returnable(booking, ticket), useNow());
+}
+
+/** The same for tickets that are given up together, for another date. */
+export function useExchangeQuote(booking: Booking, tickets: readonly Ticket[]): ReturnQuote {
+  return quoteExchange(
+    tickets.map((ticket) => returnable(booking, ticket)),
+    useNow(),
+  );
 }

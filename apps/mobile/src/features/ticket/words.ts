@@ -1,6 +1,7 @@
 import type { BookingLine } from '@river-ferry/contract/bookings';
 import type { FareType } from '@river-ferry/domain/fares';
 import { cabinOf } from '@river-ferry/domain/layout';
+import type { ReturnObstacle } from '@river-ferry/domain/returns';
 import { MINUTE } from '@river-ferry/domain/time';
 import { useFormat } from '../../i18n/index.ts';
 import { useTexts } from './texts.ts';
@@ -11,6 +12,8 @@ export interface TicketWords {
   place(placeId: string): string;
   /** The same for a traveller who may have no place. */
   placeOf(line: Pick<BookingLine, 'placeId' | 'isLapChild'>): string;
+  /** Why a ticket can't be returned, and so can't be changed. */
+  obstacle(obstacle: ReturnObstacle): string;
   /** Takes an announced delay, which is negative for an earlier departure. */
   delay(delayMin: number): string;
 }
@@ -24,6 +27,7 @@ export function useTicketWords(): TicketWords {
   }
   return {
     fare: (fareType) => t(fareType),
+    obstacle: (obstacle) => t(obstacle),
     place,
     placeOf: ({ placeId, isLapChild }) => (placeId ? place(placeId) : t(isLapChild ? 'onLap' : 'anySeat')),
     delay: (delayMin) =>

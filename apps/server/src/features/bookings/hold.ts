@@ -16,10 +16,18 @@ import type { Trip } from '../trips/tables.ts';
 import { issueTickets } from './issue.ts';
 import { failHolds, isHeld, lockPlaces } from './places.ts';
 import { type BookingRecord, lockBooking, readOwnBooking } from './record.ts';
-import { type Person, personNamed, personWith, type Rider, reserve, travellerKeysOf } from './reserve.ts';
+import {
+  type Person,
+  personNamed,
+  personWith,
+  type Reservation,
+  type Rider,
+  reserve,
+  travellerKeysOf,
+} from './reserve.ts';
 import { bookings } from './tables.ts';
 
-type HoldRequest = VoyageHold | SharedRideHold;
+type HoldRequest = Omit<VoyageHold, 'travellers'> | SharedRideHold;
 
 const countLiveHolds = prepared((db, slot: Slots<{ userId: string; now: Instant }>) =>
   db
@@ -28,32 +36,34 @@ const countLiveHolds = prepared((db, slot: Slots<{ userId: string; now: Instant 
     .where(and(eq(bookings.userId, slot.userId), isHeld, gt(bookings.heldUntil, atInstant(slot.now)))),
 );
 
-/** A passenger's hold. The caller's commands take turns, so their count of holds can't race. */
-export async function hold(tx: Tx, caller: Caller, request: HoldRequest): Promise<BookingRecord> {
+export async function hold(tx: Tx, caller: Caller, request: VoyageHold | SharedRideHold): Promise<BookingRecord> {
   requireProfile(caller);
-  const { userId } = caller;
-  const tripId = 'voyageId' in request ? request.voyageId : request.sharedRideId;
   const riders: Rider[] =
     'voyageId' in request
-      ? await ridersOf(tx, userId, request.travellers)
+      ? await ridersOf(tx, caller.userId, request.travellers)
       : Array.from({ length: request.seats }, () => ({ person: personNamed(caller.name), fareType: 'adult' }));
+  const record = await holdFor(tx, caller, request, { riders });
+  return record.booking.total === 0 ? issueTickets(tx, record, null) : record;
+}
 
+/** A passenger's hold. The caller's commands take turns, so their count of holds can't race. */
+export async function holdFor(
+  tx: Tx,
+  { userId }: Caller,
+  request: HoldRequest,
+  party: Pick<Reservation, 'riders' | 'exchange' | 'endsBy'>,
+): Promise<BookingRecord> {
+  const tripId = 'voyageId' in request ? request.voyageId : request.sharedRideId;
   // If the new hold is refused, this rolls back with it and the old one stands.
   if (request.replaces) await release(tx, userId, request.replaces, tripId);
   const [[live], locked] = await Promise.all([
     countLiveHolds(tx, { userId, now: tx.now }),
-    lockPlaces(tx, tripId, travellerKeysOf(riders)),
+    lockPlaces(tx, tripId, travellerKeysOf(party.riders)),
   ]);
   if ((live?.holds ?? 0) >= MAX_LIVE_HOLDS) throw bookingRefusals.too_many_holds();
   if (locked.trip.captainId === userId) throw bookingRefusals.own_ride();
 
-  const record = await reserve(tx, locked, {
-    userId,
-    tender: 'online',
-    fare: fareOf(locked.trip, request, tx.now),
-    riders,
-  });
-  return record.booking.total === 0 ? issueTickets(tx, record, null) : record;
+  return reserve(tx, locked, { ...party, userId, tender: 'online', fare: fareOf(locked.trip, request, tx.now) });
 }
 
 /** `nextTripId` is a trip that the transaction will lock next, which must come first if its id does. */

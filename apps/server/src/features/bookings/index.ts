@@ -7,6 +7,7 @@ import {
   releaseHold,
   returnTicket,
 } from '@river-ferry/contract/bookings';
+import { holdExchange } from '@river-ferry/contract/exchanges';
 import { SECOND } from '@river-ferry/domain/time';
 import { and, eq, exists, gt, inArray, lt, lte, ne, or } from 'drizzle-orm';
 import type { App, Caller, Feature } from '../../infra/feature.ts';
@@ -14,6 +15,7 @@ import { handle, handleCommand, handleRead } from '../../infra/handlers.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { paymentView, startPayment } from '../payments/index.ts';
 import { payments } from '../payments/tables.ts';
+import { holdInExchange } from './exchange.ts';
 import { hold, release } from './hold.ts';
 import { billForBooking, bookingPayable } from './pay.ts';
 import { isHeld, lockPlaces } from './places.ts';
@@ -73,6 +75,9 @@ async function sweepLapsedHolds(app: App): Promise<void> {
 export const bookingsFeature: Feature = {
   endpoints: [
     handleCommand(holdPlaces, async (tx, { caller, body }) => bookingView(tx, await hold(tx, caller, body))),
+    handleCommand(holdExchange, async (tx, { caller, body }) =>
+      bookingView(tx, await holdInExchange(tx, caller, body)),
+    ),
     handleCommand(releaseHold, async (tx, { caller, params }) => {
       await release(tx, caller.userId, params.id);
       return bookingView(tx, await readBooking(tx, params.id));

@@ -1,18 +1,22 @@
 import { bookingRefusals } from '@river-ferry/contract/bookings';
+import { exchangeRefusals } from '@river-ferry/contract/exchanges';
 import { paymentRefusals } from '@river-ferry/contract/payments';
 import { bookingStatusAt, hasTickets } from '@river-ferry/domain/booking';
 import type { RefundReason } from '@river-ferry/domain/payments';
-import { wallClock } from '@river-ferry/domain/time';
+import { type Instant, wallClock } from '@river-ferry/domain/time';
 import { isOnSale, stopAt } from '@river-ferry/domain/trip';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { prepared, type Slots } from '../../infra/database/prepared.ts';
 import type { Caller } from '../../infra/feature.ts';
 import type { Tx } from '../../infra/scope.ts';
 import { isoIn } from '../../infra/zones.ts';
 import { requireEmail } from '../accounts/index.ts';
 import { type Bill, NO_VAT, type Payable } from '../payments/index.ts';
+import { trips } from '../trips/tables.ts';
+import { readSurrender, surrender } from './exchange.ts';
 import { issueTickets } from './issue.ts';
-import { findPlaces, holdClaims, lockPlaces, rivalBooking } from './places.ts';
-import { type BookingRecord, legOf, lockBooking, readOwnBooking, trailOfBooking } from './record.ts';
+import { failHolds, findPlaces, holdClaims, lockPlaces, rivalBooking } from './places.ts';
+import { type BookingRecord, legOf, readBooking, readOwnBooking, trailOfBooking } from './record.ts';
 import { tickets } from './tables.ts';
 
 export async function billForBooking(tx: Tx, caller: Caller, bookingId: string): Promise<Bill> {
@@ -20,6 +24,7 @@ export async function billForBooking(tx: Tx, caller: Caller, bookingId: string):
   const { booking, trip, carrier } = record;
   if (hasTickets(booking.status)) throw paymentRefusals.already_paid();
   if (bookingStatusAt(booking, tx.now) !== 'held') throw bookingRefusals.hold_ended();
+  if ((await readSurrender(tx, record)) === null) throw exchangeRefusals.exchange_ended();
 
   // In Russian, as a fiscal receipt must be.
   const [from, to] = [stopAt(trip.stops, booking.fromStop), stopAt(trip.stops, booking.toStop)];
@@ -30,28 +35,48 @@ export async function billForBooking(tx: Tx, caller: Caller, bookingId: string):
   return { ...trailOfBooking(record), description, receipt };
 }
 
+/** The booking's trip and, for a change of date, the old one: in id order, and with no round trip to find it. */
+const lockTripsOf = prepared((db, slot: Slots<{ id: string; tripId: string }>) => {
+  const oldTripId = sql`(select (exchange ->> 'tripId')::uuid from bookings where bookings.id = ${slot.id})`;
+  return db
+    .select({ id: trips.id })
+    .from(trips)
+    .where(sql`${trips.id} = any(array[${slot.tripId}::uuid, ${oldTripId}])`)
+    .orderBy(trips.id)
+    .for('no key update');
+});
+
 export const bookingPayable: Payable = {
   purpose: 'booking',
   async lock(tx, payment) {
-    const record = await lockBooking(tx, { id: payment.subjectId, tripId: String(payment.tripId) });
-    return {
-      async receive() {
-        const obstacle = await secureTickets(tx, record);
-        if (obstacle === null) issueTickets(tx, record, payment.id);
-        return obstacle;
-      },
-    };
+    const { subjectId: id, tripId } = payment;
+    const [, record] = await Promise.all([lockTripsOf(tx, { id, tripId: String(tripId) }), readBooking(tx, id)]);
+    return { receive: () => deliver(tx, record, payment.id) };
   },
 };
 
-/** Makes sure that the booking has its places, or says why the money must go back. */
-async function secureTickets(tx: Tx, record: BookingRecord): Promise<RefundReason | null> {
-  const status = bookingStatusAt(record.booking, tx.now);
+/** Issues the tickets and returns those that they replace, or says why the money must go back. */
+async function deliver(tx: Tx, record: BookingRecord, paymentId: string): Promise<RefundReason | null> {
+  const { booking } = record;
+  const obstacle = obstacleTo(record, tx.now);
+  if (obstacle) return obstacle;
+  const old = await readSurrender(tx, record);
+  if (old === null) {
+    await failHolds(tx, booking.tripId, [booking.id]);
+    return 'exchange_failed';
+  }
+  if (bookingStatusAt(booking, tx.now) !== 'held' && !(await holdAgain(tx, record))) return 'places_gone';
+  if (old !== 'nothing') surrender(tx, old);
+  issueTickets(tx, record, paymentId);
+  return null;
+}
+
+function obstacleTo(record: BookingRecord, now: Instant): RefundReason | null {
+  const status = bookingStatusAt(record.booking, now);
   if (status === 'held') return null;
   if (hasTickets(status)) return 'paid_twice';
   if (record.trip.status === 'cancelled') return 'trip_cancelled';
-  if (status === 'failed' || !isOnSale(record.trip, legOf(record.booking), tx.now)) return 'booking_ended';
-  return (await holdAgain(tx, record)) ? null : 'places_gone';
+  return status === 'failed' || !isOnSale(record.trip, legOf(record.booking), now) ? 'booking_ended' : null;
 }
 
 /** A payment link outlives the hold, so money can come for places that were let go. */

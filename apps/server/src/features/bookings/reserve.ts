@@ -8,13 +8,14 @@ import type { Place } from '@river-ferry/domain/layout';
 import { sumOf } from '@river-ferry/domain/money';
 import type { Tender } from '@river-ferry/domain/payments';
 import { newTicketCode } from '@river-ferry/domain/ticket-code';
+import type { Instant } from '@river-ferry/domain/time';
 import { expectedDeparture, isOnSale, leavesAt, stopAt } from '@river-ferry/domain/trip';
 import { insertInto } from '../../infra/database/prepared.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { dateIn } from '../../infra/zones.ts';
 import { findPlaces, holdClaims, type LockedPlaces, requirePlaced, rivalBooking } from './places.ts';
 import { type BookingRecord, tellOwner } from './record.ts';
-import { type BookingRow, bookings, type TicketRow, tickets } from './tables.ts';
+import { type BookingRow, bookings, type Exchange, type TicketRow, tickets } from './tables.ts';
 
 /** Someone to put on a ticket. A shared ride or a sale at the pier may know little of them. */
 export type Person = Pick<
@@ -36,6 +37,9 @@ export interface Reservation {
   tender: Tender;
   fare: Fare;
   riders: readonly Rider[];
+  exchange?: Exchange;
+  /** The hold ends by then, however much of its time is left. */
+  endsBy?: Instant;
 }
 
 const insertBookings = insertInto(bookings);
@@ -91,7 +95,7 @@ export async function placeParty(tx: Tx, locked: LockedPlaces, reservation: Rese
 export function draftBooking(
   tx: Tx,
   { trip, carrier }: Pick<LockedPlaces, 'trip' | 'carrier'>,
-  { userId, tender, fare, riders }: Reservation,
+  { userId, tender, fare, riders, exchange, endsBy = Infinity }: Reservation,
   places: readonly (Place | undefined)[],
 ): BookingRecord {
   const bookingId = tx.random.uuid();
@@ -117,10 +121,11 @@ export function draftBooking(
     toStop: fare.to,
     status: 'held',
     total: sumOf(rows, (ticket) => ticket.fare),
-    heldUntil: holdDeadline(tx.now, leavesAt(trip.stops, fare.from)),
+    heldUntil: holdDeadline(tx.now, Math.min(endsBy, leavesAt(trip.stops, fare.from))),
     returnRule: trip.returnRule,
     tender,
     paymentId: null,
+    exchange: exchange ?? null,
     version: 1,
     createdAt: tx.now,
   };

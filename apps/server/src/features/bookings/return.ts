@@ -1,7 +1,7 @@
 import { bookingRefusals } from '@river-ferry/contract/bookings';
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import type { Kopecks } from '@river-ferry/domain/money';
-import { quoteReturn, type ReturnQuote } from '@river-ferry/domain/returns';
+import { quoteReturn, type ReturnableTicket, type ReturnQuote } from '@river-ferry/domain/returns';
 import type { Instant } from '@river-ferry/domain/time';
 import { leavesAt, stopAt } from '@river-ferry/domain/trip';
 import { and, eq, ne } from 'drizzle-orm';
@@ -35,19 +35,20 @@ export async function lockTicket(tx: Tx, ticketId: string, mayTouch: MayTouch): 
   return readTicket(tx, ticketId, mayTouch);
 }
 
-export function quoteFor({ ticket, booking, trip }: TicketRecord, now: Instant): ReturnQuote {
-  return quoteReturn(
-    {
-      status: ticket.status === 'reserved' ? 'refunded' : ticket.status,
-      // A supplement may have come back already, after a move to a cheaper place.
-      fare: ticket.fare - ticket.refunded,
-      isLapChild: ticket.lapOf !== null,
-      rule: booking.returnRule,
-      leavesAt: leavesAt(trip.stops, booking.fromStop),
-      delayMin: stopAt(trip.stops, booking.fromStop).delayMin,
-    },
-    now,
-  );
+export function returnableOf({ ticket, booking, trip }: TicketRecord): ReturnableTicket {
+  return {
+    status: ticket.status === 'reserved' ? 'refunded' : ticket.status,
+    // A supplement may have come back already, after a move to a cheaper place.
+    fare: ticket.fare - ticket.refunded,
+    isLapChild: ticket.lapOf !== null,
+    rule: booking.returnRule,
+    leavesAt: leavesAt(trip.stops, booking.fromStop),
+    delayMin: stopAt(trip.stops, booking.fromStop).delayMin,
+  };
+}
+
+export function quoteFor(record: TicketRecord, now: Instant): ReturnQuote {
+  return quoteReturn(returnableOf(record), now);
 }
 
 /** Returns a locked ticket under its rule, but only for the amount that the passenger was shown. */

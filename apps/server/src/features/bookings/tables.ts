@@ -2,6 +2,7 @@ import { SEXES } from '@river-ferry/contract/documents';
 import { BOOKING_STATUSES, TICKET_STATUSES } from '@river-ferry/domain/booking';
 import { DOCUMENT_TYPES } from '@river-ferry/domain/documents';
 import { FARE_TYPES } from '@river-ferry/domain/fares';
+import type { Kopecks } from '@river-ferry/domain/money';
 import { TENDERS } from '@river-ferry/domain/payments';
 import type { ReturnRule } from '@river-ferry/domain/returns';
 import { sql } from 'drizzle-orm';
@@ -10,6 +11,15 @@ import { instant } from '../../infra/database/columns.ts';
 import { wordsOf } from '../../infra/database/names.ts';
 import { users } from '../accounts/tables.ts';
 import { trips } from '../trips/tables.ts';
+
+/** The tickets that a booking takes the place of, and what was promised for them. */
+export interface Exchange {
+  bookingId: string;
+  tripId: string;
+  ticketIds: string[];
+  refundPct: number;
+  refund: Kopecks;
+}
 
 export const bookings = pgTable(
   'bookings',
@@ -31,6 +41,8 @@ export const bookings = pgTable(
     tender: text({ enum: TENDERS }).notNull(),
     /** The payment that stands; any other is refunded. */
     paymentId: uuid(),
+    /** Set for a change of date. */
+    exchange: json().$type<Exchange>(),
     version: integer().notNull().default(1),
     createdAt: instant().notNull(),
   },

@@ -56,6 +56,7 @@ export function bookingView({ now, keyring }: Pick<Scope, 'now' | 'keyring'>, re
       to,
     },
     returnRule: booking.returnRule,
+    exchange: booking.exchange,
     lines,
     tickets: tickets.flatMap(issued),
     payments: payments.map(paymentView),

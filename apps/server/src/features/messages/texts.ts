@@ -52,7 +52,8 @@ const en = {
       booking_ended: 'Your payment arrived after the booking had ended, so no tickets were issued.',
       paid_directly: 'The captain marked the ride as paid directly.',
       charge_waived: 'The charge for your ride was waived.',
-      exchange_failed: 'The old ticket was used or returned before the new one was paid, so the date was not changed.',
+      exchange_failed:
+        'When the payment came, the old ticket could no longer be changed on the terms shown, so its date stays as it was.',
     } satisfies Record<RefundReason, string>,
   },
   disruption: {
@@ -126,7 +127,8 @@ const ru: typeof en = {
       booking_ended: 'Платёж пришёл после окончания брони, поэтому билеты не выданы.',
       paid_directly: 'Капитан отметил, что вы заплатили ему напрямую.',
       charge_waived: 'Плата за вашу поездку отменена.',
-      exchange_failed: 'Прежний билет использовали или вернули до оплаты нового, поэтому дата не изменилась.',
+      exchange_failed:
+        'Когда пришёл платёж, прежний билет уже нельзя было обменять на показанных условиях, поэтому дата не изменилась.',
     },
   },
   disruption: {

@@ -1,0 +1,115 @@
+import type { Booking } from '@river-ferry/contract/bookings';
+import { isRefusal } from '@river-ferry/contract/refusal';
+import type { Voyage } from '@river-ferry/contract/trips';
+import { sumOf } from '@river-ferry/domain/money';
+import { useSelector } from '@xstate/react';
+import { type ReactElement, useMemo } from 'react';
+import { bookingsResource, useIsOnline, useResource } from '../../data/index.ts';
+import { useErrorText, useFormat } from '../../i18n/index.ts';
+import { Banner, Button, Card, Column, Divider, goBack, Screen, Text } from '../../ui/index.ts';
+import { ReturnRuleCard, TripSummary, useExchangeQuote, useTicketWords } from '../ticket/index.ts';
+import type { Sailing } from './draft.ts';
+import { ExchangeCost } from './exchange-cost.tsx';
+import { priceListOf } from './party.ts';
+import { LostPlaces, StepNotReady, useSailingCaption, WithSailing } from './step-frame.tsx';
+import { useTexts } from './texts.ts';
+import { Objection } from './travellers-screen.tsx';
+import { EXCHANGE, FlowContext, useCheckout, usePayOnceHeld, useVoyage } from './use-checkout.ts';
+
+function Review({ sailing, voyage, old }: { sailing: Sailing; voyage: Voyage; old: Booking }): ReactElement {
+  const t = useTexts();
+  const format = useFormat();
+  const words = useTicketWords();
+  const errorText = useErrorText();
+  const captionOf = useSailingCaption();
+  const isOnline = useIsOnline();
+  const checkout = useCheckout();
+  const state = useSelector(checkout, (snapshot) => snapshot);
+  const { travellers, exchange, error } = state.context;
+  usePayOnceHeld(checkout);
+
+  const moving = travellers.flatMap(({ placeId }, index) => {
+    const ticket = old.tickets.find(({ id }) => id === exchange?.ticketIds[index]);
+    return ticket ? [{ ticket, placeId, lapChild: old.tickets.find(({ lapOf }) => lapOf === ticket.id) }] : [];
+  });
+  const { refund, obstacle } = useExchangeQuote(
+    old,
+    moving.map(({ ticket }) => ticket),
+  );
+  const prices = useMemo(() => priceListOf(voyage), [voyage]);
+  const price = sumOf(travellers, prices.of);
+  const mayCostMore = prices.varies && travellers.some(({ placeId }) => placeId === null);
+  const objection = isRefusal(error) ? Objection.safeParse(error.facts).data : undefined;
+  const objected = objection && moving[objection.traveller]?.[objection.isLapChild ? 'lapChild' : 'ticket'];
+  const hindrance = obstacle ? words.obstacle(obstacle) : isOnline ? null : t('holdOffline');
+
+  function submit(): void {
+    const tickets = moving.map(({ ticket, placeId }) => ({ ticketId: ticket.id, placeId }));
+    checkout.send({ type: 'submit', sailing, bookingId: old.id, tickets, refund });
+  }
+
+  const footer = (
+    <>
+      <LostPlaces onChooseAgain={() => goBack(EXCHANGE.paths.seats)} />
+      {error !== null && hindrance === null && (
+        <Banner
+          tone="bad"
+          title={objected ? t('cannotMove', { name: objected.fullName ?? '' }) : errorText(error)}
+          message={objected && `${errorText(error)} ${t('cannotMoveHint')}`}
+        />
+      )}
+      {hindrance && (
+        <Text role="status" variant="label" color="warn" align="center">
+          {hindrance}
+        </Text>
+      )}
+      <Button
+        label={t(price === 0 && !mayCostMore ? 'confirmChange' : 'toPayment')}
+        disabled={hindrance !== null}
+        busy={state.matches('holding')}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('reviewTitle')} subtitle={captionOf(voyage)} footer={footer}>
+      <Card>
+        <TripSummary trip={voyage} />
+        <Text variant="small" color="quiet">
+          {t('oldTrip', { when: format.dateTime(old.trip.from.departAt) })}
+        </Text>
+        <Divider />
+        {moving.map(({ ticket, placeId, lapChild }) => (
+          <Column key={ticket.id} gap="none">
+            <Text variant="strong">{ticket.fullName}</Text>
+            <Text variant="small" color="quiet">
+              {`${words.fare(ticket.fareType)} · ${placeId ? words.place(placeId) : t('placeByUs')}`}
+              {lapChild && `\n${t('withLapChild', { name: lapChild.fullName ?? '' })}`}
+            </Text>
+          </Column>
+        ))}
+      </Card>
+      {obstacle === null && <ExchangeCost price={price} refund={refund} mayCostMore={mayCostMore} />}
+      <ReturnRuleCard rule={voyage.returnRule} />
+    </Screen>
+  );
+}
+
+function ReviewStep({ sailing }: { sailing: Sailing }): ReactElement {
+  const t = useTexts();
+  const voyage = useVoyage(sailing);
+  const oldId = useSelector(useCheckout(), ({ context }) => context.exchange?.bookingId);
+  const old = useResource(bookingsResource).data.find(({ id }) => id === oldId);
+  if (!voyage.data || !old) return <StepNotReady title={t('reviewTitle')} queries={[voyage]} />;
+  return <Review sailing={sailing} voyage={voyage.data} old={old} />;
+}
+
+/** Takes the place of the passengers' step: who moves where, and what the change comes to. */
+export function ExchangeReviewScreen(): ReactElement {
+  return (
+    <FlowContext value={EXCHANGE}>
+      <WithSailing step={ReviewStep} />
+    </FlowContext>
+  );
+}

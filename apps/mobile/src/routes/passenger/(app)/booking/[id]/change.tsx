@@ -1,0 +1,1 @@
+export { ChangeDateScreen as default } from '../../../../../features/search/change-date-screen.tsx';

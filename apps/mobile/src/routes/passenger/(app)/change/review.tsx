@@ -1,0 +1,1 @@
+export { ExchangeReviewScreen as default } from '../../../../features/checkout/exchange-review-screen.tsx';

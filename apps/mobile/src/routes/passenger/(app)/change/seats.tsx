@@ -1,0 +1,1 @@
+export { ExchangeSeatsScreen as default } from '../../../../features/checkout/seats-screen.tsx';
