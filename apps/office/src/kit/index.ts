@@ -19,3 +19,4 @@ export { type Column, PagedTable, Table } from './table.tsx';
 export { useKitTexts } from './texts.ts';
 export { useRoles, useUser } from './user.ts';
 export { VoyageName } from './voyage-name.tsx';
+export { Facts, Figures, Moment, onOwnClock, PhoneLink, Photo, SearchField, Segments, ZoneInput } from './parts.tsx';

@@ -1,0 +1,10 @@
+import { Scale } from 'lucide-react';
+import { lazy } from 'react';
+import { defineFeature } from '../../kit/index.ts';
+import { useTexts } from './texts.ts';
+
+export default defineFeature({
+ pages: [
+{ path: '/disputes', roles: ['admin'], component: lazy(() => import('./disputes-page.tsx')), menu: { section: 'service', order: 40, icon: Scale, label: () => useTexts.now('title') } },
+],
+});

@@ -1,0 +1,41 @@
+import { findBookings } from '@river-ferry/contract/office/passengers';
+import { SearchX } from 'lucide-react';
+import { type ReactNode, useCallback } from 'react';
+import { useLocation, useNavigate } from 'react-router-dom';
+import { Empty, Page, PagedTable, Panel, PhoneLink, SearchField, useFormat, usePages } from '../../kit/index.ts';
+import { StatusBadge } from './status.tsx';
+import { useTexts } from './texts.ts';
+
+export default function PassengersPage(): ReactNode {
+  const t = useTexts();
+  const format = useFormat();
+  const navigate = useNavigate();
+  // In the history entry, so that it survives the back button and no name gets into an address.
+  const text: string = useLocation().state?.text ?? '';
+  const search = useCallback(
+    (typed: string) => void (typed !== text && navigate('/passengers', { state: { text: typed }, replace: true })),
+    [navigate, text],
+  );
+  const pages = usePages(findBookings, { query: {}, body: { text } });
+  return (
+    <Page title={t('title')}>
+      <Panel>
+        <SearchField label={t('search')} initial={text} onSearch={search} />
+        <PagedTable
+          label={t('title')}
+          pages={pages}
+          rowKey={({ id }) => id}
+          href={({ id }) => `/bookings/${id}`}
+          empty={<Empty icon={SearchX} title={t('none')} hint={text && t('noneHint')} />}
+          columns={[
+            { title: t('travellers'), cell: ({ tickets, buyer }) => tickets.map(({ fullName }) => fullName ?? t('unnamed')).join(', ') || (buyer?.name ?? t('unnamed')) },
+            { title: t('phone'), cell: ({ buyer }) => <PhoneLink phone={buyer?.phone ?? null} /> },
+            { title: t('voyage'), cell: ({ trip: { from, to } }) => `${format.dateTime(from.departAt)}, ${format.name(from)} — ${format.name(to)}` },
+            { title: t('total'), align: 'right', cell: ({ total }) => format.money(total) },
+            { title: t('status'), cell: ({ status }) => <StatusBadge status={status} /> },
+          ]}
+        />
+      </Panel>
+    </Page>
+  );
+}

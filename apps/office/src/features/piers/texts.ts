@@ -1,0 +1,38 @@
+import { defineTexts } from '../../kit/index.ts';
+
+export const useTexts = defineTexts('piers', {
+en: {
+title: 'Piers',
+add: 'Add a pier',
+search: 'Find a pier',
+none: 'No piers found',
+pier: 'Pier',
+name: 'Name in Russian',
+nameEn: 'Name in English',
+point: 'Coordinates',
+pointHint: 'Latitude, then longitude: 55.7725, 49.0918. Or tap the map',
+badPoint: 'Give latitude and longitude in degrees, such as 55.7725, 49.0918',
+zone: 'Time zone',
+map: 'Map of piers',
+noMap: 'The map can’t be shown here. Type the coordinates instead.',
+savedFor: 'Saved. Voyages updated: {{voyages}}',
+deletion: 'Delete {{name}}?',
+},
+ru: {
+title: 'Причалы',
+add: 'Добавить причал',
+search: 'Найти причал',
+none: 'Причалов не найдено',
+pier: 'Причал',
+name: 'Название по-русски',
+nameEn: 'Название по-английски',
+point: 'Координаты',
+pointHint: 'Широта, затем долгота: 55.7725, 49.0918. Или нажмите на карту',
+badPoint: 'Укажите широту и долготу в градусах, например 55.7725, 49.0918',
+zone: 'Часовой пояс',
+map: 'Карта причалов',
+noMap: 'Карту здесь не показать. Введите координаты вручную.',
+savedFor: 'Сохранено. Обновлено рейсов: {{voyages}}',
+deletion: 'Удалить «{{name}}»?',
+},
+});
