@@ -10,6 +10,7 @@ export { CountInput, MoneyField, MoneyInput, PhoneInput, PierInput, roublesText,
 export { Badge, Page, Panel, type Tone } from './page.tsx';
 export { useDone, useSearchParam } from './page-state.ts';
 export { Panels } from './panels.tsx';
+export { Facts, Figures, Moment, onOwnClock, PhoneLink, Photo, SearchField, Segments, ZoneInput } from './parts.tsx';
 export { PierTime } from './pier-time.tsx';
 export { ReturnRuleInput, ReturnRuleText } from './return-rule.tsx';
 export { type Review, useReview } from './review.ts';
@@ -19,4 +20,3 @@ export { type Column, PagedTable, Table } from './table.tsx';
 export { useKitTexts } from './texts.ts';
 export { useRoles, useUser } from './user.ts';
 export { VoyageName } from './voyage-name.tsx';
-export { Facts, Figures, Moment, onOwnClock, PhoneLink, Photo, SearchField, Segments, ZoneInput } from './parts.tsx';

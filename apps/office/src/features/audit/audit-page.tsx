@@ -4,13 +4,29 @@ import { formatPhone } from '@river-ferry/domain/phone';
 import { History } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link as RouterLink } from 'react-router-dom';
-import { Empty, Moment, Page, PagedTable, Panel, useFormat, usePages, useSearchParam, useUser } from '../../kit/index.ts';
+import {
+  Empty,
+  Moment,
+  Page,
+  PagedTable,
+  Panel,
+  useFormat,
+  usePages,
+  useSearchParam,
+  useUser,
+} from '../../kit/index.ts';
 import { THINGS, VERBS } from './actions.ts';
 import { useTexts } from './texts.ts';
 
 const WORDED_FACTS = ['name', 'vessel', 'date', 'reason', 'note'];
 const MONEY_FACTS = ['amount', 'total', 'refund'];
-const OPERATOR_PAGES: Record<string, string> = { voyage: 'voyages', line: 'lines', vessel: 'vessels', booking: 'bookings', sale: 'bookings' };
+const OPERATOR_PAGES: Record<string, string> = {
+  voyage: 'voyages',
+  line: 'lines',
+  vessel: 'vessels',
+  booking: 'bookings',
+  sale: 'bookings',
+};
 const ADMIN_PAGES: Record<string, string> = { carrier: 'carriers', staff: 'carriers', captain: 'captains' };
 
 function Details({ facts }: Pick<AuditEntry, 'facts'>): ReactNode {
@@ -22,7 +38,9 @@ function Details({ facts }: Pick<AuditEntry, 'facts'>): ReactNode {
       {[...amounts.map(format.money), ...words].join(' · ')}
       {Object.keys(facts).length > amounts.length + words.length && (
         <Typography component="details" variant="body2" color="text.secondary">
-          <Box component="summary" py={0.5} whiteSpace="nowrap">{t('whole')}</Box>
+          <Box component="summary" py={0.5} whiteSpace="nowrap">
+            {t('whole')}
+          </Box>
           <code>{JSON.stringify(facts, null, 1)}</code>
         </Typography>
       )}
@@ -42,21 +60,42 @@ export default function AuditPage(): ReactNode {
     const [thing, verb] = [THINGS.find((each) => each === first), VERBS.find((each) => each === second)];
     const text = thing && verb ? `${t(`thing_${thing}`)}: ${t(`verb_${verb}`)}` : action;
     const page = (staff?.role === 'operator' && OPERATOR_PAGES[first]) || (isAdmin && ADMIN_PAGES[first]);
-    return page && subjectId && verb !== 'delete' ? <Link component={RouterLink} to={`/${page}/${subjectId}`}>{text}</Link> : text;
+    return page && subjectId && verb !== 'delete' ? (
+      <Link component={RouterLink} to={`/${page}/${subjectId}`}>
+        {text}
+      </Link>
+    ) : (
+      text
+    );
   }
   const who = ({ actor, carrierName }: AuditEntry): ReactNode => (
     <>
       {actor.name ?? formatPhone(actor.phone ?? '—')}
-      {isAdmin && <Typography variant="body2" color="text.secondary">{carrierName}</Typography>}
+      {isAdmin && (
+        <Typography variant="body2" color="text.secondary">
+          {carrierName}
+        </Typography>
+      )}
     </>
   );
 
   return (
     <Page title={t('title')}>
       <Panel>
-        <TextField select label={t('about')} value={about ?? ''} onChange={(event) => setShown(event.target.value)} slotProps={{ select: { displayEmpty: true } }} sx={{ maxWidth: 320 }}>
+        <TextField
+          select
+          label={t('about')}
+          value={about ?? ''}
+          onChange={(event) => setShown(event.target.value)}
+          slotProps={{ select: { displayEmpty: true } }}
+          sx={{ maxWidth: 320 }}
+        >
           <MenuItem value="">{t('all')}</MenuItem>
-          {THINGS.map((thing) => <MenuItem key={thing} value={thing}>{t(`thing_${thing}`)}</MenuItem>)}
+          {THINGS.map((thing) => (
+            <MenuItem key={thing} value={thing}>
+              {t(`thing_${thing}`)}
+            </MenuItem>
+          ))}
         </TextField>
         <PagedTable
           label={t('title')}

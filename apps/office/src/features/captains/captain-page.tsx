@@ -1,9 +1,29 @@
 import { Alert, Button } from '@mui/material';
-import { approveCaptain, barCaptain, getOfficeCaptain, type OfficeCaptain } from '@river-ferry/contract/office/captains';
+import {
+  approveCaptain,
+  barCaptain,
+  getOfficeCaptain,
+  type OfficeCaptain,
+} from '@river-ferry/contract/office/captains';
 import { type ReactNode, useState } from 'react';
 import { maxLength, required, TextInput } from 'react-admin';
 import { Link, useParams } from 'react-router-dom';
-import { ConfirmDialog, Facts, FormDialog, FormRow, Loaded, Moment, Page, Panel, PhoneLink, Photo, useCommand, useFormat, useRead, useWrite } from '../../kit/index.ts';
+import {
+  ConfirmDialog,
+  Facts,
+  FormDialog,
+  FormRow,
+  Loaded,
+  Moment,
+  Page,
+  Panel,
+  PhoneLink,
+  Photo,
+  useCommand,
+  useFormat,
+  useRead,
+  useWrite,
+} from '../../kit/index.ts';
 import { Standing } from './standing.tsx';
 import { useTexts } from './texts.ts';
 
@@ -17,9 +37,19 @@ function CaptainView({ captain }: { captain: OfficeCaptain }): ReactNode {
   const admit = t(status === 'blocked' ? 'unblock' : 'verify');
   const actions = (
     <>
-      <Button component={Link} to={`/payouts/captain/${id}`}>{t('payouts')}</Button>
-      {status !== 'blocked' && <Button variant="outlined" color="error" onClick={() => setIsBlocking(true)}>{t('block')}</Button>}
-      {status !== 'verified' && <Button variant="contained" onClick={() => setChecked(captain.version)}>{admit}</Button>}
+      <Button component={Link} to={`/payouts/captain/${id}`}>
+        {t('payouts')}
+      </Button>
+      {status !== 'blocked' && (
+        <Button variant="outlined" color="error" onClick={() => setIsBlocking(true)}>
+          {t('block')}
+        </Button>
+      )}
+      {status !== 'verified' && (
+        <Button variant="contained" onClick={() => setChecked(captain.version)}>
+          {admit}
+        </Button>
+      )}
     </>
   );
   return (
@@ -42,12 +72,24 @@ function CaptainView({ captain }: { captain: OfficeCaptain }): ReactNode {
         </FormRow>
       </Panel>
       {checked !== null && (
-        <ConfirmDialog title={`${boat.name}, ${boat.regNumber}`} confirmLabel={admit} onConfirm={() => approve.mutateAsync({ params: { id }, body: { version: checked } })} onClose={() => setChecked(null)}>
+        <ConfirmDialog
+          title={`${boat.name}, ${boat.regNumber}`}
+          confirmLabel={admit}
+          onConfirm={() => approve.mutateAsync({ params: { id }, body: { version: checked } })}
+          onClose={() => setChecked(null)}
+        >
           {t('verifyHint')}
         </ConfirmDialog>
       )}
       {isBlocking && (
-        <FormDialog title={captain.name} submitLabel={t('block')} isDestructive defaultValues={{ reason: '' }} onSubmit={(body) => bar.mutateAsync({ params: { id }, body })} onClose={() => setIsBlocking(false)}>
+        <FormDialog
+          title={captain.name}
+          submitLabel={t('block')}
+          isDestructive
+          defaultValues={{ reason: '' }}
+          onSubmit={(body) => bar.mutateAsync({ params: { id }, body })}
+          onClose={() => setIsBlocking(false)}
+        >
           {t('blockHint')}
           <TextInput source="reason" label={t('reason')} validate={[required(), maxLength(300)]} autoFocus />
         </FormDialog>
@@ -58,5 +100,9 @@ function CaptainView({ captain }: { captain: OfficeCaptain }): ReactNode {
 
 export default function CaptainPage(): ReactNode {
   const { id = '' } = useParams();
-  return <Loaded query={useRead(getOfficeCaptain, { params: { id } })}>{(captain) => <CaptainView captain={captain} />}</Loaded>;
+  return (
+    <Loaded query={useRead(getOfficeCaptain, { params: { id } })}>
+      {(captain) => <CaptainView captain={captain} />}
+    </Loaded>
+  );
 }

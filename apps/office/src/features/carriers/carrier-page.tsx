@@ -1,12 +1,32 @@
 import { Button, IconButton } from '@mui/material';
 import { STAFF_ROLES, type StaffRole } from '@river-ferry/contract/accounts';
-import { deleteCarrier, getCarrier, removeStaff, type StaffMember, saveStaff } from '@river-ferry/contract/office/carriers';
+import {
+  deleteCarrier,
+  getCarrier,
+  removeStaff,
+  type StaffMember,
+  saveStaff,
+} from '@river-ferry/contract/office/carriers';
 import { formatPhone } from '@river-ferry/domain/phone';
 import { UserPlus, Users, X } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { required, SelectInput } from 'react-admin';
 import { Link, useParams } from 'react-router-dom';
-import { ConfirmDialog, DeleteButton, Empty, FormDialog, Loaded, Page, Panel, PhoneInput, PhoneLink, Table, useKitTexts, useRead, useWrite } from '../../kit/index.ts';
+import {
+  ConfirmDialog,
+  DeleteButton,
+  Empty,
+  FormDialog,
+  Loaded,
+  Page,
+  Panel,
+  PhoneInput,
+  PhoneLink,
+  Table,
+  useKitTexts,
+  useRead,
+  useWrite,
+} from '../../kit/index.ts';
 import { CarrierDialog } from './carrier-dialog.tsx';
 import { useTexts } from './texts.ts';
 
@@ -16,7 +36,11 @@ function StaffPanel({ id, members }: { id: string; members: StaffMember[] }): Re
   const [post, setPost] = useState<{ phone: string; role: StaffRole } | null>(null);
   const [leaving, setLeaving] = useState<StaffMember | null>(null);
   const removal = ({ phone }: StaffMember): string => t('removal', { phone: formatPhone(phone ?? '') });
-  const add = <Button variant="contained" startIcon={<UserPlus />} onClick={() => setPost({ phone: '', role: 'operator' })}>{t('addStaff')}</Button>;
+  const add = (
+    <Button variant="contained" startIcon={<UserPlus />} onClick={() => setPost({ phone: '', role: 'operator' })}>
+      {t('addStaff')}
+    </Button>
+  );
   return (
     <Panel title={t('staff')} hint={t('staffHint')} actions={add}>
       <Table
@@ -27,18 +51,49 @@ function StaffPanel({ id, members }: { id: string; members: StaffMember[] }): Re
         columns={[
           { title: t('phone'), cell: ({ phone }) => <PhoneLink phone={phone} /> },
           { title: t('person'), cell: ({ name }) => name ?? '—' },
-          { title: t('role'), cell: ({ phone, role }) => <Button onClick={() => setPost({ phone: formatPhone(phone ?? ''), role })}>{t(role)}</Button> },
-          { title: kit('actions'), align: 'right', cell: (member) => <IconButton aria-label={removal(member)} onClick={() => setLeaving(member)}><X /></IconButton> },
+          {
+            title: t('role'),
+            cell: ({ phone, role }) => (
+              <Button onClick={() => setPost({ phone: formatPhone(phone ?? ''), role })}>{t(role)}</Button>
+            ),
+          },
+          {
+            title: kit('actions'),
+            align: 'right',
+            cell: (member) => (
+              <IconButton aria-label={removal(member)} onClick={() => setLeaving(member)}>
+                <X />
+              </IconButton>
+            ),
+          },
         ]}
       />
       {post && (
-        <FormDialog title={post.phone || t('addStaff')} width="xs" defaultValues={post} onSubmit={(body) => save.mutateAsync({ params: { id }, body })} onClose={() => setPost(null)}>
+        <FormDialog
+          title={post.phone || t('addStaff')}
+          width="xs"
+          defaultValues={post}
+          onSubmit={(body) => save.mutateAsync({ params: { id }, body })}
+          onClose={() => setPost(null)}
+        >
           {!post.phone && <PhoneInput source="phone" label={t('phone')} isRequired autoFocus />}
-          <SelectInput source="role" label={t('role')} choices={STAFF_ROLES.map((role) => ({ id: role, name: t(role) }))} translateChoice={false} validate={required()} />
+          <SelectInput
+            source="role"
+            label={t('role')}
+            choices={STAFF_ROLES.map((role) => ({ id: role, name: t(role) }))}
+            translateChoice={false}
+            validate={required()}
+          />
         </FormDialog>
       )}
       {leaving && (
-        <ConfirmDialog title={removal(leaving)} confirmLabel={t('remove')} isDestructive onConfirm={() => remove.mutateAsync({ params: { id, userId: leaving.userId } })} onClose={() => setLeaving(null)}>
+        <ConfirmDialog
+          title={removal(leaving)}
+          confirmLabel={t('remove')}
+          isDestructive
+          onConfirm={() => remove.mutateAsync({ params: { id, userId: leaving.userId } })}
+          onClose={() => setLeaving(null)}
+        >
           {t('removeHint')}
         </ConfirmDialog>
       )}
@@ -61,8 +116,16 @@ export default function CarrierPage(): ReactNode {
           actions={
             <>
               <Button onClick={() => setIsEditing(true)}>{kit('edit')}</Button>
-              <Button component={Link} to={`/payouts/carrier/${id}`}>{t('payouts')}</Button>
-              {carrier.vessels === 0 && <DeleteButton question={t('deletion', carrier)} onDelete={() => remove.mutateAsync({ params: { id } })} thenGoTo="/carriers" />}
+              <Button component={Link} to={`/payouts/carrier/${id}`}>
+                {t('payouts')}
+              </Button>
+              {carrier.vessels === 0 && (
+                <DeleteButton
+                  question={t('deletion', carrier)}
+                  onDelete={() => remove.mutateAsync({ params: { id } })}
+                  thenGoTo="/carriers"
+                />
+              )}
             </>
           }
         >

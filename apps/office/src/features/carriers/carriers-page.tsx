@@ -9,7 +9,11 @@ import { useTexts } from './texts.ts';
 export default function CarriersPage(): ReactNode {
   const t = useTexts();
   const [isAdding, setIsAdding] = useState(false);
-  const add = <Button variant="contained" startIcon={<Plus />} onClick={() => setIsAdding(true)}>{t('add')}</Button>;
+  const add = (
+    <Button variant="contained" startIcon={<Plus />} onClick={() => setIsAdding(true)}>
+      {t('add')}
+    </Button>
+  );
   return (
     <Page title={t('title')} actions={add}>
       <Panel>

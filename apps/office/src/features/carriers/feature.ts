@@ -4,8 +4,13 @@ import { defineFeature } from '../../kit/index.ts';
 import { useTexts } from './texts.ts';
 
 export default defineFeature({
- pages: [
-{ path: '/carriers', roles: ['admin'], component: lazy(() => import('./carriers-page.tsx')), menu: { section: 'service', order: 10, icon: Building2, label: () => useTexts.now('title') } },
-{ path: '/carriers/:id', roles: ['admin'], component: lazy(() => import('./carrier-page.tsx')) },
-],
+  pages: [
+    {
+      path: '/carriers',
+      roles: ['admin'],
+      component: lazy(() => import('./carriers-page.tsx')),
+      menu: { section: 'service', order: 10, icon: Building2, label: () => useTexts.now('title') },
+    },
+    { path: '/carriers/:id', roles: ['admin'], component: lazy(() => import('./carrier-page.tsx')) },
+  ],
 });

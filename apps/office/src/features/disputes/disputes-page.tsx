@@ -5,7 +5,21 @@ import { coordinatesText } from '@river-ferry/domain/geo';
 import { Scale } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { maxLength, TextInput } from 'react-admin';
-import { Badge, Empty, Facts, FormDialog, Loaded, Page, Panel, PhoneLink, Segments, useCommand, useFormat, useKitTexts, usePages } from '../../kit/index.ts';
+import {
+  Badge,
+  Empty,
+  Facts,
+  FormDialog,
+  Loaded,
+  Page,
+  Panel,
+  PhoneLink,
+  Segments,
+  useCommand,
+  useFormat,
+  useKitTexts,
+  usePages,
+} from '../../kit/index.ts';
 import { useTexts } from './texts.ts';
 
 const VERDICTS = ['upheld', 'waived'] as const;
@@ -20,12 +34,29 @@ function DisputeCard({ ride }: { ride: Dispute }): ReactNode {
   const title = t(ride.status === 'cancelled' ? fee : 'fare', { charge });
   const place = (pin: Pin): string => (pin.pier ? format.name(pin.pier) : coordinatesText(pin));
   const person = (name: string | undefined, phone: string | null): ReactNode => (
-    <>{name}<br /><PhoneLink phone={phone} /></>
+    <>
+      {name}
+      <br />
+      <PhoneLink phone={phone} />
+    </>
   );
   const outcome = dispute && dispute.status !== 'open' && <Badge label={t(dispute.status)} />;
   return (
-    <Panel title={title} hint={`${format.dateTime(ride.createdAt)}, ${place(ride.pickup)} — ${place(ride.dropoff)}`} actions={outcome}>
-      <Typography component="blockquote" pl={2} borderLeft={3} borderColor="secondary.main" whiteSpace="pre-line" sx={{ overflowWrap: 'anywhere' }}>{dispute?.reason}</Typography>
+    <Panel
+      title={title}
+      hint={`${format.dateTime(ride.createdAt)}, ${place(ride.pickup)} — ${place(ride.dropoff)}`}
+      actions={outcome}
+    >
+      <Typography
+        component="blockquote"
+        pl={2}
+        borderLeft={3}
+        borderColor="secondary.main"
+        whiteSpace="pre-line"
+        sx={{ overflowWrap: 'anywhere' }}
+      >
+        {dispute?.reason}
+      </Typography>
       <Facts
         of={[
           [t('passenger'), person(ride.passenger.name, ride.passengerPhone)],
@@ -36,13 +67,30 @@ function DisputeCard({ ride }: { ride: Dispute }): ReactNode {
       />
       {!outcome && (
         <Stack direction="row" gap={1} flexWrap="wrap">
-          {VERDICTS.map((each) => <Button key={each} variant="outlined" onClick={() => setVerdict(each)}>{t(`do_${each}`)}</Button>)}
+          {VERDICTS.map((each) => (
+            <Button key={each} variant="outlined" onClick={() => setVerdict(each)}>
+              {t(`do_${each}`)}
+            </Button>
+          ))}
         </Stack>
       )}
       {verdict && (
-        <FormDialog title={title} submitLabel={t(`do_${verdict}`)} defaultValues={{ answer: '' }} onSubmit={({ answer }) => decide.mutateAsync({ params: { id }, body: { verdict, answer } })} onClose={() => setVerdict(null)}>
+        <FormDialog
+          title={title}
+          submitLabel={t(`do_${verdict}`)}
+          defaultValues={{ answer: '' }}
+          onSubmit={({ answer }) => decide.mutateAsync({ params: { id }, body: { verdict, answer } })}
+          onClose={() => setVerdict(null)}
+        >
           {t(`hint_${verdict}`)}
-          <TextInput source="answer" label={t('answer')} multiline minRows={2} parse={String} validate={maxLength(500)} />
+          <TextInput
+            source="answer"
+            label={t('answer')}
+            multiline
+            minRows={2}
+            parse={String}
+            validate={maxLength(500)}
+          />
         </FormDialog>
       )}
     </Panel>
@@ -54,11 +102,27 @@ export default function DisputesPage(): ReactNode {
   const [state, setState] = useState<'open' | 'settled'>('open');
   const pages = usePages(listDisputes, { query: { state } });
   const rides = pages.data?.pages.flatMap((page) => page.items) ?? [];
-  const states = <Segments label={t('title')} value={state} choices={[['open', t('open')], ['settled', t('settled')]]} onChange={setState} />;
+  const states = (
+    <Segments<typeof state>
+      label={t('title')}
+      value={state}
+      choices={[
+        ['open', t('open')],
+        ['settled', t('settled')],
+      ]}
+      onChange={setState}
+    />
+  );
   return (
     <Page title={t('title')} actions={states}>
       <Loaded query={pages}>
-        {() => (rides.length === 0 ? <Empty icon={Scale} title={t('none')} /> : rides.map((ride) => <DisputeCard key={ride.id} ride={ride} />))}
+        {() =>
+          rides.length === 0 ? (
+            <Empty icon={Scale} title={t('none')} />
+          ) : (
+            rides.map((ride) => <DisputeCard key={ride.id} ride={ride} />)
+          )
+        }
       </Loaded>
       {pages.hasNextPage && <Button onClick={() => pages.fetchNextPage()}>{kit('more')}</Button>}
     </Page>

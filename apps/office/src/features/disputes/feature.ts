@@ -4,7 +4,12 @@ import { defineFeature } from '../../kit/index.ts';
 import { useTexts } from './texts.ts';
 
 export default defineFeature({
- pages: [
-{ path: '/disputes', roles: ['admin'], component: lazy(() => import('./disputes-page.tsx')), menu: { section: 'service', order: 40, icon: Scale, label: () => useTexts.now('title') } },
-],
+  pages: [
+    {
+      path: '/disputes',
+      roles: ['admin'],
+      component: lazy(() => import('./disputes-page.tsx')),
+      menu: { section: 'service', order: 40, icon: Scale, label: () => useTexts.now('title') },
+    },
+  ],
 });

@@ -35,9 +35,22 @@ export function DayChart({ title, days, series, word }: ChartProps): ReactNode {
               labelFormatter={(date) => format.date(String(date))}
               formatter={(value) => word(Number(value))}
             />
-            {series.length > 1 && <Legend itemSorter={null} formatter={(name) => <span style={{ color: palette.text.primary }}>{name}</span>} />}
+            {series.length > 1 && (
+              <Legend
+                itemSorter={null}
+                formatter={(name) => <span style={{ color: palette.text.primary }}>{name}</span>}
+              />
+            )}
             {series.map(({ name, of }, index) => (
-              <Bar key={name} name={name} dataKey={of} fill={colors[index]} radius={[3, 3, 0, 0]} maxBarSize={36} isAnimationActive={false} />
+              <Bar
+                key={name}
+                name={name}
+                dataKey={of}
+                fill={colors[index]}
+                radius={[3, 3, 0, 0]}
+                maxBarSize={36}
+                isAnimationActive={false}
+              />
             ))}
           </BarChart>
         </ResponsiveContainer>

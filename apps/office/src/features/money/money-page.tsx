@@ -1,10 +1,35 @@
 import { Button, TextField } from '@mui/material';
-import { exportLedger, getReport, MAX_REPORT_DAYS, type Report, Span, type Figures as Sums } from '@river-ferry/contract/office/reports';
+import {
+  exportLedger,
+  getReport,
+  MAX_REPORT_DAYS,
+  type Report,
+  Span,
+  type Figures as Sums,
+} from '@river-ferry/contract/office/reports';
 import { addDays, isoUtc } from '@river-ferry/domain/time';
 import { useMutation } from '@tanstack/react-query';
 import { ChartColumn, Download } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { api, type Column, downloadFile, Empty, Failure, Figures, FormRow, Loaded, onOwnClock, Page, Panel, serverNow, Table, useFormat, useLanguage, useRead, useSearchParam } from '../../kit/index.ts';
+import {
+  api,
+  type Column,
+  downloadFile,
+  Empty,
+  Failure,
+  Figures,
+  FormRow,
+  Loaded,
+  onOwnClock,
+  Page,
+  Panel,
+  serverNow,
+  Table,
+  useFormat,
+  useLanguage,
+  useRead,
+  useSearchParam,
+} from '../../kit/index.ts';
 import { DayChart } from './day-chart.tsx';
 import { useTexts } from './texts.ts';
 
@@ -36,12 +61,20 @@ function ReportView({ report: { total, days, lines } }: { report: Report }): Rea
           title={t('moneyChart')}
           days={days}
           word={(roubles) => format.money(Math.round(roubles * 100))}
-          series={[{ name: t('sales'), of: ({ sales }) => sales / 100 }, { name: t('refunds'), of: ({ refunds }) => refunds / 100 }]}
+          series={[
+            { name: t('sales'), of: ({ sales }) => sales / 100 },
+            { name: t('refunds'), of: ({ refunds }) => refunds / 100 },
+          ]}
         />
         <DayChart title={t('loadChart')} days={days} word={percent} series={[{ name: t('load'), of: loadOf }]} />
       </FormRow>
       <Panel title={t('byLine')}>
-        <Table<Report['lines'][number]> label={t('byLine')} rows={lines} rowKey={({ key }) => key} columns={[{ title: t('line'), cell: format.name }, ...columns]} />
+        <Table<Report['lines'][number]>
+          label={t('byLine')}
+          rows={lines}
+          rowKey={({ key }) => key}
+          columns={[{ title: t('line'), cell: format.name }, ...columns]}
+        />
       </Panel>
       <Panel title={t('byDay')}>
         <Table<Report['days'][number]>
@@ -64,10 +97,18 @@ export default function MoneyPage(): ReactNode {
   const isValid = Span.safeParse({ from, to }).success;
   const report = useRead(getReport, { query: { from, to } }, { enabled: isValid, keepPrevious: true });
   const download = useMutation({
-    mutationFn: (format: (typeof FORMATS)[number]) => api(exportLedger, { query: { from, to, language, format } }).then(downloadFile),
+    mutationFn: (format: (typeof FORMATS)[number]) =>
+      api(exportLedger, { query: { from, to, language, format } }).then(downloadFile),
   });
   const downloads = FORMATS.map((format) => (
-    <Button key={format} variant="outlined" startIcon={<Download size={18} />} disabled={!isValid} loading={download.isPending && download.variables === format} onClick={() => download.mutate(format)}>
+    <Button
+      key={format}
+      variant="outlined"
+      startIcon={<Download size={18} />}
+      disabled={!isValid}
+      loading={download.isPending && download.variables === format}
+      onClick={() => download.mutate(format)}
+    >
       {t(format)}
     </Button>
   ));
@@ -76,8 +117,20 @@ export default function MoneyPage(): ReactNode {
       <Failure error={download.error} />
       <Panel>
         <FormRow>
-          <TextField type="date" label={t('from')} defaultValue={from} onChange={(event) => setFrom(event.target.value)} />
-          <TextField type="date" label={t('to')} defaultValue={to} onChange={(event) => setTo(event.target.value)} error={!isValid} helperText={!isValid && t('badSpan', { max: MAX_REPORT_DAYS })} />
+          <TextField
+            type="date"
+            label={t('from')}
+            defaultValue={from}
+            onChange={(event) => setFrom(event.target.value)}
+          />
+          <TextField
+            type="date"
+            label={t('to')}
+            defaultValue={to}
+            onChange={(event) => setTo(event.target.value)}
+            error={!isValid}
+            helperText={!isValid && t('badSpan', { max: MAX_REPORT_DAYS })}
+          />
         </FormRow>
       </Panel>
       {isValid && <Loaded query={report}>{(data) => <ReportView report={data} />}</Loaded>}

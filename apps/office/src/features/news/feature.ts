@@ -4,7 +4,12 @@ import { defineFeature } from '../../kit/index.ts';
 import { useTexts } from './texts.ts';
 
 export default defineFeature({
- pages: [
-{ path: '/news', roles: ['admin'], component: lazy(() => import('./news-page.tsx')), menu: { section: 'service', order: 60, icon: Newspaper, label: () => useTexts.now('title') } },
-],
+  pages: [
+    {
+      path: '/news',
+      roles: ['admin'],
+      component: lazy(() => import('./news-page.tsx')),
+      menu: { section: 'service', order: 60, icon: Newspaper, label: () => useTexts.now('title') },
+    },
+  ],
 });

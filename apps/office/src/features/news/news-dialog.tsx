@@ -11,7 +11,15 @@ import { api, Failure, FormDialog, FormRow, onOwnClock, Photo, useWrite } from '
 import { useTexts } from './texts.ts';
 
 const UPLOAD = { mutationKey: ['news picture'] };
-const BLANK: NewsInput = { kind: 'news', title: '', body: '', titleEn: null, bodyEn: null, photoId: null, publishedAt: null };
+const BLANK: NewsInput = {
+  kind: 'news',
+  title: '',
+  body: '',
+  titleEn: null,
+  bodyEn: null,
+  photoId: null,
+  publishedAt: null,
+};
 
 function PictureInput(): ReactNode {
   const t = useTexts();
@@ -29,7 +37,9 @@ function PictureInput(): ReactNode {
     <>
       <Stack direction="row" gap={2} alignItems="center" flexWrap="wrap">
         <Photo id={field.value} alt={t('picture')} width={160} />
-        <Button variant="outlined" loading={upload.isPending} onClick={() => chooser.current?.click()}>{t('choose')}</Button>
+        <Button variant="outlined" loading={upload.isPending} onClick={() => chooser.current?.click()}>
+          {t('choose')}
+        </Button>
         {field.value && <Button onClick={() => field.onChange(null)}>{t('drop')}</Button>}
         <input
           ref={chooser}
@@ -56,7 +66,12 @@ export function NewsDialog({ item, onClose }: { item: OfficeNews | null; onClose
   const submit = ({ publishedAt, titleEn, bodyEn, ...rest }: NewsInput): Promise<unknown> =>
     save.mutateAsync({
       params: { id },
-      body: { ...rest, titleEn: titleEn?.trim() || null, bodyEn: bodyEn?.trim() || null, publishedAt: publishedAt ? new Date(publishedAt).toISOString() : null },
+      body: {
+        ...rest,
+        titleEn: titleEn?.trim() || null,
+        bodyEn: bodyEn?.trim() || null,
+        publishedAt: publishedAt ? new Date(publishedAt).toISOString() : null,
+      },
     });
   return (
     <FormDialog<NewsInput>
@@ -68,7 +83,16 @@ export function NewsDialog({ item, onClose }: { item: OfficeNews | null; onClose
       onClose={onClose}
     >
       <FormRow min={320}>
-        <SelectInput source="kind" label={t('kind')} choices={[{ id: 'news', name: t('news') }, { id: 'offer', name: t('offer') }]} translateChoice={false} validate={required()} />
+        <SelectInput
+          source="kind"
+          label={t('kind')}
+          choices={[
+            { id: 'news', name: t('news') },
+            { id: 'offer', name: t('offer') },
+          ]}
+          translateChoice={false}
+          validate={required()}
+        />
         <TextInput source="publishedAt" type="datetime-local" label={t('publishedAt')} helperText={t('publishHint')} />
         <TextInput source="title" label={t('heading')} validate={[required(), maxLength(120)]} />
         <TextInput source="titleEn" label={t('headingEn')} validate={maxLength(120)} />

@@ -2,7 +2,21 @@ import { Button, IconButton, Stack } from '@mui/material';
 import { deleteNews, listOfficeNews, type OfficeNews } from '@river-ferry/contract/office/news';
 import { Newspaper, Plus, Trash2 } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
-import { Badge, ConfirmDialog, Empty, Moment, Page, PagedTable, Panel, Photo, serverNow, useFormat, useKitTexts, usePages, useWrite } from '../../kit/index.ts';
+import {
+  Badge,
+  ConfirmDialog,
+  Empty,
+  Moment,
+  Page,
+  PagedTable,
+  Panel,
+  Photo,
+  serverNow,
+  useFormat,
+  useKitTexts,
+  usePages,
+  useWrite,
+} from '../../kit/index.ts';
 import { NewsDialog } from './news-dialog.tsx';
 import { useTexts } from './texts.ts';
 
@@ -20,7 +34,11 @@ export default function NewsPage(): ReactNode {
       {Date.parse(publishedAt) > serverNow() && <Badge tone="warning" label={t('scheduled')} />}
     </Stack>
   );
-  const add = <Button variant="contained" startIcon={<Plus />} onClick={() => setEdited('new')}>{t('add')}</Button>;
+  const add = (
+    <Button variant="contained" startIcon={<Plus />} onClick={() => setEdited('new')}>
+      {t('add')}
+    </Button>
+  );
   return (
     <Page title={t('title')} actions={add}>
       <Panel>
@@ -31,16 +49,37 @@ export default function NewsPage(): ReactNode {
           empty={<Empty icon={Newspaper} title={t('none')} hint={t('noneHint')} />}
           columns={[
             { title: t('picture'), cell: ({ photoId }) => <Photo id={photoId} alt="" width={80} /> },
-            { title: t('title'), cell: (item) => <Button sx={{ ml: -2, textAlign: 'left' }} onClick={() => setEdited(item)}>{titleOf(item)}</Button> },
+            {
+              title: t('title'),
+              cell: (item) => (
+                <Button sx={{ ml: -2, textAlign: 'left' }} onClick={() => setEdited(item)}>
+                  {titleOf(item)}
+                </Button>
+              ),
+            },
             { title: t('kind'), cell: ({ kind }) => t(kind) },
             { title: t('publishedAt'), cell: when },
-            { title: kit('actions'), align: 'right', cell: (item) => <IconButton aria-label={deletion(item)} onClick={() => setDoomed(item)}><Trash2 /></IconButton> },
+            {
+              title: kit('actions'),
+              align: 'right',
+              cell: (item) => (
+                <IconButton aria-label={deletion(item)} onClick={() => setDoomed(item)}>
+                  <Trash2 />
+                </IconButton>
+              ),
+            },
           ]}
         />
       </Panel>
       {edited && <NewsDialog item={edited === 'new' ? null : edited} onClose={() => setEdited(null)} />}
       {doomed && (
-        <ConfirmDialog title={deletion(doomed)} confirmLabel={kit('delete')} isDestructive onConfirm={() => remove.mutateAsync({ params: { id: doomed.id } })} onClose={() => setDoomed(null)} />
+        <ConfirmDialog
+          title={deletion(doomed)}
+          confirmLabel={kit('delete')}
+          isDestructive
+          onConfirm={() => remove.mutateAsync({ params: { id: doomed.id } })}
+          onClose={() => setDoomed(null)}
+        />
       )}
     </Page>
   );

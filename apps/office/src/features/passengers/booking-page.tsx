@@ -1,11 +1,27 @@
 import { Button } from '@mui/material';
 import { getOfficeBooking, type OfficeBooking, resendTickets } from '@river-ferry/contract/office/passengers';
-import { SECOND } from '@river-ferry/domain/time';
 import { formatTicketCode } from '@river-ferry/domain/ticket-code';
+import { SECOND } from '@river-ferry/domain/time';
 import { Mail, Undo2 } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useParams } from 'react-router-dom';
-import { Facts, Failure, Loaded, Moment, Page, Panel, PhoneLink, ReturnRuleText, Table, useCommand, useDone, useFormat, useKitTexts, useRead, VoyageName } from '../../kit/index.ts';
+import {
+  Facts,
+  Failure,
+  Loaded,
+  Moment,
+  Page,
+  Panel,
+  PhoneLink,
+  ReturnRuleText,
+  Table,
+  useCommand,
+  useDone,
+  useFormat,
+  useKitTexts,
+  useRead,
+  VoyageName,
+} from '../../kit/index.ts';
 import { RefundDialog, refundableTickets } from './refund-dialog.tsx';
 import { StatusBadge } from './status.tsx';
 import { useTexts } from './texts.ts';
@@ -23,12 +39,19 @@ function BookingView({ booking }: { booking: OfficeBooking }): ReactNode {
   const actions = (
     <>
       {email && (
-        <Button variant="outlined" startIcon={<Mail />} loading={resend.isPending} onClick={() => resend.mutate({ params: { id }, body: {} }, { onSuccess: () => done(t('resent', { email })) })}>
+        <Button
+          variant="outlined"
+          startIcon={<Mail />}
+          loading={resend.isPending}
+          onClick={() => resend.mutate({ params: { id }, body: {} }, { onSuccess: () => done(t('resent', { email })) })}
+        >
           {t('resend')}
         </Button>
       )}
       {refundableTickets(booking).length > 0 && (
-        <Button variant="outlined" color="error" startIcon={<Undo2 />} onClick={() => setIsRefunding(true)}>{t('outside')}</Button>
+        <Button variant="outlined" color="error" startIcon={<Undo2 />} onClick={() => setIsRefunding(true)}>
+          {t('outside')}
+        </Button>
       )}
     </>
   );
@@ -55,7 +78,10 @@ function BookingView({ booking }: { booking: OfficeBooking }): ReactNode {
             rows={tickets}
             rowKey={(ticket) => ticket.id}
             columns={[
-              { title: t('travellers'), cell: ({ fullName, fareType }) => `${fullName ?? t('unnamed')} · ${kit(fareType)}` },
+              {
+                title: t('travellers'),
+                cell: ({ fullName, fareType }) => `${fullName ?? t('unnamed')} · ${kit(fareType)}`,
+              },
               { title: t('code'), cell: ({ code }) => formatTicketCode(code) },
               { title: t('place'), cell: ({ placeId }) => placeId ?? t('lap') },
               { title: t('fare'), align: 'right', cell: ({ fare }) => format.money(fare) },
@@ -78,7 +104,9 @@ function BookingView({ booking }: { booking: OfficeBooking }): ReactNode {
           />
         </Panel>
       )}
-      <Panel title={t('rule')}><ReturnRuleText rule={booking.returnRule} /></Panel>
+      <Panel title={t('rule')}>
+        <ReturnRuleText rule={booking.returnRule} />
+      </Panel>
       {isRefunding && <RefundDialog booking={booking} onClose={() => setIsRefunding(false)} />}
     </Page>
   );

@@ -28,9 +28,17 @@ export default function PassengersPage(): ReactNode {
           href={({ id }) => `/bookings/${id}`}
           empty={<Empty icon={SearchX} title={t('none')} hint={text && t('noneHint')} />}
           columns={[
-            { title: t('travellers'), cell: ({ tickets, buyer }) => tickets.map(({ fullName }) => fullName ?? t('unnamed')).join(', ') || (buyer?.name ?? t('unnamed')) },
+            {
+              title: t('travellers'),
+              cell: ({ tickets, buyer }) =>
+                tickets.map(({ fullName }) => fullName ?? t('unnamed')).join(', ') || (buyer?.name ?? t('unnamed')),
+            },
             { title: t('phone'), cell: ({ buyer }) => <PhoneLink phone={buyer?.phone ?? null} /> },
-            { title: t('voyage'), cell: ({ trip: { from, to } }) => `${format.dateTime(from.departAt)}, ${format.name(from)} — ${format.name(to)}` },
+            {
+              title: t('voyage'),
+              cell: ({ trip: { from, to } }) =>
+                `${format.dateTime(from.departAt)}, ${format.name(from)} — ${format.name(to)}`,
+            },
             { title: t('total'), align: 'right', cell: ({ total }) => format.money(total) },
             { title: t('status'), cell: ({ status }) => <StatusBadge status={status} /> },
           ]}

@@ -6,7 +6,9 @@ import { FormDialog, MoneyInput, useCommand, useDone } from '../../kit/index.ts'
 import { useTexts } from './texts.ts';
 
 export function refundableTickets({ tickets }: OfficeBooking): OfficeBooking['tickets'] {
-  return tickets.filter(({ isLapChild, status, refundable }) => !isLapChild && (status !== 'refunded' || refundable > 0));
+  return tickets.filter(
+    ({ isLapChild, status, refundable }) => !isLapChild && (status !== 'refunded' || refundable > 0),
+  );
 }
 
 export function RefundDialog({ booking, onClose }: { booking: OfficeBooking; onClose(): void }): ReactNode {
@@ -32,17 +34,30 @@ export function RefundDialog({ booking, onClose }: { booking: OfficeBooking; onC
       onSubmit={submit}
       onClose={onClose}
     >
-      <Typography>{t('outsideHint')} {booking.tender !== 'online' && t('atWindow')}</Typography>
+      <Typography>
+        {t('outsideHint')} {booking.tender !== 'online' && t('atWindow')}
+      </Typography>
       {tickets.map(({ id, fullName, placeId, refundable: max, byRule }) => {
         const name = [fullName ?? t('unnamed'), placeId].filter(Boolean).join(', ');
         return (
           <Stack key={id} gap={1}>
             <FormControlLabel
               label={name}
-              control={<Checkbox checked={chosen.includes(id)} onChange={(_, isOn) => setChosen(isOn ? [...chosen, id] : chosen.filter((other) => other !== id))} />}
+              control={
+                <Checkbox
+                  checked={chosen.includes(id)}
+                  onChange={(_, isOn) => setChosen(isOn ? [...chosen, id] : chosen.filter((other) => other !== id))}
+                />
+              }
             />
             {chosen.includes(id) && (
-              <MoneyInput source={`amounts.${id}`} label={t('amountFor', { name })} helperText={t('amountHint', { max, byRule })} max={max} isRequired />
+              <MoneyInput
+                source={`amounts.${id}`}
+                label={t('amountFor', { name })}
+                helperText={t('amountHint', { max, byRule })}
+                max={max}
+                isRequired
+              />
             )}
           </Stack>
         );

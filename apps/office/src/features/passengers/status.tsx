@@ -5,7 +5,13 @@ import { useTexts } from './texts.ts';
 
 type Status = BookingStatus | TicketStatus;
 
-const TONES: Partial<Record<Status, Tone>> = { paid: 'success', valid: 'success', used: 'primary', held: 'warning', partly_refunded: 'warning' };
+const TONES: Partial<Record<Status, Tone>> = {
+  paid: 'success',
+  valid: 'success',
+  used: 'primary',
+  held: 'warning',
+  partly_refunded: 'warning',
+};
 
 export function StatusBadge({ status }: { status: Status }): ReactNode {
   return <Badge tone={TONES[status]} label={useTexts()(status)} />;

@@ -4,7 +4,21 @@ import { Landmark, Plus } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { BooleanInput, maxLength, required, SelectInput, TextInput } from 'react-admin';
 import { useParams } from 'react-router-dom';
-import { Empty, Figures, FormDialog, Loaded, Moment, MoneyInput, Page, PagedTable, Panel, useCommand, useFormat, usePages, useRead } from '../../kit/index.ts';
+import {
+  Empty,
+  Figures,
+  FormDialog,
+  Loaded,
+  Moment,
+  MoneyInput,
+  Page,
+  PagedTable,
+  Panel,
+  useCommand,
+  useFormat,
+  usePages,
+  useRead,
+} from '../../kit/index.ts';
 import { amountsOf } from './amounts.ts';
 import { useTexts } from './texts.ts';
 
@@ -15,7 +29,11 @@ export default function PayeePage(): ReactNode {
   const payouts = usePages(listPayouts, { params, query: {} });
   const add = useCommand(addPayout);
   const [isRecording, setIsRecording] = useState(false);
-  const record = <Button variant="contained" startIcon={<Plus />} onClick={() => setIsRecording(true)}>{t('record')}</Button>;
+  const record = (
+    <Button variant="contained" startIcon={<Plus />} onClick={() => setIsRecording(true)}>
+      {t('record')}
+    </Button>
+  );
   return (
     <Loaded query={useRead(getPayee, { params })}>
       {(payee) => (
@@ -38,11 +56,29 @@ export default function PayeePage(): ReactNode {
             <FormDialog<{ direction: string; amount: number | null; note: string; isAdvance: boolean }>
               title={t('record')}
               defaultValues={{ direction: payee.owed < 0 ? 'in' : 'out', amount: null, note: '', isAdvance: false }}
-              onSubmit={({ direction, amount, ...body }) => add.mutateAsync({ params, body: { ...body, amount: Number(amount) * (direction === 'in' ? -1 : 1) } })}
+              onSubmit={({ direction, amount, ...body }) =>
+                add.mutateAsync({ params, body: { ...body, amount: Number(amount) * (direction === 'in' ? -1 : 1) } })
+              }
               onClose={() => setIsRecording(false)}
             >
-              <SelectInput source="direction" label={t('direction')} choices={[{ id: 'out', name: t('out') }, { id: 'in', name: t('in') }]} translateChoice={false} validate={required()} />
-              <MoneyInput source="amount" label={t('amount')} helperText={`${t('owed')}: ${format.money(payee.owed)}`} max={MAX_PAYOUT} isRequired autoFocus />
+              <SelectInput
+                source="direction"
+                label={t('direction')}
+                choices={[
+                  { id: 'out', name: t('out') },
+                  { id: 'in', name: t('in') },
+                ]}
+                translateChoice={false}
+                validate={required()}
+              />
+              <MoneyInput
+                source="amount"
+                label={t('amount')}
+                helperText={`${t('owed')}: ${format.money(payee.owed)}`}
+                max={MAX_PAYOUT}
+                isRequired
+                autoFocus
+              />
               <TextInput source="note" label={t('note')} validate={[required(), maxLength(300)]} />
               <BooleanInput source="isAdvance" label={t('isAdvance')} />
             </FormDialog>

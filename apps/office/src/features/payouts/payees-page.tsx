@@ -9,7 +9,9 @@ export default function PayeesPage(): ReactNode {
   const [t, format] = [useTexts(), useFormat()];
   const [shown, setShown] = useSearchParam('of');
   const kind = shown === 'captain' ? shown : 'carrier';
-  const kinds = <Segments label={t('payee')} value={kind} choices={PAYEE_KINDS.map((id) => [id, t(id)])} onChange={setShown} />;
+  const kinds = (
+    <Segments label={t('payee')} value={kind} choices={PAYEE_KINDS.map((id) => [id, t(id)])} onChange={setShown} />
+  );
   return (
     <Page title={t('title')} subtitle={t('hint')} actions={kinds}>
       <Panel>
@@ -23,7 +25,11 @@ export default function PayeesPage(): ReactNode {
               empty={<Empty icon={Landmark} title={t('none')} />}
               columns={[
                 { title: t('payee'), cell: ({ name }) => name },
-                ...amountsOf(kind).map((name) => ({ title: t(name), align: 'right' as const, cell: (payee: (typeof items)[number]) => format.money(payee[name]) })),
+                ...amountsOf(kind).map((name) => ({
+                  title: t(name),
+                  align: 'right' as const,
+                  cell: (payee: (typeof items)[number]) => format.money(payee[name]),
+                })),
               ]}
             />
           )}

@@ -45,7 +45,14 @@ export default function PierMap({ piers, point, height, onPier, onPoint }: MapPr
     const style = new URL(styleUrl, window.location.href);
     if (palette.mode === 'dark') style.searchParams.set('theme', 'dark');
     try {
-      const drawn = new GlMap({ container: box.current, style: style.href, center: VOLGA, zoom: 4, dragRotate: false, locale: { 'Map.Title': t('map') } });
+      const drawn = new GlMap({
+        container: box.current,
+        style: style.href,
+        center: VOLGA,
+        zoom: 4,
+        dragRotate: false,
+        locale: { 'Map.Title': t('map') },
+      });
       drawn.on('click', ({ lngLat }) => pressPoint(lngLat.wrap()));
       firstView(drawn);
       setMap(drawn);
@@ -64,7 +71,11 @@ export default function PierMap({ piers, point, height, onPier, onPoint }: MapPr
     if (!map) return;
     const markers = piers.map((pier) => {
       // The list beside the map is the way for a keyboard and a screen reader.
-      const element = Object.assign(document.createElement('div'), { className: 'pier', title: format.name(pier), ariaHidden: 'true' });
+      const element = Object.assign(document.createElement('div'), {
+        className: 'pier',
+        title: format.name(pier),
+        ariaHidden: 'true',
+      });
       element.addEventListener('click', () => pressPier(pier));
       return new Marker({ element }).setLngLat([pier.lon, pier.lat]).addTo(map);
     });
@@ -82,7 +93,16 @@ export default function PierMap({ piers, point, height, onPier, onPoint }: MapPr
   }, [map, lat, lon, palette.secondary.main]);
 
   if (hasFailed) return <Alert severity="info">{t('noMap')}</Alert>;
-  const dot = { width: 18, height: 18, borderRadius: '50%', bgcolor: 'primary.main', border: 3, borderColor: 'background.paper', cursor: 'pointer', pointerEvents: isPlacing ? 'none' : 'auto' };
+  const dot = {
+    width: 18,
+    height: 18,
+    borderRadius: '50%',
+    bgcolor: 'primary.main',
+    border: 3,
+    borderColor: 'background.paper',
+    cursor: 'pointer',
+    pointerEvents: isPlacing ? 'none' : 'auto',
+  };
   return (
     <Box height={height} flex="none" borderRadius={1} overflow="hidden" bgcolor="divider" sx={{ '& .pier': dot }}>
       <div ref={box} style={{ height }} />

@@ -8,7 +8,24 @@ import { lazy, type ReactNode, Suspense, useEffect, useState } from 'react';
 import { maxLength, required, TextInput } from 'react-admin';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { v7 as uuid } from 'uuid';
-import { ConfirmDialog, Empty, FormDialog, FormRow, Loaded, Page, Panel, SearchField, Table, useDone, useFormat, useKitTexts, usePiers, useRead, useWrite, ZoneInput } from '../../kit/index.ts';
+import {
+  ConfirmDialog,
+  Empty,
+  FormDialog,
+  FormRow,
+  Loaded,
+  Page,
+  Panel,
+  SearchField,
+  Table,
+  useDone,
+  useFormat,
+  useKitTexts,
+  usePiers,
+  useRead,
+  useWrite,
+  ZoneInput,
+} from '../../kit/index.ts';
 import { pointText, readPoint } from './point-text.ts';
 import { useTexts } from './texts.ts';
 
@@ -28,11 +45,21 @@ function Whereabouts({ isNew }: { isNew: boolean }): ReactNode {
   return (
     <>
       <FormRow min={260}>
-        <TextInput source="point" label={t('point')} helperText={t('pointHint')} validate={[required(), (typed) => (readPoint(typed) ? undefined : t('badPoint'))]} />
+        <TextInput
+          source="point"
+          label={t('point')}
+          helperText={t('pointHint')}
+          validate={[required(), (typed) => (readPoint(typed) ? undefined : t('badPoint'))]}
+        />
         <ZoneInput source="timeZone" label={t('zone')} />
       </FormRow>
       <Suspense fallback={waiting}>
-        <PierMap piers={piers} point={point} height={MAP_HEIGHT} onPoint={(at) => setValue('point', pointText(at), { shouldDirty: true, shouldValidate: true })} />
+        <PierMap
+          piers={piers}
+          point={point}
+          height={MAP_HEIGHT}
+          onPoint={(at) => setValue('point', pointText(at), { shouldDirty: true, shouldValidate: true })}
+        />
       </Suspense>
     </>
   );
@@ -52,7 +79,13 @@ function PierDialog({ pier, onClose }: { pier: Pier | null; onClose(): void }): 
     done(voyages > 0 ? t('savedFor', { voyages }) : kit('saved'));
   }
   return (
-    <FormDialog title={pier ? format.name(pier) : t('add')} width="md" defaultValues={values} onSubmit={submit} onClose={onClose}>
+    <FormDialog
+      title={pier ? format.name(pier) : t('add')}
+      width="md"
+      defaultValues={values}
+      onSubmit={submit}
+      onClose={onClose}
+    >
       <FormRow min={260}>
         <TextInput source="name" label={t('name')} validate={[required(), maxLength(200)]} autoFocus />
         <TextInput source="nameEn" label={t('nameEn')} validate={[required(), maxLength(200)]} />
@@ -69,24 +102,49 @@ export default function PiersPage(): ReactNode {
   const [edited, setEdited] = useState<Pier | 'new' | null>(null);
   const [doomed, setDoomed] = useState<Pier | null>(null);
   const deletion = (pier: Pier): string => t('deletion', { name: format.name(pier) });
-  const add = <Button variant="contained" startIcon={<Plus />} onClick={() => setEdited('new')}>{t('add')}</Button>;
+  const add = (
+    <Button variant="contained" startIcon={<Plus />} onClick={() => setEdited('new')}>
+      {t('add')}
+    </Button>
+  );
   return (
     <Page title={t('title')} actions={add}>
       <Loaded query={useRead(listPiers)}>
         {({ items }) => (
           <Panel>
-            {items.length > 0 && <Suspense fallback={waiting}><PierMap piers={items} height={MAP_HEIGHT} onPier={setEdited} /></Suspense>}
+            {items.length > 0 && (
+              <Suspense fallback={waiting}>
+                <PierMap piers={items} height={MAP_HEIGHT} onPier={setEdited} />
+              </Suspense>
+            )}
             <SearchField label={t('search')} onSearch={setText} />
-            <Table
+            <Table<Pier>
               label={t('title')}
-              rows={items.filter(({ name, nameEn }) => foldName(`${name} ${nameEn}`).includes(foldName(text))).sort((a, b) => format.name(a).localeCompare(format.name(b)))}
+              rows={items
+                .filter(({ name, nameEn }) => foldName(`${name} ${nameEn}`).includes(foldName(text)))
+                .sort((a, b) => format.name(a).localeCompare(format.name(b)))}
               rowKey={({ id }) => id}
               empty={<Empty icon={MapPin} title={t('none')} />}
               columns={[
-                { title: t('pier'), cell: (pier) => <Button sx={{ ml: -2, textAlign: 'left' }} onClick={() => setEdited(pier)}>{format.name(pier)}</Button> },
+                {
+                  title: t('pier'),
+                  cell: (pier) => (
+                    <Button sx={{ ml: -2, textAlign: 'left' }} onClick={() => setEdited(pier)}>
+                      {format.name(pier)}
+                    </Button>
+                  ),
+                },
                 { title: t('point'), cell: pointText },
                 { title: t('zone'), cell: ({ timeZone }) => timeZone },
-                { title: kit('actions'), align: 'right', cell: (pier) => <IconButton aria-label={deletion(pier)} onClick={() => setDoomed(pier)}><Trash2 /></IconButton> },
+                {
+                  title: kit('actions'),
+                  align: 'right',
+                  cell: (pier) => (
+                    <IconButton aria-label={deletion(pier)} onClick={() => setDoomed(pier)}>
+                      <Trash2 />
+                    </IconButton>
+                  ),
+                },
               ]}
             />
           </Panel>
@@ -94,7 +152,13 @@ export default function PiersPage(): ReactNode {
       </Loaded>
       {edited && <PierDialog pier={edited === 'new' ? null : edited} onClose={() => setEdited(null)} />}
       {doomed && (
-        <ConfirmDialog title={deletion(doomed)} confirmLabel={kit('delete')} isDestructive onConfirm={() => remove.mutateAsync({ params: { id: doomed.id } })} onClose={() => setDoomed(null)} />
+        <ConfirmDialog
+          title={deletion(doomed)}
+          confirmLabel={kit('delete')}
+          isDestructive
+          onConfirm={() => remove.mutateAsync({ params: { id: doomed.id } })}
+          onClose={() => setDoomed(null)}
+        />
       )}
     </Page>
   );

@@ -7,7 +7,10 @@ const PAIR = new RegExp(String.raw`^${DEGREES}(?:\s*[;,]\s*|\s+)${DEGREES}$`);
 export function readPoint(typed: string): Coordinates | null {
   const text = typed.trim().replaceAll('−', '-');
   if (!/[\s;.]/.test(text) && text.split(',').length !== 4) return null;
-  const [lat, lon] = PAIR.exec(text)?.slice(1).map((part) => Number(part.replace(',', '.'))) ?? [];
+  const [lat, lon] =
+    PAIR.exec(text)
+      ?.slice(1)
+      .map((part) => Number(part.replace(',', '.'))) ?? [];
   return Coordinates.safeParse({ lat, lon }).data ?? null;
 }
 

@@ -4,7 +4,12 @@ import { defineFeature } from '../../kit/index.ts';
 import { useTexts } from './texts.ts';
 
 export default defineFeature({
- pages: [
-{ path: '/settings', roles: ['admin'], component: lazy(() => import('./settings-page.tsx')), menu: { section: 'service', order: 70, icon: Settings, label: () => useTexts.now('title') } },
-],
+  pages: [
+    {
+      path: '/settings',
+      roles: ['admin'],
+      component: lazy(() => import('./settings-page.tsx')),
+      menu: { section: 'service', order: 70, icon: Settings, label: () => useTexts.now('title') },
+    },
+  ],
 });

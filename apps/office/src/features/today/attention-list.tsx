@@ -5,7 +5,20 @@ import { SECOND } from '@river-ferry/domain/time';
 import { type ReactNode, useState } from 'react';
 import { maxLength, required, TextInput } from 'react-admin';
 import { Link as RouterLink } from 'react-router-dom';
-import { Facts, Failure, FormDialog, Loaded, Moment, Panel, PhoneLink, useCommand, useDone, useKitTexts, usePages, VoyageName } from '../../kit/index.ts';
+import {
+  Facts,
+  Failure,
+  FormDialog,
+  Loaded,
+  Moment,
+  Panel,
+  PhoneLink,
+  useCommand,
+  useDone,
+  useKitTexts,
+  usePages,
+  VoyageName,
+} from '../../kit/index.ts';
 import { useAttentionWords } from './attention-words.ts';
 import { useTexts } from './texts.ts';
 
@@ -24,8 +37,12 @@ function Item({ item }: { item: AttentionItem }): ReactNode {
   return (
     <Stack component="li" gap={1.5} pl={2} borderLeft={3} borderColor="secondary.main">
       <div>
-        <Typography component="h3" fontWeight={600}>{words.title}</Typography>
-        <Typography variant="body2" color="text.secondary"><Moment at={item.createdAt} /></Typography>
+        <Typography component="h3" fontWeight={600}>
+          {words.title}
+        </Typography>
+        <Typography variant="body2" color="text.secondary">
+          <Moment at={item.createdAt} />
+        </Typography>
       </div>
       <Typography maxWidth={760}>{words.story}</Typography>
       <Facts
@@ -38,16 +55,27 @@ function Item({ item }: { item: AttentionItem }): ReactNode {
       {item.sent && (
         <details>
           <summary>{t('sent')}</summary>
-          <Box component="code" sx={{ overflowWrap: 'anywhere' }}>{item.sent}</Box>
+          <Box component="code" sx={{ overflowWrap: 'anywhere' }}>
+            {item.sent}
+          </Box>
         </details>
       )}
       <Stack direction="row" gap={1} flexWrap="wrap" alignItems="center">
         {remediesFor(item.kind).map((remedy, index) => (
-          <Button key={remedy} variant={index === 0 ? 'contained' : 'outlined'} disabled={settle.isPending} onClick={() => choose(remedy)}>
+          <Button
+            key={remedy}
+            variant={index === 0 ? 'contained' : 'outlined'}
+            disabled={settle.isPending}
+            onClick={() => choose(remedy)}
+          >
             {words.remedy(remedy)}
           </Button>
         ))}
-        {item.bookingId && <Link component={RouterLink} to={`/bookings/${item.bookingId}`} p={1}>{t('booking')}</Link>}
+        {item.bookingId && (
+          <Link component={RouterLink} to={`/bookings/${item.bookingId}`} p={1}>
+            {t('booking')}
+          </Link>
+        )}
       </Stack>
       {!asked && <Failure error={settle.error} />}
       {asked && (
@@ -55,10 +83,18 @@ function Item({ item }: { item: AttentionItem }): ReactNode {
           title={words.title}
           submitLabel={words.remedy(asked)}
           defaultValues={{ note: '' }}
-          onSubmit={({ note }) => settle.mutateAsync({ params, body: { remedy: asked, note } }).then(() => done(t('settled')))}
+          onSubmit={({ note }) =>
+            settle.mutateAsync({ params, body: { remedy: asked, note } }).then(() => done(t('settled')))
+          }
           onClose={() => setAsked(null)}
         >
-          <TextInput source="note" label={t('note')} parse={String} autoFocus validate={needsNote(item.kind, asked) ? [required(), maxLength(500)] : maxLength(500)} />
+          <TextInput
+            source="note"
+            label={t('note')}
+            parse={String}
+            autoFocus
+            validate={needsNote(item.kind, asked) ? [required(), maxLength(500)] : maxLength(500)}
+          />
         </FormDialog>
       )}
     </Stack>
@@ -74,11 +110,15 @@ export function AttentionList({ title }: { title?: string }): ReactNode {
     <Loaded query={pages}>
       {() =>
         items.length === 0 ? (
-          <Alert severity="success" role="status">{t('allClear')}</Alert>
+          <Alert severity="success" role="status">
+            {t('allClear')}
+          </Alert>
         ) : (
           <Panel title={title}>
             <Stack component="ul" gap={3} m={0} p={0} sx={{ listStyle: 'none' }}>
-              {items.map((item) => <Item key={item.id} item={item} />)}
+              {items.map((item) => (
+                <Item key={item.id} item={item} />
+              ))}
             </Stack>
             {pages.hasNextPage && <Button onClick={() => pages.fetchNextPage()}>{kit('more')}</Button>}
           </Panel>

@@ -4,5 +4,9 @@ import { AttentionList } from './attention-list.tsx';
 import { useTexts } from './texts.ts';
 
 export default function AttentionPage(): ReactNode {
-  return <Page title={useTexts()('attention')}><AttentionList /></Page>;
+  return (
+    <Page title={useTexts()('attention')}>
+      <AttentionList />
+    </Page>
+  );
 }

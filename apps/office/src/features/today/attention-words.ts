@@ -27,6 +27,9 @@ export function useAttentionWords({ kind, facts }: AttentionItem): Words {
   return {
     title: word(kind, values),
     story: [word(`${kind}_why`, values), ...conflicts.map((conflict) => t(conflict))].join(' '),
-    remedy: (remedy) => (remedy === 'close' && kind !== 'refund_failed' ? t(`${kind}_close`) : word(remedy === 'retry' ? remedy : 'paid_outside', values)),
+    remedy: (remedy) =>
+      remedy === 'close' && kind !== 'refund_failed'
+        ? t(`${kind}_close`)
+        : word(remedy === 'retry' ? remedy : 'paid_outside', values),
   };
 }

@@ -27,16 +27,27 @@ export default function TodayPage(): ReactNode {
   const route = (voyage: VoyageRow): ReactNode => (
     <>
       {routeName(voyage.stops)}
-      <Typography variant="body2" color="text.secondary">{voyage.vesselName}</Typography>
+      <Typography variant="body2" color="text.secondary">
+        {voyage.vesselName}
+      </Typography>
     </>
   );
   const totals = COUNTS.map((name): [string, number] => [t(name), sumOf(items, (voyage) => voyage[name])]);
 
   return (
     <Page title={t('title')} subtitle={date && format.date(date, 'long')}>
-      {date && <Figures of={[[t('departures'), items.filter(({ status }) => status !== 'cancelled').length], ...totals]} />}
+      {date && (
+        <Figures of={[[t('departures'), items.filter(({ status }) => status !== 'cancelled').length], ...totals]} />
+      )}
       <AttentionList title={t('attention')} />
-      <Panel title={t('departures')} actions={<Button component={Link} to="/voyages">{t('allVoyages')}</Button>}>
+      <Panel
+        title={t('departures')}
+        actions={
+          <Button component={Link} to="/voyages">
+            {t('allVoyages')}
+          </Button>
+        }
+      >
         <Loaded query={today}>
           {({ hasMore }) => (
             <>
@@ -49,7 +60,11 @@ export default function TodayPage(): ReactNode {
                 columns={[
                   { title: t('departs'), cell: departure },
                   { title: t('route'), cell: route },
-                  ...COUNTS.map((name) => ({ title: t(name), align: 'right' as const, cell: (voyage: VoyageRow) => voyage[name] })),
+                  ...COUNTS.map((name) => ({
+                    title: t(name),
+                    align: 'right' as const,
+                    cell: (voyage: VoyageRow) => voyage[name],
+                  })),
                   { title: t('load'), cell: (voyage) => <LoadBar taken={voyage.peak} capacity={voyage.capacity} /> },
                   { title: t('status'), cell: (voyage) => <VoyageStatus voyage={voyage} /> },
                 ]}
