@@ -1,4 +1,4 @@
-import { Sunrise } from 'lucide-react';
+import { BellRing, Sunrise } from 'lucide-react';
 import { lazy } from 'react';
 import { defineFeature } from '../../kit/index.ts';
 import { useTexts } from './texts.ts';
@@ -15,7 +15,7 @@ export default defineFeature({
       path: '/',
       roles: ['admin'],
       component: lazy(() => import('./attention-page.tsx')),
-      menu: { section: 'daily', order: 0, icon: Sunrise, label: () => useTexts.now('attention') },
+      menu: { section: 'service', order: 0, icon: BellRing, label: () => useTexts.now('attention') },
     },
   ],
 });

@@ -1,7 +1,7 @@
 import type { OfficeBooking } from '@river-ferry/contract/office/passengers';
 import { readScan } from '@river-ferry/domain/boarding';
 import { normalizePhone } from '@river-ferry/domain/phone';
-import { and, desc, eq, inArray, lt, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import { hasWords } from '../../infra/database/names.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { users } from '../accounts/tables.ts';
@@ -13,7 +13,8 @@ import { trips } from '../trips/tables.ts';
 function matching({ db }: Scope, text: string): SQL | undefined {
   if (text === '') return undefined;
   const ofTickets = (where: SQL) => db.select({ id: tickets.bookingId }).from(tickets).where(where);
-  const among = (ids: SQLWrapper): SQL => inArray(bookings.id, ids);
+  // As a join, PostgreSQL would walk every booking, newest first, hoping to meet a rare name early.
+  const among = (ids: SQLWrapper): SQL => sql`${bookings.id} = any(array(${ids.getSQL()}))`;
   const code = readScan(text)?.code;
   if (code) return among(ofTickets(eq(tickets.code, code)));
   const phone = normalizePhone(text);

@@ -2,7 +2,8 @@ import { type findSales, MAX_SALES_FOUND } from '@river-ferry/contract/office/wi
 import type { ReplyOf } from '@river-ferry/contract/route';
 import { readScan } from '@river-ferry/domain/boarding';
 import { DAY } from '@river-ferry/domain/time';
-import { and, eq, gt, inArray, ne, or, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, ne, or, type SQL, sql } from 'drizzle-orm';
+import { folded } from '../../infra/database/names.ts';
 import type { Call } from '../../infra/feature.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { readBookings } from '../bookings/index.ts';
@@ -14,12 +15,6 @@ import { readSellers, saleView } from './sale-view.ts';
 /** A code finds a ticket of any age, and so does a name while money is owed. */
 const NAMES_REACH_BACK = 30 * DAY;
 const MAX_WORDS = 5;
-const CAPITALS = 'АБВГДЕЖЗИЙКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯ';
-
-/** `lower` knows no Cyrillic in a database with the C locale. */
-function folded(text: SQLWrapper | string): SQL {
-  return sql`translate(lower(${text}::text), ${`${CAPITALS}Ёё`}, ${`${CAPITALS.toLowerCase()}ее`})`;
-}
 
 function matching({ db, now }: Scope, text: string, isOwed: SQL): SQL | undefined {
   const isRecent = or(gt(trips.arriveAt, now - NAMES_REACH_BACK), isOwed);

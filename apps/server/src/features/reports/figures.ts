@@ -8,41 +8,47 @@ import { ledger } from '../payments/tables.ts';
 import { placeClaims, trips } from '../trips/tables.ts';
 import type { Period } from './period.ts';
 
-/** One line's figures on one day. */
-type Cell = Partial<Figures> & { day: number; lineId: string | null; name: string; nameEn: string };
+type DayCell = Partial<Figures> & { day: number };
+type LineCell = Partial<Figures> & { lineId: string | null; name: string; nameEn: string };
 
 const routeName = (field: 'name' | 'nameEn') =>
   sql<string>`coalesce(${lines.name}, concat(
     ${trips.stops} -> 0 ->> ${field}::text, ' — ', ${trips.stops} -> -1 ->> ${field}::text))`;
 
 const line = { lineId: lines.id, name: routeName('name'), nameEn: routeName('nameEn') };
-const DAY_AND_LINE = sql`1, 2, 3, 4`;
 
-async function readMoney({ db }: Scope, carrierId: string, period: Period): Promise<Cell[]> {
-  const { amount, tender } = ledger;
+const money = {
+  sales: total(ledger.amount, sql`${ledger.amount} > 0`).as('sales'),
+  atPier: total(ledger.amount, sql`${ledger.amount} > 0 and ${ledger.tender} <> 'online'`).as('at_pier'),
+  refunds: total(sql`-${ledger.amount}`, sql`${ledger.amount} < 0`).as('refunds'),
+};
+
+async function readMoney({ db }: Scope, carrierId: string, period: Period): Promise<[DayCell[], LineCell[]]> {
+  const where = and(eq(ledger.carrierId, carrierId), period.covers(ledger.at));
   // Summed by voyage first, so that a voyage's stops are read once and not once for each sale.
   const byVoyage = db
-    .select({
-      day: period.dayOf(ledger.at).as('day'),
-      tripId: ledger.tripId,
-      sales: total(amount, sql`${amount} > 0`).as('sales'),
-      atPier: total(amount, sql`${amount} > 0 and ${tender} <> 'online'`).as('at_pier'),
-      refunds: total(sql`-${amount}`, sql`${amount} < 0`).as('refunds'),
-    })
+    .select({ tripId: ledger.tripId, ...money })
     .from(ledger)
-    .where(and(eq(ledger.carrierId, carrierId), period.covers(ledger.at)))
-    .groupBy(sql`1, 2`)
+    .where(where)
+    .groupBy(ledger.tripId)
     .as('by_voyage');
-  const { day, sales, atPier, refunds } = byVoyage;
-  return db
-    .select({ day, ...line, sales: total(sales), atPier: total(atPier), refunds: total(refunds) })
-    .from(byVoyage)
-    .leftJoin(trips, eq(trips.id, byVoyage.tripId))
-    .leftJoin(lines, eq(lines.id, trips.lineId))
-    .groupBy(DAY_AND_LINE);
+  const { sales, atPier, refunds } = byVoyage;
+  return Promise.all([
+    db
+      .select({ day: period.dayOf(ledger.at), ...money })
+      .from(ledger)
+      .where(where)
+      .groupBy(sql`1`),
+    db
+      .select({ ...line, sales: total(sales), atPier: total(atPier), refunds: total(refunds) })
+      .from(byVoyage)
+      .leftJoin(trips, eq(trips.id, byVoyage.tripId))
+      .leftJoin(lines, eq(lines.id, trips.lineId))
+      .groupBy(sql`1, 2, 3`),
+  ]);
 }
 
-async function readLoad({ db }: Scope, carrierId: string, period: Period): Promise<Cell[]> {
+async function readLoad({ db }: Scope, carrierId: string, period: Period): Promise<(DayCell & LineCell)[]> {
   const sold = db
     .select({ tickets: count().as('tickets'), legs: total(sql`to_stop - from_stop`).as('legs') })
     .from(placeClaims)
@@ -61,27 +67,30 @@ async function readLoad({ db }: Scope, carrierId: string, period: Period): Promi
     .crossJoinLateral(sold)
     .leftJoin(lines, eq(lines.id, trips.lineId))
     .where(and(eq(trips.carrierId, carrierId), period.covers(trips.departAt), ne(trips.status, 'cancelled')))
-    .groupBy(DAY_AND_LINE);
+    .groupBy(sql`1, 2, 3, 4`);
 }
 
-function added(cells: readonly Cell[] = []): Figures {
+function added(cells: readonly Partial<Figures>[] = []): Figures {
   const names = Figures.keyof().options;
   return Figures.parse(Object.fromEntries(names.map((name) => [name, sumOf(cells, (cell) => cell[name] ?? 0)])));
 }
 
-function grouped<Key>(cells: readonly Cell[], keyOf: (cell: Cell) => Key): Map<Key, [Cell, ...Cell[]]> {
+function grouped<Cell, Key>(cells: readonly Cell[], keyOf: (cell: Cell) => Key): Map<Key, [Cell, ...Cell[]]> {
   const groups = new Map<Key, [Cell, ...Cell[]]>();
   for (const cell of cells) if (!groups.get(keyOf(cell))?.push(cell)) groups.set(keyOf(cell), [cell]);
   return groups;
 }
 
 export async function readReport(scope: Scope, carrierId: string, period: Period): Promise<Report> {
-  const cells = (await Promise.all([readMoney(scope, carrierId, period), readLoad(scope, carrierId, period)])).flat();
-  const byDay = grouped(cells, ({ day }) => day);
-  const byLine = grouped(cells, ({ lineId, name }) => lineId ?? name);
+  const [[daily, perLine], load] = await Promise.all([
+    readMoney(scope, carrierId, period),
+    readLoad(scope, carrierId, period),
+  ]);
+  const byDay = grouped([...daily, ...load], ({ day }) => day);
+  const byLine = grouped([...perLine, ...load], ({ lineId, name }) => lineId ?? name);
   return {
     timeZone: period.timeZone,
-    total: added(cells),
+    total: added([...daily, ...load]),
     days: period.dates.map((date, index) => ({ date, ...added(byDay.get(index + 1)) })),
     lines: [...byLine]
       .map(([key, own]) => ({ ...own[0], key, ...added(own) }))
