@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { getBooking, holdPlaces, payBooking } from '@river-ferry/contract/bookings';
 import { getCaptain } from '@river-ferry/contract/captains';
+import { approveCaptain, barCaptain } from '@river-ferry/contract/office/captains';
 import { getSharedRide } from '@river-ferry/contract/shared-rides';
 import { phoneAt, pressAndConfirm } from './support/captain.ts';
 import { signInOnScreen } from './support/screens.ts';
@@ -42,6 +43,16 @@ test('Captain onboarding: a boat is registered with its photo, and its standing 
   await expectAccessible(page);
   const { captain } = await account.api(getCaptain);
   expect(captain).toMatchObject({ status: 'pending', boat: { capacity: 8, photoId: expect.any(String) } });
+
+  const admin = await signIn(demo, demo.accounts.admin);
+  const params = { id: captain.id };
+  await admin.api(approveCaptain, { params, body: { version: captain.version } });
+  await expect(page.getByRole('button', { name: 'Go online' })).toBeVisible();
+
+  await admin.api(barCaptain, { params, body: { clientId: randomUUID(), reason: 'The licence has expired' } });
+  await expect(page.getByRole('heading', { name: 'You are blocked' })).toBeVisible();
+  await expect(page.getByText(/Reason: The licence has expired/)).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('A shared ride is published with no network, booked, boarded and finished, and shows in earnings', async ({
