@@ -13,7 +13,7 @@ const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 
 test('check 1: a new user is asked for a name and e-mail, then sees Home', async ({ demo, open }) => {
-  const passenger = await open('passenger', { path: '/trips' });
+  const passenger = await open('passenger');
   const { page } = passenger;
   await expect(page.getByText('Demo: pretend money')).toBeVisible();
 

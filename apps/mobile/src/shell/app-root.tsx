@@ -9,11 +9,13 @@ import type { AppRole } from '../ui/index.ts';
 import { AppFrame } from './app-frame.tsx';
 import { Banners } from './banners.tsx';
 import { StoppedScreen } from './stopped-screen.tsx';
+import { useWaitingLink } from './use-waiting-link.ts';
 
 function GuardedScreens(): ReactElement {
   const { status, user } = useSession();
   // An expired session still opens the app: a ticket must show at the gangway whatever the server thinks.
   const isAdmitted = status !== 'signed_out' && Boolean(user?.hasConsent && user.name);
+  useWaitingLink(isAdmitted);
   return (
     <Stack
       screenOptions={{ headerShown: false }}
