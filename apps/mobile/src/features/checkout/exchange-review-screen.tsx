@@ -11,7 +11,7 @@ import { ReturnRuleCard, TripSummary, useExchangeQuote, useTicketWords } from '.
 import type { Sailing } from './draft.ts';
 import { ExchangeCost } from './exchange-cost.tsx';
 import { priceListOf } from './party.ts';
-import { LostPlaces, StepNotReady, useSailingCaption, WithSailing } from './step-frame.tsx';
+import { LostPlaces, StepNotReady, WithSailing } from './step-frame.tsx';
 import { useTexts } from './texts.ts';
 import { Objection } from './travellers-screen.tsx';
 import { EXCHANGE, FlowContext, useCheckout, usePayOnceHeld, useVoyage } from './use-checkout.ts';
@@ -21,7 +21,6 @@ function Review({ sailing, voyage, old }: { sailing: Sailing; voyage: Voyage; ol
   const format = useFormat();
   const words = useTicketWords();
   const errorText = useErrorText();
-  const captionOf = useSailingCaption();
   const isOnline = useIsOnline();
   const checkout = useCheckout();
   const state = useSelector(checkout, (snapshot) => snapshot);
@@ -73,7 +72,7 @@ function Review({ sailing, voyage, old }: { sailing: Sailing; voyage: Voyage; ol
   );
 
   return (
-    <Screen title={t('reviewTitle')} subtitle={captionOf(voyage)} footer={footer}>
+    <Screen title={t('reviewTitle')} footer={footer}>
       <Card>
         <TripSummary trip={voyage} />
         <Text variant="small" color="quiet">

@@ -30,6 +30,11 @@ function ChangeDate({ booking, standing }: { booking: Booking; standing: Ticket[
   const holds = useOwnHolds();
   const startExchange = useStartExchange();
 
+  function toggle(ticket: Ticket): void {
+    const staying = standing.filter((each) => moving.includes(each) === (each === ticket));
+    if (staying.length < standing.length) setStayingIds(staying.map(({ id }) => id));
+  }
+
   function renderVoyage(voyage: VoyageSummary): ReactElement {
     return (
       <VoyageCard
@@ -56,10 +61,7 @@ function ChangeDate({ booking, standing }: { booking: Booking; standing: Ticket[
               key={ticket.id}
               label={`${ticket.fullName} · ${words.placeOf(ticket)}`}
               value={moving.includes(ticket)}
-              disabled={moving.length === 1 && moving.includes(ticket)}
-              onChange={(moves) =>
-                setStayingIds(moves ? stayingIds.filter((id) => id !== ticket.id) : [...stayingIds, ticket.id])
-              }
+              onChange={() => toggle(ticket)}
             />
           ))}
         </Column>

@@ -33,7 +33,7 @@ const en = {
   toGo: (distance: string, time: string): string => `${distance} to go, about ${time}`,
   lastSeen: (age: string): string => `The boat’s last signal came ${age}`,
   boat: 'Boat',
-  regNumber: 'Registration',
+  regNumber: 'Number on the hull',
   boatOnMap: 'Show the boat on a map',
 };
 
