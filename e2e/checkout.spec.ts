@@ -117,6 +117,8 @@ test('A parent books a cabin and a seat for two adults, a child and a lap child'
   await button(page, /^From/).click();
   await pickPier(page, 'каз', 'Kazan');
   await expect(page.getByRole('dialog', { name: 'To' })).toBeVisible();
+  // Near the end of the alphabet, yet in view at once: voyages go there.
+  await expect(button(page, /^Ulyanovsk.*Voyages/)).toBeInViewport();
   await expectAccessible(page);
   await pickPier(page, 'sam', 'Samara');
   await button(page, /^Passengers/).click();

@@ -125,6 +125,15 @@ export const listVoyageDays = route({
   reply: listOf(z.object({ date: Day, lowestPrice: Money })),
 });
 
+export const listDestinations = route({
+  method: 'GET',
+  path: '/api/destinations',
+  access: 'user',
+  summary: 'The ids of the piers to which a voyage from this one is on sale',
+  query: Piers.pick({ from: true }),
+  reply: listOf(Id),
+});
+
 export const getVoyage = route({
   method: 'GET',
   path: '/api/voyages/:id',

@@ -6,24 +6,29 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { piersResource, useResource } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
-import { Divider, EmptyState, ListRow, Sheet, space, TextField } from '../../ui/index.ts';
+import { Badge, Divider, EmptyState, ListRow, Sheet, space, TextField } from '../../ui/index.ts';
 import { matchPiers } from './match-piers.ts';
 import { useTexts } from './texts.ts';
 
 interface PierPickerProps {
   title: string;
+  /** The ids of the piers that voyages go to, which come first. */
+  reachable?: readonly string[];
   onPick: (pier: Pier) => void;
   onClose: () => void;
 }
 
 /** A sheet of all piers that narrows as one types. It is open for as long as it is rendered. */
-export function PierPicker({ title, onPick, onClose }: PierPickerProps): ReactElement {
+export function PierPicker({ title, reachable = [], onPick, onClose }: PierPickerProps): ReactElement {
   const t = useTexts();
   const format = useFormat();
   const { data: piers } = useResource(piersResource);
   const [typed, setTyped] = useState('');
-  const alphabetical = [...piers].sort((a, b) => format.name(a).localeCompare(format.name(b)));
-  const matches = matchPiers(alphabetical, typed);
+  const isReachable = ({ id }: Pier): boolean => reachable.includes(id);
+  const sorted = [...piers].sort(
+    (a, b) => Number(isReachable(b)) - Number(isReachable(a)) || format.name(a).localeCompare(format.name(b)),
+  );
+  const matches = matchPiers(sorted, typed);
   const otherName = (pier: Pier): string | undefined =>
     [pier.name, pier.nameEn].find((name) => name !== format.name(pier));
 
@@ -51,7 +56,13 @@ export function PierPicker({ title, onPick, onClose }: PierPickerProps): ReactEl
           ItemSeparatorComponent={Divider}
           ListEmptyComponent={<EmptyState icon={Search} title={t('noPier')} message={t('noPierHint')} />}
           renderItem={({ item }) => (
-            <ListRow icon={Anchor} title={format.name(item)} subtitle={otherName(item)} onPress={() => onPick(item)} />
+            <ListRow
+              icon={Anchor}
+              title={format.name(item)}
+              subtitle={otherName(item)}
+              trailing={isReachable(item) && <Badge tone="info" label={t('hasVoyages')} />}
+              onPress={() => onPick(item)}
+            />
           )}
         />
       </View>

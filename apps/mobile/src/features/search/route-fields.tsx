@@ -47,12 +47,14 @@ export function SearchField({ icon, label, value, isEmpty, onPress }: SearchFiel
 interface RouteFieldsProps {
   route: PierRoute;
   onChange: (route: PierRoute) => void;
+  /** The ids of the piers that voyages from the origin go to. */
+  destinations?: readonly string[];
   /** More `SearchField`s for the same card. */
   children?: ReactNode;
 }
 
 /** The two piers of a search, with their pickers and the swap button. */
-export function RouteFields({ route, onChange, children }: RouteFieldsProps): ReactElement {
+export function RouteFields({ route, onChange, destinations, children }: RouteFieldsProps): ReactElement {
   const t = useTexts();
   const format = useFormat();
   const [picking, setPicking] = useState<End | null>(null);
@@ -92,6 +94,7 @@ export function RouteFields({ route, onChange, children }: RouteFieldsProps): Re
         <PierPicker
           key={picking}
           title={t(picking)}
+          reachable={picking === 'to' ? destinations : undefined}
           onPick={(pier) => pick(picking, pier)}
           onClose={() => setPicking(null)}
         />

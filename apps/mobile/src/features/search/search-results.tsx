@@ -74,6 +74,7 @@ export interface SearchResultsProps<Trip> {
   keyOf(trip: Trip): string;
   render(trip: Trip): ReactElement | null;
   prices?: ComponentProps<typeof DayStrip>['prices'];
+  destinations?: readonly string[];
   /** More `SearchField`s under the piers. */
   children?: ReactNode;
   /** Stands in place of the fields, where the piers are fixed. */
@@ -82,7 +83,7 @@ export interface SearchResultsProps<Trip> {
 
 /** A search for trips of either kind: its form, and under it what was found or why nothing was. */
 export function SearchResults<Trip>(props: SearchResultsProps<Trip>): ReactElement {
-  const { title, form, results, refresh, keyOf, render, prices, children, header } = props;
+  const { title, form, results, refresh, keyOf, render, prices, destinations, children, header } = props;
   const { from, to } = form;
   const t = useTexts();
   const isOnline = useIsOnline();
@@ -109,7 +110,7 @@ export function SearchResults<Trip>(props: SearchResultsProps<Trip>): ReactEleme
         ListHeaderComponent={
           <Column style={{ paddingBottom: space.lg }}>
             {header ?? (
-              <RouteFields route={{ from, to }} onChange={form.setRoute}>
+              <RouteFields route={{ from, to }} onChange={form.setRoute} destinations={destinations}>
                 {children}
               </RouteFields>
             )}

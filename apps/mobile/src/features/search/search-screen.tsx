@@ -1,10 +1,13 @@
 import { queryInt } from '@river-ferry/contract/fields';
-import type { VoyageSummary } from '@river-ferry/contract/trips';
+import { listDestinations, type VoyageSummary } from '@river-ferry/contract/trips';
 import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
 import { type Party, partySize } from '@river-ferry/domain/fares';
+import { MINUTE } from '@river-ferry/domain/time';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { z } from 'zod';
+import { useApi } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
 import { holdOn, useOwnHolds, useStartCheckout } from '../checkout/index.ts';
 import { PartyField } from './party-field.tsx';
@@ -25,6 +28,7 @@ const LinkedParty = z
 export function SearchScreen(): ReactElement {
   const t = useTexts();
   const format = useFormat();
+  const api = useApi();
   const link = useLocalSearchParams();
   const form = useSearchForm();
   const [party, setParty] = useState<Party>(() => LinkedParty.parse(link));
@@ -34,6 +38,11 @@ export function SearchScreen(): ReactElement {
 
   const found = useVoyages(form, party);
   const { from, to } = form;
+  const destinations = useQuery({
+    queryKey: ['destinations', from?.id],
+    queryFn: from ? () => api(listDestinations, { query: { from: from.id } }) : skipToken,
+    staleTime: 5 * MINUTE,
+  });
 
   function renderVoyage(item: VoyageSummary): ReactElement | null {
     if (!from || !to) return null;
@@ -53,7 +62,13 @@ export function SearchScreen(): ReactElement {
   }
 
   return (
-    <SearchResults title={t('title')} form={form} {...found} render={renderVoyage}>
+    <SearchResults
+      title={t('title')}
+      form={form}
+      {...found}
+      destinations={destinations.data?.items}
+      render={renderVoyage}
+    >
       <PartyField party={party} onChange={setParty} />
     </SearchResults>
   );

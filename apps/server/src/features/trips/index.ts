@@ -1,5 +1,12 @@
 import { commonRefusals } from '@river-ferry/contract/refusal';
-import { getVoyage, listPlaces, listVoyageDays, type PlaceState, searchVoyages } from '@river-ferry/contract/trips';
+import {
+  getVoyage,
+  listDestinations,
+  listPlaces,
+  listVoyageDays,
+  type PlaceState,
+  searchVoyages,
+} from '@river-ferry/contract/trips';
 import { type ClaimState, freePlaceCount, takenPlaces } from '@river-ferry/domain/places';
 import type { Feature } from '../../infra/feature.ts';
 import { handleRead } from '../../infra/handlers.ts';
@@ -8,7 +15,7 @@ import type { Carrier } from '../carriers/tables.ts';
 import { readSeating } from '../vessels/index.ts';
 import { readClaims } from './claims.ts';
 import { fareBetween } from './legs.ts';
-import { findVoyageDays, findVoyagesOn } from './search.ts';
+import { findDestinations, findVoyageDays, findVoyagesOn } from './search.ts';
 import { readTrip } from './store.ts';
 import type { Trip } from './tables.ts';
 import { legView, stopView } from './views.ts';
@@ -38,6 +45,7 @@ export const tripsFeature: Feature = {
   endpoints: [
     handleRead(searchVoyages, (scope, { query }) => findVoyagesOn(scope, query)),
     handleRead(listVoyageDays, async (scope, { query }) => ({ items: await findVoyageDays(scope, query) })),
+    handleRead(listDestinations, async (scope, { query }) => ({ items: await findDestinations(scope, query.from) })),
     handleRead(getVoyage, async (scope, { params, query }) => {
       const { trip, carrier } = await readVoyage(scope, params.id);
       const fare = fareBetween(trip, query, scope.now);

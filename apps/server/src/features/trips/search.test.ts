@@ -1,5 +1,5 @@
 import { listPiers } from '@river-ferry/contract/piers';
-import { getVoyage, listVoyageDays, searchVoyages } from '@river-ferry/contract/trips';
+import { getVoyage, listDestinations, listVoyageDays, searchVoyages } from '@river-ferry/contract/trips';
 import { DAY, HOUR } from '@river-ferry/domain/time';
 import { expect, test } from 'vitest';
 import { addPerson, addPier, addVoyage, alterTrip, createWorld, hold } from '../../testing/index.ts';
@@ -67,4 +67,13 @@ test('a shuttle that calls twice is offered twice, and each call can be booked',
     fares: { adult: 55_000 },
     carrier: { childUnderAge: 14 },
   });
+});
+
+test('destinations are the later piers of voyages that have yet to leave', async () => {
+  const { world, person } = await setUp();
+  const { piers } = await addVoyage(world, { stops: 3, departsIn: HOUR });
+  const reachable = async ({ id }) => (await person.api(listDestinations, { query: { from: id } })).items;
+  expect(await reachable(piers[0])).toEqual([piers[1].id, piers[2].id].sort());
+  world.clock.advance(HOUR);
+  expect(await Promise.all(piers.map(reachable))).toEqual([[], [piers[2].id], []]);
 });

@@ -100,6 +100,14 @@ export async function findVoyagesOn(
   return { items, nextDate: next?.date ?? null };
 }
 
+export async function findDestinations({ db, now }: Scope, from: string): Promise<string[]> {
+  const rows = await db
+    .selectDistinct({ pierId: sql<string>`jsonb_object_keys(${departures.prices})` })
+    .from(departures)
+    .where(and(eq(departures.pierId, from), gt(departures.leavesAt, now)));
+  return rows.map(({ pierId }) => pierId).sort();
+}
+
 export function findVoyageDays(
   scope: Scope,
   query: Party & { from: string; to: string; start: CalendarDate; days: number },
