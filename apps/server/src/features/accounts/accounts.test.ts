@@ -95,6 +95,18 @@ test('the SMS bill is guarded by country, by address and by day', async () => {
   });
 });
 
+test("an IPv6 network counts as one address, so one host can't use up the day's codes", async () => {
+  const { world } = await setUp({ settings: { signIn: { ...DEFAULT_SIGN_IN_LIMITS, codesPerAddressHour: 2 } } });
+  const statuses = [];
+  for (const [index, remoteAddress] of ['2001:db8::1', '2001:db8::2', '2001:db8::3', '2001:db8:1::1'].entries()) {
+    const payload = { phone: `+7900000000${index}` };
+    statuses.push(
+      (await world.server.inject({ method: 'POST', url: '/api/auth/code', remoteAddress, payload })).statusCode,
+    );
+  }
+  expect(statuses).toEqual([200, 200, 429, 200]);
+});
+
 test('a code that could not be sent can be asked for again at once', async () => {
   let failures = 1;
   const deliver = async () => {

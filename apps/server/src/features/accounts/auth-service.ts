@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { accountRefusals, type User } from '@river-ferry/contract/accounts';
 import type { Language } from '@river-ferry/contract/fields';
 import { commonRefusals, Refusal } from '@river-ferry/contract/refusal';
@@ -89,8 +90,10 @@ async function saveCode(tx: Tx, phone: string, code: string, address: string): P
 async function guardSmsBill(tx: Tx, address: string): Promise<void> {
   const limits = tx.settings.signIn;
   if (limits.sparesLoopback && isLoopback(address)) return;
+  // One host has a whole IPv6 /64 to draw addresses from.
+  const network = tx.keyring.hash(normalizeIP(address));
   const until =
-    (await spendQuota(tx, `codes to ${tx.keyring.hash(address)}`, limits.codesPerAddressHour, HOUR)) ??
+    (await spendQuota(tx, `codes to ${network}`, limits.codesPerAddressHour, HOUR)) ??
     (await spendQuota(tx, 'codes', limits.codesPerDay, DAY));
   if (until !== null) throw commonRefusals.rate_limited({ retryAfterSeconds: secondsUntil(until, tx.now) });
 }
