@@ -16,6 +16,7 @@ import {
   hold,
   lineInput,
   refetch,
+  startPaying,
   vesselInput,
 } from '../../testing/index.ts';
 
@@ -93,6 +94,18 @@ test('an edit moves and removes only voyages without tickets or holds', async ()
   expect(await departures()).toEqual(['02T11:00', '03T10:00', '04T11:00', '06T10:00']);
   expect(await refetch(passenger, booking)).toMatchObject({ status: 'paid', total: 55_000, trip: booking.trip });
   expect((await hold(world, passenger, await nth(1))).total).toBe(70_000);
+});
+
+test('a voyage keeps its time while a payment for a lapsed hold may still buy a ticket on it', async () => {
+  const { world, passenger, save, nth, leavingAt } = await scene();
+  await save();
+  const booking = await hold(world, passenger, await nth(1));
+  const payment = await startPaying(world, passenger, booking);
+  await world.advance(HOUR / 2);
+
+  expect(await save({ calls: leavingAt('08:00') })).toMatchObject({ changed: 4, kept: [{ reason: 'sold' }] });
+  await world.bank.decide(payment.id, 'succeeded');
+  expect(await refetch(passenger, booking)).toMatchObject({ status: 'paid', trip: booking.trip });
 });
 
 test('other stops replace a voyage, and one that was ever booked is cancelled, not deleted', async () => {
