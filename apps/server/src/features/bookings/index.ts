@@ -1,4 +1,5 @@
 import {
+  type Booking,
   getBooking,
   getReturnQuote,
   holdPlaces,
@@ -8,10 +9,12 @@ import {
   returnTicket,
 } from '@river-ferry/contract/bookings';
 import { holdExchange } from '@river-ferry/contract/exchanges';
+import { commonRefusals } from '@river-ferry/contract/refusal';
 import { SECOND } from '@river-ferry/domain/time';
 import { and, eq, exists, gt, inArray, lt, lte, ne, or } from 'drizzle-orm';
-import type { App, Caller, Feature } from '../../infra/feature.ts';
+import type { App, Call, Caller, Feature } from '../../infra/feature.ts';
 import { handle, handleCommand, handleRead } from '../../infra/handlers.ts';
+import { requireAccess } from '../../infra/http/access.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { paymentView, startPayment } from '../payments/index.ts';
 import { payments } from '../payments/tables.ts';
@@ -19,7 +22,7 @@ import { holdInExchange } from './exchange.ts';
 import { hold, release } from './hold.ts';
 import { billForBooking, bookingPayable } from './pay.ts';
 import { isHeld, lockPlaces } from './places.ts';
-import { type BookingRecord, readBooking, readBookings, readOwnBooking } from './record.ts';
+import { type BookingRecord, readBooking, readBookings } from './record.ts';
 import { lockTicket, type MayTouch, quoteFor, readTicket, returnUnderRule } from './return.ts';
 import { bookings } from './tables.ts';
 import { bookingView } from './view.ts';
@@ -36,6 +39,17 @@ export { bookingView } from './view.ts';
 
 function ownedBy(caller: Caller): MayTouch {
   return ({ booking }) => booking.userId === caller.userId;
+}
+
+/** A sale at the pier has no owner, so it is its carrier's staff who may read it. */
+function showBooking(app: App, { caller, params }: Call<typeof getBooking>): Promise<Booking> {
+  return app.read(async (scope) => {
+    const record = await readBooking(scope, params.id);
+    const { booking, trip } = record;
+    if (booking.userId === null && trip.carrierId === caller.staff?.carrierId) requireAccess(app, 'cashier', caller);
+    else if (booking.userId !== caller.userId) throw commonRefusals.not_found({ what: 'booking' });
+    return bookingView(scope, record);
+  });
 }
 
 /** A hold that ended unpaid is of no further interest, unless money came for it or still may. */
@@ -82,9 +96,7 @@ export const bookingsFeature: Feature = {
       await release(tx, caller.userId, params.id);
       return bookingView(tx, await readBooking(tx, params.id));
     }),
-    handleRead(getBooking, async (scope, { caller, params }) =>
-      bookingView(scope, await readOwnBooking(scope, caller.userId, params.id)),
-    ),
+    handle(getBooking, showBooking),
     handleRead(listBookings, async (scope, { caller, query: { cursor, limit } }) => {
       const records = await readWorthShowing(scope, caller.userId, cursor, limit + 1);
       const items = records.slice(0, limit).map((record) => bookingView(scope, record));

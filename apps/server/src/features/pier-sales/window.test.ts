@@ -1,5 +1,6 @@
 import { scanTicket } from '@river-ferry/contract/boarding';
 import { cancelVoyage } from '@river-ferry/contract/office/disruptions';
+import { settleAttention } from '@river-ferry/contract/office/today';
 import {
   closeShift,
   findSales,
@@ -25,6 +26,7 @@ import {
   childDocument,
   createWorld,
   hold,
+  refetch,
 } from '../../testing/index.ts';
 import { ledger, payments } from '../payments/tables.ts';
 
@@ -152,7 +154,23 @@ test("a cashier's routes are selling, returning and looking up, all within their
 
   const routes = world.app.features.flatMap(({ endpoints = [] }) => endpoints.map(({ route }) => route));
   const changes = routes.filter(({ access, method }) => ['cashier', 'office'].includes(access) && method !== 'GET');
-  expect(new Set(changes)).toEqual(new Set([sellAtWindow, findSales, returnAtWindow, payOwed, voidSale, closeShift]));
+  const own = [sellAtWindow, findSales, returnAtWindow, payOwed, voidSale, closeShift];
+  expect(changes.map(({ path }) => path).sort()).toEqual([...own, settleAttention].map(({ path }) => path).sort());
+  // Operators and administrators share this one, so it turns a cashier away itself.
+  await expect(command(settleAttention, sale, { remedy: 'close', note: 'No' })).rejects.toMatchObject({ status: 403 });
+});
+
+test("a pier sale, which has no owner, is read as a booking by its carrier's staff and nobody else", async () => {
+  const { world, voyage, operator, cashier, hire, sell } = await setUp();
+  const [sale, passenger] = [await sell(), await addPerson(world)];
+  expect(await refetch(operator, sale)).toMatchObject({ status: 'paid', tickets: sale.tickets });
+  const refused = [
+    [passenger, sale],
+    [await hire('operator', await addCarrier(world)), sale],
+    [cashier, await buy(world, passenger, voyage)],
+  ];
+  for (const [person, booking] of refused)
+    await expect(refetch(person, booking)).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('a sale is found by code, by QR and by parts of a name, and looking it up issues nothing', async () => {
