@@ -11,7 +11,8 @@ import { legOf, tellOwner, ticketsOfBooking } from './record.ts';
 import { refundTickets, type TicketRefund } from './refund.ts';
 import { type BookingRow, bookings, type TicketRow } from './tables.ts';
 
-export type Disruption = 'trip_cancelled' | 'stop_dropped' | 'rescheduled' | 'arrival_changed' | 'vessel_changed';
+export type Disruption =
+  'trip_cancelled' | 'stop_dropped' | 'rescheduled' | 'arrival_changed' | 'vessel_changed' | 'ticket_voided';
 
 export interface BookingDisruption {
   bookingId: string;

@@ -18,6 +18,7 @@ export function disruptionSummary(booking: Booking, cause: Disruption, language:
     return say(route, format.dateTime(from.departAt));
   }
   const trip = `${route}, ${format.dateTime(from.departAt)}`;
+  if (cause === 'ticket_voided') return texts.voided(trip);
   return cause === 'vessel_changed' ? texts.otherVessel(trip, vesselName) : texts.cannotCarry(trip);
 }
 
@@ -36,8 +37,8 @@ export function disruptionLetter(booking: Booking, cause: Disruption, language: 
     heading: texts.headings[cause],
     paragraphs: [
       disruptionSummary(booking, cause, language),
-      ...(notice ? [texts.reason(notice)] : []),
-      ...(cause === 'rescheduled' && allowsFullReturn(from.delayMin) ? [texts.fullReturn] : []),
+      ...(notice && cause !== 'ticket_voided' ? [texts.reason(notice)] : []),
+      ...(cause === 'rescheduled' && allowsFullReturn(from) ? [texts.fullReturn] : []),
       ...(cause === 'vessel_changed' ? [texts.codesStand] : []),
     ],
     journey: journeyOf(booking, language),

@@ -1,4 +1,5 @@
 import type { Language } from '@river-ferry/domain/language';
+import { compact } from '@river-ferry/domain/look-alikes';
 import { type Html, html } from '../../infra/html.ts';
 import type { Attachment, Mail } from '../../providers/mail/mailer.ts';
 import { TEXTS } from './texts.ts';
@@ -54,7 +55,8 @@ function asText({ language, heading, paragraphs, journey = [], tickets = [], fac
     [heading],
     paragraphs,
     journey.map(({ label, pier, time, date }) => `${label}: ${pier}, ${time}, ${date}`),
-    ...tickets.map(({ name, details, code }) => [name, details, `${TEXTS[language].code}: ${code}`]),
+    // Unspaced here, so that searching a mailbox for the code finds the letter.
+    ...tickets.map(({ name, details, code }) => [name, details, `${TEXTS[language].code}: ${compact(code)}`]),
     facts.map(([label, value]) => `${label}: ${value}`),
     notes,
   ];

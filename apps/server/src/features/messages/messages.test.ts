@@ -32,6 +32,7 @@ test("a receipt carries each pier's own clock, the tickets, a PDF and a calendar
     'Departs: Kazan, 07:00, Wed, 2 Jun (UTC+3)\nArrives: Ulyanovsk, 12:00, Wed, 2 Jun (UTC+4)',
   );
   expect(plain(mail.text)).toContain('Adult · Seat 1B · 550 ₽');
+  expect(mail.text).toContain(tickets[1].code);
   expect(plain(mail.text)).toContain('Total paid: 1 100 ₽');
 
   const { data, width, height } = PNG.sync.read(file(mail, 'qr-2.png'));

@@ -17,7 +17,14 @@ import { pageFrom } from '../../infra/paging.ts';
 import { spendQuota } from '../../infra/quota.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { audit } from '../audit/index.ts';
-import { type BookingRecord, bookingPaidJob, lockBooking, readBooking, refundTickets } from '../bookings/index.ts';
+import {
+  type BookingRecord,
+  bookingDisruptedJob,
+  bookingPaidJob,
+  lockBooking,
+  readBooking,
+  refundTickets,
+} from '../bookings/index.ts';
 import { officeViews, search } from './find.ts';
 
 type BookingCall = Call<typeof getOfficeBooking>;
@@ -45,6 +52,8 @@ async function refund(tx: Tx, call: Call<typeof refundOutsideRule>): Promise<{ r
     return { ticket, amount };
   });
   refundTickets(tx, record, refunds, 'by_carrier');
+  if (refunds.some(({ ticket }) => ticket.status === 'valid'))
+    enqueue(tx, bookingDisruptedJob, { bookingId: record.booking.id, cause: 'ticket_voided', shiftMin: 0 });
   const amount = sumOf(refunds, (each) => each.amount);
   audit(tx, call.caller, 'booking.refund', record.booking.id, {
     amount,

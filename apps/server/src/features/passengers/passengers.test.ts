@@ -69,7 +69,18 @@ test('tickets are mailed again, a few times an hour', async () => {
   const booking = await buyFor('Test Traveller');
   await operator.api(resendTickets, command(booking));
   const mail = await t.mailTo(world, passenger.email);
-  expect(mail.map(({ text }) => text.includes(formatTicketCode(booking.tickets[0].code)))).toEqual([true, true]);
+  expect(mail.map(({ text }) => text.includes(booking.tickets[0].code))).toEqual([true, true]);
   for (let sent = 1; sent < MAX_RESENDS_PER_HOUR; sent += 1) await operator.api(resendTickets, command(booking));
   await expect(operator.api(resendTickets, command(booking))).rejects.toMatchObject({ code: 'rate_limited' });
+});
+
+test('the holder is told when a ticket is voided, even with no money to send back', async () => {
+  const { world, operator, passenger, buyFor, command } = await setUp();
+  const booking = await buyFor('Test Traveller');
+  const tickets = [{ id: booking.tickets[0].id, amount: 0 }];
+  for (const reason of ['A false document', 'Said twice'])
+    await operator.api(refundOutsideRule, command(booking, { tickets, reason }));
+  const [, ...letters] = await t.mailTo(world, passenger.email);
+  expect(letters).toMatchObject([{ subject: expect.stringMatching(/^Ticket cancelled by the carrier/) }]);
+  expect(letters[0].text).not.toContain('A false document');
 });
