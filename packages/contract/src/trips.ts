@@ -28,6 +28,7 @@ export const TripStop = z.object({
   departAt: Time.describe('Expected: the timetable plus the announced delay'),
   leavesAt: Time.describe("When sales and returns close: `departAt`, or the crew's mark if that came first"),
   delayMin: z.int(),
+  wasMoved: z.boolean().optional().describe('An earlier announcement allowed a full return, and that stands'),
   arrivedAt: Time.nullable(),
   departedAt: Time.nullable(),
   dropped: z.boolean(),

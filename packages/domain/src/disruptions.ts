@@ -1,3 +1,4 @@
+import { shifted } from './returns.ts';
 import type { Instant } from './time.ts';
 import { expectedArrival, expectedDeparture, type Passage, type Stop, stopAt } from './trip.ts';
 
@@ -52,7 +53,7 @@ function delayed(
 ): Passage | ScheduleProblem {
   if (hasLeft(before, from)) return 'stop_is_behind';
   if (before.slice(from).every((stop) => stop.delayMin === delayMin)) return 'nothing_changes';
-  const stops = before.map((stop, index) => (index < from ? stop : { ...stop, delayMin }));
+  const stops = before.map((stop, index) => (index < from ? stop : shifted(stop, delayMin)));
   const [was, is] = [stopAt(before, from), stopAt(stops, from)];
   if (delayMin < was.delayMin && expectedDeparture(is) <= now) return 'leaves_in_the_past';
   const previous = stops

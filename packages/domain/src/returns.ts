@@ -14,14 +14,20 @@ export const USUAL_RETURN_RULE: ReturnRule = [
 export const RETURN_OBSTACLES = ['used', 'already_returned', 'lap_child', 'departed', 'too_late'] as const;
 export type ReturnObstacle = (typeof RETURN_OBSTACLES)[number];
 
-export interface ReturnableTicket {
+/** How the carrier has moved a stop's time. */
+export interface Shift {
+  delayMin: number;
+  /** An earlier announcement allowed a full return. Passengers have acted on it, so taking it back changes nothing. */
+  wasMoved?: boolean;
+}
+
+export interface ReturnableTicket extends Shift {
   status: TicketStatus;
   fare: Kopecks;
   isLapChild: boolean;
   rule: ReturnRule;
   /** When the vessel leaves the ticket's own stop. */
   leavesAt: Instant;
-  delayMin: number;
 }
 
 export interface ReturnQuote {
@@ -36,8 +42,12 @@ export function sortedRule(rule: ReturnRule): ReturnRule {
 }
 
 /** A delay of an hour or more, or an earlier departure, is the carrier's doing. */
-export function allowsFullReturn(delayMin: number): boolean {
-  return delayMin >= 60 || delayMin < 0;
+export function allowsFullReturn({ delayMin, wasMoved = false }: Shift): boolean {
+  return wasMoved || delayMin >= 60 || delayMin < 0;
+}
+
+export function shifted<Stop extends Shift>(stop: Stop, delayMin: number): Stop {
+  return { ...stop, delayMin, ...(allowsFullReturn(stop) && { wasMoved: true }) };
 }
 
 export function quoteReturn(ticket: ReturnableTicket, now: Instant): ReturnQuote {
@@ -48,6 +58,6 @@ export function quoteReturn(ticket: ReturnableTicket, now: Instant): ReturnQuote
   if (now >= ticket.leavesAt) return refuse('departed');
 
   const row = sortedRule(ticket.rule).find(({ hoursBefore }) => hoursBefore * HOUR <= ticket.leavesAt - now);
-  const refundPct = allowsFullReturn(ticket.delayMin) ? 100 : (row?.refundPct ?? 0);
+  const refundPct = allowsFullReturn(ticket) ? 100 : (row?.refundPct ?? 0);
   return refundPct > 0 ? { refund: percentOf(ticket.fare, refundPct), refundPct, obstacle: null } : refuse('too_late');
 }

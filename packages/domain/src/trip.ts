@@ -28,6 +28,8 @@ export interface Stop extends Landing {
   departAt: Instant;
   /** Announced. Negative for an earlier departure. */
   delayMin: number;
+  /** An earlier announcement allowed a full return. */
+  wasMoved?: boolean;
   /** When the crew's marks reached the server. */
   arrivedAt: Instant | null;
   departedAt: Instant | null;

@@ -23,7 +23,7 @@ export function TripNotice({ trip: { status, notice, from, to } }: Pick<Booking,
     const lines = [
       t('newTime', { time: format.time(from.departAt) }),
       reason,
-      allowsFullReturn(from.delayMin) && t('freeReturn'),
+      allowsFullReturn(from) && t('freeReturn'),
     ];
     return (
       <Banner tone="warn" icon={Clock} title={words.delay(from.delayMin)} message={lines.filter(Boolean).join('\n')} />

@@ -4,7 +4,8 @@ import { quoteReturn, type ReturnableTicket, type ReturnQuote } from '@river-fer
 import { useNow } from '../../data/index.ts';
 
 function returnable({ returnRule, trip: { from } }: Booking, ticket: Ticket): ReturnableTicket {
-  return { ...ticket, rule: returnRule, leavesAt: Date.parse(from.leavesAt), delayMin: from.delayMin };
+  const { delayMin, wasMoved } = from;
+  return { ...ticket, rule: returnRule, leavesAt: Date.parse(from.leavesAt), delayMin, wasMoved };
 }
 
 /** What returning the ticket would bring at this moment of the server's clock. It needs no network. */

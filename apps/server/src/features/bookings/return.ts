@@ -36,6 +36,7 @@ export async function lockTicket(tx: Tx, ticketId: string, mayTouch: MayTouch): 
 }
 
 export function returnableOf({ ticket, booking, trip }: TicketRecord): ReturnableTicket {
+  const { delayMin, wasMoved } = stopAt(trip.stops, booking.fromStop);
   return {
     status: ticket.status === 'reserved' ? 'refunded' : ticket.status,
     // A supplement may have come back already, after a move to a cheaper place.
@@ -43,7 +44,8 @@ export function returnableOf({ ticket, booking, trip }: TicketRecord): Returnabl
     isLapChild: ticket.lapOf !== null,
     rule: booking.returnRule,
     leavesAt: leavesAt(trip.stops, booking.fromStop),
-    delayMin: stopAt(trip.stops, booking.fromStop).delayMin,
+    delayMin,
+    wasMoved,
   };
 }
 

@@ -85,6 +85,19 @@ test('a delay holds from its stop on, counts from the timetable and may allow a 
   expect((await passenger.api(getReturnQuote, { params: later.tickets[0] })).refundPct).toBe(100);
 });
 
+test.each([
+  { first: 90, refundPct: 100 },
+  { first: -30, refundPct: 100 },
+  { first: 59, refundPct: 90 },
+])('a shift of $first minutes that is taken back leaves a return at $refundPct %', async ({ first, refundPct }) => {
+  const { world, voyage, passenger, apply } = await scene();
+  const { tickets } = await buy(world, passenger, voyage);
+  await apply({ kind: 'delay', stop: 0, delayMin: first });
+  await apply({ kind: 'delay', stop: 0, delayMin: 10 });
+  await apply({ kind: 'delay', stop: 0, delayMin: 0 });
+  expect(await passenger.api(getReturnQuote, { params: tickets[0] })).toMatchObject({ refundPct });
+});
+
 test('a delay after boarding is mailed to those who will arrive later, and to nobody who has got off', async () => {
   const { world, voyage, passenger, leg, apply } = await scene();
   const delivered = await addPerson(world);

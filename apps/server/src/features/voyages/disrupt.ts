@@ -58,7 +58,7 @@ export async function previewChange(
           newPlaceId: newPlaces.get(id) ?? null,
           refund:
             impact?.refunds.find(({ ticket }) => ticket.id === id)?.amount ?? moves?.rebates.get(id)?.amount ?? null,
-          mayReturnInFull: allowsFullReturn(stopAt(after.stops, booking.fromStop).delayMin),
+          mayReturnInFull: allowsFullReturn(stopAt(after.stops, booking.fromStop)),
           isReachable: booking.userId !== null,
         }),
       );

@@ -1,5 +1,5 @@
 import type { Fare, Prices } from '@river-ferry/domain/fares';
-import type { ReturnRule } from '@river-ferry/domain/returns';
+import { type ReturnRule, shifted } from '@river-ferry/domain/returns';
 import { MINUTE } from '@river-ferry/domain/time';
 import { expectedArrival, expectedDeparture, plannedStop, type Stop } from '@river-ferry/domain/trip';
 import { landingAt } from '../../piers/index.ts';
@@ -38,7 +38,11 @@ export function asDelay({ voyage }: Draft, saved: readonly Stop[]): Stop[] {
   return saved.map((stop, index) => {
     const { arriveAt, departAt } = itemAt(voyage.calls, index);
     const delayMin = Math.round((departAt - stop.departAt) / MINUTE);
-    return { ...stop, delayMin, arriveAt: arriveAt - delayMin * MINUTE, departAt: departAt - delayMin * MINUTE };
+    return {
+      ...shifted(stop, delayMin),
+      arriveAt: arriveAt - delayMin * MINUTE,
+      departAt: departAt - delayMin * MINUTE,
+    };
   });
 }
 
