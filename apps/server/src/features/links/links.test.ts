@@ -121,7 +121,7 @@ test('a ride shows its stage and its boat, and the boat’s place only until it 
 
   for (const status of ['arriving', 'on_board']) await act(world, captain, setRideStatus, { orderId, status });
   await captain.api(sendPosition, { body: kmNorth(2) });
-  expect(await text()).toMatch(/On board.*3\.0\skm to go.*mlat=/s);
+  expect(await text()).toMatch(/On board.*3\.0\skm to go.*09:00.*≈ 09:0[78].*mlat=/s);
   world.clock.advance(10 * MINUTE);
   expect(await text()).toMatch(/last signal came 10\smin ago/);
 

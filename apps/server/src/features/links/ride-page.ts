@@ -4,7 +4,7 @@ import { isPositionFresh } from '@river-ferry/domain/captain';
 import { formats } from '@river-ferry/domain/format';
 import { distanceKm, sailingMinutes } from '@river-ferry/domain/geo';
 import type { Language } from '@river-ferry/domain/language';
-import { type Instant, MINUTE, SECOND } from '@river-ferry/domain/time';
+import { type Instant, isoWithOffset, MINUTE, SECOND, wallClock } from '@river-ferry/domain/time';
 import { html } from '../../infra/html.ts';
 import { placeName } from '../taxi/index.ts';
 import { banner, facts, journey, mapButton, type Page } from './page.ts';
@@ -21,6 +21,18 @@ function progressOf({ status, pickup, dropoff }: Order, boat: BoatPosition | nul
   return behind / (behind + distanceKm(boat, dropoff) || 1);
 }
 
+/** The clock face at the pier: as it was, or as the boat's last position suggests. */
+function arrivalOf(
+  { status, endedAt, createdAt, dropoff }: Order,
+  boat: BoatPosition | null,
+  now: Instant,
+): string | undefined {
+  if (status === 'finished' && endedAt) return wallClock(endedAt).time;
+  if (status !== 'on_board' || !boat || !isPositionFresh(Date.parse(boat.at), now)) return undefined;
+  const expectedAt = now + sailingMinutes(boat, dropoff) * MINUTE;
+  return `≈ ${wallClock(isoWithOffset(expectedAt, wallClock(createdAt).offsetMinutes)).time}`;
+}
+
 function whereaboutsOf(order: Order, boat: BoatPosition | null, now: Instant, language: Language): string | null {
   const [texts, format] = [TEXTS[language], formats[language]];
   if (!boat || order.status === 'arriving') return null;
@@ -35,11 +47,10 @@ export function ridePage(order: Order, boat: BoatPosition | null, now: Instant, 
   const [texts, format] = [TEXTS[language], formats[language]];
   // A link is made only once a captain has been accepted.
   const status = order.status as keyof typeof TONES;
-  const end = (pin: Order['pickup'], at: string | null) => ({
-    pier: format.name(placeName(pin)),
-    time: at ? format.time(at) : '—',
-  });
-  const ends = [end(order.pickup, order.startedAt), end(order.dropoff, status === 'finished' ? order.endedAt : null)];
+  const ends = [
+    { pier: format.name(placeName(order.pickup)), time: order.startedAt ? format.time(order.startedAt) : undefined },
+    { pier: format.name(placeName(order.dropoff)), time: arrivalOf(order, boat, now) },
+  ];
   const whereabouts = whereaboutsOf(order, boat, now, language);
   const { name = '', regNumber = '' } = order.captain?.boat ?? {};
   const body = html`<article class="card">
