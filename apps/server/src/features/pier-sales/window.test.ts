@@ -30,8 +30,8 @@ import {
 } from '../../testing/index.ts';
 import { ledger, payments } from '../payments/tables.ts';
 
-async function setUp(options = {}) {
-  const world = await createWorld();
+async function setUp(options = {}, settings = {}) {
+  const world = await createWorld({ settings });
   const voyage = await addVoyage(world, options);
   const hire = (role, carrierId = voyage.carrierId) => addPerson(world, { staff: { carrierId, role } });
   const [cashier, operator] = [await hire('cashier'), await hire('operator')];
@@ -171,6 +171,17 @@ test("a pier sale, which has no owner, is read as a booking by its carrier's sta
   ];
   for (const [person, booking] of refused)
     await expect(refetch(person, booking)).rejects.toMatchObject({ code: 'not_found' });
+});
+
+test('outside the demo, staff need a sign-in under 12 hours old for their work, and not for their own tickets', async () => {
+  const { world, voyage, cashier, sell } = await setUp({}, { mode: 'serve' });
+  const own = await hold(world, cashier, voyage);
+  world.clock.advance(12 * HOUR - 1);
+  const sale = await sell();
+  world.clock.advance(1);
+  await expect(sell()).rejects.toMatchObject({ status: 401, code: 'sign_in_again' });
+  await expect(refetch(cashier, sale)).rejects.toMatchObject({ code: 'sign_in_again' });
+  expect((await refetch(cashier, own)).id).toBe(own.id);
 });
 
 test('a sale is found by code, by QR and by parts of a name, and looking it up issues nothing', async () => {
