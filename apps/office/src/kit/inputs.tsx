@@ -49,7 +49,11 @@ export function MoneyField({ value, onChange, max = MAX_PRICE, ariaLabel, ...fie
       {...field}
       value={text}
       onChange={(event) => change(event.target.value)}
-      onFocus={() => setHasFocus(true)}
+      onFocus={() => {
+        // The text stays as shown: swapping it would drop the selection that Tab has just made.
+        setTyped({ text, value });
+        setHasFocus(true);
+      }}
       onBlur={() => setHasFocus(false)}
       error={field.error || problem !== null}
       helperText={problem ?? field.helperText}

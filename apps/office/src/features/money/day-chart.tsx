@@ -11,10 +11,12 @@ interface ChartProps {
   days: Day[];
   series: { name: string; of(day: Day): number }[];
   word(value: number): string;
+  /** Fixes the top of the scale. */
+  max?: number;
 }
 
 /** The table of days holds the same numbers for a screen reader. */
-export function DayChart({ title, days, series, word }: ChartProps): ReactNode {
+export function DayChart({ title, days, series, word, max }: ChartProps): ReactNode {
   const format = useFormat();
   const { palette } = useTheme();
   const short = new Intl.NumberFormat(useLanguage(), { notation: 'compact' });
@@ -27,7 +29,7 @@ export function DayChart({ title, days, series, word }: ChartProps): ReactNode {
           <BarChart data={days} accessibilityLayer={false} barGap={1}>
             <CartesianGrid vertical={false} stroke={palette.divider} />
             <XAxis {...axis} dataKey="date" minTickGap={24} tickFormatter={(date) => format.date(date, 'dayMonth')} />
-            <YAxis {...axis} width={52} tickFormatter={(value) => short.format(value)} />
+            <YAxis {...axis} width={56} domain={[0, max ?? 'auto']} tickFormatter={(value) => short.format(value)} />
             <Tooltip
               cursor={{ fill: palette.action.hover }}
               contentStyle={{ background: palette.background.paper, borderColor: palette.divider, borderRadius: 8 }}

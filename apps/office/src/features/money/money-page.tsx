@@ -66,7 +66,13 @@ function ReportView({ report: { total, days, lines } }: { report: Report }): Rea
             { name: t('refunds'), of: ({ refunds }) => refunds / 100 },
           ]}
         />
-        <DayChart title={t('loadChart')} days={days} word={percent} series={[{ name: t('load'), of: loadOf }]} />
+        <DayChart
+          title={t('loadChart')}
+          days={days}
+          word={percent}
+          max={100}
+          series={[{ name: t('load'), of: loadOf }]}
+        />
       </FormRow>
       <Panel title={t('byLine')}>
         <Table<Report['lines'][number]>

@@ -10,11 +10,12 @@ import {
   Failure,
   FormDialog,
   Loaded,
-  Moment,
   Panel,
   PhoneLink,
+  serverNow,
   useCommand,
   useDone,
+  useFormat,
   useKitTexts,
   usePages,
   VoyageName,
@@ -26,6 +27,7 @@ export const REFRESH = { refetchInterval: 15 * SECOND };
 
 function Item({ item }: { item: AttentionItem }): ReactNode {
   const t = useTexts();
+  const format = useFormat();
   const done = useDone();
   const words = useAttentionWords(item);
   const settle = useCommand(settleAttention);
@@ -41,7 +43,7 @@ function Item({ item }: { item: AttentionItem }): ReactNode {
           {words.title}
         </Typography>
         <Typography variant="body2" color="text.secondary">
-          <Moment at={item.createdAt} />
+          {format.age(serverNow() - Date.parse(item.createdAt))}
         </Typography>
       </div>
       <Typography maxWidth={760}>{words.story}</Typography>
