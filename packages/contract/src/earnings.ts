@@ -10,8 +10,8 @@ const Period = z.enum(PERIODS);
 const PlaceName = z.object({ name: z.string(), nameEn: z.string() });
 
 export const PeriodTotal = z.object({
-  start: Day,
-  end: Day.describe('The last day'),
+  start: z.iso.date(),
+  end: z.iso.date().describe('The last day'),
   rides: z.int(),
   net: Money.describe('Of finished rides, less refunds and commission: `online + direct + unpaid`'),
   commission: Money,
