@@ -19,8 +19,9 @@ export interface SignedTicket {
 }
 
 // The last character of 64 bytes in base64 carries two bits, so only four can stand there.
+// Half a surrogate pair has no UTF-8 form, so it can't have been signed.
 const QR_TEXT =
-  /^(RF1\.(\w{1,16})\.([A-Z\d]{16})\.([\da-f-]{36})\.(\d{1,3})\.(\d{1,3})\.([^.]{0,16})\.([a-z]{1,10}))\.([\w-]{85}[AQgw])$/;
+  /^(RF1\.(\w{1,16})\.([A-Z\d]{16})\.([\da-f-]{36})\.(\d{1,3})\.(\d{1,3})\.([^.\p{Cs}]{0,16})\.([a-z]{1,10}))\.([\w-]{85}[AQgw])$/u;
 
 export function writeTicketQr(claim: TicketClaim, sign: (message: Uint8Array) => Uint8Array): string {
   const { keyId, code, tripId, from, to, placeId, fareType } = claim;

@@ -68,7 +68,8 @@ test("a QR's text reads back, and no damage to it makes the reader throw", () =>
   const text = writeTicketQr(claim, () => signature);
   const intact = readTicketQr(text);
   expect(intact).toMatchObject({ claim, signature });
-  const damage = fc.property(fc.nat(text.length - 1), fc.string({ unit: 'binary', maxLength: 2 }), (at, junk) => {
+  const junks = fc.oneof(fc.string({ unit: 'binary', maxLength: 2 }), fc.constantFrom('\0', '\ud800', '\udfff'));
+  const damage = fc.property(fc.nat(text.length - 1), junks, (at, junk) => {
     const damaged = text.slice(0, at) + junk + text.slice(at + 1);
     if (damaged.trim() !== text) expect(readTicketQr(damaged)).not.toEqual(intact);
   });
