@@ -78,7 +78,7 @@ test.each(PROBES.map((probe) => [nameOf(probe.target), probe]))(
       const isAdmitted = {
         public: true,
         user: role !== 'nobody',
-        office: /cashier|operator|admin/i.test(role),
+        office: /operator|admin/i.test(role),
         cashier: /cashier|operator/i.test(role),
         operator: /operator/i.test(role),
         admin: role === 'admin',
@@ -94,8 +94,9 @@ test.each(PROBES.map((probe) => [nameOf(probe.target), probe]))(
 
       const { gone, added } = writesBetween(before, await scene.snapshots.take());
       const { userId = 'nobody' } = scene.people[role] ?? {};
-const isOwn = (row) => row.includes(userId) || row.includes('Other Lines');
-for (const row of [...gone.filter((row) => !isOwn(row)), ...added.filter(isAboutInsider)]) faults.push(`${role} wrote ${row}`);
+      const isOwn = (row) => row.includes(userId) || row.includes('Other Lines');
+      for (const row of [...gone.filter((row) => !isOwn(row)), ...added.filter(isAboutInsider)])
+        faults.push(`${role} wrote ${row}`);
       if (gone.length + added.length > 0) await scene.snapshots.restore(before);
     }
     expect(faults).toEqual([]);

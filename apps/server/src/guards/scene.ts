@@ -131,7 +131,7 @@ export async function setScene(world: World): Promise<Scene> {
   const insiders = { passenger, captain, crew, cashier, operator, admin };
   const secrets = [
     ...['Secret', PASSPORT.number, PASSPORT.birthDate, passenger.userId, passenger.email],
-    ...[passenger, crew].map(({ phone }) => phone),
+    ...[passenger, captain, crew, cashier].map(({ phone }) => phone),
     ...[documentId, held.id, paid.id, ticket.id, ticket.code, first(paid.payments).id, sale.id, orderId],
     ...[spareVesselId, line.id, keepId, shiftId],
   ];

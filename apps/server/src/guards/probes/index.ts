@@ -1,13 +1,14 @@
 import type { TopicKind } from '@river-ferry/contract/topics';
 import type { Probe } from '../probe.ts';
 import type { Role, Scene } from '../scene.ts';
+import { adminProbes } from './admin.ts';
 import { captainProbes, rideAt } from './captain.ts';
 import { operatorProbes } from './operator.ts';
 import { passengerProbes } from './passenger.ts';
 import { pierProbes } from './pier.ts';
 
 /** Every route and action needs one at least. */
-export const PROBES: Probe[] = [...passengerProbes, ...captainProbes, ...pierProbes, ...operatorProbes];
+export const PROBES: Probe[] = [...passengerProbes, ...captainProbes, ...pierProbes, ...operatorProbes, ...adminProbes];
 
 interface TopicProbe {
   allowed: Role[] | 'anyone signed in';

@@ -3,6 +3,9 @@ import { cancelVoyage, changeVoyage, previewVoyageChange } from '@river-ferry/co
 import { exportGtfs, getImportTemplate, importTimetable } from '@river-ferry/contract/office/imports';
 import * as keeps from '@river-ferry/contract/office/keeps';
 import * as lines from '@river-ferry/contract/office/lines';
+import * as passengers from '@river-ferry/contract/office/passengers';
+import { exportLedger, getReport } from '@river-ferry/contract/office/reports';
+import { getToday, listAttention, settleAttention } from '@river-ferry/contract/office/today';
 import * as vessels from '@river-ferry/contract/office/vessels';
 import * as voyages from '@river-ferry/contract/office/voyages';
 import type { RequestOf } from '@river-ferry/contract/route';
@@ -13,6 +16,8 @@ import { first, type Scene } from '../scene.ts';
 interface ById {
   params: { id: string };
 }
+
+const SPAN = { from: '2027-06-01', to: '2027-06-06' };
 
 const ofVoyage = ({ voyage: { id } }: Scene): ById => ({ params: { id } });
 const ofLine = ({ line: { id } }: Scene): ById => ({ params: { id } });
@@ -107,6 +112,24 @@ export const operatorProbes: Probe[] = [
   theirs(keeps.endLineKeep, 'operator', async (scene) => ({
     params: await scene.people.operator.api(keeps.keepOnLine, lineKeep(scene)),
   })),
+
+  own(getToday, 'operator'),
+  own(listAttention, ['operator', 'admin']),
+  theirs(settleAttention, 'operator', async ({ people, command }) => ({
+    params: { id: first((await people.operator.api(listAttention, { query: {} })).items).id },
+    body: command({ remedy: 'close' as const, note: 'Seen' }),
+  })),
+  own(passengers.findBookings, 'operator', () => ({ query: {}, body: { text: '' } })),
+  own(passengers.findBookings, 'operator', ({ ticket }) => ({ query: {}, body: { text: ticket.code } })),
+  own(passengers.findBookings, 'operator', ({ people }) => ({ query: {}, body: { text: people.passenger.phone } })),
+  theirs(passengers.getOfficeBooking, 'operator', ({ paid: { id } }) => ({ params: { id } })),
+  theirs(passengers.resendTickets, 'operator', ({ paid: { id }, command }) => ({ params: { id }, body: command() })),
+  theirs(passengers.refundOutsideRule, 'operator', ({ paid: { id }, ticket, command }) => ({
+    params: { id },
+    body: command({ reason: 'Goodwill', tickets: [{ id: ticket.id, amount: 100 }] }),
+  })),
+  own(getReport, 'operator', () => ({ query: SPAN })),
+  own(exportLedger, 'operator', () => ({ query: { ...SPAN, language: 'en' as const, format: 'csv' as const } })),
 
   own(getImportTemplate, 'operator'),
   own(exportGtfs, 'operator'),

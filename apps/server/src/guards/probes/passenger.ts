@@ -2,17 +2,22 @@ import * as accounts from '@river-ferry/contract/accounts';
 import { sendActions } from '@river-ferry/contract/actions';
 import * as bookings from '@river-ferry/contract/bookings';
 import { deleteDocument, listDocuments, saveDocument } from '@river-ferry/contract/documents';
+import { holdExchange } from '@river-ferry/contract/exchanges';
+import { createLink, getLink, revokeLink } from '@river-ferry/contract/links';
 import { listNews } from '@river-ferry/contract/news';
 import { listNotifications, markNotificationsShown } from '@river-ferry/contract/notifications';
 import { listPiers } from '@river-ferry/contract/piers';
 import { deleteMyAccount, exportMyData, getDeletionObstacles } from '@river-ferry/contract/privacy';
 import { setPushToken } from '@river-ferry/contract/push';
+import type { RequestOf } from '@river-ferry/contract/route';
 import { getReady } from '@river-ferry/contract/service';
 import { getVoyage, listPlaces, listVoyageDays, searchVoyages } from '@river-ferry/contract/trips';
 import { isoUtc } from '@river-ferry/domain/time';
 import { adult, childDocument } from '../../testing/steps.ts';
+import { addVoyage } from '../../testing/voyages.ts';
 import { own, type Probe, theirs } from '../probe.ts';
 import { PASSPORT, type Scene } from '../scene.ts';
+import { rideAt } from './captain.ts';
 
 const PHONE = '+79990000001';
 const PROFILE = {
@@ -22,6 +27,13 @@ const PROFILE = {
 };
 
 const piersOf = ({ voyage: { from, to } }: Scene): { from: string; to: string } => ({ from, to });
+
+type LinkRequest = RequestOf<typeof createLink>;
+
+async function shared({ people }: Scene, params: LinkRequest['params']): Promise<LinkRequest> {
+  await people.passenger.api(createLink, { params });
+  return { params };
+}
 
 export const passengerProbes: Probe[] = [
   own(getReady, 'passenger'),
@@ -104,4 +116,16 @@ export const passengerProbes: Probe[] = [
     params: { id },
     body: command({ refund: fare * 0.9 }),
   })),
+  theirs(holdExchange, 'passenger', async ({ world, voyage, paid, ticket, command }) => {
+    const { id: voyageId, from, to } = await addVoyage(world, { stops: voyage.piers, carrier: voyage.carrierId });
+    const tickets = [{ ticketId: ticket.id, placeId: '2A' }];
+    return { body: command({ bookingId: paid.id, voyageId, from, to, tickets, refund: ticket.fare * 0.9 }) };
+  }),
+
+  ...[createLink, getLink, revokeLink].flatMap((route) => [
+    theirs(route, 'passenger', (scene) => shared(scene, { kind: 'ticket', id: scene.ticket.id })),
+    theirs(route, 'passenger', async (scene) =>
+      shared(scene, { kind: 'order', id: (await rideAt(scene, 'accepted')).orderId }),
+    ),
+  ]),
 ];
