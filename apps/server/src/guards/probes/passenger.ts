@@ -11,7 +11,7 @@ import { deleteMyAccount, exportMyData, getDeletionObstacles } from '@river-ferr
 import { setPushToken } from '@river-ferry/contract/push';
 import type { RequestOf } from '@river-ferry/contract/route';
 import { getReady } from '@river-ferry/contract/service';
-import { getVoyage, listPlaces, listVoyageDays, searchVoyages } from '@river-ferry/contract/trips';
+import { getVoyage, listDestinations, listPlaces, listVoyageDays, searchVoyages } from '@river-ferry/contract/trips';
 import { isoUtc } from '@river-ferry/domain/time';
 import { adult, childDocument } from '../../testing/steps.ts';
 import { addVoyage } from '../../testing/voyages.ts';
@@ -66,6 +66,7 @@ export const passengerProbes: Probe[] = [
 
   own(listNews, 'passenger'),
   own(listPiers, 'passenger'),
+  own(listDestinations, 'passenger', ({ voyage: { from } }) => ({ query: { from } })),
   own(searchVoyages, 'passenger', (scene) => ({ query: { ...piersOf(scene), date: scene.voyage.date } })),
   own(listVoyageDays, 'passenger', (scene) => ({ query: { ...piersOf(scene), start: scene.voyage.date } })),
   own(getVoyage, 'passenger', (scene) => ({ params: { id: scene.voyage.id }, query: piersOf(scene) })),
