@@ -73,6 +73,10 @@ export class Collection<Data, Row, Params> {
     this.loaded = this.reload().catch(ports.onError);
   }
 
+  get isLoaded(): boolean {
+    return this.#isLoaded;
+  }
+
   /** The same object until something in it changes. */
   view(): View<Data> {
     const data = this.#data();
@@ -112,7 +116,7 @@ export class Collection<Data, Row, Params> {
 
   async reload(): Promise<void> {
     try {
-      await this.#saved.load();
+      await this.#saved.load(() => this.changed.emit());
     } finally {
       this.#isLoaded = true;
       this.changed.emit();

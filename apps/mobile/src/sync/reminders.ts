@@ -50,7 +50,7 @@ export function watchReminders(account: Account, schedule: (reminders: Reminder[
   function plan(): void {
     const { data: saved, status } = bookings.view();
     const isWanted = user.view().data?.notifications.boarding ?? false;
-    if (status === 'loading' || (last?.saved === saved && last.isWanted === isWanted)) return;
+    if (!bookings.isLoaded || status === 'loading' || (last?.saved === saved && last.isWanted === isWanted)) return;
     last = { saved, isWanted };
     schedule(isWanted ? remindersFor(saved, link.now()) : []);
   }

@@ -26,6 +26,8 @@ interface Definition<Data, Row, Params, A extends Action> {
   schema: z.ZodType<Row>;
   /** For rows whose version can start over. Then only the order of the requests decides. */
   ignoresVersions?: boolean;
+  /** For a long list with no overlay, whose highest keys matter most: at a start they show before the rest is read. */
+  showsEarly?: boolean;
   /** Everything that the server lists: a saved row that is left out is removed. So is all, after a 403 or 404. */
   fetch(context: FetchContext<Data, Params>): Promise<Data>;
   /** The `what` of the `changed` events that make it stale. It is polled while its topics aren't live. */

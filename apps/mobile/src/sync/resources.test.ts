@@ -200,3 +200,19 @@ test('a large list is written in a few statements, and an unchanged one keeps it
   expect(inserts).toHaveLength(3);
   expect(numbers.view().data).toBe(data);
 });
+
+test.each([
+  [true, [25, 1200]],
+  [false, [1200]],
+])('a long list is read back whole, and in part first only if it may show early (%s)', async (showsEarly, sizes) => {
+  const { phone } = await setUp();
+  const resource = listOfNumbers({ showsEarly, key: ({ n }) => String(n).padStart(4, '0') });
+  await phone.account.open(resource).refresh();
+  phone.setSignal('down');
+  await phone.restart();
+  const numbers = phone.account.open(resource);
+  const shown = new Set();
+  numbers.changed.listen(() => numbers.view().status === 'ready' && shown.add(numbers.view().data));
+  await numbers.loaded;
+  expect([...shown].map((data) => [data.length, data.at(-1).n])).toEqual(sizes.map((size) => [size, 1199]));
+});

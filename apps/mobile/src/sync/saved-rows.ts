@@ -1,12 +1,16 @@
 import type { Instant } from '@river-ferry/domain/time';
 import { Mutex } from 'async-mutex';
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, lte, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import { inBatches, parseJson, type Store } from './store/store.ts';
 import { collections, rows } from './store/tables.ts';
 
 type Header = Omit<typeof collections.$inferSelect, 'id'>;
 const NEVER_SAVED: Header = { refreshedAt: null, mark: -1, expiresAt: null };
+
+const PAGE = 200;
+/** Smaller, since someone is already using the screen while the rest is read. */
+const EARLY_PAGE = 25;
 
 export interface Fetched<Row> {
   /** From `beginFetch`, taken before the request left. */
@@ -23,6 +27,7 @@ export interface Fetched<Row> {
 interface Shape<Row> {
   schema: z.ZodType<Row>;
   ignoresVersions?: boolean;
+  showsEarly?: boolean;
   key(row: Row): string;
   expiresAt(rows: Row[]): Instant | null;
 }
@@ -50,26 +55,43 @@ export class SavedRows<Row> {
     this.#shape = shape;
   }
 
-  load(): Promise<void> {
+  /** Reads a page at a time, so that a long list holds up neither the screen nor the other collections. */
+  load(onFirstRows: () => void): Promise<void> {
     return this.#mutex.runExclusive(async () => {
-      const [[header = NEVER_SAVED], saved] = await this.#store.run(
-        async (db) =>
-          [
-            await db.select().from(collections).where(eq(collections.id, this.#id)),
-            await db.select({ key: rows.key, json: rows.json }).from(rows).where(eq(rows.collection, this.#id)),
-          ] as const,
+      const [header = NEVER_SAVED] = await this.#store.run((db) =>
+        db.select().from(collections).where(eq(collections.id, this.#id)),
       );
       const byKey = new Map<string, Row>();
       this.#json.clear();
-      for (const { key, json } of saved) {
-        const row = parseJson(this.#shape.schema, json);
-        this.#json.set(key, json);
-        if (row !== undefined) byKey.set(key, row);
+      for await (const page of this.#pages()) {
+        for (const { key, json } of page) {
+          const row = parseJson(this.#shape.schema, json);
+          this.#json.set(key, json);
+          if (row !== undefined) byKey.set(key, row);
+        }
+        if (this.#shape.showsEarly && this.byKey.size === 0) {
+          this.byKey = new Map(byKey);
+          onFirstRows();
+        }
       }
       this.byKey = byKey;
       // With a row unreadable the list is no longer whole, and the next refresh must fetch all of it.
-      this.header = byKey.size < saved.length ? { ...header, refreshedAt: null } : header;
+      this.header = byKey.size < this.#json.size ? { ...header, refreshedAt: null } : header;
     });
+  }
+
+  /** Highest key first. */
+  async *#pages(): AsyncGenerator<{ key: string; json: string }[]> {
+    const size = this.#shape.showsEarly ? EARLY_PAGE : PAGE;
+    let last: string | undefined;
+    do {
+      const where = and(eq(rows.collection, this.#id), last === undefined ? undefined : lt(rows.key, last));
+      const page = await this.#store.run((db) =>
+        db.select({ key: rows.key, json: rows.json }).from(rows).where(where).orderBy(desc(rows.key)).limit(size),
+      );
+      yield page;
+      last = page[size - 1]?.key;
+    } while (last !== undefined);
   }
 
   beginFetch(): number {

@@ -7,6 +7,8 @@ export const bookingsResource = defineList({
   name: 'bookings',
   schema: Booking,
   key: (booking) => booking.id,
+  // Ids grow with time.
+  showsEarly: true,
   compare: (a, b) => compareText(b.createdAt, a.createdAt) || compareText(b.id, a.id),
   fetch: (context: FetchContext<readonly Booking[], void>) =>
     fetchHistory(context, {
