@@ -6,6 +6,7 @@ import type { Scope } from '../../infra/scope.ts';
 import { bookings, tickets } from '../bookings/tables.ts';
 import { stopView } from '../trips/index.ts';
 import { trips } from '../trips/tables.ts';
+import { LONGEST_VOYAGE } from '../voyages/index.ts';
 import { crewedBy } from './crew.ts';
 
 /** A late vessel is still at work on a voyage that the timetable says has ended. */
@@ -16,7 +17,8 @@ const MOST_PAST = 30;
 /** One crew may have a whole timetable, so the list is bounded, and trips with passengers have a share of their own. */
 async function chooseTrips(scope: Scope, userId: string): Promise<string[]> {
   const { db, now } = scope;
-  const isListed = and(crewedBy(scope, userId), gt(trips.arriveAt, now - PASSENGER_LIST_LIFE));
+  const since = now - PASSENGER_LIST_LIFE;
+  const isListed = and(crewedBy(scope, userId), gt(trips.arriveAt, since), gt(trips.departAt, since - LONGEST_VOYAGE));
   const take = (where: SQL | undefined, order: SQL, limit: number): Promise<{ id: string }[]> =>
     db.select({ id: trips.id }).from(trips).where(and(isListed, where)).orderBy(order, trips.id).limit(limit);
   const isComing = gt(trips.arriveAt, now - RUNS_LATE_BY);

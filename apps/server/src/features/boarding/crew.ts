@@ -1,5 +1,5 @@
 import { commonRefusals } from '@river-ferry/contract/refusal';
-import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
+import { and, eq, or, type SQL, sql } from 'drizzle-orm';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { lockTrip } from '../trips/index.ts';
 import { type Trip, trips } from '../trips/tables.ts';
@@ -8,7 +8,8 @@ import { crew } from '../vessels/tables.ts';
 /** The crew of a voyage is its vessel's; of a shared ride, its captain. */
 export function crewedBy({ db }: Scope, userId: string): SQL | undefined {
   const vesselIds = db.select({ id: crew.vesselId }).from(crew).where(eq(crew.userId, userId));
-  return or(eq(trips.captainId, userId), inArray(trips.vesselId, vesselIds));
+  // Beside an `or`, only an array lets the indexes be used; `in` would read every trip.
+  return or(eq(trips.captainId, userId), sql`${trips.vesselId} = any(array${vesselIds})`);
 }
 
 export async function isCrew(scope: Scope, userId: string, tripId: string): Promise<boolean> {
