@@ -17,7 +17,7 @@ const sourceUrls = (out: string): Plugin => ({
 
 /**
  * Bundles the `river-ferry` command, which then starts without resolving thousands of modules.
- * The root package's `dependencies` stay outside: they carry native code, wasm or fonts of their own.
+ * The root package's `dependencies` stay outside: they carry native code, wasm or fonts, or a worker imports them.
  */
 export async function bundleServer(
   entryPoints: Record<string, string> = { 'river-ferry': 'apps/server/src/cli.ts' },

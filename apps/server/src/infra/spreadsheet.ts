@@ -1,7 +1,10 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
 import type { Language } from '@river-ferry/contract/fields';
 import type { FileReply } from '@river-ferry/contract/route';
-import { stringify } from 'csv-stringify/sync';
-import writeWorkbook, { type Cell } from 'write-excel-file/node';
+import { Mutex } from 'async-mutex';
+import { type Options, stringify } from 'csv-stringify/sync';
+import { batchesOf, forEachPaced } from './pace.ts';
 
 /** A Date is shown by its UTC fields, so shift it to the local time first. */
 export type SheetValue = string | number | Date | null;
@@ -21,32 +24,27 @@ export interface Spreadsheet {
   rows: SheetValue[][];
 }
 
-function cellOf(value: SheetValue, format: string | undefined): Cell {
-  if (value === null) return null;
-  // The text format keeps it text even when someone edits the cell and presses Enter.
-  if (typeof value === 'string') return { value, type: String, format: '@' };
-  return value instanceof Date ? { value, format: format ?? 'dd.mm.yyyy hh:mm' } : { value, format };
-}
+// The library builds a workbook in one go, which would hold up every other request for seconds.
+const XLSX_WORKER = new URL('assets/xlsx-worker.mjs', import.meta.url);
+/** A large workbook takes much memory while it is built. */
+const oneAtATime = new Mutex();
 
 /** Text is written as text, so no cell ever runs as a formula. */
-export async function writeXlsx({ name, columns, rows }: Spreadsheet): Promise<FileReply> {
-  const data = [
-    columns.map(({ header }): Cell => ({ value: header, fontWeight: 'bold' })),
-    ...rows.map((row) => row.map((value, index) => cellOf(value, columns[index]?.format))),
-  ];
-  const layout = { columns: columns.map(({ width = 16 }) => ({ width })), stickyRowsCount: 1 };
+export async function writeXlsx(sheet: Spreadsheet): Promise<FileReply> {
+  const [bytes] = await oneAtATime.runExclusive(() =>
+    once(new Worker(XLSX_WORKER, { workerData: sheet, execArgv: [] }), 'message'),
+  );
   return {
     contentType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-    fileName: `${name}.xlsx`,
-    bytes: await writeWorkbook(data, layout).toBuffer(),
+    fileName: `${sheet.name}.xlsx`,
+    bytes,
   };
 }
 
 /** As Excel expects it in that language. Text that looks like a formula gets a leading apostrophe. */
-export function writeCsv({ name, columns, rows }: Spreadsheet, language: Language): FileReply {
+export async function writeCsv({ name, columns, rows }: Spreadsheet, language: Language): Promise<FileReply> {
   const isRussian = language === 'ru';
-  const text = stringify([columns.map(({ header }) => header), ...rows], {
-    bom: true,
+  const options: Options = {
     delimiter: isRussian ? ';' : ',',
     record_delimiter: 'windows',
     // Opened under the other language's delimiter, text must not split into a cell that starts with "=".
@@ -56,6 +54,8 @@ export function writeCsv({ name, columns, rows }: Spreadsheet, language: Languag
       number: (value) => ({ value: isRussian ? String(value).replace('.', ',') : String(value), quoted_match: [] }),
       date: (value) => value.toISOString().slice(0, 19).replace('T', ' '),
     },
-  });
-  return { contentType: 'text/csv; charset=utf-8', fileName: `${name}.csv`, bytes: Buffer.from(text) };
+  };
+  const parts = [Buffer.from(stringify([columns.map(({ header }) => header)], { ...options, bom: true }))];
+  await forEachPaced(batchesOf(rows), (batch) => parts.push(Buffer.from(stringify(batch, options))), 1);
+  return { contentType: 'text/csv; charset=utf-8', fileName: `${name}.csv`, bytes: Buffer.concat(parts) };
 }

@@ -12,7 +12,9 @@ test('a workbook keeps text that looks like a formula as text', async () => {
   expect(Object.values(unzipSync(bytes)).filter((file) => strFromU8(file).includes('<f>'))).toEqual([]);
 });
 
-test('CSV disarms such text and leaves negative numbers alone', () => {
-  const [, line] = Buffer.from(writeCsv(sheet, 'ru').bytes).toString().split('\r\n');
+test('CSV disarms such text and leaves negative numbers alone', async () => {
+  const [, line] = Buffer.from((await writeCsv(sheet, 'ru')).bytes)
+    .toString()
+    .split('\r\n');
   expect(line).toBe(`'=1+1;'@cmd;"a,=2";-12,5;2027-06-01 12:00:00`);
 });

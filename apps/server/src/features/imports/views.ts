@@ -5,9 +5,9 @@ import {
   type ImportedVoyage,
   type ImportResult,
 } from '@river-ferry/contract/office/imports';
+import { forEachPaced } from '../../infra/pace.ts';
 import { isoIn } from '../../infra/zones.ts';
 import type { Finding } from './findings.ts';
-import { forEachPaced } from './pace.ts';
 import type { Entry, Plan } from './save/plan.ts';
 import type { Review } from './save/review.ts';
 import { itemAt, startOf } from './timetable.ts';

@@ -1,5 +1,6 @@
 import { isoUtc } from '@river-ferry/domain/time';
 import { and, eq, inArray, or } from 'drizzle-orm';
+import { forEachPaced } from '../../infra/pace.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { readProfile } from '../accounts/index.ts';
 import { sessions, users } from '../accounts/tables.ts';
@@ -37,13 +38,19 @@ export async function gatherPersonalData(scope: Scope, userId: string): Promise<
     consent: consent?.at ? { version: consent.version, at: isoUtc(consent.at) } : null,
     signedInAt: signIns.map(({ at }) => isoUtc(at)),
     documents: await readDocuments(scope, userId),
-    bookings: (await readBookings(scope, eq(bookings.userId, userId), MAX_ROWS)).map((record) =>
-      withTravellers(scope, record),
-    ),
+    bookings: await gatherBookings(scope, userId),
     taxiOrders: (await showOrders(scope, userId, 'passengerId', { limit: MAX_ROWS })).items,
     messages: said.map(({ orderId, text, sentAt }) => ({ orderId, text, sentAt: isoUtc(sentAt) })),
     captain: await gatherCaptainData(scope, userId),
   };
+}
+
+async function gatherBookings(scope: Scope, userId: string): Promise<object[]> {
+  const views: object[] = [];
+  const records = await readBookings(scope, eq(bookings.userId, userId), MAX_ROWS);
+  // Each ticket is signed, so few are done in one turn.
+  await forEachPaced(records, (record) => views.push(withTravellers(scope, record)), 50);
+  return views;
 }
 
 function withTravellers(scope: Scope, record: BookingRecord): object {

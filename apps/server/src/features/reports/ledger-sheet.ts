@@ -1,6 +1,7 @@
+import type { Language } from '@river-ferry/contract/fields';
 import { type exportLedger, MAX_LEDGER_ROWS, reportRefusals } from '@river-ferry/contract/office/reports';
 import { formats } from '@river-ferry/domain/format';
-import { and, count, eq, inArray, sql } from 'drizzle-orm';
+import { and, count, eq, gt, gte, inArray, or, type SQL, sql } from 'drizzle-orm';
 import type { Call } from '../../infra/feature.ts';
 import type { Scope } from '../../infra/scope.ts';
 import type { SheetValue, Spreadsheet } from '../../infra/spreadsheet.ts';
@@ -38,6 +39,61 @@ const WORDS = {
 /** A spreadsheet has no zones, so a time goes in as its clock face. */
 const clockFace = (local: string): Date => new Date(`${local.slice(0, 19)}Z`);
 
+const PAGE = 2000;
+
+interface Entry extends Pick<typeof ledger.$inferSelect, 'id' | 'at' | 'amount' | 'tender' | 'tripId'> {
+  localTime: string;
+  bookingId: string;
+  providerId: string | null;
+  staff: string | null;
+}
+
+/** Oldest first. The server answers other requests between pages. */
+async function* pagesOfEntries({ db }: Scope, where: SQL | undefined, timeZone: string): AsyncGenerator<Entry[]> {
+  const { id, at, amount, tender, tripId } = ledger;
+  let last: Entry | undefined;
+  do {
+    const page: Entry[] = await db
+      .select({
+        id,
+        at,
+        amount,
+        tender,
+        tripId,
+        localTime: sql<string>`to_char(${at} at time zone ${timeZone}::text, 'YYYY-MM-DD"T"HH24:MI:SS')`,
+        bookingId: ledger.subjectId,
+        providerId: payments.providerId,
+        staff: sql<string | null>`coalesce(${users.name}, ${users.phone})`,
+      })
+      .from(ledger)
+      .leftJoin(payments, eq(payments.id, ledger.paymentId))
+      .leftJoin(users, eq(users.id, ledger.takenBy))
+      .where(and(where, last && and(gte(at, last.at), or(gt(at, last.at), gt(id, last.id)))))
+      .orderBy(at, id)
+      .limit(PAGE);
+    yield page;
+    last = page[PAGE - 1];
+  } while (last);
+}
+
+async function readVoyageCells(
+  { db }: Scope,
+  entries: readonly Entry[],
+  language: Language,
+): Promise<Map<string | null, SheetValue[]>> {
+  const { name } = formats[language];
+  const voyages = await db
+    .select({ id: trips.id, stops: trips.stops, vesselName: trips.vesselName })
+    .from(trips)
+    .where(inArray(trips.id, [...new Set(entries.flatMap(({ tripId }) => tripId ?? []))]));
+  return new Map(
+    voyages.map((voyage) => {
+      const { departAt, from, to } = labelOf(voyage);
+      return [voyage.id, [clockFace(departAt), `${name(from)} — ${name(to)}`, voyage.vesselName]];
+    }),
+  );
+}
+
 export async function readLedgerSheet(
   scope: Scope,
   { caller, query }: Call<typeof exportLedger>,
@@ -55,48 +111,21 @@ export async function readLedgerSheet(
   const [size] = await db.select({ rows: count() }).from(upToMax.as('up_to_max'));
   if (size && size.rows > max) throw reportRefusals.too_many_ledger_rows({ max });
 
-  const entries = await db
-    .select({
-      at: sql<string>`to_char(${ledger.at} at time zone ${period.timeZone}::text, 'YYYY-MM-DD"T"HH24:MI:SS')`,
-      amount: ledger.amount,
-      tender: ledger.tender,
-      tripId: ledger.tripId,
-      bookingId: ledger.subjectId,
-      providerId: payments.providerId,
-      staff: sql<string | null>`coalesce(${users.name}, ${users.phone})`,
-    })
-    .from(ledger)
-    .leftJoin(payments, eq(payments.id, ledger.paymentId))
-    .leftJoin(users, eq(users.id, ledger.takenBy))
-    .where(where)
-    .orderBy(ledger.at, ledger.id);
-  const voyages = await db
-    .select({ id: trips.id, stops: trips.stops, vesselName: trips.vesselName })
-    .from(trips)
-    .where(inArray(trips.id, db.select({ id: ledger.tripId }).from(ledger).where(where)));
-
-  const [words, { name }] = [WORDS[query.language], formats[query.language]];
-  const voyageCells = new Map<string | null, SheetValue[]>(
-    voyages.map((voyage) => {
-      const { departAt, from, to } = labelOf(voyage);
-      return [voyage.id, [clockFace(departAt), `${name(from)} — ${name(to)}`, voyage.vesselName]];
-    }),
-  );
+  const rows: SheetValue[][] = [];
+  for await (const page of pagesOfEntries(scope, where, period.timeZone)) {
+    const voyageCells = await readVoyageCells(scope, page, query.language);
+    const words = WORDS[query.language];
+    for (const { localTime, amount, tender, tripId, bookingId, providerId, staff } of page) {
+      const entry = [clockFace(localTime), amount < 0 ? words.refund : words.sale, amount / 100, words[tender]];
+      rows.push([...entry, ...(voyageCells.get(tripId) ?? [null, null, null]), bookingId, providerId, staff]);
+    }
+  }
   return {
     name: `ledger-${query.from}-${query.to}`,
     columns: COLUMNS.map((column, index) => ({
       ...column,
       header: index === 0 ? `${column[query.language]}, ${period.timeZone}` : column[query.language],
     })),
-    rows: entries.map(({ at, amount, tender, tripId, bookingId, providerId, staff }) => [
-      clockFace(at),
-      amount < 0 ? words.refund : words.sale,
-      amount / 100,
-      words[tender],
-      ...(voyageCells.get(tripId) ?? [null, null, null]),
-      bookingId,
-      providerId,
-      staff,
-    ]),
+    rows,
   };
 }

@@ -45,7 +45,7 @@ test('money counts on the carrier’s day and load on the day of departure, leg 
   });
 });
 
-test('a ledger past the limit is refused rather than cut short', async () => {
+test('a ledger past the limit is refused rather than cut short, and a long one within it has every row once', async () => {
   const world = await t.createWorld();
   const carrierId = await t.addCarrier(world);
   const operator = await t.addOperatorOf(world, { carrierId });
@@ -58,6 +58,9 @@ test('a ledger past the limit is refused rather than cut short', async () => {
   await expect(
     operator.api(exportLedger, { query: { ...span, language: 'ru', format: 'xlsx' } }),
   ).rejects.toMatchObject({ code: 'too_many_ledger_rows' });
+  const { bytes } = await operator.api(exportLedger, { query: { ...span, language: 'en', format: 'csv' } });
+  const [, ...rows] = new TextDecoder().decode(bytes).trim().split('\r\n');
+  expect([rows.length, new Set(rows).size]).toEqual([MAX_LEDGER_ROWS.xlsx + 1, MAX_LEDGER_ROWS.xlsx + 1]);
 });
 
 test('today is the day at each first pier, and takes in last night’s voyage while it is under way', async () => {

@@ -1,6 +1,6 @@
 import { distanceKm } from '@river-ferry/domain/geo';
+import { forEachPaced } from '../../../infra/pace.ts';
 import { nameKey } from '../names.ts';
-import { forEachPaced } from '../pace.ts';
 import { addTo, type TimetablePier } from '../timetable.ts';
 import * as field from './fields.ts';
 import { type Feed, type Row, readTable } from './table.ts';

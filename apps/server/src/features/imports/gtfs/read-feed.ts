@@ -1,8 +1,8 @@
 import { DAY } from '@river-ferry/domain/time';
+import { forEachPaced } from '../../../infra/pace.ts';
 import { isoDay } from '../days.ts';
 import { Findings, UnreadableFile } from '../findings.ts';
 import { LIMITS } from '../limits.ts';
-import { forEachPaced } from '../pace.ts';
 import { itemAt, startOf, type Timetable, type TimetableVoyage } from '../timetable.ts';
 import type { PackedFile } from '../zip.ts';
 import { findFeed } from './files.ts';

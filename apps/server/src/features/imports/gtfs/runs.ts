@@ -1,9 +1,9 @@
 import { DAY, HOUR } from '@river-ferry/domain/time';
+import { forEachPaced } from '../../../infra/pace.ts';
 import { instantIn } from '../../../infra/zones.ts';
 import { isoDay } from '../days.ts';
 import { UnreadableFile } from '../findings.ts';
 import { LIMITS } from '../limits.ts';
-import { forEachPaced } from '../pace.ts';
 import { addTo, endOf, itemAt, startOf } from '../timetable.ts';
 import type { Pattern } from './pattern.ts';
 import { runsOn, type Service } from './services.ts';

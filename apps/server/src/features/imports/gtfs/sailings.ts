@@ -1,6 +1,6 @@
 import { MINUTE } from '@river-ferry/domain/time';
+import { forEachPaced } from '../../../infra/pace.ts';
 import { LIMITS } from '../limits.ts';
-import { forEachPaced } from '../pace.ts';
 import { addTo, type Call, itemAt, type ListedPair, type TimetablePier } from '../timetable.ts';
 import { arrivalOf, departureOf, type Run } from './runs.ts';
 

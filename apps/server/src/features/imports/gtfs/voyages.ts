@@ -1,4 +1,4 @@
-import { forEachPaced } from '../pace.ts';
+import { forEachPaced } from '../../../infra/pace.ts';
 import { addTo, itemAt, startOf, type TimetableVoyage } from '../timetable.ts';
 import { arrivalOf, departureOf, keyOf, type Run } from './runs.ts';
 import { findSailings, layOut, namedSailing, type Sailing } from './sailings.ts';

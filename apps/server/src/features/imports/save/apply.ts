@@ -3,6 +3,7 @@ import type { ImportProgress } from '@river-ferry/contract/office/imports';
 import type { Layout } from '@river-ferry/domain/layout';
 import { USUAL_RETURN_RULE } from '@river-ferry/domain/returns';
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import { batchesOf } from '../../../infra/pace.ts';
 import type { Tx } from '../../../infra/scope.ts';
 import { changeTrip } from '../../bookings/index.ts';
 import { piers } from '../../piers/tables.ts';
@@ -10,7 +11,6 @@ import { createTrips, type NewTrip, sailedBy, saveTrips, type TripChanges } from
 import { type Trip, trips } from '../../trips/tables.ts';
 import { createVessel } from '../../vessels/index.ts';
 import { type Vessel, vessels } from '../../vessels/tables.ts';
-import { batchesOf } from '../pace.ts';
 import type { Timetable } from '../timetable.ts';
 import { asDelay, faresOf, stopsOf } from './draft.ts';
 import { savedKey, sourceOf } from './match.ts';

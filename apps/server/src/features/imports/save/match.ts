@@ -1,7 +1,7 @@
 import type { Instant } from '@river-ferry/domain/time';
+import { forEachPaced } from '../../../infra/pace.ts';
 import { dateIn } from '../../../infra/zones.ts';
 import type { Trip } from '../../trips/tables.ts';
-import { forEachPaced } from '../pace.ts';
 import { addTo, endOf, itemAt, startOf } from '../timetable.ts';
 import type { Draft } from './draft.ts';
 

@@ -1,9 +1,9 @@
 import { findClashes } from '@river-ferry/domain/clashes';
+import { batchesOf } from '../../../infra/pace.ts';
 import type { Scope } from '../../../infra/scope.ts';
 import { isoIn } from '../../../infra/zones.ts';
 import { readUse, type Use } from '../../trips/index.ts';
 import type { Trip } from '../../trips/tables.ts';
-import { batchesOf } from '../pace.ts';
 import { endOf, itemAt, startOf } from '../timetable.ts';
 import type { Entry, Plan } from './plan.ts';
 

@@ -1,8 +1,8 @@
 import type { Instant } from '@river-ferry/domain/time';
 import { and, eq, gte, inArray, lte } from 'drizzle-orm';
+import { batchesOf } from '../../../infra/pace.ts';
 import type { Scope } from '../../../infra/scope.ts';
 import { type Trip, trips } from '../../trips/tables.ts';
-import { batchesOf } from '../pace.ts';
 
 /** A carrier's voyages that are under way at some time in a period, a page at a time. */
 export async function* voyagesBetween(

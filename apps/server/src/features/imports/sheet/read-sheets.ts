@@ -1,8 +1,8 @@
 import { addDays } from '@river-ferry/domain/time';
+import { forEachPaced } from '../../../infra/pace.ts';
 import { dateIn, instantIn } from '../../../infra/zones.ts';
 import { Findings, UnreadableFile } from '../findings.ts';
 import { LIMITS } from '../limits.ts';
-import { forEachPaced } from '../pace.ts';
 import { itemAt, startOf, type Timetable, type TimetableVoyage } from '../timetable.ts';
 import { type Cell, cellText } from './cells.ts';
 import { HEADERS, type Header, isHeader, readHeader } from './columns.ts';
