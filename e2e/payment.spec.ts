@@ -1,13 +1,8 @@
-import type { Request } from '@playwright/test';
 import { updateMe } from '@river-ferry/contract/accounts';
 import { button, latestBooking, loseNextReply, pickPier, savePassports, shown } from './support/checkout.ts';
 import { signInOnScreen } from './support/screens.ts';
 import { adultTraveller, expect, expectAccessible, readQr, signIn, test } from './support/test.ts';
-
-const MOST_ROUND_TRIPS = 8;
-const MOST_BYTES = 20_000;
-/** Status polls, and Home's own lists, whose first refresh may still be under way when the search opens. */
-const UNCOUNTED = /\/api\/(bookings\/[^/]+$|orders|notifications)/;
+import { countTraffic, firstRefresh, PURCHASE_LIMITS } from './support/traffic.ts';
 
 test('Wrong clock face, false "offline", dark QR, killed in the bank app, and the traffic from search to ticket', async ({
   demo,
@@ -17,12 +12,8 @@ test('Wrong clock face, false "offline", dark QR, killed in the bank app, and th
   await Promise.all([savePassports(account, 1), demo.setBankAuto(false)]);
   // No host but ours can be reached from this device, and a request to one fails the test.
   const { page } = await open('passenger', { theme: 'dark', timezoneId: 'Asia/Krasnoyarsk' });
-  const firstRefresh = ['news', 'piers', 'documents'].map((list) => page.waitForResponse(`**/api/${list}*`));
-  await Promise.all([signInOnScreen(page, demo, account.phone), ...firstRefresh]);
-  const requests: Request[] = [];
-  const count = (request: Request) =>
-    request.url().includes('/api/') && !UNCOUNTED.test(request.url()) && requests.push(request);
-  page.on('request', count);
+  await Promise.all([firstRefresh(page), signInOnScreen(page, demo, account.phone)]);
+  const traffic = countTraffic(page);
 
   await button(page, /^Intercity/).click();
   await button(page, /^From/).click();
@@ -45,13 +36,9 @@ test('Wrong clock face, false "offline", dark QR, killed in the bank app, and th
   expect(await readQr(page)).toBe(payment?.payUrl);
   await expectAccessible(page);
 
-  page.off('request', count);
-  const sizes = await Promise.all(requests.map((request) => request.sizes()));
-  const bytes = sizes.reduce((sum, size) => sum + size.requestBodySize + size.responseBodySize, 0);
-  const paths = requests.map((request) => new URL(request.url()).pathname).join('\n');
-  test.info().annotations.push({ type: 'traffic', description: `${requests.length} round trips, ${bytes} bytes` });
-  expect(requests.length, paths).toBeLessThanOrEqual(MOST_ROUND_TRIPS);
-  expect(bytes).toBeLessThan(MOST_BYTES);
+  const { paths, bytes } = await traffic();
+  expect(paths.length, paths.join(' ')).toBeLessThanOrEqual(PURCHASE_LIMITS.roundTrips);
+  expect(bytes).toBeLessThan(PURCHASE_LIMITS.bytes);
 
   await page.goto('/');
   await expect(button(page, 'Open bank app')).toBeEnabled();

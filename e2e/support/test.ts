@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
-import { chromiumProgram, requireProgram } from '../../scripts/support/programs.ts';
+import { chromiumOptions } from './chromium.ts';
 import { type AppName, type Demo, type DemoOptions, startDemo } from './demo.ts';
 import { openPerson, type Person, type PersonOptions } from './person.ts';
 import { type Camera, fakeCamera } from './qr.ts';
@@ -39,17 +39,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
-  launchOptions: ({ cameraFeed }, use) =>
-    use({
-      executablePath: requireProgram(chromiumProgram),
-      args: [
-        // Playwright turns background networking off; this stops the look-ups that Chromium makes regardless.
-        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
-        '--disable-quic',
-        '--use-fake-device-for-media-stream',
-        `--use-file-for-fake-video-capture=${cameraFeed.file}`,
-      ],
-    }),
+  launchOptions: ({ cameraFeed }, use) => use(chromiumOptions(cameraFeed.file)),
 
   camera: async ({ cameraFeed }, use) => {
     await use(cameraFeed.camera);
