@@ -31,6 +31,7 @@ export default defineConfig({
       project('pglite', { ...onPglite, include: [SERVER_TESTS], exclude: ['**/*.{unit,postgres}.test.ts'] }),
       project('postgres', { ...onPostgres, include: [SERVER_TESTS], exclude: ['**/*.unit.test.ts'] }),
       project('sync', { ...onPglite, include: ['apps/mobile/src/sync/**/*.test.ts'], exclude: ['**/*.unit.test.ts'] }),
+      project('simulation', { include: ['simulation/**/*.test.ts'], testTimeout: 10 * MINUTE }),
       project('office', { include: ['apps/office/**/*.test.ts'] }),
       project('outside', { ...onBuiltServer, include: ['e2e/outside/**/*.test.ts'] }),
       project('release', { ...onBuiltServer, include: [RELEASE_TESTS], testTimeout: 20 * MINUTE }),

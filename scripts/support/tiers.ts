@@ -36,6 +36,7 @@ export const TIERS: Tier[] = [
   { name: 'types', commands: globSync(['tsconfig.json', 'apps/*/tsconfig.json'], { cwd: ROOT }).map(typeCheck) },
   vitest('rules'),
   vitest('sync'),
+  vitest('simulation'),
   vitest('office'),
   { name: 'native', commands: [['npm', 'run', 'test:native', '-w', 'apps/mobile']] },
   { name: 'export', commands: [['npm', 'run', 'test:export', '-w', 'apps/mobile']] },

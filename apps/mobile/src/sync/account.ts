@@ -17,7 +17,7 @@ import { Timer, waitAtMost } from './timers.ts';
 
 export const POLL_INTERVAL = 15 * SECOND;
 /** Every so many polls, live topics are polled too: a server that dies just after a commit never sends its event. */
-const POLLS_PER_FULL_ROUND = 20;
+export const POLLS_PER_FULL_ROUND = 20;
 /** Subscribing first saves a second refresh, but a blocked socket mustn't keep anyone waiting. */
 const SOCKET_HEAD_START = SECOND;
 

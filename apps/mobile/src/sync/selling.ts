@@ -16,7 +16,7 @@ import type { Cancel } from './ports.ts';
 import { stockResource } from './resources/stock.ts';
 import { defineSetting } from './settings.ts';
 
-const phoneIdSetting = defineSetting({
+export const phoneIdSetting = defineSetting({
   name: 'phone-id',
   schema: z.string().nullable(),
   initial: null,

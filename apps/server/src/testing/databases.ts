@@ -59,15 +59,21 @@ async function createOnPostgres(): Promise<Omit<TestDatabase, 'giveBack'>> {
 }
 
 /** A first start of PGlite takes seconds, so a migrated image is kept between runs. */
-async function createOnPglite(): Promise<Omit<TestDatabase, 'giveBack'>> {
+export async function migratedImage(): Promise<Blob> {
   const hashes = readMigrationFiles({ migrationsFolder }).map(({ hash }) => hash);
   const file = `${cacheFolder}/pglite-${createHash('sha256').update(hashes.join()).digest('hex').slice(0, 16)}.tar`;
-  const database = await openPglite(existsSync(file) ? { image: new Blob([readFileSync(file)]) } : {});
   if (!existsSync(file)) {
+    const database = await openPglite();
     await database.migrate();
     mkdirSync(cacheFolder, { recursive: true });
     writeFileSync(`${file}.${process.pid}`, Buffer.from(await (await database.dump()).arrayBuffer()));
     renameSync(`${file}.${process.pid}`, file);
+    await database.close();
   }
+  return new Blob([readFileSync(file)]);
+}
+
+async function createOnPglite(): Promise<Omit<TestDatabase, 'giveBack'>> {
+  const database = await openPglite({ image: await migratedImage() });
   return { url: null, connect: () => ({ ...database, close: () => Promise.resolve() }) };
 }

@@ -10,11 +10,15 @@ import { DEFAULT_SIGN_IN_LIMITS, type Settings } from '../infra/settings.ts';
 import { createLocalProviders, type LocalProviders } from '../providers/local.ts';
 import type { PretendBank } from '../providers/payments/pretend-bank.ts';
 import type { Providers } from '../providers/providers.ts';
-import { borrowDatabase } from './databases.ts';
+import { borrowDatabase, type TestDatabase } from './databases.ts';
 import { createFakeTime, type FakeTime, seededRandom } from './fake-time.ts';
 
 export interface WorldOptions {
   now?: string;
+  /** For a caller that needs the clock before the world exists. It overrides `now`. */
+  clock?: FakeTime;
+  /** Instead of one of the kind that `TEST_DATABASE` names. */
+  database?: TestDatabase;
   seed?: string | number;
   settings?: Partial<Settings>;
   /** Replaces or wraps the local providers, to make them misbehave. */
@@ -50,8 +54,8 @@ export interface World extends TestInstance {
 export const WORLD_START: Instant = Date.parse('2027-06-01T06:00:00Z');
 
 export async function openWorld(options: WorldOptions = {}): Promise<World> {
-  const borrowed = await borrowDatabase();
-  const clock = createFakeTime(options.now ? Date.parse(options.now) : WORLD_START);
+  const borrowed = options.database ?? (await borrowDatabase());
+  const clock = options.clock ?? createFakeTime(options.now ? Date.parse(options.now) : WORLD_START);
   const random = seededRandom(options.seed ?? 1, clock);
   const closers: (() => Promise<void>)[] = [];
 

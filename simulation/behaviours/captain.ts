@@ -1,0 +1,125 @@
+import { setPresence } from '@river-ferry/contract/captains';
+import { cancelRide, finishRide, type OwnSharedRide, publishRide, startRide } from '@river-ferry/contract/shared-rides';
+import {
+  cancelOrder,
+  dropOffer,
+  markPaidDirectly,
+  type Order,
+  reportNoShow,
+  sendOffer,
+  setRideStatus,
+} from '@river-ferry/contract/taxi';
+import { isUnderWay, mayCancel, mayReportNoShow, nextStep } from '@river-ferry/domain/taxi';
+import { isoUtc, MINUTE } from '@river-ferry/domain/time';
+import { captainResource } from '../../apps/mobile/src/sync/resources/captain.ts';
+import { captainOrdersResource } from '../../apps/mobile/src/sync/resources/captain-orders.ts';
+import { feedResource } from '../../apps/mobile/src/sync/resources/feed.ts';
+import { isWaitingRide, ownRidesResource } from '../../apps/mobile/src/sync/resources/own-rides.ts';
+import { kmNorth } from '../../apps/server/src/testing/taxi.ts';
+import type { Handset } from '../handset.ts';
+import { always, type Behaviour, behaviour } from './behaviour.ts';
+import { chat } from './taxi.ts';
+
+const ordersThat = (holds: (order: Order) => boolean) => (phone: Handset) =>
+  phone.sees(captainOrdersResource).filter(holds);
+const ridesThat = (holds: (ride: OwnSharedRide) => boolean) => (phone: Handset) =>
+  phone.sees(ownRidesResource).filter(holds);
+
+function switchPresence(phone: Handset, online: boolean): Promise<unknown> {
+  return phone.insist((api) => api(setPresence, { body: { online, ...kmNorth(1) } }));
+}
+
+export const captainBehaviours: Behaviour<Handset>[] = [
+  behaviour(
+    'make an offer',
+    20,
+    (phone) =>
+      phone.sees(feedResource)?.items.filter(({ offer }) => offer?.status !== 'sent' || offer.etaMin > 8) ?? [],
+    (phone, { id: orderId }) => {
+      const { dice } = phone;
+      const offer = { id: dice.uuid(), orderId, price: dice.between(500, 3000) * 100, etaMin: dice.between(1, 10) };
+      return phone.enqueue(sendOffer, offer, { subject: orderId });
+    },
+  ),
+  behaviour(
+    'take an offer back',
+    1,
+    (phone) =>
+      phone.sees(feedResource)?.items.flatMap(({ id, offer }) => (offer ? [{ orderId: id, offerId: offer.id }] : [])) ??
+      [],
+    (phone, offer) => phone.enqueue(dropOffer, offer, { subject: offer.orderId }),
+  ),
+  behaviour(
+    'take the next step of a ride',
+    20,
+    (phone) =>
+      phone.sees(captainOrdersResource).flatMap(({ id: orderId, status: now }) => {
+        const status = nextStep(now);
+        return status ? [{ orderId, status }] : [];
+      }),
+    (phone, step) => phone.enqueue(setRideStatus, step, { subject: step.orderId }),
+  ),
+  behaviour(
+    'take cash for a ride',
+    3,
+    ordersThat(({ status, due }) => status !== 'cancelled' && due > 0),
+    (phone, { id: orderId }) => phone.enqueue(markPaidDirectly, { orderId }, { subject: orderId }),
+  ),
+  behaviour(
+    'report a no-show',
+    10,
+    (phone) =>
+      ordersThat(({ status, arrivedAt }) => mayReportNoShow(status, Date.parse(arrivedAt ?? ''), phone.now()))(phone),
+    (phone, { id: orderId }) => phone.enqueue(reportNoShow, { orderId }, { subject: orderId }),
+  ),
+  behaviour(
+    'call off a ride',
+    1,
+    ordersThat(({ status }) => mayCancel(status)),
+    (phone, { id: orderId }) => phone.enqueue(cancelOrder, { orderId }, { subject: orderId }),
+  ),
+  behaviour(
+    'chat with a passenger',
+    4,
+    ordersThat(({ status }) => isUnderWay(status)),
+    chat,
+  ),
+  behaviour(
+    'go offline',
+    1,
+    (phone) => (phone.sees(feedResource)?.items.length ? always() : []),
+    (phone) => switchPresence(phone, false),
+  ),
+  behaviour(
+    'go online',
+    20,
+    (phone) => (phone.sees(captainResource)?.online === false ? always() : []),
+    (phone) => switchPresence(phone, true),
+  ),
+  behaviour(
+    'publish a shared ride',
+    2,
+    (phone) => (phone.sees(ownRidesResource).some(isWaitingRide) ? [] : always()),
+    (phone, _, { sharedRideIds }) => {
+      const { dice } = phone;
+      const id = dice.uuid();
+      const departAt = isoUtc(phone.now() + dice.pick([20, 50, 300]) * MINUTE);
+      sharedRideIds.push(id);
+      const plan = { id, points: [kmNorth(0), kmNorth(20)], departAt, seats: 3, seatPrice: 50_000 };
+      return phone.enqueue(publishRide, plan, { subject: id });
+    },
+  ),
+  // It is tried whatever the captain is busy with: their phone may not have heard of a ride yet.
+  behaviour('start a shared ride', 2, ridesThat(isWaitingRide), (phone, { id: rideId }) =>
+    phone.enqueue(startRide, { rideId }, { subject: rideId }),
+  ),
+  behaviour(
+    'finish a shared ride',
+    10,
+    ridesThat(({ status }) => status === 'departed'),
+    (phone, { id: rideId }) => phone.enqueue(finishRide, { rideId }, { subject: rideId }),
+  ),
+  behaviour('cancel a shared ride', 1, ridesThat(isWaitingRide), (phone, { id: rideId }) =>
+    phone.enqueue(cancelRide, { rideId }, { subject: rideId }),
+  ),
+];

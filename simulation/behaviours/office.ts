@@ -1,0 +1,71 @@
+import { changeVoyage, type VoyageChange } from '@river-ferry/contract/office/disruptions';
+import { keepOnVoyage, listVoyageKeeps, recallKeep } from '@river-ferry/contract/office/keeps';
+import { setPlacesOnSale } from '@river-ferry/contract/office/voyages';
+import { findSales, payOwed, returnAtWindow, sellAtWindow, voidSale } from '@river-ferry/contract/office/window';
+import type { TestVoyage } from '../../apps/server/src/testing/voyages.ts';
+import type { Actor } from '../actor.ts';
+import { always, type Behaviour, behaviour, type Town } from './behaviour.ts';
+import { anyLeg, piersOf } from './tickets.ts';
+
+const anyVoyage = (_: Actor, { voyages }: Town): TestVoyage[] => voyages;
+
+function disrupt(name: string, weight: number, make: (operator: Actor, town: Town) => VoyageChange): Behaviour<Actor> {
+  return behaviour(name, weight, anyVoyage, (operator, { id }, town) => {
+    const change = make(operator, town);
+    return operator.insist((api, clientId) => api(changeVoyage, { params: { id }, body: { clientId, change } }));
+  });
+}
+
+export const cashierBehaviours: Behaviour<Actor>[] = [
+  behaviour('sell at the window', 3, anyVoyage, (cashier, voyage) => {
+    const { dice } = cashier;
+    const travellers = [{ fareType: 'adult' as const, placeId: dice.pick([null, null, '1A']) }];
+    const sale = { voyageId: voyage.id, ...piersOf(voyage, anyLeg(dice, voyage)), travellers };
+    const tender = dice.pick(['cash', 'terminal'] as const);
+    return cashier.insist((api, clientId) => api(sellAtWindow, { body: { clientId, tender, ...sale } }));
+  }),
+  behaviour('pay back at the window', 2, always, async (cashier: Actor) => {
+    const { dice } = cashier;
+    const { items } = await cashier.api(findSales, { body: {} });
+    if (items.length === 0) return;
+    const { id, owed, voidRefund, quotes } = dice.pick(items);
+    const [ticketId = id, quote] = Object.entries(quotes)[0] ?? [];
+    const isMistake = dice.chance(0.5);
+    await cashier.insist((api, clientId) => {
+      if (owed > 0) return api(payOwed, { params: { id }, body: { clientId, refund: owed } });
+      if (isMistake && voidRefund !== null)
+        return api(voidSale, { params: { id }, body: { clientId, refund: voidRefund } });
+      return api(returnAtWindow, { params: { id: ticketId }, body: { clientId, refund: quote?.refund ?? 0 } });
+    });
+  }),
+];
+
+export const operatorBehaviours: Behaviour<Actor>[] = [
+  disrupt('delay a voyage', 6, ({ dice }) => ({
+    kind: 'delay',
+    stop: dice.below(2),
+    delayMin: dice.pick([-10, 5, 70]),
+  })),
+  disrupt('drop a stop', 1, ({ dice }) => ({ kind: 'drop_stop', stop: dice.below(3) })),
+  disrupt('swap a vessel', 2, (_, { spareVesselId }) => ({ kind: 'swap', vesselId: spareVesselId })),
+  disrupt('cancel a voyage', 1, () => ({ kind: 'cancel' })),
+  behaviour('block places', 3, anyVoyage, (operator, voyage) => {
+    const { dice } = operator;
+    const wish = { ...anyLeg(dice, voyage), placeIds: [dice.pick(['1C', '2A'])], onSale: dice.chance(0.4) };
+    return operator.insist((api, clientId) =>
+      api(setPlacesOnSale, { params: { id: voyage.id }, body: { clientId, ...wish } }),
+    );
+  }),
+  behaviour('keep places', 3, anyVoyage, (operator, voyage, { crew }) => {
+    const { dice } = operator;
+    const keep = { ...anyLeg(dice, voyage), userId: dice.pick(crew).person.userId, count: 1 };
+    return operator.insist((api, clientId) =>
+      api(keepOnVoyage, { params: { id: voyage.id }, body: { clientId, ...keep } }),
+    );
+  }),
+  behaviour('recall kept places', 3, anyVoyage, async (operator, voyage) => {
+    const { items } = await operator.api(listVoyageKeeps, { params: { id: voyage.id } });
+    const { id } = operator.dice.pick(items);
+    await operator.insist((api, clientId) => api(recallKeep, { params: { id }, body: { clientId } }));
+  }),
+];

@@ -1,0 +1,65 @@
+import { sql } from 'drizzle-orm';
+import { type Fault, findFaults, reconcile } from '../../apps/server/src/features/checks/index.ts';
+import type { Backend } from '../server.ts';
+import type { Invariant } from '../stage.ts';
+
+const ALL_TIME = { from: 0, until: Date.parse('2100-01-01') };
+
+/** Each lists the rows that break it. They add to the rules that `river-ferry check` has. */
+type Rule = [Invariant, what: string, query: string];
+
+const AT_EVERY_COMMIT: Rule[] = [
+  [
+    'rides',
+    'a captain is on two rides, or not marked as on their one',
+    `select c.id, c.ride_id, array_agg(ride.id) as rides from captains c left join (
+       select id, captain_id from taxi_orders where status in ('accepted', 'arriving', 'on_board')
+       union all select id, captain_id from trips where kind = 'shared' and status = 'departed') ride
+       on ride.captain_id = c.id
+     group by c.id having array_agg(ride.id) <> array[c.ride_id]`,
+  ],
+  [
+    'places',
+    "a place that was kept for a phone was taken when it sold it, on the voyage's own vessel",
+    `select a.subject_id, a.facts from attention_items a join trips t on t.id = a.trip_id
+     where a.kind = 'sale_conflict' and a.facts -> 'conflicts' = '["place_taken"]' and t.vessel_name = 'Test Vessel'`,
+  ],
+];
+
+const AT_REST: Rule[] = [
+  ['money', 'a payment is still pending', `select id from payments where status = 'pending'`],
+  ['money', 'a refund is still pending', `select id from refunds where status = 'pending'`],
+  ['places', 'a hold has outlived its deadline', `select id from bookings where status = 'held'`],
+];
+
+function invariantOf({ kind }: Fault): Invariant {
+  if (kind === 'ride_mispriced') return 'rides';
+  return kind.includes('place') ? 'places' : 'money';
+}
+
+async function checkRules({ world, stage }: Backend, rules: Rule[]): Promise<void> {
+  for (const [invariant, what, query] of rules) {
+    const rows = await world.app.read(async ({ db }) =>
+      db.select({ row: sql`to_json(broken)` }).from(sql.raw(`(${query}) broken`)),
+    );
+    for (const { row } of rows) stage.violate(invariant, `${what}: ${JSON.stringify(row)}`);
+  }
+}
+
+/** What must hold at any moment. Gives what the provider holds, and how much is still on its way into the ledger. */
+export async function checkBooks(backend: Backend): Promise<{ balance: number; inFlight: number }> {
+  const { world, stage, bank } = backend;
+  const { faults, taken, givenBack, inFlight } = await reconcile(world.app.database, bank, ALL_TIME);
+  for (const fault of [...(await world.app.read(findFaults)), ...faults]) {
+    stage.violate(invariantOf(fault), JSON.stringify(fault));
+  }
+  await checkRules(backend, AT_EVERY_COMMIT);
+  return { balance: taken - givenBack, inFlight };
+}
+
+export async function checkBooksAtRest(backend: Backend): Promise<void> {
+  const { balance, inFlight } = await checkBooks(backend);
+  if (inFlight > 0) backend.stage.violate('money', `${inFlight} payments or refunds never reached the ledger`);
+  const differs = `select sum(amount) from ledger where tender = 'online' having coalesce(sum(amount), 0) <> ${balance}`;
+  await checkRules(backend, [...AT_REST, ['money', `the provider holds ${balance}, unlike the ledger`, differs]]);
+}
