@@ -5,18 +5,30 @@ import type { TrackingProblem } from '../../platform/tracking.ts';
 import { Signal } from '../../sync/signal.ts';
 
 export interface BoatState {
-  fix: (PositionReport & { at: Instant }) | null;
+  fix: PositionReport | null;
   problem: TrackingProblem | null;
 }
 
 const changed = new Signal();
 let state: BoatState = { fix: null, problem: null };
+let fixedAt: Instant = 0;
 
 export const retryRequested = new Signal();
 
 export function setBoatState(changes: Partial<BoatState>): void {
   state = { ...state, ...changes };
   changed.emit();
+}
+
+/** A moored boat's fixes are all the same, and must not redraw its map every second. */
+export function noteFix(fix: PositionReport, at: Instant): void {
+  fixedAt = at;
+  const isSame = fix.lat === state.fix?.lat && fix.lon === state.fix.lon && fix.heading === state.fix.heading;
+  if (!isSame || state.problem) setBoatState({ fix, problem: null });
+}
+
+export function lastFixAt(): Instant {
+  return fixedAt;
 }
 
 export function boatState(): BoatState {

@@ -7,7 +7,7 @@ import { positionSender } from '../../sync/positions.ts';
 import { captainResource, isOnDuty } from '../../sync/resources/captain.ts';
 import { captainOrdersResource } from '../../sync/resources/captain-orders.ts';
 import { ownRidesResource } from '../../sync/resources/own-rides.ts';
-import { boatState, retryRequested, setBoatState } from './boat-state.ts';
+import { boatState, noteFix, retryRequested, setBoatState } from './boat-state.ts';
 import { useTexts } from './texts.ts';
 
 function useTracking(isWanted: boolean): void {
@@ -17,7 +17,7 @@ function useTracking(isWanted: boolean): void {
     const send = positionSender(account);
     const listener: TrackingListener = {
       onFix(fix) {
-        setBoatState({ fix: { ...fix, at: account.link.now() }, problem: null });
+        noteFix(fix, account.link.now());
         return send(fix);
       },
       onProblem: (problem) => setBoatState({ problem }),

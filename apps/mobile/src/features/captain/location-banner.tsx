@@ -6,7 +6,7 @@ import { Linking, Platform } from 'react-native';
 import { useNow } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
 import { Banner, Button, Column, showFailure } from '../../ui/index.ts';
-import { retryRequested, useBoat } from './boat-state.ts';
+import { lastFixAt, retryRequested, useBoat } from './boat-state.ts';
 import { useTexts } from './texts.ts';
 
 /** Says why the boat's position isn't going out. It shows nothing while all is well. */
@@ -14,10 +14,10 @@ export function LocationBanner(): ReactElement | null {
   const t = useTexts();
   const format = useFormat();
   const { fix, problem } = useBoat();
-  const now = useNow(5 * SECOND);
+  const age = useNow(5 * SECOND) - lastFixAt();
   if (problem === null) {
-    if (!fix || now - fix.at <= POSITION_AGE_SHOWN_AFTER) return null;
-    return <Banner tone="warn" icon={LocateOff} title={t('fixLost', { wait: format.wait(now - fix.at) })} />;
+    if (!fix || age <= POSITION_AGE_SHOWN_AFTER) return null;
+    return <Banner tone="warn" icon={LocateOff} title={t('fixLost', { wait: format.wait(age) })} />;
   }
   return (
     <Column gap="sm">
