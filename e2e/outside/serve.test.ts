@@ -74,7 +74,10 @@ describe('two instances on one PostgreSQL', () => {
     const other = apiAt(second.origin);
     await expect(other(requestCode, { body: { phone } })).rejects.toMatchObject({ status: 429 });
     await expect(other(verifyCode, { body: { phone, code: '123456' } })).rejects.toMatchObject({ code: 'wrong_code' });
-    expect((await other(verifyCode, { body: { phone, code } })).user.isAdmin).toBe(true);
+    const { user, token } = await other(verifyCode, { body: { phone, code } });
+    expect(user.isAdmin).toBe(true);
+    expect(await service.run(['admin', 'remove', phone])).toMatchObject({ code: 0 });
+    expect((await apiAt(first.origin, token)(getMe)).isAdmin).toBe(false);
   });
 
   test('a ticket is sold through the real adapters, and each instance sees what the other did', async () => {

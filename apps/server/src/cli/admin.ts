@@ -1,27 +1,24 @@
-import { formatPhone, normalizePhone } from '@river-ferry/domain/phone';
+import { normalizePhone } from '@river-ferry/domain/phone';
 import { Command } from 'commander';
 import { StartError } from '../infra/settings.ts';
 
-async function addAdministrator(words: string[]): Promise<void> {
+type Change = 'addAdministrator' | 'removeAdministrator';
+
+async function apply(change: Change, words: string[]): Promise<void> {
   const phone = normalizePhone(words.join(' '));
   if (phone === null) throw new StartError('That is not a phone number. Give one like +79001234567.');
-  const [{ changeOnce }, { accountFor, updateUser }] = await Promise.all([
-    import('../serve/service.ts'),
-    import('../features/accounts/index.ts'),
-  ]);
-  await changeOnce(process.env, async (tx) => {
-    if (!tx.settings.signIn.allowedPrefixes.some((prefix) => phone.startsWith(prefix))) {
-      throw new StartError(`${formatPhone(phone)} could not sign in: it has none of the PHONE_PREFIXES.`);
-    }
-    await updateUser(tx, await accountFor(tx, phone), { isAdmin: true });
-  });
-  console.log(`${formatPhone(phone)} is an administrator, and signs in to the back office with a code by SMS.`);
+  const [{ changeOnce }, changes] = await Promise.all([import('../serve/service.ts'), import('../serve/administrators.ts')]);
+  console.log(await changeOnce(process.env, (tx) => changes[change](tx, phone)));
 }
 
-export const adminCommand = new Command('admin').description("Manage the service's administrators");
+function commandFor(name: string, change: Change, description: string): Command {
+  return new Command(name)
+    .description(description)
+    .argument('<phone...>', 'such as +79001234567')
+    .action((words: string[]) => apply(change, words));
+}
 
-adminCommand
-  .command('add')
-  .description('Make a phone number an administrator. It takes the settings of "serve"')
-  .argument('<phone...>', 'such as +79001234567')
-  .action(addAdministrator);
+export const adminCommand = new Command('admin')
+  .description('Manage the administrators, with the settings of "serve"')
+  .addCommand(commandFor('add', 'addAdministrator', 'Make a phone number an administrator'))
+  .addCommand(commandFor('remove', 'removeAdministrator', 'Take that right away, at once'));

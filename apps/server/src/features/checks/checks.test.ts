@@ -3,9 +3,11 @@ import { sellAtWindow } from '@river-ferry/contract/office/window';
 import { DAY, MINUTE } from '@river-ferry/domain/time';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { addOperatorOf, addPerson, addVoyage, buy, createWorld, hold, startPaying } from '../../testing/index.ts';
+import { addOperatorOf, addPerson, addVoyage, buy, createWorld, hold, refetch, startPaying } from '../../testing/index.ts';
 import { createWorldOnYooKassa } from '../../testing/simulators/yookassa-world.ts';
 import { addRide, payForOrder } from '../../testing/taxi.ts';
+import { settleRefundOutside } from '../payments/index.ts';
+import { refunds } from '../payments/tables.ts';
 import { FAULTS, findFaults, reconcile } from './index.ts';
 
 async function giveBack(world, person, { id }) {
@@ -131,4 +133,30 @@ test("a period agrees with the provider's books, money in flight included, until
     { kind: 'refund_only_at_provider', id: 'stray-refund' },
   ]);
   expect((await compare({ from: period.from - DAY, until: period.from })).faults).toEqual([]);
+});
+
+test('a refund that the provider refused is no fault, before or after staff pay it by other means', async () => {
+  const { world, shop } = await createWorldOnYooKassa();
+  const [person, voyage] = [await addPerson(world), await addVoyage(world)];
+  const period = { from: world.clock.now(), until: world.clock.now() + DAY };
+  const allFaults = async () => [
+    ...(await world.app.read(findFaults)),
+    ...(await reconcile(world.app.database, world.app.providers.payments, period)).faults,
+  ];
+  const booking = await hold(world, person, voyage);
+  await startPaying(world, person, booking);
+  await shop.finish(shop.payments[0].id);
+  shop.options.refundsStayPending = true;
+  await giveBack(world, person, (await refetch(person, booking)).tickets[0]);
+  await world.settle();
+  await shop.finish(shop.refunds[0].id, 'rejected_by_payee');
+  await world.advance(MINUTE);
+  expect(await allFaults()).toEqual([]);
+
+  const settled = await world.app.transaction(async (tx) => {
+    const [{ id }] = await tx.db.select().from(refunds);
+    return settleRefundOutside(tx, id, person.userId);
+  });
+  expect(settled).toBe(true);
+  expect(await allFaults()).toEqual([]);
 });

@@ -56,8 +56,9 @@ const RULES: Partial<Record<Fault['kind'], string>> = {
   refunds_miscounted: `
     select p.id, p.promised_back, coalesce(r.asked, 0) as asked, p.refunded_amount, coalesce(r.made, 0) as made
     from payments p left join (
-      select payment_id, sum(amount) as asked, sum(amount) filter (where status = 'succeeded') as made
-      from refunds group by 1) r on r.payment_id = p.id
+      select f.payment_id, sum(f.amount) as asked,
+        sum(f.amount) filter (where f.status = 'succeeded' and l.tender is distinct from 'outside') as made
+      from refunds f left join ledger l on l.refund_id = f.id group by 1) r on r.payment_id = p.id
     where p.promised_back <> coalesce(r.asked, 0) or p.refunded_amount <> coalesce(r.made, 0)`,
 
   payment_undelivered: `

@@ -112,7 +112,8 @@ export async function reconcile(
   };
 }
 
-/** A refund paid out at the window never went through the provider. */
+/** A refund paid out at the window, or by other means after the provider refused it, never went through the provider. */
 function isOnline(table: Table): SQL | undefined {
-  return table === refunds ? sql`${refunds.paymentId} is not null` : undefined;
+  if (table !== refunds) return undefined;
+  return sql`not exists (select from ledger l where l.refund_id = refunds.id and l.tender <> 'online')`;
 }
