@@ -13,8 +13,10 @@ import { startPostgres } from '../../scripts/support/postgres.ts';
 import { adultTraveller, apiAt, signIn } from '../support/account.ts';
 import { prepareService } from '../support/service.ts';
 
-const KILLS = 50;
-const DATABASE_RESTARTS = 5;
+const KILLS_PER_RESTART = 10;
+/** `DATABASE_RESTARTS=1` makes a short run. */
+const DATABASE_RESTARTS = Number(process.env.DATABASE_RESTARTS ?? 5);
+const KILLS = DATABASE_RESTARTS * KILLS_PER_RESTART;
 const BUYERS = 12;
 /** A job whose instance died runs again when its lease of a minute ends. */
 const RECOVERY = { timeout: 6 * MINUTE, interval: 1000 };
@@ -107,7 +109,7 @@ test(`a sale survives ${KILLS} kills of a server and ${DATABASE_RESTARTS} restar
       // Null means that the signal ended it: until then it had not died by itself.
       expect(await victim.command().stop('SIGKILL'), victim.output()).toBeNull();
       await victim.start();
-      if (kill % (KILLS / DATABASE_RESTARTS) !== 5) continue;
+      if (kill % KILLS_PER_RESTART !== 5) continue;
       await sleep(randomInt(200, 1500));
       await cluster.restart({ crash: kill % 20 === 5 });
       liveChecks.push(await service.run(['check', '--from', startedAt]));

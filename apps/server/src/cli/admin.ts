@@ -7,7 +7,10 @@ type Change = 'addAdministrator' | 'removeAdministrator';
 async function apply(change: Change, words: string[]): Promise<void> {
   const phone = normalizePhone(words.join(' '));
   if (phone === null) throw new StartError('That is not a phone number. Give one like +79001234567.');
-  const [{ changeOnce }, changes] = await Promise.all([import('../serve/service.ts'), import('../serve/administrators.ts')]);
+  const [{ changeOnce }, changes] = await Promise.all([
+    import('../serve/service.ts'),
+    import('../serve/administrators.ts'),
+  ]);
   console.log(await changeOnce(process.env, (tx) => changes[change](tx, phone)));
 }
 

@@ -32,7 +32,7 @@ async function carryOut(app: App, caller: Caller, queued: QueuedAction): Promise
       return handler.action.result.parse(await handler.run(tx, { caller, payload: parsed.data, clientId, actedAt }));
     });
   } catch (err) {
-    if (err instanceof Refusal) throw err;
+    if (err instanceof Refusal || err instanceof DatabaseDown) throw err;
     app.log.error({ err, action: queued.action }, 'An action failed');
     if (!(await hasCrashedTooOften(app, request, err))) throw err;
     return handOverToStaff(app, request, { ...queued, payload: parsed.data });
@@ -40,7 +40,6 @@ async function carryOut(app: App, caller: Caller, queued: QueuedAction): Promise
 }
 
 async function hasCrashedTooOften(app: App, { userId, clientId }: OnceRequest, error: unknown): Promise<boolean> {
-  if (error instanceof DatabaseDown) return false;
   if (error instanceof QueryError && PASSING_FAULT.test(error.code ?? '08')) return false;
   const name = `crashes of ${userId} ${clientId}`;
   return (await app.read((scope) => spendQuota(scope, name, MAX_CRASHES - 1, 90 * DAY))) !== null;

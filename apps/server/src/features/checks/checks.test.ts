@@ -3,7 +3,16 @@ import { sellAtWindow } from '@river-ferry/contract/office/window';
 import { DAY, MINUTE } from '@river-ferry/domain/time';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { addOperatorOf, addPerson, addVoyage, buy, createWorld, hold, refetch, startPaying } from '../../testing/index.ts';
+import {
+  addOperatorOf,
+  addPerson,
+  addVoyage,
+  buy,
+  createWorld,
+  hold,
+  refetch,
+  startPaying,
+} from '../../testing/index.ts';
 import { createWorldOnYooKassa } from '../../testing/simulators/yookassa-world.ts';
 import { addRide, payForOrder } from '../../testing/taxi.ts';
 import { settleRefundOutside } from '../payments/index.ts';

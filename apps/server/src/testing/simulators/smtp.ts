@@ -31,6 +31,8 @@ export async function startSmtp(): Promise<SmtpSimulator> {
       }, done);
     },
   });
+  // A sender that is killed in mid-letter resets its connection.
+  server.on('error', () => {});
   await new Promise<void>((listening) => server.listen(0, '127.0.0.1', listening));
   return {
     url: `smtp://mailer:p%40ss@127.0.0.1:${(server.server.address() as AddressInfo).port}`,
