@@ -23,6 +23,7 @@ import { Actor } from './actor.ts';
 import { type Behaviour, type Town, takeTurn } from './behaviours/behaviour.ts';
 import { captainBehaviours } from './behaviours/captain.ts';
 import { crewBehaviours } from './behaviours/crew.ts';
+import { sendTicket, shareRide } from './behaviours/links.ts';
 import { mishaps } from './behaviours/mishaps.ts';
 import { cashierBehaviours, operatorBehaviours } from './behaviours/office.ts';
 import { taxiBehaviours } from './behaviours/taxi.ts';
@@ -144,11 +145,14 @@ export async function assembleCast(backend: Backend): Promise<Cast> {
   const captains: TestPerson[] = [];
   while (captains.length < CAPTAINS) captains.push(await addCaptain(world));
 
-  town.passengers = await addPhones('buyer', buyers, 25 * SECOND, ticketBehaviours, {
+  town.passengers = await addPhones('buyer', buyers, 25 * SECOND, [...ticketBehaviours, sendTicket], {
     app: 'passenger',
     onLaunch: openPassengerApp,
   });
-  await addPhones('rider', riders, 12 * SECOND, taxiBehaviours, { app: 'passenger', onLaunch: openTaxiApp });
+  await addPhones('rider', riders, 12 * SECOND, [...taxiBehaviours, shareRide], {
+    app: 'passenger',
+    onLaunch: openTaxiApp,
+  });
   await addPhones('captain', captains, 6 * SECOND, captainBehaviours, { app: 'captain', onLaunch: openCaptainApp });
   town.crew = await addPhones('mate', mates, 12 * SECOND, crewBehaviours, {
     app: 'captain',

@@ -16,6 +16,7 @@ export const INVARIANTS = {
   actions: 'Every queued action takes effect once and in order, or is shown as refused',
   rides: 'A captain has one ride at most, and a ride costs its accepted offer',
   phones: 'Every phone ends up showing what the server holds',
+  links: 'A shared link names no passenger, and never opens once revoked',
   errors: 'Nothing fails but what the simulation broke',
 } as const;
 export type Invariant = keyof typeof INVARIANTS;

@@ -10,6 +10,14 @@ type Rule = [Invariant, what: string, query: string];
 
 const AT_EVERY_COMMIT: Rule[] = [
   [
+    'money',
+    'a date was changed, but its old tickets still stand or brought back less than was promised',
+    `select b.id, b.exchange, sum(old.refunded) as refunded from bookings b
+     join tickets old on b.exchange::jsonb -> 'ticketIds' ? old.id::text
+     where b.status in ('paid', 'partly_refunded', 'refunded') group by b.id
+     having bool_or(old.status <> 'refunded') or sum(old.refunded) < (b.exchange ->> 'refund')::int`,
+  ],
+  [
     'rides',
     'a captain is on two rides, or not marked as on their one',
     `select c.id, c.ride_id, array_agg(ride.id) as rides from captains c left join (
