@@ -206,10 +206,14 @@ export class Collection<Data, Row, Params> {
     const whole = { refreshedAt: now(), mark: outbox.mark };
     const refreshedAt = this.#wantsEverything ? null : this.#saved.header.refreshedAt;
     const saved = this.#resource.fromRows([...this.#saved.byKey.values()]);
+    const savePart = async (part: Data): Promise<void> => {
+      await this.#saved.merge({ since, rows: this.#resource.toRows(part) });
+      this.changed.emit();
+    };
     this.#wantsEverything = false;
     try {
       const rows = this.#resource.toRows(
-        await this.#resource.fetch({ ...this.#scope, api, now: now(), saved, refreshedAt }),
+        await this.#resource.fetch({ ...this.#scope, api, now: now(), saved, refreshedAt, savePart }),
       );
       const unlisted = this.#heldKeysMissingFrom(rows);
       const kept = unlisted.flatMap((key) => this.#saved.byKey.get(key) ?? []);

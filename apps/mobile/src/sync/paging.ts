@@ -30,6 +30,8 @@ export async function fetchHistory<Row extends { createdAt: string }>(
     if (nextCursor === null) return fetched;
     const reached = Date.parse(items.at(-1)?.createdAt ?? '');
     if (reached < horizon) return [...saved.filter(({ createdAt }) => Date.parse(createdAt) <= reached), ...fetched];
+    // On a new phone with a poor signal, today's ticket mustn't wait for years of old ones.
+    await context.savePart(items);
     query = { limit: LATER_PAGES, cursor: nextCursor };
   }
 }

@@ -17,6 +17,8 @@ export interface FetchContext<Data, Params> extends Scope<Params> {
   saved: Data;
   /** When `saved` was last complete. Null asks for everything: nothing is saved, or the user pulled to refresh. */
   refreshedAt: Instant | null;
+  /** Saves and shows a part of the answer while the rest is still on its way. */
+  savePart(part: Data): Promise<void>;
 }
 
 interface Definition<Data, Row, Params, A extends Action> {

@@ -124,6 +124,19 @@ test('a long history is fetched whole once; later refreshes stop at what is sett
   expect(bookings().view().data[0].status).toBe('refunded');
 });
 
+test('the newest tickets of a long history show although its older pages are lost', async () => {
+  const { world, fleet, person, phone, bookings } = await setUp({ blocksSockets: true });
+  const voyage = await addVoyage(world);
+  phone.network.faultFor = ({ url }) => (url.includes('cursor=') ? { lose: 'reply' } : {});
+  for (let count = 0; count < 11; count++) await buy(world, person, voyage);
+  await fleet.pass(15 * SECOND);
+  expect(bookings().view().data).toHaveLength(10);
+
+  phone.network.faultFor = () => ({});
+  await fleet.pass(MINUTE);
+  expect(bookings().view().data).toHaveLength(11);
+});
+
 test('the bundled piers show until the first refresh', async () => {
   const { world, fleet, person } = await setUp();
   const pier = await addPier(world);
