@@ -7,8 +7,8 @@ import { HOUR } from '@river-ferry/domain/time';
 import { sql } from 'drizzle-orm';
 import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
+import { raiseAttention } from '../features/attention/index.ts';
 import * as t from '../testing/index.ts';
-import { raiseAttention } from './attention/index.ts';
 
 function officeRoutes(world) {
   const routes = world.app.features.flatMap(({ endpoints = [] }) => endpoints.map(({ route }) => route));
