@@ -1,4 +1,5 @@
-import type { Instant } from '@river-ferry/domain/time';
+import { commonRefusals } from '@river-ferry/contract/refusal';
+import { type Instant, SECOND } from '@river-ferry/domain/time';
 import { sql } from 'drizzle-orm';
 import { atInstant } from './database/columns.ts';
 import type { Scope } from './scope.ts';
@@ -19,4 +20,14 @@ export async function spendQuota(scope: Scope, name: string, limit: number, span
     })
     .returning();
   return quota && quota.used > limit ? quota.resetsAt : null;
+}
+
+/** Spends one use of a limit, and refuses the request past it. */
+export async function requireQuota(scope: Scope, name: string, limit: number, span: number): Promise<void> {
+  const until = await spendQuota(scope, name, limit, span);
+  if (until !== null) throw commonRefusals.rate_limited({ retryAfterSeconds: secondsUntil(until, scope.now) });
+}
+
+export function secondsUntil(until: Instant, now: Instant): number {
+  return Math.ceil((until - now) / SECOND);
 }

@@ -1,7 +1,7 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import { accountRefusals, type User } from '@river-ferry/contract/accounts';
 import type { Language } from '@river-ferry/contract/fields';
-import { commonRefusals, Refusal } from '@river-ferry/contract/refusal';
+import { Refusal } from '@river-ferry/contract/refusal';
 import {
   CODE_LIFE,
   GUESSES_PER_CODE,
@@ -11,11 +11,11 @@ import {
   waitBeforeGuess,
   within,
 } from '@river-ferry/domain/sign-in';
-import { DAY, HOUR, type Instant, SECOND } from '@river-ferry/domain/time';
+import { DAY, HOUR, type Instant } from '@river-ferry/domain/time';
 import { eq, sql } from 'drizzle-orm';
 import type { App } from '../../infra/feature.ts';
 import { isLoopback } from '../../infra/http/rate-limits.ts';
-import { spendQuota } from '../../infra/quota.ts';
+import { requireQuota, secondsUntil } from '../../infra/quota.ts';
 import type { Tx } from '../../infra/scope.ts';
 import { accountFor, readProfile } from './profile.ts';
 import { openSession } from './sessions.ts';
@@ -92,10 +92,8 @@ async function guardSmsBill(tx: Tx, address: string): Promise<void> {
   if (limits.sparesLoopback && isLoopback(address)) return;
   // One host has a whole IPv6 /64 to draw addresses from.
   const network = tx.keyring.hash(normalizeIP(address));
-  const until =
-    (await spendQuota(tx, `codes to ${network}`, limits.codesPerAddressHour, HOUR)) ??
-    (await spendQuota(tx, 'codes', limits.codesPerDay, DAY));
-  if (until !== null) throw commonRefusals.rate_limited({ retryAfterSeconds: secondsUntil(until, tx.now) });
+  await requireQuota(tx, `codes to ${network}`, limits.codesPerAddressHour, HOUR);
+  await requireQuota(tx, 'codes', limits.codesPerDay, DAY);
 }
 
 /** Gives the refusal rather than throwing it, since a wrong guess must be committed. */
@@ -116,8 +114,4 @@ async function spendGuess(tx: Tx, phone: string, code: string): Promise<Refusal 
 
 function waitRefusal({ cause, until }: SignInWait, now: Instant): Refusal {
   return accountRefusals[cause]({ retryAfterSeconds: secondsUntil(until, now) });
-}
-
-function secondsUntil(until: Instant, now: Instant): number {
-  return Math.ceil((until - now) / SECOND);
 }

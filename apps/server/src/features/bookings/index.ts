@@ -15,6 +15,7 @@ import { and, eq, exists, gt, inArray, lt, lte, ne, or } from 'drizzle-orm';
 import type { App, Call, Caller, Feature } from '../../infra/feature.ts';
 import { handle, handleCommand, handleRead } from '../../infra/handlers.ts';
 import { requireAccess } from '../../infra/http/access.ts';
+import { pageFrom } from '../../infra/paging.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { paymentView, startPayment } from '../payments/index.ts';
 import { payments } from '../payments/tables.ts';
@@ -99,8 +100,8 @@ export const bookingsFeature: Feature = {
     handle(getBooking, showBooking),
     handleRead(listBookings, async (scope, { caller, query: { cursor, limit } }) => {
       const records = await readWorthShowing(scope, caller.userId, cursor, limit + 1);
-      const items = records.slice(0, limit).map((record) => bookingView(scope, record));
-      return { items, nextCursor: records.length > limit ? (items.at(-1)?.id ?? null) : null };
+      const views = records.map((record) => bookingView(scope, record));
+      return pageFrom(views, limit);
     }),
     handle(payBooking, async (app, { caller, params: { id }, body }) =>
       paymentView(

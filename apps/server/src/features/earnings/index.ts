@@ -3,6 +3,7 @@ import { nextPeriodStart, periodStart, periodsUpTo } from '@river-ferry/domain/e
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Feature } from '../../infra/feature.ts';
 import { handleRead } from '../../infra/handlers.ts';
+import { pageFrom } from '../../infra/paging.ts';
 import { dateIn, instantIn, isoIn } from '../../infra/zones.ts';
 import { readServiceSettings } from '../service-settings/index.ts';
 import { type EarningRow, earnings, payouts } from './tables.ts';
@@ -50,8 +51,8 @@ export const earningsFeature: Feature = {
         .where(and(finishedBetween(userId, from, until), cursor ? isPastCursor : undefined))
         .orderBy(desc(earnings.endedAt), desc(earnings.id))
         .limit(limit + 1);
-      const items = rows.slice(0, limit).map((row) => earnedRideView(row, zone));
-      return { items, nextCursor: rows.length > limit ? (items.at(-1)?.id ?? null) : null };
+      const views = rows.map((row) => earnedRideView(row, zone));
+      return pageFrom(views, limit);
     }),
   ],
 };

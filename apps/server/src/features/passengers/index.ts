@@ -9,12 +9,12 @@ import {
 } from '@river-ferry/contract/office/passengers';
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { sumOf } from '@river-ferry/domain/money';
-import { HOUR, SECOND } from '@river-ferry/domain/time';
+import { HOUR } from '@river-ferry/domain/time';
 import type { Call, Feature } from '../../infra/feature.ts';
 import { handleCommand, handleRead } from '../../infra/handlers.ts';
 import { enqueue } from '../../infra/jobs/queue.ts';
 import { pageFrom } from '../../infra/paging.ts';
-import { spendQuota } from '../../infra/quota.ts';
+import { requireQuota } from '../../infra/quota.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { audit } from '../audit/index.ts';
 import {
@@ -74,9 +74,7 @@ export const passengersFeature: Feature = {
       const { id, buyer, tickets } = await viewOwn(tx, call);
       if (tickets.every(({ status }) => status === 'refunded')) throw passengerRefusals.nothing_to_send();
       if (!buyer?.email) throw passengerRefusals.nowhere_to_send();
-      const waitUntil = await spendQuota(tx, `resends of ${id}`, MAX_RESENDS_PER_HOUR, HOUR);
-      if (waitUntil !== null)
-        throw commonRefusals.rate_limited({ retryAfterSeconds: Math.ceil((waitUntil - tx.now) / SECOND) });
+      await requireQuota(tx, `resends of ${id}`, MAX_RESENDS_PER_HOUR, HOUR);
       enqueue(tx, bookingPaidJob, { bookingId: id });
       audit(tx, call.caller, 'booking.resend', id);
       return {};

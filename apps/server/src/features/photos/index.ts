@@ -1,11 +1,11 @@
 import { urlOf } from '@river-ferry/contract/client';
 import { getPhoto, uploadPhoto } from '@river-ferry/contract/photos';
 import { commonRefusals } from '@river-ferry/contract/refusal';
-import { DAY, HOUR, SECOND } from '@river-ferry/domain/time';
+import { DAY, HOUR } from '@river-ferry/domain/time';
 import { and, eq, lte, not } from 'drizzle-orm';
 import type { App, Caller, Feature } from '../../infra/feature.ts';
 import { handle, handleRead } from '../../infra/handlers.ts';
-import { spendQuota } from '../../infra/quota.ts';
+import { requireQuota } from '../../infra/quota.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { cleanPhoto } from './clean.ts';
 import { type PhotoRow, photos } from './tables.ts';
@@ -15,7 +15,7 @@ export const MAX_UPLOADS_PER_DAY = 50;
 /** A tie between a passenger and a captain that lets the first see the second's boat. */
 export type BoatViewer = (scope: Scope, passengerId: string, captainId: string) => Promise<boolean>;
 
-export function photoUrl(id: string): string {
+function photoUrl(id: string): string {
   return urlOf(getPhoto, { params: { id } });
 }
 
@@ -35,11 +35,7 @@ export async function deletePhoto(tx: Tx, id: string): Promise<void> {
 
 async function store(app: App, caller: Caller, purpose: PhotoRow['purpose'], upload: Uint8Array): Promise<string> {
   if (purpose === 'news' && !caller.isAdmin) throw commonRefusals.forbidden();
-  const waitUntil = await app.read((scope) =>
-    spendQuota(scope, `photos of ${caller.userId}`, MAX_UPLOADS_PER_DAY, DAY),
-  );
-  if (waitUntil !== null)
-    throw commonRefusals.rate_limited({ retryAfterSeconds: Math.ceil((waitUntil - app.clock.now()) / SECOND) });
+  await app.read((scope) => requireQuota(scope, `photos of ${caller.userId}`, MAX_UPLOADS_PER_DAY, DAY));
   const jpeg = await cleanPhoto(upload);
   const id = app.random.uuid();
   await app.read(async ({ db, now }) =>

@@ -6,6 +6,7 @@ import type { PierTender } from '@river-ferry/domain/pier-sales';
 import { isoUtc } from '@river-ferry/domain/time';
 import { and, desc, eq, inArray, isNotNull, isNull, lt, type SQL, sql } from 'drizzle-orm';
 import type { Call } from '../../infra/feature.ts';
+import { pageFrom } from '../../infra/paging.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { users } from '../accounts/tables.ts';
 import { audit } from '../audit/index.ts';
@@ -90,8 +91,8 @@ export async function pageOfShifts(
   const open = cursor ? [] : await readShifts(scope, and(isOwn, isNull(shifts.closedAt)));
   const isOlder = cursor ? lt(shifts.id, cursor) : undefined;
   const closed = await readShifts(scope, and(isOwn, isNotNull(shifts.closedAt), isOlder), SHIFTS_PER_PAGE + 1);
-  const page = closed.slice(0, SHIFTS_PER_PAGE);
-  return { items: [...open, ...page], nextCursor: closed.length > page.length ? (page.at(-1)?.id ?? null) : null };
+  const { items, nextCursor } = pageFrom(closed, SHIFTS_PER_PAGE);
+  return { items: [...open, ...items], nextCursor };
 }
 
 /** Closes only at the cash that was shown: a crew's queued sale may have arrived since. */

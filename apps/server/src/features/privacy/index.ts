@@ -1,11 +1,10 @@
 import { deleteMyAccount, exportMyData, getDeletionObstacles, privacyRefusals } from '@river-ferry/contract/privacy';
-import { commonRefusals } from '@river-ferry/contract/refusal';
-import { DAY, HOUR, SECOND } from '@river-ferry/domain/time';
+import { DAY, HOUR } from '@river-ferry/domain/time';
 import { lt } from 'drizzle-orm';
 import type { Feature } from '../../infra/feature.ts';
 import { handleRead, handleWrite } from '../../infra/handlers.ts';
 import { lockUser } from '../../infra/once.ts';
-import { spendQuota } from '../../infra/quota.ts';
+import { requireQuota } from '../../infra/quota.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { quotas } from '../../infra/tables.ts';
 import { sessions, signIns } from '../accounts/tables.ts';
@@ -29,9 +28,7 @@ async function clearAway({ db, now }: Scope): Promise<void> {
 export const privacyFeature: Feature = {
   endpoints: [
     handleRead(exportMyData, async (scope, { caller: { userId } }) => {
-      const until = await spendQuota(scope, `exports of ${userId}`, EXPORTS_PER_HOUR, HOUR);
-      if (until !== null)
-        throw commonRefusals.rate_limited({ retryAfterSeconds: Math.ceil((until - scope.now) / SECOND) });
+      await requireQuota(scope, `exports of ${userId}`, EXPORTS_PER_HOUR, HOUR);
       const bytes = Buffer.from(JSON.stringify(await gatherPersonalData(scope, userId), null, 2));
       return { contentType: 'application/json; charset=utf-8', fileName: 'river-ferry-data.json', bytes };
     }),

@@ -18,7 +18,7 @@ import type { ReportHandler } from './reports.ts';
 import { type Subscriber, Subscriptions } from './subscriptions.ts';
 
 /** A reader that is this far behind is cut off. It reconnects and fetches what it missed. */
-export const MAX_UNSENT_BYTES = 128 * 1024;
+const MAX_UNSENT_BYTES = 128 * 1024;
 const HELLO_LIMIT = 2 * RATE_WINDOW;
 /** Some access ends by time alone, and a request to check again can be lost between instances. */
 export const ROUTINE_CHECK_INTERVAL = 5 * MINUTE;

@@ -4,6 +4,7 @@ import { sumOf } from '@river-ferry/domain/money';
 import { amountDue, feeToCancel } from '@river-ferry/domain/taxi';
 import type { Instant } from '@river-ferry/domain/time';
 import { and, eq, sql } from 'drizzle-orm';
+import { pageFrom } from '../../infra/paging.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { isoIn } from '../../infra/zones.ts';
 import { type CardFinder, findCaptain, positionView, readCards } from '../captains/index.ts';
@@ -82,8 +83,7 @@ export async function showOrders(
   const isPastCursor = sql`(${orders.createdAt}, ${orders.id}) < (
     select last.created_at, last.id from taxi_orders last where last.id = ${cursor})`;
   const found = await readOrders(scope, and(eq(orders[role], viewerId), cursor ? isPastCursor : undefined), limit + 1);
-  const records = found.slice(0, limit);
-  const cardOf = await readCards(scope, records.flatMap(biddersOf));
-  const items = records.map((record) => orderView(record, viewerId, scope.now, cardOf));
-  return { items, nextCursor: found.length > limit ? (items.at(-1)?.id ?? null) : null };
+  const cardOf = await readCards(scope, found.flatMap(biddersOf));
+  const views = found.map((record) => orderView(record, viewerId, scope.now, cardOf));
+  return pageFrom(views, limit);
 }
