@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { RefusalBody } from './refusal.ts';
 import { route } from './route.ts';
 
-export const MAX_ACTIONS_PER_REQUEST = 1000;
+const MAX_ACTIONS_PER_REQUEST = 1000;
 
 /** Loose on purpose: each action is validated alone, so that one bad item can't jam a phone's queue. */
 export const QueuedAction = z

@@ -12,7 +12,7 @@ import { StopIndex, TripStop } from './trips.ts';
 /** A passenger list is cut into this many parts, and a phone fetches only those that changed. */
 export const LIST_PARTS = 64;
 /** The most that a QR code can hold. */
-export const MAX_SCAN_LENGTH = 7089;
+const MAX_SCAN_LENGTH = 7089;
 
 const TripBasics = z.object({
   id: Id,

@@ -4,7 +4,6 @@ import { Done, Id, listOf, Time } from './fields.ts';
 import { route } from './route.ts';
 
 export const NOTIFICATION_TYPES = ['boarding', 'status', 'offer'] as const;
-export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
 /** One that hasn't reached a phone in this time is dropped. */
 export const NOTIFICATION_LIFETIME = HOUR;

@@ -106,7 +106,7 @@ export const tripRefusals = refusals({
 const Piers = z.object({ from: Id, to: Id });
 const Head = queryInt(0, MAX_TRAVELLERS).default(0);
 const PartyQuery = Piers.extend({ adult: Head, child: Head, concession: Head });
-export const LegQuery = Piers.extend({ fromStop: queryInt(0, MAX_STOPS).optional() });
+const LegQuery = Piers.extend({ fromStop: queryInt(0, MAX_STOPS).optional() });
 
 export const searchVoyages = route({
   method: 'GET',

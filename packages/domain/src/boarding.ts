@@ -65,7 +65,7 @@ export interface Boarder extends Leg {
   usedAt: unknown;
 }
 
-export function hasBoarded(ticket: Boarder): boolean {
+function hasBoarded(ticket: Boarder): boolean {
   return ticket.usedAt !== null;
 }
 

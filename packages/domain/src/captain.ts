@@ -12,7 +12,7 @@ export const POSITION_INTERVAL = 5 * SECOND;
 /** A passenger is shown the age of a position older than this. */
 export const POSITION_AGE_SHOWN_AFTER = 30 * SECOND;
 /** A captain whose position is this old sees no orders. */
-export const POSITION_LIFETIME = 2 * MINUTE;
+const POSITION_LIFETIME = 2 * MINUTE;
 
 export function isPositionFresh(at: Instant, now: Instant): boolean {
   return now - at < POSITION_LIFETIME;

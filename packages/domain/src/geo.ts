@@ -12,7 +12,7 @@ export const KM_PER_DEGREE = radians(EARTH_RADIUS_KM);
 /** A pin this near to a pier takes its name. */
 export const PIER_SNAP_KM = 1;
 /** Two points nearer than this are one place. */
-export const SAME_PLACE_KM = 0.03;
+const SAME_PLACE_KM = 0.03;
 /** What estimates assume of a small boat. */
 export const CRUISE_KMH = 25;
 

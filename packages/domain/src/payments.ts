@@ -10,7 +10,6 @@ export type Tender = (typeof TENDERS)[number];
 
 /** `owed` waits at the ticket window; `failed` was refused by the provider and waits for staff. */
 export const REFUND_STATUSES = ['pending', 'succeeded', 'failed', 'owed'] as const;
-export type RefundStatus = (typeof REFUND_STATUSES)[number];
 
 export const REFUND_REASONS = [
   'returned',

@@ -3,9 +3,9 @@ import { DAY, HOUR, type Instant, MINUTE, SECOND } from './time.ts';
 export const CODE_LENGTH = 6;
 export const CODE_LIFE = 5 * MINUTE;
 export const RESEND_WAIT = 60 * SECOND;
-export const CODES_PER_HOUR = 5;
+const CODES_PER_HOUR = 5;
 export const GUESSES_PER_CODE = 5;
-export const GUESSES_PER_DAY = 20;
+const GUESSES_PER_DAY = 20;
 
 /** One phone number's recent past, oldest first. */
 export interface SignInHistory {

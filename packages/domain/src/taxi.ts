@@ -34,7 +34,6 @@ export const RIDE_STEPS = ['arriving', 'on_board', 'finished'] as const;
 export type RideStep = (typeof RIDE_STEPS)[number];
 
 export const OFFER_STATUSES = ['sent', 'accepted', 'declined', 'void'] as const;
-export type OfferStatus = (typeof OFFER_STATUSES)[number];
 
 /** `service` is the blocking of the captain. */
 export const CANCEL_CAUSES = ['passenger', 'captain', 'no_show', 'service'] as const;
@@ -45,7 +44,6 @@ export const SETTLEMENTS = ['online', 'direct', 'waived'] as const;
 export type Settlement = (typeof SETTLEMENTS)[number];
 
 export const DISPUTE_STATUSES = ['open', 'upheld', 'waived'] as const;
-export type DisputeStatus = (typeof DISPUTE_STATUSES)[number];
 
 /** Waiting for a captain. */
 export function isOpen(status: OrderStatus): boolean {

@@ -2,7 +2,7 @@ import { asLatin, compact } from './look-alikes.ts';
 
 /** No 0, O, Q, 1, I, L, 2, Z, 5, S, 8, B or U: each has a twin in print or in a hurry. */
 const ALPHABET = '34679ACDEFGHJKMNPRTVWXY';
-export const TICKET_CODE_LENGTH = 16;
+const TICKET_CODE_LENGTH = 16;
 
 /** `pick(n)` gives a secure random whole number below n. */
 export function newTicketCode(pick: (below: number) => number): string {

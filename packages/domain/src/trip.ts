@@ -1,7 +1,6 @@
 import { type Instant, MINUTE } from './time.ts';
 
 export const TRIP_KINDS = ['voyage', 'shared'] as const;
-export type TripKind = (typeof TRIP_KINDS)[number];
 
 export const TRIP_STATUSES = ['scheduled', 'boarding', 'departed', 'arrived', 'cancelled'] as const;
 export type TripStatus = (typeof TRIP_STATUSES)[number];

@@ -17,7 +17,7 @@ export interface Reminder {
 }
 
 /** The nearest reminders still to come. Two bookings that board together get one. */
-export function remindersFor(bookings: readonly Booking[], now: Instant): Reminder[] {
+function remindersFor(bookings: readonly Booking[], now: Instant): Reminder[] {
   const boardings = new Map(
     bookings.filter(isToBoard).map((booking) => [`${booking.trip.id} ${booking.trip.from.index}`, booking]),
   );

@@ -13,7 +13,7 @@ import { WATER } from './theme.ts';
 
 type Entry = NonNullable<PageEntry['menu']> & { path: string };
 
-export const MENU_WIDTH = 244;
+const MENU_WIDTH = 244;
 
 export function useMenu(): { section: Entry['section']; entries: Entry[] }[] {
   const entries = useOwnPages()

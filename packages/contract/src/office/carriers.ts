@@ -6,7 +6,7 @@ import { route } from '../route.ts';
 
 export const MAX_STAFF = 500;
 
-export const CarrierInput = z.object({ name: line(100), timeZone: TimeZone.describe('Its reports count days in it') });
+const CarrierInput = z.object({ name: line(100), timeZone: TimeZone.describe('Its reports count days in it') });
 export type CarrierInput = z.infer<typeof CarrierInput>;
 
 export const StaffMember = z.object({

@@ -73,7 +73,7 @@ export const ImportedVoyage = z.object({
 });
 export type ImportedVoyage = z.infer<typeof ImportedVoyage>;
 
-export const IMPORT_NEEDS = ['fares', 'layout', 'returnRule'] as const;
+const IMPORT_NEEDS = ['fares', 'layout', 'returnRule'] as const;
 export type ImportNeed = (typeof IMPORT_NEEDS)[number];
 
 export const ImportResult = z.object({

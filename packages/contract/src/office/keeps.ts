@@ -22,7 +22,7 @@ export const VoyageKeep = Kept.extend({
 });
 export type VoyageKeep = z.infer<typeof VoyageKeep>;
 
-export const LineKeep = Kept.extend({
+const LineKeep = Kept.extend({
   voyages: z.int().describe('Coming voyages on which it keeps places'),
   shortVoyages: z.int().describe('Coming voyages on which it keeps fewer than it should, or none'),
 });

@@ -39,7 +39,7 @@ export const LineRow = Line.omit({ fares: true, returnRule: true }).extend({
 export type LineRow = z.infer<typeof LineRow>;
 
 /** Why a voyage does not follow its line. */
-export const KEEP_REASONS = ['sold', 'places_off_sale', 'disrupted', 'own_fares'] as const;
+const KEEP_REASONS = ['sold', 'places_off_sale', 'disrupted', 'own_fares'] as const;
 export type KeepReason = (typeof KEEP_REASONS)[number];
 
 export const SeasonOutcome = z.object({

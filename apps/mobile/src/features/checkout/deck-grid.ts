@@ -5,7 +5,7 @@ export type Step = 'left' | 'right' | 'up' | 'down';
 /** A cabin's berths are drawn two abreast. */
 export const BERTHS_ABREAST = 2;
 
-export function placeIdsIn(cell: Cell): string[] {
+function placeIdsIn(cell: Cell): string[] {
   if (cell.kind === 'cabin') return berthIds(cell);
   return cell.kind === 'seat' ? [cell.id] : [];
 }
