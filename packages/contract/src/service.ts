@@ -17,3 +17,9 @@ export const getReady = route({
   summary: 'Answers 200 once the server can take requests, with what the apps need to know about it',
   reply: ServiceInfo,
 });
+
+/** The map's style for a theme. `mapStyleUrl` may hold `{theme}`; otherwise the dark theme goes in its query. */
+export function themedStyleUrl(url: string, theme: 'light' | 'dark'): string {
+  if (url.includes('{theme}')) return url.replaceAll('{theme}', theme);
+  return theme === 'dark' ? `${url}${url.includes('?') ? '&' : '?'}theme=dark` : url;
+}

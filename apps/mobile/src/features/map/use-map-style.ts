@@ -1,3 +1,4 @@
+import { themedStyleUrl } from '@river-ferry/contract/service';
 import { SECOND } from '@river-ferry/domain/time';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useIsOnline, useServiceInfo } from '../../data/index.ts';
@@ -16,19 +17,12 @@ interface MapStyle {
   reload(): void;
 }
 
-/** The server's style address may hold `{theme}`; otherwise the theme goes in its query. */
-function styleUrlOf(address: string, theme: string): string {
-  const url = address.startsWith('/') ? serverUrl + address : address;
-  if (url.includes('{theme}')) return url.replaceAll('{theme}', theme);
-  return theme === 'dark' ? `${url}${url.includes('?') ? '&' : '?'}theme=dark` : url;
-}
-
 /** The style to load, and how loading it has gone. */
 export function useMapStyle(): MapStyle {
   const address = useServiceInfo()?.mapStyleUrl;
   const { scheme } = useTheme();
   const isOnline = useIsOnline();
-  const url = address ? styleUrlOf(address, scheme) : null;
+  const url = address ? themedStyleUrl(address.startsWith('/') ? serverUrl + address : address, scheme) : null;
   const [reloads, setReloads] = useState(0);
   const [last, setLast] = useState({ attempt: '', outcome: 'shown' });
   const attempt = `${reloads} ${url}`;

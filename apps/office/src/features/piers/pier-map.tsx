@@ -2,7 +2,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { Alert, Box, useTheme } from '@mui/material';
 import type { Coordinates } from '@river-ferry/contract/fields';
 import type { Pier } from '@river-ferry/contract/piers';
-import { getReady } from '@river-ferry/contract/service';
+import { getReady, themedStyleUrl } from '@river-ferry/contract/service';
 import { Map as GlMap, LngLatBounds, Marker, setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -42,8 +42,7 @@ export default function PierMap({ piers, point, height, onPier, onPoint }: MapPr
 
   useEffect(() => {
     if (!box.current || !styleUrl) return;
-    const style = new URL(styleUrl, window.location.href);
-    if (palette.mode === 'dark') style.searchParams.set('theme', 'dark');
+    const style = new URL(themedStyleUrl(styleUrl, palette.mode), window.location.href);
     try {
       const drawn = new GlMap({
         container: box.current,
