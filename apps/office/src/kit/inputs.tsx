@@ -2,6 +2,7 @@ import { InputAdornment, TextField, type TextFieldProps } from '@mui/material';
 import { listVessels } from '@river-ferry/contract/office/vessels';
 import type { Pier } from '@river-ferry/contract/piers';
 import { formats } from '@river-ferry/domain/format';
+import { foldName } from '@river-ferry/domain/look-alikes';
 import { type Kopecks, MAX_PRICE } from '@river-ferry/domain/money';
 import { normalizePhone } from '@river-ferry/domain/phone';
 import { readRoubles } from '@river-ferry/domain/roubles';
@@ -104,8 +105,6 @@ export function PhoneInput({ isRequired, ...input }: InputProps): ReactNode {
   return <TextInput {...input} type="tel" validate={isRequired ? [required(), isPhone] : isPhone} />;
 }
 
-const fold = (text: string): string => text.toLowerCase().replaceAll('ё', 'е').trim();
-
 /** Holds a pier's id. It finds a pier by its name in either language. */
 export function PierInput({ isRequired, ...input }: InputProps): ReactNode {
   const format = useFormat();
@@ -116,7 +115,9 @@ export function PierInput({ isRequired, ...input }: InputProps): ReactNode {
       optionText={format.name}
       translateChoice={false}
       autoHighlight
-      matchSuggestion={(typed, pier) => fold(`${(pier as Pier).name} ${(pier as Pier).nameEn}`).includes(fold(typed))}
+      matchSuggestion={(typed, pier) =>
+        foldName(`${(pier as Pier).name} ${(pier as Pier).nameEn}`).includes(foldName(typed))
+      }
       validate={isRequired ? required() : undefined}
     />
   );
