@@ -1,6 +1,7 @@
 export { Banner } from './banner.tsx';
 export { Button, type ButtonProps, IconButton } from './button.tsx';
 export { Card } from './card.tsx';
+export { CardList } from './card-list.tsx';
 export { Badge, Chip } from './chip.tsx';
 export { DateField } from './date-field.tsx';
 export { DiscardGuard, FormDateField, FormField } from './form.tsx';
@@ -11,7 +12,7 @@ export { Checkbox, ListGroup, ListRow, RadioRow, SwitchRow } from './list-row.ts
 export { Perforation } from './perforation.tsx';
 export { QrCode } from './qr-code.tsx';
 export { RiverHeader } from './river-header.tsx';
-export { goBack, ListGap, listContent, Screen, usePullToRefresh } from './screen.tsx';
+export { goBack, Screen, usePullToRefresh } from './screen.tsx';
 export { Segmented } from './segmented.tsx';
 export { ConfirmDialog, Sheet } from './sheet.tsx';
 export { EmptyState, ErrorState, LoadingState, SavedDataState, Skeleton } from './states.tsx';

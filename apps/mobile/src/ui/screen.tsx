@@ -18,14 +18,6 @@ export function goBack(fallback: Href = '/'): void {
 
 const column: ViewStyle = { width: '100%', maxWidth: size.column, alignSelf: 'center' };
 
-/** The `contentContainerStyle` of a list that fills a `<Screen scroll={false}>`. */
-export const listContent: ViewStyle = { padding: space.lg, paddingTop: space.sm };
-
-/** An `ItemSeparatorComponent` for a list of cards. */
-export function ListGap(): ReactElement {
-  return <View style={{ height: space.md }} />;
-}
-
 /** `refreshing` and `onRefresh` for a list. The spinner shows for the user's own pull, never a background refresh. */
 export function usePullToRefresh(refresh?: () => Promise<unknown>): { refreshing: boolean; onRefresh: () => void } {
   const [refreshing, setRefreshing] = useState(false);

@@ -2,7 +2,6 @@ import type { Captain } from '@river-ferry/contract/captains';
 import type { Order } from '@river-ferry/contract/taxi';
 import { chargeOf, FEED_RADIUS_KM, isChatOpen, isUnderWay } from '@river-ferry/domain/taxi';
 import { type Instant, SECOND } from '@river-ferry/domain/time';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Anchor from 'lucide-react-native/icons/anchor';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -16,12 +15,11 @@ import { captainOrdersResource } from '../../sync/resources/captain-orders.ts';
 import { feedResource } from '../../sync/resources/feed.ts';
 import {
   Button,
+  CardList,
   Column,
   EmptyState,
-  ListGap,
   ListGroup,
   ListRow,
-  listContent,
   SavedDataState,
   Screen,
   Section,
@@ -125,15 +123,12 @@ function Feed({ captain }: { captain: Captain }): ReactElement {
 
   return (
     <Screen title={t('title')} back={false} scroll={false} footer={!captain.online && isFree ? goOnline : undefined}>
-      <FlashList
+      <CardList
         {...pull}
         data={open}
         extraData={now}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <FeedCard order={item} now={now} />}
-        ItemSeparatorComponent={ListGap}
-        contentContainerStyle={listContent}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <Column style={{ paddingBottom: space.md }}>
             <ListGroup>

@@ -1,7 +1,6 @@
 import type { CrewTripSummary } from '@river-ferry/contract/boarding';
 import { foldName } from '@river-ferry/domain/look-alikes';
 import { MINUTE } from '@river-ferry/domain/time';
-import { FlashList } from '@shopify/flash-list';
 import { router, useFocusEffect } from 'expo-router';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import Search from 'lucide-react-native/icons/search';
@@ -15,13 +14,12 @@ import { passengerListResource } from '../../sync/resources/passenger-list.ts';
 import {
   Badge,
   Card,
+  CardList,
   Chip,
   Column,
   Divider,
   EmptyState,
   JourneyLine,
-  ListGap,
-  listContent,
   Row,
   SavedDataState,
   Screen,
@@ -112,16 +110,13 @@ export function VoyagesScreen(): ReactElement {
           />
         </Column>
       )}
-      <FlashList
+      <CardList
         key={tab}
         {...pull}
         data={shown}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <VoyageCard trip={item} />}
-        ItemSeparatorComponent={ListGap}
-        contentContainerStyle={listContent}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           voyages.length > A_SCREENFUL || isFiltered ? (
             <Column gap="sm" style={{ paddingBottom: space.md }}>

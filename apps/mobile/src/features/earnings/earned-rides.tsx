@@ -1,22 +1,10 @@
 import { type EarnedRide, listEarnedRides, type PeriodTotal } from '@river-ferry/contract/earnings';
 import type { Period } from '@river-ferry/domain/earnings';
-import { FlashList } from '@shopify/flash-list';
 import { skipToken, useInfiniteQuery } from '@tanstack/react-query';
 import { type ReactElement, useMemo } from 'react';
 import { useApi } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
-import {
-  Badge,
-  Card,
-  ErrorState,
-  ListGap,
-  LoadingState,
-  listContent,
-  Row,
-  space,
-  Text,
-  usePullToRefresh,
-} from '../../ui/index.ts';
+import { Badge, Card, CardList, ErrorState, LoadingState, Row, space, Text, usePullToRefresh } from '../../ui/index.ts';
 import { useTexts } from './texts.ts';
 
 const TONES = { online: 'good', direct: 'info', unpaid: 'warn', waived: 'neutral' } as const;
@@ -79,14 +67,11 @@ export function EarnedRides({ period, total, header, onRefresh }: EarnedRidesPro
   }
 
   return (
-    <FlashList
+    <CardList
       {...pull}
       data={rides}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <RideCard ride={item} />}
-      ItemSeparatorComponent={ListGap}
-      contentContainerStyle={listContent}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={fetchMore}
       onEndReachedThreshold={2}
       ListHeaderComponent={header}

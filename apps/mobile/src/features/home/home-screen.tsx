@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { bookingsResource, newsResource, useResource, useSession } from '../../data/index.ts';
 import {
+  CardList,
   Column,
-  ListGap,
   RiverHeader,
   SavedDataState,
   Screen,
@@ -50,7 +49,7 @@ export function HomeScreen({ children }: { children?: ReactNode }): ReactElement
 
   return (
     <Screen scroll={false}>
-      <FlashList
+      <CardList
         {...pull}
         data={news.data}
         keyExtractor={({ id }) => id}
@@ -59,7 +58,6 @@ export function HomeScreen({ children }: { children?: ReactNode }): ReactElement
             <NewsCard item={item} index={index} onPress={() => setOpened({ item, index })} />
           </View>
         )}
-        ItemSeparatorComponent={ListGap}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <View style={styles.column}>
@@ -68,7 +66,6 @@ export function HomeScreen({ children }: { children?: ReactNode }): ReactElement
             </SavedDataState>
           </View>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />
       {opened && <NewsSheet {...opened} onClose={() => setOpened(null)} />}

@@ -1,5 +1,4 @@
 import type { Captain } from '@river-ferry/contract/captains';
-import { FlashList } from '@shopify/flash-list';
 import { router, useFocusEffect } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
@@ -8,10 +7,9 @@ import { useAccount, useResource } from '../../data/index.ts';
 import { ownRidesResource } from '../../sync/resources/own-rides.ts';
 import {
   Button,
+  CardList,
   Column,
   EmptyState,
-  ListGap,
-  listContent,
   SavedDataState,
   Screen,
   Segmented,
@@ -62,15 +60,12 @@ function Rides({ captain }: { captain: Captain }): ReactElement {
           />
         </Column>
       )}
-      <FlashList
+      <CardList
         key={tab}
         {...pull}
         data={shown}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <RideSummary ride={item} onPress={() => router.push(`/ride/${item.id}`)} />}
-        ItemSeparatorComponent={ListGap}
-        contentContainerStyle={listContent}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <SavedDataState of={rides}>
             {tab === 'over' ? <EmptyState icon={Users} tone="neutral" title={t('nothingOver')} /> : noRides}

@@ -1,6 +1,5 @@
 import { Day } from '@river-ferry/contract/fields';
 import type { CalendarDate } from '@river-ferry/domain/time';
-import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -9,12 +8,11 @@ import { type ComponentProps, type ReactElement, type ReactNode, useState } from
 import { piersResource, useIsOnline, useResource } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
 import {
+  CardList,
   Column,
   EmptyState,
   ErrorState,
-  ListGap,
   LoadingState,
-  listContent,
   Screen,
   space,
   usePullToRefresh,
@@ -98,14 +96,11 @@ export function SearchResults<Trip>(props: SearchResultsProps<Trip>): ReactEleme
 
   return (
     <Screen title={title} scroll={false}>
-      <FlashList
+      <CardList
         data={results.data?.items ?? []}
         keyExtractor={keyOf}
         renderItem={({ item }) => render(item)}
-        contentContainerStyle={listContent}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ItemSeparatorComponent={ListGap}
         ListEmptyComponent={whyEmpty()}
         ListHeaderComponent={
           <Column style={{ paddingBottom: space.lg }}>

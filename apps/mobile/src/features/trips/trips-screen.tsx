@@ -1,21 +1,11 @@
 import { type Instant, SECOND } from '@river-ferry/domain/time';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { bookingsResource, useNow, useResource } from '../../data/index.ts';
-import {
-  EmptyState,
-  ListGap,
-  listContent,
-  SavedDataState,
-  Screen,
-  Segmented,
-  space,
-  usePullToRefresh,
-} from '../../ui/index.ts';
+import { CardList, EmptyState, SavedDataState, Screen, Segmented, space, usePullToRefresh } from '../../ui/index.ts';
 import { BookingCard } from './booking-card.tsx';
 import { standingsOf } from './standing.ts';
 import { useTexts } from './texts.ts';
@@ -66,16 +56,13 @@ export function TripsScreen({ rides }: { rides?: TripSource }): ReactElement {
           onChange={setTab}
         />
       </View>
-      <FlashList
+      <CardList
         key={tab}
         {...pull}
         data={shown}
         keyExtractor={({ key }) => key}
         getItemType={({ card }) => String(card.type === BookingCard)}
         renderItem={({ item }) => item.card}
-        ItemSeparatorComponent={ListGap}
-        contentContainerStyle={listContent}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <SavedDataState of={bookings}>
             <EmptyState
