@@ -6,9 +6,14 @@ const RELEASE_TESTS = '**/*.release.test.ts';
 const SERVER_TESTS = 'apps/server/**/*.test.ts';
 const MINUTE = 60_000;
 
-const onPostgres = { env: { TEST_DATABASE: 'postgres' }, globalSetup: ['scripts/support/vitest-postgres.ts'] };
+// Files share a worker's modules and its database, which halves the time; each test still gets a world of its own.
+const onPostgres = {
+  isolate: false,
+  env: { TEST_DATABASE: 'postgres' },
+  globalSetup: ['scripts/support/vitest-postgres.ts'],
+};
 const onBuiltServer = { ...onPostgres, globalSetup: [...onPostgres.globalSetup, 'scripts/support/vitest-build.ts'] };
-const onPglite = { env: { TEST_DATABASE: 'pglite' } };
+const onPglite = { isolate: false, env: { TEST_DATABASE: 'pglite' } };
 
 function project(name: string, { exclude = [], ...options }: ProjectOptions): TestProjectInlineConfiguration {
   return {

@@ -3,14 +3,16 @@ import { listNotifications, markNotificationsShown } from '@river-ferry/contract
 import { setPushToken } from '@river-ferry/contract/push';
 import { HOUR, MINUTE, SECOND } from '@river-ferry/domain/time';
 import { pino } from 'pino';
-import { afterAll, beforeEach, expect, test, vi } from 'vitest';
+import { Pool } from 'undici';
+import { afterAll, beforeEach, expect, test } from 'vitest';
+import { createExpoPush } from '../../providers/push/expo-push.ts';
 import { addPerson, createWorld } from '../../testing/index.ts';
 import { startExpoPush } from '../../testing/simulators/expo-push.ts';
 import { notify } from '../notifications/index.ts';
 
 const expo = await startExpoPush();
-vi.stubEnv('EXPO_BASE_URL', expo.baseUrl);
-const { createExpoPush } = await import('../../providers/push/expo-push.ts');
+// A pool connects to its own origin, whichever one the SDK names.
+const httpAgent = new Pool(expo.baseUrl);
 afterAll(expo.close);
 beforeEach(() => {
   expo.delivered.length = 0;
@@ -21,7 +23,9 @@ beforeEach(() => {
 const token = 'ExponentPushToken[device-1]';
 
 async function setUp() {
-  const world = await createWorld({ providers: () => ({ push: createExpoPush({}, pino({ level: 'silent' })) }) });
+  const world = await createWorld({
+    providers: () => ({ push: createExpoPush({ httpAgent }, pino({ level: 'silent' })) }),
+  });
   const person = await addPerson(world);
   await person.api(setPushToken, { body: { app: 'passenger', token } });
   const queue = (app = 'passenger', body = 'Body') =>

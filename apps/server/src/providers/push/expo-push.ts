@@ -1,10 +1,13 @@
 import { PUSH_CHANNEL } from '@river-ferry/contract/push';
-import { Expo, type ExpoPushReceipt, type ExpoPushTicket } from 'expo-server-sdk';
+import { Expo, type ExpoClientOptions, type ExpoPushReceipt, type ExpoPushTicket } from 'expo-server-sdk';
 import type { Logger } from 'pino';
 import type { PushOutcome, PushSender } from './push-sender.ts';
 
-export function createExpoPush({ accessToken }: { accessToken?: string }, log: Logger): PushSender {
-  const expo = new Expo({ accessToken });
+export function createExpoPush(
+  options: Partial<Pick<ExpoClientOptions, 'accessToken' | 'httpAgent'>>,
+  log: Logger,
+): PushSender {
+  const expo = new Expo(options);
 
   function errorOf(answer: ExpoPushTicket | ExpoPushReceipt | undefined): string | null {
     if (answer?.status !== 'error') return null;
