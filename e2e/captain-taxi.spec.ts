@@ -128,7 +128,7 @@ test('A whole ride completes with WebSockets blocked', async ({ demo, open }) =>
   await captain.getByRole('button', { name: 'Back to orders' }).click();
   await captain.getByRole('tab', { name: 'Earnings' }).click();
   await expect(heading(captain, /1\s200\s₽/)).toBeVisible();
-  await expect(captain.getByText('Kazan – Sviyazhsk').filter({ visible: true })).not.toHaveCount(0);
+  await expect(captain.getByText('Kazan — Sviyazhsk').filter({ visible: true })).not.toHaveCount(0);
   expect(frames).toEqual([]);
 });
 

@@ -254,7 +254,10 @@ test('check 11: paying for the last seat of a shared ride makes it full, and the
   await expectAccessible(page);
 });
 
-test('a map that stalls, or has no WebGL, gives way to coordinates and can be loaded again', async ({ demo, open }) => {
+test('a map that stalls, finds no vector tiles or has no WebGL gives way to coordinates and can be loaded again', async ({
+  demo,
+  open,
+}) => {
   const { page } = await open('passenger');
   await page.context().route('**/map-style.json*', () => undefined, { times: 1 });
   await signInOnScreen(page, demo, (await signIn(demo)).phone);
@@ -265,6 +268,13 @@ test('a map that stalls, or has no WebGL, gives way to coordinates and can be lo
   await button(page, 'Load the map again').click();
   await expect(page.locator('.maplibregl-marker', { hasText: 'Gorodets' })).toBeVisible();
   await expect(inWords).toBeHidden();
+
+  const river = { type: 'vector', tiles: [`${demo.urls.passenger}/api/no-tiles/{z}/{x}/{y}.pbf`] };
+  const layers = [{ id: 'water', type: 'fill', source: 'river', 'source-layer': 'water' }];
+  const json = { version: 8, sources: { river }, layers };
+  await page.context().route('**/map-style.json*', (route) => route.fulfill({ json }), { times: 1 });
+  await page.reload();
+  await expect(inWords).toContainText(`Gorodets: ${coordinatesText(GORODETS)}`);
 
   await page.addInitScript('HTMLCanvasElement.prototype.getContext = () => null');
   await page.reload();

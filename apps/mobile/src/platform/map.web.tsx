@@ -46,8 +46,10 @@ function watchOutcome(map: GlMap, report: MapCanvasProps['onOutcome']): void {
   map.on('sourcedataloading', ({ sourceId, tile, source }) => {
     if (tile && !hasLoaded && source.type !== 'geojson') awaitTile(sourceId);
   });
-  map.on('sourcedata', ({ sourceId, tile }) => {
+  map.on('sourcedata', ({ sourceId, tile, source }) => {
     if (tile?.state !== 'loaded' || hasDelivered.get(sourceId)) return;
+    // A vector tile that answers 404 counts as loaded, with nothing in it.
+    if (source.type === 'vector' && !tile.latestRawTileData) return;
     hasDelivered.set(sourceId, true);
     if (hasLoaded) judge();
   });

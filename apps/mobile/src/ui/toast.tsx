@@ -47,9 +47,10 @@ function Notice({ isVisible, text1 = '', text2, props, hide }: ToastConfigParams
 
 const config: ToastConfig = { notice: (params) => <Notice {...params} /> };
 
+/** Under the screen's title bar, so that a toast never covers the way back. */
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
-  return <Toast config={config} type="notice" topOffset={top + space.sm} />;
+  return <Toast config={config} type="notice" topOffset={top + size.touch + 2 * space.lg} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,24 +1,10 @@
 import type { CaptainCard } from '@river-ferry/contract/captains';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement, ReactNode } from 'react';
-import { defineTexts, useFormat } from '../../i18n/index.ts';
+import { useFormat } from '../../i18n/index.ts';
 import { Column, Row, Text, useTheme } from '../../ui/index.ts';
 import { BoatPhoto } from './boat-photo.tsx';
-
-const useTexts = defineTexts('boats', {
-  en: {
-    unrated: 'New',
-    rated: { one: 'Rated {{rating}} by {{count}} passenger', other: 'Rated {{rating}} by {{count}} passengers' },
-  },
-  ru: {
-    unrated: 'Новый',
-    rated: {
-      one: 'Рейтинг {{rating}}, {{count}} оценка',
-      few: 'Рейтинг {{rating}}, {{count}} оценки',
-      many: 'Рейтинг {{rating}}, {{count}} оценок',
-    },
-  },
-});
+import { useTexts } from './texts.ts';
 
 function Rating({ captain: { rating, ratingCount: count } }: { captain: CaptainCard }): ReactElement {
   const t = useTexts();
@@ -59,9 +45,9 @@ export function CaptainLine({ captain, showsPhoto = true, children }: CaptainLin
         <Text variant="strong" numberOfLines={2}>
           {captain.boat.name}
         </Text>
-        <Row>
+        <Row wrap style={{ rowGap: 0 }}>
           <Rating captain={captain} />
-          <Text variant="small" color="quiet" numberOfLines={1} style={{ flex: 1 }}>
+          <Text variant="small" color="quiet" numberOfLines={2}>
             {captain.name}
           </Text>
         </Row>

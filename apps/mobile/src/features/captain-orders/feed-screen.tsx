@@ -60,7 +60,7 @@ function RecentRides({ orders, now }: { orders: readonly Order[]; now: Instant }
         {recent.map((order) => (
           <ListRow
             key={order.id}
-            title={`${pinName(order.pickup, format)} – ${pinName(order.dropoff, format)}`}
+            title={`${pinName(order.pickup, format)} — ${pinName(order.dropoff, format)}`}
             subtitle={`${format.time(order.createdAt)} · ${t(rideTitleKey(order))}`}
             value={format.money(chargeOf(order))}
             onPress={() => router.push(`/order/${order.id}`)}

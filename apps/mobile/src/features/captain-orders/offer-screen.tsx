@@ -73,7 +73,7 @@ export function OfferScreen({ order, commissionPct }: { order: FeedOrder; commis
   return (
     <MapScreen
       map={{ pins: routePins(order, format), boat: fix, boatTarget: order.pickup }}
-      title={`${pinName(order.pickup, format)} – ${pinName(order.dropoff, format)}`}
+      title={`${pinName(order.pickup, format)} — ${pinName(order.dropoff, format)}`}
       subtitle={`${away} · ${useRideFacts(order)}`}
       trailing={<TimeLeft until={order.expiresAt} />}
       footer={

@@ -61,7 +61,7 @@ export function RideScreen({ order }: { order: Order }): ReactElement {
   const target = order.status === 'on_board' ? order.dropoff : order.pickup;
   const targetName = pinName(target, format);
   const isSailing = isActive && order.status !== 'arriving';
-  const route = `${pinName(order.pickup, format)} – ${pinName(order.dropoff, format)}`;
+  const route = `${pinName(order.pickup, format)} — ${pinName(order.dropoff, format)}`;
   const toMaps = (): void => void openInMaps(target, targetName).catch(showFailure);
 
   return (

@@ -147,7 +147,8 @@ export const useTexts = defineTexts('captain-orders', {
     stepDone: '{{step}}: готово',
     distance: 'Около {{wait}}',
     bearing: 'Курс',
-    compass: 'С СВ В ЮВ Ю ЮЗ З СЗ',
+    // A lone З after the degrees would read as a 3.
+    compass: 'сев. СВ вост. ЮВ юг ЮЗ зап. СЗ',
     openInMaps: 'Открыть в картах',
     paid_online: 'Оплачено в приложении',
     paid_direct: 'Оплачено вам напрямую',

@@ -3,6 +3,8 @@ import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useResource } from '../../data/index.ts';
+import { messagesResource } from '../../sync/resources/messages.ts';
 import { Button, type ButtonProps, makeStyles, radius, Text } from '../../ui/index.ts';
 import { useUnreadCount } from './chat-state.ts';
 import { useTexts } from './texts.ts';
@@ -11,6 +13,8 @@ import { useTexts } from './texts.ts';
 export function ChatButton({ order, style }: { order: Order; style?: ButtonProps['style'] }): ReactElement {
   const t = useTexts();
   const styles = useStyles();
+  // Kept up to date from here, so that what came before a dead zone can be read inside it.
+  useResource(messagesResource, order.id);
   const count = useUnreadCount(order);
   return (
     <View style={style}>

@@ -5,18 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
-import {
-  Chip,
-  Column,
-  FieldError,
-  IconButton,
-  IconTile,
-  ListGroup,
-  ListRow,
-  Row,
-  Sheet,
-  Text,
-} from '../../ui/index.ts';
+import { Chip, Column, FieldError, IconButton, ListGroup, ListRow, Row, Sheet, Text } from '../../ui/index.ts';
 import { DOCUMENT_ICONS, useDocumentSummary } from '../documents/index.ts';
 import { DocumentSheet } from './document-sheet.tsx';
 import { NOBODY, type Person } from './draft.ts';
@@ -56,15 +45,12 @@ export function PersonField(props: PersonFieldProps): ReactElement {
     <Column gap="sm">
       {document ? (
         <Row gap="none">
-          <Row gap="md" grow>
-            <IconTile icon={DOCUMENT_ICONS[document.type]} />
-            <Column gap="none" grow>
-              <Text variant="strong">{document.fullName}</Text>
-              <Text variant="small" color="quiet">
-                {summaryOf(document)}
-              </Text>
-            </Column>
-          </Row>
+          <Column gap="none" grow>
+            <Text variant="strong">{document.fullName}</Text>
+            <Text variant="small" color="quiet">
+              {summaryOf(document)}
+            </Text>
+          </Column>
           <IconButton
             label={t('editDocument', { name: document.fullName })}
             icon={Pencil}

@@ -31,7 +31,7 @@ function Trip(props: ListProps): ReactElement {
 
   return (
     <Screen
-      title={`${format.name(first)} – ${format.name(last)}`}
+      title={`${format.name(first)} — ${format.name(last)}`}
       subtitle={`${format.dateTime(first.departAt)} · ${trip.vesselName}`}
       onRefresh={refresh}
       footer={

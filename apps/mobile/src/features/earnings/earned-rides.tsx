@@ -16,7 +16,7 @@ function RideCard({ ride }: { ride: EarnedRide }): ReactElement {
   return (
     <Card style={{ gap: space.xs }}>
       <Row justify="space-between" align="flex-start" gap="md">
-        <Text variant="strong">{`${format.name(ride.from)} – ${format.name(ride.to)}`}</Text>
+        <Text variant="strong">{`${format.name(ride.from)} — ${format.name(ride.to)}`}</Text>
         <Text variant="heading" tabular style={{ flexShrink: 0 }}>
           {format.money(ride.net)}
         </Text>

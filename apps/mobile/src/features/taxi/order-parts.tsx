@@ -11,7 +11,7 @@ import { useTexts } from './texts.ts';
 export function useRouteWords({ pickup, dropoff, pax }: Order): string {
   const t = useTexts();
   const format = useFormat();
-  return `${pinName(pickup, format)} → ${pinName(dropoff, format)} · ${t('party', { count: pax })}`;
+  return `${pinName(pickup, format)} — ${pinName(dropoff, format)} · ${t('party', { count: pax })}`;
 }
 
 /** The two ends, one over the other, with the times at which the boat left and reached them. */

@@ -69,7 +69,7 @@ function OrderForm({ standings }: { standings: readonly Standing[] }): ReactElem
   return (
     <MapScreen
       title={t('title')}
-      subtitle={t(`tap_${aimed}`)}
+      subtitle={t(draft[aimed] ? `move_${aimed}` : `tap_${aimed}`)}
       trailing={
         request && (
           <Badge

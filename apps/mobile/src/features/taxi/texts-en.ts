@@ -8,6 +8,8 @@ export const en = {
   aim_dropoff: 'Set the destination on the map',
   tap_pickup: 'Tap the map to set the pickup',
   tap_dropoff: 'Tap the map to set the destination',
+  move_pickup: 'A tap moves the pickup',
+  move_dropoff: 'A tap moves the destination',
   locate: 'Pick me up where I am',
   location_denied: 'Location is off. Set the pickup by hand.',
   location_unavailable: 'Couldn’t find you. Set the pickup by hand.',
