@@ -16,5 +16,6 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testMatch: '**/*.spec.ts', testIgnore: RELEASE_JOURNEYS },
     { name: 'release-journeys', testMatch: RELEASE_JOURNEYS, timeout: 20 * MINUTE },
+    { name: 'screenshots', testMatch: '**/screenshots/take.ts', timeout: 20 * MINUTE },
   ],
 });

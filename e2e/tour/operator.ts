@@ -1,0 +1,111 @@
+import { getBooking } from '@river-ferry/contract/bookings';
+import { adultTraveller, signIn } from '../support/account.ts';
+import { sellToCrowd } from '../support/crowd.ts';
+import { expect } from '../support/test.ts';
+import type { Tour, Visitor } from './guide.ts';
+import { arrive } from './steps.ts';
+
+const TODAY = '2027-06-01';
+
+async function visit(visitor: Visitor, path: string, name = path.slice(1).replaceAll('/', '-')): Promise<void> {
+  await visitor.page.goto(path);
+  await visitor.page.getByRole('heading', { level: 1 }).waitFor();
+  await visitor.page.waitForLoadState('networkidle');
+  await visitor.stop(name);
+}
+
+/** A list, and then the page of its first row. */
+async function visitWithFirst(visitor: Visitor, path: string): Promise<void> {
+  await visit(visitor, path);
+  const first = await visitor.page.locator(`main table a[href^="${path}/"]`).first().getAttribute('href');
+  await visit(visitor, String(first), `${path.slice(1)}-one`);
+}
+
+async function loadSeason({ demo }: Tour, operator: Visitor): Promise<void> {
+  const days = Array.from({ length: 26 }, (_, index) => `${index + 5}.6.27`);
+  const upload = (fare: string): Promise<void> => {
+    const rows = days.map(
+      (day, row) => `${day};${demo.accounts.spareVessel};Казань;Болгар;8:00;10:30;${row === 1 ? fare : 1250};600;400`,
+    );
+    const buffer = Buffer.from(
+      ['Дата;Судно;Откуда;Куда;Отправление;Прибытие;Взрослый;Детский;Льготный', ...rows].join('\r\n'),
+    );
+    return operator.page
+      .getByLabel(operator.say('Timetable file'))
+      .setInputFiles({ name: 'summer.csv', mimeType: 'text/csv', buffer });
+  };
+  await visit(operator, '/imports');
+  await upload('1,250');
+  await operator.stop('import-problem', 'Problems: …');
+  await upload('1 250');
+  await operator.press(/\s26\s/);
+  await operator.stop('import-saved', 'The timetable is saved');
+  for (const list of ['/vessels', '/lines']) await visitWithFirst(operator, list);
+  for (const path of ['/voyages', '/voyages/new', '/carrier']) await visit(operator, path);
+}
+
+async function sellToQueue(tour: Tour, cashier: Visitor): Promise<void> {
+  await cashier.page.goto('/window');
+  await cashier.page.evaluate(() => Object.assign(window, { print: () => undefined }));
+  await cashier.find('combobox', 'Pier').selectOption({ label: tour.pier('Nizhny Novgorod').source });
+  await cashier.fill('Cash received', '1 000');
+  await cashier.stop('window', 'Sell for …');
+  await cashier.press('Sell for …');
+  await cashier.stop('window-sold', 'Next sale');
+  await cashier.press('Next sale');
+}
+
+async function administer(tour: Tour): Promise<void> {
+  const admin = await arrive(tour, 'office', tour.demo.accounts.admin);
+  await visit(admin, '/', 'service-today');
+  for (const list of ['/carriers', '/payouts']) await visitWithFirst(admin, list);
+  for (const path of ['/piers', '/news', '/disputes', '/settings', '/audit']) await visit(admin, path);
+}
+
+/** A season from a spreadsheet, then a morning of fog while a cashier works the queue. */
+export async function operatorsDay(tour: Tour): Promise<void> {
+  const { demo } = tour;
+  const account = await signIn(demo, undefined, tour.language);
+  const booking = await account.buy({ date: TODAY, travellers: [adultTraveller('Тестова Алёна Игоревна')] });
+  await sellToCrowd(demo, 11, { date: TODAY });
+  const passenger = await arrive(tour, 'passenger', account.phone);
+  await passenger.page.goto(`/booking/${booking.id}`);
+
+  const stranger = await tour.open('office');
+  await stranger.stop('sign-in', 'Get code');
+  await stranger.page.close();
+  const operator = await arrive(tour, 'office', demo.accounts.operator);
+  const cashier = await arrive(tour, 'office', demo.accounts.cashier);
+  await loadSeason(tour, operator);
+  await sellToQueue(tour, cashier);
+
+  await visit(operator, '/', 'today');
+  await visit(operator, `/voyages/${booking.trip.id}/manifest`, 'manifest');
+  await visit(operator, `/voyages/${booking.trip.id}`, 'voyage');
+  const reason = tour.language === 'ru' ? 'Туман на реке' : 'Fog on the river';
+  await operator.press('Change the time');
+  await operator.page.getByLabel(operator.say('Minutes*')).fill('90');
+  await operator.fill('Reason, for passengers*', reason);
+  await operator.stop('delay', '*… tickets are affected.*');
+  await operator.press('Change the time');
+  await passenger.stop('delayed', 'Delayed by …');
+  await operator.press('Cancel the voyage');
+  await operator.fill('Reason, for passengers*', reason);
+  await operator.stop('cancel', '*To refund: ….*');
+  await operator.press('Cancel the voyage*');
+  await passenger.stop('cancelled', '… has been refunded');
+  expect((await account.api(getBooking, { params: booking })).payments[0]?.refundedAmount).toBe(booking.total);
+
+  await cashier.press('Only with money owed', 'checkbox');
+  await cashier.stop('window-owed', 'Pay out …');
+  await cashier.confirm('Pay out …');
+  await cashier.press('Close shift');
+  await cashier.stop('close-shift', 'Cash counted*');
+
+  await visit(operator, '/passengers');
+  await operator.page.getByRole('searchbox').fill('алена');
+  await operator.press(/Тестова Алёна/, 'link');
+  await operator.stop('booking', 'Payments and refunds');
+  for (const path of ['/shifts', '/money']) await visit(operator, path);
+  await administer(tour);
+}
