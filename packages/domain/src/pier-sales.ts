@@ -1,3 +1,4 @@
+import type { FareType } from './fares.ts';
 import type { Place } from './layout.ts';
 import { MINUTE } from './time.ts';
 import { type Leg, legsOverlap } from './trip.ts';
@@ -53,4 +54,16 @@ export function isSoldAboard(trip: { status: string; stops: readonly Landed[] },
   return (
     isRunning && isServed && trip.stops.slice(leg.to).every((stop) => (stop.arrivedAt ?? stop.departedAt) === null)
   );
+}
+
+/** Gives each lap child to the next adult or concession traveller. Lap children get no entry of their own. */
+export function pairLapChildren<Person extends { kind: FareType | 'lap' }>(
+  people: readonly Person[],
+): { person: Person; fareType: FareType; lapChild: Person | undefined }[] {
+  const laps = people.filter(({ kind }) => kind === 'lap');
+  return people.flatMap((person) => {
+    const fareType: FareType | 'lap' = person.kind;
+    if (fareType === 'lap') return [];
+    return [{ person, fareType, lapChild: fareType === 'child' ? undefined : laps.shift() }];
+  });
 }

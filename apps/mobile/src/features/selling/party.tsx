@@ -2,6 +2,7 @@ import type { DocumentDetails } from '@river-ferry/contract/documents';
 import type { PierTraveller } from '@river-ferry/contract/pier-sales';
 import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
 import { FARE_TYPES, type FareType, type Party, partySize } from '@river-ferry/domain/fares';
+import { pairLapChildren } from '@river-ferry/domain/pier-sales';
 import type { CalendarDate } from '@river-ferry/domain/time';
 import type { ReactElement } from 'react';
 import { Button, Card, Sheet, Stepper, Text, TextField } from '../../ui/index.ts';
@@ -23,12 +24,12 @@ export function peopleIn(riders: Riders): (FareType | 'lap')[] {
 export function travellersOf(riders: Riders, documents: readonly DocumentDetails[]): PierTraveller[] {
   const fullName = riders.name.replace(/\s+/g, ' ').trim() || undefined;
   const people = peopleIn(riders).map((kind, index) => ({ kind, document: documents[index] }));
-  const laps = people.filter(({ kind }) => kind === 'lap').map(({ document }) => ({ document }));
-  return people.flatMap(({ kind, document }, index) => {
-    if (kind === 'lap') return [];
-    const lapChild = kind === 'child' ? undefined : laps.shift();
-    return [{ fareType: kind, document, lapChild, fullName: index === 0 ? fullName : undefined }];
-  });
+  return pairLapChildren(people).map(({ person, fareType, lapChild }, index) => ({
+    fareType,
+    document: person.document,
+    lapChild: lapChild && { document: lapChild.document },
+    fullName: index === 0 ? fullName : undefined,
+  }));
 }
 
 interface PartyCardProps {

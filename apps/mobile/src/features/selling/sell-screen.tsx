@@ -3,6 +3,7 @@ import type { DocumentDetails } from '@river-ferry/contract/documents';
 import { currentStop, nextMark } from '@river-ferry/domain/marks';
 import type { PierTender } from '@river-ferry/domain/pier-sales';
 import { formatTicketCode } from '@river-ferry/domain/ticket-code';
+import { wallClock } from '@river-ferry/domain/time';
 import { stopAt } from '@river-ferry/domain/trip';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
@@ -207,7 +208,7 @@ function Seller({ list: { trip } }: ListProps): ReactElement {
           riders={riders}
           position={asking.position}
           initial={documents[asking.position]}
-          today={from.departAt.slice(0, 10)}
+          today={wallClock(from.departAt).date}
           onDone={takeDocument}
           onClose={() => setAsking(null)}
         />

@@ -5,6 +5,7 @@ import { type DocumentType, normalizeDocumentNumber } from '@river-ferry/domain/
 import { FARE_TYPES, partyPrice, partySize } from '@river-ferry/domain/fares';
 import type { Place } from '@river-ferry/domain/layout';
 import { type Kopecks, sumOf } from '@river-ferry/domain/money';
+import { pairLapChildren } from '@river-ferry/domain/pier-sales';
 
 export const KINDS = [...FARE_TYPES, 'lap'] as const;
 export type Kind = (typeof KINDS)[number];
@@ -67,11 +68,10 @@ export function totalOf(draft: Draft, offer: LegOffer): Kopecks {
 export function travellersOf(draft: Draft, withDocuments: boolean): PierTraveller[] {
   const identify = (person: Details): PierPerson =>
     withDocuments ? { document: DocumentDetails.parse(person) } : { fullName: person.fullName.trim() || undefined };
-  const people = peopleOf(draft);
-  const laps = people.filter(({ kind }) => kind === 'lap').map(identify);
-  return people.flatMap((person) => {
-    if (person.kind === 'lap') return [];
-    const lapChild = person.kind === 'child' ? undefined : laps.shift();
-    return [{ ...identify(person), fareType: person.kind, placeId: person.place?.placeId, lapChild }];
-  });
+  return pairLapChildren(peopleOf(draft)).map(({ person, fareType, lapChild }) => ({
+    ...identify(person),
+    fareType,
+    placeId: person.place?.placeId,
+    lapChild: lapChild && identify(lapChild),
+  }));
 }
