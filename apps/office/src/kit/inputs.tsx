@@ -14,7 +14,7 @@ import { currentLanguage, useFormat } from './i18n.ts';
 import { useKitTexts } from './texts.ts';
 
 /** An amount as it stands in a field: `1 250,50`. */
-export function roublesText(amount: Kopecks | null): string {
+function roublesText(amount: Kopecks | null): string {
   return amount === null || Number.isNaN(amount) ? '' : formats[currentLanguage()].money(amount).slice(0, -2);
 }
 

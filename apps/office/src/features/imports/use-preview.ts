@@ -1,11 +1,10 @@
 import { type ImportResult, importTimetable } from '@river-ferry/contract/office/imports';
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { api } from '../../kit/index.ts';
+import { api, useSettled } from '../../kit/index.ts';
 import type { ImportQuery } from './choices.ts';
 import type { ChosenFile } from './file-picker.tsx';
 
-const TYPING_PAUSE_MS = 500;
+const TYPING_PAUSE = 500;
 
 export interface Preview {
   query: UseQueryResult<ImportResult>;
@@ -17,11 +16,7 @@ export interface Preview {
 
 export function usePreview(file: ChosenFile, wanted: ImportQuery): Preview {
   const wantedText = JSON.stringify(wanted);
-  const [askedText, ask] = useState(wantedText);
-  useEffect(() => {
-    const timer = setTimeout(() => ask(wantedText), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [wantedText]);
+  const askedText = useSettled(wantedText, TYPING_PAUSE);
 
   const query = useQuery({
     queryKey: ['import preview', file.key, askedText],

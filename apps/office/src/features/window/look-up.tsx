@@ -1,7 +1,7 @@
 import { Box, Checkbox, FormControlLabel, TextField, Typography } from '@mui/material';
 import { findSales } from '@river-ferry/contract/office/window';
-import { type ReactNode, useEffect, useState } from 'react';
-import { Loaded, Panel, useRead } from '../../kit/index.ts';
+import { type ReactNode, useState } from 'react';
+import { Loaded, Panel, useRead, useSettled } from '../../kit/index.ts';
 import { FoundSale } from './found-sale.tsx';
 import { useTexts } from './texts.ts';
 
@@ -11,12 +11,8 @@ const TYPING_PAUSE = 250;
 export function LookUp(): ReactNode {
   const t = useTexts();
   const [typed, setTyped] = useState('');
-  const [text, setText] = useState('');
+  const text = useSettled(typed.replace(/\s+/g, ' ').trim(), TYPING_PAUSE);
   const [onlyOwed, setOnlyOwed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setText(typed.replace(/\s+/g, ' ').trim()), TYPING_PAUSE);
-    return () => clearTimeout(timer);
-  }, [typed]);
   const found = useRead(findSales, { body: { text, onlyOwed } });
   return (
     <Panel title={t('find')}>
