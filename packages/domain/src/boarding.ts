@@ -1,7 +1,7 @@
 import type { TicketStatus } from './booking.ts';
 import { normalizeTicketCode } from './ticket-code.ts';
 import { readTicketQr, type SignedTicket } from './ticket-qr.ts';
-import { DAY } from './time.ts';
+import { DAY, HOUR } from './time.ts';
 import type { Leg } from './trip.ts';
 
 export const VERDICTS = ['accepted', 'already_used', 'returned', 'wrong_trip', 'wrong_stop', 'unknown'] as const;
@@ -9,6 +9,8 @@ export type Verdict = (typeof VERDICTS)[number];
 
 /** How long after its trip a crew may have the passenger list. */
 export const PASSENGER_LIST_LIFE = DAY;
+/** A late vessel is still at work on a voyage that the timetable says has ended. */
+export const RUNS_LATE_BY = 2 * HOUR;
 
 export interface Reading {
   code: string;

@@ -1,6 +1,7 @@
 import type { CrewTripSummary } from '@river-ferry/contract/boarding';
+import { RUNS_LATE_BY } from '@river-ferry/domain/boarding';
 import { sumOf } from '@river-ferry/domain/money';
-import { DAY, HOUR, type Instant } from '@river-ferry/domain/time';
+import { DAY, type Instant } from '@river-ferry/domain/time';
 import type { Account } from './account.ts';
 import type { Phone } from './phone.ts';
 import type { Cancel } from './ports.ts';
@@ -9,7 +10,6 @@ import { passengerListResource } from './resources/passenger-list.ts';
 
 /** A vessel may be out of coverage for this long. */
 const LOOK_AHEAD = 2 * DAY;
-const RUNS_LATE_BY = 2 * HOUR;
 /** A commuter ferry's whole day. As many again are fetched for later trips that have passengers. */
 const MOST_LISTS = 30;
 const FOLLOWED_LIVE = 3;

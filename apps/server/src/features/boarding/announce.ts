@@ -1,4 +1,5 @@
 import { currentStop, type StopMark } from '@river-ferry/domain/marks';
+import { wallClock } from '@river-ferry/domain/time';
 import { stopAt } from '@river-ferry/domain/trip';
 import type { Tx } from '../../infra/scope.ts';
 import { type LiveBooking, readLiveBookings } from '../bookings/index.ts';
@@ -20,7 +21,7 @@ function newsFor(trip: Trip, { stop, mark }: StopMark, { booking, tickets }: Liv
     };
   }
   if (booking.fromStop === stop && currentStop(trip) === stop && tickets.some(({ status }) => status === 'valid')) {
-    const time = departAt.slice(11, 16);
+    const time = wallClock(departAt).time;
     return {
       type: 'boarding',
       title: { en: 'Boarding has started', ru: 'Началась посадка' },

@@ -1,6 +1,5 @@
 import type { CrewTripSummary } from '@river-ferry/contract/boarding';
-import { PASSENGER_LIST_LIFE } from '@river-ferry/domain/boarding';
-import { HOUR } from '@river-ferry/domain/time';
+import { PASSENGER_LIST_LIFE, RUNS_LATE_BY } from '@river-ferry/domain/boarding';
 import { and, asc, desc, eq, exists, gt, inArray, lte, ne, type SQL, sql } from 'drizzle-orm';
 import type { Scope } from '../../infra/scope.ts';
 import { bookings, tickets } from '../bookings/tables.ts';
@@ -9,8 +8,6 @@ import { trips } from '../trips/tables.ts';
 import { LONGEST_VOYAGE } from '../voyages/index.ts';
 import { crewedBy } from './crew.ts';
 
-/** A late vessel is still at work on a voyage that the timetable says has ended. */
-const RUNS_LATE_BY = 2 * HOUR;
 const MOST_COMING = 150;
 const MOST_PAST = 30;
 

@@ -8,7 +8,7 @@ import { readPassengerList } from './passenger-list.ts';
 import { scan, undo } from './scan.ts';
 
 export { setBoarded } from './check-in.ts';
-export { crewedBy, isCrew, requireCrew } from './crew.ts';
+export { crewedBy, requireCrew } from './crew.ts';
 
 export const boardingFeature: Feature = {
   endpoints: [

@@ -3,6 +3,7 @@ import { commonRefusals } from '@river-ferry/contract/refusal';
 import { PASSENGER_LIST_LIFE } from '@river-ferry/domain/boarding';
 import type { TicketStatus } from '@river-ferry/domain/booking';
 import { ageOn } from '@river-ferry/domain/documents';
+import { wallClock } from '@river-ferry/domain/time';
 import { stopAt } from '@river-ferry/domain/trip';
 import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
 import type { Scope } from '../../infra/scope.ts';
@@ -48,7 +49,7 @@ async function readParts({ db }: Scope, trip: Trip, parts: number[]): Promise<Li
     return {
       ...row,
       usedAt: row.usedAt === null ? null : isoIn(timeZone, row.usedAt),
-      age: birthDate === null ? null : ageOn(birthDate, departAt.slice(0, 10)),
+      age: birthDate === null ? null : ageOn(birthDate, wallClock(departAt).date),
       placeId: trip.kind === 'voyage' ? row.placeId : null,
     };
   });
