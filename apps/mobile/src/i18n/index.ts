@@ -4,7 +4,7 @@ import { textsIn } from '@river-ferry/texts/define-texts';
 import { errorTexts } from '@river-ferry/texts/error-text';
 import { languageSetting, useLanguage } from './language.ts';
 
-export { type Format, formats } from '@river-ferry/domain/format';
+export type { Format } from '@river-ferry/domain/format';
 export { defineRefusals } from '@river-ferry/texts/error-text';
 export { languageSetting, useLanguage } from './language.ts';
 

@@ -13,7 +13,7 @@ const HEIGHT = 12;
 const DOT = 3.5;
 
 /** A line of water between two points, as wide as the room it is given. */
-export function WaterLine({ color = 'action' }: { color?: ColorName }): ReactElement {
+function WaterLine({ color = 'action' }: { color?: ColorName }): ReactElement {
   const ink = useTheme().colors[color];
   const [width, setWidth] = useState(0);
   const start = 2 * DOT + 4;

@@ -1,3 +1,3 @@
 export { ChatButton } from './chat-button.tsx';
 export { ChatScreen } from './chat-screen.tsx';
-export { useIsChatOpen, useUnreadCount } from './chat-state.ts';
+export { useIsChatOpen } from './chat-state.ts';

@@ -1,2 +1,2 @@
-export { DocumentFields, type DocumentForm, useDocumentForm } from './document-form.tsx';
+export { DocumentFields, useDocumentForm } from './document-form.tsx';
 export { DOCUMENT_ICONS, useDocumentSummary } from './summary.ts';

@@ -1,2 +1,2 @@
 export { NextTickets } from './next-tickets.tsx';
-export type { TripEntry, TripSource } from './trips-screen.tsx';
+export type { TripSource } from './trips-screen.tsx';

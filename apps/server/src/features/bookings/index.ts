@@ -30,7 +30,7 @@ import { bookingView } from './view.ts';
 
 export { bookingPaidJob, issueTickets } from './issue.ts';
 export { bookingPayable } from './pay.ts';
-export { failHolds, findPlaces, holdClaims, type LockedPlaces, lockPlaces, requirePlaced } from './places.ts';
+export { failHolds, holdClaims, type LockedPlaces, lockPlaces, requirePlaced } from './places.ts';
 export * from './record.ts';
 export { refundTickets } from './refund.ts';
 export * from './reserve.ts';

@@ -1,3 +1,3 @@
 export { FAULTS, type Fault } from './fault.ts';
 export { findFaults } from './invariants.ts';
-export { type Period, type Reconciliation, reconcile } from './reconcile.ts';
+export { type Period, reconcile } from './reconcile.ts';

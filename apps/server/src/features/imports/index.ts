@@ -6,7 +6,7 @@ import { exportFeed } from './gtfs/export.ts';
 import { importFile } from './import-file.ts';
 import { templateFor } from './sheet/template.ts';
 
-export { type FeedSeed, seedFeed } from './seed-feed.ts';
+export { seedFeed } from './seed-feed.ts';
 
 // A large feed takes a hundred megabytes while it is worked on, so a process works on one at a time.
 const turn = new Mutex();

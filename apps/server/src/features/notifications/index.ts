@@ -13,7 +13,7 @@ import { jobs } from '../../infra/tables.ts';
 import { notificationView, pushJob } from './notify.ts';
 import { type NotificationRow, notifications } from './tables.ts';
 
-export { type NewNotification, notificationView, notify, pushJob } from './notify.ts';
+export { type NewNotification, notify, pushJob } from './notify.ts';
 
 /** Those that no phone has shown and whose hour hasn't passed, newest first. */
 export function readUnshown({ db, now }: Scope, where: SQL | undefined): Promise<NotificationRow[]> {

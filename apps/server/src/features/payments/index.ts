@@ -11,8 +11,8 @@ import type { PaymentRow } from './tables.ts';
 
 export { NO_VAT } from '../../providers/payments/payment-service.ts';
 export { type Bill, startPayment } from './attempts.ts';
-export { tellPayer, writeLedger } from './ledger.ts';
-export type { LockedPayable, Payable } from './payable.ts';
+export { writeLedger } from './ledger.ts';
+export type { Payable } from './payable.ts';
 export { refundConfirmedJob, retryRefund, settleRefundOutside, startRefund } from './refunds.ts';
 export { paymentView, refundView } from './views.ts';
 

@@ -4,7 +4,7 @@ import type { Feature } from '../../infra/feature.ts';
 import { createGateway } from './gateway.ts';
 import type { ReportHandler } from './reports.ts';
 
-export { handleReport, type ReportHandler } from './reports.ts';
+export { handleReport } from './reports.ts';
 
 /** The socket. It takes upgrades from the HTTP server directly, so that an open socket keeps no request alive. */
 export function realtimeFeature(reports: readonly ReportHandler[]): Feature {

@@ -1,3 +1,3 @@
-export { createVessel, type NewVessel } from './create.ts';
+export { createVessel } from './create.ts';
 export { readSeating, type Seating, saveLayout } from './layouts.ts';
 export { lockOwnVessel, readOwnVessel, tellCrews } from './own.ts';
