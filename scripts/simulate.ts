@@ -2,7 +2,7 @@ import { Command, InvalidArgumentError } from 'commander';
 import { describeFailure, runSeeds, totalCounts } from '../simulation/runner.ts';
 import { CORES } from './support/commands.ts';
 
-const PROGRESS_EVERY = 50;
+const PROGRESS_EVERY = 10;
 
 function count(text: string): number {
   if (!/^[1-9]\d{0,6}$/.test(text)) throw new InvalidArgumentError('Give a whole number from 1 to 9,999,999.');

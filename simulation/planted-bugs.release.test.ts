@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { CORES } from '../scripts/support/commands.ts';
 import { runSeeds } from './runner.ts';
 
 const SEEDS = Array.from({ length: 60 }, (_, index) => index + 1);
@@ -80,7 +79,6 @@ test.each(BUGS)('it catches that $name', async ({ name, invariant, file, sound, 
   }
   const catches = ({ violations }) => violations.some((violation) => violation.invariant === invariant);
   const outcomes = await runSeeds(SEEDS, {
-    workers: CORES,
     edit,
     onOutcome: (outcome) => planted !== 1 || catches(outcome),
   });

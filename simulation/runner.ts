@@ -34,7 +34,7 @@ export async function runSeeds(seeds: readonly number[], options: RunOptions = {
       const seed = Number(waiting.shift());
       child.send({ seed, isTraced });
       const reply = await Promise.race([once(child, 'message'), died]);
-      const violations = [{ invariant: 'errors', detail: 'The process died; its error is printed above' }] as const;
+      const violations = [{ invariant: 'errors', detail: 'The run got stuck, or died with the error above' }] as const;
       const outcome: Outcome = reply?.[0] ?? { seed, violations, fingerprint: '', counts: {} };
       outcomes.push(outcome);
       if (onOutcome?.(outcome)) waiting.length = 0;
