@@ -9,7 +9,12 @@ import type { Stage } from '../stage.ts';
 async function readFromServer(phone: Handset, { resource, params }: Screen, shownKeys: string[]): Promise<unknown[]> {
   const { api, userId } = phone.person;
   const scope = { api, userId, params };
-  const blank = { now: phone.stage.now(), saved: resource.fromRows([]), refreshedAt: null };
+  const blank = {
+    now: phone.stage.now(),
+    saved: resource.fromRows([]),
+    refreshedAt: null,
+    savePart: async () => undefined,
+  };
   const rows = await resource.fetch({ ...scope, ...blank }).then((data) => [...resource.toRows(data)], nothingIfDenied);
   for (const key of shownKeys.filter((shown) => !rows.map(resource.key).includes(shown))) {
     rows.push(...((await resource.fetchRow?.({ ...scope, key }).then((row) => [row], nothingIfDenied)) ?? []));
