@@ -8,7 +8,7 @@ import { and, eq, gt, gte, lt, type SQL, sql } from 'drizzle-orm';
 import { atInstant } from '../../infra/database/columns.ts';
 import { prepared, type Slots } from '../../infra/database/prepared.ts';
 import type { Scope } from '../../infra/scope.ts';
-import { isoIn } from '../../infra/zones.ts';
+import { dateIn, isoIn } from '../../infra/zones.ts';
 import { readSeating } from '../vessels/index.ts';
 import { liveClaims } from './claims.ts';
 import { fareBetween } from './legs.ts';
@@ -101,10 +101,12 @@ export async function findVoyagesOn(
 }
 
 export async function findDestinations({ db, now }: Scope, from: string): Promise<string[]> {
+  // Lets the index skip the pier's past. No zone's date is more than a day behind UTC's.
+  const isRecent = gte(departures.date, addDays(dateIn('UTC', now), -1));
   const rows = await db
     .selectDistinct({ pierId: sql<string>`jsonb_object_keys(${departures.prices})` })
     .from(departures)
-    .where(and(eq(departures.pierId, from), gt(departures.leavesAt, now)));
+    .where(and(eq(departures.pierId, from), isRecent, gt(departures.leavesAt, now)));
   return rows.map(({ pierId }) => pierId).sort();
 }
 
