@@ -13,7 +13,11 @@ export default function PassengersPage(): ReactNode {
   // In the history entry, so that it survives the back button and no name gets into an address.
   const text: string = useLocation().state?.text ?? '';
   const search = useCallback(
-    (typed: string) => void (typed !== text && navigate('/passengers', { state: { text: typed }, replace: true })),
+    (typed: string) => {
+      // This page stays up while a clicked booking's page loads, and must not call the operator back from it.
+      const isStillHere = window.location.pathname === '/passengers';
+      if (isStillHere && typed !== text) void navigate('/passengers', { state: { text: typed }, replace: true });
+    },
     [navigate, text],
   );
   const pages = usePages(findBookings, { query: {}, body: { text } });
