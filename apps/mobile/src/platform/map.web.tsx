@@ -139,14 +139,17 @@ export function MapMarker({ point, anchor, children }: MapMarkerProps): ReactEle
 
 export function MapLine({ id, points, colour, dashed }: MapLineProps): ReactElement | null {
   const map = useContext(DrawnContext)?.map;
+  const latestLine = useEffectEvent(() => lineString(points));
   useEffect(() => {
-    map?.addSource(id, { type: 'geojson', data: lineString([]) });
+    map?.addSource(id, { type: 'geojson', data: latestLine() });
     map?.addLayer({ id, source: id, ...lineLook(colour, dashed) });
     return () => {
       // A map that was removed has no style left to take it from.
       if (map?.getStyle()) map.removeLayer(id).removeSource(id);
     };
   }, [map, id, colour, dashed]);
-  useEffect(() => void map?.getSource<GeoJSONSource>(id)?.setData(lineString(points)));
+  // Setting data redraws the whole map, so it waits until the line has really moved.
+  const line = JSON.stringify(lineString(points));
+  useEffect(() => void map?.getSource<GeoJSONSource>(id)?.setData(JSON.parse(line)), [map, id, line]);
   return null;
 }

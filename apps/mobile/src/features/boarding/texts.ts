@@ -77,7 +77,7 @@ export const useTexts = defineTexts('boarding', {
   ru: {
     title: 'Посадка',
     back: 'Назад',
-    aboard: 'На борту {{aboard}} из {{expected}}',
+    aboard: 'На борту {{aboard}}\u00A0из\u00A0{{expected}}',
     listLive: 'Список актуален',
     listAge: 'Список сохранён {{age}}',
     unsent: 'не отправлено: {{count}}',

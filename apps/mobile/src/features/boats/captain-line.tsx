@@ -47,7 +47,7 @@ export function CaptainLine({ captain, showsPhoto = true, children }: CaptainLin
         </Text>
         <Row wrap style={{ rowGap: 0 }}>
           <Rating captain={captain} />
-          <Text variant="small" color="quiet" numberOfLines={2}>
+          <Text variant="small" color="quiet" numberOfLines={1}>
             {captain.name}
           </Text>
         </Row>

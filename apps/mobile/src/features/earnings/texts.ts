@@ -60,7 +60,7 @@ export const useTexts = defineTexts('earnings', {
     ridesOffline: 'Поездки появятся, когда будет связь.',
     taxi: 'Водное такси',
     shared: 'Попутная поездка',
-    passengers: { one: '{{count}} пассажир', few: '{{count}} пассажира', many: '{{count}} пассажиров' },
+    passengers: { one: '{{count}}\u00A0пассажир', few: '{{count}}\u00A0пассажира', many: '{{count}}\u00A0пассажиров' },
     owedToYou: 'Сервис должен вам',
     owedByYou: 'Вы должны сервису',
     settled: 'Никто никому не должен',

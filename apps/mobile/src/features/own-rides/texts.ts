@@ -120,7 +120,7 @@ export const useTexts = defineTexts('own-rides', {
     aboard: 'На борту {{boarded}} из {{seats}}',
     paying: 'Оплачивает',
     returned: 'Возврат',
-    scan: 'Сканировать билеты',
+    scan: 'Проверить билеты',
     start: 'Начать поездку',
     startFrom: 'Начать можно не раньше: {{time}}.',
     startTitle: 'Отправляемся?',
