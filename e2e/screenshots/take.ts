@@ -86,7 +86,7 @@ test('the back office', async ({ demo, open }) => {
     account.buy({ ...NIGHT_BOAT, to, travellers: [{ ...adultTraveller(`${name} Traveller`), placeId }] });
   const { trip } = await buy('Samara', 'First', '203-1');
   await buy('Bolgar', 'Second', '1A');
-  await buy('Ulyanovsk', 'Third', '103-2');
+  await buy('Tolyatti', 'Third', '101-2');
 
   const { page } = await open('office', DESK);
   const scrollTo = (name: string): Promise<void> =>

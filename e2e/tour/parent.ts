@@ -92,7 +92,7 @@ async function bookTheWayBack({ demo }: Tour, parent: Visitor): Promise<void> {
   await demo.setBankAuto(true);
   await parent.press('Book the way back*');
   await parent.page.getByRole('radio', { name: /\b5 (June|июня)/ }).click();
-  await parent.press(/^18:00/);
+  await parent.press(/18:00/);
   await parent.press('Choose for me');
   for (const [number, { name }] of FAMILY.entries()) {
     const card = parent.page.getByRole('group', { name: parent.say('Passenger …') }).nth(number);
@@ -118,7 +118,7 @@ async function changePlans(parent: Visitor): Promise<void> {
   await parent.press('Change the date');
   await parent.stop('change-date', 'Your voyage');
   await parent.page.getByRole('radio', { name: /\b6 (June|июня)/ }).click();
-  await parent.press(/^18:00/);
+  await parent.press(/18:00/);
   await parent.stop('change-seats', 'Choose for me');
   await parent.press('Choose for me');
   await parent.stop('change-review', 'Check the change');
