@@ -23,7 +23,7 @@ export function Stepper({ label, hint, value, min = 0, max, onChange }: StepperP
       <Column gap="none" grow>
         <Text variant="strong">{label}</Text>
         {hint ? (
-          <Text variant="small" color="quiet">
+          <Text variant="small" color="quiet" maxFontSizeMultiplier={1.5}>
             {hint}
           </Text>
         ) : null}

@@ -59,7 +59,7 @@ export function TravellerCard(props: TravellerCardProps): ReactElement {
     <Card role="group" aria-label={t('passenger', { number })}>
       <Row>
         <Column gap="none" grow>
-          <Text variant="heading" level={2}>
+          <Text variant="heading" level={2} maxFontSizeMultiplier={1.4}>
             {t('passenger', { number })}
           </Text>
           <Text variant="small" color="quiet">
