@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
-const RELEASE_JOURNEYS = '**/*.release.spec.ts';
+/** A whole file by its name, or one journey by its tag. */
+const RELEASE = /\.release\.spec\.ts|@release/;
 const MINUTE = 60_000;
 
 export default defineConfig({
@@ -14,8 +15,8 @@ export default defineConfig({
   expect: { timeout: MINUTE / 2 },
   use: { actionTimeout: MINUTE / 2, screenshot: 'only-on-failure' },
   projects: [
-    { name: 'journeys', testMatch: '**/*.spec.ts', testIgnore: RELEASE_JOURNEYS },
-    { name: 'release-journeys', testMatch: RELEASE_JOURNEYS, timeout: 20 * MINUTE },
+    { name: 'journeys', testMatch: '**/*.spec.ts', grepInvert: RELEASE },
+    { name: 'release-journeys', testMatch: '**/*.spec.ts', grep: RELEASE, timeout: 20 * MINUTE },
     { name: 'screenshots', testMatch: '**/screenshots/take.ts', timeout: 20 * MINUTE },
   ],
 });

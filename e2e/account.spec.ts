@@ -157,7 +157,10 @@ test('false "offline": the banner follows our own server alone, and saved work o
   await expect.poll(async () => (await account.api(listDocuments)).items).toEqual([]);
 });
 
-test('an ended session keeps tickets and the queue, and a refused action says why', async ({ demo, open }) => {
+test('an ended session keeps tickets and the queue, and a refused action says why', { tag: '@release' }, async ({
+  demo,
+  open,
+}) => {
   const account = await signIn(demo);
   await account.buy();
   const { page } = await open('passenger');

@@ -45,7 +45,10 @@ test('Acceptance check 9: the captain scans a ticket twice; the first scan is ac
   });
 });
 
-test('With no camera, the crew boards by typed code, by name and by party, stop by stop', async ({ demo, open }) => {
+test('With no camera, the crew boards by typed code, by name and by party, stop by stop', { tag: '@release' }, async ({
+  demo,
+  open,
+}) => {
   const passenger = await signIn(demo);
   const document = { type: 'birth_cert', number: 'IV-АБ 123456', fullName: 'Young Family', birthDate: '2018-01-01' };
   const journey = { date: TODAY, to: 'Yaroslavl' };

@@ -9,10 +9,9 @@ import { signInOnScreen } from './support/screens.ts';
 import { pickPier, pierNamed } from './support/taxi.ts';
 import { expect, expectAccessible, signIn, test } from './support/test.ts';
 
-test('Captain onboarding: a boat is registered with its photo, and its standing is explained', async ({
-  demo,
-  open,
-}) => {
+test('Captain onboarding: a boat is registered with its photo, and its standing is explained', {
+  tag: '@release',
+}, async ({ demo, open }) => {
   const account = await signIn(demo);
   const { page } = await open('captain');
   await signInOnScreen(page, demo, account.phone);
@@ -55,11 +54,9 @@ test('Captain onboarding: a boat is registered with its photo, and its standing 
   await expectAccessible(page);
 });
 
-test('A shared ride is published with no network, booked, boarded and finished, and shows in earnings', async ({
-  demo,
-  open,
-  camera,
-}) => {
+test('A shared ride is published with no network, booked, boarded and finished, and shows in earnings', {
+  tag: '@release',
+}, async ({ demo, open, camera }) => {
   const passenger = await signIn(demo);
   const { page, goOffline, goOnline } = await open('captain', phoneAt(pierNamed('Kazan')));
   await signInOnScreen(page, demo, demo.accounts.captains[0]);

@@ -132,10 +132,9 @@ test('A whole ride completes with WebSockets blocked', async ({ demo, open }) =>
   expect(frames).toEqual([]);
 });
 
-test('A captain is told why no orders come, that another boat was chosen, and why a queued offer was refused', async ({
-  demo,
-  open,
-}) => {
+test('A captain is told why no orders come, that another boat was chosen, and why a queued offer was refused', {
+  tag: '@release',
+}, async ({ demo, open }) => {
   const passenger = await signIn(demo);
   const rival = await captainOnline(demo, 1, PICKUP);
   const { page, goOffline, goOnline } = await open('captain');

@@ -3,7 +3,10 @@ import { button, latestBooking, place, shown } from './support/checkout.ts';
 import { signInOnScreen } from './support/screens.ts';
 import { expect, expectAccessible, readQr, signIn, test } from './support/test.ts';
 
-test('One of two travellers moves to the next day, at the cost shown beforehand', async ({ demo, open }) => {
+test('One of two travellers moves to the next day, at the cost shown beforehand', { tag: '@release' }, async ({
+  demo,
+  open,
+}) => {
   const account = await signIn(demo);
   // Tomorrow at 08:00, which is 26 hours after the demo's start.
   const old = await account.buy({ travellers: 2 });

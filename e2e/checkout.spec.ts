@@ -107,7 +107,10 @@ test('Acceptance check 3: a seat held by another shows as held, and as free 15 m
   });
 });
 
-test('A parent books a cabin and a seat for two adults, a child and a lap child', async ({ demo, open }) => {
+test('A parent books a cabin and a seat for two adults, a child and a lap child', { tag: '@release' }, async ({
+  demo,
+  open,
+}) => {
   const account = await signIn(demo);
   await savePassports(account, 2);
   const { page } = await open('passenger');

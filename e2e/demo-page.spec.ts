@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { getBooking, payBooking } from '@river-ferry/contract/bookings';
 import { expect, expectAccessible, signIn, test } from './support/test.ts';
 
-test('the demo page shows both apps, and its clock and bank work a payment', async ({ demo, open }) => {
+test('the demo page shows both apps, and its clock and bank work a payment', { tag: '@release' }, async ({
+  demo,
+  open,
+}) => {
   const { page } = await open('office', { baseURL: demo.urls.passenger, path: '/demo' });
   for (const app of ['Passenger app', 'Captain app']) {
     await expect(page.getByTitle(app).contentFrame().getByRole('button', { name: 'Get code' })).toBeVisible();
@@ -30,7 +33,10 @@ test('the demo page shows both apps, and its clock and bank work a payment', asy
   await expectAccessible(page);
 });
 
-test("the pretend bank's page declines one card, takes the other and confirms a transfer", async ({ demo, open }) => {
+test("the pretend bank's page declines one card, takes the other and confirms a transfer", { tag: '@release' }, async ({
+  demo,
+  open,
+}) => {
   await demo.setBankAuto(false);
   const buyer = await signIn(demo);
   const { page } = await open('passenger', { path: '/demo/accounts' });

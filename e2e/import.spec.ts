@@ -13,10 +13,9 @@ async function download(page: Page, button: string) {
   return readFile(await file.path());
 }
 
-test('an operator imports a spreadsheet, mends it, moves a sold voyage, imports a feed and exports it all', async ({
-  demo,
-  open,
-}) => {
+test('an operator imports a spreadsheet, mends it, moves a sold voyage, imports a feed and exports it all', {
+  tag: '@release',
+}, async ({ demo, open }) => {
   const { page } = await open('office', { language: 'en', path: '/imports', viewport: { width: 1280, height: 900 } });
   await page.getByLabel('Phone number').fill(demo.accounts.operator);
   await page.getByRole('button', { name: 'Get code' }).click();

@@ -16,7 +16,7 @@ async function sendLink(page: Page, row: RegExp): Promise<string> {
   return (await page.evaluate(() => navigator.clipboard.readText())).replace(/^.*: /, '');
 }
 
-test('A ticket and a ride are sent to someone with no account', async ({ demo, open }) => {
+test('A ticket and a ride are sent to someone with no account', { tag: '@release' }, async ({ demo, open }) => {
   const account = await signIn(demo);
   const booking = await account.buy();
   const { page } = await open('passenger', { permissions: ['clipboard-read', 'clipboard-write'] });

@@ -21,10 +21,9 @@ async function expectAsText(page: Page, ...labels: string[]): Promise<void> {
   await expect(page.locator('#planted')).toHaveCount(0);
 }
 
-test('markup in names, chat and news stays text in the apps, the back office, mail and exports', async ({
-  demo,
-  open,
-}) => {
+test('markup in names, chat and news stays text in the apps, the back office, mail and exports', {
+  tag: '@release',
+}, async ({ demo, open }) => {
   const { accounts } = demo;
   const [passenger, operator, admin] = [
     await signIn(demo),

@@ -2,7 +2,10 @@ import { getBooking } from '@river-ferry/contract/bookings';
 import { choose, signInToOffice } from './support/office.ts';
 import { adultTraveller, expect, expectAccessible, newPhone, signIn, test } from './support/test.ts';
 
-test('an operator draws a vessel, opens a season, and sees a voyage through a bad day', async ({ demo, open }) => {
+test('an operator draws a vessel, opens a season, and sees a voyage through a bad day', { tag: '@release' }, async ({
+  demo,
+  open,
+}) => {
   const { page } = await open('office', { path: '/vessels' });
   const button = (name, within = page) => within.getByRole('button', { name, exact: typeof name === 'string' });
   const link = (name) => page.getByRole('link', { name, exact: typeof name === 'string' });
@@ -150,7 +153,10 @@ test('an operator draws a vessel, opens a season, and sees a voyage through a ba
   });
 });
 
-test('a number with no role is told so, and a cashier has no planning pages', async ({ demo, open }) => {
+test('a number with no role is told so, and a cashier has no planning pages', { tag: '@release' }, async ({
+  demo,
+  open,
+}) => {
   const { page } = await open('office', { theme: 'dark' });
   await expect(page.getByText('Demo: no real money or messages')).toBeVisible();
   await expectAccessible(page);

@@ -147,7 +147,10 @@ test.describe(() => {
   });
 });
 
-test('A new captain is verified, takes a first order, and its dispute is settled', async ({ demo, open }) => {
+test('A new captain is verified, takes a first order, and its dispute is settled', { tag: '@release' }, async ({
+  demo,
+  open,
+}) => {
   const [skipper, passenger] = [await signIn(demo), await signIn(demo)];
   const { page: helm } = await open('captain', phoneAt(pierNamed('Kazan')));
   await signInOnScreen(helm, demo, skipper.phone);
@@ -228,10 +231,9 @@ test('A new captain is verified, takes a first order, and its dispute is settled
   await expectAccessible(page);
 });
 
-test('An operator settles a double scan, finds the passenger, refunds them and reads the books', async ({
-  demo,
-  open,
-}) => {
+test('An operator settles a double scan, finds the passenger, refunds them and reads the books', {
+  tag: '@release',
+}, async ({ demo, open }) => {
   const [passenger, crew] = [await signIn(demo), await signIn(demo, demo.accounts.crew)];
   const booking = await passenger.buy({
     date: '2027-06-01',

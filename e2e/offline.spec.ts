@@ -3,10 +3,9 @@ import { listNotifications } from '@river-ferry/contract/notifications';
 import { signInOnScreen } from './support/screens.ts';
 import { expect, signIn, test } from './support/test.ts';
 
-test('a reminder comes with no signal, and a notification waits for the next launch and shows once', async ({
-  demo,
-  open,
-}) => {
+test('a reminder comes with no signal, and a notification waits for the next launch and shows once', {
+  tag: '@release',
+}, async ({ demo, open }) => {
   const passenger = await signIn(demo);
   const { id, trip } = await passenger.buy({ date: '2027-06-01' });
   const device = await open('passenger');
@@ -36,7 +35,7 @@ test('a reminder comes with no signal, and a notification waits for the next lau
   await expect(page.getByText('Your vessel has left')).toBeVisible();
 });
 
-test('a second tab waits for the first, then takes over its session', async ({ demo, open }) => {
+test('a second tab waits for the first, then takes over its session', { tag: '@release' }, async ({ demo, open }) => {
   const { page } = await open('passenger');
   await signInOnScreen(page, demo, (await signIn(demo)).phone);
   const second = await page.context().newPage();

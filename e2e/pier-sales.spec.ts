@@ -140,10 +140,9 @@ test('A cashier, an online passenger and an offline crew phone sell out one mult
   ]);
 });
 
-test('The printed ticket’s QR decodes on A4 and on an 80 mm roll, and boards; the window reprints, returns and pays out', async ({
-  demo,
-  open,
-}) => {
+test('The printed ticket’s QR decodes on A4 and on an 80 mm roll, and boards; the window reprints, returns and pays out', {
+  tag: '@release',
+}, async ({ demo, open }) => {
   const { operator, voyage, page, sold, nextSale } = await setScene(demo, open);
   async function readPrintout(widthMm) {
     const viewport = page.viewportSize();

@@ -3,7 +3,10 @@ import { getMe } from '@river-ferry/contract/accounts';
 import { signInOnScreen } from './support/screens.ts';
 import { expect, expectAccessible, signIn, test } from './support/test.ts';
 
-test('a passenger downloads their data, and deletes the account once the trip is over', async ({ demo, open }) => {
+test('a passenger downloads their data, and deletes the account once the trip is over', { tag: '@release' }, async ({
+  demo,
+  open,
+}) => {
   const account = await signIn(demo);
   const booking = await account.buy();
   const { page } = await open('passenger');

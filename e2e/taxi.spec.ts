@@ -167,10 +167,9 @@ test('check 8: an unanswered order expires and is retried; a lost race and a can
   await expect(page.getByRole('timer')).toBeVisible();
 });
 
-test('with location denied, tiles failing and no network, an order is made and survives killing the app', async ({
-  demo,
-  open,
-}) => {
+test('with location denied, tiles failing and no network, an order is made and survives killing the app', {
+  tag: '@release',
+}, async ({ demo, open }) => {
   const passenger = await signIn(demo);
   const phone = await open('passenger');
   const { page } = phone;
@@ -254,10 +253,9 @@ test('check 11: paying for the last seat of a shared ride makes it full, and the
   await expectAccessible(page);
 });
 
-test('a map that stalls, finds no vector tiles or has no WebGL gives way to coordinates and can be loaded again', async ({
-  demo,
-  open,
-}) => {
+test('a map that stalls, finds no vector tiles or has no WebGL gives way to coordinates and can be loaded again', {
+  tag: '@release',
+}, async ({ demo, open }) => {
   const { page } = await open('passenger');
   await page.context().route('**/map-style.json*', () => undefined, { times: 1 });
   await signInOnScreen(page, demo, (await signIn(demo)).phone);

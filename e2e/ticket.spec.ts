@@ -79,7 +79,10 @@ test('Acceptance check 5: a ticket returned 30 h before departure is refunded 90
   });
 });
 
-test('A delay, a change of place, boarding and a cancellation show on the open ticket', async ({ demo, open }) => {
+test('A delay, a change of place, boarding and a cancellation show on the open ticket', { tag: '@release' }, async ({
+  demo,
+  open,
+}) => {
   const [account, operator, crew] = await Promise.all([
     signIn(demo),
     signIn(demo, demo.accounts.operator),

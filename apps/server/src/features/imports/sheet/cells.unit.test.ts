@@ -78,13 +78,16 @@ test('a fare reads as the same kopecks however it is written', () => {
 test('whatever is typed gives a sound value or a problem', () => {
   const typed = fc.string({ unit: fc.constantFrom(...'0123456789.,:-/ ₽e'), maxLength: 12 });
   fc.assert(
-    fc.property(fc.oneof(typed, fc.string({ unit: 'binary' }), fc.constant('1\ud800'), fc.double(), fc.date(), fc.boolean()), (cell) => {
-      for (const reading of [readDate(cell), readFare(cell), readTime(cell)]) {
-        if ('problem' in reading) continue;
-        const value = typeof reading.value === 'number' ? reading.value : reading.value.seconds;
-        expect(Number.isInteger(value) && value >= 0).toBe(true);
-      }
-    }),
+    fc.property(
+      fc.oneof(typed, fc.string({ unit: 'binary' }), fc.constant('1\ud800'), fc.double(), fc.date(), fc.boolean()),
+      (cell) => {
+        for (const reading of [readDate(cell), readFare(cell), readTime(cell)]) {
+          if ('problem' in reading) continue;
+          const value = typeof reading.value === 'number' ? reading.value : reading.value.seconds;
+          expect(Number.isInteger(value) && value >= 0).toBe(true);
+        }
+      },
+    ),
     { ...SEEDED, numRuns: 3000 },
   );
 });
