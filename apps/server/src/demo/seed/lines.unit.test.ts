@@ -4,8 +4,13 @@ import { VOLGA_LINES } from './lines.ts';
 import { VOLGA_PIERS } from './piers.ts';
 
 const sailings = VOLGA_LINES.flatMap((line) => line.sailings);
+const sailing = [...new Set(sailings.flatMap(({ vessels }) => vessels))];
 
-test.each(Object.keys(FLEET))('%s starts each voyage where, and after, it ended the last', (vessel) => {
+test("every vessel sails these lines, but for the one that has the back office's own season", () => {
+  expect(Object.keys(FLEET).filter((vessel) => !sailing.includes(vessel))).toEqual(['Валдай-5']);
+});
+
+test.each(sailing)('%s starts each voyage where, and after, it ended the last', (vessel) => {
   const voyages = [0, 1, 2, 3]
     .flatMap((day) =>
       sailings
