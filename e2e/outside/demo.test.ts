@@ -88,7 +88,7 @@ test('there are 17 piers, news in both languages and a map that needs no outside
     titleEn: expect.stringMatching(/Volga/),
   });
   const style = await (await fetch((await guest('GET /api/ready')).mapStyleUrl)).text();
-  expect(JSON.parse(style).sources.river.data.coordinates).toHaveLength(17);
+  expect(JSON.parse(style).sources.piers.data.coordinates).toHaveLength(17);
   expect(style).not.toMatch(/https?:/);
 });
 
