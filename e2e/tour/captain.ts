@@ -98,6 +98,8 @@ async function carryThroughDeadZone(captain: Visitor, passenger: Visitor): Promi
   await passenger.stop('on-board', 'On board');
 
   await passenger.press('Pay …');
+  // The toast lies over the first choice for a few seconds.
+  await expect(passenger.page.getByText(/Your ride has started|Поездка началась/)).toBeHidden();
   await passenger.stop('ride-payment', 'How to pay');
   await passenger.press('Pay …');
   await captain.see('Paid in the app');
