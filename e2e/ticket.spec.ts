@@ -16,13 +16,15 @@ test('Acceptance check 4: in airplane mode, after a restart, the ticket shows it
   const person = await open('passenger');
   const { page } = person;
   await signInOnScreen(page, demo, account.phone);
-  await expect(button(page, /Gorodets/)).toBeVisible();
+  // The news name Gorodets too.
+  const nextTicket = button(page, /Paid.*Nizhny Novgorod.*Gorodets/);
+  await expect(nextTicket).toBeVisible();
   await person.installed();
 
   await person.goOffline();
   await page.reload();
   await expect(shown(page, 'No connection — showing saved data')).toBeVisible();
-  await button(page, /Gorodets/).click();
+  await nextTicket.click();
   await expect.poll(() => readQr(page)).toBe(ticket?.qr);
   await expect(shown(page, formatTicketCode(String(ticket?.code)))).toBeVisible();
 
