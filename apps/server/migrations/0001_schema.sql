@@ -455,7 +455,10 @@ CREATE TABLE "departures" (
 	"pier_id" uuid NOT NULL,
 	"date" date NOT NULL,
 	"leaves_at" timestamptz NOT NULL,
-	"prices" jsonb NOT NULL,
+	"depart_at" text NOT NULL,
+	"delay_min" integer NOT NULL,
+	"supplement" integer NOT NULL,
+	"legs" jsonb NOT NULL,
 	CONSTRAINT "departures_trip_id_from_stop_pk" PRIMARY KEY("trip_id","from_stop")
 );
 --> statement-breakpoint

@@ -18,8 +18,12 @@ export interface WallClock {
 /** Writes an instant with its pier's offset, so that a phone needs no zone database to show it. */
 export function isoWithOffset(instant: Instant, offsetMinutes: number): string {
   const local = new Date(instant + offsetMinutes * MINUTE).toISOString().replace(/(\.000)?Z$/, '');
-  const offset = new Date(Math.abs(offsetMinutes) * MINUTE).toISOString().slice(11, 16);
-  return `${local}${offsetMinutes < 0 ? '-' : '+'}${offset}`;
+  const size = Math.abs(offsetMinutes);
+  return `${local}${offsetMinutes < 0 ? '-' : '+'}${twoDigits(size / 60)}:${twoDigits(size % 60)}`;
+}
+
+function twoDigits(value: number): string {
+  return String(Math.floor(value)).padStart(2, '0');
 }
 
 export function isoUtc(instant: Instant): string {

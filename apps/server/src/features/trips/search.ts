@@ -3,17 +3,14 @@ import { headlineFareType, type Party, partyPrice, partySize } from '@river-ferr
 import type { Kopecks } from '@river-ferry/domain/money';
 import { freePlaceCount, lowestSupplement } from '@river-ferry/domain/places';
 import { addDays, type CalendarDate, type Instant } from '@river-ferry/domain/time';
-import { expectedDeparture, stopAt } from '@river-ferry/domain/trip';
 import { and, eq, gt, gte, lt, type SQL, sql } from 'drizzle-orm';
 import { atInstant } from '../../infra/database/columns.ts';
 import { prepared, type Slots } from '../../infra/database/prepared.ts';
 import type { Scope } from '../../infra/scope.ts';
-import { dateIn, isoIn } from '../../infra/zones.ts';
+import { dateIn } from '../../infra/zones.ts';
 import { readSeating } from '../vessels/index.ts';
 import { liveClaims } from './claims.ts';
-import { fareBetween } from './legs.ts';
-import { departures, trips } from './tables.ts';
-import { arrivalOf } from './views.ts';
+import { departures, type ListedLeg, trips } from './tables.ts';
 
 interface Wanted {
   from: string;
@@ -25,7 +22,7 @@ function stillToLeave(slot: Slots<Wanted & { now: Instant }>): SQL | undefined {
   return and(
     eq(departures.pierId, slot.from),
     gt(departures.leavesAt, atInstant(slot.now)),
-    sql`${departures.prices} ? ${slot.to}::text`,
+    sql`${departures.legs} ? ${slot.to}::text`,
   );
 }
 
@@ -33,13 +30,13 @@ const findVoyages = prepared((db, slot: Slots<Wanted & { now: Instant }>) =>
   db
     .select({
       id: trips.id,
-      status: trips.status,
-      stops: trips.stops,
-      fares: trips.fares,
       vesselName: trips.vesselName,
       capacity: trips.capacity,
       layoutId: trips.layoutId,
       fromStop: departures.fromStop,
+      departAt: departures.departAt,
+      delayMin: departures.delayMin,
+      leg: sql<ListedLeg>`${departures.legs} -> ${slot.to}::text`,
       claims: liveClaims(slot.now),
     })
     .from(departures)
@@ -61,7 +58,7 @@ const findDays = prepared((db, slot: Slots<Wanted & { now: Instant; end: Calenda
   db
     .select({
       date: departures.date,
-      lowestPrice: sql<Kopecks>`min((prices -> ${slot.to}::text ->> ${slot.fareType}::text)::int)`,
+      lowestPrice: sql<Kopecks>`min((legs -> ${slot.to}::text ->> ${slot.fareType}::text)::int + supplement)`,
     })
     .from(departures)
     .where(and(stillToLeave(slot), gte(departures.date, slot.date), lt(departures.date, slot.end)))
@@ -78,23 +75,22 @@ export async function findVoyagesOn(
   const party = partySize(query) > 0 ? query : { ...query, adult: 1 };
 
   const items: VoyageSummary[] = [];
-  for (const voyage of voyages) {
-    const { places, hasCabins } = await readSeating(scope, voyage.layoutId);
-    const fare = fareBetween(voyage, { ...query, fromStop: voyage.fromStop }, scope.now);
-    const origin = stopAt(voyage.stops, fare.from);
-    const supplement = hasCabins ? lowestSupplement(places, voyage.claims, fare) : 0;
+  for (const { id, vesselName, capacity, layoutId, fromStop, departAt, delayMin, leg: listed, claims } of voyages) {
+    const { places, hasCabins } = await readSeating(scope, layoutId);
+    const leg = { from: fromStop, to: listed.to };
+    const supplement = hasCabins ? lowestSupplement(places, claims, leg) : 0;
     items.push({
-      id: voyage.id,
-      fromStop: fare.from,
-      departAt: isoIn(origin.timeZone, expectedDeparture(origin)),
-      arriveAt: arrivalOf(voyage, fare),
-      delayMin: origin.delayMin,
-      stopsBetween: voyage.stops.slice(fare.from + 1, fare.to).filter((stop) => !stop.dropped).length,
-      vesselName: voyage.vesselName,
+      id,
+      fromStop,
+      departAt,
+      arriveAt: listed.arriveAt,
+      delayMin,
+      stopsBetween: listed.stopsBetween,
+      vesselName,
       hasCabins,
-      lowestPrice: fare[headlineFareType(party)] + supplement,
-      partyPrice: partyPrice(fare, party) + supplement * partySize(party),
-      freePlaces: freePlaceCount({ placeCount: places.length, capacity: voyage.capacity }, voyage.claims, fare),
+      lowestPrice: listed[headlineFareType(party)] + supplement,
+      partyPrice: partyPrice(listed, party) + supplement * partySize(party),
+      freePlaces: freePlaceCount({ placeCount: places.length, capacity }, claims, leg),
     });
   }
   return { items, nextDate: next?.date ?? null };
@@ -104,7 +100,7 @@ export async function findDestinations({ db, now }: Scope, from: string): Promis
   // Lets the index skip the pier's past. No zone's date is more than a day behind UTC's.
   const isRecent = gte(departures.date, addDays(dateIn('UTC', now), -1));
   const rows = await db
-    .selectDistinct({ pierId: sql<string>`jsonb_object_keys(${departures.prices})` })
+    .selectDistinct({ pierId: sql<string>`jsonb_object_keys(${departures.legs})` })
     .from(departures)
     .where(and(eq(departures.pierId, from), isRecent, gt(departures.leavesAt, now)));
   return rows.map(({ pierId }) => pierId).sort();

@@ -1,23 +1,13 @@
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { changed, topic } from '@river-ferry/contract/topics';
-import type { Prices } from '@river-ferry/domain/fares';
-import {
-  directLegs,
-  expectedArrival,
-  expectedDeparture,
-  isOnSale,
-  leavesAt,
-  type Stop,
-  stopAt,
-} from '@river-ferry/domain/trip';
+import { expectedArrival, expectedDeparture, type Stop, stopAt } from '@river-ferry/domain/trip';
 import { eq, inArray } from 'drizzle-orm';
 import type { Db } from '../../infra/database/database.ts';
 import { insertInto, prepared, type Slots, wholeRow, wholeRowOrNull } from '../../infra/database/prepared.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
-import { dateIn } from '../../infra/zones.ts';
 import { type Carrier, carriers } from '../carriers/tables.ts';
-import { readSeating } from '../vessels/index.ts';
 import type { Vessel } from '../vessels/tables.ts';
+import { indexForSearch } from './search-index.ts';
 import { departures, type Trip, trips } from './tables.ts';
 
 export interface TripWithCarrier {
@@ -33,7 +23,6 @@ export type TripChanges = Partial<Omit<Trip, 'id' | 'kind' | 'carrierId' | Deriv
 const ROWS_PER_INSERT = 500;
 const insertTrips = insertInto(trips);
 const overwriteTrips = insertInto(trips, trips.id);
-const insertDepartures = insertInto(departures);
 
 const selectTrip = (db: Db, slot: Slots<{ id: string }>) =>
   db
@@ -120,34 +109,4 @@ export function announcePlaces(tx: Tx, tripId: string): void {
 
 function span(stops: readonly Stop[]): Pick<Trip, 'departAt' | 'arriveAt'> {
   return { departAt: expectedDeparture(stopAt(stops, 0)), arriveAt: expectedArrival(stopAt(stops, stops.length - 1)) };
-}
-
-async function indexForSearch(
-  tx: Tx,
-  saved: readonly Pick<Trip, 'id' | 'kind' | 'status' | 'stops' | 'fares' | 'layoutId'>[],
-): Promise<void> {
-  const rows: (typeof departures.$inferInsert)[] = [];
-  for (const trip of saved.filter(({ kind }) => kind === 'voyage')) {
-    const { places } = await readSeating(tx, trip.layoutId);
-    const extra = Math.min(...places.map((place) => place.supplement));
-    const fares = directLegs(trip.stops, trip.fares).filter((fare) => isOnSale(trip, fare, tx.now));
-    for (const [fromStop, stop] of trip.stops.entries()) {
-      const prices: Record<string, Prices> = {};
-      for (const { to, adult, child, concession } of fares.filter((fare) => fare.from === fromStop)) {
-        const price = { adult: adult + extra, child: child + extra, concession: concession + extra };
-        prices[String(stopAt(trip.stops, to).pierId)] = price;
-      }
-      if (stop.pierId === null || Object.keys(prices).length === 0) continue;
-      const date = dateIn(stop.timeZone, expectedDeparture(stop));
-      rows.push({
-        tripId: trip.id,
-        fromStop,
-        pierId: stop.pierId,
-        date,
-        leavesAt: leavesAt(trip.stops, fromStop),
-        prices,
-      });
-    }
-  }
-  if (rows.length > 0) await insertDepartures(tx, rows);
 }

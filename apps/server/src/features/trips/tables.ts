@@ -65,7 +65,18 @@ export const trips = pgTable(
 
 export type Trip = typeof trips.$inferSelect;
 
-/** The search index: a row for each stop of a voyage that is on sale, rewritten whenever its trip is saved. */
+/** A ride from a departure to one later stop, as search lists it. */
+export interface ListedLeg extends Prices {
+  to: number;
+  /** With the destination's offset. */
+  arriveAt: string;
+  stopsBetween: number;
+}
+
+/**
+ * The search index: a row for each stop of a voyage that is on sale, rewritten whenever its trip is saved. It holds all
+ * that a result shows of the timetable, since parsing each voyage's stops and fares would double the cost of a search.
+ */
 export const departures = pgTable(
   'departures',
   {
@@ -79,8 +90,13 @@ export const departures = pgTable(
     /** At the pier. */
     date: date().notNull(),
     leavesAt: instant().notNull(),
-    /** By destination pier, in the cheapest place. */
-    prices: jsonb().$type<Record<string, Prices>>().notNull(),
+    /** Expected, with the pier's offset. */
+    departAt: text().notNull(),
+    delayMin: integer().notNull(),
+    /** Of the vessel's cheapest place. */
+    supplement: integer().notNull(),
+    /** By destination pier. */
+    legs: jsonb().$type<Record<string, ListedLeg>>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.tripId, table.fromStop] }), index().on(table.pierId, table.date)],
 );
