@@ -54,7 +54,11 @@ export async function createInstance(
     return { mode, now: isoUtc(clock.now()), mapStyleUrl, takesCrashReports };
   });
   const features = [...allFeatures, ...extraFeatures, { endpoints: [ready], chores: [learnNewKeys, forgetOldAnswers] }];
-  const app: App = { ...services, ...createDataAccess({ ...services, wakeJobs: () => workers.wake() }), features };
+  const app: App = {
+    ...services,
+    ...createDataAccess({ ...services, wakeJobs: (lane) => workers.wake([lane]) }),
+    features,
+  };
   const workers = createWorkers(app);
   const server = await createHttpServer(app, authenticate);
 

@@ -5,6 +5,7 @@ import type { Statement } from './database/prepared.ts';
 import type { Keyring } from './keyring.ts';
 import type { Random } from './random.ts';
 import type { Settings } from './settings.ts';
+import type { Lane } from './tables.ts';
 
 /** One connection at one instant. It has no providers, so none can be called under a lock. */
 export interface Scope {
@@ -22,6 +23,6 @@ export interface Tx extends Scope {
   publish(topic: Topic, event: TopicEvent): void;
   /** After the commit, every subscriber's right to the topic is checked again. */
   recheck(topic: Topic): void;
-  /** After the commit, workers look for due jobs. */
-  wakeJobs(): void;
+  /** After the commit, the lane's workers look for due jobs. */
+  wakeJobs(lane: Lane): void;
 }

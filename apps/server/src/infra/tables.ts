@@ -19,7 +19,7 @@ export const jobs = pgTable(
   {
     id: uuid().primaryKey(),
     kind: text().notNull(),
-    lane: text({ enum: ['money', 'messages'] }).notNull(),
+    lane: text({ enum: ['money', 'messages', 'sms', 'push', 'mail'] }).notNull(),
     payload: jsonb().notNull(),
     /** While a job runs, the end of its lease. Null once it has given up. */
     runAt: instant(),
@@ -29,6 +29,12 @@ export const jobs = pgTable(
   },
   (table) => [index().on(table.lane, table.runAt)],
 );
+
+/**
+ * Each provider has a lane with workers of its own, so that its outage or backlog holds up no other. `messages` calls
+ * none: it works out who must be told what.
+ */
+export type Lane = (typeof jobs.lane.enumValues)[number];
 
 export type Outcome = { result: unknown } | { status: number; refusal: RefusalBody };
 

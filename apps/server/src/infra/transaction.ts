@@ -5,7 +5,7 @@ import type { Services } from './services.ts';
 const DEADLOCK = '40P01';
 const MAX_TRIES = 5;
 
-type Parts = Pick<Services, 'database' | 'clock' | 'random' | 'keyring' | 'settings' | 'hub'> & { wakeJobs(): void };
+type Parts = Pick<Services, 'database' | 'clock' | 'random' | 'keyring' | 'settings' | 'hub'> & Pick<Tx, 'wakeJobs'>;
 
 export interface DataAccess {
   /** For reads, and for a single statement that stands alone. */
@@ -27,7 +27,7 @@ export function createDataAccess({ database, clock, random, keyring, settings, h
       queue: (statement, values) => watch(statement(tx, values)),
       publish: (topic, event) => effects.push(() => hub.publish(topic, event)),
       recheck: (topic) => effects.push(() => hub.recheck(topic)),
-      wakeJobs: () => effects.push(wakeJobs),
+      wakeJobs: (lane) => effects.push(() => wakeJobs(lane)),
     };
 
     async function end(statement: 'commit' | 'rollback'): Promise<void> {

@@ -1,12 +1,12 @@
 import { formatPhone } from '@river-ferry/domain/phone';
 import { eq } from 'drizzle-orm';
-import { accountFor, updateUser } from '../features/accounts/index.ts';
+import { accountFor, isServedPhone, updateUser } from '../features/accounts/index.ts';
 import { users } from '../features/accounts/tables.ts';
 import type { Tx } from '../infra/scope.ts';
 import { StartError } from '../infra/settings.ts';
 
 export async function addAdministrator(tx: Tx, phone: string): Promise<string> {
-  if (!tx.settings.signIn.allowedPrefixes.some((prefix) => phone.startsWith(prefix))) {
+  if (!isServedPhone(tx.settings, phone)) {
     throw new StartError(`${formatPhone(phone)} could not sign in: it has none of the PHONE_PREFIXES.`);
   }
   await updateUser(tx, await accountFor(tx, phone), { isAdmin: true });

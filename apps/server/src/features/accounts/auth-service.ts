@@ -17,6 +17,7 @@ import type { App } from '../../infra/feature.ts';
 import { isLoopback } from '../../infra/http/rate-limits.ts';
 import { requireQuota, secondsUntil } from '../../infra/quota.ts';
 import type { Tx } from '../../infra/scope.ts';
+import type { Settings } from '../../infra/settings.ts';
 import { accountFor, readProfile } from './profile.ts';
 import { openSession } from './sessions.ts';
 import { signIns } from './tables.ts';
@@ -32,12 +33,15 @@ interface Visitor {
   language?: Language;
 }
 
+/** Whether the service sends SMS to this number, and so whether it can sign in. */
+export function isServedPhone({ signIn }: Settings, phone: string): boolean {
+  return signIn.allowedPrefixes.some((prefix) => phone.startsWith(prefix));
+}
+
 export function authServiceFor(app: App, { address, language = 'ru' }: Visitor): AuthService {
   return {
     async requestCode(phone) {
-      if (!app.settings.signIn.allowedPrefixes.some((prefix) => phone.startsWith(prefix))) {
-        throw accountRefusals.country_not_served();
-      }
+      if (!isServedPhone(app.settings, phone)) throw accountRefusals.country_not_served();
       const code = app.providers.signInCodes.create();
       await app.transaction((tx) => saveCode(tx, phone, code, address));
       try {

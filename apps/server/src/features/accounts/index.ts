@@ -7,6 +7,7 @@ import { authServiceFor } from './auth-service.ts';
 import { changeProfile, readProfile } from './profile.ts';
 import { endSession } from './sessions.ts';
 
+export { isServedPhone } from './auth-service.ts';
 export { accountFor, changeProfile, readProfile, requireEmail, requireProfile, updateUser } from './profile.ts';
 export { authenticate, openSession } from './sessions.ts';
 

@@ -9,7 +9,7 @@ import { type BookingRecord, tellCrew, tellOwner } from './record.ts';
 import { bookings, tickets } from './tables.ts';
 
 /** A passenger's tickets are issued, and they are due a receipt. */
-export const bookingPaidJob = jobKind<{ bookingId: string }>('booking.paid', 'messages');
+export const bookingPaidJob = jobKind<{ bookingId: string }>('booking.paid', 'mail');
 
 const markPaid = prepared((db, slot: Slots<{ id: string; tripId: string; paymentId: string | null }>) =>
   db

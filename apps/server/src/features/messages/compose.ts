@@ -6,14 +6,14 @@ import { users } from '../accounts/tables.ts';
 import { bookingView, type Disruption, readBooking } from '../bookings/index.ts';
 import { type PaymentRow, payments, refunds, type Trail } from '../payments/tables.ts';
 import { readOrder } from '../taxi/index.ts';
-import { disruptionLetter } from './disruptions.ts';
+import { disruptionLetter, isOvertaken } from './disruptions.ts';
 import type { Letter } from './letter.ts';
 import { refundReceipt, rideReceipt, ticketReceipt } from './receipts.ts';
 
 /** A letter made from the rows as they stand when it is sent, so a late retry never carries a stale time. */
 export interface Draft {
   about: Pick<Trail, 'userId' | 'carrierId' | 'tripId' | 'subjectId'>;
-  /** Null when nobody is left to write to. */
+  /** Null when nobody is left to write to, or nothing to say. */
   to: string | null;
   letter: Letter;
   booking?: Booking;
@@ -33,7 +33,7 @@ async function aboutBooking(
   scope: Scope,
   bookingId: string,
   write: (booking: Booking, payment: PaymentRow | undefined, language: Language) => Letter,
-): Promise<Draft> {
+): Promise<Required<Draft>> {
   const record = await readBooking(scope, bookingId);
   const { userId, tripId, paymentId } = record.booking;
   const payment = record.payments.find(({ id }) => id === paymentId);
@@ -47,11 +47,14 @@ export function draftTicketReceipt(scope: Scope, { bookingId }: { bookingId: str
   return aboutBooking(scope, bookingId, ticketReceipt);
 }
 
-export function draftDisruption(
+export async function draftDisruption(
   scope: Scope,
   { bookingId, cause }: { bookingId: string; cause: Disruption },
 ): Promise<Draft> {
-  return aboutBooking(scope, bookingId, (booking, _, language) => disruptionLetter(booking, cause, language));
+  const draft = await aboutBooking(scope, bookingId, (booking, _, language) =>
+    disruptionLetter(booking, cause, language),
+  );
+  return isOvertaken(draft.booking, cause) ? { ...draft, to: null } : draft;
 }
 
 export async function draftRideReceipt(scope: Scope, { paymentId }: { paymentId: string }): Promise<Draft> {

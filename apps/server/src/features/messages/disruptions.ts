@@ -7,6 +7,14 @@ import { helpNotes, journeyOf, placeOf, routeOf, vesselFacts } from './booking-w
 import type { Fact, Letter } from './letter.ts';
 import { TEXTS } from './texts.ts';
 
+/**
+ * A message that waited out an outage may have been overtaken. Word of a new time or vessel must not follow word of a
+ * cancellation, or its reader would come to the pier.
+ */
+export function isOvertaken({ status }: Booking, cause: Disruption): boolean {
+  return status === 'refunded' && ['rescheduled', 'arrival_changed', 'vessel_changed'].includes(cause);
+}
+
 /** One or two sentences with no names in them, fit for a lock screen or an SMS. */
 export function disruptionSummary(booking: Booking, cause: Disruption, language: Language): string {
   const [texts, format] = [TEXTS[language].disruption, formats[language]];

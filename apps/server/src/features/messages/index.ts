@@ -16,17 +16,18 @@ import { notify } from '../notifications/index.ts';
 import { refundConfirmedJob } from '../payments/index.ts';
 import { orderPaidJob } from '../taxi/index.ts';
 import { type Draft, draftDisruption, draftRefundReceipt, draftRideReceipt, draftTicketReceipt } from './compose.ts';
-import { disruptionSummary } from './disruptions.ts';
+import { disruptionSummary, isOvertaken } from './disruptions.ts';
 import { type Letter, renderLetter } from './letter.ts';
 import { disruptionTexter, textTravellers } from './sms.ts';
 import { TEXTS } from './texts.ts';
 
+export { fareOf, journeyOf, placeOf, vesselFacts } from './booking-words.ts';
 export { DEFAULT_SMS_PER_DAY } from './sms.ts';
 
 /** With the back-off between them, about nine hours of trying. */
 const MAIL_ATTEMPTS = 20;
 
-const disruptionMailJob = jobKind<{ bookingId: string; cause: Disruption }>('booking.disrupted.mail', 'messages');
+const disruptionMailJob = jobKind<{ bookingId: string; cause: Disruption }>('booking.disrupted.mail', 'mail');
 
 // Loaded on first use: the PDF library is large, and the server starts without it.
 const attachments = (): Promise<typeof import('./attachments.ts')> => import('./attachments.ts');
@@ -57,10 +58,10 @@ function mailJob<Payload>(
 
 async function announceDisruption(tx: Tx, { bookingId, cause, shiftMin }: BookingDisruption): Promise<void> {
   const record = await readBooking(tx, bookingId);
-  await textTravellers(tx, record, cause, shiftMin);
-  const { userId } = record.booking;
-  if (userId === null) return;
   const booking = bookingView(tx, record);
+  const { userId } = record.booking;
+  if (userId === null || isOvertaken(booking, cause)) return;
+  await textTravellers(tx, record, cause, shiftMin);
   await notify(tx, userId, {
     type: 'status',
     refId: bookingId,
@@ -70,8 +71,6 @@ async function announceDisruption(tx: Tx, { bookingId, cause, shiftMin }: Bookin
   });
   enqueue(tx, disruptionMailJob, { bookingId, cause });
 }
-
-export { fareOf, journeyOf, placeOf, vesselFacts } from './booking-words.ts';
 
 export const messagesFeature: Feature = {
   jobs: [

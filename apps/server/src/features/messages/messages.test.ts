@@ -105,3 +105,44 @@ test('mail that fails blocks no ticket, is retried for hours, then goes to staff
   await world.app.transaction((tx) => runJobNow(tx, item.subjectId));
   expect(await mailTo(world, person.email)).toHaveLength(1);
 });
+
+const delayed = ({ stops }) => ({ stops: stops.map((stop) => ({ ...stop, delayMin: 90 })) });
+
+test('word of a delay that waited out an outage is dropped once the trip is cancelled', async () => {
+  let isDown = true;
+  const flaky = (provider) => ({ send: (it) => (isDown ? Promise.reject(new Error('Down')) : provider.send(it)) });
+  const { world, person, voyage } = await setUp({
+    providers: ({ mail, sms }) => ({ mail: flaky(mail), sms: flaky(sms) }),
+  });
+  await buy(world, person, voyage);
+  await alterTrip(world, voyage, delayed);
+  await world.settle();
+  await alterTrip(world, voyage, () => ({ status: 'cancelled' }));
+  isDown = false;
+  await world.advance(HOUR);
+  const told = [...(await mailTo(world, person.email)), ...(await mailTo(world, person.phone))].map(({ text }) => text);
+  expect(told.filter((text) => text.includes('we can’t carry you'))).toHaveLength(2);
+  expect(told.join()).not.toContain('is delayed');
+});
+
+test('an SMS goes out while the mail server hangs on a backlog of receipts', async () => {
+  let hangUp;
+  const hanging = new Promise((resolve) => {
+    hangUp = resolve;
+  });
+  const [letters, texted] = [[], []];
+  const providers = () => ({
+    mail: { send: (letter) => letters.push(letter) && hanging },
+    sms: { send: async ({ phone }) => void texted.push(phone) },
+  });
+  const { world, person, voyage } = await setUp({ providers });
+  for (let count = 0; count < 6; count += 1) await buy(world, person, voyage);
+  world.workers.start();
+  try {
+    await expect.poll(() => letters, { timeout: 20_000 }).toHaveLength(4);
+    await alterTrip(world, voyage, delayed);
+    await expect.poll(() => texted, { timeout: 20_000 }).toHaveLength(6);
+  } finally {
+    hangUp();
+  }
+});

@@ -1,22 +1,23 @@
 import { DAY } from '@river-ferry/domain/time';
 import { stopAt } from '@river-ferry/domain/trip';
 import { eq } from 'drizzle-orm';
+import type { App } from '../../infra/feature.ts';
 import { enqueue, handleJob, jobKind } from '../../infra/jobs/queue.ts';
 import { spendQuota } from '../../infra/quota.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { ProviderRefused } from '../../providers/providers.ts';
+import { isServedPhone } from '../accounts/index.ts';
 import { type UserRow, users } from '../accounts/tables.ts';
 import { type BookingRecord, bookingView, type Disruption, readBooking } from '../bookings/index.ts';
-import { disruptionSummary } from './disruptions.ts';
+import { disruptionSummary, isOvertaken } from './disruptions.ts';
 
 export const DEFAULT_SMS_PER_DAY = 20_000;
 const WORTH_AN_SMS_FROM_MIN = 30;
-const ATTEMPTS = 8;
 
 /** The recipient is a position in `phonesOf`, which keeps phone numbers out of the jobs table. */
 const disruptionSmsJob = jobKind<{ bookingId: string; cause: Disruption; recipient: number }>(
   'booking.disrupted.sms',
-  'messages',
+  'sms',
 );
 
 async function buyerOf({ db }: Scope, { booking }: BookingRecord): Promise<UserRow | undefined> {
@@ -28,7 +29,7 @@ function phonesOf({ settings }: Scope, record: BookingRecord, buyer: UserRow | u
   const phones = new Set(
     [buyer?.phone, ...record.tickets.map((ticket) => ticket.phone)].flatMap((phone) => phone ?? []),
   );
-  return [...phones].filter((phone) => settings.signIn.allowedPrefixes.some((prefix) => phone.startsWith(prefix)));
+  return [...phones].filter((phone) => isServedPhone(settings, phone));
 }
 
 /** An SMS reaches a pier with no data signal. It goes out only for what would leave someone waiting there, or late. */
@@ -47,24 +48,31 @@ export async function textTravellers(
   }
 }
 
+async function isUnderDailyCap(app: App): Promise<boolean> {
+  const cap = app.settings.disruptionSmsPerDay ?? DEFAULT_SMS_PER_DAY;
+  const until = await app.read((scope) => spendQuota(scope, 'disruption sms', cap, DAY));
+  if (until !== null) app.log.error({ cap }, 'The daily cap on SMS about disrupted trips is reached');
+  return until === null;
+}
+
 export const disruptionTexter = handleJob(
   disruptionSmsJob,
   async (app, { bookingId, cause, recipient }, { id, attempts }) => {
-    const sms = await app.read(async (scope) => {
+    const { booking, phone, language } = await app.read(async (scope) => {
       const record = await readBooking(scope, bookingId);
       const buyer = await buyerOf(scope, record);
       const phone = phonesOf(scope, record, buyer)[recipient];
-      const cap = scope.settings.disruptionSmsPerDay ?? DEFAULT_SMS_PER_DAY;
-      const isCapped = (await spendQuota(scope, 'disruption sms', cap, DAY)) !== null;
-      if (isCapped) app.log.error({ cap }, 'The daily cap on SMS about disrupted trips is reached');
-      if (!phone || isCapped) return null;
-      return { id, phone, text: disruptionSummary(bookingView(scope, record), cause, buyer?.language ?? 'ru') };
+      return { booking: bookingView(scope, record), phone, language: buyer?.language ?? 'ru' };
     });
-    if (!sms) return;
-    await app.providers.sms.send(sms).catch((err: unknown) => {
-      if (!(err instanceof ProviderRefused) && attempts < ATTEMPTS) throw err;
-      // The ticket, the notification and the letter say the same.
-      app.log.warn({ err, bookingId }, 'An SMS about a disrupted trip was not sent');
-    });
+    if (!phone || isOvertaken(booking, cause)) return;
+    // Counted once, or an outage's retries would use up the day's cap with nothing sent.
+    if (attempts === 1 && !(await isUnderDailyCap(app))) return;
+    await app.providers.sms
+      .send({ id, phone, text: disruptionSummary(booking, cause, language) })
+      .catch((err: unknown) => {
+        const isStillOfUse = app.clock.now() < Date.parse(booking.trip.to.arriveAt);
+        if (isStillOfUse && !(err instanceof ProviderRefused)) throw err;
+        app.log.warn({ err, bookingId }, 'An SMS about a disrupted trip was not sent');
+      });
   },
 );

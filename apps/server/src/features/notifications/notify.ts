@@ -13,7 +13,7 @@ import { type NotificationRow, notifications } from './tables.ts';
 const SOCKET_HEAD_START = 3 * SECOND;
 
 /** Runs for every notification. One that `readUnshown` still finds by then is due a push. */
-export const pushJob = jobKind<{ notificationId: string }>('notification.push', 'messages');
+export const pushJob = jobKind<{ notificationId: string }>('notification.push', 'push');
 
 /** Its texts may show on a lock screen and pass through a push service: no names and no document numbers. */
 export interface NewNotification extends Pick<Notification, 'type' | 'refId' | 'opens'> {

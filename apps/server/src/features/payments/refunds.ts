@@ -22,7 +22,7 @@ export interface RefundOrder {
 
 export const sendRefundJob = jobKind<{ refundId: string }>('refund.send', 'money');
 /** The provider has confirmed a refund, and the payer is due a receipt. */
-export const refundConfirmedJob = jobKind<{ refundId: string }>('refund.confirmed', 'messages');
+export const refundConfirmedJob = jobKind<{ refundId: string }>('refund.confirmed', 'mail');
 
 const insertRefunds = insertInto(refunds);
 const promiseBack = prepared((db, slot: Slots<{ paymentId: string; amount: Kopecks }>) =>

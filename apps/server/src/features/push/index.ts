@@ -16,7 +16,7 @@ const MAX_DEVICES = 20;
 const RECEIPTS_READY_AFTER = 15 * MINUTE;
 const RECEIPTS_KEPT_FOR = DAY;
 
-const checkReceiptsJob = jobKind<Pick<PushOutcome, 'accepted'>>('push.receipts', 'messages');
+const checkReceiptsJob = jobKind<Pick<PushOutcome, 'accepted'>>('push.receipts', 'push');
 
 async function tokensFor({ db }: Scope, { userId, app }: NotificationRow): Promise<string[]> {
   const devices = await db
@@ -38,17 +38,9 @@ async function pushUnshown(app: App, { notificationId }: { notificationId: strin
   const tokens = notification ? await app.read((scope) => tokensFor(scope, notification)) : [];
   if (!notification || tokens.length === 0) return;
 
-  const { title, body, path, type, createdAt } = notification;
+  const { title, body, path, createdAt } = notification;
   const lifeSeconds = Math.ceil((createdAt + NOTIFICATION_LIFETIME - app.clock.now()) / SECOND);
-  // An offer is stale within minutes, so it too may wake a sleeping phone.
-  const { accepted, deadTokens } = await app.providers.push.send({
-    tokens,
-    title,
-    body,
-    path,
-    lifeSeconds,
-    isUrgent: type !== 'status',
-  });
+  const { accepted, deadTokens } = await app.providers.push.send({ tokens, title, body, path, lifeSeconds });
   await app.transaction(async (tx) => {
     await forget(tx, deadTokens);
     if (Object.keys(accepted).length === 0) return;

@@ -17,7 +17,7 @@ import { lockOrder, lockOwnOrder, placeName, readOwnOrder, saveOrder } from './s
 import { type OrderRow, orders } from './tables.ts';
 
 /** A ride's fare or fee is paid, and the passenger is due a receipt. */
-export const orderPaidJob = jobKind<{ orderId: string; paymentId: string }>('order.paid', 'messages');
+export const orderPaidJob = jobKind<{ orderId: string; paymentId: string }>('order.paid', 'mail');
 
 /** Why money for a charge that is already settled goes back. */
 const REFUND_REASON: Record<Settlement, RefundReason> = {

@@ -3,10 +3,7 @@ import { and, eq, gt, isNotNull } from 'drizzle-orm';
 import { insertInto, prepared, type Slots } from '../database/prepared.ts';
 import type { JobHandler } from '../feature.ts';
 import type { Tx } from '../scope.ts';
-import { jobs } from '../tables.ts';
-
-/** Each lane has workers of its own, so that a mail outage holds up no payment. */
-export type Lane = (typeof jobs.lane.enumValues)[number];
+import { jobs, type Lane } from '../tables.ts';
 
 /** One feature may declare a kind and another handle it, which keeps the first from importing the second. */
 export interface JobKind<Payload> {
@@ -34,14 +31,14 @@ export function enqueue<Payload>(
   { id = tx.random.uuid(), runAt = tx.now }: { id?: string; runAt?: Instant } = {},
 ): void {
   tx.queue(insertJobs, [{ id, kind: kind.name, lane: kind.lane, payload, runAt, createdAt: tx.now }]);
-  if (runAt <= tx.now) tx.wakeJobs();
+  if (runAt <= tx.now) tx.wakeJobs(kind.lane);
 }
 
 /** Starts a job over, also one that gave up. False if it is gone. */
 export async function runJobNow(tx: Tx, id: string): Promise<boolean> {
-  const found = await tx.db.update(jobs).set({ runAt: tx.now, attempts: 0 }).where(eq(jobs.id, id)).returning();
-  tx.wakeJobs();
-  return found.length > 0;
+  const [job] = await tx.db.update(jobs).set({ runAt: tx.now, attempts: 0 }).where(eq(jobs.id, id)).returning();
+  if (job) tx.wakeJobs(job.lane);
+  return job !== undefined;
 }
 
 /** For a server that starts alone: the jobs that it died in need not wait out their lease. */

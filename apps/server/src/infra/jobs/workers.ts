@@ -4,8 +4,8 @@ import { repeat } from '../clock.ts';
 import { atInstant } from '../database/columns.ts';
 import { prepared, type Slots } from '../database/prepared.ts';
 import type { App, JobHandler } from '../feature.ts';
-import { jobs } from '../tables.ts';
-import { deleteJob, type Lane } from './queue.ts';
+import { jobs, type Lane } from '../tables.ts';
+import { deleteJob } from './queue.ts';
 
 /** Longer than any provider may take to answer. A job whose instance died runs again after it. */
 const LEASE = 60 * SECOND;
@@ -17,7 +17,7 @@ type JobRow = typeof jobs.$inferSelect;
 
 export interface Workers {
   start(lanes?: readonly Lane[]): void;
-  wake(): void;
+  wake(lanes?: readonly Lane[]): void;
   /** Runs due jobs one by one until none is left, and counts them. For tests and simulations. */
   drain(lanes?: readonly Lane[]): Promise<number>;
   stop(): Promise<void>;
@@ -42,7 +42,7 @@ const claimJob = prepared((db, slot: Slots<{ lane: Lane; kinds: string[]; now: I
 export function createWorkers(app: App): Workers {
   const handlers = new Map(app.features.flatMap(({ jobs = [] }) => jobs.map((handler) => [handler.kind, handler])));
   const kinds = [...handlers.keys()];
-  const busy: Record<Lane, Set<Promise<void>>> = { money: new Set(), messages: new Set() };
+  const busy = new Map<Promise<void>, Lane>();
   let openLanes: readonly Lane[] = [];
   let stopLooking: (() => Promise<void>) | undefined;
 
@@ -79,17 +79,18 @@ export function createWorkers(app: App): Workers {
 
   /** A worker that finds a job calls in another, so a lane widens with its backlog and idles at no cost. */
   function addWorker(lane: Lane): void {
-    if (!openLanes.includes(lane) || busy[lane].size >= WORKERS_PER_LANE) return;
+    const working = [...busy.values()].filter((each) => each === lane).length;
+    if (!openLanes.includes(lane) || working >= WORKERS_PER_LANE) return;
     const work = async (): Promise<void> => {
       while (openLanes.includes(lane) && (await runNext(lane, () => addWorker(lane))));
     };
     const worker = work()
       .catch((err: unknown) => app.log.warn({ err }, 'Jobs are waiting for the database'))
-      .finally(() => busy[lane].delete(worker));
-    busy[lane].add(worker);
+      .finally(() => busy.delete(worker));
+    busy.set(worker, lane);
   }
 
-  const wake = (): void => openLanes.forEach(addWorker);
+  const wake = (lanes = openLanes): void => lanes.forEach(addWorker);
 
   return {
     start(lanes = ALL_LANES) {
@@ -110,7 +111,7 @@ export function createWorkers(app: App): Workers {
       openLanes = [];
       await stopLooking?.();
       stopLooking = undefined;
-      await Promise.all([...busy.money, ...busy.messages]);
+      await Promise.all(busy.keys());
     },
   };
 }

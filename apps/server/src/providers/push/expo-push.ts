@@ -18,10 +18,10 @@ export function createExpoPush(
   }
 
   return {
-    async send({ tokens, title, body, path, lifeSeconds: ttl, isUrgent }) {
-      const priority = isUrgent ? 'high' : 'default';
+    async send({ tokens, title, body, path, lifeSeconds: ttl }) {
+      // Each is about a boat that won't wait, so none may be held back until a sleeping phone wakes.
       const tickets = await expo.sendPushNotificationsAsync([
-        { to: tokens, title, body, data: { path }, ttl, priority, sound: 'default', channelId: PUSH_CHANNEL },
+        { to: tokens, title, body, data: { path }, ttl, priority: 'high', sound: 'default', channelId: PUSH_CHANNEL },
       ]);
       const errors = tickets.map(errorOf);
       if (errors.every((error) => error === 'MessageRateExceeded')) throw new Error('Expo asks us to slow down');

@@ -6,7 +6,6 @@ export interface Push {
   /** The screen that a tap opens. */
   path: string;
   lifeSeconds: number;
-  isUrgent: boolean;
 }
 
 export interface PushOutcome {

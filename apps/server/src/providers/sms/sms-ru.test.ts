@@ -1,5 +1,5 @@
 import { requestCode, verifyCode } from '@river-ferry/contract/accounts';
-import { MINUTE } from '@river-ferry/domain/time';
+import { HOUR, MINUTE } from '@river-ferry/domain/time';
 import { pino } from 'pino';
 import { expect, onTestFinished, test } from 'vitest';
 import { systemClock } from '../../infra/clock.ts';
@@ -76,7 +76,7 @@ test('after a lost reply the code stays valid and is not sent again', async () =
 });
 
 test('a big change is texted to the buyer and the travellers, under a cap of its own', async () => {
-  const { world, gateway, ask } = await setUp({ disruptionSmsPerDay: 7 });
+  const { world, gateway, ask } = await setUp({ disruptionSmsPerDay: 6 });
   const [buyer, voyage] = [await addPerson(world), await addVoyage(world)];
   await buy(world, buyer, voyage, {
     travellers: [
@@ -111,4 +111,20 @@ test('a big change is texted to the buyer and the travellers, under a cap of its
   expect(gateway.sent).toHaveLength(6);
   await ask();
   expect(gateway.sent).toHaveLength(7);
+});
+
+test('a cancellation is still texted once an empty account has money again, and nothing after the trip', async () => {
+  const { world, gateway } = await setUp({ disruptionSmsPerDay: 2 });
+  const [early, late] = [await addPerson(world), await addPerson(world)];
+  const voyages = [await addVoyage(world, { departsIn: HOUR }), await addVoyage(world)];
+  await buy(world, early, voyages[0]);
+  await buy(world, late, voyages[1]);
+  for (const voyage of voyages) await alterTrip(world, voyage, () => ({ status: 'cancelled' }));
+  for (const wait of [0, HOUR, HOUR]) {
+    gateway.failNext({ request: 201 }, { request: 201 });
+    await world.advance(wait);
+  }
+  expect(gateway.sent).toEqual([]);
+  await world.advance(HOUR);
+  expect(gateway.sent.map(({ to }) => `+${to}`)).toEqual([late.phone]);
 });

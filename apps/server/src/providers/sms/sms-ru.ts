@@ -62,7 +62,8 @@ export function createSmsRu({ baseUrl, apiId, from, timeout = 10_000 }: SmsRuSet
       if (status === ACCEPTED) return;
       if (ACCOUNT_FAULTS.includes(status)) log.error({ status }, 'The SMS.ru account needs attention');
       const message = `SMS.ru answered ${status}`;
-      throw [...PASSING_FAULTS, ...TRY_LATER].includes(status) ? new Error(message) : new ProviderRefused(message);
+      const mayPass = [...PASSING_FAULTS, ...TRY_LATER, ...ACCOUNT_FAULTS].includes(status);
+      throw mayPass ? new Error(message) : new ProviderRefused(message);
     },
   };
 }
