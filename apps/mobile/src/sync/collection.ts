@@ -108,8 +108,17 @@ export class Collection<Data, Row, Params> {
     return this.#refresherOf(key).force();
   }
 
-  /** Saves a row that a direct request returned. */
+  /**
+   * Shows the row that a command returned, and fetches it anew. The answer to a repeated command is its first answer,
+   * however old, and no version gives that away once a refresh has removed the row.
+   */
   async save(row: Row): Promise<void> {
+    await this.receive(row);
+    this.#refresherOf(this.#resource.key(row)).invalidate();
+  }
+
+  /** Saves a row that came whole over the socket. */
+  async receive(row: Row): Promise<void> {
     await this.#saved.merge({ since: this.#saved.beginFetch(), rows: [row], mayBeOld: true });
     this.changed.emit();
   }

@@ -77,7 +77,7 @@ export function watchNotifications(
   function onEvent(event: TopicEvent): void {
     if (event.kind !== 'data' || event.what !== NOTIFICATION_EVENT) return;
     const notification = Notification.safeParse(event.data).data;
-    if (notification?.opens.app === app) inbox.save(notification).catch(ports.onError);
+    if (notification?.opens.app === app) inbox.receive(notification).catch(ports.onError);
   }
 
   const cancels = [

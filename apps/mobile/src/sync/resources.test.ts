@@ -1,4 +1,4 @@
-import { returnTicket } from '@river-ferry/contract/bookings';
+import { releaseHold, returnTicket } from '@river-ferry/contract/bookings';
 import { deleteDocument, saveDocument } from '@river-ferry/contract/documents';
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { DAY, HOUR, MINUTE, SECOND } from '@river-ferry/domain/time';
@@ -51,8 +51,8 @@ test('a lower version replaces a saved row only when the server itself has gone 
   phone.network.spoilNext('/api/bookings', { delayReply: 2 * SECOND });
   const slowRefresh = bookings().refresh();
   await fleet.pass(SECOND);
-  await bookings().save({ ...held, status: 'paid', version: held.version + 1 });
-  await bookings().save(held);
+  await bookings().receive({ ...held, status: 'paid', version: held.version + 1 });
+  await bookings().receive(held);
   await fleet.pass(SECOND);
   await slowRefresh;
   expect(bookings().view().data).toMatchObject([{ status: 'paid' }]);
@@ -67,9 +67,29 @@ test("a slow list doesn't remove a booking that was saved while it travelled", a
   phone.network.spoilNext('/api/bookings', { delayReply: 2 * SECOND });
   void bookings().refresh();
   await fleet.settle();
-  await bookings().save(await buy(world, person, await addVoyage(world)));
+  await bookings().receive(await buy(world, person, await addVoyage(world)));
   await fleet.pass(3 * SECOND);
   expect(bookings().view().data).toHaveLength(1);
+});
+
+test.each([
+  ['lapsed', 'expired', ({ world }) => world.advance(16 * MINUTE)],
+  [
+    'was released on another phone',
+    'failed',
+    ({ world, person, id }) => person.api(releaseHold, { params: { id }, body: { clientId: world.random.uuid() } }),
+  ],
+])('the repeated first answer about a hold that %s does not bring it back', async (_, status, end) => {
+  const { world, fleet, person, bookings } = await setUp();
+  const firstAnswer = await hold(world, person, await addVoyage(world));
+  await end({ world, person, id: firstAnswer.id });
+  await fleet.settle();
+  await bookings().refresh();
+  expect(bookings().view().data).toEqual([]);
+
+  await bookings().save(firstAnswer);
+  await fleet.settle();
+  expect(bookings().view().data).toMatchObject([{ status }]);
 });
 
 test('a refresh removes what the server no longer lists', async () => {

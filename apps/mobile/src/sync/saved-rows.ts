@@ -16,7 +16,7 @@ export interface Fetched<Row> {
   /** From `beginFetch`, taken before the request left. */
   since: number;
   rows: readonly Row[];
-  /** The answer to a command, which may be a replay of its first answer. */
+  /** No fetch brought it, so `since` says nothing of its age. */
   mayBeOld?: boolean;
   /** Keys that the server no longer has. */
   gone?: readonly string[];
