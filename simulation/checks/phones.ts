@@ -42,8 +42,6 @@ function isUnannounced(resource: string, row: unknown, field: string): boolean {
   if (field.startsWith('.version')) return true;
   const status = row instanceof Object && Reflect.get(row, 'status');
   if (resource === 'bookings') return ['refunded', 'expired', 'failed'].includes(status) && field.startsWith('.trip');
-  if (resource === 'own-rides')
-    return /^\.(\w+Seats|bookings|status is "(open|full)" there, and "(open|full)")/.test(field);
   return /\.captain\.rating/.test(field);
 }
 

@@ -1,3 +1,5 @@
+import { scanTicket } from '@river-ferry/contract/boarding';
+import { holdPlaces, returnTicket } from '@river-ferry/contract/bookings';
 import { setPresence } from '@river-ferry/contract/captains';
 import { cancelRide, listOwnRides, publishRide, startRide } from '@river-ferry/contract/shared-rides';
 import {
@@ -11,7 +13,7 @@ import {
 import { HOUR, isoUtc, MINUTE, SECOND } from '@river-ferry/domain/time';
 import { expect, test } from 'vitest';
 import { saveRelayedPositions } from '../../../server/src/features/captains/positions.ts';
-import { act, addPerson, addPier, createWorld } from '../../../server/src/testing/index.ts';
+import { act, addPerson, addPier, createWorld, pay } from '../../../server/src/testing/index.ts';
 import { addCaptain, addRide, fetchOrder, kmNorth, orderTaxi, PICKUP } from '../../../server/src/testing/taxi.ts';
 import { positionSender } from './positions.ts';
 import { captainResource } from './resources/captain.ts';
@@ -188,4 +190,30 @@ test('shared rides are published, started and cancelled with no signal, and keep
   await fleet.pass(MINUTE);
   expect(await shown()).toEqual(['departed', 'cancelled', 'open']);
   expect((await captain.api(listOwnRides)).items.at(-1).departAt).toBe('2027-11-01T09:30:00+01:00');
+});
+
+test("holds, sales, scans and returns reach the captain's list of shared rides at once", async () => {
+  const world = await createWorld();
+  const fleet = createFleet(world);
+  const [captain, passenger] = [await addCaptain(world), await addPerson(world)];
+  const id = world.random.uuid();
+  const departAt = isoUtc(world.clock.now() + 5 * HOUR);
+  await act(world, captain, publishRide, { id, points: [PICKUP, kmNorth(20)], departAt, seats: 3, seatPrice: 50_000 });
+  const helm = await fleet.addPhone(captain, { app: 'captain' });
+  await helm.show(ownRidesResource);
+  const command = (body) => ({ clientId: world.random.uuid(), ...body });
+  async function shown() {
+    await fleet.settle();
+    return (await helm.show(ownRidesResource)).data[0];
+  }
+  expect(await shown()).toMatchObject({ heldSeats: 0 });
+
+  const held = await passenger.api(holdPlaces, { body: command({ sharedRideId: id, seats: 3 }) });
+  expect(await shown()).toMatchObject({ heldSeats: 3, paidSeats: 0 });
+  const { tickets } = await pay(world, passenger, held);
+  expect(await shown()).toMatchObject({ heldSeats: 0, paidSeats: 3, status: 'full' });
+  await passenger.api(returnTicket, { params: { id: tickets[0].id }, body: command({ refund: 50_000 }) });
+  expect(await shown()).toMatchObject({ paidSeats: 2, status: 'open' });
+  await act(world, captain, scanTicket, { tripId: id, code: tickets[1].code });
+  expect(await shown()).toMatchObject({ bookings: [{ boarded: 1 }] });
 });

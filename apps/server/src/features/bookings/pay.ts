@@ -12,6 +12,7 @@ import type { Tx } from '../../infra/scope.ts';
 import { isoIn } from '../../infra/zones.ts';
 import { requireEmail } from '../accounts/index.ts';
 import { type Bill, NO_VAT, type Payable } from '../payments/index.ts';
+import { tellCaptain } from '../trips/index.ts';
 import { trips } from '../trips/tables.ts';
 import { readSurrender, surrender } from './exchange.ts';
 import { issueTickets } from './issue.ts';
@@ -51,6 +52,7 @@ export const bookingPayable: Payable = {
   async lock(tx, payment) {
     const { subjectId: id, tripId } = payment;
     const [, record] = await Promise.all([lockTripsOf(tx, { id, tripId: String(tripId) }), readBooking(tx, id)]);
+    tellCaptain(tx, record.trip);
     return { receive: () => deliver(tx, record, payment.id) };
   },
 };

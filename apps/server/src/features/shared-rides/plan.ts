@@ -14,10 +14,10 @@ import { type CaptainRecord, lockCaptain, requireVerified } from '../captains/in
 import { payments } from '../payments/tables.ts';
 import { readSurroundings, type Surroundings } from '../piers/index.ts';
 import { readServiceSettings } from '../service-settings/index.ts';
-import { createTrips, type NewTrip } from '../trips/index.ts';
+import { createTrips, type NewTrip, tellCaptain } from '../trips/index.ts';
 import { type Trip, trips } from '../trips/tables.ts';
 import { saveLayout } from '../vessels/index.ts';
-import { isWaitingRide, lockOwnRide, tellCaptain } from './store.ts';
+import { isWaitingRide, lockOwnRide } from './store.ts';
 import { sharedRides } from './tables.ts';
 
 type Planned = Pick<Trip, 'vesselName' | 'capacity' | 'layoutId' | 'stops' | 'fares'>;
@@ -74,7 +74,7 @@ export async function publish(tx: Tx, captainId: string, plans: readonly RidePla
 
   await createTrips(tx, drafts);
   await tx.db.insert(sharedRides).values(plans.map((plan) => ({ tripId: plan.id, commissionPct, ...boxAround(plan) })));
-  for (const id of ids) tellCaptain(tx, captainId, id);
+  for (const id of ids) tellCaptain(tx, { id, captainId });
 }
 
 /** What a passenger agrees to in taking a seat. */
@@ -108,5 +108,4 @@ export async function replan(tx: Tx, captainId: string, plan: RidePlan): Promise
   }
   await changeTrip(tx, trip, planned);
   await tx.db.update(sharedRides).set(boxAround(plan)).where(eq(sharedRides.tripId, trip.id));
-  tellCaptain(tx, captainId, trip.id);
 }

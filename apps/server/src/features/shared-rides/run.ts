@@ -11,7 +11,7 @@ import { freeCaptain, lockCaptain, occupyCaptain } from '../captains/index.ts';
 import { recordEarning } from '../earnings/index.ts';
 import { voidOffersOf } from '../taxi/index.ts';
 import { trips } from '../trips/tables.ts';
-import { hasScan, isWaitingRide, lockOwnRide, lockRide, type Ride, readRides, tellCaptain } from './store.ts';
+import { hasScan, isWaitingRide, lockOwnRide, lockRide, type Ride, readRides } from './store.ts';
 
 function marked(stops: readonly Stop[], index: number, mark: Partial<Stop>): Stop[] {
   return stops.map((stop, position) => (position === index ? { ...stop, ...mark } : stop));
@@ -24,7 +24,6 @@ export async function start(tx: Tx, captainId: string, rideId: string): Promise<
   await occupyCaptain(tx, await lockCaptain(tx, captainId), 'shared', rideId);
   await voidOffersOf(tx, captainId);
   await changeTrip(tx, trip, { status: 'departed', stops: marked(trip.stops, 0, { departedAt: tx.now }) });
-  tellCaptain(tx, captainId, rideId);
 }
 
 export async function finish(tx: Tx, captainId: string, rideId: string): Promise<void> {
@@ -33,7 +32,6 @@ export async function finish(tx: Tx, captainId: string, rideId: string): Promise
   const last = trip.stops.length - 1;
   await changeTrip(tx, trip, { status: 'arrived', stops: marked(trip.stops, last, { arrivedAt: tx.now }) });
   await freeCaptain(tx, captainId, 'shared', rideId);
-  tellCaptain(tx, captainId, rideId);
 
   const sold = await tx.db
     .select({ fare: tickets.fare, refunded: tickets.refunded })
@@ -60,9 +58,8 @@ export async function finish(tx: Tx, captainId: string, rideId: string): Promise
 }
 
 /** Ends the holds and refunds every ticket of a locked ride. */
-async function callOff(tx: Tx, { trip, captainId }: Ride): Promise<void> {
+async function callOff(tx: Tx, { trip }: Ride): Promise<void> {
   await changeTrip(tx, trip, { status: 'cancelled' });
-  tellCaptain(tx, captainId, trip.id);
 }
 
 export async function cancel(tx: Tx, captainId: string, rideId: string): Promise<void> {

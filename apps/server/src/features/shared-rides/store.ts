@@ -1,5 +1,4 @@
 import { commonRefusals } from '@river-ferry/contract/refusal';
-import { changed, topic } from '@river-ferry/contract/topics';
 import { sumOf } from '@river-ferry/domain/money';
 import type { Claims } from '@river-ferry/domain/places';
 import { ABANDONED_AFTER, type SharedRideStatus, sharedRideStatusAt } from '@river-ferry/domain/shared-ride';
@@ -69,8 +68,4 @@ export async function lockOwnRide(tx: Tx, captainId: string, id: string): Promis
   if ((await readRide(tx, id)).captainId !== captainId) throw commonRefusals.not_found({ what: 'ride' });
   await lockCaptain(tx, captainId);
   return lockRide(tx, id);
-}
-
-export function tellCaptain(tx: Tx, captainId: string, rideId: string): void {
-  tx.publish(topic('user', captainId), changed('shared_ride', rideId));
 }

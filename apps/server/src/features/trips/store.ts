@@ -44,9 +44,18 @@ export function readTrip(scope: Scope, id: string): Promise<TripWithCarrier> {
   return findTrip(scope, { id }).then(theTrip);
 }
 
-/** Whatever changes a trip, its places or its tickets takes this lock first. Two trips are locked in id order. */
-export function lockTrip(tx: Tx, id: string): Promise<TripWithCarrier> {
-  return findAndLockTrip(tx, { id }).then(theTrip);
+/**
+ * Whatever changes a trip, its places or its tickets takes this lock first. Two trips are locked in id order.
+ * A captain's list of shared rides shows all three, so this is where the captain is told.
+ */
+export async function lockTrip(tx: Tx, id: string): Promise<TripWithCarrier> {
+  const locked = theTrip(await findAndLockTrip(tx, { id }));
+  tellCaptain(tx, locked.trip);
+  return locked;
+}
+
+export function tellCaptain(tx: Tx, { id, captainId }: Pick<Trip, 'id' | 'captainId'>): void {
+  if (captainId) tx.publish(topic('user', captainId), changed('shared_ride', id));
 }
 
 /** The part of a voyage that its vessel decides. */
