@@ -28,7 +28,7 @@ export async function runSeeds(seeds: readonly number[], options: RunOptions = {
   const outcomes: Outcome[] = [];
 
   async function work(): Promise<void> {
-    const child = fork(join(out, 'worker.js'), { execArgv: [] });
+    const child = fork(join(out, 'worker.js'), { execArgv: ['--max-semi-space-size=32'] });
     const died = once(child, 'exit').then(() => null);
     for (let left = SEEDS_PER_WORKER; left > 0 && waiting.length > 0; left -= 1) {
       const seed = Number(waiting.shift());

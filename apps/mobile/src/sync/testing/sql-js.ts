@@ -15,5 +15,7 @@ export interface SqlJsDisk extends SqlDriver {
 /** A real SQLite in memory. */
 export async function openSqlJs(): Promise<SqlJsDisk> {
   const database = new (await initSqlJs()).Database();
+  // Keeps the rollback journal out of an imitated file system, which is slow.
+  database.exec('pragma journal_mode = memory; pragma locking_mode = exclusive; pragma synchronous = off', []);
   return { query: async (sql, params) => database.exec(sql, params)[0]?.values ?? [], close: () => database.close() };
 }
