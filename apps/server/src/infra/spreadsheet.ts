@@ -44,14 +44,15 @@ export async function writeXlsx(sheet: Spreadsheet): Promise<FileReply> {
 /** As Excel expects it in that language. Text that looks like a formula gets a leading apostrophe. */
 export async function writeCsv({ name, columns, rows }: Spreadsheet, language: Language): Promise<FileReply> {
   const isRussian = language === 'ru';
+  const delimiter = isRussian ? ';' : ',';
   const options: Options = {
-    delimiter: isRussian ? ';' : ',',
+    delimiter,
     record_delimiter: 'windows',
-    // Opened under the other language's delimiter, text must not split into a cell that starts with "=".
-    quoted_match: /[,;\t\r\n]/,
     escape_formulas: true,
     cast: {
-      number: (value) => ({ value: isRussian ? String(value).replace('.', ',') : String(value), quoted_match: [] }),
+      // Opened under the other language's delimiter, text must not split into a cell that starts with "=".
+      string: (value) => (/[,;\t\r\n]/.test(value) && !value.includes(delimiter) ? { value, quoted: true } : value),
+      number: (value) => (isRussian ? String(value).replace('.', ',') : String(value)),
       date: (value) => value.toISOString().slice(0, 19).replace('T', ' '),
     },
   };

@@ -3,6 +3,7 @@ import { listPiers } from '@river-ferry/contract/piers';
 import { searchVoyages } from '@river-ferry/contract/trips';
 import { saloonLayout } from '@river-ferry/domain/layout';
 import { DAY, wallClock } from '@river-ferry/domain/time';
+import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import {
   addCarrier,
@@ -131,6 +132,18 @@ test('an export reads back as the same timetable, and holds nothing of other car
     saved.filter((trip) => trip.carrierId === id).map(({ vesselName, stops, fares }) => ({ vesselName, stops, fares })),
   );
   expect(copy).toEqual(original);
+});
+
+test('an export lists a daily departure once, and two boats that leave together twice', async () => {
+  const world = await createWorld();
+  const { api } = await addOperator(world);
+  const query = { ...TERMS, firstDay: '2027-06-02', lastDay: '2027-06-30', mergePairs: false };
+  await api(importTimetable, { query, body: feedZip(pairTrips('a 08:00 b 09:00', 'a 08:00 b 09:00')) });
+
+  const body = (await api(exportGtfs)).bytes;
+  expect(strFromU8(unzipSync(body)['trips.txt']).trim().split('\n').slice(1)).toHaveLength(2);
+  const again = await api(importTimetable, { query: { ...TERMS, dryRun: true }, body });
+  expect(again.counts).toMatchObject({ new: 0, changed: 0, unchanged: 58 });
 });
 
 test.for([0, 1, 2, 3, 4, 5])(

@@ -13,19 +13,20 @@ import { carrierPayouts } from './tables.ts';
 /** A carrier is owed its online takings, less refunds made or promised. What it took at the pier it already has. */
 export async function readCarrierPayees({ db, now }: Scope, onlyOf?: string): Promise<Payee[]> {
   const only = (column: Column): SQL | undefined => (onlyOf ? eq(column, onlyOf) : undefined);
-  const toArrive = db
-    .select({ id: trips.id })
-    .from(trips)
-    .where(and(only(trips.carrierId), gt(trips.arriveAt, now), ne(trips.status, 'cancelled')));
+  const isToArrive = (tripId: Column): SQL | undefined =>
+    and(eq(trips.id, tripId), only(trips.carrierId), gt(trips.arriveAt, now), ne(trips.status, 'cancelled'));
   // One statement, so that a refund confirmed meanwhile is counted once.
   const moves = sql`(
-    select ${ledger.carrierId} as carrier_id, ${ledger.tripId} as trip_id, sum(${ledger.amount}) as amount, false as is_payout
-    from ${ledger} where ${and(only(ledger.carrierId), eq(ledger.tender, 'online'))} group by 1, 2
+    select ${ledger.carrierId} as carrier_id, ${trips.id} is not null as is_unearned, sum(${ledger.amount}) as amount,
+      false as is_payout
+    from ${ledger} left join ${trips} on ${isToArrive(ledger.tripId)}
+    where ${and(only(ledger.carrierId), eq(ledger.tender, 'online'))} group by 1, 2
     union all
-    select ${refunds.carrierId}, ${refunds.tripId}, -${refunds.amount}, false
-    from ${refunds} where ${and(only(refunds.carrierId), inArray(refunds.status, ['pending', 'failed']))}
+    select ${refunds.carrierId}, ${trips.id} is not null, -${refunds.amount}, false
+    from ${refunds} left join ${trips} on ${isToArrive(refunds.tripId)}
+    where ${and(only(refunds.carrierId), inArray(refunds.status, ['pending', 'failed']))}
     union all
-    select ${carrierPayouts.carrierId}, null, -${carrierPayouts.amount}, true from ${carrierPayouts}
+    select ${carrierPayouts.carrierId}, false, -${carrierPayouts.amount}, true from ${carrierPayouts}
   ) moves`;
   const amount = sql`moves.amount`;
   return db
@@ -34,7 +35,7 @@ export async function readCarrierPayees({ db, now }: Scope, onlyOf?: string): Pr
       name: carriers.name,
       owed: total(amount),
       paidOut: total(sql`-${amount}`, sql`moves.is_payout`),
-      unearned: total(amount, sql`moves.trip_id in ${toArrive}`),
+      unearned: total(amount, sql`moves.is_unearned`),
     })
     .from(carriers)
     .leftJoin(moves, sql`moves.carrier_id = ${carriers.id}`)

@@ -49,24 +49,28 @@ async function readMoney({ db }: Scope, carrierId: string, period: Period): Prom
 }
 
 async function readLoad({ db }: Scope, carrierId: string, period: Period): Promise<(DayCell & LineCell)[]> {
-  const sold = db
-    .select({ tickets: count().as('tickets'), legs: total(sql`to_stop - from_stop`).as('legs') })
-    .from(placeClaims)
-    .where(and(eq(placeClaims.tripId, trips.id), eq(placeClaims.state, 'sold')))
-    .as('sold');
-  return db
+  // Over a long period, one pass through the claims is quicker than a look-up for each voyage.
+  const byVoyage = db
     .select({
-      day: period.dayOf(trips.departAt),
-      ...line,
-      voyages: count(),
-      tickets: total(sold.tickets),
-      legsSold: total(sold.legs),
-      legsOffered: total(sql`${trips.capacity} * (json_array_length(${trips.stops}) - 1)`),
+      day: period.dayOf(trips.departAt).as('day'),
+      lineId: sql<string | null>`${line.lineId}`.as('line_id'),
+      name: line.name.as('name'),
+      nameEn: line.nameEn.as('name_en'),
+      offered: sql`${trips.capacity} * (json_array_length(${trips.stops}) - 1)`.as('offered'),
+      tickets: count(placeClaims.tripId).as('tickets'),
+      legs: total(sql`to_stop - from_stop`).as('legs'),
     })
     .from(trips)
-    .crossJoinLateral(sold)
+    .leftJoin(placeClaims, and(eq(placeClaims.tripId, trips.id), eq(placeClaims.state, 'sold')))
     .leftJoin(lines, eq(lines.id, trips.lineId))
     .where(and(eq(trips.carrierId, carrierId), period.covers(trips.departAt), ne(trips.status, 'cancelled')))
+    .groupBy(trips.id, lines.id)
+    .as('by_voyage');
+  const { day, lineId, name, nameEn, tickets, legs, offered } = byVoyage;
+  const sums = { voyages: count(), tickets: total(tickets), legsSold: total(legs), legsOffered: total(offered) };
+  return db
+    .select({ day, lineId, name, nameEn, ...sums })
+    .from(byVoyage)
     .groupBy(sql`1, 2, 3, 4`);
 }
 

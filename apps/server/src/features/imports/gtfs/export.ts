@@ -1,22 +1,20 @@
-import { setImmediate } from 'node:timers/promises';
+import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { importRefusals } from '@river-ferry/contract/office/imports';
 import type { FileReply } from '@river-ferry/contract/route';
 import type { Fare } from '@river-ferry/domain/fares';
-import { DAY, type Instant, MINUTE } from '@river-ferry/domain/time';
-import { canCarry, expectedArrival, expectedDeparture, type Stop } from '@river-ferry/domain/trip';
+import { type Instant, MINUTE } from '@river-ferry/domain/time';
+import { expectedArrival, expectedDeparture, type Stop } from '@river-ferry/domain/trip';
 import { stringify } from 'csv-stringify/sync';
 import { eq } from 'drizzle-orm';
 import { type AsyncZippable, type FlateCallback, zip } from 'fflate';
+import { forEachPaced } from '../../../infra/pace.ts';
 import type { Scope } from '../../../infra/scope.ts';
-import { dateIn } from '../../../infra/zones.ts';
 import { carriers } from '../../carriers/tables.ts';
 import type { Trip } from '../../trips/tables.ts';
 import { isoDay } from '../days.ts';
-import { LIMITS } from '../limits.ts';
-import { voyagesBetween } from '../save/saved.ts';
 import { itemAt } from '../timetable.ts';
-import { serviceDayStart } from './runs.ts';
+import { type Departure, readDepartures } from './departures.ts';
 import { VOYAGE_COLUMN } from './trips.ts';
 
 type Line = (string | number)[];
@@ -24,6 +22,8 @@ type Line = (string | number)[];
 const FERRY = 4;
 const pack = promisify((files: AsyncZippable, done: FlateCallback) => zip(files, done));
 const csv = (lines: Line[]): Buffer => Buffer.from(stringify(lines, { escape_formulas: true }));
+/** The same in every export, so that whoever reads the next one can tell what has changed. */
+const idOf = (text: string): string => createHash('sha256').update(text).digest('hex').slice(0, 16);
 const compactDay = (day: number): string => isoDay(day).replaceAll('-', '');
 
 function clock(milliseconds: number): string {
@@ -53,42 +53,36 @@ function stopTimesOf(tripId: string, stops: Stop[], sold: Fare[], dayStart: Inst
   });
 }
 
-/** Each vessel is a route and each date a service. Times are as now expected, and all in the first pier's zone. */
+/** Each vessel is a route, and each set of dates a service. */
 export async function exportFeed(scope: Scope, carrierId: string): Promise<FileReply> {
   const [carrier] = await scope.db.select().from(carriers).where(eq(carriers.id, carrierId));
+  const { timeZone, departures } = await readDepartures(scope, carrierId);
+  if (!carrier || !timeZone) throw importRefusals.nothing_to_export();
+
   const trips = [csv([['route_id', 'service_id', 'trip_id', 'trip_headsign', VOYAGE_COLUMN]])];
   const stopTimes = [
     csv([['trip_id', 'arrival_time', 'departure_time', 'stop_id', 'stop_sequence', 'pickup_type', 'drop_off_type']]),
   ];
+  const calendar = [csv([['service_id', 'date', 'exception_type']])];
   const piers = new Map<string, Stop>();
   const routes = new Map<string, string>();
-  const days = new Set<number>();
-  let timeZone: string | undefined;
+  const services = new Set<string>();
 
-  for await (const page of voyagesBetween(scope, carrierId, scope.now, scope.now + LIMITS.feedDays * DAY)) {
-    const [tripLines, timeLines]: [Line[], Line[]] = [[], []];
-    for (const voyage of page) {
-      const sold = voyage.fares.filter((fare) => canCarry(voyage, fare));
-      if (voyage.status === 'cancelled' || sold.length === 0) continue;
-      timeZone ??= itemAt(voyage.stops, 0).timeZone;
-      let day = Date.parse(dateIn(timeZone, voyage.departAt)) / DAY;
-      // When the clocks go back, the service day starts an hour after midnight.
-      if (serviceDayStart(day, timeZone) > voyage.departAt) day -= 1;
-      days.add(day);
-      routes.set(String(voyage.vesselId), voyage.vesselName);
-      for (const stop of voyage.stops) piers.set(String(stop.pierId), stop);
-      for (const [index, fares] of tripsOf(voyage, sold).entries()) {
-        const id = `${voyage.id}-${index + 1}`;
-        const headsign = itemAt(voyage.stops, Math.max(...fares.map(({ to }) => to))).name;
-        tripLines.push([String(voyage.vesselId), compactDay(day), id, headsign, voyage.id]);
-        timeLines.push(...stopTimesOf(id, voyage.stops, fares, serviceDayStart(day, timeZone)));
-      }
+  function write([key, { voyage, sold, dayStart, days }]: [string, Departure]): void {
+    const [id, service] = [idOf(key), idOf([...days].join())];
+    if (!services.has(service)) calendar.push(csv([...days].map((day) => [service, compactDay(day), 1])));
+    services.add(service);
+    routes.set(String(voyage.vesselId), voyage.vesselName);
+    for (const stop of voyage.stops) piers.set(String(stop.pierId), stop);
+    for (const [index, fares] of tripsOf(voyage, sold).entries()) {
+      const tripId = `${id}-${index + 1}`;
+      const headsign = itemAt(voyage.stops, Math.max(...fares.map(({ to }) => to))).name;
+      trips.push(csv([[String(voyage.vesselId), service, tripId, headsign, id]]));
+      stopTimes.push(csv(stopTimesOf(tripId, voyage.stops, fares, dayStart)));
     }
-    trips.push(csv(tripLines));
-    stopTimes.push(csv(timeLines));
-    await setImmediate();
   }
-  if (!carrier || !timeZone) throw importRefusals.nothing_to_export();
+  await forEachPaced(departures, write, 100);
+  const days = new Set([...departures.values()].flatMap((departure) => [...departure.days]));
 
   const { publicUrl } = scope.settings;
   const bytes = await pack({
@@ -112,10 +106,7 @@ export async function exportFeed(scope: Scope, carrierId: string): Promise<FileR
       ['route_id', 'agency_id', 'route_long_name', 'route_type'],
       ...[...routes].map(([id, name]) => [id, carrier.id, name, FERRY]),
     ]),
-    'calendar_dates.txt': csv([
-      ['service_id', 'date', 'exception_type'],
-      ...[...days].map((day) => [compactDay(day), compactDay(day), 1]),
-    ]),
+    'calendar_dates.txt': Buffer.concat(calendar),
     'trips.txt': Buffer.concat(trips),
     'stop_times.txt': Buffer.concat(stopTimes),
   });

@@ -26,7 +26,7 @@ export interface Trip {
   line: number;
   route: Route;
   serviceId: string;
-  /** Our own export names the voyage of each trip, which leaves nothing to guess. */
+  /** Our own export ties together the trips of one voyage, which leaves nothing to guess. */
   voyageId?: string;
   stopTimes: StopTime[];
   isOnRequest?: boolean;

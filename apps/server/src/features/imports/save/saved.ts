@@ -1,5 +1,5 @@
 import type { Instant } from '@river-ferry/domain/time';
-import { and, eq, gte, inArray, lte } from 'drizzle-orm';
+import { and, eq, gte, lte, sql } from 'drizzle-orm';
 import { batchesOf } from '../../../infra/pace.ts';
 import type { Scope } from '../../../infra/scope.ts';
 import { type Trip, trips } from '../../trips/tables.ts';
@@ -15,6 +15,10 @@ export async function* voyagesBetween(
   // Ids first: a voyage delayed between two pages is then neither missed nor seen twice.
   const listed = await db.select({ id: trips.id }).from(trips).where(inPeriod).orderBy(trips.departAt, trips.id);
   for (const ids of batchesOf(listed.map(({ id }) => id))) {
-    yield await db.select().from(trips).where(inArray(trips.id, ids)).orderBy(trips.departAt, trips.id);
+    yield await db
+      .select()
+      .from(trips)
+      .where(sql`${trips.id} = any(${sql.param(ids)}::uuid[])`)
+      .orderBy(trips.departAt, trips.id);
   }
 }
