@@ -72,6 +72,17 @@ export const recallKeep = route({
   reply: z.object({ state: z.enum(KEEP_STATES) }),
 });
 
+export const giveUpPhone = route({
+  method: 'POST',
+  path: '/api/office/keeps/:id/lost-phone',
+  access: 'operator',
+  summary:
+    "Stop waiting for the phone that has these places. On all its voyages, recalled places go on sale and kept ones go to the person's next phone",
+  params: ById,
+  body: Command,
+  reply: Done,
+});
+
 export const listLineKeeps = route({
   method: 'GET',
   path: '/api/office/lines/:id/keeps',

@@ -32,6 +32,8 @@ interface KeepPanelProps<Row> {
   columns: Column<Row>[];
   namesPlaces?: boolean;
   mayRecall(row: Row): boolean;
+  /** Beside "Take back". */
+  otherAction?(row: Row): ReactNode;
   onKeep(wish: Wish): Promise<unknown>;
   onRecall(row: Row): Promise<unknown>;
 }
@@ -70,7 +72,12 @@ export function KeepPanel<Row extends Kept>({ query, ...props }: KeepPanelProps<
             {
               title: kit('actions'),
               align: 'right',
-              cell: (row) => props.mayRecall(row) && <Button onClick={() => setRecalled(row)}>{t('recall')}</Button>,
+              cell: (row) => (
+                <>
+                  {props.otherAction?.(row)}
+                  {props.mayRecall(row) && <Button onClick={() => setRecalled(row)}>{t('recall')}</Button>}
+                </>
+              ),
             },
           ]}
         />

@@ -25,6 +25,13 @@ export const useTexts = defineTexts('keeps', {
     recall: 'Take back',
     recallTitle: 'Take back the unsold places?',
     recallTerms: 'Places that a phone already has go on sale once it has come online and sent its sales.',
+    lost: 'Phone is lost',
+    lostTitle: 'Stop waiting for the phone of {{name}}?',
+    lostTerms:
+      'This covers every voyage whose places that phone has. Places that you took back go on sale now. The rest go to the next phone on which this person opens the app.',
+    lostRisk:
+      'A place that the phone sold and never reported can be sold a second time, so ask the crew first. If the phone turns up, its sales are still recorded, and any that clash go to the attention list.',
+    giveUp: 'Stop waiting',
   },
   ru: {
     title: 'Места для продажи на борту',
@@ -51,5 +58,12 @@ export const useTexts = defineTexts('keeps', {
     recallTitle: 'Забрать непроданные места?',
     recallTerms:
       'Места, уже полученные телефоном, вернутся в продажу, когда он выйдет на связь и отправит свои продажи.',
+    lost: 'Телефон потерян',
+    lostTitle: '{{name}}: больше не ждать этот телефон?',
+    lostTerms:
+      'Это касается всех рейсов, места которых есть на телефоне. Места, которые вы забрали, сразу вернутся в продажу. Остальные получит следующий телефон, на котором этот человек откроет приложение.',
+    lostRisk:
+      'Место, о продаже которого телефон не успел сообщить, может быть продано второй раз, поэтому сначала спросите экипаж. Если телефон найдётся, его продажи запишутся, а спорные попадут в список «Требует внимания».',
+    giveUp: 'Больше не ждать',
   },
 });

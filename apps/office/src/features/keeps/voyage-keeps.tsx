@@ -4,6 +4,7 @@ import { SECOND } from '@river-ferry/domain/time';
 import type { ReactNode } from 'react';
 import { Badge, useCommand, useRead, type VoyagePanelProps } from '../../kit/index.ts';
 import { KeepPanel } from './keep-panel.tsx';
+import { LostPhone } from './lost-phone.tsx';
 import { useTexts } from './texts.ts';
 
 const TONES = { waiting: 'warning', kept: 'success', recalled: 'warning', returned: 'neutral' } as const;
@@ -27,6 +28,7 @@ export default function VoyageKeeps({ voyageId: id }: VoyagePanelProps): ReactNo
         { title: t('state'), cell: (row) => <StateBadge {...row} /> },
       ]}
       mayRecall={({ state }) => state === 'kept'}
+      otherAction={(row) => row.isOnPhone && row.state !== 'returned' && <LostPhone keep={row} />}
       onKeep={({ placeIds: typed, ...wish }) => {
         const placeIds = asLatin(typed?.toUpperCase() ?? '').match(/[^\s,;]+/g) ?? [];
         return keep.mutateAsync({ params: { id }, body: { ...wish, placeIds } });

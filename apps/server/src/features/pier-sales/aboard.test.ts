@@ -2,6 +2,7 @@ import { markVoyage } from '@river-ferry/contract/boarding';
 import { cancelVoyage, changeVoyage } from '@river-ferry/contract/office/disruptions';
 import {
   endLineKeep,
+  giveUpPhone,
   keepOnLine,
   keepOnVoyage,
   listLineKeeps,
@@ -9,6 +10,7 @@ import {
   recallKeep,
 } from '@river-ferry/contract/office/keeps';
 import { saveLine } from '@river-ferry/contract/office/lines';
+import { listAttention } from '@river-ferry/contract/office/today';
 import { deleteVoyage, getManifest, listOfficeVoyages } from '@river-ferry/contract/office/voyages';
 import { closeShift, findSales, listShifts, returnAtWindow, sellAtWindow } from '@river-ferry/contract/office/window';
 import {
@@ -109,6 +111,26 @@ describe('kept places', () => {
     });
   });
 
+  test('on a lost phone go on sale if recalled, or else to the next phone; a sale that turns up is flagged', async () => {
+    const { world, voyage, passenger, command, keep, stock, sell, free, manifest, conflicts } = await setUp();
+    const recalled = await keep();
+    await keep({ count: 1, placeIds: ['1D'] });
+    await stock();
+    await command(recallKeep, recalled);
+    const newPhone = world.random.uuid();
+    expect([await free(), await stock(newPhone)]).toMatchObject([1, { trips: [], onAnotherPhone: [voyage.id] }]);
+
+    await command(giveUpPhone, recalled);
+    expect([await free(), await stock(newPhone)]).toMatchObject([3, { trips: [{ places: [{ placeId: '1D' }] }] }]);
+    await command(giveUpPhone, recalled);
+    expect(await stock()).toMatchObject({ trips: [], recalled: [], onAnotherPhone: [voyage.id] });
+
+    await buy(world, passenger, voyage, { placeIds: ['1A'] });
+    expect([(await sell({ placeId: '1B' })).hasConflict, (await sell()).hasConflict]).toEqual([false, true]);
+    expect((await manifest()).map(({ placeId }) => placeId)).toEqual(['1A', '1B', '1C']);
+    expect([await conflicts(), await world.app.read(findFaults)]).toEqual([[['place_taken']], []]);
+  });
+
   test('on a line they cover its voyages, later ones too, until the operator ends that', async () => {
     const { world, voyage, operator, mate, command, free } = await setUp();
     const line = { id: world.random.uuid() };
@@ -207,6 +229,26 @@ describe('a queued sale', () => {
       code: 'voyage_cannot_be_deleted',
     });
     expect((await sell()).hasConflict).toBe(false);
+  });
+
+  test('for a voyage deleted after its phone was given up goes whole to the attention list', async () => {
+    const { voyage, operator, mate, command, newCode, keep, stock, sell } = await setUp();
+    const kept = await keep();
+    await stock();
+    await command(recallKeep, kept);
+    await command(giveUpPhone, kept);
+    await operator.api(deleteVoyage, { params: voyage });
+
+    const code = newCode();
+    await expect(sell({ code, fullName: 'Village Traveller' })).rejects.toMatchObject({ code: 'action_failed' });
+    expect((await operator.api(listAttention, { query: {} })).items).toMatchObject([
+      {
+        kind: 'sale_conflict',
+        facts: { conflicts: ['trip_gone'], amount: 55_000, code },
+        senderPhone: mate.phone,
+        sent: expect.stringContaining('Village Traveller'),
+      },
+    ]);
   });
 });
 

@@ -14,7 +14,7 @@ import { once } from '../../infra/once.ts';
 import { audit } from '../audit/index.ts';
 import { readOwnVoyage } from '../voyages/index.ts';
 import { readOffers, sellFree } from './aboard.ts';
-import { handBack, keepPlaces, readCrew, readVoyageKeeps, recall } from './keeps.ts';
+import { giveUpPhone, handBack, keepPlaces, readCrew, readVoyageKeeps, recall } from './keeps.ts';
 import { addLineKeep, applyLineKeeps, endLineKeep, readLineKeeps } from './line-keeps.ts';
 import { lookUp } from './look-up.ts';
 import { payWhatIsOwed, returnTicket, voidWholeSale } from './pay-out.ts';
@@ -60,6 +60,11 @@ const keepingPlaces = [
     const state = await recall(tx, caller.staff.carrierId, params.id);
     audit(tx, caller, 'keep.recall', params.id, { state });
     return { state };
+  }),
+  handleCommand(keepRoutes.giveUpPhone, async (tx, { caller, params }) => {
+    await giveUpPhone(tx, caller.staff.carrierId, params.id);
+    audit(tx, caller, 'keep.lose_phone', params.id);
+    return {};
   }),
   handleRead(keepRoutes.listLineKeeps, (scope, { caller, params }) =>
     readLineKeeps(scope, caller.staff.carrierId, params.id),

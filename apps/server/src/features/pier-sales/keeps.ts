@@ -4,7 +4,8 @@ import { changed, topic } from '@river-ferry/contract/topics';
 import { tripRefusals } from '@river-ferry/contract/trips';
 import { isSoldAboard, type KeepState } from '@river-ferry/domain/pier-sales';
 import { allocate } from '@river-ferry/domain/places';
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { DAY } from '@river-ferry/domain/time';
+import { and, eq, gt, inArray, ne, or, type SQL, sql } from 'drizzle-orm';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { users } from '../accounts/tables.ts';
 import { type LockedPlaces, lockPlaces, requirePlaced } from '../bookings/index.ts';
@@ -108,6 +109,39 @@ export async function recall(tx: Tx, carrierId: string, keepId: string): Promise
 export async function handBack(tx: Tx, userId: string, keepId: string): Promise<void> {
   const keep = await lockKeep(tx, and(eq(keeps.id, keepId), eq(keeps.userId, userId)));
   if (keep.state === 'recalled') await setState(tx, keep, 'returned');
+}
+
+/** Whatever that phone sold and has not sent may now be sold again. Should it turn up, such a sale is flagged. */
+export async function giveUpPhone(tx: Tx, carrierId: string, keepId: string): Promise<void> {
+  const isOwn = eq(keeps.carrierId, carrierId);
+  const [named] = await tx.db
+    .select()
+    .from(keeps)
+    .where(and(isOwn, eq(keeps.id, keepId)));
+  if (!named) throw commonRefusals.not_found({ what: 'keep' });
+  const { userId, phoneId } = named;
+  if (phoneId === null) return;
+  const onPhone = await tx.db
+    .select({ id: keeps.id })
+    .from(keeps)
+    .innerJoin(trips, eq(trips.id, keeps.tripId))
+    .where(
+      and(
+        isOwn,
+        eq(keeps.userId, userId),
+        eq(keeps.phoneId, phoneId),
+        ne(keeps.state, 'returned'),
+        or(gt(trips.arriveAt, tx.now - DAY), eq(keeps.id, keepId)),
+      ),
+    )
+    .orderBy(trips.id);
+  for (const { id } of onPhone) {
+    const keep = await lockKeep(tx, eq(keeps.id, id));
+    if (keep.phoneId !== phoneId) continue;
+    await tx.db.update(keeps).set({ phoneId: null }).where(eq(keeps.id, id));
+    if (keep.state === 'recalled') await setState(tx, keep, 'returned');
+  }
+  tellPhone(tx, userId);
 }
 
 export async function readVoyageKeeps(scope: Scope, tripId: string): Promise<VoyageKeep[]> {

@@ -107,6 +107,7 @@ export const operatorProbes: Probe[] = [
     body: scene.command({ userId: scene.people.crew.userId, from: 0, to: 2, count: 2, placeIds: ['4A'] }),
   })),
   theirs(keeps.recallKeep, 'operator', ({ keepId: id, command }) => ({ params: { id }, body: command() })),
+  theirs(keeps.giveUpPhone, 'operator', ({ keepId: id, command }) => ({ params: { id }, body: command() })),
   theirs(keeps.listLineKeeps, 'operator', ofLine),
   theirs(keeps.keepOnLine, 'operator', lineKeep),
   theirs(keeps.endLineKeep, 'operator', async (scene) => ({
