@@ -1,5 +1,11 @@
 import { Box, Link, MenuItem, TextField, Typography } from '@mui/material';
-import { type AuditEntry, listAudit } from '@river-ferry/contract/office/audit';
+import {
+  AUDIT_VERBS,
+  type AuditEntry,
+  type AuditThing,
+  type AuditVerb,
+  listAudit,
+} from '@river-ferry/contract/office/audit';
 import { formatPhone } from '@river-ferry/domain/phone';
 import { History } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -10,73 +16,62 @@ import {
   Page,
   PagedTable,
   Panel,
-  useFormat,
   usePages,
   useSearchParam,
   useUser,
+  useVoyageText,
 } from '../../kit/index.ts';
-import { THINGS, VERBS } from './actions.ts';
+import { useDetails } from './details.ts';
 import { useTexts } from './texts.ts';
 
-const WORDED_FACTS = ['name', 'vessel', 'date', 'reason', 'note'];
-const MONEY_FACTS = ['amount', 'total', 'refund'];
-const OPERATOR_PAGES: Record<string, string> = {
-  voyage: 'voyages',
-  line: 'lines',
-  vessel: 'vessels',
-  booking: 'bookings',
-  sale: 'bookings',
-};
-const ADMIN_PAGES: Record<string, string> = { carrier: 'carriers', staff: 'carriers', captain: 'captains' };
+type PagesByThing = Partial<Record<AuditThing, string>>;
 
-function Details({ facts }: Pick<AuditEntry, 'facts'>): ReactNode {
-  const [t, format] = [useTexts(), useFormat()];
-  const amounts = MONEY_FACTS.map((name) => facts[name]).filter((value) => typeof value === 'number');
-  const words = WORDED_FACTS.map((name) => facts[name]).filter((value) => value && typeof value === 'string');
-  return (
-    <Box maxWidth={420} sx={{ overflowWrap: 'anywhere' }}>
-      {[...amounts.map(format.money), ...words].join(' · ')}
-      {Object.keys(facts).length > amounts.length + words.length && (
-        <Typography component="details" variant="body2" color="text.secondary">
-          <Box component="summary" py={0.5} whiteSpace="nowrap">
-            {t('whole')}
-          </Box>
-          <code>{JSON.stringify(facts, null, 1)}</code>
-        </Typography>
-      )}
-    </Box>
+const THINGS = Object.keys(AUDIT_VERBS) as AuditThing[];
+const OPERATOR_PAGES: PagesByThing = { line: 'lines', vessel: 'vessels', booking: 'bookings', sale: 'bookings' };
+const ADMIN_PAGES: PagesByThing = { carrier: 'carriers', staff: 'carriers', captain: 'captains' };
+
+function What({ action, subjectId, about }: AuditEntry): ReactNode {
+  const t = useTexts();
+  const { isAdmin, staff } = useUser();
+  const isOperator = staff?.role === 'operator';
+  const [thing, verb] = action.split('.') as [AuditThing, AuditVerb];
+  const text = `${t(`thing_${thing}`)}: ${t(`verb_${verb}`)}`;
+  const page = (isOperator && OPERATOR_PAGES[thing]) || (isAdmin && ADMIN_PAGES[thing]);
+  const path = page ? `/${page}/${subjectId}` : isOperator && about.voyage && `/voyages/${about.voyage.id}`;
+  return path && verb !== 'delete' ? (
+    <Link component={RouterLink} to={path}>
+      {text}
+    </Link>
+  ) : (
+    text
   );
 }
 
-export default function AuditPage(): ReactNode {
+function Who({ actor, carrierName }: AuditEntry): ReactNode {
   const t = useTexts();
-  const { isAdmin, staff } = useUser();
-  const [shown, setShown] = useSearchParam('about');
-  const about = THINGS.find((thing) => thing === shown);
-  const pages = usePages(listAudit, { query: { thing: about } });
-
-  function what({ action, subjectId }: AuditEntry): ReactNode {
-    const [first = '', second] = action.split('.');
-    const [thing, verb] = [THINGS.find((each) => each === first), VERBS.find((each) => each === second)];
-    const text = thing && verb ? `${t(`thing_${thing}`)}: ${t(`verb_${verb}`)}` : action;
-    const page = (staff?.role === 'operator' && OPERATOR_PAGES[first]) || (isAdmin && ADMIN_PAGES[first]);
-    return page && subjectId && verb !== 'delete' ? (
-      <Link component={RouterLink} to={`/${page}/${subjectId}`}>
-        {text}
-      </Link>
-    ) : (
-      text
-    );
-  }
-  const who = ({ actor, carrierName }: AuditEntry): ReactNode => (
+  const { isAdmin } = useUser();
+  return (
     <>
-      {actor.name ?? formatPhone(actor.phone ?? '—')}
+      {actor ? (actor.name ?? formatPhone(actor.phone ?? '—')) : t('commandLine')}
       {isAdmin && (
         <Typography variant="body2" color="text.secondary">
           {carrierName}
         </Typography>
       )}
     </>
+  );
+}
+
+export default function AuditPage(): ReactNode {
+  const [t, detailsOf, voyageText] = [useTexts(), useDetails(), useVoyageText()];
+  const [shown, setShown] = useSearchParam('about');
+  const about = THINGS.find((thing) => thing === shown);
+  const pages = usePages(listAudit, { query: { thing: about } });
+  const details = (entry: AuditEntry): ReactNode => (
+    <Box maxWidth={440} sx={{ overflowWrap: 'anywhere' }}>
+      {entry.about.voyage && <div>{voyageText(entry.about.voyage)}</div>}
+      {detailsOf(entry)}
+    </Box>
   );
 
   return (
@@ -104,9 +99,9 @@ export default function AuditPage(): ReactNode {
           empty={<Empty icon={History} title={t('none')} />}
           columns={[
             { title: t('when'), cell: ({ at }) => <Moment at={at} /> },
-            { title: t('who'), cell: who },
-            { title: t('what'), cell: what },
-            { title: t('details'), cell: ({ facts }) => <Details facts={facts} /> },
+            { title: t('who'), cell: (entry) => <Who {...entry} /> },
+            { title: t('what'), cell: (entry) => <What {...entry} /> },
+            { title: t('details'), cell: details },
           ]}
         />
       </Panel>

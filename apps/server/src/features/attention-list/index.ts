@@ -93,7 +93,7 @@ async function settle(tx: Tx, { caller, params, body: { remedy, note } }: Call<t
   if (note === '' && needsNote(item.kind, remedy)) throw attentionRefusals.note_required();
   await tx.db.update(items).set({ settledAt: tx.now, settledBy: caller.userId, note, sealed: null }).where(isIt);
   await apply(tx, caller, item, remedy);
-  const facts = { kind: item.kind, amount: item.facts.amount, note };
+  const facts = { kind: item.kind, amount: Number(item.facts.amount) || undefined, note };
   auditAdmin(tx, caller, `attention.${remedy}`, item.id, facts, item.carrierId);
 }
 

@@ -84,9 +84,9 @@ export async function importFile(app: App, { caller, query, body }: ImportCall):
     const removed = removeMissing ? reviewed.removable : [];
     await applyPlan(tx, plan, { layout, removed, onProgress });
     const summary = summaryOf(plan, reviewed, language);
-    const { kind, counts, newPiers, newVessels } = summary;
-    const added = { piers: newPiers.length, vessels: newVessels.length };
-    audit(tx, caller, 'timetable.import', carrierId, { kind, ...counts, removed: removed.length, changeSold, added });
+    const { kind, counts } = summary;
+    const voyages = { added: counts.new, changed: counts.changed, removed: removed.length };
+    audit(tx, caller, 'timetable.import', carrierId, { kind, ...voyages, changeSold });
     return { ...summary, needs, voyages: [] };
   });
 }

@@ -1,4 +1,5 @@
 import { bookingRefusals } from '@river-ferry/contract/bookings';
+import type { AuditAction } from '@river-ferry/contract/office/audit';
 import { type returnAtWindow, type Sale, windowRefusals } from '@river-ferry/contract/office/window';
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { sumOf } from '@river-ferry/domain/money';
@@ -33,7 +34,7 @@ async function payOut(
   caller: Cashier,
   record: BookingRecord,
   refundIds: string[],
-  action: string,
+  action: AuditAction,
 ): Promise<Sale> {
   const paid = await tx.db
     .update(refunds)

@@ -1,0 +1,1 @@
+export { useVatRates } from './vat.ts';
