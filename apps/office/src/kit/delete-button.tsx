@@ -1,4 +1,4 @@
-import { Button } from '@mui/material';
+import { Button, IconButton } from '@mui/material';
 import { Trash2 } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useNavigate } from 'react-router-dom';
@@ -7,32 +7,57 @@ import { useKitTexts } from './texts.ts';
 
 interface DeleteProps {
   question: string;
+  /** "Delete" unless given. */
+  confirmLabel?: string;
   onDelete(): Promise<unknown>;
-  thenGoTo: string;
+  /** What else it does. */
   children?: ReactNode;
 }
 
+function useDeletion({ question, confirmLabel, onDelete, children }: DeleteProps): [ask: () => void, ReactNode] {
+  const t = useKitTexts();
+  const [isAsking, setIsAsking] = useState(false);
+  const dialog = isAsking && (
+    <ConfirmDialog
+      title={question}
+      confirmLabel={confirmLabel ?? t('delete')}
+      isDestructive
+      onConfirm={onDelete}
+      onClose={() => setIsAsking(false)}
+    >
+      {children}
+    </ConfirmDialog>
+  );
+  return [() => setIsAsking(true), dialog];
+}
+
 /** Deletes what a page shows, after asking. */
-export function DeleteButton({ question, onDelete, thenGoTo, children }: DeleteProps): ReactNode {
+export function DeleteButton({ thenGoTo, ...deletion }: DeleteProps & { thenGoTo: string }): ReactNode {
   const t = useKitTexts();
   const navigate = useNavigate();
-  const [isAsking, setIsAsking] = useState(false);
+  const [ask, dialog] = useDeletion({
+    ...deletion,
+    onDelete: () => deletion.onDelete().then(() => navigate(thenGoTo, { replace: true, state: { isDeleted: true } })),
+  });
   return (
     <>
-      <Button color="error" startIcon={<Trash2 />} onClick={() => setIsAsking(true)}>
+      <Button color="error" startIcon={<Trash2 />} onClick={ask}>
         {t('delete')}
       </Button>
-      {isAsking && (
-        <ConfirmDialog
-          title={question}
-          confirmLabel={t('delete')}
-          isDestructive
-          onConfirm={() => onDelete().then(() => navigate(thenGoTo, { replace: true, state: { isDeleted: true } }))}
-          onClose={() => setIsAsking(false)}
-        >
-          {children}
-        </ConfirmDialog>
-      )}
+      {dialog}
+    </>
+  );
+}
+
+/** Takes an item off a list, after asking. */
+export function RemoveButton(deletion: DeleteProps): ReactNode {
+  const [ask, dialog] = useDeletion(deletion);
+  return (
+    <>
+      <IconButton aria-label={deletion.question} onClick={ask}>
+        <Trash2 />
+      </IconButton>
+      {dialog}
     </>
   );
 }

@@ -42,7 +42,7 @@ export function FormDialog<Values extends FieldValues>(props: FormProps<Values> 
             <Failure error={error} />
           </Stack>
           <DialogActions>
-            <Button onClick={onClose} disabled={isSubmitting}>
+            <Button onClick={dismiss} disabled={isSubmitting}>
               {t('close')}
             </Button>
             <Button

@@ -76,8 +76,8 @@ interface InputProps {
 }
 
 /** `MoneyField` in a form. */
-export function MoneyInput(props: InputProps & { max?: Kopecks; hideLabel?: boolean }): ReactNode {
-  const { source, label, isRequired, hideLabel, helperText, ...rest } = props;
+export function MoneyInput(props: InputProps & { max?: Kopecks }): ReactNode {
+  const { source, label, isRequired, helperText, ...rest } = props;
   const t = useKitTexts();
   const validate = (value: Kopecks | null | undefined): string | true => {
     if (Number.isNaN(value)) return t('bad_fare');
@@ -87,7 +87,8 @@ export function MoneyInput(props: InputProps & { max?: Kopecks; hideLabel?: bool
   return (
     <MoneyField
       {...rest}
-      {...(hideLabel ? { ariaLabel: label } : { label, required: isRequired })}
+      label={label}
+      required={isRequired}
       value={field.value ?? null}
       onChange={field.onChange}
       inputRef={field.ref}

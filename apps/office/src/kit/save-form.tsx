@@ -43,10 +43,7 @@ function LeaveGuard(): ReactNode {
 }
 
 /** A form on a page. It asks before its changes are left behind. */
-export function SaveForm<Values extends FieldValues>({
-  actions,
-  ...props
-}: FormProps<Values> & { actions?: ReactNode }): ReactNode {
+export function SaveForm<Values extends FieldValues>(props: FormProps<Values>): ReactNode {
   const t = useKitTexts();
   const { form, error, submit } = useSubmission(props);
   const { isDirty, isSubmitting } = form.formState;
@@ -55,12 +52,9 @@ export function SaveForm<Values extends FieldValues>({
       <Stack component="form" noValidate onSubmit={submit} gap={2}>
         {props.children}
         <Failure error={error} />
-        <Stack direction="row" gap={1} flexWrap="wrap">
-          <Button type="submit" variant="contained" loading={isSubmitting}>
-            {props.submitLabel ?? t('save')}
-          </Button>
-          {actions}
-        </Stack>
+        <Button type="submit" variant="contained" loading={isSubmitting} sx={{ alignSelf: 'start' }}>
+          {props.submitLabel ?? t('save')}
+        </Button>
       </Stack>
       {isDirty && !isSubmitting && <LeaveGuard />}
     </FormProvider>

@@ -2,6 +2,7 @@ import { Alert, Button, Skeleton, Stack, Typography } from '@mui/material';
 import { isRefusal } from '@river-ferry/contract/refusal';
 import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
+import type { Pages } from './data.ts';
 import { useErrorText } from './i18n.ts';
 import { useKitTexts } from './texts.ts';
 
@@ -32,8 +33,14 @@ export function Failure({ error, retry }: { error: unknown; retry?: () => unknow
   );
 }
 
+export interface Loading<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refetch(): unknown;
+}
+
 interface LoadedProps<Data> {
-  query: { data: Data | undefined; error: unknown; refetch(): unknown };
+  query: Loading<Data>;
   children(data: Data): ReactNode;
 }
 
@@ -45,6 +52,35 @@ export function Loaded<Data>({ query: { data, error, refetch }, children }: Load
       <Failure error={error} retry={isRefusal(error) ? undefined : refetch} />
       {data !== undefined && children(data)}
     </>
+  );
+}
+
+/** `Loaded` over `usePages`: the items so far, and a button for more. */
+export function LoadedPages<Item>({
+  pages,
+  children,
+}: {
+  pages: Pages<Item>;
+  children(items: Item[]): ReactNode;
+}): ReactNode {
+  const t = useKitTexts();
+  return (
+    <Loaded query={pages}>
+      {(data) => (
+        <>
+          {children(data.pages.flatMap((page) => page.items))}
+          {pages.hasNextPage && (
+            <Button
+              onClick={() => pages.fetchNextPage()}
+              loading={pages.isFetchingNextPage}
+              sx={{ alignSelf: 'center' }}
+            >
+              {t('more')}
+            </Button>
+          )}
+        </>
+      )}
+    </Loaded>
   );
 }
 

@@ -1,18 +1,8 @@
-import {
-  Button,
-  Link,
-  Table as MuiTable,
-  TableBody,
-  TableCell,
-  TableContainer,
-  TableHead,
-  TableRow,
-} from '@mui/material';
+import { Link, Table as MuiTable, TableBody, TableCell, TableContainer, TableHead, TableRow } from '@mui/material';
 import type { MouseEvent, ReactNode } from 'react';
 import { Link as RouterLink, useNavigate } from 'react-router-dom';
 import type { Pages } from './data.ts';
-import { Loaded } from './states.tsx';
-import { useKitTexts } from './texts.ts';
+import { LoadedPages } from './states.tsx';
 
 export interface Column<Row> {
   /** Unique in its table. */
@@ -83,23 +73,5 @@ export function Table<Row>({ label, columns, rows, rowKey, href, empty }: TableP
 
 /** A table over `usePages`, with its loading and failed states. */
 export function PagedTable<Row>({ pages, ...table }: Omit<TableProps<Row>, 'rows'> & { pages: Pages<Row> }): ReactNode {
-  const t = useKitTexts();
-  return (
-    <Loaded query={pages}>
-      {(data) => (
-        <>
-          <Table {...table} rows={data.pages.flatMap((page) => page.items)} />
-          {pages.hasNextPage && (
-            <Button
-              onClick={() => pages.fetchNextPage()}
-              loading={pages.isFetchingNextPage}
-              sx={{ alignSelf: 'center' }}
-            >
-              {t('more')}
-            </Button>
-          )}
-        </>
-      )}
-    </Loaded>
-  );
+  return <LoadedPages pages={pages}>{(rows) => <Table {...table} rows={rows} />}</LoadedPages>;
 }

@@ -21,6 +21,7 @@ const AttentionFacts = z
     scannedAt: Time,
     againAt: Time,
     action: z.string(),
+    placeIds: z.array(z.string()),
     conflicts: z.array(z.enum(SALE_CONFLICTS)),
   })
   .partial();

@@ -2,12 +2,13 @@ import { Button } from '@mui/material';
 import { listCarriers } from '@river-ferry/contract/office/carriers';
 import { Building2, Plus } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
-import { Empty, Loaded, Page, Panel, Table, useRead } from '../../kit/index.ts';
+import { Empty, Loaded, Page, Panel, Table, useRead, useZoneName } from '../../kit/index.ts';
 import { CarrierDialog } from './carrier-dialog.tsx';
 import { useTexts } from './texts.ts';
 
 export default function CarriersPage(): ReactNode {
   const t = useTexts();
+  const zoneName = useZoneName();
   const [isAdding, setIsAdding] = useState(false);
   const add = (
     <Button variant="contained" startIcon={<Plus />} onClick={() => setIsAdding(true)}>
@@ -27,7 +28,7 @@ export default function CarriersPage(): ReactNode {
               empty={<Empty icon={Building2} title={t('none')} hint={t('noneHint')} />}
               columns={[
                 { title: t('name'), cell: ({ name }) => name },
-                { title: t('zone'), cell: ({ timeZone }) => timeZone },
+                { title: t('zone'), cell: ({ timeZone }) => zoneName(timeZone) },
                 { title: t('staff'), align: 'right', cell: ({ staff }) => staff },
                 { title: t('vessels'), align: 'right', cell: ({ vessels }) => vessels },
               ]}

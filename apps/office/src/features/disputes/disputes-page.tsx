@@ -1,107 +1,14 @@
-import { Button, Stack, Typography } from '@mui/material';
-import { type Dispute, decideDispute, listDisputes } from '@river-ferry/contract/office/captains';
-import type { Pin } from '@river-ferry/contract/taxi';
-import { coordinatesText } from '@river-ferry/domain/geo';
+import { listDisputes } from '@river-ferry/contract/office/captains';
 import { Scale } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
-import { maxLength, TextInput } from 'react-admin';
-import {
-  Badge,
-  Empty,
-  Facts,
-  FormDialog,
-  Loaded,
-  Page,
-  Panel,
-  PhoneLink,
-  Segments,
-  useCommand,
-  useFormat,
-  useKitTexts,
-  usePages,
-} from '../../kit/index.ts';
+import { Empty, LoadedPages, Page, Segments, usePages } from '../../kit/index.ts';
+import { DisputeCard } from './dispute-card.tsx';
 import { useTexts } from './texts.ts';
 
-const VERDICTS = ['upheld', 'waived'] as const;
-const STEPS = ['acceptedAt', 'arrivedAt', 'startedAt', 'endedAt'] as const;
-
-function DisputeCard({ ride }: { ride: Dispute }): ReactNode {
-  const [t, format] = [useTexts(), useFormat()];
-  const decide = useCommand(decideDispute);
-  const [verdict, setVerdict] = useState<(typeof VERDICTS)[number] | null>(null);
-  const { id, dispute, charge } = ride;
-  const fee = ride.cancelCause === 'no_show' ? 'noShow' : 'fee';
-  const title = t(ride.status === 'cancelled' ? fee : 'fare', { charge });
-  const place = (pin: Pin): string => (pin.pier ? format.name(pin.pier) : coordinatesText(pin));
-  const person = (name: string | undefined, phone: string | null): ReactNode => (
-    <>
-      {name}
-      <br />
-      <PhoneLink phone={phone} />
-    </>
-  );
-  const outcome = dispute && dispute.status !== 'open' && <Badge label={t(dispute.status)} />;
-  return (
-    <Panel
-      title={title}
-      hint={`${format.dateTime(ride.createdAt)}, ${place(ride.pickup)} — ${place(ride.dropoff)}`}
-      actions={outcome}
-    >
-      <Typography
-        component="blockquote"
-        pl={2}
-        borderLeft={3}
-        borderColor="secondary.main"
-        whiteSpace="pre-line"
-        sx={{ overflowWrap: 'anywhere' }}
-      >
-        {dispute?.reason}
-      </Typography>
-      <Facts
-        of={[
-          [t('passenger'), person(ride.passenger.name, ride.passengerPhone)],
-          [t('captain'), person(ride.captain?.name, ride.captainPhone)],
-          ...STEPS.map((step): [string, ReactNode] => [t(step), ride[step] && format.time(ride[step])]),
-          [t('answer'), dispute?.answer],
-        ]}
-      />
-      {!outcome && (
-        <Stack direction="row" gap={1} flexWrap="wrap">
-          {VERDICTS.map((each) => (
-            <Button key={each} variant="outlined" onClick={() => setVerdict(each)}>
-              {t(`do_${each}`)}
-            </Button>
-          ))}
-        </Stack>
-      )}
-      {verdict && (
-        <FormDialog
-          title={title}
-          submitLabel={t(`do_${verdict}`)}
-          defaultValues={{ answer: '' }}
-          onSubmit={({ answer }) => decide.mutateAsync({ params: { id }, body: { verdict, answer } })}
-          onClose={() => setVerdict(null)}
-        >
-          {t(`hint_${verdict}`)}
-          <TextInput
-            source="answer"
-            label={t('answer')}
-            multiline
-            minRows={2}
-            parse={String}
-            validate={maxLength(500)}
-          />
-        </FormDialog>
-      )}
-    </Panel>
-  );
-}
-
 export default function DisputesPage(): ReactNode {
-  const [t, kit] = [useTexts(), useKitTexts()];
+  const t = useTexts();
   const [state, setState] = useState<'open' | 'settled'>('open');
   const pages = usePages(listDisputes, { query: { state } });
-  const rides = pages.data?.pages.flatMap((page) => page.items) ?? [];
   const states = (
     <Segments<typeof state>
       label={t('title')}
@@ -115,16 +22,15 @@ export default function DisputesPage(): ReactNode {
   );
   return (
     <Page title={t('title')} actions={states}>
-      <Loaded query={pages}>
-        {() =>
+      <LoadedPages pages={pages}>
+        {(rides) =>
           rides.length === 0 ? (
             <Empty icon={Scale} title={t('none')} />
           ) : (
             rides.map((ride) => <DisputeCard key={ride.id} ride={ride} />)
           )
         }
-      </Loaded>
-      {pages.hasNextPage && <Button onClick={() => pages.fetchNextPage()}>{kit('more')}</Button>}
+      </LoadedPages>
     </Page>
   );
 }

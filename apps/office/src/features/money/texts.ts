@@ -3,7 +3,7 @@ import { defineTexts } from '../../kit/index.ts';
 export const useTexts = defineTexts('money', {
   en: {
     title: 'Money',
-    zone: 'Money counts on the day that it moved, and load on the day of departure, in {{zone}} time.',
+    zone: 'Money counts on the day that it moved, and load on the day of departure ({{zone}}).',
     from: 'First day',
     to: 'Last day',
     badSpan: 'Choose from 1 to {{max}} days',
@@ -26,7 +26,7 @@ export const useTexts = defineTexts('money', {
   },
   ru: {
     title: 'Деньги',
-    zone: 'Деньги учтены в день операции, загрузка — в день отправления, по времени {{zone}}.',
+    zone: 'Деньги учтены в день операции, загрузка — в день отправления ({{zone}}).',
     from: 'Первый день',
     to: 'Последний день',
     badSpan: 'Выберите от 1 до {{max}} дней',

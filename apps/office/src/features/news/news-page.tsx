@@ -1,16 +1,16 @@
-import { Button, IconButton, Stack } from '@mui/material';
+import { Button, Stack } from '@mui/material';
 import { deleteNews, listOfficeNews, type OfficeNews } from '@river-ferry/contract/office/news';
-import { Newspaper, Plus, Trash2 } from 'lucide-react';
+import { Newspaper, Plus } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import {
   Badge,
-  ConfirmDialog,
   Empty,
   Moment,
   Page,
   PagedTable,
   Panel,
   Photo,
+  RemoveButton,
   serverNow,
   useFormat,
   useKitTexts,
@@ -25,9 +25,7 @@ export default function NewsPage(): ReactNode {
   const pages = usePages(listOfficeNews, { query: {} });
   const remove = useWrite(deleteNews);
   const [edited, setEdited] = useState<OfficeNews | 'new' | null>(null);
-  const [doomed, setDoomed] = useState<OfficeNews | null>(null);
   const titleOf = (item: OfficeNews): string => format.name({ name: item.title, nameEn: item.titleEn });
-  const deletion = (item: OfficeNews): string => t('deletion', { name: titleOf(item) });
   const when = ({ publishedAt }: OfficeNews): ReactNode => (
     <Stack alignItems="start" gap={0.5}>
       <Moment at={publishedAt} />
@@ -63,24 +61,16 @@ export default function NewsPage(): ReactNode {
               title: kit('actions'),
               align: 'right',
               cell: (item) => (
-                <IconButton aria-label={deletion(item)} onClick={() => setDoomed(item)}>
-                  <Trash2 />
-                </IconButton>
+                <RemoveButton
+                  question={t('deletion', { name: titleOf(item) })}
+                  onDelete={() => remove.mutateAsync({ params: { id: item.id } })}
+                />
               ),
             },
           ]}
         />
       </Panel>
       {edited && <NewsDialog item={edited === 'new' ? null : edited} onClose={() => setEdited(null)} />}
-      {doomed && (
-        <ConfirmDialog
-          title={deletion(doomed)}
-          confirmLabel={kit('delete')}
-          isDestructive
-          onConfirm={() => remove.mutateAsync({ params: { id: doomed.id } })}
-          onClose={() => setDoomed(null)}
-        />
-      )}
     </Page>
   );
 }

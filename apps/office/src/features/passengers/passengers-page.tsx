@@ -2,13 +2,24 @@ import { findBookings } from '@river-ferry/contract/office/passengers';
 import { SearchX } from 'lucide-react';
 import { type ReactNode, useCallback } from 'react';
 import { useLocation, useNavigate } from 'react-router-dom';
-import { Empty, Page, PagedTable, Panel, PhoneLink, SearchField, useFormat, usePages } from '../../kit/index.ts';
+import {
+  Empty,
+  Page,
+  PagedTable,
+  Panel,
+  PhoneLink,
+  SearchField,
+  useFormat,
+  usePages,
+  useVoyageText,
+} from '../../kit/index.ts';
 import { StatusBadge } from './status.tsx';
 import { useTexts } from './texts.ts';
 
 export default function PassengersPage(): ReactNode {
   const t = useTexts();
   const format = useFormat();
+  const voyageText = useVoyageText();
   const navigate = useNavigate();
   // In the history entry, so that it survives the back button and no name gets into an address.
   const text: string = useLocation().state?.text ?? '';
@@ -38,11 +49,7 @@ export default function PassengersPage(): ReactNode {
                 tickets.map(({ fullName }) => fullName ?? t('unnamed')).join(', ') || (buyer?.name ?? t('unnamed')),
             },
             { title: t('phone'), cell: ({ buyer }) => <PhoneLink phone={buyer?.phone ?? null} /> },
-            {
-              title: t('voyage'),
-              cell: ({ trip: { from, to } }) =>
-                `${format.dateTime(from.departAt)}, ${format.name(from)} — ${format.name(to)}`,
-            },
+            { title: t('voyage'), cell: ({ trip }) => voyageText({ ...trip, departAt: trip.from.departAt }) },
             { title: t('total'), align: 'right', cell: ({ total }) => format.money(total) },
             { title: t('status'), cell: ({ status }) => <StatusBadge status={status} /> },
           ]}

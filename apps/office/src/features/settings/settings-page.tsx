@@ -1,58 +1,39 @@
 import { getServiceSettings, saveServiceSettings } from '@river-ferry/contract/office/settings';
 import type { ReactNode } from 'react';
 import { maxLength, TextInput } from 'react-admin';
-import {
-  CountInput,
-  FormRow,
-  Loaded,
-  Page,
-  Panel,
-  ReturnRuleInput,
-  SaveForm,
-  useDone,
-  useKitTexts,
-  useRead,
-  useWrite,
-} from '../../kit/index.ts';
+import { CountInput, FormRow, Page, Panel, RecordForm, ReturnRuleInput, useRead, useWrite } from '../../kit/index.ts';
 import { useTexts } from './texts.ts';
 
 export default function SettingsPage(): ReactNode {
-  const [t, kit, done] = [useTexts(), useKitTexts(), useDone()];
+  const t = useTexts();
   const save = useWrite(saveServiceSettings);
   return (
     <Page title={t('title')} subtitle={t('applies')}>
-      <Loaded query={useRead(getServiceSettings, {}, { gcTime: 0 })}>
-        {(settings) => (
-          <SaveForm
-            defaultValues={settings}
-            onSubmit={(body) => save.mutateAsync({ body }).then(() => done(kit('saved')))}
-          >
-            <Panel title={t('taxi')}>
-              <FormRow min={260}>
-                <CountInput source="commissionPct" label={t('commissionPct')} min={0} max={100} />
-                <CountInput
-                  source="cancelFeePct"
-                  label={t('cancelFeePct')}
-                  helperText={t('cancelFeeHint')}
-                  min={0}
-                  max={100}
-                />
-              </FormRow>
-              <TextInput
-                source="payInstructions"
-                label={t('payInstructions')}
-                multiline
-                minRows={2}
-                parse={String}
-                validate={maxLength(1000)}
-              />
-            </Panel>
-            <Panel title={t('rule')}>
-              <ReturnRuleInput source="sharedRideReturnRule" />
-            </Panel>
-          </SaveForm>
-        )}
-      </Loaded>
+      <RecordForm query={useRead(getServiceSettings, {}, { gcTime: 0 })} onSave={save.mutateAsync}>
+        <Panel title={t('taxi')}>
+          <FormRow min={260}>
+            <CountInput source="commissionPct" label={t('commissionPct')} min={0} max={100} />
+            <CountInput
+              source="cancelFeePct"
+              label={t('cancelFeePct')}
+              helperText={t('cancelFeeHint')}
+              min={0}
+              max={100}
+            />
+          </FormRow>
+          <TextInput
+            source="payInstructions"
+            label={t('payInstructions')}
+            multiline
+            minRows={2}
+            parse={String}
+            validate={maxLength(1000)}
+          />
+        </Panel>
+        <Panel title={t('rule')}>
+          <ReturnRuleInput source="sharedRideReturnRule" />
+        </Panel>
+      </RecordForm>
     </Page>
   );
 }

@@ -1,116 +1,19 @@
-import { Alert, Box, Button, Link, Stack, Typography } from '@mui/material';
-import { type AttentionItem, listAttention, settleAttention } from '@river-ferry/contract/office/today';
-import { needsNote, type Remedy, remediesFor } from '@river-ferry/domain/attention';
+import { Alert, Stack } from '@mui/material';
+import { listAttention } from '@river-ferry/contract/office/today';
 import { SECOND } from '@river-ferry/domain/time';
-import { type ReactNode, useState } from 'react';
-import { maxLength, required, TextInput } from 'react-admin';
-import { Link as RouterLink } from 'react-router-dom';
-import {
-  Facts,
-  Failure,
-  FormDialog,
-  Loaded,
-  Panel,
-  PhoneLink,
-  serverNow,
-  useCommand,
-  useDone,
-  useFormat,
-  useKitTexts,
-  usePages,
-  VoyageName,
-} from '../../kit/index.ts';
-import { useAttentionWords } from './attention-words.ts';
+import type { ReactNode } from 'react';
+import { LoadedPages, Panel, usePages } from '../../kit/index.ts';
+import { AttentionCard } from './attention-card.tsx';
 import { useTexts } from './texts.ts';
 
 export const REFRESH = { refetchInterval: 15 * SECOND };
 
-function Item({ item }: { item: AttentionItem }): ReactNode {
-  const t = useTexts();
-  const format = useFormat();
-  const done = useDone();
-  const words = useAttentionWords(item);
-  const settle = useCommand(settleAttention);
-  const [asked, setAsked] = useState<Remedy | null>(null);
-  const params = { id: item.id };
-  const choose = (remedy: Remedy): void =>
-    remedy === 'retry' ? settle.mutate({ params, body: { remedy } }) : setAsked(remedy);
-
-  return (
-    <Stack component="li" gap={1.5} pl={2} borderLeft={3} borderColor="secondary.main">
-      <div>
-        <Typography component="h3" fontWeight={600}>
-          {words.title}
-        </Typography>
-        <Typography variant="body2" color="text.secondary">
-          {format.age(serverNow() - Date.parse(item.createdAt))}
-        </Typography>
-      </div>
-      <Typography maxWidth={760}>{words.story}</Typography>
-      <Facts
-        of={[
-          [t('route'), item.voyage && <VoyageName key="voyage" voyage={item.voyage} />],
-          [t('passenger'), item.passengerPhone && <PhoneLink key="phone" phone={item.passengerPhone} />],
-          [t('sender'), item.senderPhone && <PhoneLink key="phone" phone={item.senderPhone} />],
-        ]}
-      />
-      {item.sent && (
-        <details>
-          <summary>{t('sent')}</summary>
-          <Box component="code" sx={{ overflowWrap: 'anywhere' }}>
-            {item.sent}
-          </Box>
-        </details>
-      )}
-      <Stack direction="row" gap={1} flexWrap="wrap" alignItems="center">
-        {remediesFor(item.kind).map((remedy, index) => (
-          <Button
-            key={remedy}
-            variant={index === 0 ? 'contained' : 'outlined'}
-            disabled={settle.isPending}
-            onClick={() => choose(remedy)}
-          >
-            {words.remedy(remedy)}
-          </Button>
-        ))}
-        {item.bookingId && (
-          <Link component={RouterLink} to={`/bookings/${item.bookingId}`} p={1}>
-            {t('booking')}
-          </Link>
-        )}
-      </Stack>
-      {!asked && <Failure error={settle.error} />}
-      {asked && (
-        <FormDialog
-          title={words.title}
-          submitLabel={words.remedy(asked)}
-          defaultValues={{ note: '' }}
-          onSubmit={({ note }) =>
-            settle.mutateAsync({ params, body: { remedy: asked, note } }).then(() => done(t('settled')))
-          }
-          onClose={() => setAsked(null)}
-        >
-          <TextInput
-            source="note"
-            label={t('note')}
-            parse={String}
-            autoFocus
-            validate={needsNote(item.kind, asked) ? [required(), maxLength(500)] : maxLength(500)}
-          />
-        </FormDialog>
-      )}
-    </Stack>
-  );
-}
-
 export function AttentionList({ title }: { title?: string }): ReactNode {
   const t = useTexts();
-  const kit = useKitTexts();
   const pages = usePages(listAttention, { query: {} }, REFRESH);
-  const items = pages.data?.pages.flatMap((page) => page.items) ?? [];
   return (
-    <Loaded query={pages}>
-      {() =>
+    <LoadedPages pages={pages}>
+      {(items) =>
         items.length === 0 ? (
           <Alert severity="success" role="status">
             {t('allClear')}
@@ -119,13 +22,12 @@ export function AttentionList({ title }: { title?: string }): ReactNode {
           <Panel title={title}>
             <Stack component="ul" gap={3} m={0} p={0} sx={{ listStyle: 'none' }}>
               {items.map((item) => (
-                <Item key={item.id} item={item} />
+                <AttentionCard key={item.id} item={item} />
               ))}
             </Stack>
-            {pages.hasNextPage && <Button onClick={() => pages.fetchNextPage()}>{kit('more')}</Button>}
           </Panel>
         )
       }
-    </Loaded>
+    </LoadedPages>
   );
 }

@@ -4,6 +4,16 @@ import { formatTicketCode } from '@river-ferry/domain/ticket-code';
 import { useFormat } from '../../kit/index.ts';
 import { useTexts } from './texts.ts';
 
+/** The provider's codes that have words. It may also refuse in a sentence of its own. */
+const REFUND_FAILURES = [
+  'general_decline',
+  'insufficient_funds',
+  'rejected_by_payee',
+  'rejected_by_timeout',
+  'payment_expired',
+  'yoo_money_account_closed',
+] as const;
+
 interface Words {
   title: string;
   story: string;
@@ -13,11 +23,14 @@ interface Words {
 export function useAttentionWords({ kind, facts }: AttentionItem): Words {
   const t = useTexts();
   const format = useFormat();
-  const { amount = 0, expected = 0, providerId = '', action = '', conflicts = [] } = facts;
+  const { amount = 0, expected = 0, providerId = '', conflicts = [] } = facts;
+  const cause = REFUND_FAILURES.find((each) => each === facts.failure);
   const values = {
-    ...{ amount, expected, providerId, action },
+    amount,
+    expected,
+    providerId,
     price: facts.price ?? 0,
-    failure: facts.failure ?? '—',
+    failure: cause ? t(cause) : t('otherFailure', { text: facts.failure ?? '—' }),
     paid: `${format.decimal(amount / 100, 2)} ${facts.currency}`,
     code: formatTicketCode(facts.code ?? ''),
     first: format.time(facts.scannedAt ?? ''),

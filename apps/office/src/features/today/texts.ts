@@ -19,12 +19,20 @@ export const useTexts = defineTexts('today', {
     passenger: 'Passenger',
     sender: 'Sent by',
     booking: 'Open the booking',
-    sent: 'What was sent',
+    sent: 'Download what was sent',
+    places: 'Places sold',
     note: 'Note for the log',
     settled: 'Settled',
     refund_failed: 'A refund of {{amount, money}} didn’t go through',
     refund_failed_why:
-      'The payment provider refused it ({{failure}}). The passenger is still owed this money. Send it again, or pay them another way and record that here.',
+      '{{failure}} The passenger is still owed this money. Send it again, or pay them another way and record that here.',
+    general_decline: 'The payment provider refused it and gave no reason.',
+    insufficient_funds: 'The day’s takings at the payment provider didn’t cover it.',
+    rejected_by_payee: 'The passenger’s bank refused it.',
+    rejected_by_timeout: 'The passenger’s bank didn’t answer in time.',
+    payment_expired: 'The payment is too old to be refunded online.',
+    yoo_money_account_closed: 'The passenger’s wallet is closed.',
+    otherFailure: 'The payment provider answered: “{{text}}”.',
     payment_mismatch: 'A payment came with the wrong amount',
     payment_mismatch_why:
       'We asked for {{expected, money}}; payment {{providerId}} is for {{paid}}. Nothing was issued for it. Refund it in the provider’s dashboard.',
@@ -47,7 +55,7 @@ export const useTexts = defineTexts('today', {
     mail_gave_up_close: 'Don’t send it',
     action_failed: 'A phone’s request couldn’t be carried out',
     action_failed_why:
-      '“{{action}}” failed on the server five times, and its sender was told. Ring them, and pass the server’s log to your developers.',
+      'It failed on the server five times, and its sender was told. Ring them, and pass what was sent to your developers.',
     action_failed_close: 'Mark as handled',
     started_after_cancel: 'A captain started a cancelled ride',
     started_after_cancel_why:
@@ -82,12 +90,20 @@ export const useTexts = defineTexts('today', {
     passenger: 'Пассажир',
     sender: 'Отправитель',
     booking: 'Открыть заказ',
-    sent: 'Что было отправлено',
+    sent: 'Скачать запрос',
+    places: 'Проданные места',
     note: 'Запись для журнала',
     settled: 'Решено',
     refund_failed: 'Возврат {{amount, money}} не прошёл',
     refund_failed_why:
-      'Платёжный сервис отклонил его ({{failure}}). Пассажир всё ещё ждёт эти деньги. Отправьте возврат снова или верните деньги иначе и отметьте это здесь.',
+      '{{failure}} Пассажир всё ещё ждёт эти деньги. Отправьте возврат снова или верните деньги иначе и отметьте это здесь.',
+    general_decline: 'Платёжный сервис отклонил его, не назвав причины.',
+    insufficient_funds: 'Дневной выручки в платёжном сервисе на него не хватило.',
+    rejected_by_payee: 'Его отклонил банк пассажира.',
+    rejected_by_timeout: 'Банк пассажира не ответил вовремя.',
+    payment_expired: 'Платёж слишком давний, чтобы вернуть его онлайн.',
+    yoo_money_account_closed: 'Кошелёк пассажира закрыт.',
+    otherFailure: 'Платёжный сервис ответил: «{{text}}».',
     payment_mismatch: 'Платёж пришёл с другой суммой',
     payment_mismatch_why:
       'Мы ждали {{expected, money}}, а платёж {{providerId}} — на {{paid}}. По нему ничего не выдано. Верните его в личном кабинете платёжного сервиса.',
@@ -110,7 +126,7 @@ export const useTexts = defineTexts('today', {
     mail_gave_up_close: 'Не отправлять',
     action_failed: 'Запрос с телефона не удалось выполнить',
     action_failed_why:
-      '«{{action}}» пять раз вызвал сбой сервера; отправителю об этом сообщили. Позвоните ему и передайте журнал сервера разработчикам.',
+      'Он пять раз вызвал сбой сервера; отправителю об этом сообщили. Позвоните ему и передайте запрос разработчикам.',
     action_failed_close: 'Отметить решённым',
     started_after_cancel: 'Капитан начал отменённую поездку',
     started_after_cancel_why:

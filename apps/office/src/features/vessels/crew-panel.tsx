@@ -1,9 +1,9 @@
-import { Button, IconButton, Paper, Stack, Typography } from '@mui/material';
-import { addCrew, type CrewMember, type OfficeVessel, removeCrew } from '@river-ferry/contract/office/vessels';
+import { Button, Paper, Stack, Typography } from '@mui/material';
+import { addCrew, type OfficeVessel, removeCrew } from '@river-ferry/contract/office/vessels';
 import { formatPhone } from '@river-ferry/domain/phone';
-import { UserPlus, X } from 'lucide-react';
+import { UserPlus } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
-import { ConfirmDialog, FormDialog, Panel, PhoneInput, useKitTexts, useWrite } from '../../kit/index.ts';
+import { FormDialog, Panel, PhoneInput, RemoveButton, useKitTexts, useWrite } from '../../kit/index.ts';
 import { useTexts } from './texts.ts';
 
 export function CrewPanel({ vessel: { id, crew } }: { vessel: OfficeVessel }): ReactNode {
@@ -11,8 +11,6 @@ export function CrewPanel({ vessel: { id, crew } }: { vessel: OfficeVessel }): R
   const kit = useKitTexts();
   const [add, remove] = [useWrite(addCrew), useWrite(removeCrew)];
   const [isAdding, setIsAdding] = useState(false);
-  const [leaving, setLeaving] = useState<CrewMember | null>(null);
-  const removal = ({ phone }: CrewMember): string => t('removeMember', { phone: formatPhone(phone) });
   const addButton = (
     <Button startIcon={<UserPlus />} onClick={() => setIsAdding(true)}>
       {t('addCrew')}
@@ -25,9 +23,13 @@ export function CrewPanel({ vessel: { id, crew } }: { vessel: OfficeVessel }): R
         {crew.map((member) => (
           <Paper key={member.userId} variant="outlined" sx={{ pl: 2, display: 'flex', alignItems: 'center' }}>
             {formatPhone(member.phone)}
-            <IconButton aria-label={removal(member)} onClick={() => setLeaving(member)}>
-              <X />
-            </IconButton>
+            <RemoveButton
+              question={t('removeMember', { phone: formatPhone(member.phone) })}
+              confirmLabel={t('remove')}
+              onDelete={() => remove.mutateAsync({ params: { id, userId: member.userId } })}
+            >
+              {t('removeHint')}
+            </RemoveButton>
           </Paper>
         ))}
       </Stack>
@@ -42,17 +44,6 @@ export function CrewPanel({ vessel: { id, crew } }: { vessel: OfficeVessel }): R
         >
           <PhoneInput source="phone" label={t('phone')} isRequired autoFocus />
         </FormDialog>
-      )}
-      {leaving && (
-        <ConfirmDialog
-          title={removal(leaving)}
-          confirmLabel={t('remove')}
-          isDestructive
-          onConfirm={() => remove.mutateAsync({ params: { id, userId: leaving.userId } })}
-          onClose={() => setLeaving(null)}
-        >
-          {t('removeHint')}
-        </ConfirmDialog>
       )}
     </Panel>
   );

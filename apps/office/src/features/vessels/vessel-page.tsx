@@ -1,4 +1,3 @@
-import { Alert } from '@mui/material';
 import {
   deleteVessel,
   getVessel,
@@ -15,25 +14,22 @@ import { useNavigate, useParams } from 'react-router-dom';
 import { v4 as uuid } from 'uuid';
 import {
   api,
-  ConfirmDialog,
   CountInput,
   DeleteButton,
   FormRow,
   Loaded,
   Page,
   Panel,
-  type Review,
   SaveForm,
-  Table,
   useDone,
   useKitTexts,
   useRead,
   useReview,
   useWrite,
-  VoyageName,
 } from '../../kit/index.ts';
 import { CrewPanel } from './crew-panel.tsx';
 import { LayoutEditor } from './layout-editor.tsx';
+import { RefitReview } from './refit-review.tsx';
 import { useTexts } from './texts.ts';
 
 interface Values {
@@ -107,35 +103,5 @@ function VesselForm({ vessel }: { vessel?: OfficeVessel }): ReactNode {
       </SaveForm>
       {review && <RefitReview {...review} />}
     </Page>
-  );
-}
-
-function RefitReview({ preview: { updated, keptCount, kept }, answer }: Review<RefitOutcome>): ReactNode {
-  const t = useTexts();
-  const kit = useKitTexts();
-  return (
-    <ConfirmDialog
-      title={t('refitTitle')}
-      width="md"
-      confirmLabel={kit('save')}
-      onConfirm={() => answer(true)}
-      onClose={() => answer(false)}
-    >
-      {updated > 0 && <Alert severity="success">{t('refitUpdated', { count: updated })}</Alert>}
-      {keptCount > 0 && (
-        <>
-          <Alert severity="warning">{t('refitKept', { count: keptCount })}</Alert>
-          <Table
-            label={t('refitTitle')}
-            rows={kept}
-            rowKey={({ id }) => String(id)}
-            columns={[
-              { title: t('voyage'), cell: (voyage) => <VoyageName voyage={voyage} /> },
-              { title: t('takenPlaces'), cell: (voyage) => voyage.missingPlaceIds.join(', ') || t('overCapacity') },
-            ]}
-          />
-        </>
-      )}
-    </ConfirmDialog>
   );
 }

@@ -7,7 +7,7 @@ import { describeReturnRule } from '@river-ferry/domain/return-words';
 import { formatTicketCode } from '@river-ferry/domain/ticket-code';
 import { QRCodeSVG } from 'qrcode.react';
 import { Fragment, type ReactNode } from 'react';
-import { useFormat, useKitTexts, useLanguage } from '../../kit/index.ts';
+import { onOwnClock, useFormat, useKitTexts, useLanguage } from '../../kit/index.ts';
 import { useTexts } from './texts.ts';
 
 export function usePlaceText(): (ticket: Ticket) => string {
@@ -20,9 +20,8 @@ export function usePlaceText(): (ticket: Ticket) => string {
 
 /** On the computer's own clock: a shift belongs to no pier. */
 export function useMoment(): (iso: string) => string {
-  const language = useLanguage();
-  const style = { day: 'numeric', month: 'short', hour: '2-digit', minute: '2-digit' } as const;
-  return (iso) => new Date(iso).toLocaleString(language === 'en' ? 'en-GB' : language, style);
+  const format = useFormat();
+  return (iso) => format.dateTime(onOwnClock(iso));
 }
 
 function Facts({ facts }: { facts: [label: string, value: string | null][] }): ReactNode {

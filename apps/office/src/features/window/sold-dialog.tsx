@@ -1,24 +1,12 @@
-import { Box, Button, Dialog, DialogActions, DialogContent, DialogTitle, Stack, Typography } from '@mui/material';
+import { Button, Dialog, DialogActions, DialogContent, DialogTitle, Stack, Typography } from '@mui/material';
 import type { Sale } from '@river-ferry/contract/office/window';
 import type { Kopecks } from '@river-ferry/domain/money';
 import { type ReactNode, useId } from 'react';
 import { useFormat } from '../../kit/index.ts';
+import { Amount } from './amount.tsx';
 import { usePrint } from './printer.tsx';
 import { TicketSlips, usePlaceText } from './slips.tsx';
 import { useTexts } from './texts.ts';
-
-export function Amount({ label, amount }: { label: string; amount: Kopecks }): ReactNode {
-  return (
-    <Box role="group" aria-label={label}>
-      <Typography variant="body2" color="text.secondary">
-        {label}
-      </Typography>
-      <Typography fontSize="1.75rem" fontWeight={700} lineHeight={1.15} whiteSpace="nowrap">
-        {useFormat().money(amount)}
-      </Typography>
-    </Box>
-  );
-}
 
 export interface Sold {
   sale: Sale;

@@ -4,7 +4,7 @@ import type { Kopecks } from '@river-ferry/domain/money';
 import { PIER_TENDERS, type PierTender } from '@river-ferry/domain/pier-sales';
 import type { ReactNode, Ref } from 'react';
 import { MoneyField, useErrorText } from '../../kit/index.ts';
-import { Amount } from './sold-dialog.tsx';
+import { Amount } from './amount.tsx';
 import { useTexts } from './texts.ts';
 
 export interface Payment {

@@ -1,0 +1,81 @@
+import { Button } from '@mui/material';
+import { STAFF_ROLES, type StaffRole } from '@river-ferry/contract/accounts';
+import { removeStaff, type StaffMember, saveStaff } from '@river-ferry/contract/office/carriers';
+import { formatPhone } from '@river-ferry/domain/phone';
+import { UserPlus, Users } from 'lucide-react';
+import { type ReactNode, useState } from 'react';
+import { required, SelectInput } from 'react-admin';
+import {
+  Empty,
+  FormDialog,
+  Panel,
+  PhoneInput,
+  PhoneLink,
+  RemoveButton,
+  Table,
+  useKitTexts,
+  useWrite,
+} from '../../kit/index.ts';
+import { useTexts } from './texts.ts';
+
+export function StaffPanel({ id, members }: { id: string; members: StaffMember[] }): ReactNode {
+  const [t, kit] = [useTexts(), useKitTexts()];
+  const [save, remove] = [useWrite(saveStaff), useWrite(removeStaff)];
+  const [post, setPost] = useState<{ phone: string; role: StaffRole } | null>(null);
+  const add = (
+    <Button variant="contained" startIcon={<UserPlus />} onClick={() => setPost({ phone: '', role: 'operator' })}>
+      {t('addStaff')}
+    </Button>
+  );
+  return (
+    <Panel title={t('staff')} hint={t('staffHint')} actions={add}>
+      <Table
+        label={t('staff')}
+        rows={members}
+        rowKey={({ userId }) => userId}
+        empty={<Empty icon={Users} title={t('noStaff')} />}
+        columns={[
+          { title: t('phone'), cell: ({ phone }) => <PhoneLink phone={phone} /> },
+          { title: t('person'), cell: ({ name }) => name ?? '—' },
+          {
+            title: t('role'),
+            cell: ({ phone, role }) => (
+              <Button onClick={() => setPost({ phone: formatPhone(phone ?? ''), role })}>{t(role)}</Button>
+            ),
+          },
+          {
+            title: kit('actions'),
+            align: 'right',
+            cell: ({ phone, userId }) => (
+              <RemoveButton
+                question={t('removal', { phone: formatPhone(phone ?? '') })}
+                confirmLabel={t('remove')}
+                onDelete={() => remove.mutateAsync({ params: { id, userId } })}
+              >
+                {t('removeHint')}
+              </RemoveButton>
+            ),
+          },
+        ]}
+      />
+      {post && (
+        <FormDialog
+          title={post.phone || t('addStaff')}
+          width="xs"
+          defaultValues={post}
+          onSubmit={(body) => save.mutateAsync({ params: { id }, body })}
+          onClose={() => setPost(null)}
+        >
+          {!post.phone && <PhoneInput source="phone" label={t('phone')} isRequired autoFocus />}
+          <SelectInput
+            source="role"
+            label={t('role')}
+            choices={STAFF_ROLES.map((role) => ({ id: role, name: t(role) }))}
+            translateChoice={false}
+            validate={required()}
+          />
+        </FormDialog>
+      )}
+    </Panel>
+  );
+}

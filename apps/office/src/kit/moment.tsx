@@ -1,0 +1,14 @@
+import { isoWithOffset } from '@river-ferry/domain/time';
+import type { ReactNode } from 'react';
+import { useFormat } from './i18n.ts';
+
+export function onOwnClock(time: string): string {
+  return isoWithOffset(Date.parse(time), -new Date(time).getTimezoneOffset());
+}
+
+/** A time that belongs to no pier, on this browser's clock. */
+export function Moment({ at }: { at: string }): ReactNode {
+  const format = useFormat();
+  const local = onOwnClock(at);
+  return <time dateTime={at}>{`${format.date(local, 'full')}, ${format.time(local)}`}</time>;
+}
