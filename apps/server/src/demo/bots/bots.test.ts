@@ -11,7 +11,7 @@ import { planSharedRides } from '../seed/shared-rides.ts';
 import { simulatedCaptains } from './index.ts';
 
 async function worldWithBots() {
-  const world = await createWorld({ features: [simulatedCaptains] });
+  const world = await createWorld({ features: [simulatedCaptains()] });
   await world.app.transaction(seedCaptains);
   return world;
 }
