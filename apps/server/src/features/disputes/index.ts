@@ -1,6 +1,6 @@
 import { decideDispute, listDisputes } from '@river-ferry/contract/office/captains';
 import { chargeOf } from '@river-ferry/domain/taxi';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Feature } from '../../infra/feature.ts';
 import { handleCommand, handleRead } from '../../infra/handlers.ts';
 import { pageFrom } from '../../infra/paging.ts';
@@ -14,9 +14,7 @@ export const disputesFeature: Feature = {
     handleRead(listDisputes, async (scope, { caller, query: { state, cursor, limit } }) => {
       const isInState =
         state === 'open' ? eq(orders.disputeStatus, 'open') : inArray(orders.disputeStatus, ['upheld', 'waived']);
-      const isPastCursor = sql`(${orders.createdAt}, ${orders.id}) < (
-        select last.created_at, last.id from taxi_orders last where last.id = ${cursor})`;
-      const records = await readOrders(scope, and(isInState, cursor ? isPastCursor : undefined), limit + 1);
+      const records = await readOrders(scope, isInState, limit + 1, cursor);
       const ids = records.flatMap(({ order }) => [order.passengerId, order.captainId ?? []].flat());
       const people = await scope.db.select().from(users).where(inArray(users.id, ids));
       const phoneOf = (id: string | null): string | null => people.find((person) => person.id === id)?.phone ?? null;

@@ -25,8 +25,9 @@ import { handle, handleAction, handleCommand, handleRead, handleWrite } from '..
 import { requireProfile } from '../accounts/index.ts';
 import { paymentView, startPayment } from '../payments/index.ts';
 import { postMessage, readChat } from './chat.ts';
+import { openDispute } from './disputes.ts';
 import { readFeed } from './feed.ts';
-import { billForOrder, openDispute, orderPayable, takeDirectly } from './money.ts';
+import { billForOrder, orderPayable, takeDirectly } from './money.ts';
 import { accept, dropOwnOffer, makeOffer } from './offers.ts';
 import { placeOrder, sweepLapsedOrders } from './orders.ts';
 import { changePresence } from './presence.ts';
@@ -35,7 +36,8 @@ import { readOwnOrder } from './store.ts';
 import { taxiTopics } from './topics.ts';
 import { readBoatPosition, showOrder, showOrders } from './view.ts';
 
-export { orderPaidJob, orderPayable, settleDispute } from './money.ts';
+export { settleDispute } from './disputes.ts';
+export { orderPaidJob, orderPayable } from './money.ts';
 export { hasOfferFrom, voidOffersOf } from './offers.ts';
 export { readDebts } from './orders.ts';
 export { callOffUnlessAboard } from './ride.ts';

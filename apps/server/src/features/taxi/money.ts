@@ -2,8 +2,7 @@ import { paymentRefusals } from '@river-ferry/contract/payments';
 import { taxiRefusals } from '@river-ferry/contract/taxi';
 import { formats } from '@river-ferry/domain/format';
 import type { RefundReason } from '@river-ferry/domain/payments';
-import { amountDue, chargeOf, isFarePayable, mayDispute, type Settlement } from '@river-ferry/domain/taxi';
-import { and, eq } from 'drizzle-orm';
+import { amountDue, chargeOf, isFarePayable, type Settlement } from '@river-ferry/domain/taxi';
 import type { Caller } from '../../infra/feature.ts';
 import { enqueue, jobKind } from '../../infra/jobs/queue.ts';
 import type { Tx } from '../../infra/scope.ts';
@@ -11,10 +10,10 @@ import { dateIn } from '../../infra/zones.ts';
 import { requireEmail } from '../accounts/index.ts';
 import { type Bill, NO_VAT, type Payable, startRefund } from '../payments/index.ts';
 import type { Trail } from '../payments/tables.ts';
-import { notifyCaptain, notifyPassenger } from './notices.ts';
+import { notifyCaptain } from './notices.ts';
 import { outOfOrder } from './ride.ts';
 import { lockOrder, lockOwnOrder, placeName, readOwnOrder, saveOrder } from './store.ts';
-import { type OrderRow, orders } from './tables.ts';
+import type { OrderRow } from './tables.ts';
 
 /** A ride's fare or fee is paid, and the passenger is due a receipt. */
 export const orderPaidJob = jobKind<{ orderId: string; paymentId: string }>('order.paid', 'mail');
@@ -62,7 +61,7 @@ export const orderPayable: Payable = {
 };
 
 /** Settles a locked order without the provider, and gives back what was paid through it. */
-async function settleOtherwise(tx: Tx, order: OrderRow, settlement: 'direct' | 'waived'): Promise<void> {
+export async function settleOtherwise(tx: Tx, order: OrderRow, settlement: 'direct' | 'waived'): Promise<void> {
   const { paymentId } = order;
   await saveOrder(tx, order, { settlement, paymentId: null });
   if (paymentId)
@@ -73,26 +72,4 @@ export async function takeDirectly(tx: Tx, captainId: string, orderId: string): 
   const record = await lockOwnOrder(tx, captainId, 'captain', orderId);
   if (!isFarePayable(record.order.status)) throw outOfOrder(record, tx.now);
   if (record.order.settlement !== 'direct') await settleOtherwise(tx, record.order, 'direct');
-}
-
-export async function openDispute(tx: Tx, passengerId: string, orderId: string, reason: string): Promise<void> {
-  const { order } = await lockOwnOrder(tx, passengerId, 'passenger', orderId);
-  if (!mayDispute(order, order.disputeStatus !== null)) throw taxiRefusals.not_disputable();
-  const isOwnAndOpen = and(eq(orders.passengerId, passengerId), eq(orders.disputeStatus, 'open'));
-  if ((await tx.db.$count(orders, isOwnAndOpen)) > 0) throw taxiRefusals.dispute_open();
-  await saveOrder(tx, order, { disputeStatus: 'open', disputeReason: reason, disputedAt: tx.now });
-}
-
-/** An administrator's verdict on the charge: `upheld` makes it due again, `waived` drops it and refunds it if paid. */
-export async function settleDispute(
-  tx: Tx,
-  orderId: string,
-  verdict: 'upheld' | 'waived',
-  answer: string | null,
-): Promise<void> {
-  const { order: before } = await lockOrder(tx, orderId);
-  if (before.disputeStatus !== 'open') throw taxiRefusals.dispute_settled();
-  const order = await saveOrder(tx, before, { disputeStatus: verdict, disputeAnswer: answer });
-  if (verdict === 'waived' && order.settlement !== 'direct') await settleOtherwise(tx, order, 'waived');
-  await notifyPassenger(tx, order, verdict, chargeOf(order));
 }

@@ -4,7 +4,7 @@ import { changed, topic } from '@river-ferry/contract/topics';
 import { coordinatesText } from '@river-ferry/domain/geo';
 import { chargeOf, isActive, type OrderStatus, orderStatusAt } from '@river-ferry/domain/taxi';
 import type { Instant } from '@river-ferry/domain/time';
-import { desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../infra/database/database.ts';
 import { nestedRows, prepared, type Slots } from '../../infra/database/prepared.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
@@ -53,9 +53,18 @@ export async function readOrder(scope: Scope, id: string): Promise<OrderRecord> 
   return record;
 }
 
-/** Newest first. */
-export async function readOrders(scope: Scope, where: SQL | undefined, limit: number): Promise<OrderRecord[]> {
-  return selectRecords(scope.db, where).orderBy(desc(orders.createdAt), desc(orders.id)).limit(limit);
+/** Newest first, from after the order `cursor`. A phone chooses the ids, so they say nothing of time. */
+export async function readOrders(
+  scope: Scope,
+  where: SQL | undefined,
+  limit: number,
+  cursor?: string,
+): Promise<OrderRecord[]> {
+  const isPastCursor = sql`(${orders.createdAt}, ${orders.id}) < (
+    select last.created_at, last.id from taxi_orders last where last.id = ${cursor})`;
+  return selectRecords(scope.db, and(where, cursor ? isPastCursor : undefined))
+    .orderBy(desc(orders.createdAt), desc(orders.id))
+    .limit(limit);
 }
 
 export function isParty(order: OrderRow, userId: string, party: Party): boolean {

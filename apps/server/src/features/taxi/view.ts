@@ -3,7 +3,7 @@ import type { FeedOrder, Order } from '@river-ferry/contract/taxi';
 import { sumOf } from '@river-ferry/domain/money';
 import { amountDue, feeToCancel } from '@river-ferry/domain/taxi';
 import type { Instant } from '@river-ferry/domain/time';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { pageFrom } from '../../infra/paging.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { isoIn } from '../../infra/zones.ts';
@@ -80,9 +80,7 @@ export async function showOrders(
   role: 'passengerId' | 'captainId',
   { cursor, limit }: { cursor?: string; limit: number },
 ): Promise<{ items: Order[]; nextCursor: string | null }> {
-  const isPastCursor = sql`(${orders.createdAt}, ${orders.id}) < (
-    select last.created_at, last.id from taxi_orders last where last.id = ${cursor})`;
-  const found = await readOrders(scope, and(eq(orders[role], viewerId), cursor ? isPastCursor : undefined), limit + 1);
+  const found = await readOrders(scope, eq(orders[role], viewerId), limit + 1, cursor);
   const cardOf = await readCards(scope, found.flatMap(biddersOf));
   const views = found.map((record) => orderView(record, viewerId, scope.now, cardOf));
   return pageFrom(views, limit);
