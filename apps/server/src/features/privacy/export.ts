@@ -1,20 +1,18 @@
 import { isoUtc } from '@river-ferry/domain/time';
 import { and, eq, inArray, or } from 'drizzle-orm';
-import { forEachPaced } from '../../infra/pace.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { readProfile } from '../accounts/index.ts';
 import { sessions, users } from '../accounts/tables.ts';
-import { type BookingRecord, bookingView, readBookings } from '../bookings/index.ts';
-import { bookings } from '../bookings/tables.ts';
 import { boatPositions, captains } from '../captains/tables.ts';
 import { readDocuments } from '../documents/index.ts';
 import { earnings, payouts } from '../earnings/tables.ts';
 import { photos } from '../photos/tables.ts';
 import { showOrders } from '../taxi/index.ts';
 import { messages, orders } from '../taxi/tables.ts';
+import { gatherBookings } from './export-bookings.ts';
 
 /** Far more than a lifetime of travel. */
-const MAX_ROWS = 50_000;
+const MAX_ORDERS = 50_000;
 
 export async function gatherPersonalData(scope: Scope, userId: string): Promise<object> {
   const { db } = scope;
@@ -39,33 +37,10 @@ export async function gatherPersonalData(scope: Scope, userId: string): Promise<
     signedInAt: signIns.map(({ at }) => isoUtc(at)),
     documents: await readDocuments(scope, userId),
     bookings: await gatherBookings(scope, userId),
-    taxiOrders: (await showOrders(scope, userId, 'passengerId', { limit: MAX_ROWS })).items,
+    taxiOrders: (await showOrders(scope, userId, 'passengerId', { limit: MAX_ORDERS })).items,
     messages: said.map(({ orderId, text, sentAt }) => ({ orderId, text, sentAt: isoUtc(sentAt) })),
     captain: await gatherCaptainData(scope, userId),
   };
-}
-
-async function gatherBookings(scope: Scope, userId: string): Promise<object[]> {
-  const views: object[] = [];
-  const records = await readBookings(scope, eq(bookings.userId, userId), MAX_ROWS);
-  // Each ticket is signed, so few are done in one turn.
-  await forEachPaced(records, (record) => views.push(withTravellers(scope, record)), 50);
-  return views;
-}
-
-function withTravellers(scope: Scope, record: BookingRecord): object {
-  const travellers = record.tickets.map(
-    ({ fullName, birthDate, documentType, sealedNumber, sex, citizenship, phone }) => ({
-      fullName,
-      birthDate,
-      documentType,
-      documentNumber: sealedNumber && scope.keyring.open(sealedNumber),
-      sex,
-      citizenship,
-      phone,
-    }),
-  );
-  return { ...bookingView(scope, record), travellers };
 }
 
 async function gatherCaptainData({ db, keyring }: Scope, userId: string): Promise<object | null> {

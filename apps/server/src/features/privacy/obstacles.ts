@@ -1,5 +1,5 @@
 import { DELETION_OBSTACLES, type DeletionObstacle } from '@river-ferry/contract/privacy';
-import { and, eq, gt, inArray, isNotNull, isNull, ne, notInArray, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, lte, ne, notInArray, or, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Caller } from '../../infra/feature.ts';
 import type { Scope } from '../../infra/scope.ts';
@@ -9,8 +9,9 @@ import { captains } from '../captains/tables.ts';
 import { readBalance } from '../earnings/index.ts';
 import { payments, refunds } from '../payments/tables.ts';
 import { shifts } from '../pier-sales/tables.ts';
+import { isUnstartedRide } from '../shared-rides/index.ts';
 import { readDebts } from '../taxi/index.ts';
-import { orders } from '../taxi/tables.ts';
+import { isRiding, isSearching, orders } from '../taxi/tables.ts';
 import { trips } from '../trips/tables.ts';
 
 export async function readObstacles(scope: Scope, { userId, isAdmin }: Caller): Promise<DeletionObstacle[]> {
@@ -27,10 +28,7 @@ export async function readObstacles(scope: Scope, { userId, isAdmin }: Caller): 
     .select({ id: bookings.tripId })
     .from(bookings)
     .where(and(eq(bookings.userId, userId), isLive));
-  const isOrdering = or(
-    inArray(orders.status, ['accepted', 'arriving', 'on_board']),
-    and(eq(orders.status, 'searching'), gt(orders.expiresAt, now)),
-  );
+  const isOrdering = or(isRiding, and(isSearching, gt(orders.expiresAt, now)));
   // Payments and refunds are indexed by what they are for, not by who pays.
   const bought = db
     .select({ id: bookings.id })
@@ -48,6 +46,8 @@ export async function readObstacles(scope: Scope, { userId, isAdmin }: Caller): 
     unsettled_money:
       (await hasAny(payments, inArray(payments.subjectId, bought), eq(payments.status, 'pending'))) ||
       (await hasAny(refunds, inArray(refunds.subjectId, bought), ne(refunds.status, 'succeeded'))) ||
+      (await hasAny(trips, isUnstartedRide, lte(trips.arriveAt, now), inArray(trips.id, booked))) ||
+      (await hasAny(orders, eq(orders.passengerId, userId), eq(orders.disputeStatus, 'open'))) ||
       (await hasAny(shifts, eq(shifts.userId, userId), isNull(shifts.closedAt))) ||
       (await readDebts(scope, userId)).length > 0 ||
       (await readBalance(scope, userId)).owed !== 0,

@@ -2,11 +2,12 @@ import { getMe, requestCode, updateMe, verifyCode } from '@river-ferry/contract/
 import { listBookings, returnTicket } from '@river-ferry/contract/bookings';
 import { saveDocument } from '@river-ferry/contract/documents';
 import { deleteMyAccount, exportMyData, getDeletionObstacles } from '@river-ferry/contract/privacy';
-import { sendMessage } from '@river-ferry/contract/taxi';
+import { disputeOrder, sendMessage } from '@river-ferry/contract/taxi';
 import { DAY } from '@river-ferry/domain/time';
 import { expect, test } from 'vitest';
 import { FIXED_CODE } from '../../providers/sign-in-codes/fixed-code.ts';
-import { act, addPerson, addVoyage, balances, buy, createWorld, hold, startPaying } from '../../testing/index.ts';
+import { act, addPerson, addVoyage, balances, buy, createWorld, hold, pay, startPaying } from '../../testing/index.ts';
+import { addSharedRide, holdSeats } from '../../testing/shared-rides.ts';
 import { addRide, fetchOrder, payForOrder } from '../../testing/taxi.ts';
 import { boatPositions } from '../captains/tables.ts';
 import { recordPayout } from '../earnings/index.ts';
@@ -47,7 +48,15 @@ test("an export has all of one's own data, and nobody else's document", async ()
     profile: { name: 'Private Name', phone: passenger.phone },
     consent: { version: 1 },
     documents: [{ number: '4510 123456' }],
-    bookings: [{ total: 55_000, travellers: [{ documentNumber: '4510 123456', phone: '+79007770077' }] }],
+    bookings: [
+      {
+        status: 'paid',
+        total: 55_000,
+        departAt: '2027-06-02T15:00:00+03:00',
+        travellers: [{ documentNumber: '4510 123456', phone: '+79007770077', fare: 55_000 }],
+        payments: [{ amount: 55_000, receiptEmail: passenger.email }],
+      },
+    ],
     taxiOrders: [{ status: 'finished' }],
     messages: [{ text: 'Private words' }],
     captain: null,
@@ -113,6 +122,21 @@ test('deletion waits for a ride, its fare, the payout and another administrator'
   await captain.api(deleteMyAccount);
   expect((await fetchOrder(passenger, orderId)).status).toBe('finished');
   expect(await obstaclesOf(admin)).toEqual(['last_admin']);
+});
+
+test('deletion waits for money that may yet come back: a disputed fare, or a shared ride that never started', async () => {
+  const world = await createWorld();
+  const { passenger, orderId } = await addRide(world, 'finished');
+  await payForOrder(world, passenger, orderId);
+  await act(world, passenger, disputeOrder, { orderId, reason: 'Left at the wrong pier' });
+  expect(await obstaclesOf(passenger)).toEqual(['unsettled_money']);
+
+  const rider = await addPerson(world);
+  await pay(world, rider, await holdSeats(world, rider, await addSharedRide(world), 2));
+  await world.advance(DAY);
+  expect(await obstaclesOf(rider)).toEqual(['unsettled_money']);
+  await world.advance(DAY);
+  expect(await obstaclesOf(rider)).toEqual([]);
 });
 
 test('idle sessions and old positions are cleared away', async () => {

@@ -25,6 +25,7 @@ import { showOwnRides, showRides } from './view.ts';
 
 export { publish as publishSharedRides } from './plan.ts';
 export { cancelFutureRides } from './run.ts';
+export { isUnstartedRide } from './store.ts';
 
 async function hasBooked(scope: Scope, userId: string, where: SQL | undefined): Promise<boolean> {
   const [found] = await scope.db

@@ -2,7 +2,7 @@ import { sharedRideRefusals } from '@river-ferry/contract/shared-rides';
 import { sumOf } from '@river-ferry/domain/money';
 import { ABANDONED_AFTER, isWaiting, mayStartAt } from '@river-ferry/domain/shared-ride';
 import { type Stop, stopAt } from '@river-ferry/domain/trip';
-import { and, eq, lte, ne, not } from 'drizzle-orm';
+import { and, eq, lte, ne } from 'drizzle-orm';
 import type { App } from '../../infra/feature.ts';
 import type { Tx } from '../../infra/scope.ts';
 import { changeTrip } from '../bookings/index.ts';
@@ -11,7 +11,7 @@ import { freeCaptain, lockCaptain, occupyCaptain } from '../captains/index.ts';
 import { recordEarning } from '../earnings/index.ts';
 import { voidOffersOf } from '../taxi/index.ts';
 import { trips } from '../trips/tables.ts';
-import { hasScan, isWaitingRide, lockOwnRide, lockRide, type Ride, readRides } from './store.ts';
+import { isUnstartedRide, isWaitingRide, lockOwnRide, lockRide, type Ride, readRides } from './store.ts';
 
 function marked(stops: readonly Stop[], index: number, mark: Partial<Stop>): Stop[] {
   return stops.map((stop, position) => (position === index ? { ...stop, ...mark } : stop));
@@ -89,7 +89,7 @@ export async function sweepAbandonedRides(app: App): Promise<void> {
     db
       .select({ id: trips.id })
       .from(trips)
-      .where(and(isWaitingRide, lte(trips.departAt, now - ABANDONED_AFTER), not(hasScan))),
+      .where(and(isUnstartedRide, lte(trips.departAt, now - ABANDONED_AFTER))),
   );
   for (const { id } of abandoned) {
     await app.transaction(async (tx) => {

@@ -24,10 +24,13 @@ export interface Ride {
 export const isWaitingRide = sql`${trips.kind} = 'shared' and ${trips.status} in ('scheduled', 'boarding')`;
 
 /** A scan made after the ride was abandoned doesn't bring it back. */
-export const hasScan = sql<boolean>`exists (
+const hasScan = sql<boolean>`exists (
   select from bookings join tickets on tickets.booking_id = bookings.id
   where bookings.trip_id = trips.id and
     tickets.used_at < trips.depart_at + ${ABANDONED_AFTER}::float8 * interval '1 millisecond')`;
+
+/** Unless its captain starts it, it will be cancelled and refunded. */
+export const isUnstartedRide = sql`${isWaitingRide} and not ${hasScan}`;
 
 function seatsIn(claims: readonly Claims[], state: Claims['state']): number {
   return sumOf(claims, (group) => (group.state === state ? group.placeIds.length : 0));

@@ -1,0 +1,74 @@
+import { bookingStatusAt } from '@river-ferry/domain/booking';
+import { isoUtc } from '@river-ferry/domain/time';
+import { expectedDeparture, type Stop } from '@river-ferry/domain/trip';
+import { eq, sql } from 'drizzle-orm';
+import { nestedRows } from '../../infra/database/prepared.ts';
+import { forEachPaced } from '../../infra/pace.ts';
+import type { Scope } from '../../infra/scope.ts';
+import { isoIn } from '../../infra/zones.ts';
+import { ticketsOfBooking } from '../bookings/index.ts';
+import { bookings, type TicketRow } from '../bookings/tables.ts';
+import { refundView } from '../payments/index.ts';
+import { type PaymentRow, payments, refunds } from '../payments/tables.ts';
+import { trips } from '../trips/tables.ts';
+
+function travellerOf({ keyring }: Scope, ticket: TicketRow): object {
+  const { fullName, birthDate, documentType, sealedNumber, sex, citizenship, phone } = ticket;
+  const { id, status, code, fareType, placeId, fare, usedAt } = ticket;
+  const documentNumber = sealedNumber && keyring.open(sealedNumber);
+  const issued = status === 'reserved' ? null : { id, code, status, usedAt: usedAt && isoUtc(usedAt) };
+  return {
+    fullName,
+    birthDate,
+    documentType,
+    documentNumber,
+    sex,
+    citizenship,
+    phone,
+    fareType,
+    placeId,
+    fare,
+    ticket: issued,
+  };
+}
+
+function paymentOf({ method, status, amount, receipt, createdAt }: PaymentRow): object {
+  return { method, status, amount, receiptEmail: receipt.email, createdAt: isoUtc(createdAt) };
+}
+
+/** Newest first. It reads two stops of each trip and signs no QR, which is most of what showing a booking costs. */
+export async function gatherBookings(scope: Scope, userId: string): Promise<object[]> {
+  const { id, status, total, heldUntil, createdAt } = bookings;
+  const rows = await scope.db
+    .select({
+      booking: { id, status, total, heldUntil, createdAt },
+      vesselName: trips.vesselName,
+      from: sql<Stop>`${trips.stops} -> ${bookings.fromStop}`,
+      to: sql<string>`${trips.stops} -> ${bookings.toStop} ->> 'name'`,
+      tickets: ticketsOfBooking,
+      payments: nestedRows(payments, eq(payments.subjectId, bookings.id), sql`${payments.attempt}`),
+      refunds: nestedRows(refunds, eq(refunds.subjectId, bookings.id), sql`${refunds.id}`),
+    })
+    .from(bookings)
+    .innerJoin(trips, eq(trips.id, bookings.tripId))
+    .where(eq(bookings.userId, userId))
+    .orderBy(sql`${bookings.id} desc`);
+
+  const gathered: object[] = [];
+  await forEachPaced(rows, ({ booking, vesselName, from, to, ...parts }) =>
+    gathered.push({
+      id: booking.id,
+      createdAt: isoUtc(booking.createdAt),
+      status: bookingStatusAt(booking, scope.now),
+      total: booking.total,
+      vesselName,
+      from: from.name,
+      to,
+      departAt: isoIn(from.timeZone, expectedDeparture(from)),
+      travellers: parts.tickets.map((ticket) => travellerOf(scope, ticket)),
+      payments: parts.payments.map(paymentOf),
+      refunds: parts.refunds.map(refundView),
+    }),
+  );
+  return gathered;
+}
