@@ -69,7 +69,7 @@ export const RidePlan = z.object({
       "`departAt` is the clock face at the start, and its offset a guess: a phone doesn't know when clocks change",
     ),
   seats: z.int().min(1).max(MAX_BOAT_CAPACITY),
-  seatPrice: Fare,
+  seatPrice: Fare.or(z.literal(0)).describe('0 for a free ride, whose tickets are issued at once'),
 });
 export type RidePlan = z.infer<typeof RidePlan>;
 

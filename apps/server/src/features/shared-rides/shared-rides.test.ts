@@ -34,7 +34,7 @@ describe('publishing', () => {
     const cases = [
       [{ seats: 5 }, 'seats_over_capacity'],
       [{ seats: 0 }, 'invalid_request'],
-      [{ seatPrice: 0 }, 'invalid_request'],
+      [{ seatPrice: 99 }, 'invalid_request'],
       [{ departsIn: 0 }, 'departure_out_of_range'],
       [{ departsIn: 181 * DAY }, 'departure_out_of_range'],
       [{ points: [kmNorth(0)] }, 'invalid_request'],
@@ -65,6 +65,14 @@ describe('publishing', () => {
     await change({ ...shorter, seatPrice: 60_000 });
     expect(await view(ride)).toMatchObject({ seatPrice: 60_000, points: shorter.points });
     expect((await refetch(passenger, held)).status).toBe('expired');
+  });
+
+  it('takes a free ride, whose seats need no payment', async () => {
+    const world = await createWorld();
+    const ride = await addSharedRide(world, { seatPrice: 0, seats: 1 });
+    const booking = await holdSeats(world, await addPerson(world), ride);
+    expect(booking).toMatchObject({ status: 'paid', payments: [], tickets: [{ fare: 0, status: 'valid' }] });
+    expect((await ride.captain.api(getSharedRide, { params: ride })).status).toBe('full');
   });
 });
 
