@@ -1,3 +1,4 @@
+import { compact } from '@river-ferry/domain/look-alikes';
 import { CODE_LENGTH } from '@river-ferry/domain/sign-in';
 import { z } from 'zod';
 import { Done, Email, Id, Language, line, Phone, Time, Version } from './fields.ts';
@@ -76,7 +77,7 @@ export const verifyCode = route({
     code: z
       .string()
       .max(20)
-      .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+      .overwrite(compact)
       .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Must be ${CODE_LENGTH} digits`),
     language: Language.optional().describe("A new account's language"),
   }),

@@ -1,4 +1,5 @@
 import { LANGUAGES } from '@river-ferry/domain/language';
+import { visible } from '@river-ferry/domain/look-alikes';
 import { MAX_PRICE } from '@river-ferry/domain/money';
 import { normalizePhone } from '@river-ferry/domain/phone';
 import { z } from 'zod';
@@ -10,6 +11,7 @@ const UNPRINTABLE = /[\p{Cc}\p{Cs}]/u;
 export function line(maxLength: number, minLength = 1): z.ZodString {
   return z
     .string()
+    .overwrite(visible)
     .trim()
     .min(minLength)
     .max(maxLength)
@@ -56,6 +58,7 @@ export const Phone = z
 
 export const Email = z
   .string()
+  .overwrite(visible)
   .trim()
   .max(254)
   .regex(

@@ -6,12 +6,16 @@ import { normalizePhone } from './phone.ts';
 import { formatTicketCode, newTicketCode, normalizeTicketCode } from './ticket-code.ts';
 import { readTicketQr, writeTicketQr } from './ticket-qr.ts';
 
-test.each(['8 900 123-45-67', '+7 (900) 1234567', '9001234567', '79001234567', ' +7\u00A0900 123–45–67 '])(
-  'the phone %s',
-  (typed) => {
-    expect(normalizePhone(typed)).toBe('+79001234567');
-  },
-);
+test.each([
+  '8 900 123-45-67',
+  '+7 (900) 1234567',
+  '9001234567',
+  '79001234567',
+  ' +7\u00A0900 123–45–67 ',
+  '\u202A+7 900 123\u201145\u201167\u202C',
+])('the phone %s', (typed) => {
+  expect(normalizePhone(typed)).toBe('+79001234567');
+});
 
 test.each(['', '900123456', '+7900123456789', 'call 9001234567', '9001234567 ext. 5'])('"%s" is no phone', (typed) => {
   expect(normalizePhone(typed)).toBeNull();
@@ -20,6 +24,7 @@ test.each(['', '900123456', '+7900123456789', 'call 9001234567', '9001234567 ext
 test.each([
   ['passport', '45 10 № 123456', '4510 123456'],
   ['passport', '0010-000456', '0010 000456'],
+  ['passport', '\u200E4510\u200B 123456', '4510 123456'],
   ['passport', '751234567', '75 1234567'],
   ['passport', '4510 1234', null],
   ['birth_cert', 'iv-аб 123456', 'IV-АБ 123456'],

@@ -129,3 +129,10 @@ test('a session lasts until it is ended', async () => {
   await expect(person.api(getMe)).rejects.toMatchObject({ status: 401 });
   await expect(world.apiFor(null)(getMe)).rejects.toMatchObject({ status: 401, code: 'not_signed_in' });
 });
+
+test('pasted text loses its unseen marks, and a name of nothing else is refused', async () => {
+  const { api } = await addPerson(await createWorld());
+  const pasted = { name: '\u202ATest Name\u202C ', email: '\u200Bname@example.com\uFEFF' };
+  expect(await api(updateMe, { body: pasted })).toMatchObject({ name: 'Test Name', email: 'name@example.com' });
+  await expect(api(updateMe, { body: { name: '\u200B' } })).rejects.toMatchObject({ code: 'invalid_request' });
+});
