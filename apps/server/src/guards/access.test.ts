@@ -6,11 +6,12 @@ import { openWorld } from '../testing/open-world.ts';
 import { openSocket } from '../testing/sockets.ts';
 import { httpRequestFor, isRoute, nameOf, send } from './probe.ts';
 import { PROBES, TOPIC_PROBES } from './probes/index.ts';
+import { MIXED_PROBES } from './probes/rival.ts';
 import { INSIDERS, OUTSIDERS, setScene } from './scene.ts';
 import { writesBetween } from './snapshot.ts';
 
 /** Any other refusal would mean that the request got past the guard, and failed only by luck. */
-const DENIALS = ['not_signed_in', 'forbidden', 'not_found', 'id_taken', 'not_a_captain'];
+const DENIALS = ['forbidden', 'not_found', 'id_taken', 'not_a_captain'];
 const EVERYONE = [...OUTSIDERS, ...INSIDERS];
 
 let world;
@@ -30,7 +31,33 @@ afterEach(() => scene.snapshots.restore(start));
 afterAll(() => world.close());
 
 const namesOf = (targets) => targets.map(nameOf).sort();
-const secretsIn = (text) => scene.secrets.filter((secret) => text.includes(secret));
+const secretsIn = (text, secrets = scene.secrets) => secrets.filter((secret) => text.includes(secret));
+const isOffice = ({ path }) => path?.startsWith('/api/office');
+
+function isAdmitted(role, { access = 'user' }) {
+  return {
+    public: true,
+    user: role !== 'nobody',
+    office: /operator|admin/i.test(role),
+    cashier: /cashier|operator/i.test(role),
+    operator: /operator/i.test(role),
+    admin: role === 'admin',
+  }[access];
+}
+
+/** The ways in which this role may be turned away. */
+function denialsFor(role, target) {
+  if (role === 'nobody') return ['not_signed_in'];
+  if (!isAdmitted(role, target)) return ['forbidden'];
+  return isOffice(target) ? ['not_found'] : DENIALS;
+}
+
+/** The secrets that a reply tells, beyond those that its request held. */
+function leaksIn(text, target, request) {
+  const secrets = [...scene.secrets, ...(isOffice(target) ? scene.carrierMarks : [])];
+  const sent = secretsIn(`${decodeURIComponent(request.url)} ${request.body}`, secrets);
+  return secretsIn(text, secrets).filter((secret) => !sent.includes(secret));
+}
 
 test('all that the contract declares is served once, and has a probe', async () => {
   const cwd = fileURLToPath(new URL('../../../../packages/contract/src', import.meta.url));
@@ -46,6 +73,7 @@ test('all that the contract declares is served once, and has a probe', async () 
     ...actions.map(({ action }) => action),
   ]);
   expect(namesOf(served)).toEqual(declared);
+  expect(namesOf(served.filter((target) => isOffice(target) && isAdmitted('passenger', target)))).toEqual([]);
   const probed = namesOf(PROBES.map(({ target }) => target));
   expect(
     declared.filter((name) => !probed.includes(name)),
@@ -69,27 +97,18 @@ test.each(PROBES.map((probe) => [nameOf(probe.target), probe]))(
   '%s',
   async (_, { target, reach, allowed, prepare }) => {
     const request = httpRequestFor(world, target, await prepare(scene));
-    const sent = secretsIn(`${decodeURIComponent(request.url)} ${request.body}`);
     const before = await scene.snapshots.take();
     const faults = [];
 
     for (const role of ['nobody', ...EVERYONE.filter((each) => !allowed.includes(each))]) {
-      const { access = 'user' } = target;
-      const isAdmitted = {
-        public: true,
-        user: role !== 'nobody',
-        office: /operator|admin/i.test(role),
-        cashier: /cashier|operator/i.test(role),
-        operator: /operator/i.test(role),
-        admin: role === 'admin',
-      }[access];
-      const mayPass = reach === 'own' && isAdmitted;
+      const mayPass = reach === 'own' && isAdmitted(role, target);
       // An insider's own data is part of the scene, so only an outsider can show that nothing else comes with it.
       if (mayPass && INSIDERS.includes(role)) continue;
 
       const { refusal, text } = await send(scene, role, request);
-      if (mayPass ? refusal === 'crashed' : !DENIALS.includes(refusal)) faults.push(`${role} got ${text}`);
-      for (const secret of secretsIn(text)) if (!sent.includes(secret)) faults.push(`${role} saw ${secret}`);
+      const isAnswered = isOffice(target) ? refusal === null : refusal !== 'crashed';
+      if (mayPass ? !isAnswered : !denialsFor(role, target).includes(refusal)) faults.push(`${role} got ${text}`);
+      for (const secret of leaksIn(text, target, request)) faults.push(`${role} saw ${secret}`);
       if (!mayPass) continue;
 
       const { gone, added } = writesBetween(before, await scene.snapshots.take());
@@ -106,6 +125,17 @@ test.each(PROBES.map((probe) => [nameOf(probe.target), probe]))(
       await scene.snapshots.restore(before);
       expect({ role, ...(await send(scene, role, request)) }).toMatchObject({ refusal: null });
     }
+  },
+);
+
+test.each(MIXED_PROBES.map((probe) => [nameOf(probe.target), probe]))(
+  "%s refuses one carrier's row beside another's",
+  async (_, { target, allowed: [sender], prepare }) => {
+    const request = httpRequestFor(world, target, await prepare(scene));
+    const before = await scene.snapshots.take();
+    const { refusal, text } = await send(scene, sender, request);
+    expect([refusal, leaksIn(text, target, request)]).toEqual(['not_found', []]);
+    expect(writesBetween(before, await scene.snapshots.take())).toEqual({ gone: [], added: [] });
   },
 );
 

@@ -1,6 +1,7 @@
 import { sendActions } from '@river-ferry/contract/actions';
 import { type HttpRequest, urlOf } from '@river-ferry/contract/client';
 import type { Action, RequestOf, Route } from '@river-ferry/contract/route';
+import { unzipSync } from 'fflate';
 import type { z } from 'zod';
 import type { World } from '../testing/open-world.ts';
 import type { Role, Scene } from './scene.ts';
@@ -72,7 +73,9 @@ export async function send({ world, people }: Scene, role: Role | 'nobody', requ
   const bearer = role !== 'nobody' && { authorization: `Bearer ${people[role].token}` };
   const response = await world.transport({ ...request, headers: { ...request.headers, ...bearer } });
   const { status } = response;
-  const text = await response.text();
+  const bytes = Buffer.from(await response.arrayBuffer());
+  const isZip = bytes.subarray(0, 2).toString() === 'PK';
+  const text = (isZip ? Buffer.concat(Object.values(unzipSync(bytes))) : bytes).toString();
   if (status >= 400) return { status, text, refusal: status >= 500 ? 'crashed' : JSON.parse(text).code };
   if (request.url !== sendActions.path) return { status, text, refusal: null };
   const { results } = sendActions.reply.parse(JSON.parse(text));

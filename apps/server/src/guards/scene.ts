@@ -41,6 +41,8 @@ export interface Scene {
   world: World;
   people: Record<Role, TestPerson>;
   voyage: TestVoyage;
+  /** The outsiders' carrier's. */
+  otherVoyage: TestVoyage;
   spareVesselId: string;
   line: { id: string; input: LineInput };
   keepId: string;
@@ -58,6 +60,8 @@ export interface Scene {
   photoId: string;
   /** No outsider may be shown one of these. */
   secrets: string[];
+  /** Passengers may see these, but another carrier's back office has no business with them. */
+  carrierMarks: string[];
   snapshots: Snapshots;
   /** A body with a new `clientId`. */
   command<Body extends object>(body?: Body): Body & { clientId: string };
@@ -69,8 +73,10 @@ export function first<Item>(items: readonly Item[]): Item {
   return item;
 }
 
-async function addOutsiders(world: World): Promise<Record<(typeof OUTSIDERS)[number], TestPerson>> {
-  const { carrierId, vesselId } = await addVoyage(world, { carrier: { name: 'Other Lines' } });
+async function addOutsiders(
+  world: World,
+  { carrierId, vesselId }: TestVoyage,
+): Promise<Record<(typeof OUTSIDERS)[number], TestPerson>> {
   return {
     stranger: await addPerson(world),
     otherCaptain: await addCaptain(world, { at: null }),
@@ -83,7 +89,8 @@ async function addOutsiders(world: World): Promise<Record<(typeof OUTSIDERS)[num
 export async function setScene(world: World): Promise<Scene> {
   const command: Scene['command'] = (body) => Object.assign({ clientId: world.random.uuid() }, body);
   const snapshots = await openSnapshots(world);
-  const outsiders = await addOutsiders(world);
+  const otherVoyage = await addVoyage(world, { carrier: { name: 'Other Lines' } });
+  const outsiders = await addOutsiders(world, otherVoyage);
 
   const voyage = await addVoyage(world, { stops: 4 });
   const { id: voyageId, carrierId, from, to } = voyage;
@@ -135,7 +142,20 @@ export async function setScene(world: World): Promise<Scene> {
     ...[documentId, held.id, paid.id, ticket.id, ticket.code, first(paid.payments).id, sale.id, orderId],
     ...[spareVesselId, line.id, keepId, shiftId],
   ];
+  const carrierMarks = ['Test Lines', carrierId, voyageId, voyage.vesselId, lineVesselId];
   const rows = { voyage, spareVesselId, line, keepId, documentId, held, paid, ticket, sale, shiftId, orderId };
   const people = { ...insiders, ...outsiders };
-  return { ...rows, world, people, sharedRide, picture, photoId, secrets, snapshots, command };
+  return {
+    ...rows,
+    world,
+    people,
+    otherVoyage,
+    sharedRide,
+    picture,
+    photoId,
+    secrets,
+    carrierMarks,
+    snapshots,
+    command,
+  };
 }
