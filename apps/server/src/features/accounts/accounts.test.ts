@@ -1,6 +1,6 @@
 import { getMe, requestCode, signOut, updateMe, verifyCode } from '@river-ferry/contract/accounts';
 import { DAY, HOUR, MINUTE, SECOND } from '@river-ferry/domain/time';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { DEFAULT_SIGN_IN_LIMITS } from '../../infra/settings.ts';
 import { FIXED_CODE } from '../../providers/sign-in-codes/fixed-code.ts';
 import { addPerson, createWorld } from '../../testing/index.ts';
@@ -78,10 +78,11 @@ test('codes are a minute apart, unless a sign-in ends the wait, and five an hour
   await ask();
 });
 
-test('the SMS bill is guarded by country, by address and by day', async () => {
+test('the SMS bill is guarded by country, by address and by day, whose cap raises an alarm', async () => {
   const { world, ask } = await setUp({
     settings: { signIn: { ...DEFAULT_SIGN_IN_LIMITS, codesPerAddressHour: 2, codesPerDay: 3 } },
   });
+  const alarm = vi.spyOn(world.app.log, 'error').mockReturnValue();
   await expect(ask('+77011234567')).rejects.toMatchObject({ code: 'country_not_served' });
   await expect(ask('12345')).rejects.toThrow('phone: Not a phone number');
   await ask('+79000000001');
@@ -89,10 +90,12 @@ test('the SMS bill is guarded by country, by address and by day', async () => {
   await expect(ask('+79000000003')).rejects.toMatchObject({ code: 'rate_limited', facts: { retryAfterSeconds: 3600 } });
   world.clock.advance(HOUR);
   await ask('+79000000003');
+  expect(alarm).not.toHaveBeenCalled();
   await expect(ask('+79000000004')).rejects.toMatchObject({
     code: 'rate_limited',
     facts: { retryAfterSeconds: 23 * 3600 },
   });
+  expect(alarm).toHaveBeenCalledOnce();
 });
 
 test("an IPv6 network counts as one address, so one host can't use up the day's codes", async () => {

@@ -1,7 +1,7 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import { accountRefusals, type User } from '@river-ferry/contract/accounts';
 import type { Language } from '@river-ferry/contract/fields';
-import { Refusal } from '@river-ferry/contract/refusal';
+import { commonRefusals, Refusal } from '@river-ferry/contract/refusal';
 import {
   CODE_LIFE,
   GUESSES_PER_CODE,
@@ -13,9 +13,10 @@ import {
 } from '@river-ferry/domain/sign-in';
 import { DAY, HOUR, type Instant } from '@river-ferry/domain/time';
 import { eq, sql } from 'drizzle-orm';
+import type { Logger } from 'pino';
 import type { App } from '../../infra/feature.ts';
 import { isLoopback } from '../../infra/http/rate-limits.ts';
-import { requireQuota, secondsUntil } from '../../infra/quota.ts';
+import { requireQuota, secondsUntil, spendQuota } from '../../infra/quota.ts';
 import type { Tx } from '../../infra/scope.ts';
 import type { Settings } from '../../infra/settings.ts';
 import { accountFor, readProfile } from './profile.ts';
@@ -43,7 +44,10 @@ export function authServiceFor(app: App, { address, language = 'ru' }: Visitor):
     async requestCode(phone) {
       if (!isServedPhone(app.settings, phone)) throw accountRefusals.country_not_served();
       const code = app.providers.signInCodes.create();
-      await app.transaction((tx) => saveCode(tx, phone, code, address));
+      await app.transaction(async (tx) => {
+        await saveCode(tx, phone, code);
+        await guardSmsBill(tx, address, app.log);
+      });
       try {
         await app.providers.signInCodes.deliver({ phone, code, language, address });
       } catch (err) {
@@ -68,7 +72,7 @@ export function authServiceFor(app: App, { address, language = 'ru' }: Visitor):
   };
 }
 
-async function saveCode(tx: Tx, phone: string, code: string, address: string): Promise<void> {
+async function saveCode(tx: Tx, phone: string, code: string): Promise<void> {
   const [row] = await tx.db
     .insert(signIns)
     .values({ phone, sentAt: tx.now })
@@ -77,7 +81,6 @@ async function saveCode(tx: Tx, phone: string, code: string, address: string): P
   if (!row) throw new Error('The upsert returned no row');
   const wait = waitBeforeCode(row.history, tx.now);
   if (wait) throw waitRefusal(wait, tx.now);
-  await guardSmsBill(tx, address);
 
   const sentAt = [...within(row.history.sentAt, HOUR, tx.now), tx.now];
   await tx.db
@@ -91,13 +94,16 @@ async function saveCode(tx: Tx, phone: string, code: string, address: string): P
     .where(eq(signIns.phone, phone));
 }
 
-async function guardSmsBill(tx: Tx, address: string): Promise<void> {
+async function guardSmsBill(tx: Tx, address: string, log: Logger): Promise<void> {
   const limits = tx.settings.signIn;
   if (limits.sparesLoopback && isLoopback(address)) return;
   // One host has a whole IPv6 /64 to draw addresses from.
   const network = tx.keyring.hash(normalizeIP(address));
   await requireQuota(tx, `codes to ${network}`, limits.codesPerAddressHour, HOUR);
-  await requireQuota(tx, 'codes', limits.codesPerDay, DAY);
+  const until = await spendQuota(tx, 'codes', limits.codesPerDay, DAY);
+  if (until === null) return;
+  log.error({ cap: limits.codesPerDay }, 'The daily cap on sign-in codes is reached: nobody can sign in');
+  throw commonRefusals.rate_limited({ retryAfterSeconds: secondsUntil(until, tx.now) });
 }
 
 /** Gives the refusal rather than throwing it, since a wrong guess must be committed. */
