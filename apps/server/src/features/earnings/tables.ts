@@ -31,7 +31,17 @@ export const earnings = pgTable(
 
 export type EarningRow = typeof earnings.$inferSelect;
 
-/** Transfers made outside the service's provider, recorded by an administrator. */
+/** A transfer made outside the service's provider, as an administrator records it. */
+export const payoutColumns = {
+  /** Negative when it was the service that was paid. */
+  amount: bigint({ mode: 'number' }).notNull(),
+  note: text().notNull(),
+  recordedBy: uuid()
+    .notNull()
+    .references(() => users.id),
+  at: instant().notNull(),
+};
+
 export const payouts = pgTable(
   'captain_payouts',
   {
@@ -39,13 +49,7 @@ export const payouts = pgTable(
     captainId: uuid()
       .notNull()
       .references(() => captains.id),
-    /** Negative when the captain paid the service. */
-    amount: bigint({ mode: 'number' }).notNull(),
-    note: text().notNull(),
-    recordedBy: uuid()
-      .notNull()
-      .references(() => users.id),
-    at: instant().notNull(),
+    ...payoutColumns,
   },
   (table) => [index().on(table.captainId, table.at), check('captain_payout_is_money', sql`amount <> 0`)],
 );
