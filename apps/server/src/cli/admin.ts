@@ -1,24 +1,17 @@
 import { normalizePhone } from '@river-ferry/domain/phone';
 import { Command } from 'commander';
 import { StartError } from '../infra/settings.ts';
+import { makeChange } from './change.ts';
 
-type Change = 'addAdministrator' | 'removeAdministrator';
-
-async function apply(change: Change, words: string[]): Promise<void> {
-  const phone = normalizePhone(words.join(' '));
-  if (phone === null) throw new StartError('That is not a phone number. Give one like +79001234567.');
-  const [{ changeOnce }, changes] = await Promise.all([
-    import('../serve/service.ts'),
-    import('../serve/administrators.ts'),
-  ]);
-  console.log(await changeOnce(process.env, (tx) => changes[change](tx, phone)));
-}
-
-function commandFor(name: string, change: Change, description: string): Command {
+function commandFor(name: string, change: 'addAdministrator' | 'removeAdministrator', description: string): Command {
   return new Command(name)
     .description(description)
     .argument('<phone...>', 'such as +79001234567')
-    .action((words: string[]) => apply(change, words));
+    .action((words: string[]) => {
+      const phone = normalizePhone(words.join(' '));
+      if (phone === null) throw new StartError('That is not a phone number. Give one like +79001234567.');
+      return makeChange((changes, tx) => changes[change](tx, phone));
+    });
 }
 
 export const adminCommand = new Command('admin')
