@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import iconv from 'iconv-lite';
 import { feedZip, pairTrips } from '../apps/server/src/features/imports/testing/feeds.ts';
+import { signInToOffice } from './support/office.ts';
 import { expect, expectAccessible, signIn, test } from './support/test.ts';
 
 async function choose(page: Page, name: string, buffer: Buffer) {
@@ -17,11 +18,8 @@ test('an operator imports a spreadsheet, mends it, moves a sold voyage, imports 
   tag: '@release',
 }, async ({ demo, open }) => {
   const { page } = await open('office', { language: 'en', path: '/imports', viewport: { width: 1280, height: 900 } });
-  await page.getByLabel('Phone number').fill(demo.accounts.operator);
-  await page.getByRole('button', { name: 'Get code' }).click();
-  await page.getByRole('textbox', { name: 'Code' }).fill(demo.accounts.code);
-  await page.keyboard.press('Enter');
-  await page.getByRole('link', { name: 'Import' }).click();
+  await signInToOffice(page, demo, demo.accounts.operator);
+  await page.getByRole('link', { name: 'Import', exact: true }).click();
 
   const header = (await download(page, 'CSV template')).toString().trim().replaceAll(',', ';');
   const row = (date: string, departs: string, fare: string) =>
@@ -61,8 +59,9 @@ test('an operator imports a spreadsheet, mends it, moves a sold voyage, imports 
     await page.getByRole('button', { name: 'Save 214 voyages' }).click();
     await expect(page.getByText('Fill this in')).toHaveCount(3);
     for (const fare of ['Adult', 'Child', 'Concession']) await page.getByRole('textbox', { name: fare }).fill('300');
-    await page.getByLabel('Seats').fill('40');
+    await page.getByRole('spinbutton', { name: 'Seats' }).fill('40');
     await page.getByLabel('Last day').fill('2027-06-30');
+    await expect(page.getByRole('button', { name: 'Save 30 voyages' })).toBeEnabled();
     await expectAccessible(page);
     await page.getByRole('button', { name: 'Save 30 voyages' }).click();
     await expect(page.getByText('New voyages: 30.')).toBeVisible();

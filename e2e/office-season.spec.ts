@@ -61,7 +61,9 @@ test('an operator draws a vessel, opens a season, and sees a voyage through a ba
     await page.getByLabel('Cheboksary → Sviyazhsk, Adult').fill('600');
     await page.getByLabel('Cheboksary → Ulyanovsk, Adult').fill('1 500');
     await button('Preview the voyages').click();
-    await expect(page.getByRole('alert')).toContainText('Cheboksary → Sviyazhsk: give all three fares');
+    await expect(page.getByRole('main').getByRole('alert')).toContainText(
+      'Cheboksary → Sviyazhsk: give all three fares',
+    );
     await button('Fill the empty ones').click();
     await expect(page.getByText('Until 24 h before departure: 90 % refunded')).toBeVisible();
     await expectAccessible(page);
@@ -89,8 +91,8 @@ test('an operator draws a vessel, opens a season, and sees a voyage through a ba
     await expectAccessible(page);
     await button('Save', dialog).click();
     await expect(button('Preview the voyages')).toBeEnabled();
-    await page.getByRole('main').getByRole('link', { name: 'Voyages' }).click();
-    await expect(link(/3 Jun, 20:30/).first()).toBeVisible();
+    await page.getByRole('main').getByRole('link', { name: 'Voyages', exact: true }).click();
+    await expect(link(/ 3 Jun, 20:30/)).toBeVisible();
     await expectAccessible(page);
     await link(/ 2 Jun, 21:00/).click();
   });
@@ -99,6 +101,7 @@ test('an operator draws a vessel, opens a season, and sees a voyage through a ba
     await button('2A, Free').click();
     await button('Take off sale (1)').click();
     await expect(button('2A, Off sale')).toBeVisible();
+    await expect(button('Take off sale (1)')).toBeHidden();
     await expectAccessible(page);
     await button('Edit').click();
     await dialog.getByLabel('Cheboksary → Sviyazhsk, Adult').fill('700');
@@ -149,7 +152,7 @@ test('an operator draws a vessel, opens a season, and sees a voyage through a ba
     await expectAccessible(page);
     await page.getByLabel('Детский тариф — младше, лет').fill('12');
     await button('Сохранить').click();
-    await expect(page.getByText('Сохранено')).toBeVisible();
+    await expect(page.getByText('Сохранено', { exact: true })).toBeVisible();
   });
 });
 

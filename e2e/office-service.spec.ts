@@ -75,7 +75,7 @@ test.describe(() => {
       await signInToOffice(page, demo, operator);
       for (const name of ['Test Steamer', 'Test Launch']) {
         await go('Vessels');
-        await link('Add a vessel').first().click();
+        await link('Add a vessel').click();
         await page.getByRole('textbox', { name: 'Name', exact: true }).fill(name);
         await page.getByLabel('Rows').fill('2');
         await page.getByLabel('Seats in a row').fill('4');
@@ -89,7 +89,7 @@ test.describe(() => {
         await expect(button('Add to the crew')).toBeVisible();
       }
       await go('Lines');
-      await link('Add a line').first().click();
+      await link('Add a line').click();
       await field('Name').fill('Test Line');
       await choose(page, /Vessel/, /Test Steamer/);
       for (let stops = 2; stops < piers.length; stops += 1) await button('Add a stop').click();
@@ -118,7 +118,7 @@ test.describe(() => {
     expect(booking.total).toBe(125_056);
     const { page: phone } = await open('passenger');
     await signInOnScreen(phone, demo, account.phone);
-    const picture = phone.locator('img[src*="/news-pictures/"]');
+    const picture = phone.locator('img[src*="/news-pictures/"]').last();
     await expect.poll(() => picture.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
     await phone.goto(`/booking/${booking.id}`);
     const ticket = phone.locator('body');
@@ -227,7 +227,10 @@ test('A new captain is verified, takes a first order, and its dispute is settled
   await button('Save').click();
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
   await go('Audit log');
-  await expect(page.getByRole('row', { name: /Captain: verified Test Launch/ })).toBeVisible();
+  await expect(
+    page.getByRole('row', { name: /Settings: saved Commission 10 % · cancellation fee 20 %/ }),
+  ).toBeVisible();
+  await expect(page.getByRole('row', { name: /Captain: verified \+7 911 .* Test Launch/ })).toBeVisible();
   await expectAccessible(page);
 });
 

@@ -82,7 +82,9 @@ test('A cashier, an online passenger and an offline crew phone sell out one mult
       travellers: [{ ...adultTraveller(), placeId: '1A' }],
     });
     await page.getByRole('button', { name: 'Sell for 1 000 ₽' }).click();
-    await expect(page.getByRole('alert')).toContainText(/Already taken: 1A.*Take no money/);
+    await expect(page.getByRole('region', { name: 'Sale', exact: true }).getByRole('alert')).toContainText(
+      /Already taken: 1A.*Take no money/,
+    );
     await page.getByRole('checkbox', { name: 'Names and seats' }).uncheck();
   });
 
@@ -170,7 +172,10 @@ test('The printed ticket’s QR decodes on A4 and on an 80 mm roll, and boards; 
 
   await page.getByRole('combobox', { name: 'Printer' }).selectOption('roll');
   await page.keyboard.press('F4');
+  // The latest sale is listed before any search, with a button that the search's answer replaces.
+  const found = page.waitForResponse((response) => response.request().postData()?.includes(qr) === true);
   await page.keyboard.insertText(qr);
+  await found;
   await page.getByRole('button', { name: 'Print again' }).click();
   await expect.poll(printed).toBe(2);
   expect(await readPrintout(72)).toBe(qr);

@@ -88,6 +88,7 @@ function themeFor(mode: 'light' | 'dark'): Theme {
             outline: `2px solid ${WATER.accent} !important`,
             outlineOffset: 2,
           },
+          '@media (prefers-reduced-motion: reduce)': { '*': { transition: 'none !important' } },
           '@media print': {
             '.no-print, .MuiSnackbar-root': { display: 'none !important' },
             ':root': { colorScheme: 'light' },
