@@ -1,5 +1,5 @@
 import { foldName } from '@river-ferry/domain/look-alikes';
-import { addTo } from './timetable.ts';
+import { addTo } from '../../infra/groups.ts';
 
 /** Names match whatever their case, accents, spaces, dashes or quotation marks, and е or ё. */
 export function nameKey(name: string): string {

@@ -67,9 +67,3 @@ export function itemAt<T>(list: readonly T[], index: number): T {
 
 export const startOf = (voyage: Pick<TimetableVoyage, 'calls'>): number => itemAt(voyage.calls, 0).departAt;
 export const endOf = (voyage: Pick<TimetableVoyage, 'calls'>): number => itemAt(voyage.calls, -1).arriveAt;
-
-export function addTo<K, V>(groups: Map<K, V[]>, key: K, value: V): void {
-  const group = groups.get(key);
-  if (group) group.push(value);
-  else groups.set(key, [value]);
-}

@@ -2,6 +2,7 @@ import { type LineInput, lineRefusals } from '@river-ferry/contract/office/lines
 import type { CalendarDate } from '@river-ferry/domain/time';
 import { daysOf, MAX_SEASON_VOYAGES } from '@river-ferry/domain/timetable';
 import { type Stop, stopAt } from '@river-ferry/domain/trip';
+import { groupBy } from '../../infra/groups.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { dateIn } from '../../infra/zones.ts';
 import type { Trip } from '../trips/tables.ts';
@@ -23,12 +24,6 @@ function dayOf({ sourceKey }: { sourceKey: string | null }): CalendarDate {
   return sourceKey?.split('/')[2] ?? '';
 }
 
-function byDay<T extends { sourceKey: string | null }>(items: readonly T[]): Map<CalendarDate, T[]> {
-  const days = new Map<CalendarDate, T[]>();
-  for (const item of items) days.set(dayOf(item), [...(days.get(dayOf(item)) ?? []), item]);
-  return days;
-}
-
 /**
  * Pairs the line's slots from today on with the voyages that it made before: first by day and time, then what is
  * left of each day in order. So a departure whose time was edited is still one voyage.
@@ -47,8 +42,9 @@ export async function pairSlots(scope: Scope, id: string, line: LineInput, made:
   const current = made.filter((trip) => dayOf(trip) >= today);
   const byKey = new Map(current.map((trip) => [trip.sourceKey, trip]));
   const slotKeys = new Set<string | null>(slots.map((slot) => slot.sourceKey));
-  const unmatched = byDay(
+  const unmatched = groupBy(
     current.filter((trip) => !slotKeys.has(trip.sourceKey)).sort((a, b) => a.departAt - b.departAt),
+    dayOf,
   );
 
   const pairs = slots.map((slot) => ({

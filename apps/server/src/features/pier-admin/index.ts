@@ -5,6 +5,7 @@ import type { Stop } from '@river-ferry/domain/trip';
 import { and, type Column, eq, gt, inArray, notInArray, type SQL, sql } from 'drizzle-orm';
 import type { Feature } from '../../infra/feature.ts';
 import { handleWrite } from '../../infra/handlers.ts';
+import { batchesOf } from '../../infra/pace.ts';
 import type { Tx } from '../../infra/scope.ts';
 import { offsetIn } from '../../infra/zones.ts';
 import { auditAdmin } from '../audit/index.ts';
@@ -15,8 +16,6 @@ import { landingAt } from '../piers/index.ts';
 import { type PierRow, piers } from '../piers/tables.ts';
 import { saveTrips } from '../trips/index.ts';
 import { trips } from '../trips/tables.ts';
-
-const VOYAGES_AT_ONCE = 300;
 
 const callsAt = (calls: Column, pierId: string): SQL => sql`strpos(${calls}::text, ${pierId}) > 0`;
 
@@ -52,8 +51,7 @@ async function rewriteVoyages(tx: Tx, pier: PierRow): Promise<number> {
     )
     .orderBy(trips.id)
     .for('no key update');
-  for (let start = 0; start < toSail.length; start += VOYAGES_AT_ONCE) {
-    const ids = toSail.slice(start, start + VOYAGES_AT_ONCE).map(({ id }) => id);
+  for (const ids of batchesOf(toSail.map(({ id }) => id))) {
     const voyages = await tx.db.select().from(trips).where(inArray(trips.id, ids));
     const edits = voyages.map((before) => ({
       before,

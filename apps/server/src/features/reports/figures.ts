@@ -2,6 +2,7 @@ import { Figures, type Report } from '@river-ferry/contract/office/reports';
 import { sumOf } from '@river-ferry/domain/money';
 import { and, count, eq, ne, sql } from 'drizzle-orm';
 import { total } from '../../infra/database/columns.ts';
+import { groupBy } from '../../infra/groups.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { lines } from '../lines/tables.ts';
 import { ledger } from '../payments/tables.ts';
@@ -79,19 +80,13 @@ function added(cells: readonly Partial<Figures>[] = []): Figures {
   return Figures.parse(Object.fromEntries(names.map((name) => [name, sumOf(cells, (cell) => cell[name] ?? 0)])));
 }
 
-function grouped<Cell, Key>(cells: readonly Cell[], keyOf: (cell: Cell) => Key): Map<Key, [Cell, ...Cell[]]> {
-  const groups = new Map<Key, [Cell, ...Cell[]]>();
-  for (const cell of cells) if (!groups.get(keyOf(cell))?.push(cell)) groups.set(keyOf(cell), [cell]);
-  return groups;
-}
-
 export async function readReport(scope: Scope, carrierId: string, period: Period): Promise<Report> {
   const [[daily, perLine], load] = await Promise.all([
     readMoney(scope, carrierId, period),
     readLoad(scope, carrierId, period),
   ]);
-  const byDay = grouped([...daily, ...load], ({ day }) => day);
-  const byLine = grouped([...perLine, ...load], ({ lineId, name }) => lineId ?? name);
+  const byDay = groupBy([...daily, ...load], ({ day }) => day);
+  const byLine = groupBy([...perLine, ...load], ({ lineId, name }) => lineId ?? name);
   return {
     timeZone: period.timeZone,
     total: added([...daily, ...load]),

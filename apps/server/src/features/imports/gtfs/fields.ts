@@ -50,7 +50,7 @@ export const time: Field<number> = {
 export const date: Field<number> = {
   problem: 'bad_feed_date',
   read(value) {
-    const [, year, , month, day] = /^(\d{4})(-?)(\d\d)\2(\d\d)$/.exec(value) ?? [];
+    const [, year, , month, day] = /^(\d{4})(-?)(\d\d)\2(\d\d)(?:\.0+)?$/.exec(value) ?? [];
     return dayNumber(Number(year), Number(month), Number(day));
   },
 };

@@ -1,7 +1,8 @@
 import { distanceKm } from '@river-ferry/domain/geo';
+import { addTo } from '../../../infra/groups.ts';
 import { forEachPaced } from '../../../infra/pace.ts';
 import { nameKey } from '../names.ts';
-import { addTo, type TimetablePier } from '../timetable.ts';
+import type { TimetablePier } from '../timetable.ts';
 import * as field from './fields.ts';
 import { type Feed, type Row, readTable } from './table.ts';
 import type { Trip } from './trips.ts';

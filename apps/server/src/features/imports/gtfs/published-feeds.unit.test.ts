@@ -4,10 +4,11 @@ import { legsOverlap } from '@river-ferry/domain/trip';
 import { parse } from 'csv-parse/sync';
 import { unzipSync } from 'fflate';
 import { beforeEach, expect, test } from 'vitest';
+import { addTo } from '../../../infra/groups.ts';
 import { soldPairs } from '../legs.ts';
 import { readFeedAt } from '../read-timetable.ts';
 import { publishedFeeds } from '../testing/feeds.ts';
-import { addTo, itemAt } from '../timetable.ts';
+import { itemAt } from '../timetable.ts';
 import { serviceDayStart } from './runs.ts';
 
 beforeEach(({ skip }) => skip(publishedFeeds.areAbsent, publishedFeeds.absenceNote));

@@ -50,6 +50,7 @@ describe('a feed as publishers pack it', () => {
     ['with everything quoted', everyFile((text) => text.replace(/[^,\n]+/g, '"$& "'))],
     ['with trailing commas', everyFile((text) => `${text.replaceAll('\n', ',,\n')},,\n,,,`)],
     ['in a folder, from a Mac', zipOf({ ...SMALL_FEED, '__MACOSX/stops.txt': '\0\0' }, 'export/')],
+    ['with whole numbers saved as decimals', { 'calendar.txt': SMALL_FEED['calendar.txt'].replace(/\d+/g, '$&.0') }],
     ['with an extended route type', { 'routes.txt': 'route_id,route_short_name,route_type\nr,1,1008' }],
     [
       'with stops out of order, gaps in their numbers, short hours and one time of two',

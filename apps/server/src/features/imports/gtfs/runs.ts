@@ -1,10 +1,11 @@
 import { DAY, HOUR } from '@river-ferry/domain/time';
+import { addTo } from '../../../infra/groups.ts';
 import { forEachPaced } from '../../../infra/pace.ts';
 import { instantIn } from '../../../infra/zones.ts';
 import { isoDay } from '../days.ts';
 import { UnreadableFile } from '../findings.ts';
 import { LIMITS } from '../limits.ts';
-import { addTo, endOf, itemAt, startOf } from '../timetable.ts';
+import { endOf, itemAt, startOf } from '../timetable.ts';
 import type { Pattern } from './pattern.ts';
 import { runsOn, type Service } from './services.ts';
 

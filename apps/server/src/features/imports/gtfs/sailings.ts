@@ -1,7 +1,8 @@
 import { MINUTE } from '@river-ferry/domain/time';
+import { addTo, groupBy } from '../../../infra/groups.ts';
 import { forEachPaced } from '../../../infra/pace.ts';
 import { LIMITS } from '../limits.ts';
-import { addTo, type Call, itemAt, type ListedPair, type TimetablePier } from '../timetable.ts';
+import { type Call, itemAt, type ListedPair, type TimetablePier } from '../timetable.ts';
 import { arrivalOf, departureOf, type Run } from './runs.ts';
 
 /** A sailing pieced together from two-stop trips. */
@@ -70,8 +71,7 @@ export async function findSailings(runs: Run[]): Promise<Sailing[]> {
     minuteOf(departureOf(a)) - minuteOf(departureOf(b)) ||
     arrivalOf(a) - arrivalOf(b) ||
     (a.pattern.trip.id < b.pattern.trip.id ? -1 : 1);
-  const byMinute = new Map<number, Run[]>();
-  for (const run of runs.toSorted(order)) addTo(byMinute, minuteOf(departureOf(run)), run);
+  const byMinute = groupBy(runs.toSorted(order), (run) => minuteOf(departureOf(run)));
 
   const sailings: Sailing[] = [];
   const expected = new Map<TimetablePier, Visit[]>();
@@ -99,9 +99,7 @@ export async function findSailings(runs: Run[]): Promise<Sailing[]> {
   }
 
   await forEachPaced(byMinute, ([minute, runsOfMinute]) => {
-    const byPier = new Map<TimetablePier, Run[]>();
-    for (const run of runsOfMinute) addTo(byPier, originOf(run), run);
-    for (const [pier, leaving] of byPier) depart(pier, minute, leaving);
+    for (const [pier, leaving] of groupBy(runsOfMinute, originOf)) depart(pier, minute, leaving);
   });
   const lastSeen = (visit: Visit): number => Math.max(visit.arriveAt, visit.departAt ?? 0);
   for (const { visits } of sailings) visits.sort((a, b) => lastSeen(a) - lastSeen(b));

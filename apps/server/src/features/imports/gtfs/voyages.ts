@@ -1,5 +1,6 @@
+import { addTo } from '../../../infra/groups.ts';
 import { forEachPaced } from '../../../infra/pace.ts';
-import { addTo, itemAt, startOf, type TimetableVoyage } from '../timetable.ts';
+import { itemAt, startOf, type TimetableVoyage } from '../timetable.ts';
 import { arrivalOf, departureOf, keyOf, type Run } from './runs.ts';
 import { findSailings, layOut, namedSailing, type Sailing } from './sailings.ts';
 import type { Agency } from './trips.ts';

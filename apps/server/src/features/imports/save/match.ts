@@ -1,8 +1,9 @@
 import type { Instant } from '@river-ferry/domain/time';
+import { addTo } from '../../../infra/groups.ts';
 import { forEachPaced } from '../../../infra/pace.ts';
 import { dateIn } from '../../../infra/zones.ts';
 import type { Trip } from '../../trips/tables.ts';
-import { addTo, endOf, itemAt, startOf } from '../timetable.ts';
+import { endOf, itemAt, startOf } from '../timetable.ts';
 import type { Draft } from './draft.ts';
 
 /** The trip's id makes it unique, since a feed's next edition may hand the same trip_id to another sailing. */
