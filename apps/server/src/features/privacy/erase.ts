@@ -15,7 +15,7 @@ import { notifications } from '../notifications/tables.ts';
 import { payments } from '../payments/tables.ts';
 import { photos } from '../photos/tables.ts';
 import { voidOffersOf } from '../taxi/index.ts';
-import { messages, orders } from '../taxi/tables.ts';
+import { messages, offers, orders } from '../taxi/tables.ts';
 import { crew } from '../vessels/tables.ts';
 
 /** Bookings, rides, payments and the ledger stay, with their amounts and nothing that names a person. */
@@ -48,6 +48,15 @@ export async function eraseAccount(tx: Tx, userId: string): Promise<void> {
     .set({ status: 'blocked', statusNote: null, online: false, regNumber: '', sealedLicence: tx.keyring.seal('') })
     .where(eq(captains.id, userId));
   await voidOffersOf(tx, userId);
+  // The stored answer to accepting an offer shows every bidder's card.
+  const bidFor = db
+    .select({ id: orders.passengerId })
+    .from(orders)
+    .innerJoin(offers, eq(offers.orderId, orders.id))
+    .where(eq(offers.captainId, userId));
+  await db
+    .delete(answers)
+    .where(and(inArray(answers.userId, bidFor), sql`strpos(${answers.outcome}::text, ${userId}) > 0`));
   await db.delete(boatPositions).where(eq(boatPositions.captainId, userId));
   await db.delete(photos).where(and(eq(photos.ownerId, userId), eq(photos.purpose, 'boat')));
 

@@ -2,13 +2,13 @@ import { getMe, requestCode, updateMe, verifyCode } from '@river-ferry/contract/
 import { listBookings, returnTicket } from '@river-ferry/contract/bookings';
 import { saveDocument } from '@river-ferry/contract/documents';
 import { deleteMyAccount, exportMyData, getDeletionObstacles } from '@river-ferry/contract/privacy';
-import { disputeOrder, sendMessage } from '@river-ferry/contract/taxi';
+import { disputeOrder, markPaidDirectly, sendMessage } from '@river-ferry/contract/taxi';
 import { DAY } from '@river-ferry/domain/time';
 import { expect, test } from 'vitest';
 import { FIXED_CODE } from '../../providers/sign-in-codes/fixed-code.ts';
 import { act, addPerson, addVoyage, balances, buy, createWorld, hold, pay, startPaying } from '../../testing/index.ts';
 import { addSharedRide, holdSeats } from '../../testing/shared-rides.ts';
-import { addRide, fetchOrder, payForOrder } from '../../testing/taxi.ts';
+import { addCaptain, addRide, fetchOrder, payForOrder } from '../../testing/taxi.ts';
 import { boatPositions } from '../captains/tables.ts';
 import { recordPayout } from '../earnings/index.ts';
 
@@ -83,6 +83,16 @@ test('deletion erases the person from every table and keeps the amounts', async 
   const { token, user } = await world.apiFor(null)(verifyCode, { body: { ...passenger, code: FIXED_CODE } });
   expect(user.id).not.toBe(passenger.userId);
   expect((await world.apiFor(token)(listBookings, { query: {} })).items).toEqual([]);
+});
+
+test("a captain's deletion erases their name from what their passengers were once told", async () => {
+  const world = await createWorld();
+  const captain = await addCaptain(world);
+  await captain.api(updateMe, { body: { name: 'Private Captain' } });
+  const { orderId } = await addRide(world, 'finished', { captain });
+  await act(world, captain, markPaidDirectly, { orderId });
+  await captain.api(deleteMyAccount);
+  expect(await everything(world)).not.toMatch(/Private|TEST 1/);
 });
 
 test('deletion waits for a trip, a payment and a refund', async () => {
