@@ -141,7 +141,8 @@ test('an SMS goes out while the mail server hangs on a backlog of receipts', asy
   try {
     await expect.poll(() => letters, { timeout: 20_000 }).toHaveLength(4);
     await alterTrip(world, voyage, delayed);
-    await expect.poll(() => texted, { timeout: 20_000 }).toHaveLength(6);
+    // The world's timers stand still, so the test does the workers' periodic look for them.
+    await expect.poll(() => world.workers.wake() ?? texted, { timeout: 20_000 }).toHaveLength(6);
   } finally {
     hangUp();
   }
