@@ -1,6 +1,6 @@
 import { shifted } from './returns.ts';
 import type { Instant } from './time.ts';
-import { expectedArrival, expectedDeparture, type Passage, type Stop, stopAt } from './trip.ts';
+import { expectedArrival, expectedDeparture, isOver, type Passage, type Stop, stopAt } from './trip.ts';
 
 export type ScheduleChange =
   /** `delayMin` counts from the timetable, replaces an earlier delay and holds for every later stop. */
@@ -20,10 +20,6 @@ export type ScheduleProblem =
   | 'nothing_changes';
 
 type Marks = Pick<Stop, 'dropped'> & Record<'arrivedAt' | 'departedAt', unknown>;
-
-export function isOver({ status }: Pick<Passage, 'status'>): boolean {
-  return status === 'cancelled' || status === 'arrived';
-}
 
 /** By the crew's marks, not the clock: a late vessel is still at its pier. */
 export function hasLeft(stops: readonly Marks[], index: number): boolean {

@@ -1,4 +1,4 @@
-import type { TripStatus } from './trip.ts';
+import { isOver, type TripStatus } from './trip.ts';
 
 /** `boarding` opens the first stop. At any later one, arriving does. */
 export const MARKS = ['boarding', 'departed', 'arrived'] as const;
@@ -36,7 +36,7 @@ export function currentStop(trip: Progress): number {
 
 /** What the crew marks next. Null once the voyage is over. */
 export function nextMark(trip: Progress): StopMark | null {
-  if (trip.status === 'arrived' || trip.status === 'cancelled') return null;
+  if (isOver(trip)) return null;
   const stop = currentStop(trip);
   if (trip.status === 'scheduled') return { stop, mark: 'boarding' };
   const isAlongside = trip.status === 'boarding' || trip.stops[stop]?.arrivedAt !== null;

@@ -1,7 +1,7 @@
 import type { FareType } from './fares.ts';
 import type { Place } from './layout.ts';
 import { MINUTE } from './time.ts';
-import { type Leg, legsOverlap } from './trip.ts';
+import { isOver, type Leg, legsOverlap, type TripStatus } from './trip.ts';
 
 export const PIER_TENDERS = ['cash', 'terminal'] as const;
 export type PierTender = (typeof PIER_TENDERS)[number];
@@ -48,11 +48,10 @@ interface Landed {
 }
 
 /** Aboard, a ride is sold after its stop was left too, until the vessel reaches its end. */
-export function isSoldAboard(trip: { status: string; stops: readonly Landed[] }, leg: Leg): boolean {
-  const isRunning = trip.status !== 'cancelled' && trip.status !== 'arrived';
+export function isSoldAboard(trip: { status: TripStatus; stops: readonly Landed[] }, leg: Leg): boolean {
   const isServed = [leg.from, leg.to].every((index) => trip.stops[index]?.dropped === false);
   return (
-    isRunning && isServed && trip.stops.slice(leg.to).every((stop) => (stop.arrivedAt ?? stop.departedAt) === null)
+    !isOver(trip) && isServed && trip.stops.slice(leg.to).every((stop) => (stop.arrivedAt ?? stop.departedAt) === null)
   );
 }
 

@@ -74,9 +74,12 @@ export function canCarry(trip: Passage, leg: Leg): boolean {
   return !stopAt(trip.stops, leg.from).dropped && !stopAt(trip.stops, leg.to).dropped;
 }
 
+export function isOver({ status }: Pick<Passage, 'status'>): boolean {
+  return status === 'cancelled' || status === 'arrived';
+}
+
 export function isOnSale(trip: Passage, leg: Leg, now: Instant): boolean {
-  const isRunning = trip.status !== 'cancelled' && trip.status !== 'arrived';
-  return isRunning && canCarry(trip, leg) && now < leavesAt(trip.stops, leg.from);
+  return !isOver(trip) && canCarry(trip, leg) && now < leavesAt(trip.stops, leg.from);
 }
 
 export function legsOverlap(one: Leg, other: Leg): boolean {

@@ -1,7 +1,7 @@
 import { Button, Stack } from '@mui/material';
 import { type OfficeVoyage, setPlacesOnSale } from '@river-ferry/contract/office/voyages';
-import { isOver } from '@river-ferry/domain/disruptions';
 import { takenPlaces } from '@river-ferry/domain/places';
+import { isOver } from '@river-ferry/domain/trip';
 import { Anchor, Ban, Clock, User } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { Failure, FormRow, Panel, useCommand } from '../../kit/index.ts';

@@ -1,8 +1,8 @@
 import { Box, Button, Typography } from '@mui/material';
 import type { PairFare } from '@river-ferry/contract/office/itinerary';
 import { type OfficeVoyage, setVoyageTariff } from '@river-ferry/contract/office/voyages';
-import { isOver } from '@river-ferry/domain/disruptions';
 import { FARE_TYPES } from '@river-ferry/domain/fares';
+import { isOver } from '@river-ferry/domain/trip';
 import { Pencil } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import {

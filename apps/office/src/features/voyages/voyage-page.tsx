@@ -1,8 +1,7 @@
 import { Alert, Button, Stack } from '@mui/material';
 import { deleteVoyage, getOfficeVoyage, type OfficeVoyage } from '@river-ferry/contract/office/voyages';
-import { isOver } from '@river-ferry/domain/disruptions';
 import { SECOND } from '@river-ferry/domain/time';
-import { stopAt } from '@river-ferry/domain/trip';
+import { isOver, stopAt } from '@river-ferry/domain/trip';
 import { ClipboardList } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link, useParams } from 'react-router-dom';

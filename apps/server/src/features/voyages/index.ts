@@ -15,9 +15,8 @@ import {
   setVoyageTariff,
   voyageRefusals,
 } from '@river-ferry/contract/office/voyages';
-import { isOver } from '@river-ferry/domain/disruptions';
 import { fareFor } from '@river-ferry/domain/fares';
-import { stopAt } from '@river-ferry/domain/trip';
+import { isOver, stopAt } from '@river-ferry/domain/trip';
 import { eq } from 'drizzle-orm';
 import type { Call, Feature } from '../../infra/feature.ts';
 import { handleCommand, handleRead, handleWrite } from '../../infra/handlers.ts';

@@ -1,8 +1,8 @@
 import { voyageRefusals } from '@river-ferry/contract/office/voyages';
 import { tripRefusals } from '@river-ferry/contract/trips';
-import { isOver } from '@river-ferry/domain/disruptions';
 import { takenPlaces } from '@river-ferry/domain/places';
 import type { Leg } from '@river-ferry/domain/trip';
+import { isOver } from '@river-ferry/domain/trip';
 import { and, eq, gt, inArray, lt } from 'drizzle-orm';
 import type { Tx } from '../../infra/scope.ts';
 import { lockPlaces } from '../bookings/index.ts';

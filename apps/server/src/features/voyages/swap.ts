@@ -1,10 +1,10 @@
 import { disruptionRefusals } from '@river-ferry/contract/office/disruptions';
 import { voyageRefusals } from '@river-ferry/contract/office/voyages';
-import { isOver } from '@river-ferry/domain/disruptions';
 import type { Kopecks } from '@river-ferry/domain/money';
 import { peakLoad } from '@river-ferry/domain/places';
 import { type Reseating, reseat } from '@river-ferry/domain/reseating';
 import type { Leg } from '@river-ferry/domain/trip';
+import { isOver } from '@river-ferry/domain/trip';
 import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { failHolds, readLiveBookings, trailOfBooking } from '../bookings/index.ts';
