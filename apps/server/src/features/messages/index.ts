@@ -1,4 +1,5 @@
 import type { Booking } from '@river-ferry/contract/bookings';
+import { formats } from '@river-ferry/domain/format';
 import type { Feature, JobHandler } from '../../infra/feature.ts';
 import { enqueue, handleJob, handleJobOnce, type JobKind, jobKind } from '../../infra/jobs/queue.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
@@ -13,7 +14,7 @@ import {
   readBooking,
 } from '../bookings/index.ts';
 import { notify } from '../notifications/index.ts';
-import { refundConfirmedJob } from '../payments/index.ts';
+import { paymentTurnedBackJob, refundConfirmedJob, type TurnedBack } from '../payments/index.ts';
 import { orderPaidJob } from '../taxi/index.ts';
 import { type Draft, draftDisruption, draftRefundReceipt, draftRideReceipt, draftTicketReceipt } from './compose.ts';
 import { disruptionSummary, isOvertaken } from './disruptions.ts';
@@ -72,6 +73,17 @@ async function announceDisruption(tx: Tx, { bookingId, cause, shiftMin }: Bookin
   enqueue(tx, disruptionMailJob, { bookingId, cause });
 }
 
+function announceTurnedBack(tx: Tx, { userId, purpose, subjectId, amount, reason }: TurnedBack): Promise<void> {
+  const { en, ru } = TEXTS;
+  return notify(tx, userId, {
+    type: 'status',
+    refId: subjectId,
+    title: { en: en.refund.begun(formats.en.money(amount)), ru: ru.refund.begun(formats.ru.money(amount)) },
+    body: { en: en.refund.reasons[reason], ru: ru.refund.reasons[reason] },
+    opens: { app: 'passenger', path: `/${purpose}/${subjectId}` },
+  });
+}
+
 export const messagesFeature: Feature = {
   jobs: [
     mailJob(bookingPaidJob, draftTicketReceipt, async (letter, booking) =>
@@ -79,6 +91,7 @@ export const messagesFeature: Feature = {
     ),
     mailJob(orderPaidJob, draftRideReceipt),
     mailJob(refundConfirmedJob, draftRefundReceipt),
+    handleJobOnce(paymentTurnedBackJob, announceTurnedBack),
     handleJobOnce(bookingDisruptedJob, announceDisruption),
     disruptionTexter,
     mailJob(disruptionMailJob, draftDisruption, async (letter, booking) =>

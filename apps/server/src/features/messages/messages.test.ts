@@ -1,11 +1,22 @@
 import { returnTicket } from '@river-ferry/contract/bookings';
 import { listNotifications } from '@river-ferry/contract/notifications';
-import { HOUR } from '@river-ferry/domain/time';
+import { HOUR, MINUTE } from '@river-ferry/domain/time';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import { expect, test } from 'vitest';
 import { runJobNow } from '../../infra/jobs/queue.ts';
-import { addPerson, addPier, addVoyage, adult, alterTrip, buy, createWorld, mailTo } from '../../testing/index.ts';
+import {
+  addPerson,
+  addPier,
+  addVoyage,
+  adult,
+  alterTrip,
+  buy,
+  createWorld,
+  hold,
+  mailTo,
+  startPaying,
+} from '../../testing/index.ts';
 import { addRide, payForOrder } from '../../testing/taxi.ts';
 import { attentionItems } from '../attention/tables.ts';
 
@@ -146,4 +157,18 @@ test('an SMS goes out while the mail server hangs on a backlog of receipts', asy
   } finally {
     hangUp();
   }
+});
+
+test('a payment that buys nothing is told to its payer at once, while the refund is still stuck', async () => {
+  const providers = ({ payments }) => ({ payments: { ...payments, refund: () => Promise.reject(new Error('Down')) } });
+  const { world, person, voyage } = await setUp({ providers });
+  const booking = await hold(world, person, voyage, { placeIds: ['1A'] });
+  const payment = await startPaying(world, person, booking);
+  await world.advance(20 * MINUTE);
+  await buy(world, await addPerson(world), voyage, { placeIds: ['1A'] });
+  await world.bank.decide(payment.id, 'succeeded');
+  expect(await mailTo(world, person.email)).toEqual([]);
+  const [{ title, body, opens }, ...others] = (await person.api(listNotifications, { query: {} })).items;
+  expect([plain(title), opens.path, others]).toEqual(['Refunding your payment of 550 ₽', `/booking/${booking.id}`, []]);
+  expect(body).toContain('no longer free');
 });

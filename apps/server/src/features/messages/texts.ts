@@ -39,6 +39,7 @@ const en = {
   refund: {
     subject: (amount: string): string => `Refund receipt: ${amount}`,
     heading: (amount: string): string => `${amount} refunded`,
+    begun: (amount: string): string => `Refunding your payment of ${amount}`,
     amount: 'Refunded',
     paid: 'Of a payment of',
     arrival: 'It goes back the way that you paid. Banks usually take up to three days.',
@@ -116,6 +117,7 @@ const ru: typeof en = {
   refund: {
     subject: (amount) => `Квитанция о возврате: ${amount}`,
     heading: (amount) => `Вернули ${amount}`,
+    begun: (amount) => `Возвращаем платёж ${amount}`,
     amount: 'Возвращено',
     paid: 'Из платежа на',
     arrival: 'Деньги вернутся тем же способом, каким вы платили. Обычно банку нужно до трёх дней.',

@@ -14,6 +14,7 @@ export { type Bill, startPayment } from './attempts.ts';
 export { writeLedger } from './ledger.ts';
 export type { Payable } from './payable.ts';
 export { refundConfirmedJob, retryRefund, settleRefundOutside, startRefund } from './refunds.ts';
+export { paymentTurnedBackJob, type TurnedBack } from './settle.ts';
 export { paymentView, refundView } from './views.ts';
 
 export function paymentsFeature(payables: readonly Payable[]): Feature {

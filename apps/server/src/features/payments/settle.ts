@@ -1,7 +1,8 @@
+import type { RefundReason } from '@river-ferry/domain/payments';
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { prepared, type Slots } from '../../infra/database/prepared.ts';
 import type { App } from '../../infra/feature.ts';
-import { deleteJob } from '../../infra/jobs/queue.ts';
+import { deleteJob, enqueue, jobKind } from '../../infra/jobs/queue.ts';
 import type { Tx } from '../../infra/scope.ts';
 import type { ProviderPayment } from '../../providers/payments/payment-service.ts';
 import { raiseAttention } from '../attention/index.ts';
@@ -12,6 +13,14 @@ import { startRefund } from './refunds.ts';
 import { type PaymentRow, payments } from './tables.ts';
 
 type Link = Pick<ProviderPayment, 'providerId' | 'payUrl'> & { id: string };
+
+export interface TurnedBack extends Pick<PaymentRow, 'purpose' | 'subjectId' | 'amount'> {
+  userId: string;
+  reason: RefundReason;
+}
+
+/** Money came that buys nothing. The payer must hear now: the refund's receipt may be days away. */
+export const paymentTurnedBackJob = jobKind<TurnedBack>('payment.turned_back', 'messages');
 
 const nextVersion = sql`${payments.version} + 1`;
 const linked = (slot: Slots<Link>) => ({
@@ -71,7 +80,10 @@ export async function settle(
     tellPayer(tx, payment);
     watchReceipt(tx, 'payment', payment, remote);
     const reason = await subject.receive();
-    if (reason) startRefund(tx, payment, { paymentId: payment.id, amount: payment.amount, reason });
+    if (!reason) return;
+    const { id: paymentId, userId, purpose, subjectId, amount } = payment;
+    startRefund(tx, payment, { paymentId, amount, reason });
+    if (userId) enqueue(tx, paymentTurnedBackJob, { userId, purpose, subjectId, amount, reason });
   });
   return { ...payment, ...link, status: 'succeeded' };
 }
