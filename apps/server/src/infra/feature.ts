@@ -61,9 +61,12 @@ export interface ActionCall<A extends Action> {
   actedAt: Instant;
 }
 
+/** An action whose result is `Done` has nothing to give. */
+type Outcome<Result> = Result extends Record<string, never> ? Promise<void> : Promise<Result>;
+
 export interface ActionHandler<A extends Action = Action> {
   action: A;
-  run(tx: Tx, call: ActionCall<A>): Promise<z.output<A['result']>>;
+  run(tx: Tx, call: ActionCall<A>): Outcome<z.output<A['result']>>;
 }
 
 export interface Job {

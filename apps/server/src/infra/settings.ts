@@ -9,25 +9,23 @@ export interface Settings {
   previousMasterKey?: Buffer;
   signIn: SignInLimits;
   /** A cap on SMS about disrupted trips, apart from the one on sign-in codes. */
-  disruptionSmsPerDay?: number;
+  disruptionSmsPerDay: number;
   /** Address ranges whose `X-Forwarded-For` is believed. */
   trustedProxies?: readonly string[];
   /** Where the map's tiles, glyphs and sprites are, if not beside its style. */
   mapOrigins?: readonly string[];
-  requestLimits?: RequestLimits;
+  requestLimits: RequestLimits;
   takesCrashReports?: boolean;
 }
 
 /** Requests in a minute, at one instance. */
-export interface RequestLimits {
+interface RequestLimits {
   /** A whole pier, or a mobile network's town, may share one address. */
   perAddress: number;
   perAccount: number;
 }
 
-export const DEFAULT_REQUEST_LIMITS: RequestLimits = { perAddress: 12_000, perAccount: 1200 };
-
-export interface SignInLimits {
+interface SignInLimits {
   allowedPrefixes: readonly string[];
   /** Generous, since a whole pier may share one address. */
   codesPerAddressHour: number;
@@ -35,12 +33,11 @@ export interface SignInLimits {
   sparesLoopback: boolean;
 }
 
-export const DEFAULT_SIGN_IN_LIMITS: SignInLimits = {
-  allowedPrefixes: ['+79'],
-  codesPerAddressHour: 300,
-  codesPerDay: 5000,
-  sparesLoopback: false,
-};
+export const DEFAULT_LIMITS = {
+  signIn: { allowedPrefixes: ['+79'], codesPerAddressHour: 300, codesPerDay: 5000, sparesLoopback: false },
+  disruptionSmsPerDay: 20_000,
+  requestLimits: { perAddress: 12_000, perAccount: 1200 },
+} satisfies Partial<Settings>;
 
 /** A fault that whoever starts the server can mend. Its message is shown as one line, with no stack. */
 export class StartError extends Error {

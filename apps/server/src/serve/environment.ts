@@ -1,8 +1,7 @@
 import { isIP } from 'node:net';
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
-import { DEFAULT_SMS_PER_DAY } from '../features/messages/index.ts';
-import { DEFAULT_REQUEST_LIMITS, DEFAULT_SIGN_IN_LIMITS, StartError } from '../infra/settings.ts';
+import { DEFAULT_LIMITS, StartError } from '../infra/settings.ts';
 import { YOOKASSA_SENDERS } from '../providers/payments/yookassa/callbacks.ts';
 import { PAYMENT_MODES } from '../providers/payments/yookassa/messages.ts';
 import { YOOKASSA_URL } from '../providers/payments/yookassa/yookassa.ts';
@@ -101,13 +100,13 @@ export const Variables = z.object({
   // Only checked here: Expo's SDK reads it from the environment itself.
   EXPO_BASE_URL: serviceUrl.optional(),
   PHONE_PREFIXES: listOf(textThat((value) => /^\+\d+$/.test(value), 'like +79')).default([
-    ...DEFAULT_SIGN_IN_LIMITS.allowedPrefixes,
+    ...DEFAULT_LIMITS.signIn.allowedPrefixes,
   ]),
-  CODES_PER_ADDRESS_HOUR: whole(1).default(DEFAULT_SIGN_IN_LIMITS.codesPerAddressHour),
-  CODES_PER_DAY: whole(1).default(DEFAULT_SIGN_IN_LIMITS.codesPerDay),
-  DISRUPTION_SMS_PER_DAY: whole(0).default(DEFAULT_SMS_PER_DAY),
-  REQUESTS_PER_ADDRESS_MINUTE: whole(1).default(DEFAULT_REQUEST_LIMITS.perAddress),
-  REQUESTS_PER_ACCOUNT_MINUTE: whole(1).default(DEFAULT_REQUEST_LIMITS.perAccount),
+  CODES_PER_ADDRESS_HOUR: whole(1).default(DEFAULT_LIMITS.signIn.codesPerAddressHour),
+  CODES_PER_DAY: whole(1).default(DEFAULT_LIMITS.signIn.codesPerDay),
+  DISRUPTION_SMS_PER_DAY: whole(0).default(DEFAULT_LIMITS.disruptionSmsPerDay),
+  REQUESTS_PER_ADDRESS_MINUTE: whole(1).default(DEFAULT_LIMITS.requestLimits.perAddress),
+  REQUESTS_PER_ACCOUNT_MINUTE: whole(1).default(DEFAULT_LIMITS.requestLimits.perAccount),
 });
 export type Variables = z.infer<typeof Variables>;
 

@@ -6,7 +6,7 @@ import type { Timers } from '../infra/clock.ts';
 import type { Feature } from '../infra/feature.ts';
 import { injectInto } from '../infra/http/inject.ts';
 import type { Random } from '../infra/random.ts';
-import { DEFAULT_SIGN_IN_LIMITS, type Settings } from '../infra/settings.ts';
+import { DEFAULT_LIMITS, type Settings } from '../infra/settings.ts';
 import { createLocalProviders, type LocalProviders } from '../providers/local.ts';
 import type { PretendBank } from '../providers/payments/pretend-bank.ts';
 import type { Providers } from '../providers/providers.ts';
@@ -65,7 +65,8 @@ export async function openWorld(options: WorldOptions = {}): Promise<World> {
       publicUrl: 'http://localhost',
       mapStyleUrl: 'http://localhost/map/style.json',
       masterKey: Buffer.alloc(32, 1),
-      signIn: { ...DEFAULT_SIGN_IN_LIMITS, sparesLoopback: true },
+      ...DEFAULT_LIMITS,
+      signIn: { ...DEFAULT_LIMITS.signIn, sparesLoopback: true },
       ...options.settings,
       ...own.settings,
     };

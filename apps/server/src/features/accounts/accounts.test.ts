@@ -1,7 +1,7 @@
 import { getMe, requestCode, signOut, updateMe, verifyCode } from '@river-ferry/contract/accounts';
 import { DAY, HOUR, MINUTE, SECOND } from '@river-ferry/domain/time';
 import { expect, test, vi } from 'vitest';
-import { DEFAULT_SIGN_IN_LIMITS } from '../../infra/settings.ts';
+import { DEFAULT_LIMITS } from '../../infra/settings.ts';
 import { FIXED_CODE } from '../../providers/sign-in-codes/fixed-code.ts';
 import { addPerson, createWorld } from '../../testing/index.ts';
 import { sessions, signIns, users } from './tables.ts';
@@ -80,7 +80,7 @@ test('codes are a minute apart, unless a sign-in ends the wait, and five an hour
 
 test('the SMS bill is guarded by country, by address and by day, whose cap raises an alarm', async () => {
   const { world, ask } = await setUp({
-    settings: { signIn: { ...DEFAULT_SIGN_IN_LIMITS, codesPerAddressHour: 2, codesPerDay: 3 } },
+    settings: { signIn: { ...DEFAULT_LIMITS.signIn, codesPerAddressHour: 2, codesPerDay: 3 } },
   });
   const alarm = vi.spyOn(world.app.log, 'error').mockReturnValue();
   await expect(ask('+77011234567')).rejects.toMatchObject({ code: 'country_not_served' });
@@ -99,7 +99,7 @@ test('the SMS bill is guarded by country, by address and by day, whose cap raise
 });
 
 test("an IPv6 network counts as one address, so one host can't use up the day's codes", async () => {
-  const { world } = await setUp({ settings: { signIn: { ...DEFAULT_SIGN_IN_LIMITS, codesPerAddressHour: 2 } } });
+  const { world } = await setUp({ settings: { signIn: { ...DEFAULT_LIMITS.signIn, codesPerAddressHour: 2 } } });
   const statuses = [];
   for (const [index, remoteAddress] of ['2001:db8::1', '2001:db8::2', '2001:db8::3', '2001:db8:1::1'].entries()) {
     const payload = { phone: `+7900000000${index}` };

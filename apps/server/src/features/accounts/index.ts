@@ -30,11 +30,6 @@ export const accountsFeature: Feature = {
       return readProfile(tx, caller.userId);
     }),
   ],
-  actions: [
-    handleAction(updateProfile, async (tx, { caller, payload }) => {
-      await changeProfile(tx, caller.userId, payload);
-      return {};
-    }),
-  ],
+  actions: [handleAction(updateProfile, (tx, { caller, payload }) => changeProfile(tx, caller.userId, payload))],
   topics: [{ kind: 'user', mayFollow: async (_, caller, id) => caller.userId === id }],
 };

@@ -29,7 +29,8 @@ async function carryOut(app: App, caller: Caller, queued: QueuedAction): Promise
   try {
     return await once(app, request, async (tx) => {
       const actedAt = createdAt ? Math.min(Date.parse(createdAt), tx.now) : tx.now;
-      return handler.action.result.parse(await handler.run(tx, { caller, payload: parsed.data, clientId, actedAt }));
+      const result = await handler.run(tx, { caller, payload: parsed.data, clientId, actedAt });
+      return handler.action.result.parse(result ?? {});
     });
   } catch (err) {
     if (err instanceof Refusal || err instanceof DatabaseDown) throw err;

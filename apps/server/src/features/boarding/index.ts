@@ -19,7 +19,7 @@ export const boardingFeature: Feature = {
   ],
   actions: [
     handleAction(scanTicket, scan),
-    handleAction(undoCheckIn, (tx, call) => undo(tx, call).then(() => ({}))),
+    handleAction(undoCheckIn, undo),
     handleAction(markVoyage, async (tx, call) => ({ status: (await mark(tx, call)).status })),
   ],
   topics: [{ kind: 'trip_crew', mayFollow: (scope, caller, id) => isCrew(scope, caller.userId, id) }],

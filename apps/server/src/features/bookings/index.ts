@@ -17,11 +17,11 @@ import { handle, handleCommand, handleRead } from '../../infra/handlers.ts';
 import { requireAccess } from '../../infra/http/access.ts';
 import { pageFrom } from '../../infra/paging.ts';
 import type { Scope } from '../../infra/scope.ts';
-import { paymentView, startPayment } from '../payments/index.ts';
+import { handlePayment } from '../payments/index.ts';
 import { payments } from '../payments/tables.ts';
 import { holdInExchange } from './exchange.ts';
 import { hold, release } from './hold.ts';
-import { billForBooking, bookingPayable } from './pay.ts';
+import { bookingPayable } from './pay.ts';
 import { isHeld, lockPlaces } from './places.ts';
 import { type BookingRecord, readBooking, readBookings } from './record.ts';
 import { lockTicket, type MayTouch, quoteFor, readTicket, returnUnderRule } from './return.ts';
@@ -103,16 +103,7 @@ export const bookingsFeature: Feature = {
       const views = records.map((record) => bookingView(scope, record));
       return pageFrom(views, limit);
     }),
-    handle(payBooking, async (app, { caller, params: { id }, body }) =>
-      paymentView(
-        await startPayment(app, bookingPayable, {
-          caller,
-          subjectId: id,
-          request: body,
-          bill: (tx) => billForBooking(tx, caller, id),
-        }),
-      ),
-    ),
+    handlePayment(payBooking, bookingPayable),
     handleRead(getReturnQuote, async (scope, { caller, params }) =>
       quoteFor(await readTicket(scope, params.id, ownedBy(caller)), scope.now),
     ),

@@ -20,7 +20,7 @@ import { failHolds, findPlaces, holdClaims, lockPlaces, rivalBooking } from './p
 import { type BookingRecord, legOf, readBooking, readOwnBooking, trailOfBooking } from './record.ts';
 import { tickets } from './tables.ts';
 
-export async function billForBooking(tx: Tx, caller: Caller, bookingId: string): Promise<Bill> {
+async function billForBooking(tx: Tx, caller: Caller, bookingId: string): Promise<Bill> {
   const record = await readOwnBooking(tx, caller.userId, bookingId);
   const { booking, trip, carrier } = record;
   if (hasTickets(booking.status)) throw paymentRefusals.already_paid();
@@ -49,6 +49,7 @@ const lockTripsOf = prepared((db, slot: Slots<{ id: string; tripId: string }>) =
 
 export const bookingPayable: Payable = {
   purpose: 'booking',
+  bill: billForBooking,
   async lock(tx, payment) {
     const { subjectId: id, tripId } = payment;
     const [, record] = await Promise.all([lockTripsOf(tx, { id, tripId: String(tripId) }), readBooking(tx, id)]);

@@ -1,11 +1,11 @@
 import { captainRefusals, type Onboarding } from '@river-ferry/contract/captains';
 import { changed, topic } from '@river-ferry/contract/topics';
-import { and, eq, notInArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { lockUser } from '../../infra/once.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { updateUser } from '../accounts/index.ts';
 import { deletePhoto, keepPhoto } from '../photos/index.ts';
-import { trips } from '../trips/tables.ts';
+import { isUnfinished, trips } from '../trips/tables.ts';
 import { type CaptainRecord, findCaptain, lockCaptain, readCaptain, updateCaptain } from './store.ts';
 import { captains } from './tables.ts';
 
@@ -37,6 +37,6 @@ export async function onboard(
 }
 
 async function isAtWork(scope: Scope, captain: CaptainRecord): Promise<boolean> {
-  const isUnfinished = and(eq(trips.captainId, captain.id), notInArray(trips.status, ['arrived', 'cancelled']));
-  return captain.online || captain.rideId !== null || (await scope.db.$count(trips, isUnfinished)) > 0;
+  const isOwnAndUnfinished = and(eq(trips.captainId, captain.id), isUnfinished);
+  return captain.online || captain.rideId !== null || (await scope.db.$count(trips, isOwnAndUnfinished)) > 0;
 }

@@ -57,7 +57,6 @@ export const documentsFeature: Feature = {
     handleAction(deleteDocument, async (tx, { caller: { userId }, payload }) => {
       await tx.db.delete(documents).where(and(eq(documents.id, payload.id), eq(documents.userId, userId)));
       tx.publish(topic('user', userId), changed('document'));
-      return {};
     }),
   ],
 };

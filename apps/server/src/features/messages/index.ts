@@ -23,7 +23,6 @@ import { disruptionTexter, textTravellers } from './sms.ts';
 import { TEXTS } from './texts.ts';
 
 export { fareOf, journeyOf, placeOf, vesselFacts } from './booking-words.ts';
-export { DEFAULT_SMS_PER_DAY } from './sms.ts';
 
 /** With the back-off between them, about nine hours of trying. */
 const MAIL_ATTEMPTS = 20;

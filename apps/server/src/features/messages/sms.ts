@@ -11,7 +11,6 @@ import { type UserRow, users } from '../accounts/tables.ts';
 import { type BookingRecord, bookingView, type Disruption, readBooking } from '../bookings/index.ts';
 import { disruptionSummary, isOvertaken } from './disruptions.ts';
 
-export const DEFAULT_SMS_PER_DAY = 20_000;
 const WORTH_AN_SMS_FROM_MIN = 30;
 
 /** The recipient is a position in `phonesOf`, which keeps phone numbers out of the jobs table. */
@@ -49,7 +48,7 @@ export async function textTravellers(
 }
 
 async function isUnderDailyCap(app: App): Promise<boolean> {
-  const cap = app.settings.disruptionSmsPerDay ?? DEFAULT_SMS_PER_DAY;
+  const cap = app.settings.disruptionSmsPerDay;
   const until = await app.read((scope) => spendQuota(scope, 'disruption sms', cap, DAY));
   if (until !== null) app.log.error({ cap }, 'The daily cap on SMS about disrupted trips is reached');
   return until === null;

@@ -1,32 +1,23 @@
-import { MAX_PAYMENT_ATTEMPTS, type PaymentRequest, paymentRefusals } from '@river-ferry/contract/payments';
+import type { payBooking } from '@river-ferry/contract/bookings';
+import { MAX_PAYMENT_ATTEMPTS, paymentRefusals } from '@river-ferry/contract/payments';
+import type { payOrder } from '@river-ferry/contract/taxi';
 import { sumOf } from '@river-ferry/domain/money';
 import { type Instant, MINUTE, SECOND } from '@river-ferry/domain/time';
 import { count, eq } from 'drizzle-orm';
 import { insertInto, prepared, type Slots } from '../../infra/database/prepared.ts';
-import type { App, Caller } from '../../infra/feature.ts';
+import type { App, Call, Endpoint } from '../../infra/feature.ts';
+import { handle } from '../../infra/handlers.ts';
 import { enqueue, jobKind } from '../../infra/jobs/queue.ts';
 import { once } from '../../infra/once.ts';
 import type { Tx } from '../../infra/scope.ts';
-import type { Receipt } from '../../providers/payments/payment-service.ts';
 import { ProviderRefused } from '../../providers/providers.ts';
 import { trailOf } from './ledger.ts';
 import type { Payable } from './payable.ts';
 import { cancelPayment, findPayment, settle } from './settle.ts';
-import { type PaymentRow, payments, type Trail } from './tables.ts';
+import { type PaymentRow, payments } from './tables.ts';
+import { paymentView } from './views.ts';
 
-/** What is due now. Its amount is the sum of the receipt's items. */
-export interface Bill extends Trail {
-  description: string;
-  receipt: Receipt;
-}
-
-export interface PaymentOrder {
-  caller: Caller;
-  subjectId: string;
-  request: PaymentRequest;
-  /** Refuses unless the caller may pay for the subject now. */
-  bill(tx: Tx): Promise<Bill>;
-}
+type PaymentRoute = typeof payBooking | typeof payOrder;
 
 /** It has the payment's id, so that settling can remove it. */
 export const watchPaymentJob = jobKind<{ paymentId: string }>('payment.watch', 'money');
@@ -36,15 +27,19 @@ const countAttempts = prepared((db, slot: Slots<{ subjectId: string }>) =>
   db.select({ attempts: count() }).from(payments).where(eq(payments.subjectId, slot.subjectId)),
 );
 
+export function handlePayment(route: PaymentRoute, payable: Payable): Endpoint {
+  return handle(route, async (app, call) => paymentView(await startPayment(app, payable, call)));
+}
+
 /** The attempt and its watcher are committed before the provider hears of it, so a crash can't lose its money. */
-export async function startPayment(app: App, payable: Payable, order: PaymentOrder): Promise<PaymentRow> {
-  const { caller, subjectId, request } = order;
+async function startPayment(app: App, payable: Payable, call: Call<PaymentRoute>): Promise<PaymentRow> {
+  const { caller, params, body } = call;
   let created: PaymentRow | undefined;
   const id = await once(
     app,
-    { userId: caller.userId, clientId: request.clientId, content: [payable.purpose, subjectId, request] },
+    { userId: caller.userId, clientId: body.clientId, content: [payable.purpose, params.id, body] },
     async (tx) => {
-      created = await recordAttempt(tx, order);
+      created = await recordAttempt(tx, payable, call);
       return created.id;
     },
   );
@@ -59,15 +54,22 @@ export async function startPayment(app: App, payable: Payable, order: PaymentOrd
   });
 }
 
-async function recordAttempt(tx: Tx, { subjectId, request, bill: billFor }: PaymentOrder): Promise<PaymentRow> {
-  const [bill, [earlier]] = await Promise.all([billFor(tx), countAttempts(tx, { subjectId })]);
+async function recordAttempt(
+  tx: Tx,
+  payable: Payable,
+  { caller, params, body }: Call<PaymentRoute>,
+): Promise<PaymentRow> {
+  const [bill, [earlier]] = await Promise.all([
+    payable.bill(tx, caller, params.id),
+    countAttempts(tx, { subjectId: params.id }),
+  ]);
   const attempt = (earlier?.attempts ?? 0) + 1;
   if (attempt > MAX_PAYMENT_ATTEMPTS) throw paymentRefusals.too_many_payments();
   const payment: PaymentRow = {
     ...trailOf(bill),
     id: tx.random.uuid(),
     attempt,
-    method: request.method,
+    method: body.method,
     status: 'pending',
     amount: sumOf(bill.receipt.items, (item) => item.amount),
     promisedBack: 0,

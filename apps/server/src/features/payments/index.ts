@@ -10,9 +10,9 @@ import { findPayment, settle } from './settle.ts';
 import type { PaymentRow } from './tables.ts';
 
 export { NO_VAT } from '../../providers/payments/payment-service.ts';
-export { type Bill, startPayment } from './attempts.ts';
+export { handlePayment } from './attempts.ts';
 export { writeLedger } from './ledger.ts';
-export type { Payable } from './payable.ts';
+export type { Bill, Payable } from './payable.ts';
 export { refundConfirmedJob, retryRefund, settleRefundOutside, startRefund } from './refunds.ts';
 export { paymentTurnedBackJob, type TurnedBack } from './settle.ts';
 export { paymentView, refundView } from './views.ts';

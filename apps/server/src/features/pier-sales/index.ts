@@ -98,9 +98,7 @@ export const pierSalesFeature: Feature = {
   ],
   actions: [
     handleAction(sellKeptPlaces, recordQueuedSale),
-    handleAction(handBackKeep, (tx, { caller, payload }) =>
-      handBack(tx, caller.userId, payload.keepId).then(() => ({})),
-    ),
+    handleAction(handBackKeep, (tx, { caller, payload }) => handBack(tx, caller.userId, payload.keepId)),
   ],
   chores: [{ name: "keep places on a line's new voyages", every: 10 * SECOND, run: (app) => applyLineKeeps(app) }],
 };

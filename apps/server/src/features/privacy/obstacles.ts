@@ -1,5 +1,5 @@
 import { DELETION_OBSTACLES, type DeletionObstacle } from '@river-ferry/contract/privacy';
-import { and, eq, gt, inArray, isNotNull, isNull, lte, ne, notInArray, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, lte, ne, or, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Caller } from '../../infra/feature.ts';
 import type { Scope } from '../../infra/scope.ts';
@@ -12,14 +12,14 @@ import { shifts } from '../pier-sales/tables.ts';
 import { isUnstartedRide } from '../shared-rides/index.ts';
 import { readDebts } from '../taxi/index.ts';
 import { isRiding, isSearching, orders } from '../taxi/tables.ts';
-import { trips } from '../trips/tables.ts';
+import { isUnfinished, trips } from '../trips/tables.ts';
 
 export async function readObstacles(scope: Scope, { userId, isAdmin }: Caller): Promise<DeletionObstacle[]> {
   const { db, now } = scope;
   const hasAny = async (table: PgTable, ...where: (SQL | undefined)[]): Promise<boolean> =>
     (await db.$count(table, and(...where))) > 0;
 
-  const isAhead = and(notInArray(trips.status, ['arrived', 'cancelled']), gt(trips.arriveAt, now));
+  const isAhead = and(isUnfinished, gt(trips.arriveAt, now));
   const isLive = or(
     inArray(bookings.status, ['paid', 'partly_refunded']),
     and(eq(bookings.status, 'held'), gt(bookings.heldUntil, now)),

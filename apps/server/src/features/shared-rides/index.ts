@@ -42,8 +42,6 @@ export function hasTicketFrom(scope: Scope, passengerId: string, captainId: stri
   return hasBooked(scope, passengerId, and(eq(trips.captainId, captainId), hasTicket));
 }
 
-const done = (): Record<string, never> => ({});
-
 export const sharedRidesFeature: Feature = {
   endpoints: [
     handleRead(searchSharedRides, (scope, { query }) => findRides(scope, query)),
@@ -62,10 +60,10 @@ export const sharedRidesFeature: Feature = {
       await publish(tx, caller.userId, [payload]);
       return { id: payload.id };
     }),
-    handleAction(changeRide, (tx, { caller, payload }) => replan(tx, caller.userId, payload).then(done)),
-    handleAction(startRide, (tx, { caller, payload }) => start(tx, caller.userId, payload.rideId).then(done)),
-    handleAction(finishRide, (tx, { caller, payload }) => finish(tx, caller.userId, payload.rideId).then(done)),
-    handleAction(cancelRide, (tx, { caller, payload }) => cancel(tx, caller.userId, payload.rideId).then(done)),
+    handleAction(changeRide, (tx, { caller, payload }) => replan(tx, caller.userId, payload)),
+    handleAction(startRide, (tx, { caller, payload }) => start(tx, caller.userId, payload.rideId)),
+    handleAction(finishRide, (tx, { caller, payload }) => finish(tx, caller.userId, payload.rideId)),
+    handleAction(cancelRide, (tx, { caller, payload }) => cancel(tx, caller.userId, payload.rideId)),
   ],
   chores: [{ name: 'cancel abandoned shared rides', every: 2 * SECOND, run: sweepAbandonedRides }],
 };

@@ -1,12 +1,12 @@
 import type { OwnSharedRide, SharedRide } from '@river-ferry/contract/shared-rides';
 import { DAY } from '@river-ferry/domain/time';
 import { stopAt } from '@river-ferry/domain/trip';
-import { and, eq, gt, inArray, notInArray, or, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, or, sql } from 'drizzle-orm';
 import type { Scope } from '../../infra/scope.ts';
 import { isoIn } from '../../infra/zones.ts';
 import { bookings, tickets } from '../bookings/tables.ts';
 import { readCards } from '../captains/index.ts';
-import { trips } from '../trips/tables.ts';
+import { isUnfinished, trips } from '../trips/tables.ts';
 import { type Ride, readRides } from './store.ts';
 
 const HISTORY = 30 * DAY;
@@ -35,7 +35,7 @@ export async function showRides(scope: Scope, rides: readonly Ride[]): Promise<S
 }
 
 export async function showOwnRides(scope: Scope, captainId: string): Promise<OwnSharedRide[]> {
-  const isCurrent = or(gt(trips.departAt, scope.now - HISTORY), notInArray(trips.status, ['arrived', 'cancelled']));
+  const isCurrent = or(gt(trips.departAt, scope.now - HISTORY), isUnfinished);
   const isListed = and(eq(trips.captainId, captainId), isCurrent);
   const isLive = or(
     inArray(bookings.status, ['paid', 'partly_refunded', 'refunded']),

@@ -21,13 +21,13 @@ import {
 } from '@river-ferry/contract/taxi';
 import { MINUTE, SECOND } from '@river-ferry/domain/time';
 import type { Feature } from '../../infra/feature.ts';
-import { handle, handleAction, handleCommand, handleRead, handleWrite } from '../../infra/handlers.ts';
+import { handleAction, handleCommand, handleRead, handleWrite } from '../../infra/handlers.ts';
 import { requireProfile } from '../accounts/index.ts';
-import { paymentView, startPayment } from '../payments/index.ts';
+import { handlePayment } from '../payments/index.ts';
 import { postMessage, readChat } from './chat.ts';
 import { openDispute } from './disputes.ts';
 import { readFeed } from './feed.ts';
-import { billForOrder, orderPayable, takeDirectly } from './money.ts';
+import { orderPayable, takeDirectly } from './money.ts';
 import { accept, dropOwnOffer, makeOffer } from './offers.ts';
 import { placeOrder, sweepLapsedOrders } from './orders.ts';
 import { changePresence } from './presence.ts';
@@ -44,8 +44,6 @@ export { callOffUnlessAboard } from './ride.ts';
 export { type OrderRecord, placeName, readOrder, readOrders } from './store.ts';
 export { readBoatPosition, showOrder, showOrders } from './view.ts';
 
-const done = (): Record<string, never> => ({});
-
 export const taxiFeature: Feature = {
   endpoints: [
     handleWrite(setPresence, (tx, { caller, body }) => changePresence(tx, caller.userId, body)),
@@ -58,16 +56,7 @@ export const taxiFeature: Feature = {
     handleCommand(acceptOffer, async (tx, { caller: { userId }, params, body }) =>
       showOrder(tx, userId, await accept(tx, userId, params.id, body.offerId)),
     ),
-    handle(payOrder, async (app, { caller, params: { id }, body }) =>
-      paymentView(
-        await startPayment(app, orderPayable, {
-          caller,
-          subjectId: id,
-          request: body,
-          bill: (tx) => billForOrder(tx, caller, id),
-        }),
-      ),
-    ),
+    handlePayment(payOrder, orderPayable),
     handleRead(getBoatPosition, async (scope, { caller, params }) => {
       const { order } = await readOwnOrder(scope, caller.userId, 'passenger', params.id);
       return { position: await readBoatPosition(scope, order) };
@@ -90,22 +79,16 @@ export const taxiFeature: Feature = {
       return { id: payload.id };
     }),
     handleAction(dropOffer, (tx, { caller, payload }) =>
-      dropOwnOffer(tx, caller.userId, payload.orderId, payload.offerId).then(done),
+      dropOwnOffer(tx, caller.userId, payload.orderId, payload.offerId),
     ),
     handleAction(setRideStatus, (tx, { caller, payload, actedAt }) =>
-      takeStep(tx, caller.userId, payload.orderId, payload.status, actedAt).then(done),
+      takeStep(tx, caller.userId, payload.orderId, payload.status, actedAt),
     ),
-    handleAction(reportNoShow, (tx, { caller, payload }) =>
-      giveUpWaiting(tx, caller.userId, payload.orderId).then(done),
-    ),
-    handleAction(markPaidDirectly, (tx, { caller, payload }) =>
-      takeDirectly(tx, caller.userId, payload.orderId).then(done),
-    ),
-    handleAction(rateOrder, (tx, { caller, payload }) =>
-      rate(tx, caller.userId, payload.orderId, payload.rating).then(done),
-    ),
+    handleAction(reportNoShow, (tx, { caller, payload }) => giveUpWaiting(tx, caller.userId, payload.orderId)),
+    handleAction(markPaidDirectly, (tx, { caller, payload }) => takeDirectly(tx, caller.userId, payload.orderId)),
+    handleAction(rateOrder, (tx, { caller, payload }) => rate(tx, caller.userId, payload.orderId, payload.rating)),
     handleAction(disputeOrder, (tx, { caller, payload }) =>
-      openDispute(tx, caller.userId, payload.orderId, payload.reason).then(done),
+      openDispute(tx, caller.userId, payload.orderId, payload.reason),
     ),
     handleAction(sendMessage, async (tx, { caller, payload, clientId }) => ({
       id: await postMessage(tx, { ...payload, senderId: caller.userId, clientId }),

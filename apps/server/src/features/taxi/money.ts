@@ -29,7 +29,7 @@ function trailOfOrder({ id, passengerId, captainId }: OrderRow): Trail {
   return { purpose: 'order', subjectId: id, userId: passengerId, tripId: null, carrierId: null, captainId };
 }
 
-export async function billForOrder(tx: Tx, caller: Caller, orderId: string): Promise<Bill> {
+async function billForOrder(tx: Tx, caller: Caller, orderId: string): Promise<Bill> {
   const { order } = await readOwnOrder(tx, caller.userId, 'passenger', orderId);
   if (order.settlement === 'online' || order.settlement === 'direct') throw paymentRefusals.already_paid();
   const amount = amountDue(order);
@@ -46,6 +46,7 @@ export async function billForOrder(tx: Tx, caller: Caller, orderId: string): Pro
 // A charge never changes once it can be paid, so a payment always matches it.
 export const orderPayable: Payable = {
   purpose: 'order',
+  bill: billForOrder,
   async lock(tx, payment) {
     const { order } = await lockOrder(tx, payment.subjectId);
     return {

@@ -2,7 +2,7 @@ import type { Fare, Prices } from '@river-ferry/domain/fares';
 import { CLAIM_STATES } from '@river-ferry/domain/places';
 import type { ReturnRule } from '@river-ferry/domain/returns';
 import { type Stop, TRIP_KINDS, TRIP_STATUSES } from '@river-ferry/domain/trip';
-import { sql } from 'drizzle-orm';
+import { notInArray, sql } from 'drizzle-orm';
 import {
   check,
   date,
@@ -64,6 +64,9 @@ export const trips = pgTable(
 );
 
 export type Trip = typeof trips.$inferSelect;
+
+/** The opposite of the rule `isOver`, for a query. */
+export const isUnfinished = notInArray(trips.status, ['arrived', 'cancelled']);
 
 /** A ride from a departure to one later stop, as search lists it. */
 export interface ListedLeg extends Prices {

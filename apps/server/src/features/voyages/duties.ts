@@ -3,9 +3,9 @@ import type { Refusal } from '@river-ferry/contract/refusal';
 import { type Clash, findClashes } from '@river-ferry/domain/clashes';
 import { dutySpan } from '@river-ferry/domain/disruptions';
 import type { Stop } from '@river-ferry/domain/trip';
-import { and, eq, gt, inArray, lt, notInArray } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt } from 'drizzle-orm';
 import type { Scope } from '../../infra/scope.ts';
-import { trips } from '../trips/tables.ts';
+import { isUnfinished, trips } from '../trips/tables.ts';
 import { vessels } from '../vessels/tables.ts';
 import { labelOf } from './rows.ts';
 
@@ -46,7 +46,7 @@ export async function clashesOf(
     .where(
       and(
         inArray(trips.vesselId, realIds),
-        notInArray(trips.status, ['cancelled', 'arrived']),
+        isUnfinished,
         gt(trips.arriveAt, Math.max(now, Math.min(...proposed.map(({ departAt }) => departAt)))),
         lt(trips.departAt, Math.max(...proposed.map(({ arriveAt }) => arriveAt))),
       ),

@@ -2,7 +2,7 @@ import rateLimit from '@fastify/rate-limit';
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { MINUTE } from '@river-ferry/domain/time';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { DEFAULT_REQUEST_LIMITS, type Settings } from '../settings.ts';
+import type { Settings } from '../settings.ts';
 
 export type AccountLimit = (request: FastifyRequest, userId: string) => Promise<void>;
 
@@ -17,7 +17,7 @@ export function isLoopback(address: string): boolean {
  * one instance's time, so each counts in its own memory. Limits that guard money or an account are in the database.
  */
 export async function limitRates(server: FastifyInstance, settings: Settings): Promise<AccountLimit> {
-  const { perAddress, perAccount } = settings.requestLimits ?? DEFAULT_REQUEST_LIMITS;
+  const { perAddress, perAccount } = settings.requestLimits;
   const accounts = new WeakMap<FastifyRequest, string>();
   const common = { timeWindow: MINUTE, cache: CLIENTS_REMEMBERED };
   await server.register(rateLimit, { ...common, global: false });
