@@ -95,7 +95,12 @@ test('saving is all or nothing, reports progress and is logged', async () => {
   expect(await onSale()).toEqual(['Meteor 08:00 550', 'Meteor 12:00 550']);
   expect(events).toMatchObject([{ data: { done: 2, total: 2 } }]);
   expect(await world.app.read(async ({ db }) => db.select().from(auditLog))).toMatchObject([
-    { action: 'timetable.import', actorId: operator.userId, carrierId: operator.carrierId, facts: { new: 2, past: 1 } },
+    {
+      action: 'timetable.import',
+      actorId: operator.userId,
+      carrierId: operator.carrierId,
+      facts: { added: 2, changed: 0, removed: 0 },
+    },
   ]);
 });
 
