@@ -40,6 +40,10 @@ export const passengerRefusals = refusals({
     facts: z.object({ ticketId: Id, refundable: Money }),
   },
   lap_child_goes_with_adult: { status: 422, message: "A lap child's ticket is returned with the adult's." },
+  traveller_is_aboard: {
+    status: 409,
+    message: 'This traveller is aboard, and a refund would put their place on sale.',
+  },
   nothing_to_send: { status: 409, message: 'This booking has no ticket that stands.' },
   nowhere_to_send: { status: 409, message: 'This booking has no e-mail address.' },
 });

@@ -8,8 +8,10 @@ import {
   resendTickets,
 } from '@river-ferry/contract/office/passengers';
 import { commonRefusals } from '@river-ferry/contract/refusal';
+import { hasReached } from '@river-ferry/domain/disruptions';
 import { sumOf } from '@river-ferry/domain/money';
 import { HOUR } from '@river-ferry/domain/time';
+import { expectedArrival, stopAt } from '@river-ferry/domain/trip';
 import type { Call, Feature } from '../../infra/feature.ts';
 import { handleCommand, handleRead } from '../../infra/handlers.ts';
 import { enqueue } from '../../infra/jobs/queue.ts';
@@ -43,10 +45,14 @@ async function viewOwn(scope: Scope, call: BookingCall): Promise<OfficeBooking> 
 
 async function refund(tx: Tx, call: Call<typeof refundOutsideRule>): Promise<{ refunded: number }> {
   const record = await lockBooking(tx, (await readOwn(tx, call)).booking);
+  const { stops } = record.trip;
+  const { toStop } = record.booking;
+  const hasLanded = hasReached(stops, toStop) || tx.now >= expectedArrival(stopAt(stops, toStop));
   const refunds = call.body.tickets.map(({ id, amount }) => {
     const ticket = record.tickets.find((each) => each.id === id && each.status !== 'reserved');
     if (!ticket) throw commonRefusals.not_found({ what: 'ticket' });
     if (ticket.lapOf !== null) throw passengerRefusals.lap_child_goes_with_adult();
+    if (ticket.status === 'used' && !hasLanded) throw passengerRefusals.traveller_is_aboard();
     const refundable = ticket.fare - ticket.refunded;
     if (amount > refundable) throw passengerRefusals.beyond_fare({ ticketId: id, refundable });
     return { ticket, amount };

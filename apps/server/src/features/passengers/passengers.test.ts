@@ -1,3 +1,4 @@
+import { scanTicket } from '@river-ferry/contract/boarding';
 import { returnTicket } from '@river-ferry/contract/bookings';
 import {
   findBookings,
@@ -6,6 +7,7 @@ import {
   refundOutsideRule,
   resendTickets,
 } from '@river-ferry/contract/office/passengers';
+import { getOfficeVoyage } from '@river-ferry/contract/office/voyages';
 import { asCyrillic } from '@river-ferry/domain/look-alikes';
 import { formatTicketCode } from '@river-ferry/domain/ticket-code';
 import { expect, test } from 'vitest';
@@ -62,6 +64,19 @@ test('a refund outside the rule tops up a returned ticket, and never passes its 
   expect(await t.balances(world)).toEqual({ ledger: 0, bank: 0 });
   expect(await t.auditedActions(world, operator)).toEqual(['booking.refund']);
   await expect(operator.api(resendTickets, command(booking))).rejects.toMatchObject({ code: 'nothing_to_send' });
+});
+
+test('a traveller who is aboard keeps their place: the refund waits until their stop', async () => {
+  const { world, operator, buyFor, command } = await setUp();
+  const booking = await buyFor('Test Traveller');
+  const [{ id, code }] = booking.tickets;
+  const { vesselId } = await operator.api(getOfficeVoyage, { params: booking.trip });
+  await t.act(world, await t.addPerson(world, { crewOf: vesselId }), scanTicket, { tripId: booking.trip.id, code });
+  const refund = () =>
+    operator.api(refundOutsideRule, command(booking, { reason: 'Cold cabin', tickets: [{ id, amount: 5500 }] }));
+  await expect(refund()).rejects.toMatchObject({ code: 'traveller_is_aboard' });
+  await world.advance(Date.parse(booking.trip.to.arriveAt) - world.app.clock.now());
+  expect(await refund()).toEqual({ refunded: 5500 });
 });
 
 test('tickets are mailed again, a few times an hour', async () => {
