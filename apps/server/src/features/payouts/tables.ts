@@ -1,8 +1,7 @@
 import { sql } from 'drizzle-orm';
-import { bigint, check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from '../../infra/database/columns.ts';
-import { users } from '../accounts/tables.ts';
+import { check, index, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { carriers } from '../carriers/tables.ts';
+import { payoutColumns } from '../earnings/tables.ts';
 
 /** Transfers of a carrier's online takings, made at the bank and recorded by an administrator. */
 export const carrierPayouts = pgTable(
@@ -12,13 +11,7 @@ export const carrierPayouts = pgTable(
     carrierId: uuid()
       .notNull()
       .references(() => carriers.id),
-    /** Negative when the carrier paid the service. */
-    amount: bigint({ mode: 'number' }).notNull(),
-    note: text().notNull(),
-    recordedBy: uuid()
-      .notNull()
-      .references(() => users.id),
-    at: instant().notNull(),
+    ...payoutColumns,
   },
   (table) => [index().on(table.carrierId, table.id), check('carrier_payout_is_money', sql`amount <> 0`)],
 );
