@@ -1,9 +1,13 @@
-import { getBooking } from '@river-ferry/contract/bookings';
+import { randomUUID } from 'node:crypto';
+import { scanTicket } from '@river-ferry/contract/boarding';
+import { type Booking, getBooking } from '@river-ferry/contract/bookings';
+import { collectStock } from '@river-ferry/contract/pier-sales';
 import { adultTraveller, signIn } from '../support/account.ts';
 import { sellToCrowd } from '../support/crowd.ts';
 import { expect } from '../support/test.ts';
 import type { Tour, Visitor } from './guide.ts';
 import { arrive } from './steps.ts';
+import type { Phrase } from './words.ts';
 
 const TODAY = '2027-06-01';
 
@@ -12,6 +16,16 @@ async function visit(visitor: Visitor, path: string, name = path.slice(1).replac
   await visitor.page.getByRole('heading', { level: 1 }).waitFor();
   await visitor.page.waitForLoadState('networkidle');
   await visitor.stop(name);
+}
+
+/** Opens a dialog, looks at it and leaves it unanswered. */
+async function glance(visitor: Visitor, button: Phrase, name: string, text?: Phrase): Promise<void> {
+  const dialog = visitor.page.getByRole('dialog');
+  await visitor.press(button);
+  await dialog.waitFor();
+  await visitor.stop(name, text);
+  await visitor.press('Close');
+  await dialog.waitFor({ state: 'detached' });
 }
 
 /** A list, and then the page of its first row. */
@@ -40,7 +54,11 @@ async function loadSeason({ demo }: Tour, operator: Visitor): Promise<void> {
   await upload('1 250');
   await operator.press(/\s26\s/);
   await operator.stop('import-saved', 'The timetable is saved');
-  for (const list of ['/vessels', '/lines']) await visitWithFirst(operator, list);
+  await visitWithFirst(operator, '/vessels');
+  await glance(operator, 'Add to the crew', 'add-crew');
+  await glance(operator, /\+7 \d{3}/, 'remove-crew');
+  await visitWithFirst(operator, '/lines');
+  await glance(operator, 'Preview the voyages', 'line-preview');
   for (const path of ['/voyages', '/voyages/new', '/carrier']) await visit(operator, path);
 }
 
@@ -58,8 +76,37 @@ async function sellToQueue(tour: Tour, cashier: Visitor): Promise<void> {
 async function administer(tour: Tour): Promise<void> {
   const admin = await arrive(tour, 'office', tour.demo.accounts.admin);
   await visit(admin, '/', 'service-today');
-  for (const list of ['/carriers', '/payouts']) await visitWithFirst(admin, list);
-  for (const path of ['/piers', '/news', '/disputes', '/settings', '/audit']) await visit(admin, path);
+  await visitWithFirst(admin, '/carriers');
+  await glance(admin, 'Edit', 'edit-carrier');
+  await glance(admin, 'Add a person', 'add-staff');
+  await visitWithFirst(admin, '/payouts');
+  await glance(admin, 'Record a payout', 'record-payout');
+  await visit(admin, '/piers');
+  await glance(admin, new RegExp(`^${tour.pier('Kazan').source}$`), 'edit-pier');
+  await visit(admin, '/news');
+  await glance(admin, 'Add an item', 'add-news');
+  for (const path of ['/disputes', '/settings', '/audit']) await visit(admin, path);
+}
+
+/** On the voyage's page: places are kept for the crew, whose phone collects them and is then lost. */
+async function loseCrewPhone({ demo }: Tour, operator: Visitor): Promise<void> {
+  await glance(operator, 'Keep places', 'keep-places');
+  await operator.confirm('Keep places');
+  const crew = await signIn(demo, demo.accounts.crew);
+  await crew.api(collectStock, { body: { phoneId: randomUUID() } });
+  await operator.see('On the phone');
+  await operator.confirm('Take back');
+  await operator.stop('recalled', 'Waiting for the phone to confirm');
+  await glance(operator, 'Phone is lost', 'lost-phone');
+  await operator.confirm('Phone is lost', 'Stop waiting');
+  await operator.see('Taken back');
+}
+
+async function boardTwice({ demo }: Tour, { trip, tickets }: Booking): Promise<void> {
+  const crew = await signIn(demo, demo.accounts.crew);
+  const scan = { tripId: trip.id, code: String(tickets[0]?.code), admitted: true };
+  await crew.act(scanTicket, scan);
+  await crew.act(scanTicket, scan);
 }
 
 /** A season from a spreadsheet, then a morning of fog while a cashier works the queue. */
@@ -79,9 +126,15 @@ export async function operatorsDay(tour: Tour): Promise<void> {
   await loadSeason(tour, operator);
   await sellToQueue(tour, cashier);
 
+  const later = await account.buy({ date: TODAY, nth: 1 });
+  await boardTwice(tour, later);
   await visit(operator, '/', 'today');
+  await operator.confirm('Accept the double scan');
   await visit(operator, `/voyages/${booking.trip.id}/manifest`, 'manifest');
   await visit(operator, `/voyages/${booking.trip.id}`, 'voyage');
+  await glance(operator, 'Edit', 'fares');
+  await glance(operator, 'Swap the vessel', 'swap');
+  await loseCrewPhone(tour, operator);
   const reason = tour.language === 'ru' ? 'Туман на реке' : 'Fog on the river';
   await operator.press('Change the time');
   await operator.page.getByLabel(operator.say('Minutes*')).fill('90');
@@ -106,6 +159,8 @@ export async function operatorsDay(tour: Tour): Promise<void> {
   await operator.page.getByRole('searchbox').fill('алена');
   await operator.press(/Тестова Алёна/, 'link');
   await operator.stop('booking', 'Payments and refunds');
+  await visit(operator, `/bookings/${later.id}`, 'booking-paid');
+  await glance(operator, 'Refund outside the rule', 'refund');
   for (const path of ['/shifts', '/money']) await visit(operator, path);
   await administer(tour);
 }

@@ -1,4 +1,5 @@
 export { defineRefusals } from '@river-ferry/texts/error-text';
+export { ActionBar } from './action-bar.tsx';
 export { api, downloadFile, serverNow } from './api.ts';
 export { useCommand, usePages, usePiers, useRead, useWrite } from './data.ts';
 export { DeleteButton, RemoveButton } from './delete-button.tsx';

@@ -2,6 +2,7 @@ import { Button, Stack } from '@mui/material';
 import { type ReactNode, useEffect } from 'react';
 import { type FieldValues, FormProvider } from 'react-hook-form';
 import { useBlocker } from 'react-router-dom';
+import { ActionBar } from './action-bar.tsx';
 import { sessionToken } from './api.ts';
 import { ConfirmDialog } from './dialogs.tsx';
 import { type FormProps, useSubmission } from './form.tsx';
@@ -42,8 +43,13 @@ function LeaveGuard(): ReactNode {
   );
 }
 
+interface SaveFormProps<Values extends FieldValues> extends FormProps<Values> {
+  /** The submit is waiting for the person, who is looking at a preview. */
+  isInReview?: boolean;
+}
+
 /** A form on a page. It asks before its changes are left behind. */
-export function SaveForm<Values extends FieldValues>(props: FormProps<Values>): ReactNode {
+export function SaveForm<Values extends FieldValues>(props: SaveFormProps<Values>): ReactNode {
   const t = useKitTexts();
   const { form, error, submit } = useSubmission(props);
   const { isDirty, isSubmitting } = form.formState;
@@ -51,10 +57,18 @@ export function SaveForm<Values extends FieldValues>(props: FormProps<Values>): 
     <FormProvider {...form}>
       <Stack component="form" noValidate onSubmit={submit} gap={2}>
         {props.children}
-        <Failure error={error} />
-        <Button type="submit" variant="contained" loading={isSubmitting} sx={{ alignSelf: 'start' }}>
-          {props.submitLabel ?? t('save')}
-        </Button>
+        <ActionBar isPinned={isDirty}>
+          <Failure error={error} />
+          <Button
+            type="submit"
+            variant="contained"
+            disabled={isSubmitting}
+            loading={isSubmitting && !props.isInReview}
+            sx={{ alignSelf: 'end' }}
+          >
+            {props.submitLabel ?? t('save')}
+          </Button>
+        </ActionBar>
       </Stack>
       {isDirty && !isSubmitting && <LeaveGuard />}
     </FormProvider>

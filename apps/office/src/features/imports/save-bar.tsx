@@ -1,7 +1,7 @@
-import { Box, Button, LinearProgress, Paper, Stack, Typography } from '@mui/material';
+import { Box, Button, LinearProgress, Stack, Typography } from '@mui/material';
 import type { ImportProgress, ImportResult } from '@river-ferry/contract/office/imports';
 import type { ReactNode } from 'react';
-import { Failure, useLanguage } from '../../kit/index.ts';
+import { ActionBar, Failure, useLanguage } from '../../kit/index.ts';
 import { useTexts } from './texts.ts';
 
 interface SaveBarProps {
@@ -39,25 +39,20 @@ export function SaveBar({ preview, isCurrent, removals, isSaving, progress, erro
   const isIdle = count + removals === 0 && !preview.needs.includes('fares');
   const obstacle = preview.problemCount > 0 ? t('hasProblems') : isIdle && t('nothingToSave');
   return (
-    <Paper
-      variant="outlined"
-      sx={{ position: obstacle ? 'static' : 'sticky', bottom: 12, p: 1.5, zIndex: 2, boxShadow: 3 }}
-    >
-      <Stack gap={1.5}>
-        <Failure error={error} />
-        <Stack direction="row" gap={2} alignItems="center" justifyContent="flex-end" flexWrap="wrap">
-          {isSaving ? (
-            <Progress progress={progress} />
-          ) : (
-            <Typography role="status" color="text.secondary" flex="1 1 200px" px={0.5}>
-              {isCurrent ? obstacle || t('notSavedYet') : t('reading')}
-            </Typography>
-          )}
-          <Button type="submit" variant="contained" disabled={isSaving || !isCurrent || Boolean(obstacle)}>
-            {count > 0 ? t('save', { count, total: count.toLocaleString(language) }) : t('saveRemovals')}
-          </Button>
-        </Stack>
+    <ActionBar isPinned={!obstacle}>
+      <Failure error={error} />
+      <Stack direction="row" gap={2} alignItems="center" justifyContent="flex-end" flexWrap="wrap">
+        {isSaving ? (
+          <Progress progress={progress} />
+        ) : (
+          <Typography role="status" color="text.secondary" flex="1 1 200px" px={0.5}>
+            {isCurrent ? obstacle || t('notSavedYet') : t('reading')}
+          </Typography>
+        )}
+        <Button type="submit" variant="contained" disabled={isSaving || !isCurrent || Boolean(obstacle)}>
+          {count > 0 ? t('save', { count, total: count.toLocaleString(language) }) : t('saveRemovals')}
+        </Button>
       </Stack>
-    </Paper>
+    </ActionBar>
   );
 }

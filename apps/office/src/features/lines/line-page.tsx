@@ -87,7 +87,7 @@ function LineForm({ initial, line }: { initial: LineValues; line?: Line }): Reac
   );
   return (
     <Page title={line?.name ?? t('newLine')} back="/lines" actions={actions}>
-      <SaveForm defaultValues={initial} onSubmit={submit} submitLabel={t('preview')}>
+      <SaveForm defaultValues={initial} onSubmit={submit} isInReview={review !== null} submitLabel={t('preview')}>
         <Panel>
           <FormRow min={260}>
             <TextInput

@@ -84,7 +84,7 @@ function VesselForm({ vessel }: { vessel?: OfficeVessel }): ReactNode {
   return (
     <Page title={vessel?.name ?? t('newVessel')} back="/vessels" actions={deletion}>
       {vessel && <CrewPanel vessel={vessel} />}
-      <SaveForm defaultValues={valuesOf(vessel)} onSubmit={submit}>
+      <SaveForm defaultValues={valuesOf(vessel)} onSubmit={submit} isInReview={review !== null}>
         <Panel>
           <FormRow>
             <TextInput source="name" label={t('name')} validate={[required(), maxLength(60)]} />
