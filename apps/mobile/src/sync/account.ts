@@ -205,6 +205,6 @@ export class Account {
   }
 
   async #dropExpired(): Promise<void> {
-    for (const id of await deleteExpired(this.#store, this.link.now())) await this.#collections.get(id)?.reload();
+    for (const id of await deleteExpired(this.#store, this.link.now())) await this.#collections.get(id)?.noteExpired();
   }
 }

@@ -70,7 +70,7 @@ export class Collection<Data, Row, Params> {
         (params === undefined ? null : now() + DEFAULT_LIFETIME),
     });
     this.#whole = this.#refresher(() => this.#fetchWhole(), resource.minInterval);
-    this.loaded = this.reload().catch(ports.onError);
+    this.loaded = this.#load().catch(ports.onError);
   }
 
   get isLoaded(): boolean {
@@ -123,13 +123,11 @@ export class Collection<Data, Row, Params> {
     this.changed.emit();
   }
 
-  async reload(): Promise<void> {
-    try {
-      await this.#saved.load(() => this.changed.emit());
-    } finally {
-      this.#isLoaded = true;
-      this.changed.emit();
-    }
+  /** Its time was up and it has left the disk. The phone's clock may have jumped, so the server is asked again. */
+  async noteExpired(): Promise<void> {
+    await this.#load();
+    this.#wantsEverything = true;
+    this.invalidate();
   }
 
   invalidate(): void {
@@ -150,6 +148,15 @@ export class Collection<Data, Row, Params> {
 
   close(): void {
     for (const refresher of [this.#whole, ...this.#rows.values()]) refresher.close();
+  }
+
+  async #load(): Promise<void> {
+    try {
+      await this.#saved.load(() => this.changed.emit());
+    } finally {
+      this.#isLoaded = true;
+      this.changed.emit();
+    }
   }
 
   #isLive(): boolean {

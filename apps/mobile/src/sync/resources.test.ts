@@ -1,3 +1,4 @@
+import { getMe } from '@river-ferry/contract/accounts';
 import { releaseHold, returnTicket } from '@river-ferry/contract/bookings';
 import { deleteDocument, saveDocument } from '@river-ferry/contract/documents';
 import { commonRefusals } from '@river-ferry/contract/refusal';
@@ -203,6 +204,17 @@ test('a collection leaves the phone at its time, with no signal and no screen', 
   world.clock.advance(HOUR);
   await phone.restart();
   expect(await savedRows(phone, 'numbers')).toBe(0);
+});
+
+test("a collection that left because the phone's clock jumped comes back", async () => {
+  const { world, fleet, phone } = await setUp();
+  const tomorrow = world.clock.now() + DAY;
+  const numbers = listOfNumbers({ expiresAt: () => tomorrow, fetch: ({ api }) => api(getMe).then(() => [{ n: 1 }]) });
+  await phone.show(numbers);
+  await fleet.settle();
+  phone.skew = 2 * DAY;
+  await fleet.pass(MINUTE);
+  expect(await savedRows(phone, 'numbers')).toBe(1);
 });
 
 test('a collection leaves the phone when access to it ends', async () => {
