@@ -68,6 +68,22 @@ describe('notifications', () => {
     await fleet.pass(MINUTE);
     expect(titles()).toEqual(['Once']);
   });
+
+  test('are reported again at a calm pace while writes fail and an action waits', async () => {
+    const { fleet, person, phone, tell } = await setUp();
+    phone.network.faultFor = ({ method }) => (method === 'POST' ? { delayRequest: 100, lose: 'request' } : undefined);
+    await phone.account.outbox.enqueue(updateProfile, { name: 'New Name' });
+    for (const title of ['First', 'Second', 'Third']) {
+      await tell(title);
+      await fleet.pass(50);
+    }
+    await fleet.pass(30 * SECOND);
+    expect(phone.network.requests.filter(({ method }) => method === 'POST').length).toBeLessThan(25);
+
+    phone.network.faultFor = () => undefined;
+    await fleet.pass(11 * SECOND);
+    expect((await person.api(listNotifications, { query: {} })).items).toEqual([]);
+  });
 });
 
 describe('boarding reminders', () => {

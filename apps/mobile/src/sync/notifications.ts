@@ -1,3 +1,4 @@
+import { Unreachable } from '@river-ferry/contract/client';
 import {
   type AppName,
   listNotifications,
@@ -8,11 +9,15 @@ import {
   Notification,
 } from '@river-ferry/contract/notifications';
 import { type TopicEvent, topic } from '@river-ferry/contract/topics';
+import { SECOND } from '@river-ferry/domain/time';
 import { z } from 'zod';
 import type { Account } from './account.ts';
 import type { Cancel } from './ports.ts';
 import { compareText, defineList, type FetchContext } from './resource.ts';
 import { defineSetting, type Settings } from './settings.ts';
+import { Timer } from './timers.ts';
+
+const REPORT_AGAIN_AFTER = 10 * SECOND;
 
 /** Oldest first. Each notification comes whole over the socket, so this is fetched only after a gap. */
 const notificationsResource = defineList({
@@ -42,6 +47,7 @@ export function watchNotifications(
   const { link, ports } = account;
   const inbox = account.open(notificationsResource, app);
   const reported = new Set<string>();
+  const retry = new Timer(ports.clock);
 
   function showNew(notifications: readonly Notification[]): void {
     const isAlive = (createdAt: number): boolean => createdAt + NOTIFICATION_LIFETIME > link.now();
@@ -64,8 +70,15 @@ export function watchNotifications(
     const ids = notifications.flatMap(({ id }) => (reported.has(id) ? [] : [id])).slice(0, MAX_NOTIFICATIONS);
     if (ids.length === 0 || !link.isOnline) return;
     for (const id of ids) reported.add(id);
-    account.api(markNotificationsShown, { body: { ids } }).catch(() => {
-      for (const id of ids) reported.delete(id);
+    account.api(markNotificationsShown, { body: { ids } }).catch(reportLater);
+  }
+
+  /** Not at the next change: a report tries the outbox first, which is itself a change, so two failures would spin. */
+  function reportLater(error: unknown): void {
+    if (!(error instanceof Unreachable)) return;
+    retry.set(REPORT_AGAIN_AFTER, () => {
+      reported.clear();
+      reportShown(inbox.view().data);
     });
   }
 
@@ -83,6 +96,7 @@ export function watchNotifications(
   const cancels = [
     inbox.changed.listen(onInboxChanged),
     inbox.hold(),
+    () => retry.clear(),
     account.realtime.follow(topic('user', account.userId ?? ''), { onEvent }),
   ];
   return () => {
