@@ -123,6 +123,15 @@ test("a wrong clock gives the server's time, also after a restart with no signal
   expect(phone.phone.settings.get(serviceSetting).mode).toBe('demo');
 });
 
+test('a slow reply does not set a right clock back', async () => {
+  const { world, fleet, phone } = await setUp({ blocksSockets: true });
+  phone.network.spoilNext('/api/me', { delayReply: 2 * SECOND });
+  const slow = phone.account.api(getMe);
+  await fleet.pass(2 * SECOND);
+  await slow;
+  expect(phone.phone.link.now()).toBe(world.clock.now());
+});
+
 test('a report takes the socket, or HTTP without one, and is never queued', async () => {
   const { fleet, phone } = await setUp();
   const position = report({ name: 'test.position', payload: z.number() });

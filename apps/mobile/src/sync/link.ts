@@ -60,8 +60,10 @@ export class Link {
     return createApi({ transport: (request) => this.#send(request), token: () => token });
   }
 
-  noteServerTime(serverNow: Instant): void {
-    if (!(Math.abs(serverNow - this.now()) > SKEW_TOLERANCE)) return;
+  /** `mostAge` is how long ago the server may have read its clock. A slow reply must not set a right clock back. */
+  noteServerTime(serverNow: Instant, mostAge = 0): void {
+    const ahead = this.now() - serverNow;
+    if (!(ahead < -SKEW_TOLERANCE || ahead > mostAge + SKEW_TOLERANCE)) return;
     this.#settings.set(skewSetting, serverNow - this.#ports.clock.now()).catch(this.#ports.onError);
     this.clockChanged.emit();
   }
@@ -117,11 +119,14 @@ export class Link {
   async #exchange(request: HttpRequest, limit: number): Promise<HttpResponse> {
     if (this.#isClosed) throw new Error('The app has stopped');
     const abort = new AbortController();
+    const sentAt = this.#ports.clock.now();
     const response = await this.#within(limit, abort, this.#ports.http(request, abort.signal));
     if (isOurAnswer(response) && !this.#isClosed) {
       this.#answers++;
       this.#reprobe.reset();
-      this.noteServerTime(Number(response.headers.get(SERVER_TIME_HEADER)));
+      // The phone's clock may have been changed meanwhile.
+      const roundTrip = Math.max(0, Math.min(limit, this.#ports.clock.now() - sentAt));
+      this.noteServerTime(Number(response.headers.get(SERVER_TIME_HEADER)), roundTrip);
       this.#setOnline(true);
     }
     return {
