@@ -2,13 +2,16 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { MINUTE } from '@river-ferry/domain/time';
 import { bundleServer, type SourceEdit } from '../scripts/support/bundle-server.ts';
 import { ROOT } from '../scripts/support/commands.ts';
 import type { Outcome } from './simulate.ts';
 import { INVARIANTS } from './stage.ts';
 
-/** A worker's memory grows by over 10 MB a seed, so it is replaced in time. */
-const SEEDS_PER_WORKER = 30;
+/** A new worker loses several seconds to warming up, and an old one slowly grows. */
+const SEEDS_PER_WORKER = 100;
+/** Real time, many times what a seed takes. Only code that spins while the injected clock stands still gets there. */
+const SEED_LIMIT = 3 * MINUTE;
 
 export interface RunOptions {
   workers?: number;
@@ -33,7 +36,9 @@ export async function runSeeds(seeds: readonly number[], options: RunOptions = {
     for (let left = SEEDS_PER_WORKER; left > 0 && waiting.length > 0; left -= 1) {
       const seed = Number(waiting.shift());
       child.send({ seed, isTraced });
+      const watchdog = setTimeout(() => child.kill(), SEED_LIMIT);
       const reply = await Promise.race([once(child, 'message'), died]);
+      clearTimeout(watchdog);
       const violations = [{ invariant: 'errors', detail: 'The run got stuck, or died with the error above' }] as const;
       const outcome: Outcome = reply?.[0] ?? { seed, violations, fingerprint: '', counts: {} };
       outcomes.push(outcome);
