@@ -88,6 +88,17 @@ export class Handset extends Actor {
     return this.follow(resource, params).view().data;
   }
 
+  /** Insists on a command and saves the row that it returns, as the screens do. */
+  async change<Data, Row>(
+    resource: Resource<Data, Row, void>,
+    send: (api: Api, clientId: string) => Promise<Row>,
+  ): Promise<Row> {
+    const collection = this.follow(resource);
+    const row = await this.insist(send);
+    await collection.save(row);
+    return row;
+  }
+
   enqueue<A extends Action>(action: A, payload: z.input<A['payload']>, options?: EnqueueOptions): Promise<string> {
     return this.account.outbox.enqueue(action, payload, options);
   }

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Instant } from '@river-ferry/domain/time';
-import type { Cancel, Clock, Timers } from '../apps/server/src/infra/clock.ts';
+import { Agenda } from '../apps/mobile/src/sync/testing/agenda.ts';
 import type { FakeTime } from '../apps/server/src/testing/fake-time.ts';
 import { Dice } from './dice.ts';
 
@@ -27,7 +27,7 @@ export interface Violation {
 }
 
 /** One run's time, chance and record. Nothing in a run waits for a real timer or socket, so its seed decides all. */
-export class Stage implements Clock, Timers {
+export class Stage extends Agenda {
   readonly violations: Violation[] = [];
   /** How often each thing happened. */
   readonly counts: Record<string, number> = {};
@@ -38,10 +38,10 @@ export class Stage implements Clock, Timers {
   readonly #start: Instant;
   readonly #print: ((line: string) => void) | undefined;
   readonly #history = createHash('sha256');
-  readonly #due = new Set<{ at: Instant }>();
   #signsOfLife = 0;
 
   constructor(seed: number, clock: FakeTime, print?: (line: string) => void) {
+    super(clock);
     this.#seed = seed;
     this.#clock = clock;
     this.#start = clock.now();
@@ -81,21 +81,6 @@ export class Stage implements Clock, Timers {
     this.#signsOfLife += 1;
   }
 
-  readonly now = (): Instant => this.#clock.now();
-
-  readonly after = (delay: number, run: () => void): Cancel => {
-    const timer = { at: this.now() + delay };
-    this.#due.add(timer);
-    const cancel = this.#clock.after(delay, () => {
-      this.#due.delete(timer);
-      run();
-    });
-    return () => {
-      this.#due.delete(timer);
-      cancel();
-    };
-  };
-
   wait(delay: number): Promise<void> {
     return new Promise((resolve) => this.after(delay, resolve));
   }
@@ -113,8 +98,7 @@ export class Stage implements Clock, Timers {
     const end = this.now() + span;
     await this.settle();
     while (this.now() < end) {
-      let next = end;
-      for (const { at } of this.#due) next = Math.min(next, at);
+      const next = Math.min(this.nextDue, end);
       await this.leap(Math.max(1, Math.ceil((next - this.now()) / TICK)) * TICK);
     }
   }

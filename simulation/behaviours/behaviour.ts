@@ -1,4 +1,5 @@
 import { sumOf } from '@river-ferry/domain/money';
+import type { ListResource } from '../../apps/mobile/src/sync/resource.ts';
 import type { TestVoyage } from '../../apps/server/src/testing/voyages.ts';
 import type { Actor } from '../actor.ts';
 import type { UnrulyBank } from '../bank.ts';
@@ -40,6 +41,11 @@ export function behaviour<Choice, Who extends Actor = Handset>(
 const IDLE_WEIGHT = 6;
 
 export const always = (): readonly null[] => [null];
+
+/** The choices among what a phone shows of a list. */
+export function rowsOf<Row>(list: ListResource<Row>, holds: (row: Row) => boolean): (phone: Handset) => Row[] {
+  return (phone) => phone.sees(list).filter(holds);
+}
 
 export function takeTurn<Who extends Actor>(actor: Who, behaviours: readonly Behaviour<Who>[], town: Town): void {
   const possible = behaviours.filter(({ choices }) => choices(actor, town).length > 0);

@@ -1,10 +1,9 @@
 import { setPresence } from '@river-ferry/contract/captains';
-import { cancelRide, finishRide, type OwnSharedRide, publishRide, startRide } from '@river-ferry/contract/shared-rides';
+import { cancelRide, finishRide, publishRide, startRide } from '@river-ferry/contract/shared-rides';
 import {
   cancelOrder,
   dropOffer,
   markPaidDirectly,
-  type Order,
   reportNoShow,
   sendOffer,
   setRideStatus,
@@ -17,16 +16,14 @@ import { feedResource } from '../../apps/mobile/src/sync/resources/feed.ts';
 import { isWaitingRide, ownRidesResource } from '../../apps/mobile/src/sync/resources/own-rides.ts';
 import { kmNorth } from '../../apps/server/src/testing/taxi.ts';
 import type { Handset } from '../handset.ts';
-import { always, type Behaviour, behaviour } from './behaviour.ts';
+import { always, type Behaviour, behaviour, rowsOf } from './behaviour.ts';
 import { chat } from './taxi.ts';
 
-const ordersThat = (holds: (order: Order) => boolean) => (phone: Handset) =>
-  phone.sees(captainOrdersResource).filter(holds);
-const ridesThat = (holds: (ride: OwnSharedRide) => boolean) => (phone: Handset) =>
-  phone.sees(ownRidesResource).filter(holds);
-
 function switchPresence(phone: Handset, online: boolean): Promise<unknown> {
-  return phone.insist((api) => api(setPresence, { body: { online, ...kmNorth(1) } }));
+  return phone.change(
+    captainResource,
+    async (api) => (await api(setPresence, { body: { online, ...kmNorth(1) } })).captain,
+  );
 }
 
 export const captainBehaviours: Behaviour<Handset>[] = [
@@ -62,26 +59,28 @@ export const captainBehaviours: Behaviour<Handset>[] = [
   behaviour(
     'take cash for a ride',
     3,
-    ordersThat(({ status, due }) => status !== 'cancelled' && due > 0),
+    rowsOf(captainOrdersResource, ({ status, due }) => status !== 'cancelled' && due > 0),
     (phone, { id: orderId }) => phone.enqueue(markPaidDirectly, { orderId }, { subject: orderId }),
   ),
   behaviour(
     'report a no-show',
     10,
     (phone) =>
-      ordersThat(({ status, arrivedAt }) => mayReportNoShow(status, Date.parse(arrivedAt ?? ''), phone.now()))(phone),
+      rowsOf(captainOrdersResource, ({ status, arrivedAt }) =>
+        mayReportNoShow(status, Date.parse(arrivedAt ?? ''), phone.now()),
+      )(phone),
     (phone, { id: orderId }) => phone.enqueue(reportNoShow, { orderId }, { subject: orderId }),
   ),
   behaviour(
     'call off a ride',
     1,
-    ordersThat(({ status }) => mayCancel(status)),
+    rowsOf(captainOrdersResource, ({ status }) => mayCancel(status)),
     (phone, { id: orderId }) => phone.enqueue(cancelOrder, { orderId }, { subject: orderId }),
   ),
   behaviour(
     'chat with a passenger',
     4,
-    ordersThat(({ status }) => isUnderWay(status)),
+    rowsOf(captainOrdersResource, ({ status }) => isUnderWay(status)),
     chat,
   ),
   behaviour(
@@ -110,16 +109,16 @@ export const captainBehaviours: Behaviour<Handset>[] = [
     },
   ),
   // It is tried whatever the captain is busy with: their phone may not have heard of a ride yet.
-  behaviour('start a shared ride', 2, ridesThat(isWaitingRide), (phone, { id: rideId }) =>
+  behaviour('start a shared ride', 2, rowsOf(ownRidesResource, isWaitingRide), (phone, { id: rideId }) =>
     phone.enqueue(startRide, { rideId }, { subject: rideId }),
   ),
   behaviour(
     'finish a shared ride',
     10,
-    ridesThat(({ status }) => status === 'departed'),
+    rowsOf(ownRidesResource, ({ status }) => status === 'departed'),
     (phone, { id: rideId }) => phone.enqueue(finishRide, { rideId }, { subject: rideId }),
   ),
-  behaviour('cancel a shared ride', 1, ridesThat(isWaitingRide), (phone, { id: rideId }) =>
+  behaviour('cancel a shared ride', 1, rowsOf(ownRidesResource, isWaitingRide), (phone, { id: rideId }) =>
     phone.enqueue(cancelRide, { rideId }, { subject: rideId }),
   ),
 ];

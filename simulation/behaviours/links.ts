@@ -4,7 +4,7 @@ import { isUnderWay } from '@river-ferry/domain/taxi';
 import { SECOND } from '@river-ferry/domain/time';
 import { ordersResource } from '../../apps/mobile/src/sync/resources/orders.ts';
 import type { Handset } from '../handset.ts';
-import { behaviour } from './behaviour.ts';
+import { behaviour, rowsOf } from './behaviour.ts';
 import { ticketsOn } from './tickets.ts';
 
 /** Null if the visit was lost on the way. */
@@ -34,6 +34,6 @@ export const sendTicket = behaviour('send a ticket', 1, ticketsOn, (phone, { tic
 export const shareRide = behaviour(
   'share a ride',
   1,
-  (phone: Handset) => phone.sees(ordersResource).filter(({ status }) => isUnderWay(status)),
+  rowsOf(ordersResource, ({ status }) => isUnderWay(status)),
   (phone, { id }) => share(phone, { kind: 'order', id }),
 );

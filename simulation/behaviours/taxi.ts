@@ -15,13 +15,11 @@ import { messagesResource } from '../../apps/mobile/src/sync/resources/messages.
 import { ordersResource } from '../../apps/mobile/src/sync/resources/orders.ts';
 import { kmNorth, PICKUP } from '../../apps/server/src/testing/taxi.ts';
 import type { Handset } from '../handset.ts';
-import { always, type Behaviour, behaviour } from './behaviour.ts';
+import { always, type Behaviour, behaviour, rowsOf } from './behaviour.ts';
 import { openPayLink } from './tickets.ts';
 
-const ordersThat = (holds: (order: Order) => boolean) => (phone: Handset) => phone.sees(ordersResource).filter(holds);
-
 function offersOn(phone: Handset): { order: Order; offer: Offer }[] {
-  return ordersThat(({ status }) => isOpen(status))(phone).flatMap((order) =>
+  return rowsOf(ordersResource, ({ status }) => isOpen(status))(phone).flatMap((order) =>
     order.offers.filter(({ status }) => status === 'sent').map((offer) => ({ order, offer })),
   );
 }
@@ -37,19 +35,18 @@ export const taxiBehaviours: Behaviour<Handset>[] = [
   behaviour(
     'order a taxi',
     10,
-    (phone) => (ordersThat(({ status, due }) => isActive(status) || due > 0)(phone).length > 0 ? [] : always()),
+    (phone) =>
+      rowsOf(ordersResource, ({ status, due }) => isActive(status) || due > 0)(phone).length > 0 ? [] : always(),
     (phone) => {
       const order = { id: phone.dice.uuid(), pickup: PICKUP, dropoff: kmNorth(5), pax: 2 };
       return phone.enqueue(createOrder, order, { subject: order.id, askAfter: ORDER_LIFETIME });
     },
   ),
   behaviour('accept an offer', 40, offersOn, async (phone, { order: { id }, offer }) => {
-    const orders = phone.follow(ordersResource);
-    const order = await phone.insist((api, clientId) =>
+    const order = await phone.change(ordersResource, (api, clientId) =>
       api(acceptOffer, { params: { id }, body: { clientId, offerId: offer.id } }),
     );
     if (order.price !== offer.price) phone.stage.violate('rides', `${id} costs ${order.price}, not ${offer.price}`);
-    await orders.save(order);
   }),
   behaviour('decline an offer', 2, offersOn, (phone, { order, offer }) =>
     phone.enqueue(dropOffer, { orderId: order.id, offerId: offer.id }, { subject: order.id }),
@@ -57,19 +54,19 @@ export const taxiBehaviours: Behaviour<Handset>[] = [
   behaviour(
     'cancel an order',
     1,
-    ordersThat(({ status }) => mayCancel(status)),
+    rowsOf(ordersResource, ({ status }) => mayCancel(status)),
     (phone, { id: orderId, fee }) => phone.enqueue(cancelOrder, { orderId, fee }, { subject: orderId }),
   ),
   behaviour(
     'chat with a captain',
     6,
-    ordersThat(({ status }) => isUnderWay(status)),
+    rowsOf(ordersResource, ({ status }) => isUnderWay(status)),
     chat,
   ),
   behaviour(
     'pay for a ride',
     15,
-    ordersThat(({ due }) => due > 0),
+    rowsOf(ordersResource, ({ due }) => due > 0),
     async (phone, { id }, town) => {
       const payment = await phone.insist((api, clientId) =>
         api(payOrder, { params: { id }, body: { clientId, method: 'sbp' } }),
@@ -80,14 +77,14 @@ export const taxiBehaviours: Behaviour<Handset>[] = [
   behaviour(
     'rate a ride',
     4,
-    ordersThat(({ status, rating }) => status === 'finished' && rating === null),
+    rowsOf(ordersResource, ({ status, rating }) => status === 'finished' && rating === null),
     (phone, { id: orderId }) =>
       phone.enqueue(rateOrder, { orderId, rating: phone.dice.between(1, 5) }, { subject: orderId }),
   ),
   behaviour(
     'dispute a ride',
     2,
-    ordersThat((order) => mayDispute(order, order.dispute !== null)),
+    rowsOf(ordersResource, (order) => mayDispute(order, order.dispute !== null)),
     (phone, { id: orderId }) => phone.enqueue(disputeOrder, { orderId, reason: 'Too slow' }, { subject: orderId }),
   ),
   behaviour(

@@ -20,7 +20,7 @@ import { documentsResource } from '../../apps/mobile/src/sync/resources/document
 import type { TestVoyage } from '../../apps/server/src/testing/voyages.ts';
 import type { Dice } from '../dice.ts';
 import type { Handset } from '../handset.ts';
-import { always, type Behaviour, behaviour, type Town } from './behaviour.ts';
+import { always, type Behaviour, behaviour, rowsOf, type Town } from './behaviour.ts';
 
 type Passport = NonNullable<VoyageHold['travellers'][number]['document']>;
 
@@ -50,7 +50,7 @@ function refundShown(phone: Handset, { trip, returnRule: rule }: Booking, ticket
   return quoteReturn({ ...ticket, ...trip.from, rule, leavesAt: Date.parse(trip.from.leavesAt) }, phone.now()).refund;
 }
 
-const holdsOn = (phone: Handset): Booking[] => phone.sees(bookingsResource).filter(({ status }) => status === 'held');
+const holdsOn = rowsOf(bookingsResource, ({ status }) => status === 'held');
 
 /** Most payers pay at once. Some are declined, some walk away, and some pay after the hold has lapsed. */
 export function openPayLink({ dice, stage }: Handset, { id }: Payment, { bank }: Town): void {
@@ -60,7 +60,7 @@ export function openPayLink({ dice, stage }: Handset, { id }: Payment, { bank }:
   stage.after(delay, () => bank.decide(id, outcome));
 }
 
-export async function payFor(phone: Handset, { id }: Booking, town: Town): Promise<void> {
+async function payFor(phone: Handset, { id }: Booking, town: Town): Promise<void> {
   const method = phone.dice.pick(PAYMENT_METHODS);
   const payment = await phone.insist((api, clientId) =>
     api(payBooking, { params: { id }, body: { clientId, method } }),
@@ -73,9 +73,9 @@ async function checkOut(
   wish: Omit<VoyageHold, 'clientId'> | { sharedRideId: string; seats: number },
   town: Town,
 ): Promise<void> {
-  const bookings = phone.follow(bookingsResource);
-  const booking = await phone.insist((api, clientId) => api(holdPlaces, { body: { clientId, ...wish } }));
-  await bookings.save(booking);
+  const booking = await phone.change(bookingsResource, (api, clientId) =>
+    api(holdPlaces, { body: { clientId, ...wish } }),
+  );
   if (phone.dice.chance(0.9)) await payFor(phone, booking, town);
 }
 
@@ -109,7 +109,7 @@ export const ticketBehaviours: Behaviour<Handset>[] = [
   ),
   behaviour('pay for a hold again', 6, holdsOn, payFor),
   behaviour('release a hold', 2, holdsOn, (phone, { id }) =>
-    phone.insist((api, clientId) => api(releaseHold, { params: { id }, body: { clientId } })),
+    phone.change(bookingsResource, (api, clientId) => api(releaseHold, { params: { id }, body: { clientId } })),
   ),
   behaviour('return a ticket', 5, validTicketsOn, (phone, { booking, ticket }) => {
     const refund = refundShown(phone, booking, ticket);
@@ -125,7 +125,7 @@ export const ticketBehaviours: Behaviour<Handset>[] = [
       tickets: [{ ticketId: ticket.id }],
       refund: refundShown(phone, booking, ticket),
     };
-    const held = await phone.insist((api, clientId) =>
+    const held = await phone.change(bookingsResource, (api, clientId) =>
       api(holdExchange, { body: { clientId, voyageId: voyage.id, ...leg, ...old } }),
     );
     await payFor(phone, held, town);

@@ -1,5 +1,6 @@
 import type { AppName } from '@river-ferry/contract/notifications';
 import type { DeviceClock } from '../ports.ts';
+import { Agenda } from './agenda.ts';
 import { openSqlJs } from './sql-js.ts';
 import { TestNetwork, type TestServer } from './test-network.ts';
 import { TestPhone } from './test-phone.ts';
@@ -25,11 +26,12 @@ const RANDOM_STEPS = 2 ** 30;
 export class Fleet {
   readonly phones: TestPhone[] = [];
   readonly #world: FleetWorld;
-  readonly #timers = new Set<{ at: number }>();
+  readonly #clock: Agenda;
   readonly #faults: unknown[] = [];
 
   constructor(world: FleetWorld) {
     this.#world = world;
+    this.#clock = new Agenda(world.clock);
   }
 
   /** A phone with the app running and, given a person, signed in and caught up. */
@@ -70,8 +72,7 @@ export class Fleet {
     const end = clock.now() + milliseconds;
     await this.settle();
     while (clock.now() < end) {
-      const next = [...this.#timers].reduce((earliest, { at }) => Math.min(earliest, at), end);
-      clock.advance(Math.max(0, next - clock.now()));
+      clock.advance(Math.max(0, Math.min(this.#clock.nextDue, end) - clock.now()));
       await this.settle();
     }
   }
@@ -81,20 +82,4 @@ export class Fleet {
     for (const phone of this.phones) phone.kill();
     await this.settle();
   }
-
-  readonly #clock: DeviceClock = {
-    now: () => this.#world.clock.now(),
-    after: (delay, run) => {
-      const timer = { at: this.#world.clock.now() + delay };
-      this.#timers.add(timer);
-      const cancel = this.#world.clock.after(delay, () => {
-        this.#timers.delete(timer);
-        run();
-      });
-      return () => {
-        this.#timers.delete(timer);
-        cancel();
-      };
-    },
-  };
 }
