@@ -17,6 +17,7 @@ import {
 } from '../../../server/src/testing/index.ts';
 import { judge, recordScan, restOfParty } from './gangway.ts';
 import { downloadLists } from './list-downloads.ts';
+import { crewTripsResource } from './resources/crew-trips.ts';
 import { passengerListResource } from './resources/passenger-list.ts';
 import { createFleet } from './testing/index.ts';
 
@@ -186,4 +187,13 @@ test('the list leaves the phone a day after the trip, with no signal too, and at
   expect(await names(away)).toBe(1);
   await fleet.pass(MINUTE);
   expect(await names(away)).toBe(0);
+});
+
+test("a mark reaches the list of trips on the crew's other phones", async () => {
+  const { fleet, voyage, addCrewPhone } = await setUp();
+  const [bridge, gangway] = [await addCrewPhone(), await addCrewPhone()];
+  await fleet.pass(MINUTE);
+  await bridge.phone.account.outbox.enqueue(markVoyage, { tripId: voyage.id, stop: 0, mark: 'departed' });
+  await fleet.settle();
+  expect((await gangway.phone.show(crewTripsResource)).data).toMatchObject([{ status: 'departed' }]);
 });

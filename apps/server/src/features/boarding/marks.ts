@@ -6,6 +6,7 @@ import type { ActionCall } from '../../infra/feature.ts';
 import type { Tx } from '../../infra/scope.ts';
 import { changeTrip } from '../bookings/index.ts';
 import type { Trip } from '../trips/tables.ts';
+import { tellCrews } from '../vessels/index.ts';
 import { announceMark } from './announce.ts';
 import { lockCrewedTrip } from './crew.ts';
 
@@ -21,6 +22,7 @@ export async function mark(tx: Tx, { caller, payload, actedAt }: ActionCall<type
   const changes = withMark(before, payload, tx.now);
   if (!changes) return before;
   const trip = await changeTrip(tx, before, changes);
+  await tellCrews(tx, [String(trip.vesselId)]);
   if (tx.now - actedAt < NEWS_FOR) await announceMark(tx, trip, payload);
   return trip;
 }
