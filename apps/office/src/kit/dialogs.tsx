@@ -9,6 +9,8 @@ interface DialogProps {
   title: string;
   /** Also called after a successful submit. Render the dialog only while it is open. */
   onClose(): void;
+  /** For a dialog whose own action is to close something. */
+  closeLabel?: string;
   isDestructive?: boolean;
   canSubmit?: boolean;
   width?: 'xs' | 'sm' | 'md' | 'lg';
@@ -43,7 +45,7 @@ export function FormDialog<Values extends FieldValues>(props: FormProps<Values> 
           </Stack>
           <DialogActions>
             <Button onClick={dismiss} disabled={isSubmitting}>
-              {t('close')}
+              {props.closeLabel ?? t('close')}
             </Button>
             <Button
               type="submit"

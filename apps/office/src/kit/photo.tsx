@@ -1,7 +1,7 @@
 import { Box } from '@mui/material';
 import { getPhoto } from '@river-ferry/contract/photos';
 import { useQuery } from '@tanstack/react-query';
-import { ImageOff } from 'lucide-react';
+import { ImageIcon } from 'lucide-react';
 import { type ReactNode, useEffect, useState } from 'react';
 import { api } from './api.ts';
 
@@ -23,7 +23,7 @@ export function Photo({ id, alt, width }: { id: string | null; alt: string; widt
     <Box component="img" src={url} alt={alt} sx={{ ...frame, display: 'block', objectFit: 'contain' }} />
   ) : (
     <Box sx={{ ...frame, display: 'grid', placeItems: 'center', color: 'text.secondary' }}>
-      <ImageOff strokeWidth={1.5} />
+      <ImageIcon strokeWidth={1.5} />
     </Box>
   );
 }

@@ -7,15 +7,17 @@ import { useLanguage } from './i18n.ts';
 
 const ZONES = Intl.supportedValuesOf('timeZone');
 
+const cityOf = (timeZone: string): string => timeZone.replace(/.*\//, '').replaceAll('_', ' ');
+
 function zoneName(timeZone: string, language: Language): string {
-  const named = (timeZoneName: 'shortGeneric' | 'shortOffset'): string | undefined =>
+  const named = (timeZoneName: 'longGeneric' | 'shortOffset'): string | undefined =>
     new Intl.DateTimeFormat(language === 'en' ? 'en-GB' : language, { timeZone, timeZoneName })
       .formatToParts(serverNow())
       .find(({ type }) => type === 'timeZoneName')?.value;
-  return `${named('shortGeneric')}, ${named('shortOffset')?.replace('GMT', 'UTC')}`;
+  return `${named('shortOffset')?.replace('GMT', 'UTC')} · ${named('longGeneric')}`;
 }
 
-/** Words a time zone: `Samara Time, UTC+4`. */
+/** Words a time zone: `UTC+4 · Samara Standard Time`. */
 export function useZoneName(): (timeZone: string) => string {
   const language = useLanguage();
   return (timeZone) => zoneName(timeZone, language);
@@ -28,7 +30,7 @@ export function ZoneInput(input: { source: string; label: string; helperText?: s
   const alias = current && !ZONES.includes(current) ? current : null;
   // Many zones share a name, so the list also gives each one's city.
   const choices = useMemo(
-    () => (alias ? [alias, ...ZONES] : ZONES).map((id) => ({ id, name: `${zoneName(id, language)} (${id})` })),
+    () => (alias ? [alias, ...ZONES] : ZONES).map((id) => ({ id, name: `${zoneName(id, language)} (${cityOf(id)})` })),
     [alias, language],
   );
   return <AutocompleteInput {...input} choices={choices} translateChoice={false} autoHighlight validate={required()} />;

@@ -1,10 +1,7 @@
-import { Box, Button, IconButton, Stack, Typography } from '@mui/material';
+import { Box, Stack, Typography } from '@mui/material';
 import { getReady } from '@river-ferry/contract/service';
-import { Languages, Moon, Sun } from 'lucide-react';
-import { type ReactNode, useEffect } from 'react';
-import { useLocaleState, useTheme } from 'react-admin';
-import { useLanguage, useRead } from '../kit/index.ts';
-import { mayDiscardForms } from '../kit/save-form.tsx';
+import type { ReactNode } from 'react';
+import { useRead } from '../kit/index.ts';
 import { useTexts } from './texts.ts';
 import { WATER } from './theme.ts';
 
@@ -56,61 +53,5 @@ export function DemoMark(): ReactNode {
     >
       {t('demo')}
     </Typography>
-  );
-}
-
-export function Preferences(): ReactNode {
-  const t = useTexts();
-  const language = useLanguage();
-  const other = language === 'ru' ? 'en' : 'ru';
-  const [, setLanguage] = useLocaleState();
-  const [theme, setTheme] = useTheme();
-  const isDark = theme === 'dark';
-  return (
-    <>
-      <Button
-        color="inherit"
-        lang={other}
-        startIcon={<Languages />}
-        onClick={() => mayDiscardForms() && setLanguage(other)}
-      >
-        {t('otherLanguage')}
-      </Button>
-      <IconButton
-        aria-label={t(isDark ? 'lightTheme' : 'darkTheme')}
-        onClick={() => setTheme(isDark ? 'light' : 'dark')}
-        sx={{ color: 'inherit' }}
-      >
-        {isDark ? <Sun /> : <Moon />}
-      </IconButton>
-    </>
-  );
-}
-
-export function useDocumentLanguage(): void {
-  const language = useLanguage();
-  useEffect(() => {
-    document.documentElement.lang = language;
-  }, [language]);
-}
-
-/** One card on the water, for whoever is not yet inside. */
-export function Gate({ title, children }: { title: string; children: ReactNode }): ReactNode {
-  useDocumentLanguage();
-  return (
-    <Stack component="main" minHeight="100dvh" bgcolor={WATER.deep} color={WATER.text} position="relative" zIndex={0}>
-      <DemoMark />
-      <Stack m="auto" p={2} gap={2.5} width="100%" maxWidth={440}>
-        <Brand />
-        <Stack gap={2} p={3} borderRadius="16px" bgcolor="background.paper" color="text.primary">
-          <Typography variant="h1">{title}</Typography>
-          {children}
-        </Stack>
-        <Stack direction="row" justifyContent="center">
-          <Preferences />
-        </Stack>
-      </Stack>
-      <Waves height="38%" />
-    </Stack>
   );
 }

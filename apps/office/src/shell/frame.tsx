@@ -7,8 +7,10 @@ import { useLogout } from 'react-admin';
 import { sessionEvents, sessionToken } from '../kit/api.ts';
 import { Loaded, useRead } from '../kit/index.ts';
 import { rolesOf, UserContext } from '../kit/user.ts';
-import { Brand, DemoMark, Gate, useDocumentLanguage } from './brand.tsx';
+import { Brand, DemoMark } from './brand.tsx';
+import { Gate } from './gate.tsx';
 import { Menu } from './menu.tsx';
+import { useDocumentLanguage } from './preferences.tsx';
 import { useTexts } from './texts.ts';
 import { WATER } from './theme.ts';
 

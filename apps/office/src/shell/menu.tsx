@@ -7,7 +7,8 @@ import { NavLink } from 'react-router-dom';
 import { MENU_SECTIONS, type PageEntry, useOwnPages } from '../kit/feature.ts';
 import { useUser } from '../kit/index.ts';
 import { mayDiscardForms } from '../kit/save-form.tsx';
-import { Brand, Preferences, Waves } from './brand.tsx';
+import { Brand, Waves } from './brand.tsx';
+import { Preferences } from './preferences.tsx';
 import { useTexts } from './texts.ts';
 import { WATER } from './theme.ts';
 

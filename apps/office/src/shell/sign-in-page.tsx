@@ -5,7 +5,7 @@ import { SECOND } from '@river-ferry/domain/time';
 import { type ReactNode, type SyntheticEvent, useEffect, useState } from 'react';
 import { useLogin } from 'react-admin';
 import { useErrorText, useKitTexts, useLanguage, useWrite } from '../kit/index.ts';
-import { Gate } from './brand.tsx';
+import { Gate } from './gate.tsx';
 import { useTexts } from './texts.ts';
 
 export function SignInPage(): ReactNode {

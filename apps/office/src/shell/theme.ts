@@ -140,6 +140,7 @@ function themeFor(mode: 'light' | 'dark'): Theme {
       MuiTableCell: {
         styleOverrides: {
           root: { padding: '10px 12px', borderColor: colors.line, 'tbody tr:last-of-type > &': { borderBottom: 0 } },
+          alignRight: { '& .MuiButton-root': { whiteSpace: 'nowrap' } },
           head: { color: colors.quiet, fontSize: '0.8125rem', fontWeight: 600, lineHeight: 1.3 },
         },
       },

@@ -54,7 +54,7 @@ function Who({ actor, carrierName }: AuditEntry): ReactNode {
     <>
       {actor ? (actor.name ?? formatPhone(actor.phone ?? '—')) : t('commandLine')}
       {isAdmin && (
-        <Typography variant="body2" color="text.secondary">
+        <Typography variant="body2" color="text.secondary" minWidth={140}>
           {carrierName}
         </Typography>
       )}

@@ -2,7 +2,7 @@ import { Button } from '@mui/material';
 import { STAFF_ROLES, type StaffRole } from '@river-ferry/contract/accounts';
 import { removeStaff, type StaffMember, saveStaff } from '@river-ferry/contract/office/carriers';
 import { formatPhone } from '@river-ferry/domain/phone';
-import { UserPlus, Users } from 'lucide-react';
+import { Pencil, UserPlus, Users } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { required, SelectInput } from 'react-admin';
 import {
@@ -40,7 +40,13 @@ export function StaffPanel({ id, members }: { id: string; members: StaffMember[]
           {
             title: t('role'),
             cell: ({ phone, role }) => (
-              <Button onClick={() => setPost({ phone: formatPhone(phone ?? ''), role })}>{t(role)}</Button>
+              <Button
+                endIcon={<Pencil size={16} />}
+                sx={{ ml: -2 }}
+                onClick={() => setPost({ phone: formatPhone(phone ?? ''), role })}
+              >
+                {t(role)}
+              </Button>
             ),
           },
           {

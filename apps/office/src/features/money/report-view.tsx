@@ -10,7 +10,7 @@ const loadOf = ({ legsSold, legsOffered }: Sums): number => (legsOffered === 0 ?
 export function ReportView({ report: { total, days, lines } }: { report: Report }): ReactNode {
   const t = useTexts();
   const format = useFormat();
-  const percent = (value: number): string => `${format.decimal(value, value > 0 && value < 10 ? 1 : 0)}\u00A0%`;
+  const percent = (value: number): string => `${format.decimal(value, value >= 0.05 && value < 10 ? 1 : 0)}\u00A0%`;
   const cells: [string, (sums: Sums) => string | number][] = [
     [t('sales'), ({ sales }) => format.money(sales)],
     [t('refunds'), ({ refunds }) => format.money(refunds)],

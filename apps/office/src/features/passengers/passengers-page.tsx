@@ -1,25 +1,15 @@
+import { Box, Typography } from '@mui/material';
 import { findBookings } from '@river-ferry/contract/office/passengers';
 import { SearchX } from 'lucide-react';
 import { type ReactNode, useCallback } from 'react';
 import { useLocation, useNavigate } from 'react-router-dom';
-import {
-  Empty,
-  Page,
-  PagedTable,
-  Panel,
-  PhoneLink,
-  SearchField,
-  useFormat,
-  usePages,
-  useVoyageText,
-} from '../../kit/index.ts';
+import { Empty, Page, PagedTable, Panel, PhoneLink, SearchField, useFormat, usePages } from '../../kit/index.ts';
 import { StatusBadge } from './status.tsx';
 import { useTexts } from './texts.ts';
 
 export default function PassengersPage(): ReactNode {
   const t = useTexts();
   const format = useFormat();
-  const voyageText = useVoyageText();
   const navigate = useNavigate();
   // In the history entry, so that it survives the back button and no name gets into an address.
   const text: string = useLocation().state?.text ?? '';
@@ -49,7 +39,19 @@ export default function PassengersPage(): ReactNode {
                 tickets.map(({ fullName }) => fullName ?? t('unnamed')).join(', ') || (buyer?.name ?? t('unnamed')),
             },
             { title: t('phone'), cell: ({ buyer }) => <PhoneLink phone={buyer?.phone ?? null} /> },
-            { title: t('voyage'), cell: ({ trip }) => voyageText({ ...trip, departAt: trip.from.departAt }) },
+            {
+              title: t('voyage'),
+              cell: ({ trip: { from, to } }) => (
+                <>
+                  <Box whiteSpace="nowrap">{format.dateTime(from.departAt)}</Box>
+                  <Typography
+                    variant="body2"
+                    color="text.secondary"
+                    minWidth={160}
+                  >{`${format.name(from)} — ${format.name(to)}`}</Typography>
+                </>
+              ),
+            },
             { title: t('total'), align: 'right', cell: ({ total }) => format.money(total) },
             { title: t('status'), cell: ({ status }) => <StatusBadge status={status} /> },
           ]}

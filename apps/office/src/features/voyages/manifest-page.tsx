@@ -56,7 +56,7 @@ function Manifest({
 
   const documentOf = ({ documentType, documentNumber }: ManifestEntry): ReactNode => (
     <>
-      {documentNumber ?? '—'}
+      <Box whiteSpace="nowrap">{documentNumber ?? '—'}</Box>
       {documentType && (
         <Typography variant="body2" color="text.secondary">
           {t(documentType)}
@@ -86,7 +86,12 @@ function Manifest({
             columns={[
               { title: t('position'), cell: (entry) => entries.indexOf(entry) + 1 },
               { title: t('passenger'), cell: ({ fullName }) => <b>{fullName ?? t('unnamed')}</b> },
-              { title: t('birthDate'), cell: ({ birthDate }) => (birthDate ? format.date(birthDate, 'full') : '—') },
+              {
+                title: t('birthDate'),
+                cell: ({ birthDate }) => (
+                  <Box whiteSpace="nowrap">{birthDate ? format.date(birthDate, 'full') : '—'}</Box>
+                ),
+              },
               { title: t('document'), cell: documentOf },
               ...(entries.some(({ sex, citizenship }) => sex ?? citizenship) ? details : []),
               { title: t('route'), cell: (entry) => routeName(stops, entry) },

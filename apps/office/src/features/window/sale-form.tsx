@@ -8,12 +8,13 @@ import { type ReactNode, type SubmitEvent, useEffect, useRef, useState } from 'r
 import { useCommand } from '../../kit/index.ts';
 import { faultsOf, ONE_ADULT, partyProblem, peopleOf, totalOf, travellersOf } from './draft.ts';
 import { JourneyChoice, keyOf } from './journey-choice.tsx';
+import { PartyCounts } from './party-counts.tsx';
 import { usePrint } from './printer.tsx';
 import { TicketSlips } from './slips.tsx';
 import { type Sold, SoldDialog } from './sold-dialog.tsx';
 import { useTexts } from './texts.ts';
 import { changeFor, type Payment, Till } from './till.tsx';
-import { PartyCounts, TravellerDetails } from './travellers.tsx';
+import { TravellerDetails } from './travellers.tsx';
 
 const EXACT_CASH: Payment = { tender: 'cash', received: null };
 

@@ -68,6 +68,7 @@ export function CloseShift({ shift }: { shift: Shift }): ReactNode {
         <FormDialog<{ countedCash: Kopecks | null }>
           title={`${t('shift')}: ${shift.sellerName}`}
           submitLabel={t('closeShift')}
+          closeLabel={t('notNow')}
           defaultValues={{ countedCash: null }}
           onSubmit={submit}
           onClose={() => setAsking(false)}

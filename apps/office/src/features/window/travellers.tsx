@@ -1,62 +1,14 @@
-import { Autocomplete, Box, Stack, TextField, type TextFieldProps, Typography } from '@mui/material';
+import { Autocomplete, Box, TextField, type TextFieldProps, Typography } from '@mui/material';
 import { SEXES } from '@river-ferry/contract/documents';
-import { type CarrierTerms, getVoyage, listPlaces } from '@river-ferry/contract/trips';
-import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
+import { getVoyage, listPlaces } from '@river-ferry/contract/trips';
 import { DOCUMENT_TYPES } from '@river-ferry/domain/documents';
 import { type Place, placesOf } from '@river-ferry/domain/layout';
 import { asLatin, compact } from '@river-ferry/domain/look-alikes';
 import type { ReactNode } from 'react';
 import { FormRow, useFormat, useKitTexts, useRead } from '../../kit/index.ts';
-import { type Details, type Draft, type DraftPerson, faultsOf, KINDS, type Kind, peopleOf } from './draft.ts';
+import { type Details, type DraftPerson, faultsOf, peopleOf } from './draft.ts';
+import { type DraftProps, useKindText } from './party-counts.tsx';
 import { useTexts } from './texts.ts';
-
-interface DraftProps {
-  draft: Draft;
-  carrier: CarrierTerms;
-  onChange(draft: Draft): void;
-}
-
-function useKindText(): (kind: Kind) => string {
-  const [t, kit] = [useTexts(), useKitTexts()];
-  return (kind) => (kind === 'lap' ? t('lap') : kit(kind));
-}
-
-export function PartyCounts({ draft, carrier, onChange }: DraftProps): ReactNode {
-  const t = useTexts();
-  const kindText = useKindText();
-  const format = useFormat();
-  const { counts } = draft;
-  const reminders = [
-    counts.child > 0 && t('checkChild', { age: carrier.childUnderAge }),
-    counts.lap > 0 && t('checkLap', { age: carrier.lapChildMaxAge }),
-    counts.concession > 0 && format.name({ name: carrier.concessionText, nameEn: carrier.concessionTextEn }),
-  ].filter(Boolean);
-  function setCount(kind: Kind, typed: string): void {
-    const count = Math.min(MAX_TRAVELLERS, Math.max(0, Math.trunc(Number(typed)) || 0));
-    onChange({ ...draft, counts: { ...counts, [kind]: count } });
-  }
-  return (
-    <Stack gap={1}>
-      <FormRow min={100}>
-        {KINDS.map((kind) => (
-          <TextField
-            key={kind}
-            type="number"
-            label={kindText(kind)}
-            value={String(counts[kind])}
-            onChange={({ target }) => setCount(kind, target.value)}
-            onFocus={({ target }) => target.select()}
-          />
-        ))}
-      </FormRow>
-      {reminders.length > 0 && (
-        <Typography variant="body2" color="text.secondary">
-          {reminders.join(' ')}
-        </Typography>
-      )}
-    </Stack>
-  );
-}
 
 export interface Ride {
   voyageId: string;
