@@ -153,7 +153,9 @@ function themeFor(mode: 'light' | 'dark'): Theme {
           standardError: alert(colors.bad),
         },
       },
-      MuiDialog: { styleOverrides: { paper: { margin: 16, width: 'calc(100% - 32px)' } } },
+      MuiDialog: {
+        styleOverrides: { paper: { margin: 16, width: 'calc(100% - 32px)', border: `1px solid ${colors.line}` } },
+      },
       MuiDialogTitle: { styleOverrides: { root: { fontWeight: 700 } } },
       MuiDialogActions: { styleOverrides: { root: { padding: '12px 24px 20px', flexWrap: 'wrap' } } },
     },

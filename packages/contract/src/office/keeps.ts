@@ -4,16 +4,17 @@ import { ById, Command, Done, Id, line } from '../fields.ts';
 import { refusals } from '../refusal.ts';
 import { route } from '../route.ts';
 import { StopIndex, TripStop } from '../trips.ts';
+import { CrewMember } from './vessels.ts';
 
 export const MAX_KEPT_PLACES = 100;
 
 const Choices = z.object({
-  crew: z.array(z.object({ userId: Id, name: z.string() })),
+  crew: z.array(CrewMember),
   stops: z.array(TripStop.pick({ name: true, nameEn: true })),
 });
 export type KeepChoices = z.infer<typeof Choices>;
 
-const Kept = z.object({ id: Id, crewName: z.string(), from: z.int(), to: z.int(), count: z.int() });
+const Kept = z.object({ id: Id, crewPhone: z.string().nullable(), from: z.int(), to: z.int(), count: z.int() });
 
 export const VoyageKeep = Kept.extend({
   state: z.enum(KEEP_STATES),

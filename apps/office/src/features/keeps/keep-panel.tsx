@@ -1,5 +1,6 @@
 import { Button, Typography } from '@mui/material';
 import { type KeepChoices, type KeepRequest, MAX_KEPT_PLACES } from '@river-ferry/contract/office/keeps';
+import { formatPhone } from '@river-ferry/domain/phone';
 import { type ReactNode, useState } from 'react';
 import { required, SelectInput, TextInput } from 'react-admin';
 import {
@@ -10,6 +11,7 @@ import {
   FormDialog,
   FormRow,
   Panel,
+  PhoneLink,
   Table,
   useFormat,
   useKitTexts,
@@ -20,7 +22,7 @@ export type Wish = Omit<KeepRequest, 'clientId'> & { placeIds: string | null };
 
 interface Kept {
   id: string;
-  crewName: string;
+  crewPhone: string | null;
   from: number;
   to: number;
   count: number;
@@ -65,7 +67,7 @@ export function KeepPanel<Row extends Kept>({ query, ...props }: KeepPanelProps<
           rows={items}
           rowKey={({ id }) => id}
           columns={[
-            { title: t('crew'), cell: ({ crewName }) => crewName },
+            { title: t('crew'), cell: ({ crewPhone }) => <PhoneLink phone={crewPhone} /> },
             { title: t('legs'), cell: ({ from, to }) => `${calls[from]?.name ?? '…'} → ${calls[to]?.name ?? '…'}` },
             { title: t('count'), align: 'right', cell: ({ count }) => count },
             ...props.columns,
@@ -90,7 +92,14 @@ export function KeepPanel<Row extends Kept>({ query, ...props }: KeepPanelProps<
           onSubmit={props.onKeep}
           onClose={() => setAdding(false)}
         >
-          <SelectInput {...choose} source="userId" label={t('crew')} choices={crew} optionValue="userId" />
+          <SelectInput
+            {...choose}
+            source="userId"
+            label={t('crew')}
+            choices={crew}
+            optionValue="userId"
+            optionText={({ phone }) => formatPhone(phone)}
+          />
           <FormRow>
             <SelectInput {...choose} source="from" label={t('from')} choices={calls.slice(0, -1)} />
             <SelectInput {...choose} source="to" label={t('to')} choices={calls.slice(1)} />

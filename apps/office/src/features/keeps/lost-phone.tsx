@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { ConfirmDialog, useCommand } from '../../kit/index.ts';
 import { useTexts } from './texts.ts';
 
-export function LostPhone({ keep: { id, crewName } }: { keep: VoyageKeep }): ReactNode {
+export function LostPhone({ keep: { id } }: { keep: VoyageKeep }): ReactNode {
   const t = useTexts();
   const giveUp = useCommand(giveUpPhone);
   const [isAsking, setIsAsking] = useState(false);
@@ -15,7 +15,7 @@ export function LostPhone({ keep: { id, crewName } }: { keep: VoyageKeep }): Rea
       </Button>
       {isAsking && (
         <ConfirmDialog
-          title={t('lostTitle', { name: crewName })}
+          title={t('lostTitle')}
           width="sm"
           confirmLabel={t('giveUp')}
           isDestructive

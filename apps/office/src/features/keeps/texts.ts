@@ -26,7 +26,7 @@ export const useTexts = defineTexts('keeps', {
     recallTitle: 'Take back the unsold places?',
     recallTerms: 'Places that a phone already has go on sale once it has come online and sent its sales.',
     lost: 'Phone is lost',
-    lostTitle: 'Stop waiting for the phone of {{name}}?',
+    lostTitle: 'Stop waiting for this phone?',
     lostTerms:
       'This covers every voyage whose places that phone has. Places that you took back go on sale now. The rest go to the next phone on which this person opens the app.',
     lostRisk:
@@ -59,7 +59,7 @@ export const useTexts = defineTexts('keeps', {
     recallTerms:
       'Места, уже полученные телефоном, вернутся в продажу, когда он выйдет на связь и отправит свои продажи.',
     lost: 'Телефон потерян',
-    lostTitle: '{{name}}: больше не ждать этот телефон?',
+    lostTitle: 'Больше не ждать этот телефон?',
     lostTerms:
       'Это касается всех рейсов, места которых есть на телефоне. Места, которые вы забрали, сразу вернутся в продажу. Остальные получит следующий телефон, на котором этот человек откроет приложение.',
     lostRisk:

@@ -17,7 +17,7 @@ export const useTexts = defineTexts('news', {
     choose: 'Choose a picture',
     drop: 'Remove the picture',
     publishedAt: 'Publish at',
-    publishHint: 'On your own clock. Leave empty for now',
+    publishHint: 'On your own clock. If empty, at once',
     scheduled: 'Not yet published',
     deletion: 'Delete “{{name}}”?',
   },

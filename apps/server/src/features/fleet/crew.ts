@@ -7,7 +7,8 @@ import { users } from '../accounts/tables.ts';
 import { crew } from '../vessels/tables.ts';
 
 /** Numbers only: a name would tell any operator who owns whichever number they type. */
-export async function readCrew({ db }: Scope, vesselId: string): Promise<CrewMember[]> {
+export async function readCrew({ db }: Scope, vesselId: string | null): Promise<CrewMember[]> {
+  if (vesselId === null) return [];
   const rows = await db
     .select({ userId: users.id, phone: users.phone })
     .from(crew)

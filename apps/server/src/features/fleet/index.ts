@@ -20,6 +20,8 @@ import { crew, type Vessel, vessels } from '../vessels/tables.ts';
 import { discharge, enlist, readCrew } from './crew.ts';
 import { previewRefit, refit } from './refit.ts';
 
+export { readCrew } from './crew.ts';
+
 function rowOf(vessel: Vessel, { places }: Seating, crewCount: number): VesselRow {
   const seats = places.filter((place) => place.kind === 'seat').length;
   return { ...vessel, seats, berths: places.length - seats, crewCount };

@@ -2,7 +2,7 @@ import { deletePier, type PierInput, pierRefusals, savePier } from '@river-ferry
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { foldName } from '@river-ferry/domain/look-alikes';
 import type { Stop } from '@river-ferry/domain/trip';
-import { and, type Column, eq, gt, inArray, notInArray, type SQL, sql } from 'drizzle-orm';
+import { and, type Column, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Feature } from '../../infra/feature.ts';
 import { handleWrite } from '../../infra/handlers.ts';
 import { batchesOf } from '../../infra/pace.ts';
@@ -15,7 +15,7 @@ import { lines } from '../lines/tables.ts';
 import { landingAt } from '../piers/index.ts';
 import { type PierRow, piers } from '../piers/tables.ts';
 import { saveTrips } from '../trips/index.ts';
-import { trips } from '../trips/tables.ts';
+import { isUnfinished, trips } from '../trips/tables.ts';
 
 const callsAt = (calls: Column, pierId: string): SQL => sql`strpos(${calls}::text, ${pierId}) > 0`;
 
@@ -41,14 +41,7 @@ async function rewriteVoyages(tx: Tx, pier: PierRow): Promise<number> {
   const toSail = await tx.db
     .select({ id: trips.id })
     .from(trips)
-    .where(
-      and(
-        eq(trips.kind, 'voyage'),
-        gt(trips.arriveAt, tx.now),
-        notInArray(trips.status, ['arrived', 'cancelled']),
-        callsAt(trips.stops, pier.id),
-      ),
-    )
+    .where(and(eq(trips.kind, 'voyage'), gt(trips.arriveAt, tx.now), isUnfinished, callsAt(trips.stops, pier.id)))
     .orderBy(trips.id)
     .for('no key update');
   for (const ids of batchesOf(toSail.map(({ id }) => id))) {

@@ -93,6 +93,14 @@ describe('kept places', () => {
     expect(await stock(world.random.uuid())).toMatchObject({ trips: [], onAnotherPhone: [voyage.id] });
   });
 
+  test('show the crew by number only: anybody’s number can be added to a crew', async () => {
+    const { voyage, operator, mate, keep } = await setUp();
+    await keep();
+    const kept = await operator.api(listVoyageKeeps, { params: voyage });
+    expect(kept).toMatchObject({ crew: [{ phone: mate.phone }], items: [{ crewPhone: mate.phone }] });
+    expect(JSON.stringify(kept)).not.toContain('Test Mate');
+  });
+
   test('come back at once if no phone has them, and otherwise only when the phone has confirmed', async () => {
     const { world, voyage, operator, mate, command, keep, stock, sell, free, conflicts } = await setUp();
     expect(await command(recallKeep, await keep())).toEqual({ state: 'returned' });

@@ -1,21 +1,20 @@
-import { type KeepChoices, type KeepRequest, keepRefusals, type VoyageKeep } from '@river-ferry/contract/office/keeps';
+import { type KeepRequest, keepRefusals, type VoyageKeep } from '@river-ferry/contract/office/keeps';
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { changed, topic } from '@river-ferry/contract/topics';
 import { tripRefusals } from '@river-ferry/contract/trips';
 import { isSoldAboard, type KeepState } from '@river-ferry/domain/pier-sales';
 import { allocate } from '@river-ferry/domain/places';
 import { DAY } from '@river-ferry/domain/time';
-import { and, eq, gt, inArray, ne, or, type SQL, sql } from 'drizzle-orm';
+import { isOver } from '@river-ferry/domain/trip';
+import { and, eq, gt, inArray, ne, or, type SQL } from 'drizzle-orm';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { users } from '../accounts/tables.ts';
 import { type LockedPlaces, lockPlaces, requirePlaced } from '../bookings/index.ts';
+import { readCrew } from '../fleet/index.ts';
 import { announcePlaces } from '../trips/index.ts';
 import { placeClaims, trips } from '../trips/tables.ts';
 import { readSeating } from '../vessels/index.ts';
-import { crew } from '../vessels/tables.ts';
 import { type KeepRow, keeps } from './tables.ts';
-
-export const crewName = sql<string>`coalesce(${users.name}, ${users.phone}, '')`;
 
 export function tellPhone(tx: Tx, userId: string): void {
   tx.publish(topic('user', userId), changed('stock'));
@@ -25,16 +24,6 @@ export function tellPhone(tx: Tx, userId: string): void {
 export function unsoldOf(kept: readonly Pick<KeepRow, 'id' | 'tripId'>[]): SQL | undefined {
   const [ids, tripIds] = [kept.map(({ id }) => id), kept.map(({ tripId }) => tripId)];
   return and(inArray(placeClaims.tripId, tripIds), inArray(placeClaims.bookingId, ids), eq(placeClaims.state, 'kept'));
-}
-
-export async function readCrew({ db }: Scope, vesselId: string | null): Promise<KeepChoices['crew']> {
-  if (vesselId === null) return [];
-  return db
-    .select({ userId: users.id, name: crewName })
-    .from(crew)
-    .innerJoin(users, eq(users.id, crew.userId))
-    .where(eq(crew.vesselId, vesselId))
-    .orderBy(crewName);
 }
 
 export async function isInCrew(scope: Scope, vesselId: string | null, userId: string): Promise<boolean> {
@@ -72,7 +61,7 @@ export async function keepPlaces(
   const locked = await lockPlaces(tx, tripId);
   const { trip } = locked;
   if (trip.carrierId !== carrierId) throw commonRefusals.not_found({ what: 'trip' });
-  if (trip.status === 'cancelled' || trip.status === 'arrived') throw tripRefusals.not_on_sale();
+  if (isOver(trip)) throw tripRefusals.not_on_sale();
   if (request.from >= request.to || !isSoldAboard(trip, request)) throw keepRefusals.no_such_leg();
   if (!(await isInCrew(tx, trip.vesselId, request.userId))) throw keepRefusals.not_in_crew();
   const named = [...new Set(request.placeIds)];
@@ -146,7 +135,7 @@ export async function giveUpPhone(tx: Tx, carrierId: string, keepId: string): Pr
 
 export async function readVoyageKeeps(scope: Scope, tripId: string): Promise<VoyageKeep[]> {
   const rows = await scope.db
-    .select({ keep: keeps, crewName })
+    .select({ keep: keeps, crewPhone: users.phone })
     .from(keeps)
     .innerJoin(users, eq(users.id, keeps.userId))
     .where(eq(keeps.tripId, tripId))
@@ -156,9 +145,9 @@ export async function readVoyageKeeps(scope: Scope, tripId: string): Promise<Voy
     .from(placeClaims)
     .where(unsoldOf(rows.map(({ keep }) => keep)))
     .orderBy(placeClaims.placeId);
-  return rows.map(({ keep, crewName }) => ({
+  return rows.map(({ keep, crewPhone }) => ({
     ...keep,
-    crewName,
+    crewPhone,
     isOnPhone: keep.phoneId !== null,
     unsold: claims.flatMap(({ keepId, placeId }) => (keepId === keep.id && placeId) || []),
   }));

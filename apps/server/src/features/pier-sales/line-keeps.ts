@@ -3,18 +3,19 @@ import { commonRefusals } from '@river-ferry/contract/refusal';
 import type { ReplyOf } from '@river-ferry/contract/route';
 import { isSoldAboard } from '@river-ferry/domain/pier-sales';
 import { freePlaceCount } from '@river-ferry/domain/places';
-import { and, eq, gt, inArray, isNull, notInArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 import type { App, Caller } from '../../infra/feature.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { users } from '../accounts/tables.ts';
 import { audit } from '../audit/index.ts';
 import { lockPlaces } from '../bookings/index.ts';
+import { readCrew } from '../fleet/index.ts';
 import { readOwnLine } from '../lines/index.ts';
 import { piers } from '../piers/tables.ts';
-import { trips } from '../trips/tables.ts';
+import { isUnfinished, trips } from '../trips/tables.ts';
 import { readSeating } from '../vessels/index.ts';
 import { crew } from '../vessels/tables.ts';
-import { crewName, isInCrew, readCrew, recall, writeKeep } from './keeps.ts';
+import { isInCrew, recall, writeKeep } from './keeps.ts';
 import { keeps, type LineKeepRow, lineKeeps } from './tables.ts';
 
 function isComingVoyage({ now }: Scope): SQL | undefined {
@@ -22,7 +23,7 @@ function isComingVoyage({ now }: Scope): SQL | undefined {
     eq(trips.carrierId, lineKeeps.carrierId),
     eq(trips.lineId, lineKeeps.lineId),
     gt(trips.departAt, now),
-    notInArray(trips.status, ['cancelled', 'arrived']),
+    isUnfinished,
   );
 }
 
@@ -40,7 +41,7 @@ export async function readLineKeeps(
   const rows = await scope.db
     .select({
       rule: lineKeeps,
-      crewName,
+      crewPhone: users.phone,
       voyages: sql<number>`count(${trips.id}) filter (where ${kept} > 0)::int`,
       shortVoyages: sql<number>`count(${trips.id}) filter (where ${kept} < ${lineKeeps.count})::int`,
     })

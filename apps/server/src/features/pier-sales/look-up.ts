@@ -2,8 +2,8 @@ import { type findSales, MAX_SALES_FOUND } from '@river-ferry/contract/office/wi
 import type { ReplyOf } from '@river-ferry/contract/route';
 import { readScan } from '@river-ferry/domain/boarding';
 import { DAY } from '@river-ferry/domain/time';
-import { and, eq, gt, inArray, ne, or, type SQL, sql } from 'drizzle-orm';
-import { folded } from '../../infra/database/names.ts';
+import { and, eq, gt, inArray, ne, or, type SQL } from 'drizzle-orm';
+import { hasWords } from '../../infra/database/names.ts';
 import type { Call } from '../../infra/feature.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { readBookings } from '../bookings/index.ts';
@@ -14,18 +14,14 @@ import { readSellers, saleView } from './sale-view.ts';
 
 /** A code finds a ticket of any age, and so does a name while money is owed. */
 const NAMES_REACH_BACK = 30 * DAY;
-const MAX_WORDS = 5;
 
 function matching({ db, now }: Scope, text: string, isOwed: SQL): SQL | undefined {
   const isRecent = or(gt(trips.arriveAt, now - NAMES_REACH_BACK), isOwed);
   if (text === '') return and(ne(bookings.tender, 'online'), isRecent);
   const code = readScan(text)?.code;
-  if (code)
-    return inArray(bookings.id, db.select({ id: tickets.bookingId }).from(tickets).where(eq(tickets.code, code)));
-  const words = text
-    .split(/\s+/, MAX_WORDS)
-    .map((word) => sql`strpos(${folded(tickets.fullName)}, ${folded(word)}) > 0`);
-  return and(isRecent, sql`exists (select from ${tickets} where ${and(eq(tickets.bookingId, bookings.id), ...words)})`);
+  const ofTickets = (where: SQL): SQL =>
+    inArray(bookings.id, db.select({ id: tickets.bookingId }).from(tickets).where(where));
+  return code ? ofTickets(eq(tickets.code, code)) : and(isRecent, ofTickets(hasWords(tickets.fullName, text)));
 }
 
 export async function lookUp(

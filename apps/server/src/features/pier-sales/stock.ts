@@ -2,13 +2,13 @@ import type { Stock, TripStock } from '@river-ferry/contract/pier-sales';
 import { sumOf } from '@river-ferry/domain/money';
 import { DAY } from '@river-ferry/domain/time';
 import { directLegs } from '@river-ferry/domain/trip';
-import { and, desc, eq, gt, inArray, isNotNull, isNull, lt, notInArray, or } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNotNull, isNull, lt, or } from 'drizzle-orm';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { crewedBy } from '../boarding/index.ts';
 import { tickets } from '../bookings/tables.ts';
 import { carriers } from '../carriers/tables.ts';
 import { ledger } from '../payments/tables.ts';
-import { placeClaims, trips } from '../trips/tables.ts';
+import { isUnfinished, placeClaims, trips } from '../trips/tables.ts';
 import { readSeating } from '../vessels/index.ts';
 import { unsoldOf } from './keeps.ts';
 import { needsDocuments } from './sale.ts';
@@ -72,7 +72,7 @@ export async function collect(tx: Tx, userId: string, phoneId: string): Promise<
         isOwn,
         eq(keeps.state, 'kept'),
         crewedBy(tx, userId),
-        notInArray(trips.status, ['cancelled', 'arrived']),
+        isUnfinished,
         gt(trips.arriveAt, tx.now - DAY),
         or(lt(trips.departAt, tx.now + COLLECTED_AHEAD), isNotNull(keeps.phoneId)),
       ),
