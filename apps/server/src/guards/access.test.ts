@@ -6,7 +6,7 @@ import { openWorld } from '../testing/open-world.ts';
 import { openSocket } from '../testing/sockets.ts';
 import { httpRequestFor, isRoute, nameOf, send } from './probe.ts';
 import { PROBES, TOPIC_PROBES } from './probes/index.ts';
-import { MIXED_PROBES } from './probes/rival.ts';
+import { MIXED_PROBES, RIVAL_PROBES } from './probes/rival.ts';
 import { INSIDERS, OUTSIDERS, setScene } from './scene.ts';
 import { writesBetween } from './snapshot.ts';
 
@@ -93,7 +93,7 @@ test('each secret is plain to see in what its owners are shown', async () => {
   expect(secretsIn(shown)).toEqual(scene.secrets);
 });
 
-test.each(PROBES.map((probe) => [nameOf(probe.target), probe]))(
+test.each([...PROBES, ...RIVAL_PROBES].map((probe) => [nameOf(probe.target), probe]))(
   '%s',
   async (_, { target, reach, allowed, prepare }) => {
     const request = httpRequestFor(world, target, await prepare(scene));

@@ -6,17 +6,9 @@ import { captainProbes, rideAt } from './captain.ts';
 import { operatorProbes } from './operator.ts';
 import { passengerProbes } from './passenger.ts';
 import { pierProbes } from './pier.ts';
-import { rivalProbes } from './rival.ts';
 
 /** Every route and action needs one at least. */
-export const PROBES: Probe[] = [
-  ...passengerProbes,
-  ...captainProbes,
-  ...pierProbes,
-  ...operatorProbes,
-  ...rivalProbes,
-  ...adminProbes,
-];
+export const PROBES: Probe[] = [...passengerProbes, ...captainProbes, ...pierProbes, ...operatorProbes, ...adminProbes];
 
 interface TopicProbe {
   allowed: Role[] | 'anyone signed in';

@@ -15,7 +15,7 @@ const withOwnVessel = ({ line, otherVoyage }: Scene) => ({
 });
 
 /** Ways in which another carrier might fish for this one's rows in what it is allowed to ask. */
-export const rivalProbes: Probe[] = [
+export const RIVAL_PROBES: Probe[] = [
   own(findBookings, 'operator', () => ({ query: {}, body: { text: 'Traveller' } })),
   own(listOfficeVoyages, 'operator', ({ line }) => ({ query: { lineId: line.id } })),
   own(listOfficeVoyages, 'operator', ({ voyage }) => ({ query: { vesselId: voyage.vesselId } })),
