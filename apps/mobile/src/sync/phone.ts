@@ -139,7 +139,11 @@ export class Phone {
   async #enter(userId: string | null, token: string | null, user?: User): Promise<void> {
     const account = this.#newAccount(userId, token);
     await account.load();
-    if (user) await account.open(userResource).save(user);
+    if (user) {
+      await account.open(userResource).save(user);
+      // The first screen needs them, and a later read would wait behind the writes of the first refresh.
+      await account.open(piersResource).loaded;
+    }
     this.#account.close();
     this.#account = account;
     account.statusChanged.listen(() => {

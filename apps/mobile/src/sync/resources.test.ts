@@ -164,8 +164,8 @@ test('the bundled piers show until the first refresh', async () => {
   const phone = await fleet.addPhone();
   phone.setSignal('down');
   await phone.signIn(person);
+  expect(phone.account.open(piersResource).view().data).toHaveLength(17);
   await fleet.settle();
-  expect((await phone.show(piersResource)).data).toHaveLength(17);
   expect((await phone.show(newsResource)).status).toBe('offline');
   phone.setSignal('up');
   await fleet.settle();
