@@ -7,8 +7,9 @@ import type { Handset } from '../handset.ts';
 import { behaviour, rowsOf } from './behaviour.ts';
 import { ticketsOn } from './tickets.ts';
 
-/** Null if the visit was lost on the way. */
+/** Null if the visit was lost on the way. A Wi-Fi login page answers 200 to anything, and is no answer of ours. */
 async function visit({ network }: Handset, url: string): Promise<{ status: number; page: string } | null> {
+  if (network.signal === 'portal') return null;
   const reply = await network.http({ method: 'GET', url: new URL(url).pathname, headers: {} }).catch(() => null);
   return reply && { status: reply.status, page: await reply.text() };
 }
