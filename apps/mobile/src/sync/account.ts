@@ -1,4 +1,4 @@
-import { type Api, Unreachable } from '@river-ferry/contract/client';
+import type { Api } from '@river-ferry/contract/client';
 import type { Report } from '@river-ferry/contract/realtime';
 import { commonRefusals, isRefusal } from '@river-ferry/contract/refusal';
 import { SECOND } from '@river-ferry/domain/time';
@@ -135,7 +135,7 @@ export class Account {
     }
     const collections = [...this.#collections.values()];
     await Promise.all(collections.map((collection) => collection.resume()));
-    const hasFailed = collections.some((collection) => collection.view().error instanceof Unreachable);
+    const hasFailed = collections.some(({ isUnanswered }) => isUnanswered);
     if (this.#shared.canRefresh() && !hasFailed) await this.outbox.forgetDelivered().catch(this.ports.onError);
   }
 

@@ -1,13 +1,13 @@
-import type { Api } from '@river-ferry/contract/client';
-import { isRefusal } from '@river-ferry/contract/refusal';
+import { type Api, Unreachable } from '@river-ferry/contract/client';
 import { type Topic, type TopicEvent, topic } from '@river-ferry/contract/topics';
 import { DAY, type Instant } from '@river-ferry/domain/time';
+import { Fetcher, isDenial } from './fetcher.ts';
 import type { Outbox } from './outbox.ts';
 import { Overlay } from './overlay.ts';
 import type { Cancel, Ports } from './ports.ts';
 import type { Realtime } from './realtime.ts';
 import { Refresher } from './refresher.ts';
-import type { Resource, Scope } from './resource.ts';
+import type { Resource } from './resource.ts';
 import { SavedRows } from './saved-rows.ts';
 import { Signal } from './signal.ts';
 import type { Store } from './store/store.ts';
@@ -44,37 +44,42 @@ export class Collection<Data, Row, Params> {
   readonly loaded: Promise<void>;
   readonly #resource: Resource<Data, Row, Params>;
   readonly #context: CollectionContext;
-  readonly #scope: Scope<Params>;
   readonly #topics: Topic[];
   readonly #saved: SavedRows<Row>;
   readonly #overlay: Overlay<Data, Row, Params>;
+  readonly #fetcher: Fetcher<Data, Row, Params>;
   readonly #whole: Refresher;
   readonly #rows = new Map<string, Refresher>();
   readonly #holds = new Set<{ key?: string }>();
   readonly #views = new Map<string | undefined, View<unknown>>();
   #unfollow: Cancel[] = [];
   #isLoaded = false;
-  #wantsEverything = false;
 
   constructor(id: string, resource: Resource<Data, Row, Params>, params: Params, context: CollectionContext) {
     const { ports, store, userId, now } = context;
+    const scope = { params, userId };
     this.#resource = resource;
     this.#context = context;
-    this.#scope = { params, userId };
-    this.#topics = resource.refreshOn ? (resource.topics?.(this.#scope) ?? [topic('user', userId)]) : [];
-    this.#overlay = new Overlay(resource, this.#scope);
+    this.#topics = resource.refreshOn ? (resource.topics?.(scope) ?? [topic('user', userId)]) : [];
+    this.#overlay = new Overlay(resource, scope);
     this.#saved = new SavedRows(store, id, {
       ...resource,
       expiresAt: (rows) =>
         resource.expiresAt?.(resource.fromRows(rows), params) ??
         (params === undefined ? null : now() + DEFAULT_LIFETIME),
     });
+    this.#fetcher = new Fetcher(resource, scope, this.#saved, context);
     this.#whole = this.#refresher(() => this.#fetchWhole(), resource.minInterval);
     this.loaded = this.#load().catch(ports.onError);
   }
 
   get isLoaded(): boolean {
     return this.#isLoaded;
+  }
+
+  /** The last fetch of the whole, or of one row, got no answer. */
+  get isUnanswered(): boolean {
+    return this.#refreshers().some(({ error }) => error instanceof Unreachable);
   }
 
   /** The same object until something in it changes. */
@@ -104,7 +109,7 @@ export class Collection<Data, Row, Params> {
 
   /** Fetches everything, or one row, because a person asked. A failure shows in the view. */
   refresh(key?: string): Promise<void> {
-    this.#wantsEverything ||= key === undefined;
+    this.#fetcher.wantsEverything ||= key === undefined;
     return this.#refresherOf(key).force();
   }
 
@@ -126,7 +131,7 @@ export class Collection<Data, Row, Params> {
   /** Its time was up and it has left the disk. The phone's clock may have jumped, so the server is asked again. */
   async noteExpired(): Promise<void> {
     await this.#load();
-    this.#wantsEverything = true;
+    this.#fetcher.wantsEverything = true;
     this.invalidate();
   }
 
@@ -135,7 +140,7 @@ export class Collection<Data, Row, Params> {
   }
 
   async resume(): Promise<void> {
-    await Promise.all([this.#whole, ...this.#rows.values()].map((refresher) => refresher.resume()));
+    await Promise.all(this.#refreshers().map((refresher) => refresher.resume()));
   }
 
   poll(evenIfLive: boolean): void {
@@ -147,7 +152,7 @@ export class Collection<Data, Row, Params> {
   }
 
   close(): void {
-    for (const refresher of [this.#whole, ...this.#rows.values()]) refresher.close();
+    for (const refresher of this.#refreshers()) refresher.close();
   }
 
   async #load(): Promise<void> {
@@ -200,9 +205,13 @@ export class Collection<Data, Row, Params> {
     }
   }
 
+  #refreshers(): Refresher[] {
+    return [this.#whole, ...this.#rows.values()];
+  }
+
   #refresherOf(key: string | undefined): Refresher {
     if (key === undefined || !this.#resource.fetchRow) return this.#whole;
-    const refresher = this.#rows.get(key) ?? this.#refresher(() => this.#fetchRow(key));
+    const refresher = this.#rows.get(key) ?? this.#refresher(() => this.#fetcher.fetchRow(key));
     this.#rows.set(key, refresher);
     return refresher;
   }
@@ -217,49 +226,8 @@ export class Collection<Data, Row, Params> {
   }
 
   async #fetchWhole(): Promise<void> {
-    const { api, outbox, now } = this.#context;
-    const since = this.#saved.beginFetch();
-    const whole = { refreshedAt: now(), mark: outbox.mark };
-    const refreshedAt = this.#wantsEverything ? null : this.#saved.header.refreshedAt;
-    const saved = this.#resource.fromRows([...this.#saved.byKey.values()]);
-    const savePart = async (part: Data): Promise<void> => {
-      await this.#saved.merge({ since, rows: this.#resource.toRows(part) });
-      this.changed.emit();
-    };
-    this.#wantsEverything = false;
-    try {
-      const rows = this.#resource.toRows(
-        await this.#resource.fetch({ ...this.#scope, api, now: now(), saved, refreshedAt, savePart }),
-      );
-      const unlisted = this.#heldKeysMissingFrom(rows);
-      const kept = unlisted.flatMap((key) => this.#saved.byKey.get(key) ?? []);
-      await this.#saved.merge({ since, rows: [...rows, ...kept], whole });
-      for (const key of unlisted) this.#refresherOf(key).invalidate();
-    } catch (error) {
-      if (isDenial(error)) await this.#saved.merge({ since, rows: [], whole: { ...whole, refreshedAt: null } });
-      throw error;
-    }
+    const heldKeys = (): string[] => [...this.#holds].flatMap(({ key }) => key ?? []);
+    const unlisted = await this.#fetcher.fetchWhole(heldKeys, () => this.changed.emit());
+    for (const key of unlisted) this.#refresherOf(key).invalidate();
   }
-
-  #heldKeysMissingFrom(rows: readonly Row[]): string[] {
-    if (!this.#resource.fetchRow) return [];
-    const listed = new Set(rows.map(this.#resource.key));
-    return [...this.#holds].flatMap(({ key }) => (key === undefined || listed.has(key) ? [] : [key]));
-  }
-
-  async #fetchRow(key: string): Promise<void> {
-    const since = this.#saved.beginFetch();
-    try {
-      const row = await this.#resource.fetchRow?.({ ...this.#scope, api: this.#context.api, key });
-      await this.#saved.merge({ since, rows: row === undefined ? [] : [row] });
-    } catch (error) {
-      if (isDenial(error)) await this.#saved.merge({ since, rows: [], gone: [key] });
-      throw error;
-    }
-  }
-}
-
-/** The row is gone, or this user's tie to it has ended. */
-function isDenial(error: unknown): boolean {
-  return isRefusal(error) && (error.status === 403 || error.status === 404);
 }
