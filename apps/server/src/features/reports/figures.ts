@@ -1,13 +1,14 @@
-import { Figures, type Report } from '@river-ferry/contract/office/reports';
+import { Figures, type Report, type Span } from '@river-ferry/contract/office/reports';
 import { sumOf } from '@river-ferry/domain/money';
-import { and, count, eq, ne, sql } from 'drizzle-orm';
+import { and, count, eq, ne, type SQL, sql } from 'drizzle-orm';
 import { total } from '../../infra/database/columns.ts';
+import type { App } from '../../infra/feature.ts';
 import { groupBy } from '../../infra/groups.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { lines } from '../lines/tables.ts';
 import { ledger } from '../payments/tables.ts';
 import { placeClaims, trips } from '../trips/tables.ts';
-import type { Period } from './period.ts';
+import { type Period, readPeriod } from './period.ts';
 
 type DayCell = Partial<Figures> & { day: number };
 type LineCell = Partial<Figures> & { lineId: string | null; name: string; nameEn: string };
@@ -24,54 +25,53 @@ const money = {
   refunds: total(sql`-${ledger.amount}`, sql`${ledger.amount} < 0`).as('refunds'),
 };
 
-async function readMoney({ db }: Scope, carrierId: string, period: Period): Promise<[DayCell[], LineCell[]]> {
-  const where = and(eq(ledger.carrierId, carrierId), period.covers(ledger.at));
+const entriesOf = (carrierId: string, period: Period): SQL | undefined =>
+  and(eq(ledger.carrierId, carrierId), period.covers(ledger.at));
+
+async function readMoneyByDay({ db }: Scope, carrierId: string, period: Period): Promise<DayCell[]> {
+  return db
+    .select({ day: period.dayOf(ledger.at), ...money })
+    .from(ledger)
+    .where(entriesOf(carrierId, period))
+    .groupBy(sql`1`);
+}
+
+async function readMoneyByLine({ db }: Scope, carrierId: string, period: Period): Promise<LineCell[]> {
   // Summed by voyage first, so that a voyage's stops are read once and not once for each sale.
   const byVoyage = db
     .select({ tripId: ledger.tripId, ...money })
     .from(ledger)
-    .where(where)
+    .where(entriesOf(carrierId, period))
     .groupBy(ledger.tripId)
     .as('by_voyage');
   const { sales, atPier, refunds } = byVoyage;
-  return Promise.all([
-    db
-      .select({ day: period.dayOf(ledger.at), ...money })
-      .from(ledger)
-      .where(where)
-      .groupBy(sql`1`),
-    db
-      .select({ ...line, sales: total(sales), atPier: total(atPier), refunds: total(refunds) })
-      .from(byVoyage)
-      .leftJoin(trips, eq(trips.id, byVoyage.tripId))
-      .leftJoin(lines, eq(lines.id, trips.lineId))
-      .groupBy(sql`1, 2, 3`),
-  ]);
+  return db
+    .select({ ...line, sales: total(sales), atPier: total(atPier), refunds: total(refunds) })
+    .from(byVoyage)
+    .leftJoin(trips, eq(trips.id, byVoyage.tripId))
+    .leftJoin(lines, eq(lines.id, trips.lineId))
+    .groupBy(sql`1, 2, 3`);
 }
 
 async function readLoad({ db }: Scope, carrierId: string, period: Period): Promise<(DayCell & LineCell)[]> {
-  // Over a long period, one pass through the claims is quicker than a look-up for each voyage.
-  const byVoyage = db
+  const sold = db
+    .select({ tickets: count().as('tickets'), legs: total(sql`to_stop - from_stop`).as('legs') })
+    .from(placeClaims)
+    .where(and(eq(placeClaims.tripId, trips.id), eq(placeClaims.state, 'sold')))
+    .as('sold');
+  return db
     .select({
-      day: period.dayOf(trips.departAt).as('day'),
-      lineId: sql<string | null>`${line.lineId}`.as('line_id'),
-      name: line.name.as('name'),
-      nameEn: line.nameEn.as('name_en'),
-      offered: sql`${trips.capacity} * (json_array_length(${trips.stops}) - 1)`.as('offered'),
-      tickets: count(placeClaims.tripId).as('tickets'),
-      legs: total(sql`to_stop - from_stop`).as('legs'),
+      day: period.dayOf(trips.departAt),
+      ...line,
+      voyages: count(),
+      tickets: total(sold.tickets),
+      legsSold: total(sold.legs),
+      legsOffered: total(sql`${trips.capacity} * (json_array_length(${trips.stops}) - 1)`),
     })
     .from(trips)
-    .leftJoin(placeClaims, and(eq(placeClaims.tripId, trips.id), eq(placeClaims.state, 'sold')))
+    .crossJoinLateral(sold)
     .leftJoin(lines, eq(lines.id, trips.lineId))
     .where(and(eq(trips.carrierId, carrierId), period.covers(trips.departAt), ne(trips.status, 'cancelled')))
-    .groupBy(trips.id, lines.id)
-    .as('by_voyage');
-  const { day, lineId, name, nameEn, tickets, legs, offered } = byVoyage;
-  const sums = { voyages: count(), tickets: total(tickets), legsSold: total(legs), legsOffered: total(offered) };
-  return db
-    .select({ day, lineId, name, nameEn, ...sums })
-    .from(byVoyage)
     .groupBy(sql`1, 2, 3, 4`);
 }
 
@@ -80,10 +80,13 @@ function added(cells: readonly Partial<Figures>[] = []): Figures {
   return Figures.parse(Object.fromEntries(names.map((name) => [name, sumOf(cells, (cell) => cell[name] ?? 0)])));
 }
 
-export async function readReport(scope: Scope, carrierId: string, period: Period): Promise<Report> {
-  const [[daily, perLine], load] = await Promise.all([
-    readMoney(scope, carrierId, period),
-    readLoad(scope, carrierId, period),
+export async function readReport(app: App, carrierId: string, span: Span): Promise<Report> {
+  const period = await app.read((scope) => readPeriod(scope, carrierId, span));
+  // Each goes through the whole period, so each takes a connection of its own.
+  const [daily, perLine, load] = await Promise.all([
+    app.read((scope) => readMoneyByDay(scope, carrierId, period)),
+    app.read((scope) => readMoneyByLine(scope, carrierId, period)),
+    app.read((scope) => readLoad(scope, carrierId, period)),
   ]);
   const byDay = groupBy([...daily, ...load], ({ day }) => day);
   const byLine = groupBy([...perLine, ...load], ({ lineId, name }) => lineId ?? name);

@@ -11,7 +11,7 @@ import { trips } from '../trips/tables.ts';
 import { LONGEST_VOYAGE, officeVoyageRows } from '../voyages/index.ts';
 import { readReport } from './figures.ts';
 import { readLedgerSheet } from './ledger-sheet.ts';
-import { readCarrierZone, readPeriod } from './period.ts';
+import { readCarrierZone } from './period.ts';
 
 export const reportsFeature: Feature = {
   endpoints: [
@@ -35,9 +35,7 @@ export const reportsFeature: Feature = {
         hasMore: rows.length > MAX_DEPARTURES_TODAY,
       };
     }),
-    handleRead(getReport, async (scope, { caller: { staff }, query }) =>
-      readReport(scope, staff.carrierId, await readPeriod(scope, staff.carrierId, query)),
-    ),
+    handle(getReport, (app, { caller, query }) => readReport(app, caller.staff.carrierId, query)),
     handle(exportLedger, async (app, call) => {
       const sheet = await app.read((scope) => readLedgerSheet(scope, call));
       return call.query.format === 'csv' ? writeCsv(sheet, call.query.language) : writeXlsx(sheet);
