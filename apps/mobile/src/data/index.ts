@@ -9,6 +9,6 @@ export { DataProvider, useAccount, usePhone } from './provider.tsx';
 export { startPhone } from './start-phone.ts';
 export { useApi, useCountdown, useIsOnline, useNow, useTopic } from './use-link.ts';
 export { useDelivery, useEnqueue, useOutbox } from './use-outbox.ts';
-export { type ResourceState, useResource, useRow, useSaveRow } from './use-resource.ts';
+export { type ResourceState, useRefreshOnFocus, useResource, useRow, useSaveRow } from './use-resource.ts';
 export { useSession } from './use-session.ts';
 export { useServiceInfo, useSetting } from './use-setting.ts';

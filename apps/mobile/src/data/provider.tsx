@@ -36,7 +36,7 @@ export function DataProvider({ children, whenBlocked }: DataProviderProps): Reac
   return blocked && whenBlocked(blocked, () => setBlocked((reason) => (hasFailed ? null : reason)));
 }
 
-export function PhoneProvider({ phone, children }: { phone: Phone; children: ReactNode }): ReactNode {
+function PhoneProvider({ phone, children }: { phone: Phone; children: ReactNode }): ReactNode {
   const [queries] = useState(createQueryClient);
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import type { View } from '../sync/collection.ts';
 import type { ListResource, Resource } from '../sync/resource.ts';
@@ -32,6 +33,15 @@ export function useRow<Row, Params>(
   useEffect(() => collection.hold(key), [collection, key]);
   const view = useSyncExternalStore(collection.changed.listen, () => collection.rowView(key));
   return { ...view, ...useRefresh(collection, key) };
+}
+
+/** Fetches again whenever the screen comes to the front, for data whose changes no event tells of. */
+export function useRefreshOnFocus<Data, Row, Params>(
+  resource: Resource<Data, Row, Params>,
+  ...[params]: ParamsArgument<Params>
+): void {
+  const collection = useAccount().open(resource, params as Params);
+  useFocusEffect(useCallback(() => collection.invalidate(), [collection]));
 }
 
 /** Saves a row that a direct request returned, so that the next screen needs no request for it. */

@@ -7,6 +7,7 @@ import { languageSetting, useLanguage } from './language.ts';
 export type { Format } from '@river-ferry/domain/format';
 export { defineRefusals } from '@river-ferry/texts/error-text';
 export { languageSetting, useLanguage } from './language.ts';
+export { inZoneOf } from './zones.ts';
 
 export const defineTexts = textsIn(languageSetting);
 

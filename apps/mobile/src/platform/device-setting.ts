@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import { Signal } from '../sync/signal.ts';
 import { settingsStore } from './settings-store.ts';
 
 export interface DeviceSetting<Value> {
@@ -15,19 +16,16 @@ export function deviceSetting<Value extends string>(
 ): DeviceSetting<Value> {
   const saved = settingsStore.get(key);
   let current = options.find((option) => option === saved) ?? fallback;
-  const listeners = new Set<() => void>();
+  const changed = new Signal();
   const get = (): Value => current;
-  const subscribe = (listener: () => void): (() => void) => {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  };
+
   return {
     get,
     set(value) {
       current = value;
       settingsStore.set(key, value);
-      for (const listener of listeners) listener();
+      changed.emit();
     },
-    useValue: () => useSyncExternalStore(subscribe, get),
+    useValue: () => useSyncExternalStore(changed.listen, get),
   };
 }

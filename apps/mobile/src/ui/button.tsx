@@ -78,6 +78,15 @@ export function Button({
   );
 }
 
+/** Says, above a main action, what keeps it from working. */
+export function Hindrance({ children }: { children: string }): ReactElement {
+  return (
+    <Text role="status" variant="label" color="warn" align="center">
+      {children}
+    </Text>
+  );
+}
+
 type IconButtonProps = Pick<ButtonProps, 'label' | 'onPress' | 'variant' | 'disabled' | 'style'> & { icon: Glyph };
 
 export function IconButton({ label, icon, variant = 'plain', style, ...props }: IconButtonProps): ReactElement {

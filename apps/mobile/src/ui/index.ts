@@ -1,8 +1,10 @@
+export { useAnnouncement } from './announce.ts';
 export { Banner } from './banner.tsx';
-export { Button, type ButtonProps, IconButton } from './button.tsx';
+export { Button, type ButtonProps, Hindrance, IconButton } from './button.tsx';
 export { Card } from './card.tsx';
 export { CardList } from './card-list.tsx';
 export { Badge, Chip } from './chip.tsx';
+export { ConfirmedButton } from './confirmed-button.tsx';
 export { DiscardGuard, FormDateField, FormField } from './form.tsx';
 export { type Glyph, Icon, IconTile } from './icon.tsx';
 export { JourneyLine } from './journey-line.tsx';
@@ -18,8 +20,9 @@ export { EmptyState, ErrorState, LoadingState, SavedDataState } from './states.t
 export { Stepper } from './stepper.tsx';
 export { AppTabs } from './tabs.tsx';
 export { Text } from './text.tsx';
-export { FieldError, TextField, type TextFieldProps } from './text-field.tsx';
+export { FieldError, FilterField, TextField, type TextFieldProps } from './text-field.tsx';
 export { makeStyles, ThemeProvider, type Tone, themeSetting, tones, useTheme } from './theme.tsx';
 export { showFailure, showToast, ToastHost } from './toast.tsx';
 export { type AppRole, fixed, radius, size, space } from './tokens.ts';
 export { Touchable } from './touchable.tsx';
+export { TripList } from './trip-list.tsx';

@@ -12,7 +12,7 @@ import { useTexts } from './texts.ts';
 import { type Tone, useTheme } from './theme.tsx';
 import { radius, space } from './tokens.ts';
 
-export function Skeleton({ width = '100%', height = 16 }: { width?: DimensionValue; height?: number }): ReactElement {
+function Skeleton({ width = '100%', height = 16 }: { width?: DimensionValue; height?: number }): ReactElement {
   const { colors } = useTheme();
   const [opacity] = useState(() => new Animated.Value(1));
   useEffect(() => {

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type Glyph, Icon } from './icon.tsx';
 import { Text } from './text.tsx';
-import { useTexts } from './texts.ts';
 import { makeStyles } from './theme.tsx';
 import { radius, size, space } from './tokens.ts';
 import { Touchable } from './touchable.tsx';
@@ -14,18 +13,15 @@ export interface Tab {
   name: string;
   title: string;
   icon: Glyph;
-  /** How many things wait there. */
-  count?: number;
 }
 
 function TabBar({ tabs, state, navigation }: BottomTabBarProps & { tabs: Tab[] }): ReactElement {
-  const t = useTexts();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ name, title, icon, count }) => {
+        {tabs.map(({ name, title, icon }) => {
           const route = state.routes.find((candidate) => candidate.name === name);
           if (!route) return null;
           const isOpen = route === state.routes[state.index];
@@ -38,23 +34,12 @@ function TabBar({ tabs, state, navigation }: BottomTabBarProps & { tabs: Tab[] }
               key={name}
               role="tab"
               aria-selected={isOpen}
-              aria-label={count ? t('tabWithCount', { title, count }) : title}
+              aria-label={title}
               onPress={open}
               style={styles.tab}
             >
               <View style={[styles.pill, isOpen && styles.openPill]}>
                 <Icon icon={icon} color={isOpen ? 'action' : 'quiet'} />
-                {count ? (
-                  <Text
-                    variant="caption"
-                    color="onAccent"
-                    align="center"
-                    maxFontSizeMultiplier={1}
-                    style={styles.count}
-                  >
-                    {count}
-                  </Text>
-                ) : null}
               </View>
               <Text variant="caption" color={isOpen ? 'action' : 'quiet'} numberOfLines={1} maxFontSizeMultiplier={1.2}>
                 {title}
@@ -91,14 +76,4 @@ const useStyles = makeStyles(({ colors }) => ({
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
   pill: { width: 56, height: 30, borderRadius: radius.round, alignItems: 'center', justifyContent: 'center' },
   openPill: { backgroundColor: colors.actionSoft },
-  count: {
-    position: 'absolute',
-    top: -2,
-    left: 32,
-    minWidth: 16,
-    paddingHorizontal: space.xs,
-    borderRadius: radius.small,
-    overflow: 'hidden',
-    backgroundColor: colors.accent,
-  },
 }));

@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, type ReactNode, type Ref, useId, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { type Glyph, Icon } from './icon.tsx';
@@ -86,6 +87,21 @@ export function TextField({
         </Text>
       ) : null}
     </Column>
+  );
+}
+
+/** The box above a list that narrows it. */
+export function FilterField(props: TextFieldProps): ReactElement {
+  return (
+    <TextField
+      hideLabel
+      placeholder={props.label}
+      icon={Search}
+      autoComplete="off"
+      autoCorrect={false}
+      maxLength={100}
+      {...props}
+    />
   );
 }
 

@@ -23,7 +23,8 @@ export const useTexts = defineTexts('ui', {
     discard: 'Discard changes',
     keepEditing: 'Keep editing',
     laterDays: { one: '+{{count}} day', other: '+{{count}} days' },
-    tabWithCount: '{{title}}, new: {{count}}',
+    upcoming: 'Upcoming',
+    past: 'Past',
   },
   ru: {
     back: 'Назад',
@@ -47,6 +48,7 @@ export const useTexts = defineTexts('ui', {
     discard: 'Не сохранять',
     keepEditing: 'Продолжить ввод',
     laterDays: { one: '+{{count}} день', few: '+{{count}} дня', many: '+{{count}} дней' },
-    tabWithCount: '{{title}}, новых: {{count}}',
+    upcoming: 'Предстоящие',
+    past: 'Прошедшие',
   },
 });

@@ -1,11 +1,10 @@
 import type { CrewTrip, ListedTicket } from '@river-ferry/contract/boarding';
 import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
-import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useFormat } from '../../i18n/index.ts';
-import { Badge, Button, Column, Divider, EmptyState, Row, Sheet, space, Text, TextField } from '../../ui/index.ts';
+import { Badge, Button, Column, Divider, EmptyState, FilterField, Row, Sheet, space, Text } from '../../ui/index.ts';
 import { useDescribe } from './describe.ts';
 import { passengerFinder } from './find-passengers.ts';
 import { useTexts } from './texts.ts';
@@ -85,18 +84,7 @@ export function PassengerSheet({
   return (
     <Sheet visible tall title={title ?? t('passengers')} onClose={onClose}>
       {children}
-      <TextField
-        label={t('search')}
-        placeholder={t('search')}
-        hideLabel
-        icon={Search}
-        value={typed}
-        onChangeText={setTyped}
-        autoFocus={actions !== undefined}
-        autoComplete="off"
-        autoCorrect={false}
-        maxLength={100}
-      />
+      <FilterField label={t('search')} value={typed} onChangeText={setTyped} autoFocus={actions !== undefined} />
       <FlashList
         data={find(typed)}
         keyExtractor={({ code }) => code}

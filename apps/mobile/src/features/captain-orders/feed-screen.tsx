@@ -1,7 +1,7 @@
 import type { Captain } from '@river-ferry/contract/captains';
 import type { Order } from '@river-ferry/contract/taxi';
-import { chargeOf, FEED_RADIUS_KM, isChatOpen, isUnderWay } from '@river-ferry/domain/taxi';
-import { type Instant, SECOND } from '@river-ferry/domain/time';
+import { FEED_RADIUS_KM, isUnderWay } from '@river-ferry/domain/taxi';
+import { SECOND } from '@river-ferry/domain/time';
 import { router } from 'expo-router';
 import Anchor from 'lucide-react-native/icons/anchor';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -9,7 +9,6 @@ import Radar from 'lucide-react-native/icons/radar';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useIsOnline, useNow, useResource } from '../../data/index.ts';
-import { useFormat } from '../../i18n/index.ts';
 import { captainResource } from '../../sync/resources/captain.ts';
 import { captainOrdersResource } from '../../sync/resources/captain-orders.ts';
 import { feedResource } from '../../sync/resources/feed.ts';
@@ -22,14 +21,13 @@ import {
   ListRow,
   SavedDataState,
   Screen,
-  Section,
   SwitchRow,
   space,
   usePullToRefresh,
 } from '../../ui/index.ts';
 import { CaptainsTab, LocationBanner, Standing, useBoat } from '../captain/index.ts';
-import { pinName } from '../map/index.ts';
 import { ActiveRideCard, FeedCard } from './order-cards.tsx';
+import { RecentRides } from './recent-rides.tsx';
 import { rideTitleKey } from './ride-title.ts';
 import { useTexts } from './texts.ts';
 import { usePresence } from './use-presence.ts';
@@ -43,31 +41,6 @@ function ActiveRide({ captain, order }: { captain: Captain; order?: Order }): Re
     <ListGroup>
       <ListRow icon={Users} title={t('sharedUnderWay')} onPress={() => router.push(path)} />
     </ListGroup>
-  );
-}
-
-/** For as long as their chat is open: a passenger may have left a bag aboard. */
-function RecentRides({ orders, now }: { orders: readonly Order[]; now: Instant }): ReactElement | null {
-  const t = useTexts();
-  const format = useFormat();
-  const recent = orders.filter(
-    ({ endedAt }) => endedAt && isChatOpen({ acceptedAt: 0, endedAt: Date.parse(endedAt) }, now),
-  );
-  if (recent.length === 0) return null;
-  return (
-    <Section title={t('recent')}>
-      <ListGroup>
-        {recent.map((order) => (
-          <ListRow
-            key={order.id}
-            title={`${pinName(order.pickup, format)} — ${pinName(order.dropoff, format)}`}
-            subtitle={`${format.time(order.createdAt)} · ${t(rideTitleKey(order))}`}
-            value={format.money(chargeOf(order))}
-            onPress={() => router.push(`/order/${order.id}`)}
-          />
-        ))}
-      </ListGroup>
-    </Section>
   );
 }
 

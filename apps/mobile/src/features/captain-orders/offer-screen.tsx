@@ -4,16 +4,17 @@ import { takingsOf } from '@river-ferry/domain/earnings';
 import { CRUISE_KMH } from '@river-ferry/domain/geo';
 import { MAX_ETA_MIN } from '@river-ferry/domain/taxi';
 import { SECOND } from '@river-ferry/domain/time';
+import { randomUUID } from 'expo-crypto';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
-import { useCountdown, useEnqueue, useIsOnline, usePhone } from '../../data/index.ts';
+import { useCountdown, useEnqueue, useIsOnline } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
 import { Badge, Banner, Button, Column, FormField, goBack, Row, showFailure, Text } from '../../ui/index.ts';
 import { FareField, fareAsTyped, TypedFare, typedInteger, useBoat, useIsUnsent } from '../captain/index.ts';
-import { MapScreen, pinName, routePins } from '../map/index.ts';
+import { MapScreen, routeName, routePins } from '../map/index.ts';
 import { useRideFacts } from './order-cards.tsx';
 import { useTexts } from './texts.ts';
 
@@ -49,7 +50,7 @@ export function OfferScreen({ order, commissionPct }: { order: FeedOrder; commis
   const t = useTexts();
   const format = useFormat();
   const enqueue = useEnqueue();
-  const { newId } = usePhone().ports;
+
   const { fix } = useBoat();
   const { id: orderId, offer } = order;
   const form = useForm({
@@ -64,7 +65,7 @@ export function OfferScreen({ order, commissionPct }: { order: FeedOrder; commis
   const isUnchanged = standing !== null && standing.price === typed?.price && standing.etaMin === typed.etaMin;
   const send = form.handleSubmit(async (terms) => {
     Keyboard.dismiss();
-    await enqueue(sendOffer, { id: newId(), orderId, ...terms }, { subject: orderId });
+    await enqueue(sendOffer, { id: randomUUID(), orderId, ...terms }, { subject: orderId });
   });
   const withdraw = (offerId: string): void =>
     void enqueue(dropOffer, { orderId, offerId }, { subject: orderId }).catch(showFailure);
@@ -73,7 +74,7 @@ export function OfferScreen({ order, commissionPct }: { order: FeedOrder; commis
   return (
     <MapScreen
       map={{ pins: routePins(order, format), boat: fix, boatTarget: order.pickup }}
-      title={`${pinName(order.pickup, format)} — ${pinName(order.dropoff, format)}`}
+      title={routeName(order, format)}
       subtitle={`${away} · ${useRideFacts(order)}`}
       trailing={<TimeLeft until={order.expiresAt} />}
       footer={

@@ -12,8 +12,8 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useEnqueue, useNow } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
-import { Button, type ButtonProps, ConfirmDialog, showFailure, Text } from '../../ui/index.ts';
-import { ConfirmedButton } from '../captain/index.ts';
+import { Button, type ButtonProps, ConfirmDialog, ConfirmedButton, showFailure, Text } from '../../ui/index.ts';
+
 import { useTexts } from './texts.ts';
 
 /** The next step's button takes the place of the last one, and a wet finger often lands twice. */

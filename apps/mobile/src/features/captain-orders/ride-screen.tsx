@@ -9,7 +9,7 @@ import { useAwakeScreen } from '../../platform/screen-light.ts';
 import { Badge, Banner, Button, Card, Column, IconButton, Row, showFailure, Text } from '../../ui/index.ts';
 import { LocationBanner, PendingBadge, useBoat } from '../captain/index.ts';
 import { ChatButton, useIsChatOpen } from '../chat/index.ts';
-import { MapScreen, pinName, routePins } from '../map/index.ts';
+import { MapScreen, pinName, routeName, routePins } from '../map/index.ts';
 import { Course } from './course.tsx';
 import { OtherButtons, StepButton } from './ride-buttons.tsx';
 import { RideProgress } from './ride-progress.tsx';
@@ -61,7 +61,7 @@ export function RideScreen({ order }: { order: Order }): ReactElement {
   const target = order.status === 'on_board' ? order.dropoff : order.pickup;
   const targetName = pinName(target, format);
   const isSailing = isActive && order.status !== 'arriving';
-  const route = `${pinName(order.pickup, format)} — ${pinName(order.dropoff, format)}`;
+
   const toMaps = (): void => void openInMaps(target, targetName).catch(showFailure);
 
   return (
@@ -77,7 +77,7 @@ export function RideScreen({ order }: { order: Order }): ReactElement {
         ),
       }}
       title={t(rideTitleKey(order))}
-      subtitle={isActive ? targetName : route}
+      subtitle={isActive ? targetName : routeName(order, format)}
       trailing={<PendingBadge subject={order.id} />}
       footer={
         <Row wrap>

@@ -1,5 +1,5 @@
 export { useBoat } from './boat-state.ts';
-export { ConfirmedButton } from './confirmed-button.tsx';
+
 export { Duty } from './duty.tsx';
 export { LocationBanner } from './location-banner.tsx';
 export { PendingBadge, useIsUnsent } from './pending-badge.tsx';

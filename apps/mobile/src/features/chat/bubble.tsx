@@ -38,7 +38,7 @@ export function Bubble({ line, otherName }: { line: Line; otherName: string }): 
         </Text>
         <Row gap="xs" justify="flex-end">
           <Text variant="caption" color={note} tabular style={styles.note}>
-            {state === 'sending' ? t('sending') : format.phoneTime(line.at)}
+            {state === 'sending' ? t('sending') : format.time(line.at)}
           </Text>
           {state === 'sending' && <Icon icon={Clock} color={note} size={12} />}
           {state === 'sent' && (

@@ -26,7 +26,7 @@ export function ChatScreen({ order, quickReplies = [] }: ChatScreenProps): React
   const t = useTexts();
   const list = useRef<FlashListRef<Line>>(null);
   const messages = useResource(messagesResource, order.id);
-  const lines = useLines(order.id, messages.data);
+  const lines = useLines(order, messages.data);
   const isOpen = useIsChatOpen(order);
   const isPassenger = useSession().user?.id === order.passenger.id;
   const otherName = (isPassenger ? order.captain?.name : order.passenger.name) || t('chat');

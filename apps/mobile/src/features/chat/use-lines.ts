@@ -1,19 +1,21 @@
-import { type Message, sendMessage } from '@river-ferry/contract/taxi';
+import { type Message, type Order, sendMessage } from '@river-ferry/contract/taxi';
 import { useMemo } from 'react';
 import { isUnsent, type OutboxItem, useOutbox, useSession } from '../../data/index.ts';
+import { inZoneOf } from '../../i18n/index.ts';
 import { messageKey } from '../../sync/resources/messages.ts';
 
 export interface Line {
   key: string;
   clientId: string;
   text: string;
-  at: string | number;
+  /** In the ride's zone. */
+  at: string;
   state: 'incoming' | 'sending' | 'sent' | 'refused';
   error?: OutboxItem['error'];
 }
 
 /** The messages with how far each has got, then those that the server refused. */
-export function useLines(orderId: string, messages: readonly Message[]): Line[] {
+export function useLines({ id: orderId, createdAt: orderedAt }: Order, messages: readonly Message[]): Line[] {
   const { items } = useOutbox();
   const userId = useSession().user?.id;
   return useMemo(() => {
@@ -25,7 +27,7 @@ export function useLines(orderId: string, messages: readonly Message[]): Line[] 
         key: messageKey(message),
         clientId,
         text,
-        at: sentAt,
+        at: inZoneOf(orderedAt, Date.parse(sentAt)),
         state: senderId === userId ? ownState : 'incoming',
       };
     });
@@ -33,8 +35,8 @@ export function useLines(orderId: string, messages: readonly Message[]): Line[] 
       if (action !== sendMessage.name || state !== 'refused') continue;
       const { data } = sendMessage.payload.safeParse(payload);
       if (data?.orderId === orderId)
-        lines.push({ key: clientId, clientId, text: data.text, at: createdAt, state, error });
+        lines.push({ key: clientId, clientId, text: data.text, at: inZoneOf(orderedAt, createdAt), state, error });
     }
     return lines;
-  }, [items, messages, orderId, userId]);
+  }, [items, messages, orderId, orderedAt, userId]);
 }

@@ -1,23 +1,16 @@
 import { type DocumentDetails, MAX_DOCUMENTS, saveDocument } from '@river-ferry/contract/documents';
 import type { Voyage } from '@river-ferry/contract/trips';
-import type { DocumentType } from '@river-ferry/domain/documents';
 import { foldName } from '@river-ferry/domain/look-alikes';
-import { isoWithOffset, MINUTE, wallClock } from '@river-ferry/domain/time';
+import { MINUTE, wallClock } from '@river-ferry/domain/time';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { documentsResource, useEnqueue, useNow, useResource } from '../../data/index.ts';
+import { inZoneOf } from '../../i18n/index.ts';
 import { Button, Checkbox, Sheet } from '../../ui/index.ts';
-import { DocumentFields, useDocumentForm } from '../documents/index.ts';
+import { DocumentFields, USUAL_DOCUMENT, useDocumentForm } from '../documents/index.ts';
 import type { Person, TypedDocument } from './draft.ts';
 import { identityOf, type TravelsAs } from './party.ts';
 import { useTexts } from './texts.ts';
-
-const USUAL_DOCUMENT: Record<TravelsAs, DocumentType> = {
-  adult: 'passport',
-  child: 'birth_cert',
-  lap: 'birth_cert',
-  concession: 'other',
-};
 
 interface DocumentSheetProps {
   voyage: Voyage;
@@ -35,7 +28,7 @@ export function DocumentSheet({ voyage, travelsAs, person, onChange, onClose }: 
   const edited = saved.find(({ id }) => id === person.documentId);
   const [isToBeSaved, setToBeSaved] = useState(true);
   const hasRoom = saved.length < MAX_DOCUMENTS;
-  const now = isoWithOffset(useNow(MINUTE), wallClock(voyage.from.departAt).offsetMinutes);
+  const now = inZoneOf(voyage.from.departAt, useNow(MINUTE));
   const form = useDocumentForm({
     today: wallClock(now).date,
     initial: person.typed ?? edited ?? { type: USUAL_DOCUMENT[travelsAs] },

@@ -1,20 +1,18 @@
 import type { Booking } from '@river-ferry/contract/bookings';
-import { isRefusal } from '@river-ferry/contract/refusal';
 import type { Voyage } from '@river-ferry/contract/trips';
-import { sumOf } from '@river-ferry/domain/money';
 import { useSelector } from '@xstate/react';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { bookingsResource, useIsOnline, useResource } from '../../data/index.ts';
 import { useErrorText, useFormat } from '../../i18n/index.ts';
-import { Banner, Button, Card, Column, Divider, goBack, Screen, Text } from '../../ui/index.ts';
+import { Banner, Button, Card, Column, Divider, goBack, Hindrance, Screen, Text } from '../../ui/index.ts';
 import { ReturnRuleCard, TripSummary, useExchangeQuote, useTicketWords } from '../ticket/index.ts';
 import type { Sailing } from './draft.ts';
 import { ExchangeCost } from './exchange-cost.tsx';
-import { priceListOf } from './party.ts';
+import { objectionIn } from './party.ts';
 import { LostPlaces, StepNotReady, WithSailing } from './step-frame.tsx';
 import { useTexts } from './texts.ts';
-import { Objection } from './travellers-screen.tsx';
 import { EXCHANGE, FlowContext, useCheckout, usePayOnceHeld, useVoyage } from './use-checkout.ts';
+import { usePrices } from './use-prices.ts';
 
 function Review({ sailing, voyage, old }: { sailing: Sailing; voyage: Voyage; old: Booking }): ReactElement {
   const t = useTexts();
@@ -35,10 +33,8 @@ function Review({ sailing, voyage, old }: { sailing: Sailing; voyage: Voyage; ol
     old,
     moving.map(({ ticket }) => ticket),
   );
-  const prices = useMemo(() => priceListOf(voyage), [voyage]);
-  const price = sumOf(travellers, prices.of);
-  const mayCostMore = prices.varies && travellers.some(({ placeId }) => placeId === null);
-  const objection = isRefusal(error) ? Objection.safeParse(error.facts).data : undefined;
+  const { total: price, mayCostMore } = usePrices(voyage, travellers);
+  const objection = objectionIn(error);
   const objected = objection && moving[objection.traveller]?.[objection.isLapChild ? 'lapChild' : 'ticket'];
   const hindrance = obstacle ? words.obstacle(obstacle) : isOnline ? null : t('holdOffline');
 
@@ -57,11 +53,7 @@ function Review({ sailing, voyage, old }: { sailing: Sailing; voyage: Voyage; ol
           message={objected && `${errorText(error)} ${t('cannotMoveHint')}`}
         />
       )}
-      {hindrance && (
-        <Text role="status" variant="label" color="warn" align="center">
-          {hindrance}
-        </Text>
-      )}
+      {hindrance && <Hindrance>{hindrance}</Hindrance>}
       <Button
         label={t(price === 0 && !mayCostMore ? 'confirmChange' : 'toPayment')}
         disabled={hindrance !== null}

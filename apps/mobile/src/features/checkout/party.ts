@@ -1,12 +1,12 @@
-import type { Traveller } from '@river-ferry/contract/bookings';
+import { bookingRefusals, type Traveller } from '@river-ferry/contract/bookings';
 import { DocumentDetails, type SavedDocument } from '@river-ferry/contract/documents';
+import { isRefusal } from '@river-ferry/contract/refusal';
 import type { Voyage } from '@river-ferry/contract/trips';
 import { documentIdentity } from '@river-ferry/domain/documents';
 import { type FareType, type TravellerProblem, travellerProblem } from '@river-ferry/domain/fares';
-import { placesOf } from '@river-ferry/domain/layout';
-import type { Kopecks } from '@river-ferry/domain/money';
 import { normalizePhone } from '@river-ferry/domain/phone';
 import { wallClock } from '@river-ferry/domain/time';
+import type { z } from 'zod';
 import type { DraftTraveller, Person } from './draft.ts';
 
 export type TravelsAs = FareType | 'lap';
@@ -66,20 +66,10 @@ export function checkParty(
   });
 }
 
-export interface PriceList {
-  /** With the place's supplement. A place that is left to the server counts as the cheapest there is. */
-  of(traveller: Pick<DraftTraveller, 'fareType' | 'placeId'>): Kopecks;
-  /** Whether a place that is left to the server could cost more than that. */
-  varies: boolean;
-}
+/** Every refusal about one traveller says who; only this one also names a booking. */
+const Objection = bookingRefusals.document_in_use.facts.partial({ bookingId: true });
 
-export function priceListOf({ layout, fares }: Voyage): PriceList {
-  const supplements = new Map<string | null, Kopecks>(
-    placesOf(layout).map((place) => [place.placeId, place.supplement]),
-  );
-  const least = Math.min(...supplements.values());
-  return {
-    of: ({ fareType, placeId }) => fares[fareType] + (supplements.get(placeId) ?? least),
-    varies: new Set(supplements.values()).size > 1,
-  };
+/** Who the server objected to, if a failure is about one traveller. */
+export function objectionIn(error: unknown): z.infer<typeof Objection> | undefined {
+  return isRefusal(error) ? Objection.safeParse(error.facts).data : undefined;
 }

@@ -1,6 +1,5 @@
 import type { Booking } from '@river-ferry/contract/bookings';
 import { type PlaceState, tripRefusals, type Voyage } from '@river-ferry/contract/trips';
-import { sumOf } from '@river-ferry/domain/money';
 import { legsOverlap } from '@river-ferry/domain/trip';
 import { useSelector } from '@xstate/react';
 import { router } from 'expo-router';
@@ -23,13 +22,13 @@ import { placeIdsOn } from './deck-grid.ts';
 import { DeckPlan } from './deck-plan.tsx';
 import type { DraftTraveller, Sailing } from './draft.ts';
 import { holdOn, isBeingPaid } from './own-holds.ts';
-import { priceListOf } from './party.ts';
 import { Legend, type PlaceLook } from './place-mark.tsx';
 import { LostPlaces, StepNotReady, useSailingCaption, WithSailing } from './step-frame.tsx';
 import { useTexts } from './texts.ts';
 import { TileStrip } from './tile-strip.tsx';
 import { EXCHANGE, FlowContext, useCheckout, useOwnHolds, useVoyage } from './use-checkout.ts';
 import { usePlaces } from './use-places.ts';
+import { usePrices } from './use-prices.ts';
 
 interface SeatsProps {
   voyage: Voyage;
@@ -54,7 +53,7 @@ function Seats({ voyage, places, travellers }: SeatsProps): ReactElement {
   const hold = holdOn(voyage.id, useOwnHolds());
   const own = ownPlaces(hold, voyage);
   const states = useMemo(() => new Map(places.items.map(({ placeId, state }) => [placeId, state])), [places]);
-  const prices = useMemo(() => priceListOf(voyage), [voyage]);
+  const { total } = usePrices(voyage, travellers);
   const stateOf = (placeId: string): PlaceState['state'] =>
     states.get(placeId) === 'held' && own.includes(placeId) ? 'free' : (states.get(placeId) ?? 'sold');
   const chosen = travellers.flatMap(({ placeId }) => placeId ?? []);
@@ -128,9 +127,7 @@ function Seats({ voyage, places, travellers }: SeatsProps): ReactElement {
             }}
           />
           <Button
-            label={
-              chosen.length > 0 ? `${t('continue')}\n${format.money(sumOf(travellers, prices.of))}` : t('continue')
-            }
+            label={chosen.length > 0 ? `${t('continue')}\n${format.money(total)}` : t('continue')}
             disabled={chosen.length === 0}
             style={styles.half}
             onPress={goOn}

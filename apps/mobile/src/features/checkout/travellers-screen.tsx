@@ -1,25 +1,20 @@
-import { bookingRefusals } from '@river-ferry/contract/bookings';
-import { isRefusal } from '@river-ferry/contract/refusal';
 import type { Voyage } from '@river-ferry/contract/trips';
 import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
-import { sumOf } from '@river-ferry/domain/money';
 import { useSelector } from '@xstate/react';
 import { router } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { documentsResource, useIsOnline, useResource } from '../../data/index.ts';
 import { useErrorText } from '../../i18n/index.ts';
-import { Banner, Button, FieldError, goBack, Screen, Text } from '../../ui/index.ts';
+import { Banner, Button, FieldError, goBack, Hindrance, Screen } from '../../ui/index.ts';
 import { Total } from '../payment/index.ts';
 import type { Sailing } from './draft.ts';
-import { checkParty, identityOf, priceListOf } from './party.ts';
+import { checkParty, identityOf, objectionIn } from './party.ts';
 import { LostPlaces, StepNotReady, useSailingCaption, WithSailing } from './step-frame.tsx';
 import { useTexts } from './texts.ts';
 import { TravellerCard } from './traveller-card.tsx';
 import { useCheckout, usePayOnceHeld, useVoyage } from './use-checkout.ts';
-
-/** Every refusal about one traveller says who; only this one also names a booking. */
-export const Objection = bookingRefusals.document_in_use.facts.partial({ bookingId: true });
+import { usePrices } from './use-prices.ts';
 
 function Travellers({ sailing, voyage }: { sailing: Sailing; voyage: Voyage }): ReactElement {
   const t = useTexts();
@@ -38,10 +33,8 @@ function Travellers({ sailing, voyage }: { sailing: Sailing; voyage: Voyage }): 
   const inUse = party.flatMap(({ person, lapChild }) => [person, lapChild].flatMap((each) => each?.document ?? []));
   const unused = saved.filter((document) => !inUse.map(identityOf).includes(identityOf(document)));
   const unready = party.findIndex(({ request }) => request === null);
-  const prices = useMemo(() => priceListOf(voyage), [voyage]);
-  const total = sumOf(travellers, prices.of);
-  const mayCostMore = prices.varies && travellers.some(({ placeId }) => placeId === null);
-  const objection = isRefusal(error) ? Objection.safeParse(error.facts).data : undefined;
+  const { total, mayCostMore, of: priceOf } = usePrices(voyage, travellers);
+  const objection = objectionIn(error);
 
   function submit(): void {
     setHasTried(unready >= 0);
@@ -64,11 +57,7 @@ function Travellers({ sailing, voyage }: { sailing: Sailing; voyage: Voyage }): 
         />
       )}
       {hasTried && unready >= 0 && <FieldError>{t('checkDetails', { number: unready + 1 })}</FieldError>}
-      {!isOnline && (
-        <Text role="status" variant="label" color="warn" align="center">
-          {t('holdOffline')}
-        </Text>
-      )}
+      {!isOnline && <Hindrance>{t('holdOffline')}</Hindrance>}
       <Total label={mayCostMore ? t('totalFrom') : undefined} amount={total} />
       <Button
         label={t(total === 0 && !mayCostMore ? 'getTickets' : 'toPayment')}
@@ -89,7 +78,7 @@ function Travellers({ sailing, voyage }: { sailing: Sailing; voyage: Voyage }): 
             voyage={voyage}
             traveller={traveller}
             number={index + 1}
-            price={prices.of(traveller.draft)}
+            price={priceOf(traveller.draft)}
             unused={unused}
             marksBlanks={hasTried}
             refusal={objection?.traveller === index ? { ...objection, text: errorText(error) } : undefined}

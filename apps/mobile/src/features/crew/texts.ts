@@ -3,8 +3,6 @@ import { defineTexts } from '../../i18n/index.ts';
 export const useTexts = defineTexts('crew', {
   en: {
     title: 'Voyages',
-    coming: 'Coming',
-    over: 'Finished',
     filter: 'Pier, vessel or time',
     withPassengers: 'With passengers',
     noVoyages: 'No voyages',
@@ -50,8 +48,6 @@ export const useTexts = defineTexts('crew', {
   },
   ru: {
     title: 'Рейсы',
-    coming: 'Предстоящие',
-    over: 'Завершённые',
     filter: 'Причал, судно или время',
     withPassengers: 'С пассажирами',
     noVoyages: 'Рейсов нет',

@@ -1,12 +1,11 @@
 import type { CrewTripSummary } from '@river-ferry/contract/boarding';
 import { foldName } from '@river-ferry/domain/look-alikes';
 import { MINUTE } from '@river-ferry/domain/time';
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import Search from 'lucide-react-native/icons/search';
 import Ship from 'lucide-react-native/icons/ship';
-import { type ReactElement, useCallback, useState, useSyncExternalStore } from 'react';
-import { useAccount, useNow, useResource } from '../../data/index.ts';
+import { type ReactElement, useState, useSyncExternalStore } from 'react';
+import { useAccount, useNow, useRefreshOnFocus, useResource } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
 import { isOver } from '../../sync/list-downloads.ts';
 import { crewTripsResource } from '../../sync/resources/crew-trips.ts';
@@ -14,25 +13,22 @@ import { passengerListResource } from '../../sync/resources/passenger-list.ts';
 import {
   Badge,
   Card,
-  CardList,
   Chip,
   Column,
   Divider,
   EmptyState,
+  FilterField,
   JourneyLine,
   Row,
   SavedDataState,
   Screen,
-  Segmented,
   space,
   Text,
-  TextField,
-  usePullToRefresh,
+  TripList,
 } from '../../ui/index.ts';
 import { StatusBadge } from './status-badge.tsx';
 import { useTexts } from './texts.ts';
 
-const TABS = ['coming', 'over'] as const;
 /** More voyages than this get a filter. */
 const A_SCREENFUL = 8;
 
@@ -81,67 +77,44 @@ function matches({ from, to, vesselName, departAt }: CrewTripSummary, words: str
 export function VoyagesScreen(): ReactElement {
   const t = useTexts();
   const now = useNow(MINUTE);
-  const account = useAccount();
   const trips = useResource(crewTripsResource);
-  const pull = usePullToRefresh(trips.refresh);
-  const [tab, setTab] = useState<(typeof TABS)[number]>('coming');
+
   const [typed, setTyped] = useState('');
   const [onlyBooked, setOnlyBooked] = useState(false);
-  useFocusEffect(useCallback(() => account.open(crewTripsResource).invalidate(), [account]));
+  useRefreshOnFocus(crewTripsResource);
 
   const voyages = trips.data.filter(({ kind }) => kind === 'voyage');
   const words = foldName(typed).split(' ');
-  const shown = voyages
-    .filter((trip) => isOver(trip, now) === (tab === 'over'))
-    .filter((trip) => (!onlyBooked || trip.passengers > 0) && (!typed || matches(trip, words)));
-  if (tab === 'over') shown.reverse();
+  const shown = voyages.filter((trip) => (!onlyBooked || trip.passengers > 0) && (!typed || matches(trip, words)));
   const isFiltered = typed !== '' || onlyBooked;
 
   return (
     <Screen title={t('title')} back={false} scroll={false}>
-      {voyages.length > 0 && (
-        <Column gap="sm" style={{ paddingHorizontal: space.lg, paddingBottom: space.sm }}>
-          <Segmented
-            kind="tabs"
-            label={t('title')}
-            options={TABS.map((value) => ({ value, label: t(value) }))}
-            value={tab}
-            onChange={setTab}
-          />
-        </Column>
-      )}
-      <CardList
-        key={tab}
-        {...pull}
-        data={shown}
+      <TripList
+        label={t('title')}
+        trips={shown}
+        isPast={(trip) => isOver(trip, now)}
+        hasTabs={voyages.length > 0}
+        refresh={trips.refresh}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <VoyageCard trip={item} />}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           voyages.length > A_SCREENFUL || isFiltered ? (
             <Column gap="sm" style={{ paddingBottom: space.md }}>
-              <TextField
-                label={t('filter')}
-                placeholder={t('filter')}
-                hideLabel
-                icon={Search}
-                value={typed}
-                onChangeText={setTyped}
-                autoCorrect={false}
-                maxLength={100}
-              />
+              <FilterField label={t('filter')} value={typed} onChangeText={setTyped} />
               <Row>
                 <Chip label={t('withPassengers')} selected={onlyBooked} onPress={() => setOnlyBooked(!onlyBooked)} />
               </Row>
             </Column>
           ) : null
         }
-        ListEmptyComponent={
+        whenEmpty={(tab) => (
           <SavedDataState of={trips}>
             <EmptyState
               icon={Ship}
               title={t(isFiltered ? 'noMatch' : 'noVoyages')}
-              message={isFiltered ? undefined : t(tab === 'over' ? 'nothingOver' : 'noVoyagesMessage')}
+              message={isFiltered ? undefined : t(tab === 'past' ? 'nothingOver' : 'noVoyagesMessage')}
               action={
                 voyages.length > 0
                   ? undefined
@@ -149,7 +122,7 @@ export function VoyagesScreen(): ReactElement {
               }
             />
           </SavedDataState>
-        }
+        )}
       />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { DocumentDetails, SEXES } from '@river-ferry/contract/documents';
 import { DOCUMENT_TYPES, type DocumentType, normalizeDocumentNumber } from '@river-ferry/domain/documents';
+import type { FareType } from '@river-ferry/domain/fares';
 import type { CalendarDate } from '@river-ferry/domain/time';
 import type { ReactElement } from 'react';
 import { Controller, type FieldErrors, type UseFormReturn, useForm, useWatch } from 'react-hook-form';
@@ -26,6 +27,14 @@ interface DocumentFormOptions {
 export interface DocumentForm extends UseFormReturn<DocumentValues, unknown, DocumentDetails> {
   showsSexAndCitizenship: boolean;
 }
+
+/** What a form opens on, by how its person travels. */
+export const USUAL_DOCUMENT: Record<FareType | 'lap', DocumentType> = {
+  adult: 'passport',
+  child: 'birth_cert',
+  lap: 'birth_cert',
+  concession: 'other',
+};
 
 const NUMBER_EXAMPLES = { passport: '4500 123456', birth_cert: 'IV-АБ 123456', other: undefined };
 

@@ -1,2 +1,2 @@
-export { DocumentFields, useDocumentForm } from './document-form.tsx';
+export { DocumentFields, USUAL_DOCUMENT, useDocumentForm } from './document-form.tsx';
 export { DOCUMENT_ICONS, useDocumentSummary } from './summary.ts';

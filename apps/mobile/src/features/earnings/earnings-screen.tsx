@@ -1,11 +1,10 @@
 import type { PeriodTotal } from '@river-ferry/contract/earnings';
 import { PERIODS, type Period } from '@river-ferry/domain/earnings';
 import { addDays, type CalendarDate } from '@river-ferry/domain/time';
-import { useFocusEffect } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
-import { useAccount, useResource } from '../../data/index.ts';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useRefreshOnFocus, useResource } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
 import { earningsResource } from '../../sync/resources/earnings.ts';
 import {
@@ -60,7 +59,7 @@ function TotalCard({ period, total, chart, arrows }: TotalCardProps): ReactEleme
 
 function Totals(): ReactElement {
   const t = useTexts();
-  const account = useAccount();
+
   const [period, setPeriod] = useState<Period>('day');
   /** The last day of each chart that the captain has stepped back to. */
   const [steps, setSteps] = useState<CalendarDate[]>([]);
@@ -68,9 +67,7 @@ function Totals(): ReactElement {
   const until = steps.at(-1);
   const saved = useResource(earningsResource, { period, until });
   // No event tells of a new day.
-  useFocusEffect(
-    useCallback(() => account.open(earningsResource, { period, until }).invalidate(), [account, period, until]),
-  );
+  useRefreshOnFocus(earningsResource, { period, until });
 
   const totals = saved.data?.periods ?? [];
   const [first] = totals;

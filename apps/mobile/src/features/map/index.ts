@@ -1,4 +1,4 @@
 export { MapScreen } from './map-screen.tsx';
 export { type MapPin, PinMark } from './markers.tsx';
-export { pinAt, pinName, routePins } from './places.ts';
+export { pinAt, pinName, routeName, routePins } from './places.ts';
 export { RiverMap } from './river-map.tsx';

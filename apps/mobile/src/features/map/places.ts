@@ -21,3 +21,8 @@ export function routePins(route: { pickup: Pin | null; dropoff: Pin | null }, fo
     return point ? [{ kind, point, label: pinName(point, format) }] : [];
   });
 }
+
+/** "Gorodets — Chkalovsk" */
+export function routeName({ pickup, dropoff }: { pickup: Pin; dropoff: Pin }, format: Format): string {
+  return `${pinName(pickup, format)} — ${pinName(dropoff, format)}`;
+}

@@ -4,6 +4,7 @@ import { changeRide, type OwnSharedRide, publishRide, RidePlan } from '@river-fe
 import { nearestOf } from '@river-ferry/domain/geo';
 import { isPublishableTime, MAX_DAYS_AHEAD } from '@river-ferry/domain/shared-ride';
 import { isoWithOffset, MINUTE, wallClock } from '@river-ferry/domain/time';
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -46,7 +47,7 @@ function PlanForm({ captain, ride }: { captain: Captain; ride?: OwnSharedRide })
   const t = useTexts();
   const format = useFormat();
   const enqueue = useEnqueue();
-  const { link, ports } = usePhone();
+  const { link } = usePhone();
   const piers = useResource(piersResource).data;
   const { capacity } = captain.boat;
   const { control, formState, handleSubmit, setError, watch } = useForm({
@@ -75,7 +76,7 @@ function PlanForm({ captain, ride }: { captain: Captain; ride?: OwnSharedRide })
       const message = departAt <= now ? t('timePast') : t('timeTooFar', { days: MAX_DAYS_AHEAD });
       return setError('time', { type: 'worded', message }, { shouldFocus: true });
     }
-    const id = ride?.id ?? ports.newId();
+    const id = ride?.id ?? randomUUID();
     const plan = { ...terms, id, departAt: isoWithOffset(departAt, offset), isLocalTime: true };
     await enqueue(ride ? changeRide : publishRide, plan, { subject: id });
     if (ride) goBack(`/ride/${id}`);

@@ -2,17 +2,28 @@ import { cancelRide, finishRide, type OwnSharedRide, startRide } from '@river-fe
 import { topic } from '@river-ferry/contract/topics';
 import { sumOf } from '@river-ferry/domain/money';
 import { EARLIEST_START, mayStartAt } from '@river-ferry/domain/shared-ride';
-import { isoWithOffset, SECOND, wallClock } from '@river-ferry/domain/time';
+import { SECOND } from '@river-ferry/domain/time';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
 import { useAccount, useEnqueue, useNow, useResource, useTopic } from '../../data/index.ts';
-import { useFormat } from '../../i18n/index.ts';
+import { inZoneOf, useFormat } from '../../i18n/index.ts';
 import { isWaitingRide, ownRidesResource } from '../../sync/resources/own-rides.ts';
 import { passengerListResource } from '../../sync/resources/passenger-list.ts';
-import { Badge, Button, IconButton, ListGroup, ListRow, Row, Screen, Section, Text } from '../../ui/index.ts';
-import { ConfirmedButton } from '../captain/index.ts';
+import {
+  Badge,
+  Button,
+  ConfirmedButton,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from '../../ui/index.ts';
+
 import { isOver, RideSummary } from './ride-summary.tsx';
 import { useTexts } from './texts.ts';
 import { WithRide } from './with-ride.tsx';
@@ -62,7 +73,7 @@ function NextStep({ ride, boarded }: { ride: OwnSharedRide; boarded: number }): 
     );
   }
   if (!mayStartAt(departAt, now)) {
-    const earliest = isoWithOffset(departAt - EARLIEST_START, wallClock(ride.departAt).offsetMinutes);
+    const earliest = inZoneOf(ride.departAt, departAt - EARLIEST_START);
     return (
       <Text variant="small" color="quiet" align="center">
         {t('startFrom', { time: format.dateTime(earliest) })}

@@ -4,8 +4,6 @@ export const useTexts = defineTexts('own-rides', {
   en: {
     title: 'Shared rides',
     ride: 'Shared ride',
-    coming: 'Upcoming',
-    over: 'Past',
     noRides: 'No rides planned',
     noRidesMessage: 'Going somewhere anyway? Publish the ride, and passengers book and pay for seats in their app.',
     nothingOver: 'No rides in the last 30 days',
@@ -71,8 +69,6 @@ export const useTexts = defineTexts('own-rides', {
   ru: {
     title: 'Попутные поездки',
     ride: 'Попутная поездка',
-    coming: 'Предстоящие',
-    over: 'Прошедшие',
     noRides: 'Поездок не запланировано',
     noRidesMessage: 'Всё равно идёте по реке? Опубликуйте поездку, и пассажиры купят места в своём приложении.',
     nothingOver: 'За 30 дней поездок не было',

@@ -13,7 +13,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useIsOnline, useSession } from '../../data/index.ts';
 import { useErrorText } from '../../i18n/index.ts';
-import { Banner, Button, FormField, ListGroup, RadioRow, Screen, Text } from '../../ui/index.ts';
+import { Banner, Button, FormField, Hindrance, ListGroup, RadioRow, Screen, Text } from '../../ui/index.ts';
 import { paymentMachine } from './payment-machine.ts';
 import { openPayment, PendingPayment } from './pending-payment.tsx';
 import { useComeBackHere } from './resume-payment.tsx';
@@ -114,11 +114,7 @@ export function PaymentScreen(props: PaymentScreenProps): ReactElement {
   const footer = (
     <>
       {error !== null && isOnline && <Banner tone="bad" title={errorText(error)} />}
-      {!isOnline && (
-        <Text role="status" variant="label" color="warn" align="center">
-          {t('offline')}
-        </Text>
-      )}
+      {!isOnline && <Hindrance>{t('offline')}</Hindrance>}
       <Button label={t('pay', { amount })} disabled={!isOnline} busy={state.matches('starting')} onPress={submit} />
     </>
   );

@@ -2,10 +2,10 @@ import { deleteMyAccount, exportMyData, getDeletionObstacles } from '@river-ferr
 import { useMutation, useQuery } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useApi, useIsOnline, useSession } from '../../data/index.ts';
 import { shareFile } from '../../platform/share.ts';
-import { Banner, Button, Card, Column, ConfirmDialog, Screen, showFailure, showToast, Text } from '../../ui/index.ts';
+import { Banner, Button, Card, ConfirmedButton, Screen, showFailure, showToast, Text } from '../../ui/index.ts';
 import { useTexts } from './texts.ts';
 
 function Export({ isOnline }: { isOnline: boolean }): ReactElement {
@@ -20,18 +20,18 @@ function Export({ isOnline }: { isOnline: boolean }): ReactElement {
   });
   return (
     <Card>
-      <Column gap="md">
-        <Text variant="heading">{t('exportTitle')}</Text>
-        <Text color="quiet">{t('exportMessage')}</Text>
-        <Button
-          label={t('exportAction')}
-          icon={Download}
-          variant="secondary"
-          disabled={!isOnline}
-          busy={download.isPending}
-          onPress={() => download.mutate()}
-        />
-      </Column>
+      <Text variant="heading" level={2}>
+        {t('exportTitle')}
+      </Text>
+      <Text color="quiet">{t('exportMessage')}</Text>
+      <Button
+        label={t('exportAction')}
+        icon={Download}
+        variant="secondary"
+        disabled={!isOnline}
+        busy={download.isPending}
+        onPress={() => download.mutate()}
+      />
     </Card>
   );
 }
@@ -40,7 +40,7 @@ function Deletion({ isOnline }: { isOnline: boolean }): ReactElement {
   const t = useTexts();
   const api = useApi();
   const { signOut } = useSession();
-  const [isAsking, setAsking] = useState(false);
+
   const check = useQuery({
     queryKey: ['deletion'],
     queryFn: () => api(getDeletionObstacles),
@@ -54,40 +54,30 @@ function Deletion({ isOnline }: { isOnline: boolean }): ReactElement {
       await signOut();
       showToast(t('deleted'));
     },
-    onError(error) {
-      showFailure(error);
-      void check.refetch();
-    },
+    onError: () => void check.refetch(),
   });
   return (
     <Card>
-      <Column gap="md">
-        <Text variant="heading">{t('deleteTitle')}</Text>
-        <Text color="quiet">{t('deleteMessage')}</Text>
-        {obstacles.length > 0 && (
-          <Banner tone="warn" title={t('mustWait')} message={obstacles.map((obstacle) => t(obstacle)).join('\n')} />
-        )}
-        <Button
-          label={t('deleteAction')}
-          icon={Trash}
-          variant="danger"
-          disabled={!isOnline || obstacles.length > 0}
-          busy={deletion.isPending}
-          onPress={() => setAsking(true)}
-        />
-      </Column>
-      <ConfirmDialog
-        visible={isAsking}
+      <Text variant="heading" level={2}>
+        {t('deleteTitle')}
+      </Text>
+      <Text color="quiet">{t('deleteMessage')}</Text>
+      {obstacles.length > 0 && (
+        <Banner tone="warn" title={t('mustWait')} message={obstacles.map((obstacle) => t(obstacle)).join('\n')} />
+      )}
+      <ConfirmedButton
+        button={{
+          label: t('deleteAction'),
+          icon: Trash,
+          variant: 'danger',
+          disabled: !isOnline || obstacles.length > 0,
+          busy: deletion.isPending,
+        }}
         title={t('confirmTitle')}
         message={t('confirmMessage')}
-        confirmLabel={t('deleteAction')}
         cancelLabel={t('keep')}
         destructive
-        onConfirm={() => {
-          setAsking(false);
-          deletion.mutate();
-        }}
-        onCancel={() => setAsking(false)}
+        onConfirm={deletion.mutateAsync}
       />
     </Card>
   );

@@ -25,7 +25,7 @@ export const useTexts = defineTexts('privacy', {
   },
   ru: {
     title: 'Ваши данные',
-    rowHint: 'Скачать или удалить аккаунт',
+    rowHint: 'Скачать копию или удалить аккаунт',
     exportTitle: 'Скачать копию',
     exportMessage:
       'Один файл с профилем, документами, поездками и сообщениями. В нём есть номера документов — берегите его.',
@@ -43,6 +43,6 @@ export const useTexts = defineTexts('privacy', {
     active_ride: 'Сейчас идёт поездка.',
     unsettled_money: 'Платёж, возврат или выплата ещё не завершены.',
     last_admin: 'Вы единственный администратор. Сначала добавьте другого.',
-    needsNetwork: 'Для этого нужен интернет.',
+    needsNetwork: 'Для этого нужна связь.',
   },
 });

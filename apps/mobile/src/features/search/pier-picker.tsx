@@ -6,7 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { piersResource, useResource } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
-import { Badge, Divider, EmptyState, ListRow, Sheet, space, TextField } from '../../ui/index.ts';
+import { Badge, Divider, EmptyState, FilterField, ListRow, Sheet, space } from '../../ui/index.ts';
 import { matchPiers } from './match-piers.ts';
 import { useTexts } from './texts.ts';
 
@@ -34,17 +34,12 @@ export function PierPicker({ title, reachable = [], onPick, onClose }: PierPicke
 
   return (
     <Sheet visible tall title={title} onClose={onClose}>
-      <TextField
+      <FilterField
         label={t('pierName')}
-        hideLabel
-        placeholder={t('pierName')}
-        icon={Search}
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={() => typed.trim() && matches[0] && onPick(matches[0])}
         autoFocus
-        autoCorrect={false}
-        autoComplete="off"
         enterKeyHint="search"
       />
       <View style={styles.list}>

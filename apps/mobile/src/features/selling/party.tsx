@@ -6,7 +6,7 @@ import { pairLapChildren } from '@river-ferry/domain/pier-sales';
 import type { CalendarDate } from '@river-ferry/domain/time';
 import type { ReactElement } from 'react';
 import { Button, Card, Sheet, Stepper, Text, TextField } from '../../ui/index.ts';
-import { DocumentFields, useDocumentForm } from '../documents/index.ts';
+import { DocumentFields, USUAL_DOCUMENT, useDocumentForm } from '../documents/index.ts';
 import { useTexts } from './texts.ts';
 
 export interface Riders extends Party {
@@ -90,7 +90,7 @@ export function DocumentSheet({ riders, position, initial, today, onDone, onClos
   const t = useTexts();
   const people = peopleIn(riders);
   const kind = people[position] ?? 'adult';
-  const type = kind === 'adult' ? 'passport' : kind === 'concession' ? 'other' : 'birth_cert';
+  const type = USUAL_DOCUMENT[kind];
   const form = useDocumentForm({ today, initial: initial ?? { type }, needsSexAndCitizenship: true });
   return (
     <Sheet

@@ -2,11 +2,9 @@ import type { CrewTrip } from '@river-ferry/contract/boarding';
 import type { DocumentDetails } from '@river-ferry/contract/documents';
 import { currentStop, nextMark } from '@river-ferry/domain/marks';
 import type { PierTender } from '@river-ferry/domain/pier-sales';
-import { formatTicketCode } from '@river-ferry/domain/ticket-code';
 import { wallClock } from '@river-ferry/domain/time';
 import { stopAt } from '@river-ferry/domain/trip';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import { type ReactElement, useRef, useState } from 'react';
 import { useIsOnline } from '../../data/index.ts';
 import { useErrorText, useFormat } from '../../i18n/index.ts';
@@ -22,12 +20,11 @@ import {
   Row,
   Screen,
   Section,
-  Sheet,
   Text,
 } from '../../ui/index.ts';
 import { type ListProps, StopSheet, WithPassengerList } from '../boarding/index.ts';
-import { useTicketWords } from '../ticket/index.ts';
 import { DocumentSheet, ONE_ADULT, PartyCard, peopleIn, travellersOf } from './party.tsx';
+import { SoldSheet } from './sold-sheet.tsx';
 import { useStock } from './stock.tsx';
 import { useTexts } from './texts.ts';
 import { type Ride, type Sold, useRides, useSell } from './use-sale.ts';
@@ -37,31 +34,6 @@ function lastCall(trip: CrewTrip): number {
   const next = currentStop(trip);
   if (nextMark(trip)?.mark !== 'arrived') return next;
   return trip.stops.findLast(({ index, dropped }) => index < next && !dropped)?.index ?? next;
-}
-
-function SoldSheet({ sold, onClose }: { sold: Sold; onClose(): void }): ReactElement {
-  const t = useTexts();
-  const words = useTicketWords();
-  return (
-    <Sheet visible title={t('sold', sold)} onClose={onClose} footer={<Button label={t('done')} onPress={onClose} />}>
-      <ListGroup>
-        {sold.tickets.flatMap(({ code, placeId }) =>
-          placeId ? (
-            <ListRow
-              key={code}
-              icon={TicketCheck}
-              tone="good"
-              title={words.place(placeId)}
-              subtitle={formatTicketCode(code)}
-            />
-          ) : (
-            []
-          ),
-        )}
-      </ListGroup>
-      <Text color="quiet">{t('soldMessage')}</Text>
-    </Sheet>
-  );
 }
 
 function Seller({ list: { trip } }: ListProps): ReactElement {

@@ -7,9 +7,9 @@ import { type Kopecks, sumOf } from '@river-ferry/domain/money';
 import { isSoldAboard, keptFor } from '@river-ferry/domain/pier-sales';
 import { newTicketCode } from '@river-ferry/domain/ticket-code';
 import { useQuery } from '@tanstack/react-query';
-import { getRandomValues } from 'expo-crypto';
+import { getRandomValues, randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
-import { useAccount, useIsOnline, usePhone, useTopic } from '../../data/index.ts';
+import { useAccount, useIsOnline, useTopic } from '../../data/index.ts';
 import { keptSale, type SaleWish } from '../../sync/selling.ts';
 
 export interface Ride {
@@ -83,7 +83,6 @@ export function useSell(
   trip: CrewTrip,
   kept: TripStock | undefined,
 ): (wish: SaleWish, total: Kopecks) => Promise<Sold> {
-  const { ports } = usePhone();
   const { api, outbox } = useAccount();
   const unanswered = useRef(new Map<string, string>());
   return async (wish, total) => {
@@ -94,7 +93,7 @@ export function useSell(
     }
     const body = { ...wish, travellers: [...wish.travellers], total };
     const content = JSON.stringify(body);
-    const clientId = unanswered.current.get(content) ?? ports.newId();
+    const clientId = unanswered.current.get(content) ?? randomUUID();
     unanswered.current.delete(content);
     return api(sellFreePlaces, { params: { id: trip.id }, body: { ...body, clientId } }).catch((error: unknown) => {
       if (error instanceof Unreachable) unanswered.current.set(content, clientId);

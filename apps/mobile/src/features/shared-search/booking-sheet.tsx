@@ -9,7 +9,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { bookingsResource, useApi, useIsOnline, useSaveRow } from '../../data/index.ts';
 import { useErrorText, useFormat } from '../../i18n/index.ts';
-import { Banner, Button, Card, Divider, Sheet, Stepper, Text } from '../../ui/index.ts';
+import { Banner, Button, Card, Divider, Hindrance, Sheet, Stepper, Text } from '../../ui/index.ts';
 import { CaptainLine } from '../boats/index.ts';
 import { type MapPin, RiverMap } from '../map/index.ts';
 import { ReturnRuleCard } from '../ticket/index.ts';
@@ -64,11 +64,7 @@ export function BookingSheet({ ride, hold, onStale, onClose }: BookingSheetProps
   const footer = (
     <>
       {booking.isError && isOnline && <Banner tone="bad" title={errorText(booking.error)} />}
-      {!isOnline && (
-        <Text role="status" variant="label" color="warn" align="center">
-          {t('bookOffline')}
-        </Text>
-      )}
+      {!isOnline && <Hindrance>{t('bookOffline')}</Hindrance>}
       <Button
         label={most > 0 ? t('book', { count: seats, total: seats * ride.seatPrice }) : t('full')}
         disabled={!isOnline || most === 0}

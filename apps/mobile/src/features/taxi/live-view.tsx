@@ -3,13 +3,13 @@ import type { Order } from '@river-ferry/contract/taxi';
 import { isPositionFresh, POSITION_AGE_SHOWN_AFTER } from '@river-ferry/domain/captain';
 import { distanceKm, sailingMinutes } from '@river-ferry/domain/geo';
 import { mayCancel } from '@river-ferry/domain/taxi';
-import { type Instant, isoWithOffset, MINUTE, wallClock } from '@river-ferry/domain/time';
+import { type Instant, MINUTE } from '@river-ferry/domain/time';
 import { router } from 'expo-router';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNow } from '../../data/index.ts';
-import { useFormat } from '../../i18n/index.ts';
+import { inZoneOf, useFormat } from '../../i18n/index.ts';
 import { Badge, Banner, Button, Card, Column, Divider, makeStyles, Row, space, Text } from '../../ui/index.ts';
 import { CaptainLine } from '../boats/index.ts';
 import { ChatButton } from '../chat/index.ts';
@@ -53,7 +53,7 @@ export function LiveView({ order }: { order: Order }): ReactElement {
   const planned = plannedArrival(order);
   const minutes = fresh ? sailingMinutes(fresh, target) : Math.ceil((planned - now) / MINUTE);
   const place = pinName(target, format);
-  const promised = format.time(isoWithOffset(planned, wallClock(order.createdAt).offsetMinutes));
+  const promised = format.time(inZoneOf(order.createdAt, planned));
   const subtitles = {
     accepted: t('promisedBy', { place, time: promised }),
     arriving: t('waitsAt', { place }),

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useCountdown, useEnqueue, useIsOnline } from '../../data/index.ts';
 import { useErrorText, useFormat } from '../../i18n/index.ts';
 import { isProvisional } from '../../sync/resources/orders.ts';
-import { Badge, Banner, Column, showFailure, Text } from '../../ui/index.ts';
+import { Badge, Banner, Column, Hindrance, showFailure, Text } from '../../ui/index.ts';
 import { MapScreen, routePins } from '../map/index.ts';
 import { CancelButton } from './cancel-button.tsx';
 import { OfferCard } from './offer-card.tsx';
@@ -65,11 +65,7 @@ export function OffersView({ order, acceptingId, error, onAccept, onDismissError
               onDismiss={onDismissError}
             />
           )}
-          {!isOnline && (
-            <Text role="status" variant="label" color="warn" align="center">
-              {t(hasChoice ? 'acceptNeedsNetwork' : 'offersNeedNetwork')}
-            </Text>
-          )}
+          {!isOnline && <Hindrance>{t(hasChoice ? 'acceptNeedsNetwork' : 'offersNeedNetwork')}</Hindrance>}
           <CancelButton order={order} variant="plain" compact />
         </>
       }

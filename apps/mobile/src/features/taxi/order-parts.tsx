@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import type { ResourceState } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
 import { Column, Row, SavedDataState, Screen, Text, useTheme } from '../../ui/index.ts';
-import { PinMark, pinName } from '../map/index.ts';
+import { PinMark, pinName, routeName } from '../map/index.ts';
 import { useTexts } from './texts.ts';
 
-/** "Gorodets → Chkalovsk · 2 passengers" */
-export function useRouteWords({ pickup, dropoff, pax }: Order): string {
+/** "Gorodets — Chkalovsk · 2 passengers" */
+export function useRouteWords(order: Order): string {
   const t = useTexts();
   const format = useFormat();
-  return `${pinName(pickup, format)} — ${pinName(dropoff, format)} · ${t('party', { count: pax })}`;
+  return `${routeName(order, format)} · ${t('party', { count: order.pax })}`;
 }
 
 /** The two ends, one over the other, with the times at which the boat left and reached them. */

@@ -2,22 +2,10 @@ import type { Booking } from '@river-ferry/contract/bookings';
 import { describeReturnRule } from '@river-ferry/domain/return-words';
 import type { ReturnRule } from '@river-ferry/domain/returns';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import type { ResourceState } from '../../data/index.ts';
 import { useFormat, useLanguage } from '../../i18n/index.ts';
-import {
-  Card,
-  Column,
-  EmptyState,
-  ErrorState,
-  Icon,
-  JourneyLine,
-  LoadingState,
-  Row,
-  Screen,
-  Text,
-} from '../../ui/index.ts';
+import { Card, Column, Icon, JourneyLine, Row, SavedDataState, Screen, Text } from '../../ui/index.ts';
 import { useTexts } from './texts.ts';
 
 type Leg = Pick<Booking['trip'], 'from' | 'to'>;
@@ -73,12 +61,9 @@ export function ReturnRuleCard({ rule }: { rule: ReturnRule }): ReactElement {
 
 /** The screen for a booking that isn't on the phone yet. */
 export function BookingNotHere({ title, row }: { title: string; row: ResourceState<unknown> }): ReactElement {
-  const t = useTexts();
   return (
     <Screen title={title}>
-      {row.status === 'loading' && <LoadingState cards={2} />}
-      {row.status === 'failed' && <ErrorState error={row.error} onRetry={row.refresh} />}
-      {row.status === 'offline' && <EmptyState icon={WifiOff} title={t('notSaved')} message={t('notSavedHint')} />}
+      <SavedDataState of={row} />
     </Screen>
   );
 }

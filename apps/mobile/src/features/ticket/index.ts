@@ -1,4 +1,4 @@
-export { BookingNotHere, ReturnRuleCard, TripSummary } from './booking-parts.tsx';
+export { BookingNotHere, LegLine, ReturnRuleCard, TripSummary } from './booking-parts.tsx';
 export { TripNotice } from './trip-notice.tsx';
 export { useExchangeQuote } from './use-return-quote.ts';
 export { useTicketWords } from './words.ts';

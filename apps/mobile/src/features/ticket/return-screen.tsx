@@ -15,6 +15,7 @@ import {
   ConfirmDialog,
   Divider,
   goBack,
+  Hindrance,
   Screen,
   showToast,
   Text,
@@ -75,11 +76,7 @@ function Return({ booking, ticket, refresh }: ReturnProps): ReactElement {
   const footer = (
     <>
       {request.isError && !isExplained && <Banner tone="bad" title={errorText(request.error)} />}
-      {hindrance && (
-        <Text role="status" variant="label" color="warn" align="center">
-          {hindrance}
-        </Text>
-      )}
+      {hindrance && <Hindrance>{hindrance}</Hindrance>}
       <Button
         label={obstacle ? t('returnTicket') : t('returnFor', { refund })}
         disabled={hindrance !== null}

@@ -1,13 +1,14 @@
 import type { Booking } from '@river-ferry/contract/bookings';
-import { daysBetween, type Instant, isoWithOffset, MINUTE, SECOND, wallClock } from '@river-ferry/domain/time';
+import { daysBetween, type Instant, MINUTE, SECOND, wallClock } from '@river-ferry/domain/time';
 import { router } from 'expo-router';
 import Ship from 'lucide-react-native/icons/ship';
 import Timer from 'lucide-react-native/icons/timer';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useCountdown } from '../../data/index.ts';
-import { useFormat } from '../../i18n/index.ts';
-import { Badge, Card, Column, Icon, JourneyLine, Perforation, Row, Text } from '../../ui/index.ts';
+import { inZoneOf, useFormat } from '../../i18n/index.ts';
+import { Badge, Card, Column, Icon, Perforation, Row, Text } from '../../ui/index.ts';
+import { LegLine } from '../ticket/index.ts';
 import type { Standing } from './standing.ts';
 import { useTexts } from './texts.ts';
 
@@ -35,8 +36,8 @@ function StatusBadge({ booking, phase }: Standing): ReactElement {
 function useDayLabel(departAt: string, now: Instant): string {
   const t = useTexts();
   const format = useFormat();
-  const { date, offsetMinutes } = wallClock(departAt);
-  const today = wallClock(isoWithOffset(now, offsetMinutes)).date;
+  const { date } = wallClock(departAt);
+  const today = wallClock(inZoneOf(departAt, now)).date;
   const nearDay = (['today', 'tomorrow'] as const)[daysBetween(today, date)];
   if (nearDay) return `${t(nearDay)}, ${format.date(date, 'dayMonth')}`;
   return format.date(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'full');
@@ -55,7 +56,7 @@ export function BookingCard({ standing, now }: { standing: Standing; now: Instan
   const t = useTexts();
   const format = useFormat();
   const { booking, phase, isUpcoming } = standing;
-  const { from, to, vesselName } = booking.trip;
+  const { from, vesselName } = booking.trip;
   const day = useDayLabel(from.departAt, now);
   const party = usePartyLabel(booking);
   const isShared = booking.kind === 'shared';
@@ -65,13 +66,7 @@ export function BookingCard({ standing, now }: { standing: Standing; now: Instan
         <Text variant="label">{day}</Text>
         <StatusBadge {...standing} />
       </Row>
-      <JourneyLine
-        departAt={from.departAt}
-        arriveAt={Date.parse(to.arriveAt) > standing.departAt ? to.arriveAt : undefined}
-        from={format.name(from)}
-        to={format.name(to)}
-        muted={!isUpcoming || phase === 'cancelled'}
-      />
+      <LegLine leg={booking.trip} muted={!isUpcoming || phase === 'cancelled'} />
       <Perforation />
       <Row gap="md">
         <Icon icon={isShared ? Users : Ship} color="quiet" size={20} />

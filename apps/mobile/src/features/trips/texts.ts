@@ -3,8 +3,6 @@ import { defineTexts } from '../../i18n/index.ts';
 export const useTexts = defineTexts('trips', {
   en: {
     title: 'Trips',
-    upcoming: 'Upcoming',
-    past: 'Past',
     next: 'Your next trip',
     noTrips: 'No trips yet',
     noUpcoming: 'No upcoming trips',
@@ -29,8 +27,6 @@ export const useTexts = defineTexts('trips', {
   },
   ru: {
     title: 'Поездки',
-    upcoming: 'Предстоящие',
-    past: 'Прошедшие',
     next: 'Ближайшая поездка',
     noTrips: 'Поездок пока нет',
     noUpcoming: 'Предстоящих поездок нет',

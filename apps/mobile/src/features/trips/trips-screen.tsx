@@ -2,15 +2,14 @@ import { type Instant, SECOND } from '@river-ferry/domain/time';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import Ticket from 'lucide-react-native/icons/ticket';
-import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 import { bookingsResource, useNow, useResource } from '../../data/index.ts';
-import { CardList, EmptyState, SavedDataState, Screen, Segmented, space, usePullToRefresh } from '../../ui/index.ts';
+import { EmptyState, SavedDataState, Screen, TripList } from '../../ui/index.ts';
 import { BookingCard } from './booking-card.tsx';
 import { standingsOf } from './standing.ts';
 import { useTexts } from './texts.ts';
 
-export interface TripEntry {
+interface TripEntry {
   key: string;
   /** When it starts: the list's order. */
   at: Instant;
@@ -24,14 +23,10 @@ export interface TripSource {
   refresh(): Promise<unknown>;
 }
 
-const TABS = ['upcoming', 'past'] as const;
-
-export function TripsScreen({ rides }: { rides?: TripSource }): ReactElement {
+export function TripsScreen({ rides }: { rides: TripSource }): ReactElement {
   const t = useTexts();
   const now = useNow(5 * SECOND);
   const bookings = useResource(bookingsResource);
-  const [tab, setTab] = useState<(typeof TABS)[number]>('upcoming');
-  const pull = usePullToRefresh(() => Promise.all([bookings.refresh(), rides?.refresh()]));
 
   const tickets = standingsOf(bookings.data, now).map((standing) => ({
     key: standing.booking.id,
@@ -39,40 +34,28 @@ export function TripsScreen({ rides }: { rides?: TripSource }): ReactElement {
     isUpcoming: standing.isUpcoming,
     card: <BookingCard standing={standing} now={now} />,
   }));
-  const all: TripEntry[] = [...tickets, ...(rides?.entries ?? [])];
-  const showsUpcoming = tab === 'upcoming';
-  const shown = all
-    .filter(({ isUpcoming }) => isUpcoming === showsUpcoming)
-    .sort((a, b) => (showsUpcoming ? a.at - b.at : b.at - a.at));
+  const all: TripEntry[] = [...tickets, ...rides.entries].sort((a, b) => a.at - b.at);
 
   return (
     <Screen title={t('title')} back={false} scroll={false}>
-      <View style={{ paddingHorizontal: space.lg, paddingBottom: space.sm }}>
-        <Segmented
-          kind="tabs"
-          label={t('title')}
-          options={TABS.map((value) => ({ value, label: t(value) }))}
-          value={tab}
-          onChange={setTab}
-        />
-      </View>
-      <CardList
-        key={tab}
-        {...pull}
-        data={shown}
+      <TripList
+        label={t('title')}
+        trips={all}
+        isPast={({ isUpcoming }) => !isUpcoming}
+        refresh={() => Promise.all([bookings.refresh(), rides.refresh()])}
         keyExtractor={({ key }) => key}
         getItemType={({ card }) => String(card.type === BookingCard)}
         renderItem={({ item }) => item.card}
-        ListEmptyComponent={
+        whenEmpty={(tab) => (
           <SavedDataState of={bookings}>
             <EmptyState
               icon={Ticket}
-              title={t(all.length === 0 ? 'noTrips' : showsUpcoming ? 'noUpcoming' : 'noPast')}
+              title={t(all.length === 0 ? 'noTrips' : tab === 'upcoming' ? 'noUpcoming' : 'noPast')}
               message={t('emptyMessage')}
               action={{ label: t('search'), icon: Search, onPress: () => router.push('/search') }}
             />
           </SavedDataState>
-        }
+        )}
       />
     </Screen>
   );

@@ -1,5 +1,7 @@
-import { type ReactElement, useState } from 'react';
-import { Button, type ButtonProps, ConfirmDialog, showFailure } from '../../ui/index.ts';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Button, type ButtonProps } from './button.tsx';
+import { ConfirmDialog } from './sheet.tsx';
+import { showFailure } from './toast.tsx';
 
 interface ConfirmedButtonProps {
   button: Omit<ButtonProps, 'onPress'>;
@@ -10,6 +12,8 @@ interface ConfirmedButtonProps {
   cancelLabel?: string;
   destructive?: boolean;
   onConfirm(): Promise<unknown>;
+  /** Under the message. */
+  children?: ReactNode;
 }
 
 /** A button for what can't be undone. */
