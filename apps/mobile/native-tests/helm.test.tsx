@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { hasStartedLocationUpdatesAsync } from 'expo-location';
 import { router } from 'expo-router';
 import { defineTask } from 'expo-task-manager';
+import { AccessibilityInfo } from 'react-native';
 import { startPhone } from '../src/data/index.ts';
 import { brokenScreens, closeApp, launchAndSignIn, PATIENCE, scene } from './app.tsx';
 
@@ -34,6 +35,9 @@ test('a captain on a ride registers for pushes and reports from the background t
   expect(await brokenScreens('captain')).toEqual([]);
   act(() => router.navigate(`/order/${scene.ids.order}`));
   await screen.findByRole('button', { name: 'I have arrived' }, PATIENCE);
+  // TalkBack has the live region; VoiceOver has to be told.
+  const said = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mock.calls.map(([text]) => text);
+  expect(said.includes('Go to the pickup')).toBe(process.env.EXPO_OS === 'ios');
 
   await act(() => phone.signOut());
   await waitFor(async () => expect(await hasStartedLocationUpdatesAsync(task)).toBe(false), PATIENCE);

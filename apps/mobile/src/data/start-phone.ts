@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { watchNetwork } from '../platform/network.ts';
 import { secureStore } from '../platform/secure-store.ts';
 import { serverUrl } from '../platform/server-url.ts';
+import { forgetSharedFiles } from '../platform/share.ts';
 import { openSqlite } from '../platform/sqlite.ts';
 import type { StoreObstacle } from '../platform/sqlite-driver.ts';
 import { Phone } from '../sync/phone.ts';
@@ -33,6 +34,7 @@ async function start(): Promise<Phone> {
     onError: logFault,
   });
   watchNetwork(() => void phone.link.probeAfresh());
+  phone.sessionChanged.listen(forgetSharedFiles);
   AppState.addEventListener('change', (state) => {
     if (state === 'active') phone.wake();
   });

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { showToast } from '../ui/toast.tsx';
 
 export interface Notice {
@@ -28,10 +27,6 @@ export interface Notifications {
   clear(): Promise<void>;
 }
 
-export function openNotice(path: string): void {
-  router.navigate(path);
-}
-
 export function toastNotice({ title, body, path }: Notice): void {
-  showToast(title, { message: body, tone: 'info', onPress: () => openNotice(path) });
+  showToast(title, { message: body, tone: 'info', opens: path });
 }

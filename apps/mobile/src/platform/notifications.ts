@@ -2,7 +2,8 @@ import { PUSH_CHANNEL as channelId } from '@river-ferry/contract/push';
 import { SECOND } from '@river-ferry/domain/time';
 import { Mutex } from 'async-mutex';
 import * as System from 'expo-notifications';
-import { type Notice, type Notifications, openNotice, toastNotice } from './notices.ts';
+import { router } from 'expo-router';
+import { type Notice, type Notifications, toastNotice } from './notices.ts';
 
 const projectId = process.env.EXPO_PUBLIC_PROJECT_ID;
 const planning = new Mutex();
@@ -15,7 +16,7 @@ function openTapped(response: System.NotificationResponse | null): void {
   const path = response?.notification.request.content.data?.path;
   if (typeof path !== 'string') return;
   System.clearLastNotificationResponse();
-  openNotice(path);
+  router.navigate(path);
 }
 
 async function askPermission(): Promise<boolean> {

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
@@ -16,10 +16,18 @@ export async function shareText(text: string): Promise<ShareOutcome> {
   return action === Share.sharedAction ? 'shared' : 'dismissed';
 }
 
+const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
+
 /** Opens the share sheet on a phone; a browser downloads the file. */
 export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(sharedFolder(), name);
+  file.create({ overwrite: true, intermediates: true });
   file.write(content);
   await shareAsync(file.uri, { mimeType });
+}
+
+/** A shared file can't go when the sheet closes, since the other app may read it later. It may hold passports. */
+export function forgetSharedFiles(): void {
+  const folder = sharedFolder();
+  if (folder.exists) folder.delete();
 }

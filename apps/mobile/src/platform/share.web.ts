@@ -21,3 +21,6 @@ export async function shareFile({ name, mimeType, content }: SharedFile): Promis
   link.click();
   URL.revokeObjectURL(link.href);
 }
+
+/** A download belongs to the user, and the page keeps no copy. */
+export function forgetSharedFiles(): void {}

@@ -50,7 +50,7 @@ export const useTexts = defineTexts('shell', {
     voyages: 'Рейсы',
     orders: 'Заказы',
     rides: 'Поездки',
-    earnings: 'Доход',
+    earnings: 'Доходы',
     notFoundTitle: 'Такой страницы нет',
     notFoundMessage: 'Возможно, ссылка устарела.',
     toStart: 'На главную',

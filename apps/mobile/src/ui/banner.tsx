@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { useAnnouncement } from './announce.ts';
 import { Button, IconButton } from './button.tsx';
 import { type Glyph, Icon } from './icon.tsx';
 import { Column, Row } from './layout.tsx';
@@ -35,6 +36,7 @@ export function Banner({ title, message, tone = 'info', icon, action, onDismiss,
   const t = useTexts();
   const { colors } = useTheme();
   const { ink, ground } = tones[tone];
+  useAnnouncement(message ? `${title}. ${message}` : title);
   return (
     <Row
       role={tone === 'bad' ? 'alert' : 'status'}

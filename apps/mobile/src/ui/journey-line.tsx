@@ -64,7 +64,7 @@ export function JourneyLine({ departAt, arriveAt, from, to, note, large, muted }
           {leaves.time}
         </Text>
         <Column gap="none" grow>
-          <Text variant="caption" color="quiet" align="center">
+          <Text variant="caption" color="quiet" align="center" maxFontSizeMultiplier={1.3}>
             {note ?? span}
           </Text>
           <WaterLine color={muted ? 'outline' : 'action'} />

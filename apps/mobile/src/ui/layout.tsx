@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type FlexStyle, StyleSheet, View, type ViewProps } from 'react-native';
-import { Text } from './text.tsx';
+import { Text, useIsTextLarge } from './text.tsx';
 import { useTheme } from './theme.tsx';
 import { space } from './tokens.ts';
 
@@ -19,6 +19,27 @@ export function Column({ gap = 'md', align, justify, grow, style, ...props }: Fl
 
 export function Row({ wrap, style, ...props }: FlowProps & { wrap?: boolean }): ReactElement {
   return <Column gap="sm" align="center" {...props} style={[styles.row, wrap && styles.wrap, style]} />;
+}
+
+interface EntryProps extends FlowProps {
+  /** A picture before the words. */
+  lead?: ReactNode;
+  /** A price, a badge or buttons after them. With large text it moves under them rather than squeeze them. */
+  aside?: ReactNode;
+}
+
+/** A few lines of words, with something at either end. */
+export function Entry({ lead, aside, children, ...props }: EntryProps): ReactElement {
+  const isLarge = useIsTextLarge();
+  return (
+    <Row gap="md" wrap={isLarge} {...props}>
+      {lead}
+      <Column gap="none" grow style={isLarge && styles.unsqueezed}>
+        {children}
+      </Column>
+      {aside}
+    </Row>
+  );
 }
 
 export function Divider(): ReactElement {
@@ -49,6 +70,7 @@ export function Section({ title, trailing, children }: SectionProps): ReactEleme
 
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
+  unsqueezed: { minWidth: '72%' },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   section: { marginTop: space.sm },

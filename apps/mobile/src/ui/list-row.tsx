@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Card } from './card.tsx';
 import { type Glyph, Icon, IconTile } from './icon.tsx';
 import { Column, Divider, Row } from './layout.tsx';
-import { Text } from './text.tsx';
+import { Text, useIsTextLarge } from './text.tsx';
 import { makeStyles, type Tone } from './theme.tsx';
 import { radius, size, space } from './tokens.ts';
 import { Touchable } from './touchable.tsx';
@@ -20,9 +20,10 @@ interface RowContent {
 }
 
 function Content({ title, subtitle, below, icon, tone }: RowContent): ReactElement {
+  const isLarge = useIsTextLarge();
   return (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isLarge && <IconTile icon={icon} tone={tone} />}
       <Column gap="none" grow>
         <Text variant="strong" color={tone === 'bad' ? 'bad' : 'text'}>
           {title}
@@ -137,9 +138,9 @@ export function RadioRow({ selected, onPress, disabled, ...content }: RadioRowPr
   );
 }
 
-type CheckboxProps = Pick<ToggleProps, 'value' | 'onChange' | 'disabled'> & { label: string };
+type CheckboxProps = Pick<ToggleProps, 'value' | 'onChange' | 'disabled'> & { label: string; hint?: string };
 
-export function Checkbox({ label, value, onChange, disabled }: CheckboxProps): ReactElement {
+export function Checkbox({ label, hint, value, onChange, disabled }: CheckboxProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
@@ -152,7 +153,14 @@ export function Checkbox({ label, value, onChange, disabled }: CheckboxProps): R
       <View style={[styles.mark, value && styles.markOn]}>
         {value && <Icon icon={Check} color="onAction" size={size.smallIcon} />}
       </View>
-      <Text>{label}</Text>
+      <Column gap="none" grow>
+        <Text>{label}</Text>
+        {hint ? (
+          <Text variant="small" color="quiet">
+            {hint}
+          </Text>
+        ) : null}
+      </Column>
     </Touchable>
   );
 }

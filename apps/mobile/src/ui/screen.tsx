@@ -8,7 +8,7 @@ import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { useTexts } from './texts.ts';
 import { makeStyles } from './theme.tsx';
-import { size, space } from './tokens.ts';
+import { BAR_GROWTH, size, space } from './tokens.ts';
 
 /** Goes back, or to `fallback` when the screen was opened by a link and nothing is behind it. */
 export function goBack(fallback: Href = '/'): void {
@@ -56,11 +56,16 @@ function Header({ title, subtitle, back, actions }: ScreenProps): ReactElement {
     <Row gap="xs" style={[styles.header, back === false && styles.largeHeader]}>
       {back !== false && <IconButton label={t('back')} icon={ArrowLeft} onPress={back ?? goBack} />}
       <Column gap="none" grow>
-        <Text variant={back === false ? 'title' : 'heading'} level={1} numberOfLines={2}>
+        <Text
+          maxFontSizeMultiplier={BAR_GROWTH}
+          variant={back === false ? 'title' : 'heading'}
+          level={1}
+          numberOfLines={2}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" color="quiet" numberOfLines={2}>
+          <Text maxFontSizeMultiplier={BAR_GROWTH} variant="small" color="quiet" numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}

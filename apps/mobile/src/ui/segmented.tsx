@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from './text.tsx';
 import { makeStyles } from './theme.tsx';
-import { radius, size, space } from './tokens.ts';
+import { BAR_GROWTH, radius, size, space } from './tokens.ts';
 import { Touchable } from './touchable.tsx';
 
 export interface SegmentedProps<Value extends string> {
@@ -36,7 +36,12 @@ export function Segmented<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isChosen && styles.chosen]}
           >
-            <Text variant="label" color={isChosen ? 'onAction' : 'text'} align="center">
+            <Text
+              maxFontSizeMultiplier={BAR_GROWTH}
+              variant="label"
+              color={isChosen ? 'onAction' : 'text'}
+              align="center"
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -7,7 +7,7 @@ import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { useTexts } from './texts.ts';
 import { makeStyles } from './theme.tsx';
-import { radius, size, space } from './tokens.ts';
+import { BAR_GROWTH, radius, size, space } from './tokens.ts';
 
 interface SheetProps {
   visible: boolean;
@@ -40,7 +40,7 @@ export function Sheet({ visible, title, onClose, children, footer, tall }: Sheet
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.sheet, tall && styles.fill]}>
           <Row style={styles.header}>
-            <Text variant="heading" level={2} style={styles.fill}>
+            <Text maxFontSizeMultiplier={BAR_GROWTH} variant="heading" level={2} style={styles.fill}>
               {title}
             </Text>
             <IconButton label={t('close')} icon={X} onPress={onClose} />
@@ -126,5 +126,5 @@ const useStyles = makeStyles(({ colors }) => ({
   fill: { flex: 1 },
   header: { paddingTop: space.md, paddingLeft: space.lg, paddingRight: space.sm },
   content: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
-  footer: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  footer: { padding: space.lg, paddingTop: space.sm },
 }));

@@ -2,11 +2,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, type ReactNode, type Ref, useId, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
+import { textScale } from '../platform/text-scale.ts';
+import { useAnnouncement } from './announce.ts';
 import { type Glyph, Icon } from './icon.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { makeStyles, useTheme } from './theme.tsx';
-import { radius, size, space } from './tokens.ts';
+import { mostGrowth, radius, size, space } from './tokens.ts';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -21,6 +23,7 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 export function FieldError({ children, id }: { children: string; id?: string }): ReactElement {
+  useAnnouncement(children);
   return (
     <Row gap="xs" align="flex-start" role="alert" id={id}>
       <View style={{ paddingTop: 2 }}>
@@ -65,7 +68,7 @@ export function TextField({
           accessibilityHint={note}
           placeholderTextColor={colors.quiet}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={mostGrowth.strong}
           {...description}
           {...props}
           onFocus={(event) => {
@@ -120,7 +123,7 @@ const useStyles = makeStyles(({ colors, controlHeight }) => ({
     minWidth: 0,
     minHeight: controlHeight - 2,
     paddingVertical: space.md,
-    fontSize: 17,
+    fontSize: 17 * Math.min(mostGrowth.strong, textScale),
     color: colors.text,
     // The box around it shows the focus.
     outlineStyle: 'solid',

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { router, usePathname, useSegments } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { errorText } from '../i18n/index.ts';
@@ -11,17 +12,19 @@ import { radius, size, space } from './tokens.ts';
 interface ToastOptions {
   message?: string;
   tone?: Tone;
-  onPress?: () => void;
+  /** The screen that it tells of. A tap opens that, and opening it any other way ends the toast too. */
+  opens?: string;
 }
 
 /** A passing notice. Whatever the user must act on belongs in a `Banner` or beside its field. */
-export function showToast(title: string, { message, tone = 'good', onPress }: ToastOptions = {}): void {
-  AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
+export function showToast(title: string, { message, tone = 'good', opens }: ToastOptions = {}): void {
+  // TalkBack reads a live region when it changes, not when it appears.
+  if (Platform.OS === 'android') AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
   Toast.show({
     type: 'notice',
     text1: title,
     text2: message,
-    props: { tone, onPress },
+    props: { tone, opens },
     visibilityTime: tone === 'bad' || message ? 6000 : 3000,
   });
 }
@@ -31,28 +34,35 @@ export function showFailure(error: unknown): void {
   showToast(errorText(error), { tone: 'bad' });
 }
 
-function Notice({ isVisible, text1 = '', text2, props, hide }: ToastConfigParams<ToastOptions>): ReactElement | null {
-  // The library only moves a toast off screen, where screen readers would still find it.
-  if (!isVisible) return null;
-  const open = (): void => {
-    hide();
-    props.onPress?.();
-  };
+function Notice({ text1 = '', text2, props: { tone, opens } }: ToastConfigParams<ToastOptions>): ReactElement {
+  const isOpened = usePathname() === opens;
+  const hasBackButton = !useSegments().includes('(tabs)');
+  useEffect(() => void (isOpened && Toast.hide()), [isOpened]);
   return (
-    <Card flush onPress={props.onPress && open} pointerEvents={props.onPress ? 'auto' : 'none'} style={styles.toast}>
-      <Banner title={text1} message={text2} tone={props.tone} />
-    </Card>
+    <View style={[styles.bar, hasBackButton && styles.besideBack]}>
+      <Card
+        flush
+        onPress={opens === undefined ? undefined : () => router.navigate(opens)}
+        style={[styles.toast, opens === undefined && styles.untouchable]}
+      >
+        <Banner title={text1} message={text2} tone={tone} />
+      </Card>
+    </View>
   );
 }
 
-const config: ToastConfig = { notice: (params) => <Notice {...params} /> };
+// The library only moves a toast off screen, where screen readers would still find it.
+const config: ToastConfig = { notice: (params) => params.isVisible && <Notice {...params} /> };
 
-/** Under the screen's title bar, so that a toast never covers the way back. */
+/** Over the screen's title, so that a toast covers neither the way back nor what has just changed. */
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
-  return <Toast config={config} type="notice" topOffset={top + size.touch + 2 * space.lg} />;
+  return <Toast config={config} type="notice" topOffset={top + space.sm} />;
 }
 
 const styles = StyleSheet.create({
-  toast: { width: '92%', maxWidth: size.column, borderRadius: radius.control },
+  bar: { width: '100%', maxWidth: size.column, paddingHorizontal: space.sm, pointerEvents: 'box-none' },
+  besideBack: { paddingLeft: size.touch + space.sm },
+  toast: { borderRadius: radius.control },
+  untouchable: { pointerEvents: 'none' },
 });

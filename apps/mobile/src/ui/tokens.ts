@@ -137,3 +137,17 @@ export const typeScale = {
   small: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 } as const;
+
+/** How far each style follows the user's text size. What is large or bold already grows less, as on a phone. */
+export const mostGrowth: Record<keyof typeof typeScale, number> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.75,
+  strong: 1.75,
+  body: 2,
+  label: 1.85,
+  small: 2,
+  caption: 2,
+};
+/** For text in bars and strips, which don't scroll away and must leave room for the screen's content. */
+export const BAR_GROWTH = 1.4;

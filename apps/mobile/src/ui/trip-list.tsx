@@ -1,7 +1,7 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CardList } from './card-list.tsx';
+import { CardList } from './list.tsx';
 import { usePullToRefresh } from './screen.tsx';
 import { Segmented } from './segmented.tsx';
 import { useTexts } from './texts.ts';

@@ -7,6 +7,7 @@ import { prepareQrReader } from '../../platform/qr-reader.ts';
 
 /** A code that has been out of view for this long is being shown anew. */
 const GONE_AFTER = 2.5 * SECOND;
+const TICK = SECOND / 4;
 const QR_ONLY = { barcodeTypes: ['qr' as const] };
 
 export interface CameraAccess {
@@ -53,17 +54,23 @@ export function Camera({ hasTorch, onFail, ...props }: CameraProps): ReactElemen
   useLayoutEffect(() => {
     latest.current = props;
   });
-  const [onScanned] = useState(() => {
-    const inView = new Map<string, number>();
-    return ({ data }: { data: string }): void => {
-      const now = performance.now();
-      for (const [text, seenAt] of inView) if (now - seenAt > GONE_AFTER) inView.delete(text);
-      const isNew = !inView.has(data);
-      if (isNew && latest.current.isPaused) return;
-      inView.set(data, now);
-      if (isNew) latest.current.onCode(data);
-    };
-  });
+  // Counted in ticks, not by the clock: a phone that stalls reads no frames, and the code may have been there all along.
+  const [unseenFor] = useState(() => new Map<string, number>());
+  useEffect(() => {
+    const timer = setInterval(() => {
+      for (const [text, time] of unseenFor) {
+        if (time >= GONE_AFTER) unseenFor.delete(text);
+        else unseenFor.set(text, time + TICK);
+      }
+    }, TICK);
+    return () => clearInterval(timer);
+  }, [unseenFor]);
+  function onScanned({ data }: { data: string }): void {
+    const isNew = !unseenFor.has(data);
+    if (isNew && latest.current.isPaused) return;
+    unseenFor.set(data, 0);
+    if (isNew) latest.current.onCode(data);
+  }
   if (!isFocused) return null;
   return (
     <CameraView

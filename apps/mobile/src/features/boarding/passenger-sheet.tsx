@@ -1,10 +1,21 @@
 import type { CrewTrip, ListedTicket } from '@river-ferry/contract/boarding';
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useFormat } from '../../i18n/index.ts';
-import { Badge, Button, Column, Divider, EmptyState, FilterField, Row, Sheet, space, Text } from '../../ui/index.ts';
+import {
+  Badge,
+  Button,
+  Divider,
+  EmptyState,
+  Entry,
+  FilterField,
+  List,
+  Row,
+  Sheet,
+  space,
+  Text,
+} from '../../ui/index.ts';
 import { useDescribe } from './describe.ts';
 import { passengerFinder } from './find-passengers.ts';
 import { useTexts } from './texts.ts';
@@ -33,21 +44,12 @@ function PassengerRow({
   const t = useTexts();
   const describe = useDescribe(trip);
   const name = describe.name(ticket);
-  return (
-    <Row gap="md" style={{ paddingVertical: space.md }}>
-      <Column gap="xs" align="flex-start" grow>
-        <Column gap="none">
-          <Text variant="strong">{name}</Text>
-          <Text variant="small" color="quiet">
-            {describe.details(ticket)}
-          </Text>
-        </Column>
-        <StatusBadge {...ticket} />
-      </Column>
-      {actions && ticket.status === 'valid' && (
+  const buttons = actions && (
+    <>
+      {ticket.status === 'valid' && (
         <Button label={t('board')} aria-label={t('boardWho', { name })} onPress={() => actions.onBoard(ticket)} />
       )}
-      {actions && ticket.usedAt !== null && (
+      {ticket.usedAt !== null && (
         <Button
           variant="plain"
           label={t('undo')}
@@ -55,7 +57,18 @@ function PassengerRow({
           onPress={() => actions.onUndo(ticket)}
         />
       )}
-    </Row>
+    </>
+  );
+  return (
+    <Entry aside={buttons} style={{ paddingVertical: space.md }}>
+      <Text variant="strong">{name}</Text>
+      <Text variant="small" color="quiet">
+        {describe.details(ticket)}
+      </Text>
+      <Row style={{ marginTop: space.xs }}>
+        <StatusBadge {...ticket} />
+      </Row>
+    </Entry>
   );
 }
 
@@ -85,13 +98,11 @@ export function PassengerSheet({
     <Sheet visible tall title={title ?? t('passengers')} onClose={onClose}>
       {children}
       <FilterField label={t('search')} value={typed} onChangeText={setTyped} autoFocus={actions !== undefined} />
-      <FlashList
+      <List
         data={find(typed)}
         keyExtractor={({ code }) => code}
         renderItem={({ item }) => <PassengerRow trip={trip} ticket={item} actions={actions} />}
         ItemSeparatorComponent={Divider}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <EmptyState
             icon={Users}

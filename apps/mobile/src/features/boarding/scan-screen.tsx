@@ -11,7 +11,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAwakeScreen } from '../../platform/screen-light.ts';
-import { Column, fixed, goBack, Row, radius, size, space, Touchable } from '../../ui/index.ts';
+import { BAR_GROWTH, Column, fixed, goBack, Row, radius, size, space, Touchable } from '../../ui/index.ts';
 import { Camera, useCameraAccess } from './camera.tsx';
 import { useDescribe } from './describe.ts';
 import { type ListProps, useAboardText, useListStatus, WithPassengerList } from './passenger-list.tsx';
@@ -81,7 +81,9 @@ function Scanner(props: ListProps): ReactElement {
           <SolidText variant="title" level={1} tabular adjustsFontSizeToFit>
             {aboard}
           </SolidText>
-          <SolidText variant="small">{trip.status === 'cancelled' ? t('cancelled') : status}</SolidText>
+          <SolidText maxFontSizeMultiplier={BAR_GROWTH} variant="small">
+            {trip.status === 'cancelled' ? t('cancelled') : status}
+          </SolidText>
         </Column>
         {camera.state === 'on' ? (
           <SolidButton
@@ -99,7 +101,9 @@ function Scanner(props: ListProps): ReactElement {
       <View style={[styles.body, { paddingBottom: Math.max(insets.bottom, space.lg) }]}>
         {!shown && hasStops && (
           <Touchable onPress={() => setSheet('stop')} style={styles.line}>
-            <SolidText variant="strong">{t('atStop', { stop: describe.stop(stop) })}</SolidText>
+            <SolidText maxFontSizeMultiplier={BAR_GROWTH} variant="strong">
+              {t('atStop', { stop: describe.stop(stop) })}
+            </SolidText>
             <ChevronDown color={fixed.onSolid} size={20} />
           </Touchable>
         )}

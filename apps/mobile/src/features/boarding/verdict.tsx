@@ -112,7 +112,7 @@ export function VerdictPanel({ list, outcome, gangway, onAdmit }: VerdictProps):
         )}
         {verdict === 'wrong_stop' && <SolidButton label={t('admit')} onPress={onAdmit} />}
         {isJustSold && <SolidButton label={t('checkAgain')} onPress={() => gangway.scan(judgement.text)} />}
-        <Row align="stretch">
+        <Row wrap align="stretch">
           {isGood && <SolidButton label={t('undo')} onPress={() => gangway.undo(boarded)} style={styles.undo} />}
           <SolidButton filled={party.length === 0} label={t('next')} onPress={() => show(false)} style={styles.next} />
         </Row>
@@ -125,6 +125,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.lg },
   check: { padding: space.md, borderRadius: radius.control, backgroundColor: fixed.onSolid },
   actions: { paddingHorizontal: space.lg, paddingTop: space.sm },
-  undo: { flex: 2 },
-  next: { flex: 3 },
+  undo: { flexGrow: 2 },
+  next: { flexGrow: 3 },
 });

@@ -2,7 +2,7 @@ import type { CaptainCard } from '@river-ferry/contract/captains';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormat } from '../../i18n/index.ts';
-import { Column, Row, Text, useTheme } from '../../ui/index.ts';
+import { Entry, Row, Text, useTheme } from '../../ui/index.ts';
 import { BoatPhoto } from './boat-photo.tsx';
 import { useTexts } from './texts.ts';
 
@@ -39,20 +39,19 @@ interface CaptainLineProps {
 /** A boat with its captain's name and rating. */
 export function CaptainLine({ captain, showsPhoto = true, children }: CaptainLineProps): ReactElement {
   return (
-    <Row gap="md">
-      <BoatPhoto photoId={showsPhoto ? captain.boat.photoId : null} style={{ width: 48, height: 48 }} />
-      <Column gap="none" grow>
-        <Text variant="strong" numberOfLines={2}>
-          {captain.boat.name}
+    <Entry
+      lead={<BoatPhoto photoId={showsPhoto ? captain.boat.photoId : null} style={{ width: 48, height: 48 }} />}
+      aside={children}
+    >
+      <Text variant="strong" numberOfLines={2}>
+        {captain.boat.name}
+      </Text>
+      <Row wrap style={{ rowGap: 0 }}>
+        <Rating captain={captain} />
+        <Text variant="small" color="quiet" numberOfLines={1}>
+          {captain.name}
         </Text>
-        <Row wrap style={{ rowGap: 0 }}>
-          <Rating captain={captain} />
-          <Text variant="small" color="quiet" numberOfLines={1}>
-            {captain.name}
-          </Text>
-        </Row>
-      </Column>
-      {children}
-    </Row>
+      </Row>
+    </Entry>
   );
 }

@@ -47,7 +47,12 @@ export function FeedCard({ order, now }: { order: FeedOrder; now: Instant }): Re
           {t('timeLeft', { wait: format.wait(Math.min(ORDER_LIFETIME, Date.parse(order.expiresAt) - now)) })}
         </Text>
       </Row>
-      <RouteLines order={order} />
+      <Row>
+        <Column grow>
+          <RouteLines order={order} />
+        </Column>
+        <Icon icon={ChevronRight} color="action" />
+      </Row>
       <Text color="quiet">{useRideFacts(order)}</Text>
       {offer && offer.status !== 'void' && (
         <Row wrap>

@@ -5,7 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { isUnsent, useOutbox } from '../../data/index.ts';
-import { Column, Icon, Row, size, Text, useTheme } from '../../ui/index.ts';
+import { BAR_GROWTH, Column, Icon, Row, size, Text, useTheme } from '../../ui/index.ts';
 import { useTexts } from './texts.ts';
 
 /** The three steps: done, pressed but not yet with the server, or still ahead. */
@@ -28,7 +28,7 @@ export function RideProgress({ order }: { order: Order }): ReactElement {
             <View style={{ height: 4, borderRadius: 2, backgroundColor: colors[isDone ? color : 'line'] }} />
             <Row gap="xs">
               {isDone && <Icon icon={isPending ? Clock : Check} color={color} size={size.smallIcon} />}
-              <Text variant="caption" color={color}>
+              <Text maxFontSizeMultiplier={BAR_GROWTH} variant="caption" color={color}>
                 {name}
               </Text>
             </Row>

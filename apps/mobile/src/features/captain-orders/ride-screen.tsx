@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useFormat } from '../../i18n/index.ts';
 import { openInMaps } from '../../platform/links.ts';
 import { useAwakeScreen } from '../../platform/screen-light.ts';
-import { Badge, Banner, Button, Card, Column, IconButton, Row, showFailure, Text } from '../../ui/index.ts';
+import { Badge, Banner, Button, Card, Entry, IconButton, Row, showFailure, Text } from '../../ui/index.ts';
 import { LocationBanner, PendingBadge, useBoat } from '../captain/index.ts';
 import { ChatButton, useIsChatOpen } from '../chat/index.ts';
 import { MapScreen, pinName, routeName, routePins } from '../map/index.ts';
@@ -28,17 +28,18 @@ function FareCard({ order }: { order: Order }): ReactElement {
   const isCharged = isCancelled ? fee > 0 : isFarePayable(status);
   return (
     <Card>
-      <Row justify="space-between" gap="md">
-        <Column gap="none" grow>
-          <Text variant="strong">{order.passenger.name}</Text>
-          <Text variant="small" color="quiet">
-            {isCancelled && fee > 0 ? t('fee') : t('passengers', { count: order.pax })}
+      <Entry
+        aside={
+          <Text variant="title" tabular style={{ flexShrink: 0 }}>
+            {format.money(isCancelled ? fee : (order.price ?? 0))}
           </Text>
-        </Column>
-        <Text variant="title" tabular style={{ flexShrink: 0 }}>
-          {format.money(isCancelled ? fee : (order.price ?? 0))}
+        }
+      >
+        <Text variant="strong">{order.passenger.name}</Text>
+        <Text variant="small" color="quiet">
+          {isCancelled && fee > 0 ? t('fee') : t('passengers', { count: order.pax })}
         </Text>
-      </Row>
+      </Entry>
       {isCharged && (
         <Row wrap>
           <Badge tone={settlement ? 'good' : 'warn'} label={t(`paid_${settlement ?? 'not'}`)} />

@@ -21,7 +21,7 @@ const OPTIONS: Picker.ImagePickerOptions = {
 };
 
 const PREVIEW = { width: '100%', height: 180 } as const;
-const SHARE = { flexGrow: 1, flexBasis: 130 };
+const SHARE = { flexGrow: 1 };
 
 interface PhotoFieldProps {
   value: string;

@@ -10,7 +10,7 @@ export const useTexts = defineTexts('captain', {
     intro: 'We check the papers before your first order, and notify you when that is done.',
     recheck: 'A new registration number, capacity or licence has to be checked again.',
     photo: 'Photo of the boat',
-    photoHint: 'Passengers see it with your offer. Where it was taken is removed.',
+    photoHint: 'Passengers see it with your offer. We remove its location data.',
     photoMissing: 'Add a photo of the boat.',
     photoTooLarge: 'This file is over 15 MB. Choose a smaller photo.',
     cameraDenied: 'The camera isn’t allowed. Allow it in the phone’s settings, or choose a photo.',

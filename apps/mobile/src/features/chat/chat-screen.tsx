@@ -1,12 +1,12 @@
 import type { Order } from '@river-ferry/contract/taxi';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useResource, useSession } from '../../data/index.ts';
 import { messagesResource } from '../../sync/resources/messages.ts';
-import { Banner, EmptyState, goBack, SavedDataState, Screen, space } from '../../ui/index.ts';
+import { Banner, EmptyState, goBack, List, SavedDataState, Screen, space } from '../../ui/index.ts';
 import { Bubble } from './bubble.tsx';
 import { useChatMemo, useIsChatOpen } from './chat-state.ts';
 import { Composer } from './composer.tsx';
@@ -51,7 +51,7 @@ export function ChatScreen({ order, quickReplies = [] }: ChatScreenProps): React
       }
     >
       {lines.length > 0 ? (
-        <FlashList
+        <List
           ref={list}
           role="log"
           aria-label={t('messages')}
@@ -60,7 +60,6 @@ export function ChatScreen({ order, quickReplies = [] }: ChatScreenProps): React
           keyExtractor={(line) => line.key}
           renderItem={({ item }) => <Bubble line={item} otherName={otherName} />}
           maintainVisibleContentPosition={FOLLOWS_NEWEST}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.lines}
         />
       ) : (

@@ -90,6 +90,6 @@ export function Composer({ orderId, quickReplies, onSent }: ComposerProps): Reac
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -space.lg },
   replies: { gap: space.sm, paddingHorizontal: space.lg },
-  input: { lineHeight: 22, paddingVertical: 14 },
+  input: { paddingVertical: 15 },
   send: { marginRight: -space.sm },
 });

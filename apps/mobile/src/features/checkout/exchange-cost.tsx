@@ -23,7 +23,7 @@ export function ExchangeCost({ price, refund, mayCostMore }: ExchangeCostProps):
       <PriceLines
         lines={lines}
         total={Math.abs(price - refund)}
-        totalLabel={t(price < refund ? 'netGain' : 'netCost')}
+        totalLabel={t(price < refund ? 'netGain' : mayCostMore ? 'netCostFrom' : 'netCost')}
       />
       <Text variant="small" color="quiet">
         {t(price === 0 && !mayCostMore ? 'freeExchangeHint' : 'exchangeHint')}

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
-import { Chip, Column, FieldError, IconButton, ListGroup, ListRow, Row, Sheet, Text } from '../../ui/index.ts';
+import { Chip, Column, Entry, FieldError, IconButton, ListGroup, ListRow, Row, Sheet, Text } from '../../ui/index.ts';
 import { DOCUMENT_ICONS, useDocumentSummary } from '../documents/index.ts';
 import { DocumentSheet } from './document-sheet.tsx';
 import { NOBODY, type Person } from './draft.ts';
@@ -44,20 +44,28 @@ export function PersonField(props: PersonFieldProps): ReactElement {
   return (
     <Column gap="sm">
       {document ? (
-        <Row gap="none">
-          <Column gap="none" grow>
-            <Text variant="strong">{document.fullName}</Text>
-            <Text variant="small" color="quiet">
-              {summaryOf(document)}
-            </Text>
-          </Column>
-          <IconButton
-            label={t('editDocument', { name: document.fullName })}
-            icon={Pencil}
-            onPress={() => setSheet('form')}
-          />
-          <IconButton label={t('otherPerson', { name: document.fullName })} icon={X} onPress={() => onChange(NOBODY)} />
-        </Row>
+        <Entry
+          gap="none"
+          aside={
+            <>
+              <IconButton
+                label={t('editDocument', { name: document.fullName })}
+                icon={Pencil}
+                onPress={() => setSheet('form')}
+              />
+              <IconButton
+                label={t('otherPerson', { name: document.fullName })}
+                icon={X}
+                onPress={() => onChange(NOBODY)}
+              />
+            </>
+          }
+        >
+          <Text variant="strong">{document.fullName}</Text>
+          <Text variant="small" color="quiet">
+            {summaryOf(document)}
+          </Text>
+        </Entry>
       ) : (
         <Row wrap>
           {suggested.map(({ id, fullName }) => (

@@ -14,9 +14,8 @@ import {
   useRef,
   useState,
 } from 'react';
-import { StyleSheet } from 'react-native';
 import { useErrorText, useFormat } from '../../i18n/index.ts';
-import { Banner, Button, goBack, Row, Screen } from '../../ui/index.ts';
+import { Banner, Button, goBack, Row, Screen, useIsTextLarge } from '../../ui/index.ts';
 import { useTicketWords } from '../ticket/index.ts';
 import { placeIdsOn } from './deck-grid.ts';
 import { DeckPlan } from './deck-plan.tsx';
@@ -29,6 +28,8 @@ import { TileStrip } from './tile-strip.tsx';
 import { EXCHANGE, FlowContext, useCheckout, useOwnHolds, useVoyage } from './use-checkout.ts';
 import { usePlaces } from './use-places.ts';
 import { usePrices } from './use-prices.ts';
+
+const HALF = { flexGrow: 1, flexBasis: '40%', minHeight: 60 } as const;
 
 interface SeatsProps {
   voyage: Voyage;
@@ -48,6 +49,7 @@ function Seats({ voyage, places, travellers }: SeatsProps): ReactElement {
   const words = useTicketWords();
   const errorText = useErrorText();
   const captionOf = useSailingCaption();
+  const isLarge = useIsTextLarge();
   const checkout = useCheckout();
   const { paths } = useContext(FlowContext);
   const hold = holdOn(voyage.id, useOwnHolds());
@@ -95,6 +97,7 @@ function Seats({ voyage, places, travellers }: SeatsProps): ReactElement {
     router.push(paths.next);
   }
 
+  const half = isLarge ? ({ width: '100%' } as const) : HALF;
   const free = places.freePlaces + own.length;
   const footer =
     free < travellers.length ? (
@@ -120,16 +123,16 @@ function Seats({ voyage, places, travellers }: SeatsProps): ReactElement {
           <Button
             label={t('chooseForMe')}
             variant={chosen.length > 0 ? 'secondary' : 'primary'}
-            style={styles.half}
+            style={half}
             onPress={() => {
               checkout.send({ type: 'chooseForMe' });
               goOn();
             }}
           />
           <Button
-            label={chosen.length > 0 ? `${t('continue')}\n${format.money(total)}` : t('continue')}
+            label={chosen.length > 0 ? [t('continue'), format.money(total)].join(isLarge ? ' ' : '\n') : t('continue')}
             disabled={chosen.length === 0}
-            style={styles.half}
+            style={half}
             onPress={goOn}
           />
         </Row>
@@ -185,5 +188,3 @@ export function ExchangeSeatsScreen(): ReactElement {
     </FlowContext>
   );
 }
-
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: '40%', minHeight: 60 } });

@@ -1,6 +1,6 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
-import { makeStyles, Row, radius, size, space, Text, Touchable } from '../../ui/index.ts';
+import { BAR_GROWTH, makeStyles, Row, radius, size, space, Text, Touchable } from '../../ui/index.ts';
 
 interface TileStripProps {
   /** Names the group for screen readers. */
@@ -16,17 +16,23 @@ interface TileStripProps {
 export function TileStrip({ label, kind, tiles, activeKey, onActivate }: TileStripProps): ReactElement {
   const styles = useStyles();
   const strip = useRef<ScrollView>(null);
-  const tileWidth = useRef(0);
-  const position = tiles.findIndex(({ key }) => key === activeKey);
-  useEffect(() => strip.current?.scrollTo({ x: Math.max(0, position - 0.5) * tileWidth.current }), [position]);
+  const [stripWidth, setStripWidth] = useState(0);
+  const [tilesWidth, setTilesWidth] = useState(0);
+  // The first tile rests against one end and the last against the other.
+  const share =
+    Math.max(
+      0,
+      tiles.findIndex(({ key }) => key === activeKey),
+    ) / Math.max(1, tiles.length - 1);
+  const offset = share * Math.max(0, tilesWidth - stripWidth);
+  useEffect(() => strip.current?.scrollTo({ x: offset }), [offset]);
   return (
     <ScrollView
       ref={strip}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={(width) => {
-        tileWidth.current = width / tiles.length;
-      }}
+      onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}
+      onContentSizeChange={setTilesWidth}
       style={styles.strip}
       contentContainerStyle={styles.content}
     >
@@ -42,10 +48,10 @@ export function TileStrip({ label, kind, tiles, activeKey, onActivate }: TileStr
               onPress={() => onActivate(key)}
               style={[styles.tile, isActive && styles.active]}
             >
-              <Text variant="label" color={isActive ? 'action' : 'text'}>
+              <Text maxFontSizeMultiplier={BAR_GROWTH} variant="label" color={isActive ? 'action' : 'text'}>
                 {title}
               </Text>
-              <Text variant="caption" color="quiet" tabular>
+              <Text maxFontSizeMultiplier={BAR_GROWTH} variant="caption" color="quiet" tabular>
                 {detail}
               </Text>
             </Touchable>

@@ -50,7 +50,10 @@ function StopRow({ list, stop, onPress }: StopProps & { onPress(): void }): Reac
   const [isFirst, isLast] = [stop.index === 0, stop.index === stops.length - 1];
   const time = isLast ? stop.arriveAt : stop.departAt;
   const start = stops[0]?.departAt ?? time;
-  const traffic = [!isLast && t('getOn', count), !isFirst && t('getOff', { count: count.alighting })];
+  const traffic = [
+    (isFirst || count.boarding > 0) && t('getOn', count),
+    (isLast || count.alighting > 0) && t('getOff', { count: count.alighting }),
+  ];
   return (
     <Touchable onPress={onPress} disabled={stop.dropped} style={styles.row}>
       <View aria-hidden style={styles.rail}>

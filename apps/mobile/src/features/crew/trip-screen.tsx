@@ -46,7 +46,7 @@ function Trip(props: ListProps): ReactElement {
       ) : (
         <Card>
           <Row justify="space-between" align="flex-start" wrap>
-            <Column gap="none">
+            <Column gap="none" style={{ flexShrink: 1 }}>
               <Text variant="title" tabular>
                 {trip.status === 'arrived' ? passengers : aboard}
               </Text>

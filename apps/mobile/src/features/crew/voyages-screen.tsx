@@ -17,6 +17,7 @@ import {
   Column,
   Divider,
   EmptyState,
+  Entry,
   FilterField,
   JourneyLine,
   Row,
@@ -56,15 +57,12 @@ function VoyageCard({ trip }: { trip: CrewTripSummary }): ReactElement {
         muted={trip.status === 'cancelled' || trip.status === 'arrived'}
       />
       <Divider />
-      <Row>
-        <Column gap="none" grow>
-          <Text variant="label">{t('passengers', { count: passengers })}</Text>
-          <Text variant="small" color="quiet">
-            {trip.vesselName}
-          </Text>
-        </Column>
-        {saved && <Badge tone="info" icon={CloudCheck} label={t('saved')} />}
-      </Row>
+      <Entry aside={saved && <Badge tone="info" icon={CloudCheck} label={t('saved')} />}>
+        <Text variant="label">{t('passengers', { count: passengers })}</Text>
+        <Text variant="small" color="quiet">
+          {trip.vesselName}
+        </Text>
+      </Entry>
     </Card>
   );
 }
@@ -98,7 +96,6 @@ export function VoyagesScreen(): ReactElement {
         refresh={trips.refresh}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <VoyageCard trip={item} />}
-        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           voyages.length > A_SCREENFUL || isFiltered ? (
             <Column gap="sm" style={{ paddingBottom: space.md }}>

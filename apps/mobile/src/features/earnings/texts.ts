@@ -22,7 +22,7 @@ export const useTexts = defineTexts('earnings', {
     ridesOffline: 'The rides will show when there is a connection.',
     taxi: 'Water taxi',
     shared: 'Shared ride',
-    passengers: { one: '{{count}} passenger', other: '{{count}} passengers' },
+    passengers: { one: '{{count}}\u00A0passenger', other: '{{count}}\u00A0passengers' },
     owedToYou: 'The service owes you',
     owedByYou: 'You owe the service',
     settled: 'Nothing is owed either way',

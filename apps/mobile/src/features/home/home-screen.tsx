@@ -38,8 +38,8 @@ export function HomeScreen({ children }: { children?: ReactNode }): ReactElement
       </RiverHeader>
       <Column gap="lg" style={[styles.column, styles.top]}>
         {children}
-        <Tiles />
         <NextTickets />
+        <Tiles />
         <Text variant="heading" level={2} style={styles.feedTitle}>
           {t('feed')}
         </Text>

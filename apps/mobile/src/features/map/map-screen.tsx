@@ -2,7 +2,21 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, goBack, IconButton, makeStyles, Row, radius, Screen, size, space, Text } from '../../ui/index.ts';
+import {
+  BAR_GROWTH,
+  Column,
+  Entry,
+  goBack,
+  IconButton,
+  makeStyles,
+  radius,
+  Screen,
+  size,
+  space,
+  Text,
+  useAnnouncement,
+  useIsTextLarge,
+} from '../../ui/index.ts';
 import { RiverMap, type RiverMapProps } from './river-map.tsx';
 import { useTexts } from './texts.ts';
 
@@ -26,6 +40,8 @@ export function MapScreen({ map, title, subtitle, trailing, footer, tall, childr
   const insets = useSafeAreaInsets();
   const [sheetHeight, setSheetHeight] = useState(0);
   const top = insets.top + space.md;
+  const share = useIsTextLarge() ? '76%' : '64%';
+  useAnnouncement(title);
   return (
     <Screen scroll={false}>
       <IconButton
@@ -37,21 +53,25 @@ export function MapScreen({ map, title, subtitle, trailing, footer, tall, childr
       />
       <View
         onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setSheetHeight(nativeEvent.layout.height)}
-        style={[styles.sheet, tall && styles.tall, { paddingBottom: Math.max(insets.bottom, space.md) }]}
+        style={[
+          styles.sheet,
+          { maxHeight: share },
+          tall && { height: share },
+          { paddingBottom: Math.max(insets.bottom, space.md) },
+        ]}
       >
-        <Row style={styles.header}>
-          <Column gap="none" grow aria-live="polite">
-            <Text variant="heading" level={1}>
+        <Entry gap="sm" aside={trailing} style={styles.header}>
+          <View aria-live="polite">
+            <Text variant="heading" level={1} maxFontSizeMultiplier={BAR_GROWTH}>
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="small" color="quiet">
+              <Text variant="small" color="quiet" maxFontSizeMultiplier={BAR_GROWTH}>
                 {subtitle}
               </Text>
             ) : null}
-          </Column>
-          {trailing}
-        </Row>
+          </View>
+        </Entry>
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
@@ -66,8 +86,6 @@ export function MapScreen({ map, title, subtitle, trailing, footer, tall, childr
   );
 }
 
-const SHEET_SHARE = '64%';
-
 const useStyles = makeStyles(({ colors }) => ({
   back: { position: 'absolute', left: space.md, zIndex: 1 },
   sheet: {
@@ -75,14 +93,14 @@ const useStyles = makeStyles(({ colors }) => ({
     alignSelf: 'center',
     width: '100%',
     maxWidth: size.column,
-    maxHeight: SHEET_SHARE,
+
     marginTop: 'auto',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.ground,
     boxShadow: `0 -4px 24px ${colors.shadow}, 0 0 0 1px ${colors.line}`,
   },
-  tall: { height: SHEET_SHARE },
+
   header: { padding: space.lg, paddingBottom: space.sm },
   content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },
   footer: { paddingHorizontal: space.lg, paddingTop: space.xs },

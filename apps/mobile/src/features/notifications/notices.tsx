@@ -20,7 +20,8 @@ export function Notices({ app }: { app: AppName }): null {
   const channelName = useTexts()('channel');
 
   const show = useEffectEvent(({ id, title, body, opens: { path } }: Notification) => {
-    const isLookingAtIt = path === pathname && AppState.currentState === 'active';
+    // A payment screen follows its own booking or order too.
+    const isLookingAtIt = [path, `${path}/pay`].includes(pathname) && AppState.currentState === 'active';
     if (!isLookingAtIt) notifications.show({ id, title, body, path }).catch(phone.ports.onError);
   });
 

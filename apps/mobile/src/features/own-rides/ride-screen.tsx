@@ -1,5 +1,4 @@
 import { cancelRide, finishRide, type OwnSharedRide, startRide } from '@river-ferry/contract/shared-rides';
-import { topic } from '@river-ferry/contract/topics';
 import { sumOf } from '@river-ferry/domain/money';
 import { EARLIEST_START, mayStartAt } from '@river-ferry/domain/shared-ride';
 import { SECOND } from '@river-ferry/domain/time';
@@ -7,7 +6,7 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
-import { useAccount, useEnqueue, useNow, useResource, useTopic } from '../../data/index.ts';
+import { useEnqueue, useNow, useResource } from '../../data/index.ts';
 import { inZoneOf, useFormat } from '../../i18n/index.ts';
 import { isWaitingRide, ownRidesResource } from '../../sync/resources/own-rides.ts';
 import { passengerListResource } from '../../sync/resources/passenger-list.ts';
@@ -18,7 +17,6 @@ import {
   IconButton,
   ListGroup,
   ListRow,
-  Row,
   Screen,
   Section,
   Text,
@@ -53,7 +51,7 @@ function BookingRow({ booking }: { booking: Booked }): ReactElement {
       <Badge tone={boarded === seats ? 'good' : 'neutral'} label={t('aboard', { boarded, seats })} />
     );
   const subtitle = seats > 0 ? t('seatCount', { count: seats }) : undefined;
-  return <ListRow title={name ?? t('passenger')} subtitle={subtitle} trailing={<Row>{badge}</Row>} />;
+  return <ListRow title={name ?? t('passenger')} subtitle={subtitle} below={badge} />;
 }
 
 function NextStep({ ride, boarded }: { ride: OwnSharedRide; boarded: number }): ReactElement {
@@ -93,17 +91,14 @@ function NextStep({ ride, boarded }: { ride: OwnSharedRide; boarded: number }): 
 function Ride({ ride }: { ride: OwnSharedRide }): ReactElement {
   const t = useTexts();
   const enqueue = useEnqueue();
-  const rides = useAccount().open(ownRidesResource);
+  const { refresh } = useResource(ownRidesResource);
   const bookings = useBookings(ride);
   const rideId = ride.id;
-  const following = { onEvent: () => rides.invalidate(), onGap: () => rides.invalidate() };
-  useTopic(isOver(ride) ? null : topic('trip_crew', rideId), following);
-  useTopic(isWaitingRide(ride) ? topic('trip_places', rideId) : null, following);
 
   return (
     <Screen
       title={t('ride')}
-      onRefresh={() => rides.refresh()}
+      onRefresh={refresh}
       actions={
         isWaitingRide(ride) && (
           <IconButton label={t('change')} icon={Pencil} onPress={() => router.push(`/ride/${rideId}/edit`)} />

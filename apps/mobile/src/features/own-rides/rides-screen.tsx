@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { useRefreshOnFocus, useResource } from '../../data/index.ts';
+import { useResource } from '../../data/index.ts';
 import { ownRidesResource } from '../../sync/resources/own-rides.ts';
 import { Button, EmptyState, SavedDataState, Screen, TripList } from '../../ui/index.ts';
 import { CaptainsTab, Standing } from '../captain/index.ts';
@@ -14,9 +14,6 @@ function Rides({ captain }: { captain: Captain }): ReactElement {
   const t = useTexts();
 
   const rides = useResource(ownRidesResource);
-
-  // Sales are told only on each ride's own topic.
-  useRefreshOnFocus(ownRidesResource);
 
   const isVerified = captain.status === 'verified';
 

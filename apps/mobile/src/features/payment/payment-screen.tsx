@@ -134,7 +134,11 @@ export function PaymentScreen(props: PaymentScreenProps): ReactElement {
           />
         ))}
       </ListGroup>
-      {!user?.email && (
+      {user?.email ? (
+        <Text variant="small" color="quiet">
+          {t('receiptTo', { email: user.email })}
+        </Text>
+      ) : (
         <FormField
           control={form.control}
           name="email"
@@ -147,11 +151,6 @@ export function PaymentScreen(props: PaymentScreenProps): ReactElement {
         />
       )}
       {children}
-      {user?.email && (
-        <Text variant="small" color="quiet" align="center">
-          {t('receiptTo', { email: user.email })}
-        </Text>
-      )}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import type { Kopecks } from '@river-ferry/domain/money';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/index.ts';
-import { Column, Divider, Row, Text } from '../../ui/index.ts';
+import { Column, Divider, Entry, Row, Text } from '../../ui/index.ts';
 import { useTexts } from './texts.ts';
 
 export interface PriceLine {
@@ -37,19 +37,22 @@ export function PriceLines({ lines, total, totalLabel }: PriceLinesProps): React
   return (
     <Column>
       {lines.map(({ key, label, detail, amount }) => (
-        <Row key={key} align="flex-start" gap="md">
-          <Column gap="none" grow>
-            <Text>{label}</Text>
-            {detail ? (
-              <Text variant="small" color="quiet">
-                {detail}
-              </Text>
-            ) : null}
-          </Column>
-          <Text tabular style={styles.amount}>
-            {format.money(amount)}
-          </Text>
-        </Row>
+        <Entry
+          key={key}
+          align="flex-start"
+          aside={
+            <Text tabular style={styles.amount}>
+              {format.money(amount)}
+            </Text>
+          }
+        >
+          <Text>{label}</Text>
+          {detail ? (
+            <Text variant="small" color="quiet">
+              {detail}
+            </Text>
+          ) : null}
+        </Entry>
       ))}
       <Divider />
       <Total label={totalLabel} amount={total} />

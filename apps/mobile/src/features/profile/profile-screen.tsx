@@ -17,6 +17,7 @@ import {
   radius,
   Screen,
   Text,
+  useIsTextLarge,
   useTheme,
 } from '../../ui/index.ts';
 import { PrivacyRow } from '../privacy/index.ts';
@@ -27,15 +28,18 @@ import { useTexts } from './texts.ts';
 function Identity({ user }: { user: User }): ReactElement {
   const t = useTexts();
   const styles = useStyles();
+  const isLarge = useIsTextLarge();
   const initials = (user.name ?? '').split(/\s+/, 2).map(([first]) => first?.toUpperCase());
   return (
     <Card>
       <Row gap="md">
-        <View aria-hidden style={styles.avatar}>
-          <Text variant="heading" color="onAction" maxFontSizeMultiplier={1}>
-            {initials.join('')}
-          </Text>
-        </View>
+        {!isLarge && (
+          <View aria-hidden style={styles.avatar}>
+            <Text variant="heading" color="onAction" maxFontSizeMultiplier={1}>
+              {initials.join('')}
+            </Text>
+          </View>
+        )}
         <Column gap="none" grow>
           <Text variant="heading">{user.name}</Text>
           <Text variant="small" color="quiet" tabular>

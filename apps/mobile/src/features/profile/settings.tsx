@@ -4,7 +4,16 @@ import { Linking } from 'react-native';
 import { useEnqueue } from '../../data/index.ts';
 import { languageSetting, useLanguage } from '../../i18n/index.ts';
 import { notifications as systemNotifications } from '../../platform/notifications.ts';
-import { Banner, ListGroup, Section, Segmented, SwitchRow, showFailure, themeSetting } from '../../ui/index.ts';
+import {
+  Banner,
+  ListGroup,
+  Section,
+  Segmented,
+  SwitchRow,
+  showFailure,
+  themeSetting,
+  useTheme,
+} from '../../ui/index.ts';
 import { useTexts } from './texts.ts';
 
 // Each in its own words, so that someone who can't read the current language can still find theirs.
@@ -13,10 +22,11 @@ const LANGUAGE_OPTIONS = [
   { value: 'en', label: 'English' },
 ] as const;
 
-const NOTIFICATION_KINDS = ['boarding', 'status', 'offer'] as const;
+const NOTIFICATION_KINDS = { passenger: ['boarding', 'status', 'offer'], captain: ['status', 'offer'] } as const;
 
 export function Settings({ notifications }: { notifications: NotificationSettings }): ReactElement {
   const t = useTexts();
+  const { role } = useTheme();
   const enqueue = useEnqueue();
   const change = (profile: ProfileChange): void => void enqueue(updateProfile, profile).catch(showFailure);
   const [isBlocked, setBlocked] = useState(false);
@@ -52,7 +62,7 @@ export function Settings({ notifications }: { notifications: NotificationSetting
       </Section>
       <Section title={t('notifications')}>
         <ListGroup>
-          {NOTIFICATION_KINDS.map((kind) => (
+          {NOTIFICATION_KINDS[role].map((kind) => (
             <SwitchRow
               key={kind}
               title={t(kind)}

@@ -54,12 +54,13 @@ function ChangeDate({ booking, standing }: { booking: Booking; standing: Ticket[
       <TripSummary trip={booking.trip} />
       <Divider />
       {standing.length > 1 && (
-        <Column role="group" aria-label={t('whoChanges')} gap="none">
+        <Column role="group" aria-label={t('whoChanges')} gap="sm">
           <Text variant="label">{t('whoChanges')}</Text>
           {standing.map((ticket) => (
             <Checkbox
               key={ticket.id}
-              label={`${ticket.fullName} · ${words.placeOf(ticket)}`}
+              label={ticket.fullName ?? ''}
+              hint={words.placeOf(ticket)}
               value={moving.includes(ticket)}
               onChange={() => toggle(ticket)}
             />

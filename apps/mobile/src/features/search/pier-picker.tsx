@@ -1,12 +1,11 @@
 import type { Pier } from '@river-ferry/contract/piers';
-import { FlashList } from '@shopify/flash-list';
 import Anchor from 'lucide-react-native/icons/anchor';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { piersResource, useResource } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
-import { Badge, Divider, EmptyState, FilterField, ListRow, Sheet, space } from '../../ui/index.ts';
+import { Badge, Divider, EmptyState, FilterField, List, ListRow, Sheet, space } from '../../ui/index.ts';
 import { matchPiers } from './match-piers.ts';
 import { useTexts } from './texts.ts';
 
@@ -43,11 +42,9 @@ export function PierPicker({ title, reachable = [], onPick, onClose }: PierPicke
         enterKeyHint="search"
       />
       <View style={styles.list}>
-        <FlashList
+        <List
           data={matches}
           keyExtractor={(pier) => pier.id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           ItemSeparatorComponent={Divider}
           ListEmptyComponent={<EmptyState icon={Search} title={t('noPier')} message={t('noPierHint')} />}
           renderItem={({ item }) => (

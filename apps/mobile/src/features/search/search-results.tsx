@@ -100,7 +100,6 @@ export function SearchResults<Trip>(props: SearchResultsProps<Trip>): ReactEleme
         data={results.data?.items ?? []}
         keyExtractor={keyOf}
         renderItem={({ item }) => render(item)}
-        keyboardShouldPersistTaps="handled"
         ListEmptyComponent={whyEmpty()}
         ListHeaderComponent={
           <Column style={{ paddingBottom: space.lg }}>

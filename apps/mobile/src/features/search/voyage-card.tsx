@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../i18n/index.ts';
-import { Badge, Card, Column, Divider, JourneyLine, Row, Text } from '../../ui/index.ts';
+import { Badge, Card, Column, Divider, Entry, JourneyLine, Row, Text } from '../../ui/index.ts';
 import { useTicketWords } from '../ticket/index.ts';
 import { useTexts } from './texts.ts';
 
@@ -42,33 +42,34 @@ export function VoyageCard({ voyage, from, to, people, ownPlaces, isBooked, onOp
       )}
       <JourneyLine departAt={departAt} arriveAt={arriveAt} from={from} to={to} muted={count === 0 || isBooked} />
       <Divider />
-      <Row gap="md">
-        <Column gap="none" grow>
-          <Text variant="small" color="quiet">
-            {`${voyage.vesselName} · ${stops.replaceAll(' ', '\u00A0')}`}
-          </Text>
-          {count > 0 && !isBooked && (
-            <Text variant="label" color={isScarce ? 'warn' : 'good'}>
-              {t(isScarce ? 'fewPlaces' : 'places', { count })}
-            </Text>
-          )}
-        </Column>
-        {count === 0 || isBooked ? (
-          <Badge label={t(isBooked ? 'yourVoyage' : 'soldOut')} />
-        ) : (
-          <Column gap="none" align="flex-end">
-            <Text variant="title" color="action" tabular>
-              {hasCabins && <Text variant="small" color="quiet">{`${t('fromPrice')} `}</Text>}
-              {format.money(voyage.lowestPrice)}
-            </Text>
-            {people > 1 && (
-              <Text variant="caption" color="quiet" tabular>
-                {t('partyPrice', { price: voyage.partyPrice })}
+      <Entry
+        aside={
+          count === 0 || isBooked ? (
+            <Badge label={t(isBooked ? 'yourVoyage' : 'soldOut')} />
+          ) : (
+            <Column gap="none" align="flex-end">
+              <Text variant="title" color="action" tabular>
+                {hasCabins && <Text variant="small" color="quiet">{`${t('fromPrice')} `}</Text>}
+                {format.money(voyage.lowestPrice)}
               </Text>
-            )}
-          </Column>
+              {people > 1 && (
+                <Text variant="caption" color="quiet" tabular>
+                  {t('partyPrice', { price: voyage.partyPrice })}
+                </Text>
+              )}
+            </Column>
+          )
+        }
+      >
+        <Text variant="small" color="quiet">
+          {`${voyage.vesselName} · ${stops.replaceAll(' ', '\u00A0')}`}
+        </Text>
+        {count > 0 && !isBooked && (
+          <Text variant="label" color={isScarce ? 'warn' : 'good'}>
+            {t(isScarce ? 'fewPlaces' : 'places', { count })}
+          </Text>
         )}
-      </Row>
+      </Entry>
     </Card>
   );
 }

@@ -42,8 +42,8 @@ export const useTexts = defineTexts('sign-in', {
     continue: 'Continue',
   },
   ru: {
-    passengerName: 'Речной паром',
-    captainName: 'Паром: капитан',
+    passengerName: 'River Ferry',
+    captainName: 'River Ferry Капитан',
     passengerMotto: 'Билеты, водное такси и попутные поездки',
     captainMotto: 'Посадка, заказы и доход',
     title: 'Вход',

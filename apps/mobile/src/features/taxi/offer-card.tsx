@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Animated, Easing, Platform, StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/index.ts';
-import { Button, Card, Column, IconButton, Row, space, Text } from '../../ui/index.ts';
+import { Button, Card, Column, IconButton, Row, space, Text, useAnnouncement } from '../../ui/index.ts';
 import { CaptainLine } from '../boats/index.ts';
 import { useTexts } from './texts.ts';
 
@@ -29,6 +29,8 @@ export function OfferCard({ offer, canAccept, isAccepting, onAccept, onDecline }
   const { captain, price, status } = offer;
   const boat = captain.boat.name;
   const isGone = status === 'void' || status === 'declined';
+  const arrival = offer.etaMin === 0 ? t('hereNow') : t('inTime', { time: format.duration(offer.etaMin * MINUTE) });
+  useAnnouncement(`${boat}, ${format.money(price)}, ${isGone ? t(`offer_${status}`) : arrival}`);
   return (
     <Animated.View role="listitem" style={{ transform: [{ translateX: shift }] }}>
       <Card style={styles.card}>
@@ -38,7 +40,7 @@ export function OfferCard({ offer, canAccept, isAccepting, onAccept, onDecline }
               {format.money(price)}
             </Text>
             <Text variant="label" color={isGone ? 'quiet' : 'action'} tabular>
-              {offer.etaMin === 0 ? t('hereNow') : t('inTime', { time: format.duration(offer.etaMin * MINUTE) })}
+              {arrival}
             </Text>
           </Column>
         </CaptainLine>

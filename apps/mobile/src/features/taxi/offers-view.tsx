@@ -88,7 +88,7 @@ export function OffersView({ order, acceptingId, error, onAccept, onDismissError
         <Column align="center" justify="center" gap="sm" style={{ flexGrow: 1 }}>
           <Sonar />
           <Text color="quiet" align="center">
-            {t('searchingMessage')}
+            {t(isProvisional(order) ? 'sendingMessage' : 'searchingMessage')}
           </Text>
         </Column>
       )}

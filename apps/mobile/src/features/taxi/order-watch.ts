@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useIsOnline, useOutbox } from '../../data/index.ts';
 import { isProvisional } from '../../sync/resources/orders.ts';
@@ -23,7 +23,7 @@ export function OrderWatch(): null {
     if (!isProvisional(held.order)) outbox.confirm(creation.clientId).catch(showFailure);
     else if (held.stage !== 'held') outbox.discard(creation.clientId).catch(showFailure);
     else if (path !== shownPath) {
-      showToast(t('held'), { message: t('heldToast'), tone: 'warn', onPress: () => router.push(path) });
+      showToast(t('held'), { message: t('heldToast'), tone: 'warn', opens: path });
     }
   });
   const matter = held && `${held.order.id} ${held.stage}`;

@@ -4,7 +4,7 @@ import Sailboat from 'lucide-react-native/icons/sailboat';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../i18n/index.ts';
 import { isProvisional } from '../../sync/resources/orders.ts';
-import { Badge, Card, Column, Icon, Perforation, Row, Text, type Tone } from '../../ui/index.ts';
+import { Badge, Card, Entry, Icon, Perforation, Row, Text, type Tone } from '../../ui/index.ts';
 import { RouteSteps } from './order-parts.tsx';
 import { isCurrent, isOwed, type Stage, type Standing } from './standing.ts';
 import { useTexts } from './texts.ts';
@@ -42,20 +42,21 @@ export function RideCard({ standing }: { standing: Standing }): ReactElement {
       </Row>
       <RouteSteps order={order} />
       <Perforation />
-      <Row gap="md">
-        <Icon icon={Sailboat} color="quiet" size={20} />
-        <Column gap="none" grow>
-          <Text variant="label">{t('title')}</Text>
-          <Text variant="small" color="quiet">
-            {order.captain ? `${order.captain.boat.name} · ${party}` : party}
-          </Text>
-        </Column>
-        {amount > 0 && (
-          <Text variant="heading" tabular>
-            {format.money(amount)}
-          </Text>
-        )}
-      </Row>
+      <Entry
+        lead={<Icon icon={Sailboat} color="quiet" size={20} />}
+        aside={
+          amount > 0 && (
+            <Text variant="heading" tabular>
+              {format.money(amount)}
+            </Text>
+          )
+        }
+      >
+        <Text variant="label">{t('title')}</Text>
+        <Text variant="small" color="quiet">
+          {order.captain ? `${order.captain.boat.name} · ${party}` : party}
+        </Text>
+      </Entry>
     </Card>
   );
 }

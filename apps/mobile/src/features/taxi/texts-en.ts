@@ -33,6 +33,7 @@ export const en = {
   sendAnyway: 'Send the order',
   discard: 'Discard the order',
   searching: 'Looking for a boat',
+  sendingMessage: 'Sending your order to the captains nearby.',
   searchingMessage: 'Captains nearby can see your order. Their prices will appear here.',
   timeLeft: '{{time}} left to choose',
   choose: 'Choose a boat',

@@ -34,6 +34,7 @@ export const ru = {
   sendAnyway: 'Отправить заказ',
   discard: 'Удалить заказ',
   searching: 'Ищем катер',
+  sendingMessage: 'Отправляем заказ капитанам поблизости.',
   searchingMessage: 'Капитаны поблизости видят ваш заказ. Их цены появятся здесь.',
   timeLeft: 'На выбор осталось {{time}}',
   choose: 'Выберите катер',

@@ -19,6 +19,7 @@ import {
   radius,
   space,
   Text,
+  useIsTextLarge,
 } from '../../ui/index.ts';
 import { RefundNotice } from '../payment/index.ts';
 import { LegLine } from './booking-parts.tsx';
@@ -29,7 +30,7 @@ const LARGEST_QR = 288;
 
 function Fact({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <Column gap="none" style={useStyles().fact}>
+    <Column gap="none" style={{ flexGrow: 1, flexBasis: useIsTextLarge() ? '100%' : '40%' }}>
       <Text variant="caption" color="quiet">
         {label}
       </Text>
@@ -140,5 +141,4 @@ const useStyles = makeStyles(({ colors }) => ({
   middle: { flexGrow: 1, justifyContent: 'center' },
   returned: { paddingVertical: space.xl },
   code: { letterSpacing: 1.5 },
-  fact: { flexGrow: 1, flexBasis: '40%' },
 }));

@@ -1,4 +1,5 @@
 import type { Booking } from '@river-ferry/contract/bookings';
+import { cabinOf } from '@river-ferry/domain/layout';
 import { daysBetween, type Instant, MINUTE, SECOND, wallClock } from '@river-ferry/domain/time';
 import { router } from 'expo-router';
 import Ship from 'lucide-react-native/icons/ship';
@@ -7,8 +8,8 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useCountdown } from '../../data/index.ts';
 import { inZoneOf, useFormat } from '../../i18n/index.ts';
-import { Badge, Card, Column, Icon, Perforation, Row, Text } from '../../ui/index.ts';
-import { LegLine } from '../ticket/index.ts';
+import { Badge, Card, Entry, Icon, Perforation, Row, Text } from '../../ui/index.ts';
+import { LegLine, useTicketWords } from '../ticket/index.ts';
 import type { Standing } from './standing.ts';
 import { useTexts } from './texts.ts';
 
@@ -45,11 +46,14 @@ function useDayLabel(departAt: string, now: Instant): string {
 
 function usePartyLabel({ kind, tickets, lines }: Booking): string {
   const t = useTexts();
+  const words = useTicketWords();
   const kept = tickets.filter((ticket) => ticket.status !== 'refunded');
   const party = kept.length > 0 ? kept : lines;
   const places = kind === 'voyage' ? party.flatMap(({ placeId }) => placeId ?? []) : [];
-  const fitsOneLine = places.length > 0 && places.length <= 3;
-  return fitsOneLine ? t('places', { count: places.length, places }) : t('tickets', { count: party.length });
+  const [first] = places;
+  if (first && party.length === 1) return words.place(first);
+  const fitsOneLine = places.length > 1 && places.length <= 3 && !places.some(cabinOf);
+  return fitsOneLine ? t('seats', { places }) : t('tickets', { count: party.length });
 }
 
 export function BookingCard({ standing, now }: { standing: Standing; now: Instant }): ReactElement {
@@ -68,18 +72,19 @@ export function BookingCard({ standing, now }: { standing: Standing; now: Instan
       </Row>
       <LegLine leg={booking.trip} muted={!isUpcoming || phase === 'cancelled'} />
       <Perforation />
-      <Row gap="md">
-        <Icon icon={isShared ? Users : Ship} color="quiet" size={20} />
-        <Column gap="none" grow>
-          <Text variant="label">{party}</Text>
-          <Text variant="small" color="quiet">
-            {isShared ? `${t('sharedRide')} · ${vesselName}` : vesselName}
+      <Entry
+        lead={<Icon icon={isShared ? Users : Ship} color="quiet" size={20} />}
+        aside={
+          <Text variant="heading" tabular>
+            {format.money(booking.total)}
           </Text>
-        </Column>
-        <Text variant="heading" tabular>
-          {format.money(booking.total)}
+        }
+      >
+        <Text variant="label">{party}</Text>
+        <Text variant="small" color="quiet">
+          {isShared ? `${t('sharedRide')} · ${vesselName}` : vesselName}
         </Text>
-      </Row>
+      </Entry>
     </Card>
   );
 }
