@@ -2,13 +2,13 @@ import type { Page } from '@playwright/test';
 import { getMe, signOut } from '@river-ferry/contract/accounts';
 import { listDocuments, MAX_DOCUMENTS, saveDocument } from '@river-ferry/contract/documents';
 import { apiAt } from './support/account.ts';
+import { button } from './support/checkout.ts';
 import { signInOnScreen } from './support/screens.ts';
 import { expect, expectAccessible, signIn, test } from './support/test.ts';
 
 const OFFLINE = 'No connection — showing saved data';
 const DARK_GROUND = 'rgb(12, 23, 32)';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 
@@ -136,6 +136,7 @@ test('false "offline": the banner follows our own server alone, and saved work o
   await expect(button(page, /^Test Child/)).toContainText('Not sent yet');
 
   await page.goto('/profile');
+  await expect(page.getByText(OFFLINE)).toBeVisible();
   await button(page, 'Sign out').click();
   await expect(page.getByText('1 action hasn’t been sent')).toBeVisible();
   await expectAccessible(page);

@@ -22,23 +22,26 @@ test('Acceptance check 9: the captain scans a ticket twice; the first scan is ac
   await expect(verdict).toContainText(/Accepted.*Solo Traveller/);
   await expect(page.getByRole('heading', { name: '1 of 1 aboard' })).toBeVisible();
   // Held in front of the camera until the verdict has made way, it is still one scan.
-  await expect(page.getByRole('button', { name: /Last: Accepted/ })).toBeVisible({ timeout: 15_000 });
-
-  camera.clear();
-  await page.waitForTimeout(3500);
-  camera.show(tickets[0].qr);
-  await expect(verdict).toContainText(/Already used.*First scanned at 06:0\d/);
+  await expect(page.getByRole('button', { name: /Last: Accepted/ })).toBeVisible();
+  // Nothing on screen says when the code has been away for long enough, so it is shown again until it has.
+  await expect(async () => {
+    camera.clear();
+    await page.waitForTimeout(3500);
+    camera.show(tickets[0].qr);
+    await expect(verdict).toContainText(/Already used.*First scanned at 06:0\d/, { timeout: 5000 });
+  }).toPass();
   await expectAccessible(page);
   camera.clear();
 
   await test.step('after a restart with no network, a ticket sold since boards on its signature', async () => {
     await installed();
+    await expect(page.getByRole('main').getByText('List is up to date', { exact: true })).toBeVisible();
     await goOffline();
     const late = await passenger.buy({ date: TODAY });
     await page.reload();
     camera.show(late.tickets[0].qr);
     await expect(verdict).toContainText(/Accepted.*Sold after the list was saved/);
-    await expect(page.getByText(/List saved .* 1 unsent/)).toBeVisible();
+    await expect(page.getByRole('main').getByText(/List saved .* 1 unsent/)).toBeVisible();
 
     await goOnline();
     await expect.poll(async () => (await passenger.api(getBooking, { params: late })).tickets[0].status).toBe('used');

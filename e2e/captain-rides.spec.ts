@@ -113,7 +113,7 @@ test('A shared ride is published with no network, booked, boarded and finished, 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Earnings' }).click();
   await expect(page.getByRole('radio', { name: /^Tue, 1 Jun: 901\s₽/ })).toBeChecked();
-  await expect(shown(/Shared ride · 2 passengers/)).toBeVisible();
+  await expect(shown(/Shared ride · 2\spassengers/)).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Month' }).click();
   await page.getByRole('radio', { name: /^May 2027: 0\s₽/ }).click();

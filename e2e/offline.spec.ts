@@ -10,10 +10,11 @@ test('a reminder comes with no signal, and a notification waits for the next lau
   const { id, trip } = await passenger.buy({ date: '2027-06-01' });
   const device = await open('passenger');
   const { page } = device;
+  const nextTicket = page.getByRole('button', { name: /Paid.*Nizhny Novgorod.*Gorodets/ });
   await page.clock.install();
   await page.reload();
   await signInOnScreen(page, demo, passenger.phone);
-  await expect(page.getByText('Gorodets').first()).toBeVisible();
+  await expect(nextTicket).toBeVisible();
 
   await device.goOffline();
   await page.clock.fastForward('01:00:00');
@@ -29,7 +30,7 @@ test('a reminder comes with no signal, and a notification waits for the next lau
   await expect.poll(async () => (await passenger.api(listNotifications, { query: {} })).items).toEqual([]);
 
   await page.goto('/');
-  await expect(page.getByText('Gorodets').first()).toBeVisible();
+  await expect(nextTicket).toBeVisible();
   await expect(page.getByText('Boarding has started')).toHaveCount(0);
   await crew.act(markVoyage, { tripId: trip.id, stop: 0, mark: 'departed' });
   await expect(page.getByText('Your vessel has left')).toBeVisible();

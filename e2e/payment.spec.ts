@@ -33,7 +33,7 @@ test('Wrong clock face, false "offline", dark QR, killed in the bank app, and th
   await button(page, /^Pay 2\s100/).click();
   await expect(button(page, 'Open bank app')).toBeEnabled();
   const [payment] = (await latestBooking(account)).payments;
-  expect(await readQr(page)).toBe(payment?.payUrl);
+  await expect.poll(() => readQr(page)).toBe(payment?.payUrl);
   await expectAccessible(page);
 
   const { paths, bytes } = await traffic();
@@ -49,7 +49,7 @@ test('Wrong clock face, false "offline", dark QR, killed in the bank app, and th
   await expect(page.getByRole('main')).toHaveText(/07:00.*12:00KazanUTC\+3UlyanovskUTC\+4/);
   expect(payments).toHaveLength(1);
 
-  await button(page, /^Back$/).click();
+  await button(page, 'Back').click();
   await expect(button(page, /^Intercity/)).toBeVisible();
 });
 

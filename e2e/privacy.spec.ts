@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { getMe } from '@river-ferry/contract/accounts';
+import { pressAndConfirm } from './support/captain.ts';
 import { signInOnScreen } from './support/screens.ts';
 import { expect, expectAccessible, signIn, test } from './support/test.ts';
 
@@ -25,8 +26,7 @@ test('a passenger downloads their data, and deletes the account once the trip is
 
   await demo.advance(3 * 24 * 3600);
   await page.reload();
-  await page.getByRole('button', { name: 'Delete my account' }).click();
-  await page.getByRole('button', { name: 'Delete my account' }).last().click();
+  await pressAndConfirm(page, 'Delete my account');
   await expect(page.getByRole('textbox', { name: 'Phone number' })).toBeVisible();
   await expect(account.api(getMe)).rejects.toMatchObject({ status: 401 });
 });

@@ -11,16 +11,24 @@ import {
   setRideStatus,
 } from '@river-ferry/contract/taxi';
 import { coordinatesText } from '@river-ferry/domain/geo';
+import { button } from './support/checkout.ts';
 import { signInOnScreen } from './support/screens.ts';
-import { acceptOnScreen, captainOnline, orderOnScreen, pickPier, pierNamed, shownOrderId } from './support/taxi.ts';
+import {
+  acceptButton,
+  acceptOnScreen,
+  captainOnline,
+  orderOnScreen,
+  pickPier,
+  pierNamed,
+  shownOrderId,
+} from './support/taxi.ts';
 import { expect, expectAccessible, signIn, test } from './support/test.ts';
 
 const NIZHNY = pierNamed('Nizhny Novgorod');
 const GORODETS = pierNamed('Gorodets');
 const upstream = (step: number) => ({ lat: NIZHNY.lat + 0.004 * step, lon: NIZHNY.lon - 0.007 * step });
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-const heading = (page: Page, name: string) => page.getByRole('heading', { name });
+const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
 test('check 6: accepting one of two offers voids the other, the boat moves, and the ride is paid and rated', async ({
   demo,
@@ -36,6 +44,10 @@ test('check 6: accepting one of two offers voids the other, the boat moves, and 
 
   await button(page, /^Water taxi/).click();
   await expect(button(page, 'Pickup: Nizhny Novgorod')).toContainText('330 m from the pier');
+  // The camera may still be on its way to the pickup.
+  const pin = page.locator('.maplibregl-marker-anchor-bottom');
+  await expect(pin).toBeInViewport();
+  await (await pin.elementHandle())?.waitForElementState('stable');
   await page.getByRole('region', { name: 'Map' }).click({ position: { x: 40, y: 130 } });
   await expect(button(page, /^Destination: 56\.\d{4}, 43\.\d{4}$/)).toBeVisible();
   await button(page, 'More: Passengers').click();
@@ -51,12 +63,13 @@ test('check 6: accepting one of two offers voids the other, the boat moves, and 
   const top = (await card.boundingBox())?.y;
   await second.offer(orderId, 120_000, 12);
   await expect(page.getByRole('listitem')).toHaveCount(2);
+  await expect(page.getByRole('list', { name: 'Offers' })).toHaveAttribute('aria-live', 'polite');
   expect((await card.boundingBox())?.y).toBe(top);
   await expectAccessible(page);
 
   await phone.goOffline();
   await expect(page.getByText('Accepting an offer needs a connection.')).toBeVisible();
-  await expect(button(page, `Accept ${first.boat.name}`)).toBeDisabled();
+  await expect(acceptButton(page, first.boat.name)).toBeDisabled();
   await phone.goOnline();
   await acceptOnScreen(page, first.boat.name);
   const accepted = await passenger.api(getOrder, { params: { id: orderId } });
@@ -72,7 +85,8 @@ test('check 6: accepting one of two offers voids the other, the boat moves, and 
   await expect(page.getByText(/Boat last seen \d+\smin ago/)).toBeVisible();
 
   await button(page, 'Chat, 1 new').click();
-  await expect(page.getByRole('log')).toContainText('Mooring at the steps');
+  // In the ride's zone: the phone's own is six hours ahead.
+  await expect(page.getByRole('log')).toHaveText(/Mooring at the steps06:0\d/);
   await phone.goOffline();
   await page.getByRole('textbox', { name: 'Message' }).fill('x'.repeat(1001));
   await expect(page.getByRole('alert')).toContainText('1000 characters at most');
@@ -83,7 +97,7 @@ test('check 6: accepting one of two offers voids the other, the boat moves, and 
   await expect(page.getByRole('img', { name: 'sent' })).toBeVisible();
   expect((await first.api(listMessages, { params: { id: orderId }, query: {} })).items).toHaveLength(2);
   await expectAccessible(page);
-  await button(page, /^Back$/).click();
+  await button(page, 'Back').click();
 
   await first.act(setRideStatus, { orderId, status: 'arriving' });
   await expect(heading(page, 'Your boat is here')).toBeVisible();
@@ -102,7 +116,7 @@ test('check 6: accepting one of two offers voids the other, the boat moves, and 
   expect(await passenger.api(getOrder, { params: { id: orderId } })).toMatchObject({ due: 0, rating: 4 });
   await expect.poll(async () => (await demo.mail()).map(({ subject }) => subject).join()).toMatch(/Water taxi receipt/);
 
-  await button(page, /^Back$/).click();
+  await button(page, 'Back').click();
   await page.getByRole('tab', { name: 'Trips' }).click();
   await page.getByRole('tab', { name: 'Past' }).click();
   await expect(button(page, /Finished.*Water taxi.*1\s500\s₽/)).toBeVisible();
@@ -139,7 +153,7 @@ test('check 8: an unanswered order expires and is retried; a lost race and a can
     },
     { times: 1 },
   );
-  await button(page, `Accept ${taken.boat.name}`).click();
+  await acceptButton(page, taken.boat.name).click();
   await expect(page.getByRole('alert')).toContainText('has just taken another ride.Your other offers still stand.');
   await expect(button(page, 'Withdrawn')).toBeDisabled();
   await acceptOnScreen(page, free.boat.name);
@@ -154,7 +168,7 @@ test('check 8: an unanswered order expires and is retried; a lost race and a can
   await button(page, 'Cancel for 1 000 ₽').click();
   await expect(heading(page, 'Order cancelled')).toBeVisible();
 
-  await button(page, /^Back$/).click();
+  await button(page, 'Back').click();
   await button(page, /^Water taxi/).click();
   await expect(button(page, 'Pay 1 000 ₽ for the last ride')).toBeVisible();
   await button(page, 'View the ride').click();
@@ -162,7 +176,7 @@ test('check 8: an unanswered order expires and is retried; a lost race and a can
   await page.getByRole('textbox', { name: 'What went wrong?' }).fill('The boat was at another pier');
   await button(page, 'Send the dispute').click();
   await expect(page.getByText('Your dispute is being looked into')).toBeVisible();
-  await button(page, /^Back$/).click();
+  await button(page, 'Back').click();
   await button(page, 'Find a boat').click();
   await expect(page.getByRole('timer')).toBeVisible();
 });

@@ -13,7 +13,7 @@ const HOUR = 3600;
 test('Acceptance check 4: in airplane mode, after a restart, the ticket shows its barcode', async ({ demo, open }) => {
   const account = await signIn(demo);
   const [ticket] = (await account.buy()).tickets;
-  const person = await open('passenger');
+  const person = await open('passenger', { viewport: { width: 320, height: 640 } });
   const { page } = person;
   await signInOnScreen(page, demo, account.phone);
   // The news name Gorodets too.
@@ -24,6 +24,7 @@ test('Acceptance check 4: in airplane mode, after a restart, the ticket shows it
   await person.goOffline();
   await page.reload();
   await expect(shown(page, 'No connection — showing saved data')).toBeVisible();
+  await expect(nextTicket).toBeInViewport({ ratio: 1 });
   await nextTicket.click();
   await expect.poll(() => readQr(page)).toBe(ticket?.qr);
   await expect(shown(page, formatTicketCode(String(ticket?.code)))).toBeVisible();

@@ -7,7 +7,7 @@ import { operatorsDay } from './tour/operator.ts';
 import { parentsDay } from './tour/parent.ts';
 import { unvisitedScreens } from './tour/screens.ts';
 
-const LOOKS = (process.env.TOUR ?? 'en-light-390,ru-dark-320').split(',');
+const LOOKS = (process.env.TOUR ?? 'en-light-390,ru-dark-320,ru-light-390-large').split(',');
 const DAYS = { parent: parentsDay, captain: captainsDay, crew: crewsDay, operator: operatorsDay, mishaps };
 
 for (const look of LOOKS) {

@@ -9,8 +9,9 @@ import type { Demo } from './demo.ts';
 /** The day after `DEMO_NOW`. */
 export const TOMORROW = '2027-06-02';
 
+/** A string is the whole name: part of one may also turn up in a toast or a news item, whenever that loads. */
 export function button(where: Page | Locator, name: string | RegExp): Locator {
-  return where.getByRole('button', { name });
+  return where.getByRole('button', { name, exact: true });
 }
 
 /** Text on the screen in front: the ones behind it stay in the page. */

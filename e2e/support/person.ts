@@ -35,7 +35,8 @@ const PHONE = { viewport: { width: 390, height: 844 }, isMobile: true, hasTouch:
 const DEVICES: Record<AppName, BrowserContextOptions> = {
   passenger: PHONE,
   captain: { ...PHONE, permissions: ['camera'] },
-  office: { viewport: { width: 1280, height: 800 } },
+  // With no fades, axe never meets a dialog that is half there.
+  office: { viewport: { width: 1280, height: 800 }, reducedMotion: 'reduce' },
 };
 
 export async function openPerson(

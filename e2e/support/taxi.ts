@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { BUNDLED_PIERS } from '@river-ferry/contract/bundled-piers';
 import { type Captain, sendPosition, setPresence } from '@river-ferry/contract/captains';
 import type { Pier } from '@river-ferry/contract/piers';
@@ -38,6 +38,8 @@ export async function captainOnline(demo: Demo, nth: number, { lat, lon }: Point
 export async function pickPier(page: Page, field: string, pier: string): Promise<void> {
   await page.getByRole('button', { name: new RegExp(`^${field}:`) }).click();
   await page.getByRole('dialog').getByRole('textbox').fill(pier);
+  // Enter takes the first match, and the piers may still be on their way from the phone's store.
+  await expect(page.getByRole('dialog').getByRole('button', { name: new RegExp(`^${pier}`) })).toBeVisible();
   await page.keyboard.press('Enter');
 }
 
@@ -57,7 +59,11 @@ export async function orderOnScreen(page: Page, from: string, to: string): Promi
   return shownOrderId(page);
 }
 
+export function acceptButton(page: Page, boatName: string): Locator {
+  return page.getByRole('button', { name: `Accept ${boatName} for` });
+}
+
 export async function acceptOnScreen(page: Page, boatName: string): Promise<void> {
-  await page.getByRole('button', { name: `Accept ${boatName}` }).click();
+  await acceptButton(page, boatName).click();
   await expect(page.getByRole('heading', { name: 'Boat on its way' })).toBeVisible();
 }

@@ -6,8 +6,9 @@ import { ROOT } from '../../scripts/support/commands.ts';
 export const FIRST_LOAD_LIMIT = 900_000;
 export const PURCHASE_LIMITS = { roundTrips: 8, bytes: 20_000 };
 
-/** Status polls, and Home's own lists, whose first refresh may still be under way when the search opens. */
-const UNCOUNTED = /\/api\/(bookings\/[^/]+$|orders|notifications)/;
+/** Status polls, the probe that a slow answer sets off, and Home's own lists, which any event may refresh. */
+const UNCOUNTED = /\/api\/(bookings\/[^/]+$|ready|orders|notifications)/;
+const QUIET_FOR = 1500;
 
 /** The built passenger app as it is sent: everything that it needs to start and to work offline, the map aside. */
 export async function firstLoadBytes(): Promise<number> {
@@ -19,9 +20,16 @@ export async function firstLoadBytes(): Promise<number> {
   return sent.reduce((total, { size }) => total + size, 0);
 }
 
-/** Resolves once a sign-in that starts after this call has fetched the lists that the app always keeps. */
-export function firstRefresh(page: Page): Promise<unknown> {
-  return Promise.all(['news', 'piers', 'documents'].map((list) => page.waitForResponse(`**/api/${list}*`)));
+/**
+ * Resolves once a sign-in that starts after this call has fetched the lists that the app always keeps. A socket that
+ * connects late has them fetched again, so it also waits for that, and then for the requests to cease.
+ */
+export async function firstRefresh(page: Page): Promise<void> {
+  await Promise.all([
+    ...['news', 'piers', 'documents'].map((list) => page.waitForResponse(`**/api/${list}*`)),
+    page.waitForEvent('websocket').then((socket) => socket.waitForEvent('framereceived')),
+  ]);
+  while (await page.waitForRequest('**/api/**', { timeout: QUIET_FOR }).catch(() => null));
 }
 
 /** Counts API requests and their bodies as sent, until the function that it gives is called. */

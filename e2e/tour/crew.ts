@@ -31,7 +31,7 @@ export async function crewsDay(tour: Tour): Promise<void> {
   const crew = await arrive(tour, 'captain', demo.accounts.crew);
   const { page } = crew;
   const aboard = (count: number) =>
-    expect(crew.find('heading', '… of … aboard')).toHaveText(new RegExp(`\\b${count} \\S+ 40`));
+    expect(crew.find('heading', '… of … aboard')).toHaveText(new RegExp(`\\b${count}\\s\\S+\\s40`));
   await crew.stop('voyages', 'List saved');
   await crew.press('With passengers', 'checkbox');
   await crew.press(new RegExp(`${tour.pier('Yaroslavl').source}.*\\b40\\s`));
@@ -73,4 +73,10 @@ export async function crewsDay(tour: Tour): Promise<void> {
   const { items } = await operator.api(getManifest, { params: trip });
   expect(items.filter(({ isAboard }) => isAboard)).toHaveLength(40);
   await sellAboard(tour, crew);
+
+  await crew.press('Depart from …');
+  await crew.stop('departure-asked', 'Sales and returns at this stop close for good.');
+  await crew.press('Cancel');
+  await crew.confirm('Depart from …');
+  await crew.stop('under-way', 'Under way');
 }

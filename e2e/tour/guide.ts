@@ -9,7 +9,7 @@ import type { Person, PersonOptions } from '../support/person.ts';
 import type { Camera } from '../support/qr.ts';
 import { pierNamed } from '../support/taxi.ts';
 import { accessibilityFaults, expect } from '../support/test.ts';
-import { enlargeText, findBlemishes, scrollLongest } from './inspect.ts';
+import { findBlemishes, scrollLongest } from './inspect.ts';
 import { type Phrase, type Say, wordsOf } from './words.ts';
 
 /** Such as `ru-dark-320`, or `en-light-390-large` for 200 % text. */
@@ -53,6 +53,14 @@ export async function visitedScreens(look: Look): Promise<string[]> {
   return (await Promise.all(lists.map((list) => readFile(list, 'utf8')))).join('').split('\n');
 }
 
+/** Changes the browser's own setting, which the apps follow as they do a phone's. */
+async function doubleFontSize(page: Page): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.enable');
+  await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await page.reload();
+}
+
 export async function startTour({ open, ...stage }: Stage, look: Look, day: string): Promise<Tour> {
   const parts = LOOK.exec(look);
   if (!parts) throw new Error(`"${look}" is no look. Write it like ru-dark-320 or en-light-390-large.`);
@@ -71,7 +79,7 @@ export async function startTour({ open, ...stage }: Stage, look: Look, day: stri
     await expect(page.locator('[role=progressbar]:not([aria-valuenow], [aria-valuemax]):visible')).toHaveCount(0);
     // Sheets, toasts and the map's camera take this long to come to rest.
     await page.waitForTimeout(600);
-    if (isLarge && isPhone) await page.evaluate(enlargeText);
+
     await page.screenshot({ path: `${picture}.png`, fullPage: !isPhone });
     const faults = [...(await page.evaluate(findBlemishes)), ...(await accessibilityFaults(page))];
     expect.soft(faults, `${app}: ${name}`).toEqual([]);
@@ -88,6 +96,7 @@ export async function startTour({ open, ...stage }: Stage, look: Look, day: stri
     const viewport = app === 'office' ? desk : { width, height: isSmall ? 640 : 844 };
     const person = await open(app, { language, theme, viewport, ...options });
     const { page } = person;
+    if (isLarge && app !== 'office') await doubleFontSize(page);
     const say = await wordsOf(app === 'office' ? 'office' : 'mobile', language);
     const find: Visitor['find'] = (role, name) => page.getByRole(role, { name: say(name) }).last();
     const labelled = (words: RegExp): Locator => page.getByText(words).or(page.getByLabel(words));

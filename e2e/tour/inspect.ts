@@ -1,6 +1,6 @@
 // These run in the page.
 
-/** What axe doesn't look for: a word cut in two, a page wider than its screen, a value that was never put in words. */
+/** What axe doesn't look for: a word cut in two or out of its button, a page wider than its screen, a raw value. */
 export function findBlemishes(): string[] {
   const blemishes = document.documentElement.scrollWidth > window.innerWidth ? ['The page scrolls sideways'] : [];
   const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
@@ -9,6 +9,10 @@ export function findBlemishes(): string[] {
     const text = node.textContent ?? '';
     if (!node.parentElement?.checkVisibility()) continue;
     if (/\{\{|undefined|NaN|\[object|\d{4}-\d\d-\d\dT/.test(text)) blemishes.push(`Not in words: ${text}`);
+    const own = node.parentElement.getBoundingClientRect();
+    const button = node.parentElement.closest('button')?.getBoundingClientRect() ?? own;
+    if (own.width > 0 && (own.left < button.left - 1 || own.right > button.right + 1))
+      blemishes.push(`Out of its button: ${text}`);
     for (const { 0: word, index } of text.matchAll(/(?<=^|\s)\p{L}{2,}/gu)) {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
@@ -30,19 +34,4 @@ export function scrollLongest(toEnd: boolean): boolean {
   if (!longest || hidden(longest) < 80) return false;
   longest.scrollTop = toEnd ? hidden(longest) : 0;
   return true;
-}
-
-/** A browser has no setting for a phone's text size, so this doubles the type as a phone does: titles by half. */
-export function enlargeText(): void {
-  const texts = [...document.querySelectorAll<HTMLElement>(':is([dir=auto], input, textarea):not([data-enlarged])')];
-  const sizes = texts.map((text) => {
-    const { fontSize, lineHeight } = getComputedStyle(text);
-    return { text, font: Number.parseFloat(fontSize), line: Number.parseFloat(lineHeight) };
-  });
-  for (const { text, font, line } of sizes) {
-    const scale = font >= 26 ? 1.5 : 2;
-    text.dataset.enlarged = '';
-    text.style.fontSize = `${font * scale}px`;
-    if (line) text.style.lineHeight = `${line * scale}px`;
-  }
 }

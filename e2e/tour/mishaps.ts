@@ -1,9 +1,31 @@
-import { newPhone } from '../support/account.ts';
+import { randomUUID } from 'node:crypto';
+import { createOrder } from '@river-ferry/contract/taxi';
+import { newPhone, signIn } from '../support/account.ts';
+import { pierNamed } from '../support/taxi.ts';
 import type { Tour } from './guide.ts';
 import { arrive } from './steps.ts';
 
-/** The pages that stand in for a whole app. */
+/** A hold and a taxi order that nobody sees to in time. */
+async function waitTooLong(tour: Tour): Promise<void> {
+  const account = await signIn(tour.demo, newPhone(), tour.language);
+  const hold = await account.hold();
+  const [pickup, dropoff] = [pierNamed('Kazan'), pierNamed('Sviyazhsk')];
+  const order = await account.act(createOrder, { id: randomUUID(), pickup, dropoff, pax: 1 });
+  const late = await arrive(tour, 'passenger', account.phone);
+  await late.see('Looking for a boat');
+  await late.stop('home-busy', 'Pay within …');
+  await late.page.goto(`/order/${order.id}`);
+  await late.see('Looking for a boat');
+  await tour.demo.advance(15 * 60);
+  await late.stop('order-expired', 'Order expired');
+  await late.page.goto(`/booking/${hold.id}/pay`);
+  await late.stop('hold-ended', 'The hold has ended');
+}
+
+/** What lapses, and the pages that stand in for a whole app. */
 export async function mishaps(tour: Tour): Promise<void> {
+  await waitTooLong(tour);
+
   const insecure = await tour.open('passenger');
   await insecure.page.addInitScript('Object.defineProperty(window, "isSecureContext", { value: false })');
   await insecure.page.reload();

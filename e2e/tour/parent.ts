@@ -157,11 +157,7 @@ export async function parentsDay(tour: Tour): Promise<void> {
   await parent.goOffline();
   await page.goto('/');
   await parent.stop('home-offline', 'No connection — showing saved data');
-  // The first: a news item further down names the town too.
-  await page
-    .getByRole('button', { name: parent.say(tour.pier('Samara')) })
-    .first()
-    .click();
+  await parent.press(new RegExp(`${parent.say('*Paid*').source}.*${tour.pier('Samara').source}`));
   await parent.stop('ticket-offline', 'Ticket … of …');
   await page.getByRole('img', { name: parent.say('Ticket QR code') }).scrollIntoViewIfNeeded();
   const crew = await signIn(demo, demo.accounts.crew);
