@@ -3,7 +3,7 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { ru } from 'date-fns/locale/ru';
 import type { Language } from './language.ts';
 import type { Kopecks } from './money.ts';
-import { type CalendarDate, DAY, HOUR, type Instant, MINUTE, SECOND, wallClock } from './time.ts';
+import { type CalendarDate, DAY, HOUR, MINUTE, SECOND, wallClock } from './time.ts';
 
 const NBSP = '\u00A0';
 
@@ -40,8 +40,6 @@ export interface Format {
   dateTime(iso: string): string;
   /** UTC+4 */
   zone(iso: string): string;
-  /** The phone's own clock face, for what belongs to no pier, such as a chat message. */
-  phoneTime(at: Instant | string): string;
   /** 4 h 10 min, to the nearest minute. */
   duration(milliseconds: number): string;
   /** 45 s, 3 min or 2 h: rounded up, so that whoever waits it out is never early. */
@@ -80,7 +78,6 @@ function formatFor(language: Language): Format {
       const minutes = Math.abs(offset) % 60;
       return `UTC${offset < 0 ? '−' : '+'}${Math.trunc(Math.abs(offset) / 60)}${minutes ? `:${twoDigits(minutes)}` : ''}`;
     },
-    phoneTime: (at) => formatDate(new Date(at), 'HH:mm'),
     duration(milliseconds) {
       const total = Math.max(0, Math.round(milliseconds / MINUTE));
       const [days, hours, minutes] = [Math.floor(total / 1440), Math.floor(total / 60) % 24, total % 60];
