@@ -96,7 +96,7 @@ async function loseCrewPhone({ demo }: Tour, operator: Visitor): Promise<void> {
   await crew.api(collectStock, { body: { phoneId: randomUUID() } });
   await operator.see('On the phone');
   await operator.confirm('Take back');
-  await operator.stop('recalled', 'Waiting for the phone to confirm');
+  await operator.stop('recalled', 'Waiting for the phone');
   await glance(operator, 'Phone is lost', 'lost-phone');
   await operator.confirm('Phone is lost', 'Stop waiting');
   await operator.see('Taken back');

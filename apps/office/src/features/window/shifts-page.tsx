@@ -40,8 +40,10 @@ function Shifts(): ReactNode {
             </>
           ),
         },
-        { title: t('opened'), cell: ({ openedAt }) => moment(openedAt) },
-        { title: t('closed'), cell: ({ closedAt }) => (closedAt ? moment(closedAt) : '—') },
+        {
+          title: t('shift'),
+          cell: ({ openedAt, closedAt }) => `${moment(openedAt)} — ${closedAt ? moment(closedAt) : '…'}`,
+        },
         { title: t('sales'), align: 'right', cell: ({ sales }) => sales },
         { title: t('cash'), align: 'right', cell: ({ cash }) => format.money(cash.net) },
         { title: t('terminal'), align: 'right', cell: ({ terminal }) => format.money(terminal.net) },
