@@ -64,7 +64,26 @@ const DATE_FORMS = [
   /^(?<month>\p{L}{3,})\.? (?<day>\d\d?),? (?<year>\d{4})$/u,
 ];
 
+/** By name, each weekday's place in the week that 1970 began with. */
+const WEEKDAYS = new Map(
+  ['ru', 'en'].flatMap((language) =>
+    (['long', 'short'] as const).flatMap((weekday) => {
+      const format = new Intl.DateTimeFormat(language, { weekday, timeZone: 'UTC' });
+      return Array.from({ length: 7 }, (_, day) => [format.format(day * DAY).toLowerCase(), day] as const);
+    }),
+  ),
+);
+
+/** Excel's long date starts with the weekday, which must then be the right one. */
 function dateOfText(text: string): Reading<number> {
+  const [start = '', word = ''] = /^(\p{L}+)[., ]+/u.exec(text) ?? [];
+  const weekday = WEEKDAYS.get(word.toLowerCase());
+  if (weekday === undefined) return dateOfParts(text);
+  const date = dateOfParts(text.slice(start.length));
+  return 'value' in date && date.value % 7 !== weekday ? { problem: 'bad_date' } : date;
+}
+
+function dateOfParts(text: string): Reading<number> {
   const bare = text.toLowerCase().replace(/ ?(г|года)?\.?$/, '');
   const parts = DATE_FORMS.map((form) => form.exec(bare)?.groups).find(Boolean);
   if (!parts?.year || !parts.month) return { problem: 'bad_date' };

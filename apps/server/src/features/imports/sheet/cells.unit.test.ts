@@ -15,7 +15,7 @@ test('a date reads the same however it is written', () => {
   fc.assert(
     fc.property(dates, (value) => {
       const [year = '', month, day] = isoDay(value).split('-');
-      const worded = (locale: string, dateStyle: 'long' | 'medium') =>
+      const worded = (locale: string, dateStyle: 'full' | 'long' | 'medium') =>
         new Intl.DateTimeFormat(locale, { dateStyle, timeZone: 'UTC' }).format(value * DAY);
       for (const cell of [
         `${day}.${month}.${year}`,
@@ -24,7 +24,10 @@ test('a date reads the same however it is written', () => {
         `${day}.${month}.${year} 0:00`,
         `${year}-${month}-${day}`,
         `${year}-${month}-${day}T00:00:00`,
-        ...['ru', 'en-GB', 'en-US'].flatMap((locale) => [worded(locale, 'long'), worded(locale, 'medium')]),
+        ...['ru', 'en-GB', 'en-US'].flatMap((locale) =>
+          (['full', 'long', 'medium'] as const).map((style) => worded(locale, style)),
+        ),
+        `${new Intl.DateTimeFormat('ru', { weekday: 'short', timeZone: 'UTC' }).format(value * DAY)} ${day}.${month}.${year}`,
         value + 25_569,
         excelCell(value + 25_569),
       ]) {
@@ -95,6 +98,7 @@ test('whatever is typed gives a sound value or a problem', () => {
 test.each([
   [readDate, '06/13/2027', 'month_first'],
   [readDate, '31.06.2027', 'bad_date'],
+  [readDate, 'Wed, 06/01/2028', 'bad_date'],
   [readDate, '01.06', 'bad_date'],
   [readDate, 1.06, 'bad_date'],
   [readTime, 8.3, 'number_for_time'],

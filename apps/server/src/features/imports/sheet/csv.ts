@@ -10,6 +10,8 @@ import type { Sheet } from './read-sheets.ts';
 
 /** What Russian and English spreadsheets are saved in. A timetable has too few words to tell among all encodings. */
 const ENCODINGS = /^(UTF-8|UTF-16[LB]E|windows-1251)$/;
+/** Windows-1251 has no ₽, so Excel saves a cell in its rouble format as `1 250,00 ?`. */
+const LOST_ROUBLE_SIGN = /(?<=[\d,][ \u00A0]|\()\?/g;
 const DELIMITERS = [';', ',', '\t', '|'];
 const LINE_END = /\r\n?|\n/;
 const CHUNK_BYTES = 8_192;
@@ -27,7 +29,8 @@ export async function readCsv(bytes: Buffer): Promise<Sheet> {
     throw new UnreadableFile('too_many_rows', { limit: LIMITS.sheetRows });
   }
   const encoding = chardet.analyse(bytes).find(({ name }) => ENCODINGS.test(name))?.name ?? 'windows-1251';
-  const text = iconv.decode(bytes, encoding);
+  const decoded = iconv.decode(bytes, encoding);
+  const text = encoding === 'windows-1251' ? decoded.replace(LOST_ROUBLE_SIGN, '₽') : decoded;
   if (text.includes('\0') || text.startsWith('%PDF')) throw new UnreadableFile('not_a_timetable', {});
 
   const delimiter = delimiterOf(text);

@@ -52,6 +52,13 @@ const excelRow = [
 ];
 const workbook = (data: SheetData) => writeWorkbook(data).toBuffer();
 
+/** A workbook with its XML changed, to be as another program writes it. */
+async function rewritten(data: SheetData, path: string, change: (xml: string) => string) {
+  const files = unzipSync(await workbook(data));
+  return zipOf({ ...files, [path]: change(strFromU8(files[path] ?? new Uint8Array())) });
+}
+const SHEET = 'xl/worksheets/sheet1.xml';
+
 describe('a sheet as people save it', () => {
   test.each<[string, string | Buffer]>([
     ['semicolons', `${RU}\r\n${ROW}\r\n`],
@@ -60,6 +67,8 @@ describe('a sheet as people save it', () => {
     ['a BOM', `\uFEFF${RU}\n${ROW}`],
     ['Windows-1251', iconv.encode(`${RU}\r\n${ROW}`, 'win1251')],
     ['Windows-1251 under English headers', iconv.encode(`${EN.replaceAll(',', ';')}\r\n${ROW}`, 'win1251')],
+    ['Windows-1251, which has no ₽', iconv.encode(`${RU}, ₽\r\n${ROW.replace('600', '600,00 ₽')}`, 'win1251')],
+    ['a line that names the delimiter', `sep=;\r\n${RU}\r\n${ROW}`],
     ['a title and empty rows', `Расписание "Метеора", лето, 2027\n\nДата: 1 мая;;\n${RU}\n;;;;\n\n${ROW}\n;;;;;;;;\n`],
     ['loose names', `${RU.toUpperCase()}\n1.6.27; «метеор 1» ;КАЗАНЬ;плес ;8:00;10:30;1250.5;600 ₽;0,00`],
     [
@@ -72,6 +81,42 @@ describe('a sheet as people save it', () => {
   test("Excel's own cells, with rows numbered as Excel shows them", async () => {
     const file = await workbook([['Лето'], [], RU.split(';'), excelRow, [], excelRow.with(3, 'Атлантида')]);
     expect(await read(file)).toEqual({ voyages: [VOYAGE], problems: ['6 Куда unknown_pier'] });
+  });
+
+  test.each(['1', 'true'])('dates counted from 1904, marked as %s', async (flag) => {
+    const rows = [RU.split(';'), excelRow.with(0, { value: 45_077, format: 'dd.mm.yyyy' })];
+    const file = await rewritten(rows, 'xl/workbook.xml', (xml) =>
+      xml.replace(/<workbookPr[^>]*>/, '').replace('<sheets>', `<workbookPr date1904="${flag}"/>$&`),
+    );
+    expect(await read(file)).toEqual({ voyages: [VOYAGE], problems: [] });
+  });
+
+  test('date and time cells in ISO form', async () => {
+    const iso = { A2: '2027-06-01T00:00:00', E2: '08:00:00.000' };
+    const file = await rewritten([RU.split(';'), excelRow], SHEET, (xml) =>
+      xml.replace(/<c r="(A2|E2)".*?<\/c>/g, (_, at) => `<c r="${at}" t="d"><v>${iso[at]}</v></c>`),
+    );
+    expect(await read(file)).toEqual({ voyages: [VOYAGE], problems: [] });
+  });
+
+  test('a cell merged downwards stands for each of its rows, and for no other', async () => {
+    const back = [null, null, 'Плёс', 'Казань', '12:00', '14:30', 1, 1, 1];
+    const rows = [RU.split(';'), excelRow, [], back, back.with(0, '02.06.2027')];
+    const merges = '<mergeCells><mergeCell ref="A2:A4"/><mergeCell ref="B2:B4"/></mergeCells>';
+    expect(await read(await rewritten(rows, SHEET, (xml) => xml.replace('</sheetData>', `$&${merges}`)))).toEqual({
+      voyages: [VOYAGE, 'Метеор-1 Плёс Казань 06-01T09:00 06-01T11:30 100 100 100'],
+      problems: ['5 Судно empty_cell'],
+    });
+  });
+
+  test("a time cell past 24 hours counts from the row's date, and is no departure", async () => {
+    const hours = (count: number) => ({ value: count / 24, format: '[h]:mm' });
+    expect(
+      await read(await workbook([RU.split(';'), excelRow.with(5, hours(33)), excelRow.with(4, hours(32))])),
+    ).toEqual({
+      voyages: [VOYAGE.replace('06-01T07:30', '06-02T06:00')],
+      problems: ['3 Отправление other_date'],
+    });
   });
 
   test('every sheet of a workbook that has the header', async () => {
@@ -136,10 +181,8 @@ describe('refused whole', () => {
   ])('%s', (code, file) => expect(read(file)).rejects.toMatchObject({ code }));
 
   test('a workbook with one value in its farthest cell', async () => {
-    const files = unzipSync(await workbook([RU.split(';')]));
-    const path = 'xl/worksheets/sheet1.xml';
     const stray = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>';
-    const file = zipOf({ ...files, [path]: strFromU8(files[path] ?? new Uint8Array()).replace('</sheetData>', stray) });
+    const file = await rewritten([RU.split(';')], SHEET, (xml) => xml.replace('</sheetData>', stray));
     await expect(read(file)).rejects.toMatchObject({ code: 'too_many_cells' });
   });
 });

@@ -20,8 +20,12 @@ function instantsOf(day: number, { seconds }: ClockTime, { timeZone }: Timetable
   return [...offsets].map((offset) => shown - offset).filter((instant) => instant + offsetAt(instant) === shown);
 }
 
-/** The first day on which the pier's clock shows this time after the departure. Westward, it can be the day before. */
+/**
+ * The first day on which the pier's clock shows this time after the departure. Westward, it can be the day before.
+ * A time of 24 hours or more has its days in it already.
+ */
 function arrivalDay(departureDay: number, departAt: number, time: ClockTime, pier: TimetablePier): number {
+  if (time.seconds * 1000 >= DAY) return departureDay;
   const shownAtDeparture = departAt + offsetIn(pier.timeZone, departAt) * MINUTE;
   const days = [departureDay - 1, departureDay, departureDay + 1];
   return days.find((day) => day * DAY + time.seconds * 1000 >= shownAtDeparture) ?? departureDay + 2;
@@ -79,7 +83,7 @@ export function rowReader(
     if (from && from === to) return findings.problem(at('to'), 'same_pier', {});
     if (day === undefined || !vessel || !from || !to || !departs || !arrives) return undefined;
     if (adult === undefined || child === undefined || concession === undefined) return undefined;
-    if ((departs.day ?? day) !== day)
+    if ((departs.day ?? day) !== day || departs.seconds * 1000 > DAY)
       return findings.problem(at('departs'), 'other_date', { value: textOf('departs') });
 
     const departAt = instant('departs', day, departs, from);

@@ -1,11 +1,14 @@
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { Worker } from 'node:worker_threads';
+import { zipSync } from 'fflate';
 import { forEachPaced } from '../../../infra/pace.ts';
 import { UnreadableFile } from '../findings.ts';
 import { LIMITS, megabytes } from '../limits.ts';
 import { type PackedFile, totalSize, unpack } from '../zip.ts';
+import { fillMerged, sheetParts } from './merged.ts';
 import type { Sheet } from './read-sheets.ts';
+import { columnNumber } from './xml.ts';
 
 // The library decodes a sheet in one go, which would hold up every other request for a second or more.
 const READER = new URL('assets/read-workbook.mjs', import.meta.url);
@@ -24,13 +27,23 @@ async function cellsToFill(xml: string): Promise<number> {
     lastRow = Math.max(lastRow, Number(digits));
     if (tag === 'row' || attributes.endsWith('/')) return;
     rows = lastRow;
-    columns = Math.max(
-      columns,
-      [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0),
-    );
+    columns = Math.max(columns, columnNumber(letters));
   }
   await forEachPaced(xml.matchAll(ROW_OR_CELL), measure, 5_000);
   return lastRow > EXCEL_LAST_ROW ? Number.POSITIVE_INFINITY : Math.max(rows * columns, lastRow / 4);
+}
+
+/**
+ * The library takes LibreOffice's spelling of the 1904 flag for "no", which moves every date by four years. And it
+ * reads a date cell in ISO form by the server's own zone, so those are handed over as text.
+ */
+function respelled(bytes: Buffer, parts: ReadonlyMap<string, string>): Uint8Array {
+  const mended = [...parts].map(([path, xml]): [string, string] => [
+    path,
+    xml.replace(' date1904="true"', ' date1904="1"').replaceAll(' t="d"', ' t="str"'),
+  ]);
+  if (mended.every(([path, xml]) => xml === parts.get(path))) return bytes;
+  return zipSync(Object.fromEntries(mended.map(([path, xml]) => [path, Buffer.from(xml)])), { level: 0 });
 }
 
 export async function readXlsx(bytes: Buffer, files: PackedFile[]): Promise<Sheet[]> {
@@ -38,11 +51,16 @@ export async function readXlsx(bytes: Buffer, files: PackedFile[]): Promise<Shee
     throw new UnreadableFile('unpacked_too_large', { limit: megabytes(LIMITS.sheetUnpackedBytes) });
   }
   let cells = 0;
+  const parts = new Map<string, string>();
   for (const file of files) {
-    cells += await cellsToFill(await text(unpack(file)));
+    const xml = await text(unpack(file));
+    parts.set(file.path, xml);
+    cells += await cellsToFill(xml);
     if (cells > LIMITS.sheetCells) throw new UnreadableFile('too_many_cells', { limit: LIMITS.sheetCells });
   }
-  const [sheets] = (await once(new Worker(READER, { workerData: bytes, execArgv: [] }), 'message')) as [Sheet[] | null];
+  const reader = new Worker(READER, { workerData: respelled(bytes, parts), execArgv: [] });
+  const [sheets] = (await once(reader, 'message')) as [Sheet[] | null];
   if (!sheets) throw new UnreadableFile('workbook_damaged', {});
+  for (const [index, xml] of sheetParts(parts).entries()) await fillMerged(sheets[index]?.rows ?? [], xml);
   return sheets;
 }
