@@ -10,6 +10,8 @@ export interface Pattern {
   calls: Call[];
   /** The stop_sequence of its first and last stop. */
   ends: [number, number];
+  /** The departure from its first stop, which a frequency times. A later berth of that pier may be left after it. */
+  startsAt: number;
   hasEstimates: boolean;
 }
 
@@ -90,5 +92,6 @@ export function patternOf(
   Object.assign(first, { arriveAt: first.departAt, mayAlight: false });
   Object.assign(last, { departAt: last.arriveAt, mayBoard: false });
   const ends: Pattern['ends'] = [itemAt(stopTimes, 0).sequence, itemAt(stopTimes, -1).sequence];
-  return { trip, calls, ends, hasEstimates: stopTimes.some(({ arrive }) => arrive === undefined) };
+  const startsAt = (itemAt(stopTimes, 0).depart ?? 0) * 1000;
+  return { trip, calls, ends, startsAt, hasEstimates: stopTimes.some(({ arrive }) => arrive === undefined) };
 }

@@ -9,6 +9,7 @@ import type { Trip } from './trips.ts';
 
 /** Berths that a feed lists as separate stops of one name lie closer together than this. */
 const SAME_PIER_KM = 0.5;
+const STATION = 1;
 
 type Translate = (stop: Row, language: 'en' | 'ru') => string | undefined;
 
@@ -46,7 +47,9 @@ export async function readPiers(feed: Feed, trips: Trip[]): Promise<Map<string, 
   const isRead = await readTable(feed, 'stops.txt', ['stop_id', 'stop_name', 'stop_lat', 'stop_lon'], (row) => {
     const value = row.text('stop_id');
     if (firstUse.has(value) && rows.has(value)) return findings.problem(row.at('stop_id'), 'repeated_id', { value });
-    return (firstUse.has(value) || row.text('location_type') === '1') && Boolean(rows.set(value, row));
+    return (
+      (firstUse.has(value) || field.count.read(row.text('location_type')) === STATION) && Boolean(rows.set(value, row))
+    );
   });
   if (!isRead) return piers;
   const translate = await readTranslations(feed);
@@ -65,7 +68,8 @@ export async function readPiers(feed: Feed, trips: Trip[]): Promise<Map<string, 
     const at = { file: 'stop_times.txt', row: line, column: 'stop_id' };
     const stop = rows.get(value);
     if (!stop) return findings.problem(at, 'unknown_id', { value, table: 'stops.txt' });
-    if ((stop.optional('location_type', field.count) ?? 0) > 1) return findings.problem(at, 'not_a_stop', { value });
+    if ((stop.optional('location_type', field.count) ?? 0) > STATION)
+      return findings.problem(at, 'not_a_stop', { value });
     const stationId = stop.text('parent_station');
     if (stationId && !rows.has(stationId)) findings.warn(stop.at('parent_station'), 'no_station', { value: stationId });
     const row = rows.get(stationId) ?? stop;

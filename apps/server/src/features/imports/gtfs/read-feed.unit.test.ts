@@ -101,6 +101,22 @@ port,Port,50.1,8,1,,Europe/London`,
     expect(await onSale(feed)).toEqual([['Alder 08:00 Port 07:20']]);
   });
 
+  const TWO_BERTHS = `stop_id,stop_name,stop_lat,stop_lon,location_type,parent_station
+a,Berth 1,50,8,0.0,port
+b,Berth 2,50,8,0.0,port
+c,Cedar,50.4,8
+port,Port,50,8,1.0`;
+
+  test('a station is known by a type that was saved as a decimal', async () => {
+    expect(await onSale({ 'stops.txt': TWO_BERTHS })).toEqual([['Port 08:25 Cedar 09:00']]);
+  });
+
+  test("a frequency times a trip's first stop, also when that is one of two berths", async () => {
+    const frequencies = 'trip_id,start_time,end_time,headway_secs\nt,10:00:00,10:01:00,600';
+    const feed = { 'stops.txt': TWO_BERTHS.replaceAll('.0', ''), 'frequencies.txt': frequencies };
+    expect(await onSale(feed)).toEqual([['Port 10:25 Cedar 11:00']]);
+  });
+
   test('nearby stops of one name are one pier, unless a ferry crosses between them', async () => {
     const stops = 'stop_id,stop_name,stop_lat,stop_lon\na,Alder,50,8\nb,Alder,50.001,8\nc,Cedar,50.4,8';
     const piers = async (...trips: string[]) => {
@@ -241,6 +257,8 @@ describe('a broken feed names the file, the line and the cause, and gives no voy
     ['routes.txt - no_ferries', edit('routes.txt', ',4', ',3')],
     ['trips.txt 2 unknown_id', edit('trips.txt', 'daily', 'weekly')],
     ['trips.txt 3 repeated_id', edit('trips.txt', /$/, '\nr,daily,t')],
+    ['trips.txt 3 bad_name', edit('trips.txt', /$/, '\nr,daily,u\0')],
+    ['trips.txt 3 bad_name', edit('trips.txt', /$/, `\nr,daily,${'u'.repeat(3_000)}`)],
     ['stop_times.txt 3 bad_feed_time', edit('stop_times.txt', '08:20:00', '08:60:00')],
     ['stop_times.txt 3 unknown_id', edit('stop_times.txt', ',b,', ',z,')],
     ['stop_times.txt 3 unknown_id', edit('stop_times.txt', 't,08:20', 'u,08:20')],

@@ -39,7 +39,7 @@ function* runsOf(pattern: Pattern, day: number, dayStart: number): Generator<Run
     for (let repeat = start; repeat < end; repeat += headway) {
       if (seen.has(repeat)) continue;
       seen.add(repeat);
-      const shift = dayStart + repeat * 1000 - startOf(pattern);
+      const shift = dayStart + repeat * 1000 - pattern.startsAt;
       yield { pattern, day, repeat, shift, isApproximate: pattern.hasEstimates || !isExact };
     }
   }
@@ -47,8 +47,8 @@ function* runsOf(pattern: Pattern, day: number, dayStart: number): Generator<Run
 
 /** How long after the start of its service day a pattern can still be under way. */
 function reachOf(pattern: Pattern): number {
-  const lastStart = pattern.trip.repeats.reduce((latest, { end }) => Math.max(latest, end * 1000), startOf(pattern));
-  return lastStart + endOf(pattern) - startOf(pattern);
+  const lastStart = pattern.trip.repeats.reduce((latest, { end }) => Math.max(latest, end * 1000), pattern.startsAt);
+  return lastStart + endOf(pattern) - pattern.startsAt;
 }
 
 export interface Unrolled {

@@ -107,7 +107,8 @@ export async function readTrips(feed: Feed, routes: Map<string, Route | null>): 
     }
     trips.set(id, null);
     if (route === undefined) unknownId(feed, row, 'route_id', 'routes.txt');
-    if (route && row.required('trip_id', field.id)) {
+    // The id is saved with its voyages, so it is held to what a name may be.
+    if (route && row.required('trip_id', field.name)) {
       const serviceId = row.required('service_id', field.id);
       const voyageId = row.text(VOYAGE_COLUMN) || undefined;
       if (serviceId) trips.set(id, { id, line: row.line, route, serviceId, voyageId, stopTimes: [], repeats: [] });

@@ -43,7 +43,7 @@ export const en = {
   missing_calendar: () => 'The feed has neither calendar.txt nor calendar_dates.txt.',
   not_commas: () => 'GTFS separates values with commas, and this file does not.',
   bad_name: ({ value }: Value) =>
-    `“${value}” is not in UTF-8, which GTFS requires, or has control characters, or is too long for a name.`,
+    `“${value}” is not in UTF-8, which GTFS requires, or has control characters, or is too long for a name or an id.`,
   bad_number: ({ value }: Value) => `“${value}” is not a whole number.`,
   bad_code: ({ value }: Value) => `“${value}” is not one of the values that GTFS allows here.`,
   bad_coordinate: ({ value }: Value) => `“${value}” is not a coordinate in degrees, such as 55.771.`,
