@@ -1,7 +1,7 @@
 import type { OfficeBooking } from '@river-ferry/contract/office/passengers';
 import { readScan } from '@river-ferry/domain/boarding';
 import { normalizePhone } from '@river-ferry/domain/phone';
-import { and, desc, eq, inArray, lt, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, or, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import { hasWords } from '../../infra/database/names.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { users } from '../accounts/tables.ts';
@@ -12,13 +12,15 @@ import { trips } from '../trips/tables.ts';
 /** Each way of searching starts from an index. */
 function matching({ db }: Scope, text: string): SQL | undefined {
   if (text === '') return undefined;
-  const ofTickets = (where: SQL) => db.select({ id: tickets.bookingId }).from(tickets).where(where);
+  const ofTickets = (where: SQL | undefined) => db.select({ id: tickets.bookingId }).from(tickets).where(where);
   // As a join, PostgreSQL would walk every booking, newest first, hoping to meet a rare name early.
   const among = (ids: SQLWrapper): SQL => sql`${bookings.id} = any(array(${ids.getSQL()}))`;
   const code = readScan(text)?.code;
-  if (code) return among(ofTickets(eq(tickets.code, code)));
+  const isNamed = hasWords(tickets.fullName, text);
+  // Sixteen letters can be a name as well as a code.
+  if (code) return among(ofTickets(or(eq(tickets.code, code), isNamed)));
   const phone = normalizePhone(text);
-  if (!phone) return among(ofTickets(hasWords(tickets.fullName, text)));
+  if (!phone) return among(ofTickets(isNamed));
   const bought = db
     .select({ id: bookings.id })
     .from(bookings)

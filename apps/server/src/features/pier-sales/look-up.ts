@@ -19,9 +19,11 @@ function matching({ db, now }: Scope, text: string, isOwed: SQL): SQL | undefine
   const isRecent = or(gt(trips.arriveAt, now - NAMES_REACH_BACK), isOwed);
   if (text === '') return and(ne(bookings.tender, 'online'), isRecent);
   const code = readScan(text)?.code;
-  const ofTickets = (where: SQL): SQL =>
+  const ofTickets = (where: SQL | undefined): SQL =>
     inArray(bookings.id, db.select({ id: tickets.bookingId }).from(tickets).where(where));
-  return code ? ofTickets(eq(tickets.code, code)) : and(isRecent, ofTickets(hasWords(tickets.fullName, text)));
+  const isNamed = hasWords(tickets.fullName, text);
+  // Sixteen letters can be a name as well as a code.
+  return code ? ofTickets(or(eq(tickets.code, code), isNamed)) : and(isRecent, ofTickets(isNamed));
 }
 
 export async function lookUp(

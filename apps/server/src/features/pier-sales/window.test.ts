@@ -1,5 +1,6 @@
 import { scanTicket } from '@river-ferry/contract/boarding';
 import { cancelVoyage } from '@river-ferry/contract/office/disruptions';
+import { findBookings } from '@river-ferry/contract/office/passengers';
 import { settleAttention } from '@river-ferry/contract/office/today';
 import {
   closeShift,
@@ -13,12 +14,14 @@ import {
   sellAtWindow,
   voidSale,
 } from '@river-ferry/contract/office/window';
+import { normalizeTicketCode } from '@river-ferry/domain/ticket-code';
 import { HOUR, MINUTE } from '@river-ferry/domain/time';
 import { describe, expect, test } from 'vitest';
 import { answers } from '../../infra/tables.ts';
 import {
   act,
   addCarrier,
+  addOperatorOf,
   addPerson,
   addVoyage,
   adult,
@@ -195,6 +198,16 @@ test('a sale is found by code, by QR and by parts of a name, and looking it up i
   expect(await find({ text: 'test trav' })).toMatchObject([{ id: online.id, tender: 'online', voidRefund: null }]);
   expect(await find({ text: '%' })).toEqual([]);
   expect((await shift()).sales).toBe(1);
+});
+
+test('a name that could be a ticket code is found, at the window and by an operator', async () => {
+  const { world, voyage, sell, find } = await setUp();
+  const text = 'Pretend Gatherer A';
+  const { id } = await sell({ travellers: [{ fareType: 'adult', fullName: text }] });
+  expect(normalizeTicketCode(text)).not.toBeNull();
+  expect(await find({ text })).toMatchObject([{ id }]);
+  const operator = await addOperatorOf(world, voyage);
+  expect((await operator.api(findBookings, { query: {}, body: { text } })).items).toMatchObject([{ id }]);
 });
 
 describe('paying out', () => {
