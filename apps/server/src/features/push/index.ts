@@ -8,7 +8,7 @@ import { enqueue, handleJob, jobKind } from '../../infra/jobs/queue.ts';
 import type { Scope } from '../../infra/scope.ts';
 import type { PushOutcome } from '../../providers/push/push-sender.ts';
 import { sessions } from '../accounts/tables.ts';
-import { pushJob, readUnshown } from '../notifications/index.ts';
+import { dropShown, isLastWord, pushJob, readUnshown } from '../notifications/index.ts';
 import { type NotificationRow, notifications } from '../notifications/tables.ts';
 import { pushTokens } from './tables.ts';
 
@@ -34,7 +34,9 @@ async function forget({ db }: Scope, tokens: string[]): Promise<void> {
 }
 
 async function pushUnshown(app: App, { notificationId }: { notificationId: string }): Promise<void> {
-  const [notification] = await app.read((scope) => readUnshown(scope, eq(notifications.id, notificationId)));
+  const [notification] = await app.read((scope) =>
+    readUnshown(scope, and(eq(notifications.id, notificationId), isLastWord(scope))),
+  );
   const tokens = notification ? await app.read((scope) => tokensFor(scope, notification)) : [];
   if (!notification || tokens.length === 0) return;
 
@@ -45,7 +47,7 @@ async function pushUnshown(app: App, { notificationId }: { notificationId: strin
     await forget(tx, deadTokens);
     if (Object.keys(accepted).length === 0) return;
     // The system shows it, so the app must not show it again at its next launch.
-    await tx.db.delete(notifications).where(eq(notifications.id, notificationId));
+    await dropShown(tx, notification.userId, [notificationId]);
     enqueue(tx, checkReceiptsJob, { accepted }, { runAt: tx.now + RECEIPTS_READY_AFTER });
   });
 }

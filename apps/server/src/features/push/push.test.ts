@@ -1,10 +1,12 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { signOut } from '@river-ferry/contract/accounts';
 import { listNotifications, markNotificationsShown } from '@river-ferry/contract/notifications';
 import { setPushToken } from '@river-ferry/contract/push';
 import { HOUR, MINUTE, SECOND } from '@river-ferry/domain/time';
 import { pino } from 'pino';
 import { Pool } from 'undici';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { createExpoPush } from '../../providers/push/expo-push.ts';
 import { addPerson, createWorld } from '../../testing/index.ts';
 import { startExpoPush } from '../../testing/simulators/expo-push.ts';
@@ -75,6 +77,40 @@ test('a failure is retried within the hour, and not after it', async () => {
   await tell();
   await world.advance(HOUR);
   expect(expo.delivered).toHaveLength(1);
+});
+
+test.each([
+  ['pushed', ['Cancelled'], ({ world }) => world.advance(3 * SECOND)],
+  [
+    'shown by an open app',
+    [],
+    async ({ person, unshown }) => person.api(markNotificationsShown, { body: { ids: [(await unshown())[0].id] } }),
+  ],
+  ['still waiting', ['Cancelled'], () => undefined],
+])('a push that failed is dropped once later word of the same thing is %s', async (_, pushed, follow) => {
+  const scene = await setUp();
+  expo.failNext(500);
+  await scene.tell('passenger', 'Delayed');
+  await scene.queue('passenger', 'Cancelled');
+  await follow(scene);
+  await scene.world.advance(MINUTE);
+  expect(expo.delivered.map(({ body }) => body)).toEqual(pushed);
+  expect(await scene.unshown()).toEqual([]);
+});
+
+test('a call that Expo never answers fails', async () => {
+  const silent = createServer().listen(0, '127.0.0.1');
+  await once(silent, 'listening');
+  onTestFinished(() => void silent.close().closeAllConnections());
+  const httpAgent = new Pool(`http://127.0.0.1:${silent.address().port}`);
+  const push = createExpoPush({ httpAgent, timeout: 50 }, pino({ level: 'silent' }));
+  const timedOut = { cause: { code: 'UND_ERR_HEADERS_TIMEOUT' } };
+  await Promise.all([
+    expect(push.send({ tokens: [token], title: '', body: '', path: '/', lifeSeconds: 1 })).rejects.toMatchObject(
+      timedOut,
+    ),
+    expect(push.findDeadTokens({ receipt: token })).rejects.toMatchObject(timedOut),
+  ]);
 });
 
 test.each([

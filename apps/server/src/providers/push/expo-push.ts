@@ -1,13 +1,26 @@
 import { PUSH_CHANNEL } from '@river-ferry/contract/push';
-import { Expo, type ExpoClientOptions, type ExpoPushReceipt, type ExpoPushTicket } from 'expo-server-sdk';
+import { SECOND } from '@river-ferry/domain/time';
+import { Expo, type ExpoPushReceipt, type ExpoPushTicket } from 'expo-server-sdk';
 import type { Logger } from 'pino';
+import { Agent, type Dispatcher } from 'undici';
 import type { PushOutcome, PushSender } from './push-sender.ts';
 
+interface ExpoSettings {
+  accessToken?: string;
+  httpAgent?: Dispatcher;
+  timeout?: number;
+}
+
 export function createExpoPush(
-  options: Partial<Pick<ExpoClientOptions, 'accessToken' | 'httpAgent'>>,
+  { accessToken, httpAgent = new Agent(), timeout = 10 * SECOND }: ExpoSettings,
   log: Logger,
 ): PushSender {
-  const expo = new Expo(options);
+  // The SDK would wait five minutes, and by then the job's lease is over and another worker has sent the push again.
+  const impatient = httpAgent.compose(
+    (dispatch) => (request, handler) =>
+      dispatch({ ...request, headersTimeout: timeout, bodyTimeout: timeout }, handler),
+  );
+  const expo = new Expo({ accessToken, httpAgent: impatient });
 
   function errorOf(answer: ExpoPushTicket | ExpoPushReceipt | undefined): string | null {
     if (answer?.status !== 'error') return null;
