@@ -34,6 +34,7 @@ export function DisputeCard({ ride }: { ride: Dispute }): ReactNode {
     >
       <Typography
         component="blockquote"
+        maxWidth={760}
         pl={2}
         borderLeft={3}
         borderColor="secondary.main"
@@ -46,10 +47,16 @@ export function DisputeCard({ ride }: { ride: Dispute }): ReactNode {
         of={[
           [t('passenger'), person(ride.passenger.name, ride.passengerPhone)],
           [t('captain'), person(ride.captain?.name, ride.captainPhone)],
-          ...STEPS.map((step): [string, ReactNode] => [t(step), ride[step] && format.time(ride[step])]),
-          [t('answer'), dispute?.answer],
         ]}
       />
+      <Typography variant="body2" color="text.secondary">
+        {STEPS.flatMap((step) => (ride[step] ? `${t(step)}\u00A0${format.time(ride[step])}` : [])).join(' · ')}
+      </Typography>
+      {dispute?.answer && (
+        <Typography maxWidth={760} whiteSpace="pre-line" sx={{ overflowWrap: 'anywhere' }}>
+          <b>{t('answer')}:</b> {dispute.answer}
+        </Typography>
+      )}
       {!outcome && (
         <Stack direction="row" gap={1} flexWrap="wrap">
           {VERDICTS.map((each) => (

@@ -48,7 +48,7 @@ export function AttentionCard({ item }: { item: AttentionItem }): ReactNode {
           [t('route'), item.voyage && <VoyageName key="voyage" voyage={item.voyage} />],
           [t('places'), facts.placeIds?.join(', ')],
           [t('passenger'), item.passengerPhone && <PhoneLink key="phone" phone={item.passengerPhone} />],
-          [t('sender'), item.senderPhone && <PhoneLink key="phone" phone={item.senderPhone} />],
+          [words.sender, item.senderPhone && <PhoneLink key="phone" phone={item.senderPhone} />],
         ]}
       />
       <Stack direction="row" gap={1} flexWrap="wrap" alignItems="center">

@@ -17,6 +17,8 @@ const REFUND_FAILURES = [
 interface Words {
   title: string;
   story: string;
+  /** Whose phone it came from. */
+  sender: string;
   remedy(remedy: Remedy): string;
 }
 
@@ -40,6 +42,7 @@ export function useAttentionWords({ kind, facts }: AttentionItem): Words {
   return {
     title: word(kind, values),
     story: [word(`${kind}_why`, values), ...conflicts.map((conflict) => t(conflict))].join(' '),
+    sender: t(kind === 'sale_conflict' ? 'seller' : kind === 'started_after_cancel' ? 'captain' : 'sender'),
     remedy: (remedy) =>
       remedy === 'close' && kind !== 'refund_failed'
         ? t(`${kind}_close`)

@@ -18,6 +18,8 @@ export const useTexts = defineTexts('today', {
     allClear: 'Nothing needs attention',
     passenger: 'Passenger',
     sender: 'Sent by',
+    seller: 'Sold by',
+    captain: 'Captain',
     booking: 'Open the booking',
     sent: 'Download what was sent',
     places: 'Places sold',
@@ -39,7 +41,7 @@ export const useTexts = defineTexts('today', {
     payment_mismatch_close: 'I have refunded it',
     receipt_failed: 'No fiscal receipt for {{amount, money}}',
     receipt_failed_why:
-      'The money moved, but the receipt for {{providerId}} wasn’t registered. Issue it by hand on the till.',
+      'The money moved, but the receipt for operation {{providerId}} wasn’t registered. Issue it by hand on the till.',
     receipt_failed_close: 'The receipt is issued',
     double_scan: 'One ticket was boarded twice',
     double_scan_why:
@@ -89,6 +91,8 @@ export const useTexts = defineTexts('today', {
     allClear: 'Всё в порядке',
     passenger: 'Пассажир',
     sender: 'Отправитель',
+    seller: 'Продавец',
+    captain: 'Капитан',
     booking: 'Открыть заказ',
     sent: 'Скачать запрос',
     places: 'Проданные места',

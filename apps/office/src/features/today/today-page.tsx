@@ -20,9 +20,14 @@ export default function TodayPage(): ReactNode {
   const today = useRead(getToday, {}, REFRESH);
   const { date, items = [] } = today.data ?? {};
 
+  const zones = items.map(({ stops }) => format.zone(stopAt(stops, 0).departAt)).sort();
+  const usualZone = zones[Math.floor(zones.length / 2)];
+
+  /** Unmarked, a 16:00 in the next zone would seem out of order before a 15:00. */
   function departure({ stops }: VoyageRow): string {
     const { departAt } = stopAt(stops, 0);
-    return date && departAt.startsWith(date) ? format.time(departAt) : format.dateTime(departAt);
+    const time = date && departAt.startsWith(date) ? format.time(departAt) : format.dateTime(departAt);
+    return format.zone(departAt) === usualZone ? time : `${time} (${format.zone(departAt)})`;
   }
   const route = (voyage: VoyageRow): ReactNode => (
     <>
