@@ -98,8 +98,9 @@ const inCentury = (value: number): Reading<number> =>
   value >= YEAR_2000 && value < YEAR_2100 ? { value } : { problem: 'bad_date' };
 
 /** A date as days since 1970. With dots or slashes, the day comes first. */
-export function readDate(cell: Cell): Reading<number> {
-  if (typeof cell === 'number' && Number.isInteger(cell) && cell < 100_000) return inCentury(cell + EXCEL_DAY_ZERO);
+export function readDate(cell: Cell, countsFrom1904 = false): Reading<number> {
+  const isSerial = typeof cell === 'number' && Number.isInteger(cell) && cell < 100_000;
+  if (isSerial) return inCentury(cell + (countsFrom1904 ? MAC_DAY_ZERO : EXCEL_DAY_ZERO));
   return dateOfText(cellText(cell).replace(/[T ]0?0:00(:00(\.0+)?)?Z?$/, ''));
 }
 
@@ -113,12 +114,16 @@ function timeOfCell(instant: number): Reading<ClockTime> {
   return elapsed >= 0 && elapsed < 2 * DAY ? { value: { seconds: elapsed / 1000 } } : { problem: 'bad_time' };
 }
 
+/** Below 1 it is a time cell that lost its format. But 8.3 could be 08:30 or 08:18, and 0.3 could be 00:30 or 07:12. */
+function timeOfNumber(cell: number): Reading<ClockTime> {
+  const seconds = Math.round((cell * DAY) / 1000);
+  const mayBeTyped = /^0\.[0-5]\d?$/.test(String(cell)) && seconds % 3600 !== 0;
+  const isFraction = cell >= 0 && cell < 1 && seconds % 60 === 0;
+  return isFraction && !mayBeTyped ? { value: { seconds } } : { problem: 'number_for_time' };
+}
+
 export function readTime(cell: Cell): Reading<ClockTime> {
-  if (typeof cell === 'number') {
-    // Below 1 it is a time cell that lost its format. 8.3 could be 08:30 or 08:18.
-    const seconds = Math.round((cell * DAY) / 1000);
-    return cell >= 0 && cell < 1 && seconds % 60 === 0 ? { value: { seconds } } : { problem: 'number_for_time' };
-  }
+  if (typeof cell === 'number') return timeOfNumber(cell);
   if (cell instanceof Date) return timeOfCell(wholeSeconds(cell));
   const parts = TIME_FORM.exec(cellText(cell).toLowerCase())?.groups;
   if (!parts) return { problem: /^\d+([.,]\d+)?$/.test(cellText(cell)) ? 'number_for_time' : 'bad_time' };

@@ -47,7 +47,8 @@ test('a time reads the same however it is written', () => {
         `${two(hours)}:${two(minutes)}:00`,
         `${two(hours)}.${two(minutes)}`,
         `${hours % 12 || 12}:${two(minutes)} ${hours < 12 ? 'AM' : 'PM'}`,
-        seconds / 86_400,
+        // Every 72 minutes the fraction is short enough to have been typed as a time, which is tried below.
+        ...(minutes > 0 && seconds % (72 * 60) === 0 ? [] : [seconds / 86_400]),
         excelCell(seconds / 86_400),
         excelCell(seconds / 86_400 + 1462),
       ]) {
@@ -102,6 +103,8 @@ test.each([
   [readDate, '01.06', 'bad_date'],
   [readDate, 1.06, 'bad_date'],
   [readTime, 8.3, 'number_for_time'],
+  [readTime, 0.3, 'number_for_time'],
+  [readTime, 0.45, 'number_for_time'],
   [readTime, '800', 'number_for_time'],
   [readTime, '0.25', 'number_for_time'],
   [readTime, '25:00', 'bad_time'],

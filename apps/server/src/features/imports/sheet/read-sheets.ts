@@ -16,6 +16,8 @@ export interface Sheet {
   brokenRow?: number;
   /** A decimal comma outside quotes then splits a fare in two. */
   splitsAtCommas?: boolean;
+  /** The workbook's day 0, for a date cell that lost its format. */
+  countsFrom1904?: boolean;
 }
 
 const TITLE_ROWS = 100;
@@ -60,7 +62,7 @@ export async function readSheets(sheets: Sheet[], known: Known): Promise<Timetab
           if (filled.length <= 2)
             return findings.problem(origin, 'not_a_voyage', { value: filled.map(cellText).join(' ') });
           if (isShifted(cells, header, sheet)) return findings.problem(origin, 'extra_cells', {});
-          const voyage = readRow(cells, header, origin);
+          const voyage = readRow(cells, header, origin, sheet.countsFrom1904);
           if (!voyage) return;
           const first = rowByKey.get(voyage.sourceKey);
           if (first) return findings.problem(origin, 'repeated_voyage', { row: first });

@@ -84,11 +84,11 @@ describe('a sheet as people save it', () => {
   });
 
   test.each(['1', 'true'])('dates counted from 1904, marked as %s', async (flag) => {
-    const rows = [RU.split(';'), excelRow.with(0, { value: 45_077, format: 'dd.mm.yyyy' })];
+    const rows = [RU.split(';'), excelRow.with(0, { value: 45_077, format: 'dd.mm.yyyy' }), excelRow.with(0, 45_078)];
     const file = await rewritten(rows, 'xl/workbook.xml', (xml) =>
       xml.replace(/<workbookPr[^>]*>/, '').replace('<sheets>', `<workbookPr date1904="${flag}"/>$&`),
     );
-    expect(await read(file)).toEqual({ voyages: [VOYAGE], problems: [] });
+    expect(await read(file)).toEqual({ voyages: [VOYAGE, VOYAGE.replaceAll('06-01', '06-02')], problems: [] });
   });
 
   test('date and time cells in ISO form', async () => {

@@ -34,11 +34,11 @@ function arrivalDay(departureDay: number, departAt: number, time: ClockTime, pie
 export function rowReader(
   known: Known,
   findings: Findings,
-): (cells: Cell[], header: Header, origin: Origin) => TimetableVoyage | undefined {
+): (cells: Cell[], header: Header, origin: Origin, countsFrom1904?: boolean) => TimetableVoyage | undefined {
   const piersNamed = nameIndex(known.piers);
   const vesselsNamed = nameIndex(known.vessels);
 
-  return (cells, { indexes, titles }, origin) => {
+  return (cells, { indexes, titles }, origin, countsFrom1904) => {
     const at = (column: Column): Origin => ({ ...origin, column: titles[indexes[column]] });
     const textOf = (column: Column): string => cellText(cells[indexes[column]]);
 
@@ -71,7 +71,7 @@ export function rowReader(
       return findings.problem(at(column), instants.length ? 'time_twice' : 'time_skipped', { value: textOf(column) });
     }
 
-    const day = read('date', readDate);
+    const day = read('date', (cell) => readDate(cell, countsFrom1904));
     const vessel = find('vessel', vesselsNamed, 'unknown_vessel');
     const from = find('from', piersNamed, 'unknown_pier');
     const to = find('to', piersNamed, 'unknown_pier');

@@ -62,5 +62,6 @@ export async function readXlsx(bytes: Buffer, files: PackedFile[]): Promise<Shee
   const [sheets] = (await once(reader, 'message')) as [Sheet[] | null];
   if (!sheets) throw new UnreadableFile('workbook_damaged', {});
   for (const [index, xml] of sheetParts(parts).entries()) await fillMerged(sheets[index]?.rows ?? [], xml);
-  return sheets;
+  const countsFrom1904 = / date1904="(1|true)"/.test(parts.get('xl/workbook.xml') ?? '');
+  return sheets.map((sheet) => ({ ...sheet, countsFrom1904 }));
 }
