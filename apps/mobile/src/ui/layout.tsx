@@ -32,7 +32,7 @@ interface EntryProps extends FlowProps {
 export function Entry({ lead, aside, children, ...props }: EntryProps): ReactElement {
   const isLarge = useIsTextLarge();
   return (
-    <Row gap="md" wrap={isLarge} {...props}>
+    <Row gap="md" justify="flex-end" wrap={isLarge} {...props}>
       {lead}
       <Column gap="none" grow style={isLarge && styles.unsqueezed}>
         {children}

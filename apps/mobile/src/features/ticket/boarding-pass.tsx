@@ -63,7 +63,7 @@ function Code({ ticket, isDrawn }: { ticket: Ticket; isDrawn: boolean }): ReactE
         <Badge tone="good" icon={CircleCheck} label={t('boarded', { time: format.time(ticket.usedAt) })} />
       )}
       {isDrawn ? <QrCode value={ticket.qr} label={t('qr')} size={side} /> : <View style={{ height: side }} />}
-      <Text variant="strong" align="center" selectable tabular style={styles.code}>
+      <Text variant="strong" align="center" selectable tabular maxFontSizeMultiplier={1.4} style={styles.code}>
         {formatTicketCode(ticket.code)}
       </Text>
       {ticket.status === 'valid' && ticket.fareType !== 'adult' && <Badge icon={IdCard} label={t('showDocument')} />}
