@@ -89,7 +89,7 @@ test('check 10: the dark theme persists after a restart', async ({ demo, open })
 
   await expect(page.getByRole('radio', { name: 'Тёмная' })).toBeChecked();
   await expect(page.getByRole('main')).toHaveCSS('background-color', DARK_GROUND);
-  await expect(page.getByText('Нет связи — показаны сохранённые данные')).toBeVisible();
+  await expect(page.getByText('Нет связи — показано сохранённое')).toBeVisible();
   await expectAccessible(page);
 
   const secondTab = await page.context().newPage();

@@ -55,7 +55,7 @@ export const useTexts = defineTexts('shell', {
     notFoundMessage: 'Возможно, ссылка устарела.',
     toStart: 'На главную',
     demo: 'Демо: деньги и поездки ненастоящие',
-    offline: 'Нет связи — показаны сохранённые данные',
+    offline: 'Нет связи — показано сохранённое',
     offlineSignedOut: 'Нет связи',
     updated: 'Обновлено {{age}}',
     waiting: {

@@ -57,12 +57,12 @@ const config: ToastConfig = { notice: (params) => params.isVisible && <Notice {.
 /** Over the screen's title, so that a toast covers neither the way back nor what has just changed. */
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
-  return <Toast config={config} type="notice" topOffset={top + space.sm} />;
+  return <Toast config={config} type="notice" topOffset={top + space.xs} />;
 }
 
 const styles = StyleSheet.create({
   bar: { width: '100%', maxWidth: size.column, paddingHorizontal: space.sm, pointerEvents: 'box-none' },
-  besideBack: { paddingLeft: size.touch + space.sm },
+  besideBack: { paddingLeft: size.touch + space.xs },
   toast: { borderRadius: radius.control },
   untouchable: { pointerEvents: 'none' },
 });
