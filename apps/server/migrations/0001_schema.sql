@@ -49,7 +49,7 @@ CREATE TABLE "attention_items" (
 CREATE TABLE "audit_log" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"at" timestamptz NOT NULL,
-	"actor_id" uuid NOT NULL,
+	"actor_id" uuid,
 	"carrier_id" uuid,
 	"action" text NOT NULL,
 	"subject_id" uuid,
