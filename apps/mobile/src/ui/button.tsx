@@ -100,6 +100,7 @@ export function IconButton({ label, icon, variant = 'plain', style, ...props }: 
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -49,14 +49,16 @@ interface ListRowProps extends RowContent {
 
 export function ListRow({ value, trailing, onPress, ...content }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const isLarge = useIsTextLarge();
+  const shownValue = value ? (
+    <Text color="quiet" align="right" tabular style={!isLarge && styles.value}>
+      {value}
+    </Text>
+  ) : null;
   const inside = (
     <>
-      <Content {...content} />
-      {value ? (
-        <Text color="quiet" align="right" tabular style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      <Content {...content} below={(isLarge && shownValue) || content.below} />
+      {!isLarge && shownValue}
       {trailing}
     </>
   );

@@ -72,7 +72,7 @@ export const useTexts = defineTexts('captain', {
     library: 'Выбрать',
     boatName: 'Название катера',
     regNumber: 'Бортовой номер',
-    capacity: 'Пассажировместимость',
+    capacity: 'Число пассажиров',
     capacityHint: 'Без экипажа',
     capacityInvalid: 'Введите целое число от 1 до {{max}}.',
     licence: 'Номер удостоверения судоводителя',

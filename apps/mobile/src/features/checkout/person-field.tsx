@@ -47,7 +47,7 @@ export function PersonField(props: PersonFieldProps): ReactElement {
         <Entry
           gap="none"
           aside={
-            <>
+            <Row gap="none">
               <IconButton
                 label={t('editDocument', { name: document.fullName })}
                 icon={Pencil}
@@ -58,7 +58,7 @@ export function PersonField(props: PersonFieldProps): ReactElement {
                 icon={X}
                 onPress={() => onChange(NOBODY)}
               />
-            </>
+            </Row>
           }
         >
           <Text variant="strong">{document.fullName}</Text>

@@ -8,7 +8,19 @@ import Phone from 'lucide-react-native/icons/phone';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useErrorText, useFormat } from '../../i18n/index.ts';
-import { Button, Card, Column, Divider, IconButton, Row, Segmented, space, Text, TextField } from '../../ui/index.ts';
+import {
+  Button,
+  Card,
+  Column,
+  Divider,
+  Entry,
+  IconButton,
+  Row,
+  Segmented,
+  space,
+  Text,
+  TextField,
+} from '../../ui/index.ts';
 import { useTicketWords } from '../ticket/index.ts';
 import { type DraftTraveller, NOBODY } from './draft.ts';
 import type { CheckedPerson, CheckedTraveller } from './party.ts';
@@ -57,20 +69,24 @@ export function TravellerCard(props: TravellerCardProps): ReactElement {
 
   return (
     <Card role="group" aria-label={t('passenger', { number })}>
-      <Row>
-        <Column gap="none" grow>
-          <Text variant="heading" level={2} maxFontSizeMultiplier={1.4}>
-            {t('passenger', { number })}
-          </Text>
-          <Text variant="small" color="quiet">
-            {draft.placeId ? words.place(draft.placeId) : t('placeByUs')}
-          </Text>
-        </Column>
-        <Text variant="strong" tabular>
-          {format.money(price)}
+      <Entry
+        gap="sm"
+        aside={
+          <Row>
+            <Text variant="strong" tabular>
+              {format.money(price)}
+            </Text>
+            {onRemove && <IconButton label={t('removePassenger', { number })} icon={Trash} onPress={onRemove} />}
+          </Row>
+        }
+      >
+        <Text variant="heading" level={2}>
+          {t('passenger', { number })}
         </Text>
-        {onRemove && <IconButton label={t('removePassenger', { number })} icon={Trash} onPress={onRemove} />}
-      </Row>
+        <Text variant="small" color="quiet">
+          {draft.placeId ? words.place(draft.placeId) : t('placeByUs')}
+        </Text>
+      </Entry>
       <Segmented
         label={t('fare')}
         options={FARE_TYPES.map((value) => ({ value, label: words.fare(value) }))}

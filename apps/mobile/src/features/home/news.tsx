@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useFormat, useLanguage } from '../../i18n/index.ts';
 import { serverUrl } from '../../platform/server-url.ts';
-import { Badge, Card, Column, Row, radius, Sheet, space, Text } from '../../ui/index.ts';
+import { Badge, Card, Column, Row, radius, Sheet, space, Text, useIsTextLarge } from '../../ui/index.ts';
 import { NewsPicture } from './news-picture.tsx';
 import { useTexts } from './texts.ts';
 
@@ -31,7 +31,7 @@ function Picture({ item, index, style }: NewsProps & { style: StyleProp<ViewStyl
 function Dateline({ item }: { item: NewsItem }): ReactElement {
   const t = useTexts();
   return (
-    <Row>
+    <Row wrap>
       <Badge label={t(item.kind)} tone={item.kind === 'offer' ? 'warn' : 'info'} />
       <Text variant="caption" color="quiet">
         {useFormat().date(item.publishedAt, 'dayMonth')}
@@ -42,9 +42,10 @@ function Dateline({ item }: { item: NewsItem }): ReactElement {
 
 export function NewsCard({ item, index, onPress }: NewsProps & { onPress: () => void }): ReactElement {
   const { title, body } = useWords(item);
+  const isLarge = useIsTextLarge();
   return (
     <Card onPress={onPress} style={styles.card}>
-      <Picture item={item} index={index} style={styles.thumbnail} />
+      {!isLarge && <Picture item={item} index={index} style={styles.thumbnail} />}
       <Column gap="xs" grow>
         <Dateline item={item} />
         <Text variant="strong" numberOfLines={3}>

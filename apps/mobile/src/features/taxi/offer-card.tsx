@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Animated, Easing, Platform, StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/index.ts';
-import { Button, Card, Column, IconButton, Row, space, Text, useAnnouncement } from '../../ui/index.ts';
+import { Button, Card, Column, IconButton, Row, space, Text, useAnnouncement, useIsTextLarge } from '../../ui/index.ts';
 import { CaptainLine } from '../boats/index.ts';
 import { useTexts } from './texts.ts';
 
@@ -20,6 +20,7 @@ interface OfferCardProps {
 export function OfferCard({ offer, canAccept, isAccepting, onAccept, onDecline }: OfferCardProps): ReactElement {
   const t = useTexts();
   const format = useFormat();
+  const isLarge = useIsTextLarge();
   const [shift] = useState(() => new Animated.Value(360));
   useEffect(() => {
     const easing = Easing.out(Easing.cubic);
@@ -44,8 +45,8 @@ export function OfferCard({ offer, canAccept, isAccepting, onAccept, onDecline }
             </Text>
           </Column>
         </CaptainLine>
-        <Row gap="xs">
-          <Text variant="caption" color="quiet" style={styles.fee}>
+        <Row gap="xs" justify="flex-end" wrap={isLarge}>
+          <Text variant="caption" color="quiet" style={[styles.fee, isLarge && styles.wholeLine]}>
             {offer.cancelFee > 0 ? t('offerFee', { fee: offer.cancelFee }) : t('offerNoFee')}
           </Text>
           <IconButton label={t('decline', { boat })} icon={X} disabled={isGone || isAccepting} onPress={onDecline} />
@@ -56,7 +57,7 @@ export function OfferCard({ offer, canAccept, isAccepting, onAccept, onDecline }
             disabled={isGone || !(canAccept || isAccepting)}
             busy={isAccepting}
             onPress={onAccept}
-            style={styles.accept}
+            style={isLarge ? styles.rest : styles.accept}
           />
         </Row>
       </Card>
@@ -68,5 +69,7 @@ const styles = StyleSheet.create({
   card: { padding: space.md, gap: space.sm },
   struck: { textDecorationLine: 'line-through' },
   fee: { flex: 1, fontWeight: '400' },
+  wholeLine: { minWidth: '100%' },
+  rest: { flex: 1 },
   accept: { width: '44%', maxWidth: 160 },
 });
