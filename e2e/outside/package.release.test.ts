@@ -63,13 +63,21 @@ test.each([
   }
 
   const paid = { method: 'POST', headers: { 'content-type': 'application/json' }, body: '{"status":"succeeded"}' };
-  const buyer = await signIn({
+  const demo = {
     urls: { passenger: origin },
     accounts: await read('/demo/accounts'),
     now: async () => Date.now(),
     settlePayment: (id) => read(`/demo/bank/${id}`, paid),
-  });
+  };
+  const buyer = await signIn(demo);
   expect((await buyer.buy()).tickets).toMatchObject([{ status: 'valid' }]);
   const attachments = async () => (await read('/demo/mail')).items.flatMap((mail) => mail.attachments);
   await expect.poll(attachments).toContainEqual(expect.objectContaining({ contentType: 'application/pdf' }));
+
+  // Workbooks are written and read in workers, which import their libraries from outside the bundle.
+  const authorization = `Bearer ${(await signIn(demo, demo.accounts.operator)).token}`;
+  const template = await fetch(`${origin}/api/office/imports/template`, { headers: { authorization } });
+  const headers = { authorization, 'content-type': 'application/octet-stream' };
+  const upload = { method: 'POST', headers, body: await template.arrayBuffer() };
+  expect((await read('/api/office/imports?dryRun=true', upload)).problems).toMatchObject([{ code: 'no_rows' }]);
 });
