@@ -88,6 +88,7 @@ test('A whole ride completes with WebSockets blocked', async ({ demo, open }) =>
   for (const { page, loseWebSocket } of people) {
     loseWebSocket();
     page.on('websocket', (socket) => socket.on('framereceived', (frame) => frames.push(frame)));
+    await page.getByRole('textbox', { name: 'Phone number' }).waitFor();
     await page.clock.install();
     await page.reload();
   }

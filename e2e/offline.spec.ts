@@ -45,3 +45,25 @@ test('a second tab waits for the first, then takes over its session', { tag: '@r
   await page.close();
   await expect(second.getByText('Test Passenger')).toBeVisible();
 });
+
+test('the store opens after a first start that was cut short, and once the last page lets go of its files', {
+  tag: '@release',
+}, async ({ demo, open }) => {
+  // A page of the same origin that opens no SQLite.
+  const { page: other } = await open('passenger', { path: '/pay/done' });
+  await other.evaluate(async () => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite', { create: true });
+    const script = 'onmessage = async ({ data }) => postMessage(!!(self.held = await data.createSyncAccessHandle()))';
+    const worker = new Worker(URL.createObjectURL(new Blob([script])));
+    worker.postMessage(await pool.getFileHandle('only', { create: true }));
+    await new Promise((resolve) => worker.addEventListener('message', resolve));
+    Object.assign(window, { worker });
+  });
+
+  const page = await other.context().newPage();
+  await page.goto('/');
+  await page.waitForEvent('load');
+  await other.close();
+  await signInOnScreen(page, demo, (await signIn(demo)).phone);
+  await expect(page.getByRole('button', { name: /^Intercity/ })).toBeVisible();
+});
