@@ -1,7 +1,7 @@
 import type { VoyageSummary } from '@river-ferry/contract/trips';
 import { headlineFareType, type Party, partyPrice, partySize } from '@river-ferry/domain/fares';
 import type { Kopecks } from '@river-ferry/domain/money';
-import { freePlaceCount, lowestSupplement } from '@river-ferry/domain/places';
+import { type Claims, freePlaceCount, lowestSupplement } from '@river-ferry/domain/places';
 import { addDays, type CalendarDate, type Instant } from '@river-ferry/domain/time';
 import { and, eq, gt, gte, lt, type SQL, sql } from 'drizzle-orm';
 import { atInstant } from '../../infra/database/columns.ts';
@@ -10,7 +10,7 @@ import type { Scope } from '../../infra/scope.ts';
 import { dateIn } from '../../infra/zones.ts';
 import { readSeating } from '../vessels/index.ts';
 import { liveClaims } from './claims.ts';
-import { departures, type ListedLeg, trips } from './tables.ts';
+import { departures, type ListedLeg, type Trip, trips } from './tables.ts';
 
 interface Wanted {
   from: string;
@@ -26,33 +26,35 @@ function stillToLeave(slot: Slots<Wanted & { now: Instant }>): SQL | undefined {
   );
 }
 
-const findVoyages = prepared((db, slot: Slots<Wanted & { now: Instant }>) =>
-  db
-    .select({
-      id: trips.id,
-      vesselName: trips.vesselName,
-      capacity: trips.capacity,
-      layoutId: trips.layoutId,
-      fromStop: departures.fromStop,
-      departAt: departures.departAt,
-      delayMin: departures.delayMin,
-      leg: sql<ListedLeg>`${departures.legs} -> ${slot.to}::text`,
-      claims: liveClaims(slot.now),
-    })
-    .from(departures)
-    .innerJoin(trips, eq(trips.id, departures.tripId))
-    .where(and(stillToLeave(slot), eq(departures.date, slot.date)))
-    .orderBy(departures.leavesAt, departures.tripId),
-);
+interface Found extends Pick<Trip, 'id' | 'vesselName' | 'capacity' | 'layoutId'> {
+  fromStop: number;
+  departAt: string;
+  delayMin: number;
+  listed: ListedLeg;
+  claims: Claims[];
+}
 
-const findNextDate = prepared((db, slot: Slots<Wanted & { now: Instant }>) =>
-  db
+// One row of two fields, since the driver's cost grows with a reply's statements, rows and columns.
+const findVoyages = prepared((db, slot: Slots<Wanted & { now: Instant }>) => {
+  const nextDate = db
     .select({ date: departures.date })
     .from(departures)
     .where(and(stillToLeave(slot), gt(departures.date, slot.date)))
     .orderBy(departures.date)
-    .limit(1),
-);
+    .limit(1);
+  return db
+    .select({
+      voyages: sql<Found[] | null>`json_agg(json_build_object(
+        'id', ${trips.id}, 'vesselName', ${trips.vesselName}, 'capacity', ${trips.capacity}, 'layoutId', ${trips.layoutId},
+        'fromStop', ${departures.fromStop}, 'departAt', ${departures.departAt}, 'delayMin', ${departures.delayMin},
+        'listed', ${departures.legs} -> ${slot.to}::text, 'claims', ${liveClaims(slot.now)}
+      ) order by ${departures.leavesAt}, ${departures.tripId})`,
+      nextDate: sql<CalendarDate | null>`${nextDate}::text`,
+    })
+    .from(departures)
+    .innerJoin(trips, eq(trips.id, departures.tripId))
+    .where(and(stillToLeave(slot), eq(departures.date, slot.date)));
+});
 
 const findDays = prepared((db, slot: Slots<Wanted & { now: Instant; end: CalendarDate; fareType: string }>) =>
   db
@@ -70,12 +72,12 @@ export async function findVoyagesOn(
   scope: Scope,
   query: Wanted & Party,
 ): Promise<{ items: VoyageSummary[]; nextDate: CalendarDate | null }> {
-  const wanted = { ...query, now: scope.now };
-  const [voyages, [next]] = await Promise.all([findVoyages(scope, wanted), findNextDate(scope, wanted)]);
+  const [found] = await findVoyages(scope, { ...query, now: scope.now });
+  const voyages = found?.voyages ?? [];
   const party = partySize(query) > 0 ? query : { ...query, adult: 1 };
 
   const items: VoyageSummary[] = [];
-  for (const { id, vesselName, capacity, layoutId, fromStop, departAt, delayMin, leg: listed, claims } of voyages) {
+  for (const { id, vesselName, capacity, layoutId, fromStop, departAt, delayMin, listed, claims } of voyages) {
     const { places, hasCabins } = await readSeating(scope, layoutId);
     const leg = { from: fromStop, to: listed.to };
     const supplement = hasCabins ? lowestSupplement(places, claims, leg) : 0;
@@ -93,7 +95,7 @@ export async function findVoyagesOn(
       freePlaces: freePlaceCount({ placeCount: places.length, capacity }, claims, leg),
     });
   }
-  return { items, nextDate: next?.date ?? null };
+  return { items, nextDate: found?.nextDate ?? null };
 }
 
 export async function findDestinations({ db, now }: Scope, from: string): Promise<string[]> {
