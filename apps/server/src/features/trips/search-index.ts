@@ -15,7 +15,7 @@ const insertDepartures = insertInto(departures);
 function listed(trip: Indexed, fare: Fare): [pierId: string, leg: ListedLeg] {
   const { from, to, adult, child, concession } = fare;
   const stopsBetween = trip.stops.slice(from + 1, to).filter((stop) => !stop.dropped).length;
-  const leg = { to, adult, child, concession, arriveAt: arrivalOf(trip, fare), stopsBetween };
+  const leg = { to, adult, child, concession, arriveAt: arrivalOf(trip.stops, fare), stopsBetween };
   return [String(stopAt(trip.stops, to).pierId), leg];
 }
 

@@ -1,5 +1,5 @@
 import type { TripStop } from '@river-ferry/contract/trips';
-import { fareFor } from '@river-ferry/domain/fares';
+import { type Fare, fareFor } from '@river-ferry/domain/fares';
 import { type Instant, MINUTE } from '@river-ferry/domain/time';
 import { expectedArrival, expectedDeparture, type Leg, leavesAt, type Stop, stopAt } from '@river-ferry/domain/trip';
 import { isoIn } from '../../infra/zones.ts';
@@ -19,14 +19,14 @@ export function stopView(stops: readonly Stop[], index: number): TripStop {
   };
 }
 
-export function arrivalOf(trip: Pick<Trip, 'stops' | 'fares'>, leg: Leg): string {
-  const stop = stopAt(trip.stops, leg.to);
-  return isoIn(stop.timeZone, (fareFor(trip.fares, leg)?.arriveAt ?? stop.arriveAt) + stop.delayMin * MINUTE);
+export function arrivalOf(stops: readonly Stop[], { to, arriveAt }: Pick<Fare, 'to' | 'arriveAt'>): string {
+  const stop = stopAt(stops, to);
+  return isoIn(stop.timeZone, (arriveAt ?? stop.arriveAt) + stop.delayMin * MINUTE);
 }
 
 export function legView(trip: Pick<Trip, 'stops' | 'fares'>, leg: Leg): { from: TripStop; to: TripStop } {
   return {
     from: stopView(trip.stops, leg.from),
-    to: { ...stopView(trip.stops, leg.to), arriveAt: arrivalOf(trip, leg) },
+    to: { ...stopView(trip.stops, leg.to), arriveAt: arrivalOf(trip.stops, fareFor(trip.fares, leg) ?? leg) },
   };
 }
