@@ -72,6 +72,7 @@ export async function keepPlaces(
 /** The trip first, as for any change of places. The keep's own lock holds off a phone that is collecting it. */
 async function lockKeep(tx: Tx, where: SQL | undefined): Promise<KeepRow> {
   const [found] = await tx.db.select().from(keeps).where(where);
+  // Not `lockTrip`, which refuses a missing trip: a keep outlives a deleted voyage.
   if (found) await tx.db.select({ id: trips.id }).from(trips).where(eq(trips.id, found.tripId)).for('no key update');
   const [keep] = await tx.db.select().from(keeps).where(where).for('update');
   if (!keep) throw commonRefusals.not_found({ what: 'keep' });
