@@ -57,7 +57,7 @@ export interface ActionCall<A extends Action> {
   caller: Caller;
   payload: z.output<A['payload']>;
   clientId: string;
-  /** When the person acted, by their phone, but never after now. Deadlines run from `tx.now` instead. */
+  /** By the phone, but never after now. Pass it through `happenedAt` to record it; deadlines go by `tx.now`. */
   actedAt: Instant;
 }
 
