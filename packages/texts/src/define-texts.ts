@@ -31,6 +31,9 @@ export interface LanguageSource {
  */
 export type DefineTexts = <const En extends English>(namespace: string, texts: Texts<En>) => UseTexts<En>;
 
+/** The types rule out a missing key, but for one made from a kind of value that only a newer server knows. */
+const UNKNOWN_KIND: Record<Language, string> = { en: 'Other', ru: 'Другое' };
+
 export function textsIn(language: LanguageSource): DefineTexts {
   return <const En extends English>(namespace: string, texts: Texts<En>): UseTexts<En> => {
     addTexts(namespace, texts);
@@ -38,7 +41,7 @@ export function textsIn(language: LanguageSource): DefineTexts {
       (lng: Language): Translate<En> =>
       (key, ...[values]) => {
         const replace: { count?: number } = values ?? {};
-        return catalog.t(key, { lng, ns: namespace, count: replace.count, replace });
+        return catalog.t(key, { lng, ns: namespace, count: replace.count, replace, defaultValue: UNKNOWN_KIND[lng] });
       };
     const translators = { en: translateTo('en'), ru: translateTo('ru') };
     const now: Translate<En> = (key, ...values) => translators[language.get()](key, ...values);

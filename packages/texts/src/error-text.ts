@@ -1,4 +1,4 @@
-import { Unreachable } from '@river-ferry/contract/client';
+import { Outdated, Unreachable } from '@river-ferry/contract/client';
 import type { Language } from '@river-ferry/contract/fields';
 import { isRefusal, RefusalBody } from '@river-ferry/contract/refusal';
 import { addTexts, catalog, type Texts } from './catalog.ts';
@@ -17,6 +17,8 @@ defineRefusals({
   en: {
     unreachable: 'The server isn’t answering. Check your connection and try again.',
     unexpected: 'Something went wrong. Please try again.',
+    app_outdated: 'This needs a newer version of the app. Update it and try again.',
+    unknown_refusal: 'The service refused this. A newer version of the app can say why.',
     invalid_request: 'Some of the details weren’t accepted. Check them and try again.',
     not_signed_in: 'Your session has ended. Sign in again.',
     forbidden: 'Your account isn’t allowed to do this.',
@@ -30,6 +32,8 @@ defineRefusals({
   ru: {
     unreachable: 'Сервер не отвечает. Проверьте связь и попробуйте ещё раз.',
     unexpected: 'Что-то пошло не так. Попробуйте ещё раз.',
+    app_outdated: 'Для этого нужна новая версия приложения. Обновите его и попробуйте ещё раз.',
+    unknown_refusal: 'Сервис отказал. Причину покажет новая версия приложения.',
     invalid_request: 'Часть данных не принята. Проверьте их и попробуйте ещё раз.',
     not_signed_in: 'Сеанс завершён. Войдите снова.',
     forbidden: 'У вашего аккаунта нет на это прав.',
@@ -44,8 +48,9 @@ defineRefusals({
 
 function wordsFor(error: unknown, lng: Language): string {
   const facts = isRefusal(error) ? error.body : RefusalBody.safeParse(error).data;
-  const code = error instanceof Unreachable ? 'unreachable' : (facts?.code ?? 'unexpected');
-  return catalog.t([code, 'unexpected'], { lng, ns: NAMESPACE, replace: facts ?? {} });
+  const silence = error instanceof Outdated ? 'app_outdated' : 'unreachable';
+  const code = error instanceof Unreachable ? silence : (facts?.code ?? 'unexpected');
+  return catalog.t([code, 'unknown_refusal'], { lng, ns: NAMESPACE, replace: facts ?? {} });
 }
 
 /** Puts any failure into a language: a `Refusal`, a stored refusal's body, no answer, or a fault of ours. */

@@ -16,6 +16,11 @@ export function useIsOnline(): boolean {
   return useSyncExternalStore(link.onlineChanged.listen, () => link.isOnline);
 }
 
+export function useIsOutdated(): boolean {
+  const { link } = usePhone();
+  return useSyncExternalStore(link.outdatedChanged.listen, () => link.isOutdated);
+}
+
 /** The server's time, renewed at this interval. */
 export function useNow(interval = SECOND): Instant {
   const { link } = usePhone();

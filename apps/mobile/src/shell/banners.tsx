@@ -7,6 +7,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import {
   type OutboxItem,
   useIsOnline,
+  useIsOutdated,
   useNow,
   useOutbox,
   useResource,
@@ -15,6 +16,7 @@ import {
   useSession,
 } from '../data/index.ts';
 import { useErrorText, useFormat } from '../i18n/index.ts';
+import { offerUpdate } from '../platform/update.ts';
 import { Banner, Column, Icon, makeStyles, Row, showToast, size, space, Text, ToastHost } from '../ui/index.ts';
 import { useTexts } from './texts.ts';
 
@@ -88,6 +90,7 @@ export function Banners({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
+  const isOutdated = useIsOutdated();
   const isDemo = useServiceInfo()?.mode === 'demo';
   const isSigningIn = usePathname() === '/sign-in';
   const isExpired = useSession().status === 'expired' && !isSigningIn;
@@ -104,7 +107,16 @@ export function Banners({ children }: { children: ReactNode }): ReactElement {
               {t('demo')}
             </Text>
           )}
-          {!isOnline && <OfflineBanner />}
+          {!isOnline && !isOutdated && <OfflineBanner />}
+          {isOutdated && (
+            <Banner
+              tone="warn"
+              title={t('outdated')}
+              message={t('outdatedMessage')}
+              action={{ label: t('update'), onPress: () => void offerUpdate() }}
+              style={styles.banner}
+            />
+          )}
           {isExpired && isOnline && (
             <Banner
               title={t('expired')}

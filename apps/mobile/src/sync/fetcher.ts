@@ -1,4 +1,4 @@
-import type { Api } from '@river-ferry/contract/client';
+import { type Api, unreadableIn } from '@river-ferry/contract/client';
 import { isRefusal } from '@river-ferry/contract/refusal';
 import type { Instant } from '@river-ferry/domain/time';
 import type { Outbox } from './outbox.ts';
@@ -34,7 +34,13 @@ export class Fetcher<Data, Row, Params> {
 
   /** A held row stays although the list leaves it out. Gives the keys of those, to be fetched by themselves. */
   async fetchWhole(heldKeys: () => string[], onPartSaved: () => void): Promise<string[]> {
-    const { api, outbox, now } = this.#context;
+    const { outbox, now } = this.#context;
+    const unreadableIds = new Set<unknown>();
+    const api: Api = async (route, ...request) => {
+      const reply = await this.#context.api(route, ...request);
+      for (const row of unreadableIn(reply as object)) unreadableIds.add(idOf(row));
+      return reply;
+    };
     const since = this.#saved.beginFetch();
     const whole = { refreshedAt: now(), mark: outbox.mark };
     const refreshedAt = this.wantsEverything ? null : this.#saved.header.refreshedAt;
@@ -51,7 +57,9 @@ export class Fetcher<Data, Row, Params> {
       const isListed = (key: string): boolean => rows.some((row) => this.#resource.key(row) === key);
       const unlisted = this.#resource.fetchRow ? heldKeys().filter((key) => !isListed(key)) : [];
       const kept = unlisted.flatMap((key) => this.#saved.byKey.get(key) ?? []);
-      await this.#saved.merge({ since, rows: [...rows, ...kept], whole });
+      // The server still has a row that this version can't read, so the saved copy stays: it may be a ticket.
+      const unread = [...this.#saved.byKey.values()].filter((row) => unreadableIds.has(idOf(row) ?? row));
+      await this.#saved.merge({ since, rows: [...unread, ...rows, ...kept], whole });
       return unlisted;
     } catch (error) {
       if (isDenial(error)) await this.#saved.merge({ since, rows: [], whole: { ...whole, refreshedAt: null } });
@@ -69,6 +77,10 @@ export class Fetcher<Data, Row, Params> {
       throw error;
     }
   }
+}
+
+function idOf(row: unknown): unknown {
+  return (row as { id?: unknown } | null)?.id;
 }
 
 /** The row is gone, or this user's tie to it has ended. */

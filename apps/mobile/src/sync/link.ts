@@ -1,6 +1,7 @@
 import { type Api, createApi, type HttpRequest, type HttpResponse } from '@river-ferry/contract/client';
 import { SERVER_TIME_HEADER } from '@river-ferry/contract/route';
 import { getReady, ServiceInfo } from '@river-ferry/contract/service';
+import { UPGRADE_REQUIRED } from '@river-ferry/contract/versions';
 import { type Instant, MINUTE, SECOND } from '@river-ferry/domain/time';
 import { z } from 'zod';
 import type { Ports } from './ports.ts';
@@ -31,12 +32,14 @@ export const serviceSetting = defineSetting({
 /** The way to the server: requests with time limits, the server's clock, and whether it answers. */
 export class Link {
   readonly onlineChanged = new Signal<boolean>();
+  readonly outdatedChanged = new Signal();
   readonly clockChanged = new Signal();
   readonly #ports: Ports;
   readonly #settings: Settings;
   readonly #reprobe: Backoff;
   readonly #probeApi: Api;
   #isOnline = true;
+  #isOutdated = false;
   #isClosed = false;
   #answers = 0;
   #probing: Promise<void> | null = null;
@@ -51,6 +54,11 @@ export class Link {
   /** True until shown otherwise. Only our own server's silence counts, whatever the phone says of its signal. */
   get isOnline(): boolean {
     return this.#isOnline;
+  }
+
+  /** The server no longer serves this version. The app then works as it does offline, until it is updated. */
+  get isOutdated(): boolean {
+    return this.#isOutdated;
   }
 
   /** The server's time, as well as this phone can tell. */
@@ -122,12 +130,10 @@ export class Link {
     const sentAt = this.#ports.clock.now();
     const response = await this.#within(limit, abort, this.#ports.http(request, abort.signal));
     if (isOurAnswer(response) && !this.#isClosed) {
-      this.#answers++;
-      this.#reprobe.reset();
       // The phone's clock may have been changed meanwhile.
       const roundTrip = Math.max(0, Math.min(limit, this.#ports.clock.now() - sentAt));
       this.noteServerTime(Number(response.headers.get(SERVER_TIME_HEADER)), roundTrip);
-      this.#setOnline(true);
+      this.#noteAnswer(response.status === UPGRADE_REQUIRED);
     }
     return {
       status: response.status,
@@ -145,6 +151,20 @@ export class Link {
       });
       work.then(resolve, reject).finally(cancel);
     });
+  }
+
+  #noteAnswer(isOutdated: boolean): void {
+    if (this.#isOutdated !== isOutdated) {
+      this.#isOutdated = isOutdated;
+      this.outdatedChanged.emit();
+    }
+    if (isOutdated) {
+      if (!this.#reprobe.isSet) this.#reprobe.retry(() => void this.probe());
+    } else {
+      this.#answers++;
+      this.#reprobe.reset();
+    }
+    this.#setOnline(!isOutdated);
   }
 
   #setOnline(isOnline: boolean): void {

@@ -15,6 +15,7 @@ import type { Account } from './account.ts';
 import type { Cancel } from './ports.ts';
 import { compareText, defineList, type FetchContext } from './resource.ts';
 import { defineSetting, type Settings } from './settings.ts';
+import { readJson } from './store/store.ts';
 import { Timer } from './timers.ts';
 
 const REPORT_AGAIN_AFTER = 10 * SECOND;
@@ -89,7 +90,7 @@ export function watchNotifications(
 
   function onEvent(event: TopicEvent): void {
     if (event.kind !== 'data' || event.what !== NOTIFICATION_EVENT) return;
-    const notification = Notification.safeParse(event.data).data;
+    const notification = readJson(Notification, JSON.stringify(event.data));
     if (notification?.opens.app === app) inbox.receive(notification).catch(ports.onError);
   }
 

@@ -9,7 +9,7 @@ import type { Topic, TopicEvent } from '@river-ferry/contract/topics';
 import { type Instant, SECOND } from '@river-ferry/domain/time';
 import type { Cancel, Ports, Socket } from './ports.ts';
 import { Signal } from './signal.ts';
-import { parseJson } from './store/store.ts';
+import { readJson } from './store/store.ts';
 import { Backoff, Timer } from './timers.ts';
 
 const ANSWER_LIMIT = 10 * SECOND;
@@ -105,7 +105,7 @@ export class Realtime {
         if (this.#socket === socket) socket.send(JSON.stringify({ type: 'hello', token } satisfies ClientFrame));
       },
       onMessage: (text) => {
-        const frame = this.#socket === socket ? parseJson(ServerFrame, text) : undefined;
+        const frame = this.#socket === socket ? readJson(ServerFrame, text) : undefined;
         if (frame) this.#receive(frame);
       },
       onClose: (code) => {

@@ -2,7 +2,7 @@ import type { Instant } from '@river-ferry/domain/time';
 import { Mutex } from 'async-mutex';
 import { and, desc, eq, inArray, lt, lte, sql } from 'drizzle-orm';
 import type { z } from 'zod';
-import { inBatches, parseJson, type Store } from './store/store.ts';
+import { inBatches, readJson, type Store } from './store/store.ts';
 import { collections, rows } from './store/tables.ts';
 
 type Header = Omit<typeof collections.$inferSelect, 'id'>;
@@ -62,12 +62,17 @@ export class SavedRows<Row> {
         db.select().from(collections).where(eq(collections.id, this.#id)),
       );
       const byKey = new Map<string, Row>();
+      let isWhole = true;
+      const noteGap = (): void => {
+        isWhole = false;
+      };
       this.#json.clear();
       for await (const page of this.#pages()) {
         for (const { key, json } of page) {
-          const row = parseJson(this.#shape.schema, json);
+          const row = readJson(this.#shape.schema, json, noteGap);
           this.#json.set(key, json);
-          if (row !== undefined) byKey.set(key, row);
+          if (row === undefined) noteGap();
+          else byKey.set(key, row);
         }
         if (this.#shape.showsEarly && this.byKey.size === 0) {
           this.byKey = new Map(byKey);
@@ -76,7 +81,7 @@ export class SavedRows<Row> {
       }
       this.byKey = byKey;
       // With a row unreadable the list is no longer whole, and the next refresh must fetch all of it.
-      this.header = byKey.size < this.#json.size ? { ...header, refreshedAt: null } : header;
+      this.header = isWhole ? header : { ...header, refreshedAt: null };
     });
   }
 

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Circle from 'lucide-react-native/icons/circle';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { type Tone, tones, useTheme } from './theme.tsx';
@@ -13,8 +14,8 @@ interface IconProps {
   size?: number;
 }
 
-/** Decoration only: the control or text beside it carries the meaning. */
-export function Icon({ icon: Drawing, color = 'text', size = sizes.icon }: IconProps): ReactElement {
+/** Decoration only: the control or text beside it carries the meaning. A kind that has no icon yet gets a circle. */
+export function Icon({ icon: Drawing = Circle, color = 'text', size = sizes.icon }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>

@@ -16,6 +16,8 @@ export interface Settings {
   mapOrigins?: readonly string[];
   requestLimits: RequestLimits;
   takesCrashReports?: boolean;
+  /** An app that names an earlier version is asked to update. */
+  minAppVersion?: string;
 }
 
 /** Requests in a minute, at one instance. */

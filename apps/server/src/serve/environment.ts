@@ -1,4 +1,5 @@
 import { isIP } from 'node:net';
+import { APP_VERSION, isEarlier, VERSION_PATTERN } from '@river-ferry/contract/versions';
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { DEFAULT_LIMITS, StartError } from '../infra/settings.ts';
@@ -84,6 +85,9 @@ export const Variables = z.object({
     (url) => isSecure(url) && url.username !== '' && /\/\d+$/.test(url.pathname),
     'like https://key@host/1',
   ).optional(),
+  MIN_APP_VERSION: textThat((value) => VERSION_PATTERN.test(value), 'like 0.2.0')
+    .refine((value) => !isEarlier(APP_VERSION, value), `must not be later than this release, ${APP_VERSION}`)
+    .optional(),
   ...YooKassaVariables.shape,
   SMS_RU_API_ID: text,
   SMS_RU_FROM: text.optional(),

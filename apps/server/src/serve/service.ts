@@ -38,6 +38,7 @@ function settingsFrom(variables: Variables): Settings {
       perAddress: variables.REQUESTS_PER_ADDRESS_MINUTE,
       perAccount: variables.REQUESTS_PER_ACCOUNT_MINUTE,
     },
+    minAppVersion: variables.MIN_APP_VERSION,
     takesCrashReports: variables.CRASH_REPORTS_DSN !== undefined,
   };
 }

@@ -1,3 +1,4 @@
+import { type OnUnreadable, readTolerantly } from '@river-ferry/contract/tolerant';
 import { Mutex } from 'async-mutex';
 import { eq, sql } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
@@ -79,8 +80,21 @@ export async function inBatches<Item>(items: Item[], write: (batch: Item[]) => P
 
 /** Stored text may be damaged, or come from another version of the app. Then it counts as absent. */
 export function parseJson<Value>(schema: z.ZodType<Value>, json: string): Value | undefined {
+  return orAbsent(() => schema.parse(JSON.parse(json)));
+}
+
+/** The same for what the server wrote, which may be newer than this app. */
+export function readJson<Value>(
+  schema: z.ZodType<Value>,
+  json: string,
+  onUnreadable?: OnUnreadable,
+): Value | undefined {
+  return orAbsent(() => readTolerantly(schema, JSON.parse(json), onUnreadable));
+}
+
+function orAbsent<Value>(read: () => Value): Value | undefined {
   try {
-    return schema.parse(JSON.parse(json));
+    return read();
   } catch {
     return undefined;
   }

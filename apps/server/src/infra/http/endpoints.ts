@@ -4,6 +4,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } fro
 import type { App, Caller, Endpoint } from '../feature.ts';
 import type { Scope } from '../scope.ts';
 import { requireAccess } from './access.ts';
+import { requireAppVersion } from './app-version.ts';
 import type { AccountLimit } from './rate-limits.ts';
 
 export type Authenticate = (scope: Scope, token: string) => Promise<Caller | null>;
@@ -43,6 +44,7 @@ export function mountEndpoint(server: FastifyInstance, app: App, guards: Guards,
     // Before the body is read, so that a stranger can't make us parse one.
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store');
+      requireAppVersion(app.settings, request);
       if (route.access === 'public') return;
       const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
       const caller = token ? await app.read((scope) => guards.authenticate(scope, token)) : null;
