@@ -21,6 +21,19 @@ export interface RideState {
   hasScan: boolean;
 }
 
+/** Where a passenger gets on or off. */
+export interface RidePoint extends Landing {
+  /** Along the route: 0 is its first point, and 1.5 halfway along its second stretch. */
+  position: number;
+  /** An estimate, except at the first point. */
+  at: Instant;
+}
+
+export interface OwnPoints {
+  from: RidePoint;
+  to: RidePoint;
+}
+
 export function isWaiting(status: TripStatus): boolean {
   return status === 'scheduled' || status === 'boarding';
 }

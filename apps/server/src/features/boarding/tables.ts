@@ -23,6 +23,8 @@ export const scans = pgTable(
     scannedBy: uuid()
       .notNull()
       .references(() => users.id),
+    /** Tells one person's phones apart. */
+    sessionId: uuid(),
     /** By the phone. */
     scannedAt: instant().notNull(),
     receivedAt: instant().notNull(),

@@ -38,6 +38,7 @@ export interface Reservation {
   fare: Fare;
   riders: readonly Rider[];
   exchange?: Exchange;
+  points?: BookingRow['points'];
   /** The hold ends by then, however much of its time is left. */
   endsBy?: Instant;
 }
@@ -95,7 +96,7 @@ export async function placeParty(tx: Tx, locked: LockedPlaces, reservation: Rese
 export function draftBooking(
   tx: Tx,
   { trip, carrier }: Pick<LockedPlaces, 'trip' | 'carrier'>,
-  { userId, tender, fare, riders, exchange, endsBy = Infinity }: Reservation,
+  { userId, tender, fare, riders, exchange, points = null, endsBy = Infinity }: Reservation,
   places: readonly (Place | undefined)[],
 ): BookingRecord {
   const bookingId = tx.random.uuid();
@@ -126,6 +127,7 @@ export function draftBooking(
     tender,
     paymentId: null,
     exchange: exchange ?? null,
+    points,
     version: 1,
     createdAt: tx.now,
   };

@@ -5,6 +5,7 @@ import { FARE_TYPES } from '@river-ferry/domain/fares';
 import type { Kopecks } from '@river-ferry/domain/money';
 import { TENDERS } from '@river-ferry/domain/payments';
 import type { ReturnRule } from '@river-ferry/domain/returns';
+import type { OwnPoints } from '@river-ferry/domain/shared-ride';
 import { sql } from 'drizzle-orm';
 import { check, date, index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../infra/database/columns.ts';
@@ -43,6 +44,8 @@ export const bookings = pgTable(
     paymentId: uuid(),
     /** Set for a change of date. */
     exchange: json().$type<Exchange>(),
+    /** Set for a part of a shared ride. The seat is taken for the whole of it all the same. */
+    points: json().$type<OwnPoints>(),
     version: integer().notNull().default(1),
     createdAt: instant().notNull(),
   },

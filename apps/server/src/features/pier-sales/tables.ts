@@ -1,10 +1,11 @@
 import { KEEP_STATES } from '@river-ferry/domain/pier-sales';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, json, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../infra/database/columns.ts';
 import { users } from '../accounts/tables.ts';
 import { carriers } from '../carriers/tables.ts';
 import { lines } from '../lines/tables.ts';
+import type { Trip } from '../trips/tables.ts';
 
 const seller = {
   carrierId: uuid()
@@ -53,6 +54,8 @@ export const lineKeeps = pgTable('line_keeps', {
 
 export type LineKeepRow = typeof lineKeeps.$inferSelect;
 
+export type KeptVoyage = Pick<Trip, 'vesselId' | 'vesselName' | 'capacity' | 'layoutId' | 'stops' | 'returnRule'>;
+
 /** Places for one crew phone. The unsold ones are the `kept` claims that have this id for their booking's. */
 export const keeps = pgTable(
   'keeps',
@@ -65,6 +68,8 @@ export const keeps = pgTable(
     state: text({ enum: KEEP_STATES }).notNull(),
     /** Null until a phone has collected it. */
     phoneId: uuid(),
+    /** As it stood when the places were kept, for a sale that arrives after the voyage is gone. */
+    voyage: json().$type<KeptVoyage>(),
   },
   (table) => [
     index().on(table.tripId),

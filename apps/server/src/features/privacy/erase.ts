@@ -9,13 +9,14 @@ import { personNamed } from '../bookings/index.ts';
 import { bookings, tickets } from '../bookings/tables.ts';
 import { boatPositions, captains } from '../captains/tables.ts';
 import { staff } from '../carriers/tables.ts';
+import { messages } from '../chat/tables.ts';
 import { documents } from '../documents/tables.ts';
 import { shareLinks } from '../links/tables.ts';
 import { notifications } from '../notifications/tables.ts';
 import { payments } from '../payments/tables.ts';
 import { photos } from '../photos/tables.ts';
 import { voidOffersOf } from '../taxi/index.ts';
-import { messages, offers, orders } from '../taxi/tables.ts';
+import { offers, orders } from '../taxi/tables.ts';
 import { crew } from '../vessels/tables.ts';
 
 /** Bookings, rides, payments and the ledger stay, with their amounts and nothing that names a person. */

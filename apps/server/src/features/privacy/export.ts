@@ -4,11 +4,12 @@ import type { Scope } from '../../infra/scope.ts';
 import { readProfile } from '../accounts/index.ts';
 import { sessions, users } from '../accounts/tables.ts';
 import { boatPositions, captains } from '../captains/tables.ts';
+import { messages } from '../chat/tables.ts';
 import { readDocuments } from '../documents/index.ts';
 import { earnings, payouts } from '../earnings/tables.ts';
 import { photos } from '../photos/tables.ts';
 import { showOrders } from '../taxi/index.ts';
-import { messages, orders } from '../taxi/tables.ts';
+import { orders } from '../taxi/tables.ts';
 import { gatherBookings } from './export-bookings.ts';
 
 /** Far more than a lifetime of travel. */

@@ -4,11 +4,11 @@ import { isChatOpen } from '@river-ferry/domain/taxi';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { isoIn } from '../../infra/zones.ts';
+import { messages } from '../chat/tables.ts';
 import { notifyCaptain, notifyPassenger } from './notices.ts';
 import { lockOwnOrder, readOwnOrder, saveOrder } from './store.ts';
-import { messages } from './tables.ts';
 
-type NewMessage = Pick<typeof messages.$inferInsert, 'orderId' | 'senderId' | 'text' | 'clientId'>;
+type NewMessage = Record<'orderId' | 'senderId' | 'text' | 'clientId', string>;
 
 /** Numbered under the order's lock, so whoever has read up to a number has missed nothing before it. */
 export async function postMessage(tx: Tx, message: NewMessage): Promise<string> {

@@ -95,21 +95,3 @@ export const offers = pgTable(
 );
 
 export type OfferRow = typeof offers.$inferSelect;
-
-export const messages = pgTable(
-  'chat_messages',
-  {
-    id: uuid().primaryKey(),
-    orderId: uuid()
-      .notNull()
-      .references(() => orders.id),
-    number: integer().notNull(),
-    senderId: uuid()
-      .notNull()
-      .references(() => users.id),
-    text: text().notNull(),
-    clientId: uuid().notNull(),
-    sentAt: instant().notNull(),
-  },
-  (table) => [uniqueIndex().on(table.orderId, table.number)],
-);
