@@ -1,4 +1,5 @@
 import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
+import { DEFAULT_TRAVELLER_RULES } from '@river-ferry/domain/fares';
 import { TRIP_STATUSES } from '@river-ferry/domain/trip';
 import { z } from 'zod';
 import { ById, Day, Id, listOf, Money, Price, queryInt, Time } from './fields.ts';
@@ -40,6 +41,7 @@ export const CarrierTerms = z.object({
   supportPhone: z.string().nullable(),
   childUnderAge: z.int(),
   lapChildMaxAge: z.int(),
+  aloneFromAge: z.int().default(DEFAULT_TRAVELLER_RULES.aloneFromAge).describe('Anyone younger needs an adult'),
   needsSexAndCitizenship: z.boolean(),
   concessionText: z.string().describe('Who qualifies, in the words of the carrier'),
   concessionTextEn: z.string(),

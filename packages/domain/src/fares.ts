@@ -18,12 +18,15 @@ export interface Fare extends Leg, Prices {
 export interface TravellerRules {
   childUnderAge: number;
   lapChildMaxAge: number;
+  /** Anyone younger travels only with an adult. */
+  aloneFromAge: number;
   needsSexAndCitizenship: boolean;
 }
 
 export const DEFAULT_TRAVELLER_RULES: TravellerRules = {
   childUnderAge: 14,
   lapChildMaxAge: 5,
+  aloneFromAge: 10,
   needsSexAndCitizenship: false,
 };
 

@@ -79,6 +79,7 @@ export const AuditFacts = z
     returnRule: Rule,
     childUnderAge: z.int(),
     lapChildMaxAge: z.int(),
+    aloneFromAge: z.int(),
     needsSexAndCitizenship: z.boolean(),
     supportPhone: z.string().nullable(),
     vatCode: z.int(),

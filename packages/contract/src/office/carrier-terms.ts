@@ -26,6 +26,7 @@ export const saveOwnTerms = route({
       supportPhone: Phone.nullable(),
       childUnderAge: z.int().min(1).max(18),
       lapChildMaxAge: z.int().min(0).max(17),
+      aloneFromAge: z.int().min(0).max(18).optional().describe('Left out: it stays as it is'),
       needsSexAndCitizenship: z.boolean(),
       concessionText: paragraphs(1000, 0),
       concessionTextEn: paragraphs(1000, 0),

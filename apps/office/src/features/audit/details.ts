@@ -49,6 +49,7 @@ function useWordings(): Wordings {
     returnRule: rule,
     childUnderAge: (age) => t('childUnderAge', { age }),
     lapChildMaxAge: (age) => t('lapChildMaxAge', { age }),
+    aloneFromAge: (age) => t('aloneFromAge', { age }),
     needsSexAndCitizenship: (isSo) => isSo && t('needsSexAndCitizenship'),
     supportPhone: (phone) => t('supportPhone', { phone: formatPhone(phone) }),
     vatCode: (code) => t('vat', { rate: vatRates.find(({ id }) => id === code)?.name ?? '—' }),

@@ -31,6 +31,7 @@ export default function TermsPage(): ReactNode {
               max={17}
               check={(age, values) => (age < values.childUnderAge ? undefined : t('lapTooOld'))}
             />
+            <CountInput source="aloneFromAge" label={t('aloneFromAge')} helperText={t('aloneHint')} min={0} max={18} />
           </FormRow>
           <BooleanInput source="needsSexAndCitizenship" label={t('needsSexAndCitizenship')} />
         </Panel>

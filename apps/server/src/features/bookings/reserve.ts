@@ -104,7 +104,13 @@ export function draftBooking(
   function addTicket(person: Person, terms: Pick<TicketRow, 'fareType' | 'fare'> & Partial<TicketRow>): string {
     const id = tx.random.uuid();
     const blank = { placeId: null, previousPlaceId: null, lapOf: null, phone: null, usedAt: null, supplement: 0 };
-    const fresh = { code: newTicketCode(tx.random.below), status: 'reserved', refunded: 0, version: 1 } as const;
+    const fresh = {
+      code: newTicketCode(tx.random.below),
+      status: 'reserved',
+      refunded: 0,
+      wasCorrected: false,
+      version: 1,
+    } as const;
     rows.push({ id, bookingId, position: rows.length, ...blank, ...fresh, ...person, ...terms });
     return id;
   }

@@ -7,7 +7,7 @@ import { TENDERS } from '@river-ferry/domain/payments';
 import type { ReturnRule } from '@river-ferry/domain/returns';
 import type { OwnPoints } from '@river-ferry/domain/shared-ride';
 import { sql } from 'drizzle-orm';
-import { check, date, index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, date, index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../infra/database/columns.ts';
 import { wordsOf } from '../../infra/database/names.ts';
 import { users } from '../accounts/tables.ts';
@@ -88,6 +88,8 @@ export const tickets = pgTable(
     citizenship: text(),
     phone: text(),
     travellerKey: text(),
+    /** The buyer has used their one correction of the name or document. */
+    wasCorrected: boolean().notNull().default(false),
     usedAt: instant(),
     /** Raise it with every change: a booking's version is the sum of its parts'. */
     version: integer().notNull().default(1),

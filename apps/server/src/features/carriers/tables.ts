@@ -12,6 +12,7 @@ export const carriers = pgTable('carriers', {
   supportPhone: text(),
   childUnderAge: integer().notNull().default(DEFAULT_TRAVELLER_RULES.childUnderAge),
   lapChildMaxAge: integer().notNull().default(DEFAULT_TRAVELLER_RULES.lapChildMaxAge),
+  aloneFromAge: integer().notNull().default(DEFAULT_TRAVELLER_RULES.aloneFromAge),
   needsSexAndCitizenship: boolean().notNull().default(DEFAULT_TRAVELLER_RULES.needsSexAndCitizenship),
   concessionText: text().notNull().default(''),
   concessionTextEn: text().notNull().default(''),

@@ -46,6 +46,25 @@ test('a booking is found by name, phone or code as people type them', async () =
   expect(await find('', { cursor: first })).toEqual([second]);
 });
 
+test('a name is found with or without its apostrophes, hyphens and accents, in any script', async () => {
+  const { operator, buyFor } = await setUp();
+  const ways = {
+    'Seán Smith-O’Brien': ['OBrien', "o'brien sean", 'O Brien', 'SmithOBrien', 'smith-obrien', 'Brien', 'oʼbri'],
+    'Luca DAngelo': ["D'Angelo"],
+    'Łukasz Müller Ødegård': ['lukasz muller', 'ODEGARD', 'MÜLLER'],
+    'Әминә Мар’янова': ['әминә', 'Марянова'],
+    'राहुल शर्मा': ['शर्मा', 'राहु'],
+    王小明: ['王'],
+  };
+  for (const [name, spellings] of Object.entries(ways)) {
+    const { id } = await buyFor(name);
+    for (const text of spellings) {
+      const { items } = await operator.api(findBookings, { query: {}, body: { text } });
+      expect(items, text).toMatchObject([{ id }]);
+    }
+  }
+});
+
 test('a refund outside the rule tops up a returned ticket, and never passes its fare', async () => {
   const { world, operator, passenger, buyFor, command } = await setUp();
   const booking = await buyFor('Test Traveller');

@@ -1,0 +1,4 @@
+DROP INDEX "tickets_by_name";--> statement-breakpoint
+ALTER TABLE "tickets" ADD COLUMN "was_corrected" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "carriers" ADD COLUMN "alone_from_age" integer DEFAULT 10 NOT NULL;--> statement-breakpoint
+CREATE INDEX "tickets_by_name" ON "tickets" USING gin (array_to_tsvector(array_remove(regexp_split_to_array(translate(lower(regexp_replace(normalize((full_name || ' ' || translate(full_name, '''`´ʹʻʼ‘’′', '') || ' ' || translate(full_name, '''`´ʹʻʼ‘’′‐‑‒–—―-', ''))::text, NFD), '[\u0300-\u036f]', '', 'g')), 'АБВГДЕЖЗИКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯІЄӘӨҮҖҢҺҒҚҰΑΒΓΔΕΖΗΘΙΚΛΜΝΞΟΠΡΣΤΥΦΧΨΩÆŒÞłøđðħıґςŁØĐÐĦIҐΣ', 'абвгдежзиклмнопрстуфхцчшщъыьэюяієәөүҗңһғқұαβγδεζηθικλμνξοπρστυφχψωæœþloddhiгσloddhiгσ'), '[\s.,()"\u00a0\u00b7\u3000\u30fb''`´ʹʻʼ‘’′‐‑‒–—―-]+'), '')));
