@@ -7,6 +7,10 @@ export const MAX_LIVE_HOLDS = 3;
 export const BOOKING_STATUSES = ['held', 'paid', 'failed', 'expired', 'refunded', 'partly_refunded'] as const;
 export type BookingStatus = (typeof BOOKING_STATUSES)[number];
 
+/** Why a hold ended before its time. */
+export const HOLD_END_CAUSES = ['released', 'replaced', 'not_carried', 'no_room', 'old_ticket_gone'] as const;
+export type HoldEndCause = (typeof HOLD_END_CAUSES)[number];
+
 export const TICKET_STATUSES = ['valid', 'used', 'refunded'] as const;
 export type TicketStatus = (typeof TICKET_STATUSES)[number];
 

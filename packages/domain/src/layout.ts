@@ -23,8 +23,11 @@ export interface Place {
   kind: 'seat' | 'cabin';
   cabinId: string | null;
   supplement: Kopecks;
-  /** Counted through all decks. */
+  /** Among the vessel's places, from bow to stern and from port to starboard. */
+  order: number;
+  /** Counted through all decks, with one left out between two decks. */
   row: number;
+  column: number;
   /** Equal for places that are side by side: seats with no aisle between them, or one cabin's berths. */
   group: number;
 }
@@ -42,19 +45,29 @@ export function cabinOf(placeId: string | null): string | null {
   return placeId?.match(/^(.+)-\d+$/)?.[1] ?? null;
 }
 
+export function kindOf(placeId: string): Place['kind'] {
+  return cabinOf(placeId) === null ? 'seat' : 'cabin';
+}
+
 export function placesOf(layout: Layout): Place[] {
   const places: Place[] = [];
   let group = 0;
-  for (const [row, cells] of layout.decks.flatMap((deck) => deck.rows).entries()) {
-    for (const cell of cells) {
+  for (const [row, cells] of layout.decks.flatMap((deck) => [...deck.rows, []]).entries()) {
+    for (const [column, cell] of cells.entries()) {
+      const where = (): Pick<Place, 'order' | 'row' | 'column' | 'group'> => ({
+        order: places.length,
+        row,
+        column,
+        group,
+      });
       if (cell.kind === 'seat') {
-        places.push({ placeId: cell.id, kind: 'seat', cabinId: null, supplement: 0, row, group });
+        places.push({ placeId: cell.id, kind: 'seat', cabinId: null, supplement: 0, ...where() });
         continue;
       }
       group += 1;
       if (cell.kind !== 'cabin') continue;
       for (const placeId of berthIds(cell)) {
-        places.push({ placeId, kind: 'cabin', cabinId: cell.id, supplement: cell.supplement, row, group });
+        places.push({ placeId, kind: 'cabin', cabinId: cell.id, supplement: cell.supplement, ...where() });
       }
       group += 1;
     }

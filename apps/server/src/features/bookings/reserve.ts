@@ -109,6 +109,7 @@ export function draftBooking(
       status: 'reserved',
       refunded: 0,
       wasCorrected: false,
+      changedTo: null,
       version: 1,
     } as const;
     rows.push({ id, bookingId, position: rows.length, ...blank, ...fresh, ...person, ...terms });
@@ -134,6 +135,10 @@ export function draftBooking(
     paymentId: null,
     exchange: exchange ?? null,
     points,
+    seatingNotes: [],
+    endCause: null,
+    endedAt: null,
+    isEndRead: false,
     version: 1,
     createdAt: tx.now,
   };

@@ -1,10 +1,11 @@
 import { SEXES } from '@river-ferry/contract/documents';
-import { BOOKING_STATUSES, TICKET_STATUSES } from '@river-ferry/domain/booking';
+import { BOOKING_STATUSES, HOLD_END_CAUSES, TICKET_STATUSES } from '@river-ferry/domain/booking';
 import { DOCUMENT_TYPES } from '@river-ferry/domain/documents';
 import { FARE_TYPES } from '@river-ferry/domain/fares';
 import type { Kopecks } from '@river-ferry/domain/money';
 import { TENDERS } from '@river-ferry/domain/payments';
 import type { ReturnRule } from '@river-ferry/domain/returns';
+import type { SeatingNote } from '@river-ferry/domain/seating/harm';
 import type { OwnPoints } from '@river-ferry/domain/shared-ride';
 import { sql } from 'drizzle-orm';
 import { boolean, check, date, index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
@@ -46,13 +47,20 @@ export const bookings = pgTable(
     exchange: json().$type<Exchange>(),
     /** Set for a part of a shared ride. The seat is taken for the whole of it all the same. */
     points: json().$type<OwnPoints>(),
+    /** What the buyer must know, before paying, about the places that the service picked. */
+    seatingNotes: json().$type<SeatingNote[]>().notNull().default([]),
+    /** Both are set when a hold ends before its time. */
+    endCause: text({ enum: HOLD_END_CAUSES }),
+    endedAt: instant(),
+    /** Whether its owner has seen that the hold ended unpaid. */
+    isEndRead: boolean().notNull().default(false),
     version: integer().notNull().default(1),
     createdAt: instant().notNull(),
   },
   (table) => [
     index().on(table.userId, table.id),
     index().on(table.tripId),
-    index('live_holds_of_user').on(table.userId).where(sql`status = 'held'`),
+    index('unpaid_holds_of_user').on(table.userId, table.heldUntil).where(sql`status in ('held', 'expired', 'failed')`),
     index('live_holds_by_deadline').on(table.heldUntil).where(sql`status = 'held'`),
   ],
 );
@@ -78,6 +86,8 @@ export const tickets = pgTable(
     refunded: integer().notNull().default(0),
     placeId: text(),
     previousPlaceId: text(),
+    /** The booking that took its place in a change of date. */
+    changedTo: uuid(),
     /** For a lap child, the adult's ticket. */
     lapOf: uuid(),
     fullName: text(),
