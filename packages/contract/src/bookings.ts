@@ -199,5 +199,6 @@ export const returnTicket = route({
   summary: 'Return a ticket for the amount that the passenger saw',
   params: ById,
   body: Command.extend({ refund: Money }),
+  shown: { field: 'refund' },
   reply: ReturnQuote,
 });

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { Refusal, RefusalBody } from './refusal.ts';
 import { type ReplyOf, type RequestOf, type Route, SERVER_TIME_HEADER } from './route.ts';
+import { type Stamps, stampHeaders } from './shown.ts';
 import { readTolerantly } from './tolerant.ts';
 import { APP_VERSION, APP_VERSION_HEADER, UPGRADE_REQUIRED } from './versions.ts';
 
@@ -66,6 +67,7 @@ interface AnyRequest {
   params?: Record<string, unknown>;
   query?: Record<string, unknown>;
   body?: unknown;
+  shown?: Stamps;
 }
 
 export function urlOf(route: Route, { params = {}, query = {} }: AnyRequest): string {
@@ -82,6 +84,7 @@ export function createApi({ transport, token, onServerTime }: ApiOptions): Api {
     const headers: Record<string, string> = { [APP_VERSION_HEADER]: APP_VERSION };
     if (bearer) headers.authorization = `Bearer ${bearer}`;
     const { body } = request;
+    Object.assign(headers, stampHeaders(request.shown));
     if (body !== undefined) headers['content-type'] = route.upload ? 'application/octet-stream' : 'application/json';
     const response = await transport({
       method: route.method,

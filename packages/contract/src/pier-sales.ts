@@ -94,6 +94,7 @@ export const sellFreePlaces = route({
   summary: 'Sell free places aboard. The travellers count as boarded',
   params: ById,
   body: SaleRequest.extend(Leg.shape),
+  shown: { field: 'total' },
   reply: Booking,
 });
 

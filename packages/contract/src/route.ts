@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { Shown, Stamps } from './shown.ts';
 
 /**
  * Who may call a route at all; the handler still checks the caller's tie to the row.
@@ -16,6 +17,8 @@ export interface Route {
   body?: z.ZodType;
   /** The body is a file, sent as `application/octet-stream`. */
   upload?: { maxBytes: number };
+  /** The request is refused, changing nothing, when this is no longer so. */
+  shown?: Shown;
   reply: z.ZodType | 'file';
 }
 
@@ -43,7 +46,8 @@ type Parts<R, S extends Side> = Part<R, 'params', S> &
   (R extends { upload: object } ? { body: Uint8Array } : unknown);
 
 /** What a client sends. */
-export type RequestOf<R extends Route> = Parts<R, 'input'>;
+export type RequestOf<R extends Route> = Parts<R, 'input'> &
+  (R extends { shown: object } ? { shown?: Stamps } : unknown);
 /** The same, as the server sees it once validated. */
 export type ParsedRequestOf<R extends Route> = Parts<R, 'output'>;
 export type ReplyOf<R extends Route> = R['reply'] extends z.ZodType ? z.output<R['reply']> : FileReply;

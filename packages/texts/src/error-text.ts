@@ -25,6 +25,10 @@ defineRefusals({
     not_found: 'This no longer exists.',
     client_id_reused: 'This was already sent with other details. Start again.',
     id_taken: 'This was already sent with other details. Start again.',
+    record_changed:
+      'Nothing was saved: this changed while you had it open. You now see the latest, with what you typed kept. Check it and try again.',
+    figures_changed:
+      'Nothing was done: the figures changed while you were looking. Check the new ones and confirm again.',
     too_large: 'This is too large to send.',
     rate_limited: 'Too many requests. Try again in {{retryAfterSeconds, wait}}.',
     action_failed: 'The server couldn’t carry this out. Our staff have been told.',
@@ -40,6 +44,9 @@ defineRefusals({
     not_found: 'Этого больше не существует.',
     client_id_reused: 'Это уже отправлено с другими данными. Начните заново.',
     id_taken: 'Это уже отправлено с другими данными. Начните заново.',
+    record_changed:
+      'Ничего не сохранено: данные изменились, пока были у вас открыты. Теперь они свежие, а введённое вами осталось. Проверьте и повторите.',
+    figures_changed: 'Ничего не сделано: пока вы смотрели, цифры изменились. Проверьте новые и подтвердите ещё раз.',
     too_large: 'Слишком большой объём для отправки.',
     rate_limited: 'Слишком много запросов. Повторите через {{retryAfterSeconds, wait}}.',
     action_failed: 'Сервер не смог это выполнить. Наши сотрудники уже знают.',

@@ -1,6 +1,7 @@
 import { Unreachable } from '@river-ferry/contract/client';
 import { listPiers, type Pier } from '@river-ferry/contract/piers';
 import type { ReplyOf, RequestOf, Route } from '@river-ferry/contract/route';
+import type { Carrying } from '@river-ferry/contract/shown';
 import {
   type InfiniteData,
   keepPreviousData,
@@ -89,18 +90,20 @@ function useChange<Reply, Request>(
   });
 }
 
-export function useWrite<R extends Route>(route: R): UseMutationResult<ReplyOf<R>, Error, RequestOf<R>> {
+export function useWrite<R extends Route>(route: R): UseMutationResult<ReplyOf<R>, Error, RequestOf<R> & Carrying<R>> {
   return useChange((request) => call(route, request));
 }
 
 type CommandOf<R extends Route> =
-  RequestOf<R> extends { body: infer Body } ? Omit<RequestOf<R>, 'body'> & { body: Omit<Body, 'clientId'> } : never;
+  RequestOf<R> extends { body: infer Body }
+    ? Omit<RequestOf<R>, 'body'> & { body: Omit<Body, 'clientId'> } & Carrying<R>
+    : never;
 
 /** Adds the `clientId`. The same request keeps its id until the server answers, so a double click or a retry acts once. */
 export function useCommand<R extends Route>(route: R): UseMutationResult<ReplyOf<R>, Error, CommandOf<R>> {
   const unanswered = useRef(new Map<string, string>());
   return useChange(async (request: CommandOf<R>) => {
-    const content = JSON.stringify(request);
+    const content = JSON.stringify({ ...request, shown: undefined });
     const clientId = unanswered.current.get(content) ?? uuid();
     unanswered.current.set(content, clientId);
     try {

@@ -20,9 +20,10 @@ export function FormDialog<Values extends FieldValues>(props: FormProps<Values> 
   const { title, onClose, isDestructive, canSubmit = true, width = 'sm', submitLabel, children } = props;
   const t = useKitTexts();
   const titleId = useId();
-  const { form, error, submit } = useSubmission({
+  const { form, error, notice, submit } = useSubmission({
     defaultValues: props.defaultValues,
-    onSubmit: (values) => props.onSubmit(values).then(onClose),
+    version: props.version,
+    onSubmit: (values, shown) => props.onSubmit(values, shown).then(onClose),
   });
   const { isDirty, isSubmitting } = form.formState;
 
@@ -40,8 +41,9 @@ export function FormDialog<Values extends FieldValues>(props: FormProps<Values> 
               {children}
             </Stack>
           </DialogContent>
-          <Stack px={3}>
+          <Stack px={3} gap={1}>
             <Failure error={error} />
+            {notice}
           </Stack>
           <DialogActions>
             <Button onClick={dismiss} disabled={isSubmitting}>

@@ -2,12 +2,20 @@ import { Box } from '@mui/material';
 import { commonRefusals, isRefusal } from '@river-ferry/contract/refusal';
 import { type BaseSyntheticEvent, type ReactNode, useState } from 'react';
 import { type DefaultValues, type FieldValues, type Path, type UseFormReturn, useForm } from 'react-hook-form';
+import { useFormVersion } from './form-version.tsx';
 import { useKitTexts } from './texts.ts';
+
+/** Goes into the request as its `shown`. A new record has no version. */
+export interface FormShown {
+  version: string | undefined;
+}
 
 export interface FormProps<Values extends FieldValues> {
   defaultValues: Values;
+  /** `versionOf` the saved record that `defaultValues` come from. Both must follow the page's latest copy of it. */
+  version?: string;
   /** A rejection is worded above the button, and what was typed stays. `false` means that nothing was saved. */
-  onSubmit(values: Values): Promise<unknown>;
+  onSubmit(values: Values, shown: FormShown): Promise<unknown>;
   submitLabel?: string;
   /** react-admin's inputs, and ours. */
   children: ReactNode;
@@ -16,23 +24,29 @@ export interface FormProps<Values extends FieldValues> {
 interface Submission<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   error: unknown;
+  notice: ReactNode;
   submit(event: BaseSyntheticEvent): void;
 }
 
 export function useSubmission<Values extends FieldValues>({
   defaultValues,
+  version,
   onSubmit,
-}: Pick<FormProps<Values>, 'defaultValues' | 'onSubmit'>): Submission<Values> {
+}: Pick<FormProps<Values>, 'defaultValues' | 'version' | 'onSubmit'>): Submission<Values> {
   const t = useKitTexts();
   const form = useForm<Values>({ defaultValues: defaultValues as DefaultValues<Values> });
   const [error, setError] = useState<unknown>(null);
+  const record = useFormVersion(form, { values: defaultValues, version });
 
   async function send(values: Values): Promise<void> {
     setError(null);
     try {
-      if ((await onSubmit(values)) !== false) form.reset(values, { keepValues: true });
+      if ((await onSubmit(values, { version: record.version })) === false) return;
+      form.reset(values, { keepValues: true });
+      record.onSaved(values);
     } catch (failure) {
       setError(failure);
+      record.onFailed(failure);
       const facts = isRefusal(failure) ? commonRefusals.invalid_request.facts.safeParse(failure.facts).data : undefined;
       for (const path of facts?.fields.map((field) => field.path as Path<Values>) ?? []) {
         if (path && form.getValues(path) !== undefined) form.setError(path, { message: t('invalid') });
@@ -43,9 +57,10 @@ export function useSubmission<Values extends FieldValues>({
   function submit(event: BaseSyntheticEvent): void {
     // React carries a dialog's submit up to a form on the page behind it.
     event.stopPropagation();
+    form.clearErrors();
     void form.handleSubmit(send)(event);
   }
-  return { form, error, submit };
+  return { form, error, notice: record.notice, submit };
 }
 
 /** Fields side by side, as many as fit. */

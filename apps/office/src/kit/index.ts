@@ -7,7 +7,7 @@ export { ConfirmDialog, FormDialog } from './dialogs.tsx';
 export { Facts, Figures, PhoneLink } from './facts.tsx';
 export { defineFeature, type LinePanelProps, type VoyagePanelProps } from './feature.ts';
 export { SearchField, Segments } from './filters.tsx';
-export { FormRow } from './form.tsx';
+export { FormRow, type FormShown } from './form.tsx';
 export { defineTexts, useErrorText, useFormat, useLanguage } from './i18n.ts';
 export { CountInput, MoneyField, MoneyInput, PhoneInput, PierInput, VesselInput } from './inputs.tsx';
 export { Moment, onOwnClock } from './moment.tsx';

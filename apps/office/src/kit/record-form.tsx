@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import type { FormShown } from './form.tsx';
 import { useDone } from './page-state.ts';
 import { SaveForm } from './save-form.tsx';
 import { Loaded, type Loading } from './states.tsx';
@@ -7,13 +8,15 @@ import { useKitTexts } from './texts.ts';
 
 interface RecordFormProps<Values> {
   query: Loading<Values>;
-  onSave(request: { body: Values }): Promise<unknown>;
+  version: string | undefined;
+  onSave(request: { body: Values; shown: FormShown }): Promise<unknown>;
   children: ReactNode;
 }
 
 /** A form over one record, which is read and saved whole. */
 export function RecordForm<Values extends FieldValues>({
   query,
+  version,
   onSave,
   children,
 }: RecordFormProps<Values>): ReactNode {
@@ -21,7 +24,11 @@ export function RecordForm<Values extends FieldValues>({
   return (
     <Loaded query={query}>
       {(values) => (
-        <SaveForm defaultValues={values} onSubmit={(body) => onSave({ body }).then(() => done(t('saved')))}>
+        <SaveForm
+          defaultValues={values}
+          version={version}
+          onSubmit={(body, shown) => onSave({ body, shown }).then(() => done(t('saved')))}
+        >
           {children}
         </SaveForm>
       )}

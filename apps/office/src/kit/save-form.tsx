@@ -51,14 +51,15 @@ interface SaveFormProps<Values extends FieldValues> extends FormProps<Values> {
 /** A form on a page. It asks before its changes are left behind. */
 export function SaveForm<Values extends FieldValues>(props: SaveFormProps<Values>): ReactNode {
   const t = useKitTexts();
-  const { form, error, submit } = useSubmission(props);
+  const { form, error, notice, submit } = useSubmission(props);
   const { isDirty, isSubmitting } = form.formState;
   return (
     <FormProvider {...form}>
       <Stack component="form" noValidate onSubmit={submit} gap={2}>
         {props.children}
-        <ActionBar isPinned={isDirty}>
+        <ActionBar isPinned={isDirty || Boolean(error)}>
           <Failure error={error} />
+          {notice}
           <Button
             type="submit"
             variant="contained"

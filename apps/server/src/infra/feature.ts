@@ -1,6 +1,7 @@
 import type { StaffRole } from '@river-ferry/contract/accounts';
 import type { Language } from '@river-ferry/contract/fields';
 import type { Action, ParsedRequestOf, ReplyOf, Route } from '@river-ferry/contract/route';
+import type { Stamps } from '@river-ferry/contract/shown';
 import type { TopicKind } from '@river-ferry/contract/topics';
 import type { Instant } from '@river-ferry/domain/time';
 import type { FastifyInstance } from 'fastify';
@@ -46,7 +47,11 @@ interface CallerAt {
   operator: CallerAt['cashier'];
 }
 
-export type Call<R extends Route> = ParsedRequestOf<R> & { caller: CallerAt[R['access']]; address: string };
+export type Call<R extends Route> = ParsedRequestOf<R> & {
+  caller: CallerAt[R['access']];
+  address: string;
+  shown: Stamps;
+};
 
 export interface Endpoint<R extends Route = Route> {
   route: R;

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import type { ActionHandler, App, Call, Caller, Endpoint } from './feature.ts';
 import { once } from './once.ts';
 import type { Scope, Tx } from './scope.ts';
+import { type Current, type CurrentIfShown, requireAsShown } from './shown.ts';
 
 type Handler<Context, R extends Route> = (context: Context, call: Call<R>) => Promise<ReplyOf<R>>;
 
@@ -11,19 +12,41 @@ export function handle<R extends Route>(route: R, answer: Handler<App, R>): Endp
   return { route, answer } satisfies Endpoint<R> as Endpoint;
 }
 
-export function handleRead<R extends Route>(route: R, answer: Handler<Scope, R>): Endpoint {
+function checked<Context, R extends Route>(
+  route: R,
+  answer: Handler<Context, R>,
+  [current]: Current<Context, R>[],
+): Handler<Context, R> {
+  if (!current) return answer;
+  return (context, call) => requireAsShown(context, route, call, current).then(() => answer(context, call));
+}
+
+type Locked<R extends Route> = CurrentIfShown<Tx, R, { lock: unknown }>;
+
+export function handleRead<R extends Route>(
+  route: R,
+  read: Handler<Scope, R>,
+  ...current: CurrentIfShown<Scope, R>
+): Endpoint {
+  const answer = checked(route, read, current);
   return handle(route, (app, call) => app.read((scope) => answer(scope, call)));
 }
 
 /** One transaction, for a change that is harmless to repeat. */
-export function handleWrite<R extends Route>(route: R, answer: Handler<Tx, R>): Endpoint {
+export function handleWrite<R extends Route>(route: R, write: Handler<Tx, R>, ...current: Locked<R>): Endpoint {
+  const answer = checked(route, write, current);
   return handle(route, (app, call) => app.transaction((tx) => answer(tx, call)));
 }
 
 type CommandRoute = Route & { body: z.ZodType<{ clientId: string }> };
 
 /** One transaction, once for each `clientId`. */
-export function handleCommand<R extends CommandRoute>(route: R, answer: Handler<Tx, R>): Endpoint {
+export function handleCommand<R extends CommandRoute>(
+  route: R,
+  write: Handler<Tx, R>,
+  ...current: Locked<R>
+): Endpoint {
+  const answer = checked(route, write, current);
   return handle(route, (app, call) => {
     const { caller, params, body } = call as { caller: Caller; params?: unknown; body: { clientId: string } };
     const request = { userId: caller.userId, clientId: body.clientId, content: [route.path, params, body] };

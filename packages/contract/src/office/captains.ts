@@ -63,6 +63,7 @@ export const approveCaptain = route({
   summary: 'Verify a captain, or lift a block, as they stood at the version that was checked',
   params: ById,
   body: z.object({ version: Version }),
+  shown: { field: 'version' },
   reply: Done,
 });
 
@@ -73,6 +74,7 @@ export const barCaptain = route({
   summary: 'Block a captain: offers are void, and future shared rides are cancelled and refunded',
   params: ById,
   body: Command.extend({ reason: line(300) }),
+  shown: { version: OfficeCaptain.pick({ status: true, statusNote: true }) },
   reply: Done,
 });
 

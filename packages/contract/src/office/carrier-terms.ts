@@ -36,5 +36,6 @@ export const saveOwnTerms = route({
       path: ['lapChildMaxAge'],
       message: 'A child on a lap must be young enough for the child fare',
     }),
+  shown: { version: OwnTerms.omit({ name: true }) },
   reply: OwnTerms,
 });

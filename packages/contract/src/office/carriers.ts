@@ -61,6 +61,7 @@ export const saveCarrier = route({
   summary: 'Add a carrier under a new id, or change one',
   params: ById,
   body: CarrierInput,
+  shown: { version: CarrierRow.pick({ name: true, timeZone: true }) },
   reply: Done,
 });
 
@@ -80,6 +81,7 @@ export const saveStaff = route({
   summary: 'Give a phone number a role with the carrier, or change its role',
   params: ById,
   body: z.object({ phone: Phone, role: z.enum(STAFF_ROLES) }),
+  shown: { version: StaffMember.pick({ role: true }).nullable() },
   reply: z.object({ userId: Id }),
 });
 

@@ -62,6 +62,13 @@ export const disruptionRefusals = refusals({
 
 const Explained = Command.extend({ reason: paragraphs(MAX_REASON, 0).default('').describe('Shown to passengers') });
 
+/** What has been announced so far. The crew's marks are no part of it. */
+const Announced = z.object({
+  vesselId: Id.nullable(),
+  stops: z.array(TripStop.pick({ departAt: true, dropped: true })),
+});
+const Consequences = ChangePreview.omit({ stops: true });
+
 export const previewVoyageChange = route({
   method: 'POST',
   path: '/api/office/voyages/:id/preview',
@@ -79,6 +86,7 @@ export const changeVoyage = route({
   summary: 'Delay, shorten or cancel a voyage or swap its vessel, with the refunds and messages that follow',
   params: ById,
   body: Explained.extend({ change: VoyageChange }),
+  shown: { version: Announced, figures: Consequences },
   reply: OfficeVoyage,
 });
 
@@ -89,5 +97,6 @@ export const cancelVoyage = route({
   summary: 'Cancel a voyage and refund in full every ticket that was not delivered',
   params: ById,
   body: Explained,
+  shown: { figures: Consequences },
   reply: OfficeVoyage,
 });

@@ -118,6 +118,9 @@ export const importTimetable = route({
   summary: 'Previews or saves, all or nothing, a CSV file, an Excel workbook or a GTFS zip. Safe to repeat',
   query: ImportQuery,
   upload: { maxBytes: MAX_IMPORT_BYTES },
+  shown: {
+    figures: ImportResult.pick({ counts: true, soldCount: true, missingCount: true, newPiers: true, newVessels: true }),
+  },
   reply: ImportResult,
 });
 

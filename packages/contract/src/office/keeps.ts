@@ -37,6 +37,9 @@ export const KeepRequest = Command.extend({
 });
 export type KeepRequest = z.infer<typeof KeepRequest>;
 
+/** Two people who each see too few places kept must not both add them. */
+export const KeptSoFar = z.object({ items: z.array(ById) });
+
 export const keepRefusals = refusals({
   not_in_crew: { status: 422, message: "This person is not in the vessel's crew." },
   no_such_leg: { status: 422, message: 'The first stop must come before the last, and both must still be served.' },
@@ -60,6 +63,7 @@ export const keepOnVoyage = route({
   body: KeepRequest.extend({
     placeIds: z.array(line(16)).max(MAX_KEPT_PLACES).default([]).describe('Any that are not named are chosen'),
   }),
+  shown: { version: KeptSoFar },
   reply: ById,
 });
 
@@ -100,6 +104,7 @@ export const keepOnLine = route({
   summary: 'Keep places on every coming voyage of a line, and on those added later',
   params: ById,
   body: KeepRequest,
+  shown: { version: KeptSoFar },
   reply: ById,
 });
 

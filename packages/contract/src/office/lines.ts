@@ -90,6 +90,7 @@ export const previewLine = route({
   summary: 'What saving a line would do to its voyages',
   params: ById,
   body: LineInput,
+  shown: { version: Line },
   reply: SeasonOutcome,
 });
 
@@ -100,6 +101,7 @@ export const saveLine = route({
   summary: "Add a line under the caller's id, or change it, and make the season's voyages match",
   params: ById,
   body: LineInput,
+  shown: { version: Line, figures: SeasonOutcome },
   reply: SeasonOutcome,
 });
 

@@ -33,6 +33,7 @@ export const saveNews = route({
   summary: 'Add an item under a new id, or change one',
   params: ById,
   body: NewsInput,
+  shown: { version: OfficeNews },
   reply: Done,
 });
 

@@ -91,5 +91,6 @@ export const refundOutsideRule = route({
       .max(2 * MAX_TRAVELLERS)
       .refine((tickets) => new Set(tickets.map(({ id }) => id)).size === tickets.length, 'A ticket stands twice'),
   }),
+  shown: { version: z.object({ tickets: z.array(z.object({ id: Id, status: z.string(), refundable: Money })) }) },
   reply: z.object({ refunded: Money }),
 });

@@ -67,5 +67,6 @@ export const addPayout = route({
     note: line(300),
     isAdvance: z.boolean().default(false).describe('Lets it exceed what is owed'),
   }),
+  shown: { version: Payee.pick({ paidOut: true }) },
   reply: Done,
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ById, Coordinates, Done, line, TimeZone } from '../fields.ts';
+import { Pier } from '../piers.ts';
 import { refusals } from '../refusal.ts';
 import { route } from '../route.ts';
 
@@ -22,6 +23,7 @@ export const savePier = route({
   summary: 'Add a pier under a new id, or change one, also in the voyages still to sail',
   params: ById,
   body: PierInput,
+  shown: { version: Pier.omit({ utcOffsetMinutes: true }) },
   reply: z.object({ voyagesChanged: z.int() }),
 });
 

@@ -15,5 +15,6 @@ export const saveServiceSettings = route({
   access: 'admin',
   summary: 'Change the settings, for later offers and rides',
   body: ServiceSettings,
+  shown: { version: ServiceSettings },
   reply: ServiceSettings,
 });

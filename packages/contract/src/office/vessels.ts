@@ -34,6 +34,8 @@ export const VesselInput = z.object({
 });
 export type VesselInput = z.infer<typeof VesselInput>;
 
+const VesselForm = OfficeVessel.pick({ name: true, regNumber: true, capacity: true, layout: true });
+
 export const RefitOutcome = z.object({
   updated: z.int().describe('Future voyages that take the new layout and capacity'),
   keptCount: z.int(),
@@ -73,6 +75,7 @@ export const previewVessel = route({
   summary: 'What saving a vessel would do to its future voyages',
   params: ById,
   body: VesselInput,
+  shown: { version: VesselForm },
   reply: RefitOutcome,
 });
 
@@ -83,6 +86,7 @@ export const saveVessel = route({
   summary: "Add a vessel under the caller's id, or change it",
   params: ById,
   body: VesselInput,
+  shown: { version: VesselForm, figures: RefitOutcome },
   reply: RefitOutcome,
 });
 

@@ -48,6 +48,9 @@ export const OfficeVoyage = VoyageRow.extend({
 });
 export type OfficeVoyage = z.infer<typeof OfficeVoyage>;
 
+/** Fares and legs name stops by position, so they mean something else once these change. */
+const Piers = z.array(TripStop.pick({ pierId: true }));
+
 export const ManifestEntry = z.object({
   ticketId: Id,
   fullName: z.string().nullable(),
@@ -128,6 +131,7 @@ export const setVoyageTariff = route({
   summary: 'Change the fares and the return rule; tickets and holds keep their own',
   params: ById,
   body: Tariff,
+  shown: { version: OfficeVoyage.pick({ fares: true, returnRule: true }).extend({ stops: Piers }) },
   reply: OfficeVoyage,
 });
 
@@ -152,6 +156,7 @@ export const setPlacesOnSale = route({
     to: StopIndex,
     onSale: z.boolean(),
   }),
+  shown: { version: OfficeVoyage.pick({ vesselId: true, layout: true }).extend({ stops: Piers }) },
   reply: Done,
 });
 

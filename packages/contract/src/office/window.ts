@@ -86,6 +86,7 @@ export const sellAtWindow = route({
   access: 'cashier',
   summary: "Sell tickets for cash or on the carrier's own terminal. The first sale opens a shift",
   body: SaleRequest.extend({ voyageId: Id, from: Id, to: Id, fromStop: StopIndex.optional() }),
+  shown: { field: 'total' },
   reply: Sale,
 });
 
@@ -107,6 +108,7 @@ export const returnAtWindow = route({
   summary: 'Return a ticket that was sold at the pier, under its rule, and pay it out',
   params: ById,
   body: PayOut,
+  shown: { field: 'refund' },
   reply: Sale,
 });
 
@@ -117,6 +119,7 @@ export const payOwed = route({
   summary: 'Pay out what is owed for a cancelled trip',
   params: ById,
   body: PayOut,
+  shown: { field: 'refund' },
   reply: Sale,
 });
 
@@ -127,6 +130,7 @@ export const voidSale = route({
   summary: 'Undo a mistaken sale in full: a cashier their own for 15 minutes, an operator any',
   params: ById,
   body: PayOut,
+  shown: { field: 'refund' },
   reply: Sale,
 });
 
@@ -154,5 +158,6 @@ export const closeShift = route({
   summary: "Close one's own shift or, as an operator, anybody's",
   params: ById,
   body: Command.extend({ cash: Money.describe('The net cash that was shown'), countedCash: z.int32().nullish() }),
+  shown: { field: 'cash' },
   reply: Shift,
 });

@@ -5,6 +5,7 @@ import {
   getOfficeCaptain,
   type OfficeCaptain,
 } from '@river-ferry/contract/office/captains';
+import { versionOf } from '@river-ferry/contract/shown';
 import { type ReactNode, useState } from 'react';
 import { maxLength, required, TextInput } from 'react-admin';
 import { Link, useParams } from 'react-router-dom';
@@ -87,9 +88,11 @@ function CaptainView({ captain }: { captain: OfficeCaptain }): ReactNode {
           submitLabel={t('block')}
           isDestructive
           defaultValues={{ reason: '' }}
-          onSubmit={(body) => bar.mutateAsync({ params: { id }, body })}
+          version={versionOf(barCaptain, captain)}
+          onSubmit={(body, shown) => bar.mutateAsync({ params: { id }, body, shown })}
           onClose={() => setIsBlocking(false)}
         >
+          {captain.statusNote && <Alert severity="warning">{captain.statusNote}</Alert>}
           {t('blockHint')}
           <TextInput source="reason" label={t('reason')} validate={[required(), maxLength(300)]} autoFocus />
         </FormDialog>

@@ -1,4 +1,5 @@
 import { getOwnTerms, saveOwnTerms } from '@river-ferry/contract/office/carrier-terms';
+import { versionOf } from '@river-ferry/contract/shown';
 import { formatPhone } from '@river-ferry/domain/phone';
 import type { ReactNode } from 'react';
 import { BooleanInput, maxLength, required, SelectInput, TextInput } from 'react-admin';
@@ -19,7 +20,11 @@ export default function TermsPage(): ReactNode {
 
   return (
     <Page title={t('terms')} subtitle={terms.data && t('applies', { name: terms.data.name })}>
-      <RecordForm query={{ ...terms, data }} onSave={save.mutateAsync}>
+      <RecordForm
+        query={{ ...terms, data }}
+        version={terms.data && versionOf(saveOwnTerms, terms.data)}
+        onSave={save.mutateAsync}
+      >
         <Panel title={t('travellers')}>
           <FormRow min={260}>
             <CountInput source="childUnderAge" label={t('childUnderAge')} min={1} max={18} />

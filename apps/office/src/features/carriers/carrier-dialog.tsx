@@ -1,4 +1,5 @@
 import { type CarrierRow, saveCarrier } from '@river-ferry/contract/office/carriers';
+import { versionOf } from '@river-ferry/contract/shown';
 import { type ReactNode, useState } from 'react';
 import { maxLength, required, TextInput } from 'react-admin';
 import { useNavigate } from 'react-router-dom';
@@ -15,7 +16,10 @@ export function CarrierDialog({ carrier, onClose }: { carrier?: CarrierRow; onCl
     <FormDialog
       title={carrier?.name ?? t('add')}
       defaultValues={{ name: carrier?.name ?? '', timeZone: carrier?.timeZone ?? 'Europe/Moscow' }}
-      onSubmit={(body) => save.mutateAsync({ params: { id }, body }).then(() => carrier ?? navigate(`/carriers/${id}`))}
+      version={carrier && versionOf(saveCarrier, carrier)}
+      onSubmit={(body, shown) =>
+        save.mutateAsync({ params: { id }, body, shown }).then(() => carrier ?? navigate(`/carriers/${id}`))
+      }
       onClose={onClose}
     >
       <TextInput source="name" label={t('name')} validate={[required(), maxLength(100)]} autoFocus />

@@ -1,6 +1,7 @@
 import { Button } from '@mui/material';
 import { STAFF_ROLES, type StaffRole } from '@river-ferry/contract/accounts';
 import { removeStaff, type StaffMember, saveStaff } from '@river-ferry/contract/office/carriers';
+import { versionOf } from '@river-ferry/contract/shown';
 import { formatPhone } from '@river-ferry/domain/phone';
 import { Pencil, UserPlus, Users } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
@@ -22,6 +23,7 @@ export function StaffPanel({ id, members }: { id: string; members: StaffMember[]
   const [t, kit] = [useTexts(), useKitTexts()];
   const [save, remove] = [useWrite(saveStaff), useWrite(removeStaff)];
   const [post, setPost] = useState<{ phone: string; role: StaffRole } | null>(null);
+  const member = members.find(({ phone }) => post?.phone && formatPhone(phone ?? '') === post.phone);
   const add = (
     <Button variant="contained" startIcon={<UserPlus />} onClick={() => setPost({ phone: '', role: 'operator' })}>
       {t('addStaff')}
@@ -68,8 +70,9 @@ export function StaffPanel({ id, members }: { id: string; members: StaffMember[]
         <FormDialog
           title={post.phone || t('addStaff')}
           width="xs"
-          defaultValues={post}
-          onSubmit={(body) => save.mutateAsync({ params: { id }, body })}
+          defaultValues={{ ...post, role: member?.role ?? post.role }}
+          version={post.phone ? versionOf(saveStaff, member ?? null) : undefined}
+          onSubmit={(body, shown) => save.mutateAsync({ params: { id }, body, shown })}
           onClose={() => setPost(null)}
         >
           {!post.phone && <PhoneInput source="phone" label={t('phone')} isRequired autoFocus />}

@@ -1,6 +1,7 @@
 import { LinearProgress, Stack, Typography } from '@mui/material';
 import { type ImportProgress, type ImportResult, importTimetable } from '@river-ferry/contract/office/imports';
 import { isRefusal } from '@river-ferry/contract/refusal';
+import { figuresOf } from '@river-ferry/contract/shown';
 import { type ReactNode, useState } from 'react';
 import { BooleanInput } from 'react-admin';
 import { useFormContext } from 'react-hook-form';
@@ -38,7 +39,9 @@ export function Review({ file, onSaved }: { file: ChosenFile; onSaved(outcome: O
   const removals = choices.removeMissing ? (result?.missingCount ?? 0) : 0;
 
   async function save(): Promise<void> {
-    const request = { query: { ...wanted, ...(isFeed && layoutQuery(choices)) }, body: file.bytes };
+    if (!result) return;
+    const shown = { figures: figuresOf(importTimetable, result) };
+    const request = { query: { ...wanted, ...(isFeed && layoutQuery(choices)) }, body: file.bytes, shown };
     setProgress(null);
     await followProgress(user.id, setProgress, () => write.mutateAsync(request)).then(
       (saved) => onSaved({ result: saved, removed: choices.removeMissing ? saved.missingCount : 0 }),

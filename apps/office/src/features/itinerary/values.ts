@@ -28,7 +28,7 @@ export interface Pair extends Leg {
   key: string;
 }
 
-const pairKey = (from: string | number, to: string | number): string => `${from} ${to}`;
+const pairKey = (from: string, to: string): string => `${from} ${to}`;
 
 export function pairsOf(stopKeys: readonly string[]): Pair[] {
   return stopKeys.flatMap((start, from) =>
@@ -36,9 +36,17 @@ export function pairsOf(stopKeys: readonly string[]): Pair[] {
   );
 }
 
-/** For saved stops, whose keys are their positions. */
-export function fareValuesOf(fares: readonly PairFare[]): FareValues {
-  return Object.fromEntries(fares.map(({ from, to, ...prices }) => [pairKey(from, to), prices]));
+/** A saved stop is known by its pier and by which call there it is, so that two edits of one line agree on its key. */
+export function stopKeysOf(stops: readonly { pierId: string | null }[]): string[] {
+  return stops.map(
+    ({ pierId }, index) => `${pierId}-${stops.slice(0, index).filter((stop) => stop.pierId === pierId).length}`,
+  );
+}
+
+export function fareValuesOf(fares: readonly PairFare[], stopKeys: readonly string[]): FareValues {
+  return Object.fromEntries(
+    fares.map(({ from, to, ...prices }) => [pairKey(stopKeys[from] ?? '', stopKeys[to] ?? ''), prices]),
+  );
 }
 
 export function faresOf(values: FareValues, stopKeys: readonly string[]): PairFare[] {
@@ -56,11 +64,12 @@ export function blankCall(): CallValues {
 export function itineraryValuesOf(saved?: Itinerary): ItineraryValues {
   if (!saved) return { vesselId: null, calls: [blankCall(), blankCall()], fares: {}, returnRule: USUAL_RETURN_RULE };
   const { vesselId, calls, fares, returnRule } = saved;
+  const keys = stopKeysOf(calls);
   return {
     vesselId,
     returnRule,
-    fares: fareValuesOf(fares),
-    calls: calls.map((call, index) => ({ ...call, key: String(index) })),
+    fares: fareValuesOf(fares, keys),
+    calls: calls.map((call, index) => ({ ...call, key: keys[index] ?? '' })),
   };
 }
 

@@ -1,5 +1,6 @@
 import { Button, Typography } from '@mui/material';
-import { type KeepChoices, type KeepRequest, MAX_KEPT_PLACES } from '@river-ferry/contract/office/keeps';
+import { type KeepChoices, type KeepRequest, KeptSoFar, MAX_KEPT_PLACES } from '@river-ferry/contract/office/keeps';
+import { stampOf } from '@river-ferry/contract/shown';
 import { formatPhone } from '@river-ferry/domain/phone';
 import { type ReactNode, useState } from 'react';
 import { required, SelectInput, TextInput } from 'react-admin';
@@ -10,6 +11,7 @@ import {
   Failure,
   FormDialog,
   FormRow,
+  type FormShown,
   Panel,
   PhoneLink,
   Table,
@@ -36,7 +38,7 @@ interface KeepPanelProps<Row> {
   mayRecall(row: Row): boolean;
   /** Beside "Take back". */
   otherAction?(row: Row): ReactNode;
-  onKeep(wish: Wish): Promise<unknown>;
+  onKeep(wish: Wish, shown: FormShown): Promise<unknown>;
   onRecall(row: Row): Promise<unknown>;
 }
 
@@ -89,6 +91,7 @@ export function KeepPanel<Row extends Kept>({ query, ...props }: KeepPanelProps<
           title={t('keep')}
           submitLabel={t('keep')}
           defaultValues={{ userId: crew[0]?.userId ?? '', from: 0, to: stops.length - 1, count: 1, placeIds: null }}
+          version={stampOf(KeptSoFar, { items })}
           onSubmit={props.onKeep}
           onClose={() => setAdding(false)}
         >

@@ -23,7 +23,9 @@ export default function LineKeeps({ lineId: id }: LinePanelProps): ReactNode {
         },
       ]}
       mayRecall={() => true}
-      onKeep={({ userId, from, to, count }) => keep.mutateAsync({ params: { id }, body: { userId, from, to, count } })}
+      onKeep={({ userId, from, to, count }, shown) =>
+        keep.mutateAsync({ params: { id }, body: { userId, from, to, count }, shown })
+      }
       onRecall={(row) => end.mutateAsync({ params: { id: row.id } })}
     />
   );

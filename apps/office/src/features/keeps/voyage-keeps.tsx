@@ -29,9 +29,9 @@ export default function VoyageKeeps({ voyageId: id }: VoyagePanelProps): ReactNo
       ]}
       mayRecall={({ state }) => state === 'kept'}
       otherAction={(row) => row.isOnPhone && row.state !== 'returned' && <LostPhone keep={row} />}
-      onKeep={({ placeIds: typed, ...wish }) => {
+      onKeep={({ placeIds: typed, ...wish }, shown) => {
         const placeIds = asLatin(typed?.toUpperCase() ?? '').match(/[^\s,;]+/g) ?? [];
-        return keep.mutateAsync({ params: { id }, body: { ...wish, placeIds } });
+        return keep.mutateAsync({ params: { id }, body: { ...wish, placeIds }, shown });
       }}
       onRecall={(row) => recall.mutateAsync({ params: { id: row.id }, body: {} })}
     />

@@ -7,6 +7,7 @@ import {
   type SeasonOutcome,
   saveLine,
 } from '@river-ferry/contract/office/lines';
+import { figuresOf, versionOf } from '@river-ferry/contract/shown';
 import { ArrowLeftRight, CalendarDays } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { maxLength, required, TextInput } from 'react-admin';
@@ -16,6 +17,7 @@ import {
   api,
   DeleteButton,
   FormRow,
+  type FormShown,
   Loaded,
   Page,
   Panel,
@@ -57,12 +59,15 @@ function LineForm({ initial, line }: { initial: LineValues; line?: Line }): Reac
   const done = useDone();
   const [params] = useState({ id: line?.id ?? uuid() });
   const [save, remove] = [useWrite(saveLine), useWrite(deleteLine)];
-  const [review, ask] = useReview<SeasonOutcome>();
+  const [review, saveReviewed] = useReview<SeasonOutcome>();
 
-  async function submit(values: LineValues): Promise<boolean> {
-    const request = { params, body: lineOf(values) };
-    if (!(await ask(await api(previewLine, request)))) return false;
-    await save.mutateAsync(request);
+  async function submit(values: LineValues, shown: FormShown): Promise<boolean> {
+    const request = { params, body: lineOf(values), shown };
+    const isSaved = await saveReviewed({
+      preview: () => api(previewLine, request),
+      save: (outcome) => save.mutateAsync({ ...request, shown: { ...shown, figures: figuresOf(saveLine, outcome) } }),
+    });
+    if (!isSaved) return false;
     done(kit('saved'));
     if (!line) navigate(`/lines/${params.id}`, { replace: true });
     return true;
@@ -87,7 +92,13 @@ function LineForm({ initial, line }: { initial: LineValues; line?: Line }): Reac
   );
   return (
     <Page title={line?.name ?? t('newLine')} back="/lines" actions={actions}>
-      <SaveForm defaultValues={initial} onSubmit={submit} isInReview={review !== null} submitLabel={t('preview')}>
+      <SaveForm
+        defaultValues={initial}
+        version={line && versionOf(saveLine, line)}
+        onSubmit={submit}
+        isInReview={review !== null}
+        submitLabel={t('preview')}
+      >
         <Panel>
           <FormRow min={260}>
             <TextInput

@@ -1,10 +1,10 @@
 import { Alert, Box, Typography } from '@mui/material';
 import type { SeasonOutcome } from '@river-ferry/contract/office/lines';
 import type { ReactNode } from 'react';
-import { ConfirmDialog, FormRow, type Review, Table, useKitTexts, VoyageName } from '../../kit/index.ts';
+import { ConfirmDialog, Failure, FormRow, type Review, Table, useKitTexts, VoyageName } from '../../kit/index.ts';
 import { useTexts } from './texts.ts';
 
-export function SeasonReview({ preview, answer }: Review<SeasonOutcome>): ReactNode {
+export function SeasonReview({ preview, refusal, answer }: Review<SeasonOutcome>): ReactNode {
   const t = useTexts();
   const kit = useKitTexts();
   const { kept, keptCount, clashes, clashCount } = preview;
@@ -17,6 +17,7 @@ export function SeasonReview({ preview, answer }: Review<SeasonOutcome>): ReactN
       onConfirm={() => answer(true)}
       onClose={() => answer(false)}
     >
+      <Failure error={refusal} />
       <FormRow min={140}>
         {(['added', 'changed', 'removed'] as const).map((what) => (
           <Box key={what} p={2} borderRadius={1} bgcolor="background.default">

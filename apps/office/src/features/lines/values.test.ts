@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { mergeEdits } from '../../kit/merge-edits.ts';
 import { lineOf, lineValuesOf, startsOf, wayBackOf } from './values.ts';
 
 const call = (pierId, arrive, depart = arrive) => ({ pierId, arrive, depart, extraDays: 0 });
@@ -22,6 +23,17 @@ test('fares stay with their piers when a stop is inserted or removed', () => {
   const inserted = values.calls.toSpliced(1, 0, { ...call('x', '08:30'), key: 'new' });
   expect(lineOf({ ...values, calls: inserted }).fares).toEqual([fare(0, 2, 100), fare(0, 3, 300)]);
   expect(lineOf({ ...values, calls: values.calls.toSpliced(1, 1) }).fares).toEqual([fare(0, 1, 300)]);
+});
+
+test('a fare typed in one tab stays with its piers when another tab has inserted a stop', () => {
+  const mine = { ...line, fares: [fare(0, 1, 150), fare(0, 2, 300)] };
+  const theirs = {
+    ...line,
+    calls: line.calls.toSpliced(1, 0, call('x', '08:30')),
+    fares: [fare(0, 1, 50), fare(0, 2, 100), fare(0, 3, 300)],
+  };
+  const { merged } = mergeEdits(...[line, mine, theirs].map(lineValuesOf));
+  expect(lineOf(merged).fares).toEqual([fare(0, 1, 50), fare(0, 2, 150), fare(0, 3, 300)]);
 });
 
 test('the way back has the same fares between the same piers', () => {

@@ -2,12 +2,13 @@ import { Button, Stack } from '@mui/material';
 import { type NewsInput, type OfficeNews, saveNews } from '@river-ferry/contract/office/news';
 import { MAX_PHOTO_BYTES, uploadPhoto } from '@river-ferry/contract/photos';
 import { commonRefusals } from '@river-ferry/contract/refusal';
+import { versionOf } from '@river-ferry/contract/shown';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { type ReactNode, useRef, useState } from 'react';
 import { maxLength, required, SelectInput, TextInput } from 'react-admin';
 import { useController } from 'react-hook-form';
 import { v7 as uuid } from 'uuid';
-import { api, Failure, FormDialog, FormRow, onOwnClock, Photo, useWrite } from '../../kit/index.ts';
+import { api, Failure, FormDialog, FormRow, type FormShown, onOwnClock, Photo, useWrite } from '../../kit/index.ts';
 import { useTexts } from './texts.ts';
 
 const UPLOAD = { mutationKey: ['news picture'] };
@@ -63,9 +64,10 @@ export function NewsDialog({ item, onClose }: { item: OfficeNews | null; onClose
   const isUploading = useIsMutating(UPLOAD) > 0;
   const [id] = useState(() => item?.id ?? uuid());
   const text = { multiline: true, minRows: 4 };
-  const submit = ({ publishedAt, titleEn, bodyEn, ...rest }: NewsInput): Promise<unknown> =>
+  const submit = ({ publishedAt, titleEn, bodyEn, ...rest }: NewsInput, shown: FormShown): Promise<unknown> =>
     save.mutateAsync({
       params: { id },
+      shown,
       body: {
         ...rest,
         titleEn: titleEn?.trim() || null,
@@ -79,6 +81,7 @@ export function NewsDialog({ item, onClose }: { item: OfficeNews | null; onClose
       width="md"
       canSubmit={!isUploading}
       defaultValues={item ? { ...item, publishedAt: onOwnClock(item.publishedAt).slice(0, 16) } : BLANK}
+      version={item ? versionOf(saveNews, item) : undefined}
       onSubmit={submit}
       onClose={onClose}
     >

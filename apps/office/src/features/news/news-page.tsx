@@ -25,6 +25,9 @@ export default function NewsPage(): ReactNode {
   const pages = usePages(listOfficeNews, { query: {} });
   const remove = useWrite(deleteNews);
   const [edited, setEdited] = useState<OfficeNews | 'new' | null>(null);
+  const latest = pages.data?.pages
+    .flatMap(({ items }) => items)
+    .find(({ id }) => edited !== 'new' && id === edited?.id);
   const titleOf = (item: OfficeNews): string => format.name({ name: item.title, nameEn: item.titleEn });
   const when = ({ publishedAt }: OfficeNews): ReactNode => (
     <Stack alignItems="start" gap={0.5}>
@@ -70,7 +73,7 @@ export default function NewsPage(): ReactNode {
           ]}
         />
       </Panel>
-      {edited && <NewsDialog item={edited === 'new' ? null : edited} onClose={() => setEdited(null)} />}
+      {edited && <NewsDialog item={edited === 'new' ? null : (latest ?? edited)} onClose={() => setEdited(null)} />}
     </Page>
   );
 }

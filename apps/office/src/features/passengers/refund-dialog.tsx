@@ -1,8 +1,9 @@
 import { Checkbox, FormControlLabel, Stack, Typography } from '@mui/material';
 import { type OfficeBooking, refundOutsideRule } from '@river-ferry/contract/office/passengers';
+import { versionOf } from '@river-ferry/contract/shown';
 import { type ReactNode, useState } from 'react';
 import { maxLength, required, TextInput } from 'react-admin';
-import { FormDialog, MoneyInput, useCommand, useDone } from '../../kit/index.ts';
+import { FormDialog, type FormShown, MoneyInput, useCommand, useDone } from '../../kit/index.ts';
 import { useTexts } from './texts.ts';
 
 export function refundableTickets({ tickets }: OfficeBooking): OfficeBooking['tickets'] {
@@ -16,11 +17,15 @@ export function RefundDialog({ booking, onClose }: { booking: OfficeBooking; onC
   const done = useDone();
   const refund = useCommand(refundOutsideRule);
   const tickets = refundableTickets(booking);
-  const [chosen, setChosen] = useState(tickets.length === 1 ? tickets.map(({ id }) => id) : []);
+  const [ticked, setChosen] = useState(tickets.length === 1 ? tickets.map(({ id }) => id) : []);
+  const chosen = ticked.filter((id) => tickets.some((ticket) => ticket.id === id));
 
-  async function submit({ reason, amounts }: { reason: string; amounts: Record<string, number> }): Promise<void> {
+  async function submit(
+    { reason, amounts }: { reason: string; amounts: Record<string, number> },
+    shown: FormShown,
+  ): Promise<void> {
     const body = { reason, tickets: chosen.map((id) => ({ id, amount: amounts[id] ?? 0 })) };
-    const { refunded } = await refund.mutateAsync({ params: { id: booking.id }, body });
+    const { refunded } = await refund.mutateAsync({ params: { id: booking.id }, body, shown });
     done(t('refunding', { amount: refunded }));
   }
 
@@ -31,6 +36,7 @@ export function RefundDialog({ booking, onClose }: { booking: OfficeBooking; onC
       isDestructive
       canSubmit={chosen.length > 0}
       defaultValues={{ reason: '', amounts: Object.fromEntries(tickets.map(({ id, refundable }) => [id, refundable])) }}
+      version={versionOf(refundOutsideRule, booking)}
       onSubmit={submit}
       onClose={onClose}
     >

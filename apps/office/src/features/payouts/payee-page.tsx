@@ -1,5 +1,6 @@
 import { Button } from '@mui/material';
 import { addPayout, getPayee, listPayouts, MAX_PAYOUT } from '@river-ferry/contract/office/payouts';
+import { versionOf } from '@river-ferry/contract/shown';
 import { Landmark, Plus } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { BooleanInput, maxLength, required, SelectInput, TextInput } from 'react-admin';
@@ -56,8 +57,13 @@ export default function PayeePage(): ReactNode {
             <FormDialog<{ direction: string; amount: number | null; note: string; isAdvance: boolean }>
               title={t('record')}
               defaultValues={{ direction: payee.owed < 0 ? 'in' : 'out', amount: null, note: '', isAdvance: false }}
-              onSubmit={({ direction, amount, ...body }) =>
-                add.mutateAsync({ params, body: { ...body, amount: Number(amount) * (direction === 'in' ? -1 : 1) } })
+              version={versionOf(addPayout, payee)}
+              onSubmit={({ direction, amount, ...body }, shown) =>
+                add.mutateAsync({
+                  params,
+                  shown,
+                  body: { ...body, amount: Number(amount) * (direction === 'in' ? -1 : 1) },
+                })
               }
               onClose={() => setIsRecording(false)}
             >
@@ -74,7 +80,7 @@ export default function PayeePage(): ReactNode {
               <MoneyInput
                 source="amount"
                 label={t('amount')}
-                helperText={`${t('owed')}: ${format.money(payee.owed)}`}
+                helperText={`${t('owed')}: ${format.money(payee.owed)} · ${t('paidOut')}: ${format.money(payee.paidOut)}`}
                 max={MAX_PAYOUT}
                 isRequired
                 autoFocus

@@ -1,5 +1,6 @@
 import { savePier } from '@river-ferry/contract/office/piers';
 import type { Pier } from '@river-ferry/contract/piers';
+import { versionOf } from '@river-ferry/contract/shown';
 import { nearestOf } from '@river-ferry/domain/geo';
 import { type ReactNode, useEffect, useState } from 'react';
 import { maxLength, required, TextInput } from 'react-admin';
@@ -8,6 +9,7 @@ import { v7 as uuid } from 'uuid';
 import {
   FormDialog,
   FormRow,
+  type FormShown,
   useDone,
   useFormat,
   useKitTexts,
@@ -55,10 +57,10 @@ export function PierDialog({ pier, onClose }: { pier: Pier | null; onClose(): vo
   const { name = '', nameEn = '', timeZone = 'Europe/Moscow' } = pier ?? {};
   const values = { name, nameEn, timeZone, point: pier ? pointText(pier) : '' };
 
-  async function submit({ point, ...rest }: typeof values): Promise<void> {
+  async function submit({ point, ...rest }: typeof values, shown: FormShown): Promise<void> {
     const at = readPoint(point);
     if (!at) throw new Error('The coordinates were not validated');
-    const { voyagesChanged: voyages } = await save.mutateAsync({ params: { id }, body: { ...rest, ...at } });
+    const { voyagesChanged: voyages } = await save.mutateAsync({ params: { id }, body: { ...rest, ...at }, shown });
     done(voyages > 0 ? t('savedFor', { voyages }) : kit('saved'));
   }
   return (
@@ -66,6 +68,7 @@ export function PierDialog({ pier, onClose }: { pier: Pier | null; onClose(): vo
       title={pier ? format.name(pier) : t('add')}
       width="md"
       defaultValues={values}
+      version={pier ? versionOf(savePier, pier) : undefined}
       onSubmit={submit}
       onClose={onClose}
     >

@@ -14,6 +14,7 @@ import {
   Table,
   useFormat,
   useKitTexts,
+  usePiers,
   useRead,
   useWrite,
   useZoneName,
@@ -28,6 +29,7 @@ export default function PiersPage(): ReactNode {
   const remove = useWrite(deletePier);
   const [text, setText] = useState('');
   const [edited, setEdited] = useState<Pier | 'new' | null>(null);
+  const latest = usePiers().find(({ id }) => edited !== 'new' && id === edited?.id);
   const zoneName = useZoneName();
   const add = (
     <Button variant="contained" startIcon={<Plus />} onClick={() => setEdited('new')}>
@@ -74,7 +76,7 @@ export default function PiersPage(): ReactNode {
           </Panel>
         )}
       </Loaded>
-      {edited && <PierDialog pier={edited === 'new' ? null : edited} onClose={() => setEdited(null)} />}
+      {edited && <PierDialog pier={edited === 'new' ? null : (latest ?? edited)} onClose={() => setEdited(null)} />}
     </Page>
   );
 }

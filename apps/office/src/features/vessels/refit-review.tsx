@@ -1,10 +1,14 @@
 import { Alert } from '@mui/material';
 import type { RefitOutcome } from '@river-ferry/contract/office/vessels';
 import type { ReactNode } from 'react';
-import { ConfirmDialog, type Review, Table, useKitTexts, VoyageName } from '../../kit/index.ts';
+import { ConfirmDialog, Failure, type Review, Table, useKitTexts, VoyageName } from '../../kit/index.ts';
 import { useTexts } from './texts.ts';
 
-export function RefitReview({ preview: { updated, keptCount, kept }, answer }: Review<RefitOutcome>): ReactNode {
+export function RefitReview({
+  preview: { updated, keptCount, kept },
+  refusal,
+  answer,
+}: Review<RefitOutcome>): ReactNode {
   const t = useTexts();
   const kit = useKitTexts();
   return (
@@ -15,6 +19,7 @@ export function RefitReview({ preview: { updated, keptCount, kept }, answer }: R
       onConfirm={() => answer(true)}
       onClose={() => answer(false)}
     >
+      <Failure error={refusal} />
       {updated > 0 && <Alert severity="success">{t('refitUpdated', { count: updated })}</Alert>}
       {keptCount > 0 && (
         <>

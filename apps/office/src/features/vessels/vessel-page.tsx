@@ -7,6 +7,7 @@ import {
   type RefitOutcome,
   saveVessel,
 } from '@river-ferry/contract/office/vessels';
+import { figuresOf, versionOf } from '@river-ferry/contract/shown';
 import { type Layout, placesOf, saloonLayout } from '@river-ferry/domain/layout';
 import { type ReactNode, useState } from 'react';
 import { maxLength, required, TextInput } from 'react-admin';
@@ -17,6 +18,7 @@ import {
   CountInput,
   DeleteButton,
   FormRow,
+  type FormShown,
   Loaded,
   Page,
   Panel,
@@ -59,16 +61,20 @@ function VesselForm({ vessel }: { vessel?: OfficeVessel }): ReactNode {
   const done = useDone();
   const [params] = useState({ id: vessel?.id ?? uuid() });
   const [save, remove] = [useWrite(saveVessel), useWrite(deleteVessel)];
-  const [review, ask] = useReview<RefitOutcome>();
+  const [review, saveReviewed] = useReview<RefitOutcome>();
 
-  async function submit({ name, regNumber, capacity, layout }: Values): Promise<boolean> {
+  async function submit({ name, regNumber, capacity, layout }: Values, shown: FormShown): Promise<boolean> {
     const request = {
       params,
+      shown,
       body: { name, layout, regNumber: regNumber ?? '', capacity: capacity ?? placesOf(layout).length },
     };
-    const outcome = await api(previewVessel, request);
-    if (outcome.updated + outcome.keptCount > 0 && !(await ask(outcome))) return false;
-    await save.mutateAsync(request);
+    const isSaved = await saveReviewed({
+      preview: () => api(previewVessel, request),
+      isWorthAsking: ({ updated, keptCount }) => updated + keptCount > 0,
+      save: (outcome) => save.mutateAsync({ ...request, shown: { ...shown, figures: figuresOf(saveVessel, outcome) } }),
+    });
+    if (!isSaved) return false;
     done(kit('saved'));
     if (!vessel) navigate(`/vessels/${params.id}`, { replace: true });
     return true;
@@ -84,7 +90,12 @@ function VesselForm({ vessel }: { vessel?: OfficeVessel }): ReactNode {
   return (
     <Page title={vessel?.name ?? t('newVessel')} back="/vessels" actions={deletion}>
       {vessel && <CrewPanel vessel={vessel} />}
-      <SaveForm defaultValues={valuesOf(vessel)} onSubmit={submit} isInReview={review !== null}>
+      <SaveForm
+        defaultValues={valuesOf(vessel)}
+        version={vessel && versionOf(saveVessel, vessel)}
+        onSubmit={submit}
+        isInReview={review !== null}
+      >
         <Panel>
           <FormRow>
             <TextInput source="name" label={t('name')} validate={[required(), maxLength(60)]} />

@@ -1,10 +1,11 @@
 import { Button, Stack } from '@mui/material';
 import { changeVoyage, MAX_REASON, previewVoyageChange } from '@river-ferry/contract/office/disruptions';
 import type { OfficeVoyage } from '@river-ferry/contract/office/voyages';
+import { figuresOf, versionOf } from '@river-ferry/contract/shown';
 import { CircleX, Clock, Flag, type LucideIcon, MapPinOff, Repeat } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { maxLength, required, TextInput } from 'react-admin';
-import { FormDialog, Loaded, useCommand, useDone, useRead } from '../../kit/index.ts';
+import { FormDialog, type FormShown, Loaded, useCommand, useDone, useRead } from '../../kit/index.ts';
 import { ChangeFields, type ChangeKind, changeOf, type Draft, stopsFor } from './change-fields.tsx';
 import { Consequences, refundTotal } from './change-preview.tsx';
 import { useChangeTexts } from './change-texts.ts';
@@ -70,9 +71,13 @@ function ChangeDialog({
   const shown = change && !preview.error ? preview.data : undefined;
   const total = shown ? refundTotal(shown) : 0;
 
-  async function submit({ reason }: { reason: string | null }): Promise<void> {
-    if (!change) return;
-    await command.mutateAsync({ params, body: { change, reason: reason ?? '' } });
+  async function submit({ reason }: { reason: string | null }, { version }: FormShown): Promise<void> {
+    if (!change || !shown) return;
+    await command.mutateAsync({
+      params,
+      body: { change, reason: reason ?? '' },
+      shown: { version, figures: figuresOf(changeVoyage, shown) },
+    });
     done(t('done'));
   }
 
@@ -84,6 +89,7 @@ function ChangeDialog({
       submitLabel={total > 0 ? t('confirmRefund', { action: t(kind), total }) : t(kind)}
       isDestructive={kind === 'cancel' || total > 0}
       canSubmit={shown !== undefined}
+      version={versionOf(changeVoyage, voyage)}
       onSubmit={submit}
       onClose={onClose}
     >

@@ -1,5 +1,6 @@
 import { Button, Stack } from '@mui/material';
 import { type OfficeVoyage, setPlacesOnSale } from '@river-ferry/contract/office/voyages';
+import { versionOf } from '@river-ferry/contract/shown';
 import { takenPlaces } from '@river-ferry/domain/places';
 import { isOver } from '@river-ferry/domain/trip';
 import { Anchor, Ban, Clock, User } from 'lucide-react';
@@ -49,7 +50,16 @@ export function PlacesPanel({ voyage }: { voyage: OfficeVoyage }): ReactNode {
         <Button
           variant="contained"
           disabled={command.isPending}
-          onClick={() => command.mutate({ params: { id }, body: { ...leg, placeIds, onSale } }, { onSuccess })}
+          onClick={() =>
+            command.mutate(
+              {
+                params: { id },
+                body: { ...leg, placeIds, onSale },
+                shown: { version: versionOf(setPlacesOnSale, voyage) },
+              },
+              { onSuccess },
+            )
+          }
         >
           {t(onSale ? 'unblock' : 'block', { number: placeIds.length })}
         </Button>

@@ -1,6 +1,7 @@
 import { Box, Button, Typography } from '@mui/material';
 import type { PairFare } from '@river-ferry/contract/office/itinerary';
 import { type OfficeVoyage, setVoyageTariff } from '@river-ferry/contract/office/voyages';
+import { versionOf } from '@river-ferry/contract/shown';
 import { FARE_TYPES } from '@river-ferry/domain/fares';
 import { isOver } from '@river-ferry/domain/trip';
 import { Pencil } from 'lucide-react';
@@ -15,7 +16,7 @@ import {
   useKitTexts,
   useWrite,
 } from '../../kit/index.ts';
-import { FareTable, faresOf, fareValuesOf } from '../itinerary/index.ts';
+import { FareTable, faresOf, fareValuesOf, stopKeysOf } from '../itinerary/index.ts';
 import { useRouteName } from './parts.tsx';
 import { useTexts } from './texts.ts';
 
@@ -27,8 +28,8 @@ export function TariffPanel({ voyage }: { voyage: OfficeVoyage }): ReactNode {
   const save = useWrite(setVoyageTariff);
   const [isEditing, setIsEditing] = useState(false);
   const { id, fares, returnRule } = voyage;
-  const stops = voyage.stops.map((stop) => ({ key: String(stop.index), name: format.name(stop) }));
-  const keys = stops.map(({ key }) => key);
+  const keys = stopKeysOf(voyage.stops);
+  const stops = voyage.stops.map((stop) => ({ key: keys[stop.index] ?? '', name: format.name(stop) }));
 
   const edit = !isOver(voyage) && (
     <Button startIcon={<Pencil />} onClick={() => setIsEditing(true)}>
@@ -59,9 +60,10 @@ export function TariffPanel({ voyage }: { voyage: OfficeVoyage }): ReactNode {
         <FormDialog
           title={t('tariff')}
           width="md"
-          defaultValues={{ fares: fareValuesOf(fares), returnRule }}
-          onSubmit={(values) =>
-            save.mutateAsync({ params: { id }, body: { ...values, fares: faresOf(values.fares, keys) } })
+          defaultValues={{ fares: fareValuesOf(fares, keys), returnRule }}
+          version={versionOf(setVoyageTariff, voyage)}
+          onSubmit={(values, shown) =>
+            save.mutateAsync({ params: { id }, shown, body: { ...values, fares: faresOf(values.fares, keys) } })
           }
           onClose={() => setIsEditing(false)}
         >

@@ -10,6 +10,7 @@ import { commonRefusals } from '@river-ferry/contract/refusal';
 import { normalizePhone } from '@river-ferry/domain/phone';
 import { isoUtc } from '@river-ferry/domain/time';
 import { and, desc, eq, lt, type SQL, sql } from 'drizzle-orm';
+import { lockRow } from '../../infra/database/lock-row.ts';
 import { hasWords } from '../../infra/database/names.ts';
 import type { Feature } from '../../infra/feature.ts';
 import { handleCommand, handleRead, handleWrite } from '../../infra/handlers.ts';
@@ -71,11 +72,18 @@ export const captainReviewFeature: Feature = {
       auditAdmin(tx, caller, 'captain.verify', id, { vessel: boatName, regNumber, capacity });
       return {};
     }),
-    handleCommand(barCaptain, async (tx, { caller, params: { id }, body: { reason } }) => {
-      const { boat } = await readOne(tx, id);
-      await blockCaptain(tx, id, reason);
-      auditAdmin(tx, caller, 'captain.block', id, { vessel: boat.name, reason });
-      return {};
-    }),
+    handleCommand(
+      barCaptain,
+      async (tx, { caller, params: { id }, body: { reason } }) => {
+        const { boat } = await readOne(tx, id);
+        await blockCaptain(tx, id, reason);
+        auditAdmin(tx, caller, 'captain.block', id, { vessel: boat.name, reason });
+        return {};
+      },
+      {
+        lock: (tx, { params }) => lockRow(tx, captains, params.id),
+        version: (tx, { params }) => readOne(tx, params.id),
+      },
+    ),
   ],
 };

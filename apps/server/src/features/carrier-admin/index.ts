@@ -13,6 +13,7 @@ import { commonRefusals } from '@river-ferry/contract/refusal';
 import { topic } from '@river-ferry/contract/topics';
 import { foldName } from '@river-ferry/domain/look-alikes';
 import { and, eq, type SQL } from 'drizzle-orm';
+import { lockRow } from '../../infra/database/lock-row.ts';
 import type { Call, Feature } from '../../infra/feature.ts';
 import { handleRead, handleWrite } from '../../infra/handlers.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
@@ -86,18 +87,25 @@ export const carrierAdminFeature: Feature = {
         .where(eq(staff.carrierId, id))
         .orderBy(users.phone),
     })),
-    handleWrite(saveCarrier, async (tx, { caller, params: { id }, body }) => {
-      const isTaken = (await readCarriers(tx)).some(
-        (other) => other.id !== id && foldName(other.name) === foldName(body.name),
-      );
-      if (isTaken) throw carrierRefusals.carrier_name_taken();
-      await tx.db
-        .insert(carriers)
-        .values({ ...body, id, createdAt: tx.now })
-        .onConflictDoUpdate({ target: carriers.id, set: body });
-      auditAdmin(tx, caller, 'carrier.save', id, body, id);
-      return {};
-    }),
+    handleWrite(
+      saveCarrier,
+      async (tx, { caller, params: { id }, body }) => {
+        const isTaken = (await readCarriers(tx)).some(
+          (other) => other.id !== id && foldName(other.name) === foldName(body.name),
+        );
+        if (isTaken) throw carrierRefusals.carrier_name_taken();
+        await tx.db
+          .insert(carriers)
+          .values({ ...body, id, createdAt: tx.now })
+          .onConflictDoUpdate({ target: carriers.id, set: body });
+        auditAdmin(tx, caller, 'carrier.save', id, body, id);
+        return {};
+      },
+      {
+        lock: (tx, { params }) => lockRow(tx, carriers, params.id),
+        version: (tx, { params }) => readCarrier(tx, params.id),
+      },
+    ),
     handleWrite(deleteCarrier, async (tx, { caller, params: { id } }) => {
       await tx.db.select({ id: carriers.id }).from(carriers).where(eq(carriers.id, id)).for('update');
       const { name } = await readCarrier(tx, id);
@@ -108,7 +116,18 @@ export const carrierAdminFeature: Feature = {
       auditAdmin(tx, caller, 'carrier.delete', id, { name });
       return {};
     }),
-    handleWrite(saveStaff, employ),
+    handleWrite(saveStaff, employ, {
+      lock: (tx, { body }) => accountFor(tx, body.phone),
+      async version({ db }, { params, body }) {
+        const [post] = await db
+          .select({ role: staff.role })
+          .from(staff)
+          .innerJoin(users, eq(users.id, staff.userId))
+          .where(and(eq(staff.carrierId, params.id), eq(users.phone, body.phone)))
+          .for('update', { of: staff });
+        return post ?? null;
+      },
+    }),
     handleWrite(removeStaff, async (tx, { caller, params: { id, userId } }) => {
       if ((await dismiss(tx, and(eq(staff.carrierId, id), eq(staff.userId, userId)))) > 0)
         auditAdmin(tx, caller, 'staff.remove', id, { userId }, id);

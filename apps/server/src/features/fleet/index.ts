@@ -3,28 +3,41 @@ import {
   deleteVessel,
   getVessel,
   listVessels,
+  type OfficeVessel,
   previewVessel,
+  type RefitOutcome,
   removeCrew,
   saveVessel,
   type VesselRow,
   vesselRefusals,
 } from '@river-ferry/contract/office/vessels';
 import { eq } from 'drizzle-orm';
-import type { Feature } from '../../infra/feature.ts';
+import type { Call, Feature } from '../../infra/feature.ts';
 import { handleRead, handleWrite } from '../../infra/handlers.ts';
+import type { Scope } from '../../infra/scope.ts';
 import { audit } from '../audit/index.ts';
 import { lines } from '../lines/tables.ts';
 import { trips } from '../trips/tables.ts';
 import { lockOwnVessel, readOwnVessel, readSeating, type Seating } from '../vessels/index.ts';
 import { crew, type Vessel, vessels } from '../vessels/tables.ts';
 import { discharge, enlist, readCrew } from './crew.ts';
-import { previewRefit, refit } from './refit.ts';
+import { lockRefit, previewRefit, refit } from './refit.ts';
 
 export { readCrew } from './crew.ts';
 
 function rowOf(vessel: Vessel, { places }: Seating, crewCount: number): VesselRow {
   const seats = places.filter((place) => place.kind === 'seat').length;
   return { ...vessel, seats, berths: places.length - seats, crewCount };
+}
+
+async function viewVessel(scope: Scope, { caller, params }: Call<typeof getVessel>): Promise<OfficeVessel> {
+  const vessel = await readOwnVessel(scope, caller.staff.carrierId, params.id);
+  const [seating, members] = [await readSeating(scope, vessel.layoutId), await readCrew(scope, vessel.id)];
+  return { ...rowOf(vessel, seating, members.length), layout: seating.layout, crew: members };
+}
+
+function preview(scope: Scope, { caller, params, body }: Call<typeof previewVessel>): Promise<RefitOutcome> {
+  return previewRefit(scope, caller.staff.carrierId, params.id, body);
 }
 
 export const fleetFeature: Feature = {
@@ -40,23 +53,26 @@ export const fleetFeature: Feature = {
         items.push(rowOf(vessel, await readSeating(scope, vessel.layoutId), crewCount));
       return { items };
     }),
-    handleRead(getVessel, async (scope, { caller, params }) => {
-      const vessel = await readOwnVessel(scope, caller.staff.carrierId, params.id);
-      const [seating, members] = [await readSeating(scope, vessel.layoutId), await readCrew(scope, vessel.id)];
-      return { ...rowOf(vessel, seating, members.length), layout: seating.layout, crew: members };
-    }),
-    handleRead(previewVessel, (scope, { caller, params, body }) =>
-      previewRefit(scope, caller.staff.carrierId, params.id, body),
+    handleRead(getVessel, viewVessel),
+    handleRead(previewVessel, preview, { version: viewVessel }),
+
+    handleWrite(
+      saveVessel,
+      async (tx, { caller, params, body }) => {
+        const outcome = await refit(tx, caller.staff.carrierId, params.id, body);
+        audit(tx, caller, 'vessel.save', params.id, {
+          name: body.name,
+          capacity: body.capacity,
+          updated: outcome.updated,
+        });
+        return outcome;
+      },
+      {
+        lock: (tx, { caller, params, body }) => lockRefit(tx, caller.staff.carrierId, params.id, body),
+        version: viewVessel,
+        figures: preview,
+      },
     ),
-    handleWrite(saveVessel, async (tx, { caller, params, body }) => {
-      const outcome = await refit(tx, caller.staff.carrierId, params.id, body);
-      audit(tx, caller, 'vessel.save', params.id, {
-        name: body.name,
-        capacity: body.capacity,
-        updated: outcome.updated,
-      });
-      return outcome;
-    }),
     handleWrite(deleteVessel, async (tx, { caller, params }) => {
       const { id, name } = await lockOwnVessel(tx, caller.staff.carrierId, params.id);
       const uses =

@@ -75,6 +75,16 @@ export async function previewRefit(
   return outcomeOf(vessel && (await isRefit(scope, vessel, input)) ? await fitsOf(scope, id, input) : []);
 }
 
+async function lockVoyagesAhead(tx: Tx, vesselId: string): Promise<void> {
+  await tx.db.select({ id: trips.id }).from(trips).where(isAhead(tx, vesselId)).orderBy(trips.id).for('no key update');
+}
+
+/** Holds still all that `previewRefit` reads. */
+export async function lockRefit(tx: Tx, carrierId: string, id: string, input: VesselInput): Promise<void> {
+  if (!(await findVessel(tx, carrierId, id, input.name))) return;
+  if (await isRefit(tx, await lockOwnVessel(tx, carrierId, id), input)) await lockVoyagesAhead(tx, id);
+}
+
 /** Future voyages take the new layout only where every taken place is still in it. */
 export async function refit(tx: Tx, carrierId: string, id: string, input: VesselInput): Promise<RefitOutcome> {
   if (!(await findVessel(tx, carrierId, id, input.name))) {
@@ -89,7 +99,7 @@ export async function refit(tx: Tx, carrierId: string, id: string, input: Vessel
   if (!changesRoom && name === vessel.name) return outcomeOf([]);
 
   // The claims are read in a later statement, which sees every sale that these locks waited for.
-  await tx.db.select({ id: trips.id }).from(trips).where(isAhead(tx, id)).orderBy(trips.id).for('no key update');
+  await lockVoyagesAhead(tx, id);
   const all = await fitsOf(tx, id, input);
   const placeIds = placesOf(layout).map((place) => place.placeId);
   const refitted = new Set(all.filter(({ fits }) => changesRoom && fits).map(({ trip }) => trip.id));

@@ -5,12 +5,13 @@ import {
   type ImportProgress,
   type ImportResult,
   importRefusals,
-  type importTimetable,
+  importTimetable,
 } from '@river-ferry/contract/office/imports';
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { topic } from '@river-ferry/contract/topics';
 import { type Layout, saloonLayout } from '@river-ferry/domain/layout';
 import type { App, Call } from '../../infra/feature.ts';
+import { requireAsShown } from '../../infra/shown.ts';
 import { audit } from '../audit/index.ts';
 import { readSeating } from '../vessels/index.ts';
 import { describeFinding, UnreadableFile } from './findings.ts';
@@ -47,7 +48,8 @@ function asRefusal(error: unknown, language: Language): never {
   throw importRefusals.unreadable_file({ reason: error.code, cause: error.wording[language] });
 }
 
-export async function importFile(app: App, { caller, query, body }: ImportCall): Promise<ImportResult> {
+export async function importFile(app: App, call: ImportCall): Promise<ImportResult> {
+  const { caller, query, body } = call;
   const { carrierId } = caller.staff;
   const { adult, child, concession, returnRule, changeSold, removeMissing, language = caller.language } = query;
   const hasFares = adult !== undefined && child !== undefined && concession !== undefined;
@@ -81,6 +83,7 @@ export async function importFile(app: App, { caller, query, body }: ImportCall):
     const needs = needsOf(plan, layout);
     if (needs.length > 0) throw importRefusals.import_incomplete({ needs });
 
+    await requireAsShown(tx, importTimetable, call, { figures: async () => summaryOf(plan, reviewed, language) });
     const removed = removeMissing ? reviewed.removable : [];
     await applyPlan(tx, plan, { layout, removed, onProgress });
     const summary = summaryOf(plan, reviewed, language);

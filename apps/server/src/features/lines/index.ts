@@ -1,15 +1,32 @@
-import { deleteLine, getLine, listLines, previewLine, saveLine } from '@river-ferry/contract/office/lines';
+import {
+  deleteLine,
+  getLine,
+  type Line,
+  listLines,
+  previewLine,
+  type SeasonOutcome,
+  saveLine,
+} from '@river-ferry/contract/office/lines';
 import { and, eq, gt, ne } from 'drizzle-orm';
-import type { Feature } from '../../infra/feature.ts';
+import type { Call, Feature } from '../../infra/feature.ts';
 import { handleRead, handleWrite } from '../../infra/handlers.ts';
+import type { Scope } from '../../infra/scope.ts';
 import { audit } from '../audit/index.ts';
 import { trips } from '../trips/tables.ts';
 import { vessels } from '../vessels/tables.ts';
 import { outcomeOf } from './plan.ts';
-import { previewSeason, readOwnLine, removeLine, saveSeason } from './save.ts';
+import { lockSeason, previewSeason, readOwnLine, removeLine, saveSeason } from './save.ts';
 import { lines } from './tables.ts';
 
 export { readOwnLine, saveSeason } from './save.ts';
+
+function readLine(scope: Scope, { caller, params }: Call<typeof getLine>): Promise<Line> {
+  return readOwnLine(scope, caller.staff.carrierId, params.id);
+}
+
+async function preview(scope: Scope, { caller, params, body }: Call<typeof previewLine>): Promise<SeasonOutcome> {
+  return outcomeOf(await previewSeason(scope, caller.staff.carrierId, params.id, body));
+}
 
 export const linesFeature: Feature = {
   endpoints: [
@@ -27,16 +44,22 @@ export const linesFeature: Feature = {
         .orderBy(name, id);
       return { items };
     }),
-    handleRead(getLine, (scope, { caller, params }) => readOwnLine(scope, caller.staff.carrierId, params.id)),
-    handleRead(previewLine, async (scope, { caller, params, body }) =>
-      outcomeOf(await previewSeason(scope, caller.staff.carrierId, params.id, body)),
+    handleRead(getLine, readLine),
+    handleRead(previewLine, preview, { version: readLine }),
+    handleWrite(
+      saveLine,
+      async (tx, { caller, params, body }) => {
+        const outcome = outcomeOf(await saveSeason(tx, caller.staff.carrierId, params.id, body));
+        const { added, changed, removed } = outcome;
+        audit(tx, caller, 'line.save', params.id, { name: body.name, added, changed, removed });
+        return outcome;
+      },
+      {
+        lock: (tx, { caller, params, body }) => lockSeason(tx, caller.staff.carrierId, params.id, body),
+        version: readLine,
+        figures: preview,
+      },
     ),
-    handleWrite(saveLine, async (tx, { caller, params, body }) => {
-      const outcome = outcomeOf(await saveSeason(tx, caller.staff.carrierId, params.id, body));
-      const { added, changed, removed } = outcome;
-      audit(tx, caller, 'line.save', params.id, { name: body.name, added, changed, removed });
-      return outcome;
-    }),
     handleWrite(deleteLine, async (tx, { caller, params }) => {
       const { name } = await removeLine(tx, caller.staff.carrierId, params.id);
       audit(tx, caller, 'line.delete', params.id, { name });

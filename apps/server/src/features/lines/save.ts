@@ -51,10 +51,16 @@ export async function previewSeason(scope: Scope, carrierId: string, id: string,
   return checkedPlan(scope, { id, before, line, vessel, made: await selectMade(scope, id) });
 }
 
-export async function saveSeason(tx: Tx, carrierId: string, id: string, line: LineInput): Promise<SeasonPlan> {
+export async function lockSeason(tx: Tx, carrierId: string, id: string, line: LineInput): Promise<LineEdit> {
   const vessel = await lockOwnVessel(tx, carrierId, line.vesselId);
   const before = ownOrNone(carrierId, await selectLine(tx, id).for('no key update'));
-  const plan = await checkedPlan(tx, { id, before, line, vessel, made: await selectMade(tx, id).for('no key update') });
+  return { id, before, line, vessel, made: await selectMade(tx, id).for('no key update') };
+}
+
+export async function saveSeason(tx: Tx, carrierId: string, id: string, line: LineInput): Promise<SeasonPlan> {
+  const edit = await lockSeason(tx, carrierId, id, line);
+  const { before, vessel } = edit;
+  const plan = await checkedPlan(tx, edit);
   if (plan.clashes[0]) throw vesselBusy(plan.clashes[0].other);
 
   if (before) await tx.db.update(lines).set(line).where(eq(lines.id, id));

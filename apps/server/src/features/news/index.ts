@@ -4,6 +4,7 @@ import { deleteNews, listOfficeNews, saveNews } from '@river-ferry/contract/offi
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { isoUtc } from '@river-ferry/domain/time';
 import { and, desc, eq, lte, type SQL, sql } from 'drizzle-orm';
+import { lockRow } from '../../infra/database/lock-row.ts';
 import type { Feature } from '../../infra/feature.ts';
 import { handleRead, handleWrite } from '../../infra/handlers.ts';
 import { pageFrom } from '../../infra/paging.ts';
@@ -49,18 +50,29 @@ export const newsFeature: Feature = {
       const isPastCursor = sql`(published_at, id) < (select published_at, id from news where id = ${cursor})`;
       return pageFrom(await readNews(scope, cursor ? isPastCursor : undefined, limit + 1), limit);
     }),
-    handleWrite(saveNews, async (tx, { caller, params: { id }, body }) => {
-      const [before] = await tx.db.select().from(news).where(eq(news.id, id)).for('update');
-      if (body.photoId) await keepPhoto(tx, body.photoId, 'news');
-      const item = { ...body, publishedAt: body.publishedAt ? Date.parse(body.publishedAt) : tx.now };
-      await tx.db
-        .insert(news)
-        .values({ ...item, id })
-        .onConflictDoUpdate({ target: news.id, set: item });
-      await dropIfUnused(tx, before?.photoId);
-      auditAdmin(tx, caller, 'news.save', id, { name: body.title });
-      return {};
-    }),
+    handleWrite(
+      saveNews,
+      async (tx, { caller, params: { id }, body }) => {
+        const [before] = await tx.db.select().from(news).where(eq(news.id, id)).for('update');
+        if (body.photoId) await keepPhoto(tx, body.photoId, 'news');
+        const item = { ...body, publishedAt: body.publishedAt ? Date.parse(body.publishedAt) : tx.now };
+        await tx.db
+          .insert(news)
+          .values({ ...item, id })
+          .onConflictDoUpdate({ target: news.id, set: item });
+        await dropIfUnused(tx, before?.photoId);
+        auditAdmin(tx, caller, 'news.save', id, { name: body.title });
+        return {};
+      },
+      {
+        lock: (tx, { params }) => lockRow(tx, news, params.id),
+        async version(tx, { params }) {
+          const [item] = await readNews(tx, eq(news.id, params.id), 1);
+          if (!item) throw commonRefusals.not_found({ what: 'news' });
+          return item;
+        },
+      },
+    ),
     handleWrite(deleteNews, async (tx, { caller, params: { id } }) => {
       const [gone] = await tx.db.delete(news).where(eq(news.id, id)).returning();
       if (!gone) throw commonRefusals.not_found({ what: 'news' });

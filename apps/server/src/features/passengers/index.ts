@@ -37,6 +37,10 @@ async function readOwn(scope: Scope, { caller, params }: BookingCall): Promise<B
   return record;
 }
 
+async function lockOwn(tx: Tx, call: BookingCall): Promise<BookingRecord> {
+  return lockBooking(tx, (await readOwn(tx, call)).booking);
+}
+
 async function viewOwn(scope: Scope, call: BookingCall): Promise<OfficeBooking> {
   const [view] = await officeViews(scope, [await readOwn(scope, call)]);
   if (!view) throw new Error('A booking gave no view');
@@ -44,7 +48,7 @@ async function viewOwn(scope: Scope, call: BookingCall): Promise<OfficeBooking> 
 }
 
 async function refund(tx: Tx, call: Call<typeof refundOutsideRule>): Promise<{ refunded: number }> {
-  const record = await lockBooking(tx, (await readOwn(tx, call)).booking);
+  const record = await lockOwn(tx, call);
   const { stops } = record.trip;
   const { toStop } = record.booking;
   const hasLanded = hasReached(stops, toStop) || tx.now >= expectedArrival(stopAt(stops, toStop));
@@ -85,6 +89,6 @@ export const passengersFeature: Feature = {
       audit(tx, call.caller, 'booking.resend', id);
       return {};
     }),
-    handleCommand(refundOutsideRule, refund),
+    handleCommand(refundOutsideRule, refund, { lock: lockOwn, version: viewOwn }),
   ],
 };

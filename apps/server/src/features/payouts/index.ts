@@ -9,10 +9,11 @@ import {
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { isoUtc } from '@river-ferry/domain/time';
 import { and, desc, eq, lt } from 'drizzle-orm';
+import { lockRow } from '../../infra/database/lock-row.ts';
 import type { Call, Feature } from '../../infra/feature.ts';
 import { handleCommand, handleRead } from '../../infra/handlers.ts';
 import { pageFrom } from '../../infra/paging.ts';
-import type { Scope } from '../../infra/scope.ts';
+import type { Scope, Tx } from '../../infra/scope.ts';
 import { auditAdmin } from '../audit/index.ts';
 import { captains } from '../captains/tables.ts';
 import { carriers } from '../carriers/tables.ts';
@@ -32,6 +33,10 @@ async function readPayee(scope: Scope, { params: { kind, id } }: Call<typeof get
   return payee;
 }
 
+function lockPayee(tx: Tx, { params: { kind, id } }: Call<typeof getPayee>): Promise<void> {
+  return lockRow(tx, BOOKS[kind].payees, id);
+}
+
 export const payoutsFeature: Feature = {
   endpoints: [
     handleRead(listPayees, async (scope, { params }) => ({
@@ -49,19 +54,22 @@ export const payoutsFeature: Feature = {
       const shown = rows.map((row) => ({ ...row, at: isoUtc(row.at) }));
       return pageFrom(shown, limit);
     }),
-    handleCommand(addPayout, async (tx, call) => {
-      const { caller, params, body } = call;
-      const [{ kind, id }, { amount, note }] = [params, body];
-      const { payees } = BOOKS[kind];
-      // Two administrators who record one transfer at once take turns, and the second sees that it is paid.
-      await tx.db.select({ id: payees.id }).from(payees).where(eq(payees.id, id)).for('no key update');
-      const owed = Math.max(0, (await readPayee(tx, call)).owed);
-      if (amount > owed && !body.isAdvance) throw payoutRefusals.more_than_owed({ owed });
-      const payout = { amount, note, recordedBy: caller.userId };
-      if (kind === 'captain') await recordPayout(tx, { ...payout, captainId: id });
-      else await tx.db.insert(carrierPayouts).values({ ...payout, id: tx.random.uuid(), carrierId: id, at: tx.now });
-      auditAdmin(tx, caller, `payout.${kind}`, id, { amount, note }, kind === 'carrier' ? id : null);
-      return {};
-    }),
+    handleCommand(
+      addPayout,
+      async (tx, call) => {
+        const { caller, params, body } = call;
+        const [{ kind, id }, { amount, note }] = [params, body];
+        // Two administrators who record one transfer at once take turns, and the second sees that it is paid.
+        await lockPayee(tx, call);
+        const owed = Math.max(0, (await readPayee(tx, call)).owed);
+        if (amount > owed && !body.isAdvance) throw payoutRefusals.more_than_owed({ owed });
+        const payout = { amount, note, recordedBy: caller.userId };
+        if (kind === 'captain') await recordPayout(tx, { ...payout, captainId: id });
+        else await tx.db.insert(carrierPayouts).values({ ...payout, id: tx.random.uuid(), carrierId: id, at: tx.now });
+        auditAdmin(tx, caller, `payout.${kind}`, id, { amount, note }, kind === 'carrier' ? id : null);
+        return {};
+      },
+      { lock: lockPayee, version: readPayee },
+    ),
   ],
 };

@@ -3,6 +3,7 @@ import { commonRefusals } from '@river-ferry/contract/refusal';
 import { foldName } from '@river-ferry/domain/look-alikes';
 import type { Stop } from '@river-ferry/domain/trip';
 import { and, type Column, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
+import { lockRow } from '../../infra/database/lock-row.ts';
 import type { Feature } from '../../infra/feature.ts';
 import { handleWrite } from '../../infra/handlers.ts';
 import { batchesOf } from '../../infra/pace.ts';
@@ -60,18 +61,28 @@ async function rewriteVoyages(tx: Tx, pier: PierRow): Promise<number> {
   return toSail.length;
 }
 
+async function readPier({ db }: Tx, id: string): Promise<PierRow> {
+  const [pier] = await db.select().from(piers).where(eq(piers.id, id));
+  if (!pier) throw commonRefusals.not_found({ what: 'pier' });
+  return pier;
+}
+
 export const pierAdminFeature: Feature = {
   endpoints: [
-    handleWrite(savePier, async (tx, { caller, params: { id }, body }) => {
-      const all = await tx.db.select().from(piers);
-      const before = all.find((pier) => pier.id === id);
-      requireFreeNames(all, before, body);
-      const pier = { ...body, id };
-      await tx.db.insert(piers).values(pier).onConflictDoUpdate({ target: piers.id, set: body });
-      const voyagesChanged = before ? await rewriteVoyages(tx, pier) : 0;
-      auditAdmin(tx, caller, 'pier.save', id, { ...body, changed: voyagesChanged });
-      return { voyagesChanged };
-    }),
+    handleWrite(
+      savePier,
+      async (tx, { caller, params: { id }, body }) => {
+        const all = await tx.db.select().from(piers);
+        const before = all.find((pier) => pier.id === id);
+        requireFreeNames(all, before, body);
+        const pier = { ...body, id };
+        await tx.db.insert(piers).values(pier).onConflictDoUpdate({ target: piers.id, set: body });
+        const voyagesChanged = before ? await rewriteVoyages(tx, pier) : 0;
+        auditAdmin(tx, caller, 'pier.save', id, { ...body, changed: voyagesChanged });
+        return { voyagesChanged };
+      },
+      { lock: (tx, { params }) => lockRow(tx, piers, params.id), version: (tx, { params }) => readPier(tx, params.id) },
+    ),
     handleWrite(deletePier, async (tx, { caller, params: { id } }) => {
       const [pier] = await tx.db.select().from(piers).where(eq(piers.id, id)).for('update');
       if (!pier) throw commonRefusals.not_found({ what: 'pier' });

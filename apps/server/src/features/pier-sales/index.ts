@@ -8,11 +8,15 @@ import {
   sellKeptPlaces,
 } from '@river-ferry/contract/pier-sales';
 import { SECOND } from '@river-ferry/domain/time';
+import { lockRow } from '../../infra/database/lock-row.ts';
 import type { Feature } from '../../infra/feature.ts';
 import { handle, handleAction, handleCommand, handleRead, handleWrite } from '../../infra/handlers.ts';
 import { once } from '../../infra/once.ts';
+import { requireAsShown } from '../../infra/shown.ts';
 import { audit } from '../audit/index.ts';
 import { readCrew } from '../fleet/index.ts';
+import { lines } from '../lines/tables.ts';
+import { lockTrip } from '../trips/index.ts';
 import { readOwnVoyage } from '../voyages/index.ts';
 import { readOffers, sellFree } from './aboard.ts';
 import { giveUpPhone, handBack, keepPlaces, readVoyageKeeps, recall } from './keeps.ts';
@@ -52,11 +56,19 @@ const keepingPlaces = [
       items: await readVoyageKeeps(scope, trip.id),
     };
   }),
-  handleCommand(keepRoutes.keepOnVoyage, async (tx, { caller, params, body }) => {
-    const id = await keepPlaces(tx, caller.staff.carrierId, params.id, body);
-    audit(tx, caller, 'keep.create', id, { tripId: params.id, userId: body.userId, count: body.count });
-    return { id };
-  }),
+  handleCommand(
+    keepRoutes.keepOnVoyage,
+    async (tx, { caller, params, body }) => {
+      const id = await keepPlaces(tx, caller.staff.carrierId, params.id, body);
+      audit(tx, caller, 'keep.create', id, { tripId: params.id, userId: body.userId, count: body.count });
+      return { id };
+    },
+    {
+      lock: async (tx, { caller, params }) =>
+        lockTrip(tx, (await readOwnVoyage(tx, caller.staff.carrierId, params.id)).id),
+      version: async (tx, { params }) => ({ items: await readVoyageKeeps(tx, params.id) }),
+    },
+  ),
   handleCommand(keepRoutes.recallKeep, async (tx, { caller, params }) => {
     const state = await recall(tx, caller.staff.carrierId, params.id);
     audit(tx, caller, 'keep.recall', params.id, { state });
@@ -70,13 +82,18 @@ const keepingPlaces = [
   handleRead(keepRoutes.listLineKeeps, (scope, { caller, params }) =>
     readLineKeeps(scope, caller.staff.carrierId, params.id),
   ),
-  handle(keepRoutes.keepOnLine, async (app, { caller, params, body }) => {
+  handle(keepRoutes.keepOnLine, async (app, call) => {
+    const { caller, params, body } = call;
     const request = {
       userId: caller.userId,
       clientId: body.clientId,
       content: [keepRoutes.keepOnLine.path, params, body],
     };
     const id = await once(app, request, async (tx) => {
+      await requireAsShown(tx, keepRoutes.keepOnLine, call, {
+        lock: () => lockRow(tx, lines, params.id),
+        version: () => readLineKeeps(tx, caller.staff.carrierId, params.id),
+      });
       const added = await addLineKeep(tx, caller.staff.carrierId, params.id, body);
       audit(tx, caller, 'lineKeep.create', added, { lineId: params.id, userId: body.userId, count: body.count });
       return added;

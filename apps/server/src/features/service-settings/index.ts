@@ -25,10 +25,18 @@ export async function changeServiceSettings(tx: Tx, changes: Partial<ServiceSett
 export const serviceSettingsFeature: Feature = {
   endpoints: [
     handleRead(getServiceSettings, readServiceSettings),
-    handleWrite(saveServiceSettings, async (tx, { caller, body }) => {
-      await changeServiceSettings(tx, body);
-      auditAdmin(tx, caller, 'settings.save', null, body);
-      return body;
-    }),
+    handleWrite(
+      saveServiceSettings,
+      async (tx, { caller, body }) => {
+        await changeServiceSettings(tx, body);
+        auditAdmin(tx, caller, 'settings.save', null, body);
+        return body;
+      },
+      {
+        // A setting has no row until it is first changed.
+        lock: async ({ db }) => db.execute(sql`lock table ${serviceSettings} in exclusive mode`),
+        version: readServiceSettings,
+      },
+    ),
   ],
 };

@@ -20,7 +20,7 @@ import { isOver, stopAt } from '@river-ferry/domain/trip';
 import { eq } from 'drizzle-orm';
 import type { Call, Feature } from '../../infra/feature.ts';
 import { handleCommand, handleRead, handleWrite } from '../../infra/handlers.ts';
-import type { Tx } from '../../infra/scope.ts';
+import type { Scope, Tx } from '../../infra/scope.ts';
 import { audit } from '../audit/index.ts';
 import { createTrips, lockTrip, sailedBy, saveTrip } from '../trips/index.ts';
 import { type Trip, trips } from '../trips/tables.ts';
@@ -40,6 +40,17 @@ async function lockOwnVoyage(tx: Tx, carrierId: string, id: string): Promise<Tri
   await readOwnVoyage(tx, carrierId, id);
   return (await lockTrip(tx, id)).trip;
 }
+
+type VoyageCall = Call<typeof getOfficeVoyage>;
+
+async function viewVoyage(scope: Scope, { caller, params }: VoyageCall): Promise<OfficeVoyage> {
+  return voyageView(scope, await readOwnVoyage(scope, caller.staff.carrierId, params.id));
+}
+
+const voyageAsItStands = {
+  lock: (tx: Tx, { caller, params }: VoyageCall) => lockOwnVoyage(tx, caller.staff.carrierId, params.id),
+  version: viewVoyage,
+};
 
 async function disrupt(
   tx: Tx,
@@ -68,23 +79,25 @@ async function addSingleVoyage(tx: Tx, { caller, body }: Call<typeof addVoyage>)
 export const voyagesFeature: Feature = {
   endpoints: [
     handleRead(listOfficeVoyages, (scope, { caller, query }) => pageOfVoyages(scope, caller.staff.carrierId, query)),
-    handleRead(getOfficeVoyage, async (scope, { caller, params }) =>
-      voyageView(scope, await readOwnVoyage(scope, caller.staff.carrierId, params.id)),
-    ),
+    handleRead(getOfficeVoyage, viewVoyage),
     handleRead(getManifest, async (scope, { caller, params }) => {
       const { id } = await readOwnVoyage(scope, caller.staff.carrierId, params.id);
       return { items: await readManifest(scope, id) };
     }),
     handleCommand(addVoyage, addSingleVoyage),
-    handleWrite(setVoyageTariff, async (tx, { caller, params, body }) => {
-      const trip = await lockOwnVoyage(tx, caller.staff.carrierId, params.id);
-      if (isOver(trip)) throw voyageRefusals.voyage_is_over();
-      requireFaresWithin(body.fares, trip.stops.length);
-      // An imported pair may carry an arrival of its own.
-      const fares = body.fares.map((fare) => ({ ...fareFor(trip.fares, fare), ...fare }));
-      audit(tx, caller, 'voyage.tariff', trip.id, body);
-      return voyageView(tx, await saveTrip(tx, trip, { fares, returnRule: body.returnRule }));
-    }),
+    handleWrite(
+      setVoyageTariff,
+      async (tx, { caller, params, body }) => {
+        const trip = await lockOwnVoyage(tx, caller.staff.carrierId, params.id);
+        if (isOver(trip)) throw voyageRefusals.voyage_is_over();
+        requireFaresWithin(body.fares, trip.stops.length);
+        // An imported pair may carry an arrival of its own.
+        const fares = body.fares.map((fare) => ({ ...fareFor(trip.fares, fare), ...fare }));
+        audit(tx, caller, 'voyage.tariff', trip.id, body);
+        return voyageView(tx, await saveTrip(tx, trip, { fares, returnRule: body.returnRule }));
+      },
+      voyageAsItStands,
+    ),
     handleWrite(deleteVoyage, async (tx, { caller, params }) => {
       const trip = await lockOwnVoyage(tx, caller.staff.carrierId, params.id);
       if (!(await canDelete(tx, trip))) throw voyageRefusals.voyage_cannot_be_deleted();
@@ -92,16 +105,30 @@ export const voyagesFeature: Feature = {
       audit(tx, caller, 'voyage.delete', trip.id, { departAt: labelOf(trip).departAt, vessel: trip.vesselName });
       return {};
     }),
-    handleCommand(setPlacesOnSale, async (tx, { caller, params, body: { placeIds, from, to, onSale } }) => {
-      const { id } = await readOwnVoyage(tx, caller.staff.carrierId, params.id);
-      await setOnSale(tx, id, { from, to }, placeIds, onSale);
-      audit(tx, caller, onSale ? 'voyage.unblock_places' : 'voyage.block_places', id, { placeIds, from, to });
-      return {};
-    }),
+    handleCommand(
+      setPlacesOnSale,
+      async (tx, { caller, params, body: { placeIds, from, to, onSale } }) => {
+        const { id } = await readOwnVoyage(tx, caller.staff.carrierId, params.id);
+        await setOnSale(tx, id, { from, to }, placeIds, onSale);
+        audit(tx, caller, onSale ? 'voyage.unblock_places' : 'voyage.block_places', id, { placeIds, from, to });
+        return {};
+      },
+      voyageAsItStands,
+    ),
     handleRead(previewVoyageChange, (scope, { caller, params, body }) =>
       previewChange(scope, caller.staff.carrierId, params.id, body.change),
     ),
-    handleCommand(changeVoyage, (tx, call) => disrupt(tx, call, call.body.change)),
-    handleCommand(cancelVoyage, (tx, call) => disrupt(tx, call, { kind: 'cancel' })),
+    handleCommand(changeVoyage, (tx, call) => disrupt(tx, call, call.body.change), {
+      async lock(tx, { caller: { staff }, params, body: { change } }) {
+        if (change.kind === 'swap') await lockOwnVessel(tx, staff.carrierId, change.vesselId);
+        await lockOwnVoyage(tx, staff.carrierId, params.id);
+      },
+      version: viewVoyage,
+      figures: (tx, { caller, params, body }) => previewChange(tx, caller.staff.carrierId, params.id, body.change),
+    }),
+    handleCommand(cancelVoyage, (tx, call) => disrupt(tx, call, { kind: 'cancel' }), {
+      lock: voyageAsItStands.lock,
+      figures: (tx, { caller, params }) => previewChange(tx, caller.staff.carrierId, params.id, { kind: 'cancel' }),
+    }),
   ],
 };

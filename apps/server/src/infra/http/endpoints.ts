@@ -1,5 +1,6 @@
 import { invalidRequest, RefusalBody } from '@river-ferry/contract/refusal';
 import type { FileReply, Route } from '@river-ferry/contract/route';
+import { stampsIn } from '@river-ferry/contract/shown';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import type { App, Caller, Endpoint } from '../feature.ts';
 import type { Scope } from '../scope.ts';
@@ -56,7 +57,14 @@ export function mountEndpoint(server: FastifyInstance, app: App, guards: Guards,
       if (route.upload && !Buffer.isBuffer(body)) {
         throw invalidRequest([{ path: [], message: 'Send the file as application/octet-stream' }]);
       }
-      const call = { params, query, body, address, caller: callers.get(request) ?? null };
+      const call = {
+        params,
+        query,
+        body,
+        address,
+        shown: stampsIn(request.headers),
+        caller: callers.get(request) ?? null,
+      };
       const answer = await endpoint.answer(app, call);
       return route.reply === 'file' ? sendFile(reply, answer as FileReply) : answer;
     },
