@@ -1,5 +1,6 @@
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { changed, topic } from '@river-ferry/contract/topics';
+import { afterSetting } from '@river-ferry/domain/inheritance';
 import { expectedArrival, expectedDeparture, type Stop, stopAt } from '@river-ferry/domain/trip';
 import { eq, inArray } from 'drizzle-orm';
 import type { Db } from '../../infra/database/database.ts';
@@ -98,8 +99,11 @@ export async function saveTrips(tx: Tx, edits: readonly { before: Trip; changes:
   await followSave(tx, saved);
 }
 
+/** A timetable says what the voyage inherits. Any other change of vessel, fares or return rule is the voyage's own. */
 function withDerived(before: Trip, changes: TripChanges): TripChanges & Pick<Trip, Derived> {
-  return { ...changes, ...span(changes.stops ?? before.stops), version: before.version + 1 };
+  const isByHand = before.kind === 'voyage' && changes.inherited === undefined;
+  const own = isByHand && { inherited: afterSetting(before, changes) };
+  return { ...changes, ...own, ...span(changes.stops ?? before.stops), version: before.version + 1 };
 }
 
 async function followSave(tx: Tx, saved: readonly Trip[]): Promise<void> {

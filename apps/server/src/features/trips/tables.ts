@@ -1,4 +1,5 @@
 import type { Fare, Prices } from '@river-ferry/domain/fares';
+import type { Inherited } from '@river-ferry/domain/inheritance';
 import { CLAIM_STATES } from '@river-ferry/domain/places';
 import type { ReturnRule } from '@river-ferry/domain/returns';
 import { type Stop, TRIP_KINDS, TRIP_STATUSES } from '@river-ferry/domain/trip';
@@ -35,6 +36,10 @@ export const trips = pgTable(
     lineId: uuid(),
     /** Lets an import or a season recognise the voyages that it made. */
     sourceKey: text(),
+    /** Shared by the voyages of one file, through all of its editions. */
+    importId: uuid(),
+    /** Null while the voyage has its timetable's vessel, fares and return rule. */
+    inherited: json().$type<Inherited>(),
     /** A shared ride's. */
     captainId: uuid().references(() => users.id),
     vesselName: text().notNull(),

@@ -1,4 +1,4 @@
-import { inArray, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { atInstant } from '../../infra/database/columns.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { trips } from './tables.ts';
@@ -10,6 +10,8 @@ export interface Use {
   hasClaims: boolean;
   /** Those, or any booking that there has ever been: all are tied to the list of stops. */
   hasHistory: boolean;
+  /** A crew's phone has places of it, and may have sold them with no signal. */
+  isOnPhone: boolean;
 }
 
 export async function readUse({ db, now }: Scope, ids: string[]): Promise<Map<string, Use>> {
@@ -23,8 +25,10 @@ export async function readUse({ db, now }: Scope, ids: string[]): Promise<Map<st
       hasTickets: sql<boolean>`exists (${live} and state in ('held', 'sold')) or ${isBeingPaid}`,
       hasClaims: sql<boolean>`exists (${live}) or ${isBeingPaid}`,
       hasHistory: sql<boolean>`exists (select 1 from bookings where trip_id = trips.id) or exists (${live})`,
+      isOnPhone: sql<boolean>`exists (
+        select 1 from keeps where trip_id = trips.id and phone_id is not null and state <> 'returned')`,
     })
     .from(trips)
-    .where(inArray(trips.id, ids));
+    .where(sql`${trips.id} = any(${sql.param(ids)}::uuid[])`);
   return new Map(rows.map(({ id, ...use }) => [id, use]));
 }
