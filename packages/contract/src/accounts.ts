@@ -1,7 +1,7 @@
 import { compact } from '@river-ferry/domain/look-alikes';
 import { CODE_LENGTH } from '@river-ferry/domain/sign-in';
 import { z } from 'zod';
-import { Done, Email, Id, Language, line, Phone, Time, Version } from './fields.ts';
+import { Done, Email, Id, Language, Phone, personName, Time, Version } from './fields.ts';
 import { refusals } from './refusal.ts';
 import { action, route } from './route.ts';
 
@@ -34,7 +34,7 @@ export type User = z.infer<typeof User>;
 
 export const ProfileChange = z
   .object({
-    name: line(100),
+    name: personName(100),
     email: Email.nullable(),
     consent: z.literal(true),
     theme: User.shape.theme,

@@ -4,7 +4,7 @@ import { FARE_TYPES } from '@river-ferry/domain/fares';
 import { MARKS } from '@river-ferry/domain/marks';
 import { TRIP_KINDS, TRIP_STATUSES } from '@river-ferry/domain/trip';
 import { z } from 'zod';
-import { ById, Done, Id, line, listOf, Time, Version } from './fields.ts';
+import { ById, Done, Id, LatinName, line, listOf, Time, Version } from './fields.ts';
 import { refusals } from './refusal.ts';
 import { action, route } from './route.ts';
 import { StopIndex, TripStop } from './trips.ts';
@@ -51,6 +51,7 @@ export const ListedTicket = z.object({
   from: z.int(),
   to: z.int(),
   fullName: z.string().nullable(),
+  latinName: LatinName,
   age: z.int().nullable().describe('On the day of boarding'),
   fareType: z.enum(FARE_TYPES),
   placeId: z.string().nullable(),

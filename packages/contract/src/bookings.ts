@@ -4,7 +4,7 @@ import { RETURN_OBSTACLES } from '@river-ferry/domain/returns';
 import { TRIP_KINDS, TRIP_STATUSES } from '@river-ferry/domain/trip';
 import { z } from 'zod';
 import { DocumentDetails } from './documents.ts';
-import { ById, Command, Id, line, Money, Phone, pageOf, queryInt, Time, Version } from './fields.ts';
+import { ById, Command, Id, LatinName, line, Money, Phone, pageOf, queryInt, Time, Version } from './fields.ts';
 import { Payment, PaymentRequest, Refund } from './payments.ts';
 import { refusals } from './refusal.ts';
 import { route } from './route.ts';
@@ -56,6 +56,7 @@ export type BookingLine = z.infer<typeof BookingLine>;
 export const Ticket = BookingLine.extend({
   id: Id,
   code: z.string(),
+  latinName: LatinName,
   qr: z.string().describe('The signed text to draw'),
   status: z.enum(TICKET_STATUSES),
   usedAt: Time.nullable(),

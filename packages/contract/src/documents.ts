@@ -1,6 +1,6 @@
-import { DOCUMENT_TYPES, normalizeDocumentNumber } from '@river-ferry/domain/documents';
+import { DOCUMENT_TYPES, normalizeDocumentNumber, numberProblem } from '@river-ferry/domain/documents';
 import { z } from 'zod';
-import { ById, Day, Done, Id, line, listOf, Time, Version } from './fields.ts';
+import { ById, Day, Done, Id, line, listOf, personName, Time, Version } from './fields.ts';
 import { refusals } from './refusal.ts';
 import { action, route } from './route.ts';
 
@@ -9,9 +9,13 @@ export const SEXES = ['male', 'female'] as const;
 
 const NUMBER_SHAPES = {
   passport: 'A passport number has 10 digits, or 9 for an international one',
+  looks_foreign: 'This is not a Russian passport. For another country\'s, use the type "foreign_passport"',
+  foreign_passport: 'A foreign passport number has 5 to 20 Latin letters and digits',
   birth_cert: 'A birth certificate number looks like IV-АБ 123456',
   other: 'Give the document number',
 };
+
+export const TravellerName = personName(150);
 
 const fields = {
   type: z.enum(DOCUMENT_TYPES),
@@ -26,12 +30,18 @@ type TypedNumber = Pick<z.infer<z.ZodObject<typeof fields>>, 'type' | 'number'>;
 
 function withPrintedNumber<T extends TypedNumber>(document: T, context: z.RefinementCtx): T {
   const number = normalizeDocumentNumber(document.type, document.number);
-  if (number === null) context.addIssue({ code: 'custom', path: ['number'], message: NUMBER_SHAPES[document.type] });
+  const problem = numberProblem(document.type, document.number);
+  if (problem) context.addIssue({ code: 'custom', path: ['number'], message: NUMBER_SHAPES[problem] });
   return { ...document, number: number ?? document.number };
 }
 
-export const DocumentDetails = z.object(fields).transform(withPrintedNumber);
+const typedFields = { ...fields, fullName: TravellerName };
+
+export const DocumentDetails = z.object(typedFields).transform(withPrintedNumber);
 export type DocumentDetails = z.infer<typeof DocumentDetails>;
+
+/** From a sale that has already been made, and which no name can undo. */
+export const RecordedDocument = z.object(fields).transform(withPrintedNumber);
 
 export const SavedDocument = z.object({ id: Id, ...fields, createdAt: Time, version: Version });
 export type SavedDocument = z.infer<typeof SavedDocument>;
@@ -51,7 +61,7 @@ export const listDocuments = route({
 
 export const saveDocument = action({
   name: 'document.save',
-  payload: z.object({ id: Id, ...fields }).transform(withPrintedNumber),
+  payload: z.object({ id: Id, ...typedFields }).transform(withPrintedNumber),
   result: ById,
 });
 

@@ -1,6 +1,8 @@
+import { type EmailProblem, emailProblem, nonLatinInMailbox } from '@river-ferry/domain/email';
 import { LANGUAGES } from '@river-ferry/domain/language';
 import { visible } from '@river-ferry/domain/look-alikes';
 import { MAX_PRICE } from '@river-ferry/domain/money';
+import { isName } from '@river-ferry/domain/names';
 import { normalizePhone } from '@river-ferry/domain/phone';
 import { z } from 'zod';
 
@@ -56,15 +58,28 @@ export const Phone = z
     return phone ?? z.NEVER;
   });
 
+const EMAIL_FAULTS: Record<EmailProblem, (address: string) => string> = {
+  malformed: () => 'Not an e-mail address',
+  non_latin_mailbox: (address) =>
+    `Only Latin letters may stand before the @, and "${nonLatinInMailbox(address)}" is Cyrillic or of another alphabet`,
+  mixed_alphabets: () => 'The part after the @ mixes Latin letters with Cyrillic or Greek ones',
+};
+
 export const Email = z
   .string()
   .overwrite(visible)
   .trim()
   .max(254)
-  .regex(
-    /^[\p{L}\p{N}_'+%=-]+(\.[\p{L}\p{N}_'+%=-]+)*@([\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u,
-    'Not an e-mail address',
-  );
+  .superRefine((address, context) => {
+    const problem = emailProblem(address);
+    if (problem) context.addIssue({ code: 'custom', message: EMAIL_FAULTS[problem](address) });
+  });
+
+export function personName(maxLength: number): z.ZodString {
+  return line(maxLength).refine(isName, 'A name is written in letters');
+}
+
+export const LatinName = z.string().optional().describe('A spelling of a name that is neither Latin nor Cyrillic');
 
 export { LANGUAGES };
 export const Language = z.enum(LANGUAGES);

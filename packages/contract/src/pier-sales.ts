@@ -6,7 +6,7 @@ import { PIER_TENDERS } from '@river-ferry/domain/pier-sales';
 import { normalizeTicketCode } from '@river-ferry/domain/ticket-code';
 import { z } from 'zod';
 import { Booking } from './bookings.ts';
-import { DocumentDetails } from './documents.ts';
+import { DocumentDetails, RecordedDocument, TravellerName } from './documents.ts';
 import { ById, Command, Done, Id, line, Money, queryInt } from './fields.ts';
 import { refusals } from './refusal.ts';
 import { action, route } from './route.ts';
@@ -15,7 +15,7 @@ import { MAX_STOPS, Prices, StopIndex } from './trips.ts';
 export const PierTender = z.enum(PIER_TENDERS);
 
 /** At the pier a traveller may give a document, only a name, or nothing, unless the carrier requires more. */
-export const PierPerson = z.object({ fullName: line(150).optional(), document: DocumentDetails.optional() });
+export const PierPerson = z.object({ fullName: TravellerName.optional(), document: DocumentDetails.optional() });
 export type PierPerson = z.infer<typeof PierPerson>;
 
 export const PierTraveller = PierPerson.extend({
@@ -99,7 +99,11 @@ export const sellFreePlaces = route({
 });
 
 const TicketCode = z.string().refine((code) => normalizeTicketCode(code) === code, 'Not a ticket code');
-const SoldPerson = PierPerson.extend({ code: TicketCode });
+const SoldPerson = z.object({
+  fullName: line(150).optional(),
+  document: RecordedDocument.optional(),
+  code: TicketCode,
+});
 
 export const sellKeptPlaces = action({
   name: 'ticket.sellAboard',

@@ -1,14 +1,23 @@
 import { asCyrillic, asLatin, compact } from './look-alikes.ts';
 import type { CalendarDate } from './time.ts';
 
-export const DOCUMENT_TYPES = ['passport', 'birth_cert', 'other'] as const;
+export const DOCUMENT_TYPES = ['passport', 'foreign_passport', 'birth_cert', 'other'] as const;
 export type DocumentType = (typeof DOCUMENT_TYPES)[number];
 
 /** The number in its printed form, or null when no document of that type can have it. */
 export function normalizeDocumentNumber(type: DocumentType, typed: string): string | null {
   if (type === 'passport') return passportNumber(compact(typed));
+  if (type === 'foreign_passport') return foreignPassportNumber(compact(typed));
   if (type === 'birth_cert') return birthCertificateNumber(compact(typed));
   return compact(typed) ? typed.trim().replace(/\s+/g, ' ') : null;
+}
+
+/** Why a number is refused: it has the wrong shape, or it is another country's passport entered as a Russian one. */
+export function numberProblem(type: DocumentType, typed: string): DocumentType | 'looks_foreign' | null {
+  if (normalizeDocumentNumber(type, typed) !== null) return null;
+  const isLettered = /[A-Z]/.test(foreignPassportNumber(compact(typed)) ?? '');
+  const isCertificate = birthCertificateNumber(compact(typed)) !== null;
+  return type === 'passport' && isLettered && !isCertificate ? 'looks_foreign' : type;
 }
 
 /** Equal for two spellings of one document. */
@@ -19,6 +28,12 @@ export function documentIdentity(type: DocumentType, number: string): string {
 /** An internal passport has ten digits, an international one nine. */
 function passportNumber(digits: string): string | null {
   return /^\d{9,10}$/.test(digits) ? digits.replace(/^(\d{4}(?=\d{6})|\d{2})/, '$1 ') : null;
+}
+
+/** Countries differ, but each prints Latin letters and digits. */
+function foreignPassportNumber(text: string): string | null {
+  const number = asLatin(text);
+  return /^[A-Z\d]{5,20}$/.test(number) && /\d/.test(number) ? number : null;
 }
 
 /** The numeral is Latin and the letter pair Cyrillic, so twins are mapped by position. */

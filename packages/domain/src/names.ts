@@ -33,3 +33,8 @@ export function nameSearch(typed: string): (form: string) => boolean {
   const words = typed.split(new RegExp(`[\\s.,${HYPHENS}]+`)).map(searchForm);
   return (form) => words.every((word) => form.includes(word));
 }
+
+/** A name with its Latin spelling, if it has one: "王小明 (Wang Xiao Ming)". */
+export function shownName<Name extends string | null>(person: { fullName: Name; latinName?: string }): Name | string {
+  return person.latinName ? `${person.fullName} (${person.latinName})` : person.fullName;
+}

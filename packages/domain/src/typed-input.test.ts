@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { ageOn, documentIdentity, normalizeDocumentNumber } from './documents.ts';
+import { ageOn, documentIdentity, normalizeDocumentNumber, numberProblem } from './documents.ts';
 import { foldName } from './look-alikes.ts';
 import { normalizePhone } from './phone.ts';
 import { formatTicketCode, newTicketCode, normalizeTicketCode } from './ticket-code.ts';
@@ -27,6 +27,11 @@ test.each([
   ['passport', '\u200E4510\u200B 123456', '4510 123456'],
   ['passport', '751234567', '75 1234567'],
   ['passport', '4510 1234', null],
+  ['passport', 'C01X00T47', null],
+  ['foreign_passport', 'c01x 00t47', 'C01X00T47'],
+  ['foreign_passport', 'МР 1234567', 'MP1234567'],
+  ['foreign_passport', 'passport', null],
+  ['foreign_passport', 'ЖД123456', null],
   ['birth_cert', 'iv-аб 123456', 'IV-АБ 123456'],
   ['birth_cert', 'Х1 XC №123456', 'XI-ХС 123456'],
   ['birth_cert', 'IV-QZ 123456', null],
@@ -34,6 +39,13 @@ test.each([
   ['other', ' - ', null],
 ])('a %s typed "%s"', (type, typed, printed) => {
   expect(normalizeDocumentNumber(type, typed)).toBe(printed);
+});
+
+test("another country's number, entered as a passport, is pointed to its own type", () => {
+  const problems = ['C01X00T47', '4510 1234', 'IV-AB 123456', '4510 123456'].map((typed) =>
+    numberProblem('passport', typed),
+  );
+  expect(problems).toEqual(['looks_foreign', 'passport', 'passport', null]);
 });
 
 test('one certificate typed in either script is one document', () => {

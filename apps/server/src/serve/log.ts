@@ -6,7 +6,7 @@ import type { Feature } from '../infra/feature.ts';
 export type OnError = (err: unknown) => void;
 
 const ERROR_LEVEL = 50;
-const EMAIL = /[^\s<>"'(/]{1,64}@[\w-]+(\.[\w-]+)+/g;
+const EMAIL = /[^\s<>"'(/]{1,64}@[\p{L}\p{M}\w-]+(\.[\p{L}\p{M}\w-]+)+/gu;
 // Phones and passports. The neighbours rule out the parts of a UUID.
 const LONG_NUMBER = /(?<![\w-])\+?\d(?:[ ()-]{0,2}\d){9,14}(?![\w-])/g;
 

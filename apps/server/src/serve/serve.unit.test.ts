@@ -90,7 +90,7 @@ test("a library's error is logged without the rows, numbers and addresses that i
   const [lines, heard] = [[], []];
   const log = createLog('info', (err) => heard.push(err), { write: (line) => lines.push(JSON.parse(line)) });
   const id = '01890000-1234-7000-8000-123456789012';
-  const message = `No way to +7 (900) 111-22-33 or someone@example.com for 4510 123456 in ${id}`;
+  const message = `No way to +7 (900) 111-22-33 or someone@погода.рф for 4510 123456 in ${id}`;
   const err = Object.assign(new Error(message), { code: 'E1', detail: 'Test Traveller' });
   log.warn({ err }, 'A job failed');
   log.child({ reqId: 1 }).error({ err }, 'A request failed');

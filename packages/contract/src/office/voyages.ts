@@ -5,7 +5,7 @@ import { CLAIM_STATES } from '@river-ferry/domain/places';
 import { TRIP_STATUSES } from '@river-ferry/domain/trip';
 import { z } from 'zod';
 import { SEXES } from '../documents.ts';
-import { ById, Command, Day, Done, Id, line, listOf, pageOf, queryInt, Time } from '../fields.ts';
+import { ById, Command, Day, Done, Id, LatinName, line, listOf, pageOf, queryInt, Time } from '../fields.ts';
 import { Layout } from '../layout.ts';
 import { refusals } from '../refusal.ts';
 import { route } from '../route.ts';
@@ -54,6 +54,7 @@ const Piers = z.array(TripStop.pick({ pierId: true }));
 export const ManifestEntry = z.object({
   ticketId: Id,
   fullName: z.string().nullable(),
+  latinName: LatinName,
   birthDate: Day.nullable(),
   documentType: z.enum(DOCUMENT_TYPES).nullable(),
   documentNumber: z.string().nullable(),

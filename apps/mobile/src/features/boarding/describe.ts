@@ -1,4 +1,5 @@
 import type { CrewTrip, ListedTicket } from '@river-ferry/contract/boarding';
+import { shownName } from '@river-ferry/domain/names';
 import { useFormat } from '../../i18n/index.ts';
 import { useTexts } from './texts.ts';
 
@@ -17,7 +18,7 @@ export function useDescribe(trip: CrewTrip): Describe {
   const stop = (index: number): string => format.name(trip.stops[index] ?? { name: '' });
   return {
     stop,
-    name: ({ fullName }) => fullName ?? t('nameless'),
+    name: (ticket) => shownName(ticket) ?? t('nameless'),
     details: ({ placeId, lapOf, fareType, age, to }) =>
       [
         placeId !== null && t('place', { place: placeId }),

@@ -1,10 +1,20 @@
 import { DocumentDetails, SEXES } from '@river-ferry/contract/documents';
-import { DOCUMENT_TYPES, type DocumentType, normalizeDocumentNumber } from '@river-ferry/domain/documents';
+import { DOCUMENT_TYPES, type DocumentType, numberProblem } from '@river-ferry/domain/documents';
 import type { FareType } from '@river-ferry/domain/fares';
 import type { CalendarDate } from '@river-ferry/domain/time';
 import type { ReactElement } from 'react';
 import { Controller, type FieldErrors, type UseFormReturn, useForm, useWatch } from 'react-hook-form';
-import { Column, FieldError, FormDateField, FormField, ListGroup, RadioRow, Segmented, Text } from '../../ui/index.ts';
+import {
+  Button,
+  Column,
+  FieldError,
+  FormDateField,
+  FormField,
+  ListGroup,
+  RadioRow,
+  Segmented,
+  Text,
+} from '../../ui/index.ts';
 import { useTexts } from './texts.ts';
 
 interface DocumentValues {
@@ -36,7 +46,12 @@ export const USUAL_DOCUMENT: Record<FareType | 'lap', DocumentType> = {
   concession: 'other',
 };
 
-const NUMBER_EXAMPLES = { passport: '4500 123456', birth_cert: 'IV-АБ 123456', other: undefined };
+const NUMBER_EXAMPLES = {
+  passport: '4500 123456',
+  foreign_passport: 'C01X00T47',
+  birth_cert: 'IV-АБ 123456',
+  other: undefined,
+};
 
 /** Pass the result to `DocumentFields`; its `handleSubmit` gives details ready to save or to book with. */
 export function useDocumentForm({ today, initial = {}, needsSexAndCitizenship }: DocumentFormOptions): DocumentForm {
@@ -50,7 +65,7 @@ export function useDocumentForm({ today, initial = {}, needsSexAndCitizenship }:
         (parsed.error?.issues ?? []).map(({ path, code }) => [path[0], { type: code }]),
       );
       // The schema looks at the number only once all else is right, and every mistake should show at the first try.
-      if (normalizeDocumentNumber(values.type, values.number) === null) errors.number = { type: 'shape' };
+      if (numberProblem(values.type, values.number)) errors.number = { type: 'shape' };
       if (!errors.birthDate && values.birthDate > today)
         errors.birthDate = { type: 'worded', message: t('bornInFuture') };
       if (needsSexAndCitizenship && !values.sex) errors.sex = { type: 'required' };
@@ -72,7 +87,10 @@ interface DocumentFieldsProps {
 export function DocumentFields({ form, types = DOCUMENT_TYPES }: DocumentFieldsProps): ReactElement {
   const t = useTexts();
   const { control } = form;
-  const type = useWatch({ control, name: 'type' });
+  const [type, number] = useWatch({ control, name: ['type', 'number'] });
+  const problem = numberProblem(type, number) ?? type;
+  const choose = (chosen: DocumentType): void =>
+    form.setValue('type', chosen, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
   return (
     <Column gap="lg">
       <ListGroup role="radiogroup" aria-label={t('type')}>
@@ -80,9 +98,9 @@ export function DocumentFields({ form, types = DOCUMENT_TYPES }: DocumentFieldsP
           <RadioRow
             key={option}
             title={t(option)}
-            subtitle={option === 'other' ? t('otherHint') : undefined}
+            subtitle={option === 'other' || option === 'foreign_passport' ? t(`${option}Hint`) : undefined}
             selected={option === type}
-            onPress={() => form.setValue('type', option, { shouldDirty: true })}
+            onPress={() => choose(option)}
           />
         ))}
       </ListGroup>
@@ -91,6 +109,7 @@ export function DocumentFields({ form, types = DOCUMENT_TYPES }: DocumentFieldsP
         name="fullName"
         label={t('fullName')}
         hint={t('fullNameHint')}
+        invalidText={t('badName')}
         autoCapitalize="words"
         autoComplete="name"
         autoCorrect={false}
@@ -102,7 +121,7 @@ export function DocumentFields({ form, types = DOCUMENT_TYPES }: DocumentFieldsP
         name="number"
         label={t('number')}
         placeholder={NUMBER_EXAMPLES[type]}
-        invalidText={t(`${type}Shape`)}
+        invalidText={t(`${problem}Shape`)}
         inputMode={type === 'passport' ? 'numeric' : 'text'}
         autoCapitalize="characters"
         autoComplete="off"
@@ -110,6 +129,9 @@ export function DocumentFields({ form, types = DOCUMENT_TYPES }: DocumentFieldsP
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('birthDate')}
       />
+      {problem === 'looks_foreign' && types.includes('foreign_passport') && (
+        <Button label={t('isForeign')} variant="secondary" compact onPress={() => choose('foreign_passport')} />
+      )}
       <FormDateField control={control} name="birthDate" label={t('birthDate')} />
       {form.showsSexAndCitizenship && (
         <>

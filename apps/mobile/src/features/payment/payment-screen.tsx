@@ -13,7 +13,8 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useIsOnline, useSession } from '../../data/index.ts';
 import { useErrorText } from '../../i18n/index.ts';
-import { Banner, Button, FormField, Hindrance, ListGroup, RadioRow, Screen, Text } from '../../ui/index.ts';
+import { Banner, Button, Hindrance, ListGroup, RadioRow, Screen, Text } from '../../ui/index.ts';
+import { EmailField } from '../profile/index.ts';
 import { paymentMachine } from './payment-machine.ts';
 import { openPayment, PendingPayment } from './pending-payment.tsx';
 import { useComeBackHere } from './resume-payment.tsx';
@@ -52,7 +53,9 @@ export function PaymentScreen(props: PaymentScreenProps): ReactElement {
   const errorText = useErrorText();
   const isOnline = useIsOnline();
   const { user, saveProfile } = useSession();
-  const form = useForm({ defaultValues: { email: '' }, resolver: zodResolver(ReceiptForm) });
+  // A saved address that no letter can reach is asked for again.
+  const savedEmail = Email.safeParse(user?.email).data;
+  const form = useForm({ defaultValues: { email: user?.email ?? '' }, resolver: zodResolver(ReceiptForm) });
   const typedEmail = useRef<string | null>(null);
   const opensCardForm = useRef(false);
 
@@ -109,7 +112,7 @@ export function PaymentScreen(props: PaymentScreenProps): ReactElement {
     );
   }
 
-  const submit = user?.email ? () => pay(null) : form.handleSubmit(({ email }) => pay(email));
+  const submit = savedEmail ? () => pay(null) : form.handleSubmit(({ email }) => pay(email));
   const failure = WORDED_FAILURES.find((reason) => reason === attempt?.failure) ?? 'declinedGeneral';
   const footer = (
     <>
@@ -134,21 +137,12 @@ export function PaymentScreen(props: PaymentScreenProps): ReactElement {
           />
         ))}
       </ListGroup>
-      {user?.email ? (
+      {savedEmail ? (
         <Text variant="small" color="quiet">
-          {t('receiptTo', { email: user.email })}
+          {t('receiptTo', { email: savedEmail })}
         </Text>
       ) : (
-        <FormField
-          control={form.control}
-          name="email"
-          label={t('email')}
-          invalidText={t('emailInvalid')}
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
+        <EmailField control={form.control} name="email" label={t('email')} />
       )}
       {children}
     </Screen>

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { type UseFormReturn, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { FormField, useTheme } from '../../ui/index.ts';
+import { EmailField } from './email-field.tsx';
 import { useTexts } from './texts.ts';
 
 interface Typed {
@@ -39,22 +40,18 @@ export function ContactFields({ form }: { form: ContactForm }): ReactElement {
         control={form.control}
         name="name"
         label={t('name')}
+        invalidText={t('badName')}
         autoCapitalize="words"
         autoComplete="name"
         autoCorrect={false}
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('email')}
       />
-      <FormField
+      <EmailField
         control={form.control}
         name="email"
         label={t('email')}
         hint={t(role === 'captain' ? 'emailOptional' : 'emailHint')}
-        invalidText={t('badEmail')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
       />
     </>
   );

@@ -1,4 +1,5 @@
 import type { Booking, Ticket } from '@river-ferry/contract/bookings';
+import { shownName } from '@river-ferry/domain/names';
 import { formatTicketCode } from '@river-ferry/domain/ticket-code';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import IdCard from 'lucide-react-native/icons/id-card';
@@ -92,7 +93,7 @@ export function BoardingPass({ booking: { trip, refunds }, ticket, drawsQr }: Bo
     <Card style={styles.pass}>
       <Row justify="space-between" wrap style={[styles.band, isVoid && styles.voidBand]}>
         <Text variant="strong" color={ink} level={2}>
-          {ticket.fullName ?? t('passenger')}
+          {shownName(ticket) ?? t('passenger')}
         </Text>
         <Text variant="heading" color={ink}>
           {place}

@@ -1,5 +1,6 @@
 import { Button } from '@mui/material';
 import { getOfficeBooking, type OfficeBooking, resendTickets } from '@river-ferry/contract/office/passengers';
+import { shownName } from '@river-ferry/domain/names';
 import { formatTicketCode } from '@river-ferry/domain/ticket-code';
 import { SECOND } from '@river-ferry/domain/time';
 import { Mail, Undo2 } from 'lucide-react';
@@ -80,7 +81,7 @@ function BookingView({ booking }: { booking: OfficeBooking }): ReactNode {
             columns={[
               {
                 title: t('travellers'),
-                cell: ({ fullName, fareType }) => `${fullName ?? t('unnamed')} · ${kit(fareType)}`,
+                cell: (ticket) => `${shownName(ticket) ?? t('unnamed')} · ${kit(ticket.fareType)}`,
               },
               { title: t('code'), cell: ({ code }) => formatTicketCode(code) },
               { title: t('place'), cell: ({ placeId }) => placeId ?? t('lap') },

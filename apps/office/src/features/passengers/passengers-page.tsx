@@ -1,5 +1,6 @@
 import { Box, Typography } from '@mui/material';
 import { findBookings } from '@river-ferry/contract/office/passengers';
+import { shownName } from '@river-ferry/domain/names';
 import { SearchX } from 'lucide-react';
 import { type ReactNode, useCallback } from 'react';
 import { useLocation, useNavigate } from 'react-router-dom';
@@ -36,7 +37,7 @@ export default function PassengersPage(): ReactNode {
             {
               title: t('travellers'),
               cell: ({ tickets, buyer }) =>
-                tickets.map(({ fullName }) => fullName ?? t('unnamed')).join(', ') || (buyer?.name ?? t('unnamed')),
+                tickets.map((ticket) => shownName(ticket) ?? t('unnamed')).join(', ') || (buyer?.name ?? t('unnamed')),
             },
             { title: t('phone'), cell: ({ buyer }) => <PhoneLink phone={buyer?.phone ?? null} /> },
             {

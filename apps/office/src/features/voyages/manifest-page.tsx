@@ -5,6 +5,7 @@ import {
   type ManifestEntry,
   type OfficeVoyage,
 } from '@river-ferry/contract/office/voyages';
+import { shownName } from '@river-ferry/domain/names';
 import { stopAt } from '@river-ferry/domain/trip';
 import { Printer, Users } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -85,7 +86,7 @@ function Manifest({
             empty={<Empty icon={Users} title={t('noPassengers')} />}
             columns={[
               { title: t('position'), cell: (entry) => entries.indexOf(entry) + 1 },
-              { title: t('passenger'), cell: ({ fullName }) => <b>{fullName ?? t('unnamed')}</b> },
+              { title: t('passenger'), cell: (entry) => <b>{shownName(entry) ?? t('unnamed')}</b> },
               {
                 title: t('birthDate'),
                 cell: ({ birthDate }) => (

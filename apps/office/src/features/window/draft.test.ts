@@ -32,7 +32,7 @@ test('lap children go to adults and concessions, never to a child', () => {
 
 test('every fault of a document shows at once, and a number is taken as people type it', () => {
   const [blank] = peopleOf(ONE_ADULT);
-  expect([...faultsOf({ ...blank, number: '12' })].sort()).toEqual([
+  expect([...faultsOf({ ...blank, number: '12' }, true)].sort()).toEqual([
     'birthDate',
     'citizenship',
     'fullName',
@@ -41,4 +41,10 @@ test('every fault of a document shows at once, and a number is taken as people t
   ]);
   const typed = { fullName: 'A B', number: '45 00-123456', birthDate: '1990-01-01', sex: 'male', citizenship: 'RU' };
   expect(travellersOf(draftOf({}, { 'adult-0': typed }), true)[0].document.number).toBe('4500 123456');
+});
+
+test('where no document is needed a name may be left out, but not be nonsense', () => {
+  const [blank] = peopleOf(ONE_ADULT);
+  const faults = ['', 'O’Brien', '12345 !!!'].map((fullName) => [...faultsOf({ ...blank, fullName }, false)]);
+  expect(faults).toEqual([[], [], ['fullName']]);
 });

@@ -1,4 +1,4 @@
-import { DocumentDetails } from '@river-ferry/contract/documents';
+import { DocumentDetails, TravellerName } from '@river-ferry/contract/documents';
 import type { LegOffer, PierPerson, PierTraveller } from '@river-ferry/contract/pier-sales';
 import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
 import { type DocumentType, normalizeDocumentNumber } from '@river-ferry/domain/documents';
@@ -51,8 +51,12 @@ export function partyProblem({ counts }: Draft): 'nobody' | 'tooMany' | 'tooMany
   return counts.lap > counts.adult + counts.concession ? 'tooManyLaps' : null;
 }
 
-/** The fields of a person's document that are missing or can't be right. */
-export function faultsOf(person: Details): Set<PropertyKey> {
+/** The fields that are missing or can't be right. Without a document, a name may be left out. */
+export function faultsOf(person: Details, needsDocument: boolean): Set<PropertyKey> {
+  if (!needsDocument) {
+    const isRight = person.fullName.trim() === '' || TravellerName.safeParse(person.fullName).success;
+    return new Set(isRight ? [] : ['fullName']);
+  }
   const faults = new Set(DocumentDetails.safeParse(person).error?.issues.flatMap(({ path }) => path));
   return normalizeDocumentNumber(person.type, person.number) === null ? faults.add('number') : faults;
 }

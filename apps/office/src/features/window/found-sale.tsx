@@ -2,6 +2,7 @@ import { Box, Button, Stack, Typography } from '@mui/material';
 import type { Ticket } from '@river-ferry/contract/bookings';
 import { payOwed, returnAtWindow, type Sale, voidSale } from '@river-ferry/contract/office/window';
 import type { Kopecks } from '@river-ferry/domain/money';
+import { shownName } from '@river-ferry/domain/names';
 import { formatTicketCode } from '@river-ferry/domain/ticket-code';
 import { type ReactNode, useState } from 'react';
 import { Badge, ConfirmDialog, useCommand, useDone, useFormat, useKitTexts } from '../../kit/index.ts';
@@ -59,7 +60,7 @@ function TicketLine({ sale, ticket }: { sale: Sale; ticket: Ticket }): ReactNode
     <Stack direction="row" columnGap={1} alignItems="center" flexWrap="wrap">
       <Box flex="1 1 180px" minWidth={0} sx={{ overflowWrap: 'anywhere' }}>
         <Typography variant="body2">
-          {[ticket.fullName, kit(ticket.fareType), placeText(ticket)].filter(Boolean).join(' · ')}
+          {[shownName(ticket), kit(ticket.fareType), placeText(ticket)].filter(Boolean).join(' · ')}
         </Typography>
         <Typography variant="body2" color="text.secondary">
           {formatTicketCode(ticket.code)}

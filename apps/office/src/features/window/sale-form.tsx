@@ -62,7 +62,7 @@ export function SaleForm({ pierId, carrier, departures, onLater }: SaleFormProps
     event.preventDefault();
     if (!ride || obstacle || sold || isSending.current) return;
     const change = changeFor(payment, total);
-    const hasFaults = needsDocuments && peopleOf(draft).some((person) => faultsOf(person).size > 0);
+    const hasFaults = peopleOf(draft).some((person) => faultsOf(person, needsDocuments).size > 0);
     setTried(true);
     if (hasFaults || !((change ?? 0) >= 0)) {
       const form = event.currentTarget;

@@ -1,6 +1,7 @@
 import { Box, Stack } from '@mui/material';
 import type { Ticket } from '@river-ferry/contract/bookings';
 import type { Sale, Shift } from '@river-ferry/contract/office/window';
+import { shownName } from '@river-ferry/domain/names';
 import { formatPhone } from '@river-ferry/domain/phone';
 import { PIER_TENDERS } from '@river-ferry/domain/pier-sales';
 import { describeReturnRule } from '@river-ferry/domain/return-words';
@@ -80,7 +81,7 @@ function TicketSlip({ sale, ticket }: { sale: Sale; ticket: Ticket }): ReactNode
             [t('arrives'), when(to.arriveAt)],
             [t('vessel'), vesselName],
             [t('seat'), placeText(ticket)],
-            [t('passenger'), ticket.fullName],
+            [t('passenger'), shownName(ticket)],
             [t('fare'), `${kit(ticket.fareType)}, ${format.money(ticket.fare)}`],
           ]}
         />

@@ -1,7 +1,7 @@
 import { Autocomplete, Box, TextField, type TextFieldProps, Typography } from '@mui/material';
 import { SEXES } from '@river-ferry/contract/documents';
 import { getVoyage, listPlaces } from '@river-ferry/contract/trips';
-import { DOCUMENT_TYPES } from '@river-ferry/domain/documents';
+import { DOCUMENT_TYPES, numberProblem } from '@river-ferry/domain/documents';
 import { type Place, placesOf } from '@river-ferry/domain/layout';
 import { asLatin, compact } from '@river-ferry/domain/look-alikes';
 import type { ReactNode } from 'react';
@@ -37,8 +37,9 @@ function PersonFields({ person, places, needsDocument, showsFaults, onChange }: 
   const t = useTexts();
   const kit = useKitTexts();
   const format = useFormat();
-  const faults = showsFaults && needsDocument ? faultsOf(person) : new Set();
-  const shape = person.type === 'other' ? undefined : t(`${person.type}Shape`);
+  const faults = showsFaults ? faultsOf(person, needsDocument) : new Set();
+  const problem = numberProblem(person.type, person.number) ?? person.type;
+  const shape = problem === 'other' ? undefined : t(`${problem}Shape`);
   const field = (
     name: Exclude<keyof Details, 'place'>,
     why = kit(person[name] ? 'invalid' : 'required'),
@@ -53,7 +54,11 @@ function PersonFields({ person, places, needsDocument, showsFaults, onChange }: 
   const native = { select: true, slotProps: { select: { native: true } } };
   return (
     <FormRow min={170}>
-      <TextField {...field('fullName')} label={t('fullName')} slotProps={{ htmlInput: { maxLength: 150 } }} />
+      <TextField
+        {...field('fullName', person.fullName ? t('badName') : undefined)}
+        label={t('fullName')}
+        slotProps={{ htmlInput: { maxLength: 150 } }}
+      />
       {needsDocument && (
         <>
           <TextField {...field('type')} {...native} label={t('documentType')}>

@@ -6,6 +6,7 @@ import { ageOn } from '@river-ferry/domain/documents';
 import { wallClock } from '@river-ferry/domain/time';
 import { stopAt } from '@river-ferry/domain/trip';
 import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
+import { latinNameOf } from '../../infra/latin.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { isoIn } from '../../infra/zones.ts';
 import { bookings, tickets } from '../bookings/tables.ts';
@@ -48,6 +49,7 @@ async function readParts({ db }: Scope, trip: Trip, parts: number[]): Promise<Li
     const { departAt, timeZone } = stopAt(stops, row.from);
     return {
       ...row,
+      latinName: latinNameOf(row.fullName),
       usedAt: row.usedAt === null ? null : isoIn(timeZone, row.usedAt),
       age: birthDate === null ? null : ageOn(birthDate, wallClock(departAt).date),
       placeId: trip.kind === 'voyage' ? row.placeId : null,

@@ -4,6 +4,7 @@ import { cabinOf } from '@river-ferry/domain/layout';
 import { sumOf } from '@river-ferry/domain/money';
 import { writeTicketQr } from '@river-ferry/domain/ticket-qr';
 import { isoUtc } from '@river-ferry/domain/time';
+import { latinNameOf } from '../../infra/latin.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { isoIn } from '../../infra/zones.ts';
 import { paymentView, refundView } from '../payments/index.ts';
@@ -32,7 +33,21 @@ export function bookingView({ now, keyring }: Pick<Scope, 'now' | 'keyring'>, re
     const claim = { ...leg, keyId: signer.id, code, tripId: trip.id, placeId: line.placeId, fareType: line.fareType };
     const qr = writeTicketQr(claim, signer.sign);
     const used = usedAt === null ? null : isoIn(from.timeZone, usedAt);
-    return [{ ...line, id, code, qr, status, usedAt: used, cabinId: cabinOf(line.placeId), lapOf, previousPlaceId }];
+    const latinName = latinNameOf(line.fullName);
+    return [
+      {
+        ...line,
+        id,
+        code,
+        qr,
+        latinName,
+        status,
+        usedAt: used,
+        cabinId: cabinOf(line.placeId),
+        lapOf,
+        previousPlaceId,
+      },
+    ];
   }
 
   const lines = tickets.map(lineOf);

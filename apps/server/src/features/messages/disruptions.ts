@@ -1,6 +1,7 @@
 import type { Booking } from '@river-ferry/contract/bookings';
 import { formats } from '@river-ferry/domain/format';
 import type { Language } from '@river-ferry/domain/language';
+import { shownName } from '@river-ferry/domain/names';
 import { allowsFullReturn } from '@river-ferry/domain/returns';
 import type { Disruption } from '../bookings/index.ts';
 import { helpNotes, journeyOf, placeOf, routeOf, vesselFacts } from './booking-words.ts';
@@ -37,7 +38,7 @@ export function disruptionLetter(booking: Booking, cause: Disruption, language: 
     .filter((ticket) => ticket.status !== 'refunded')
     .map((ticket): Fact => {
       const was = ticket.previousPlaceId ? ` (${texts.was(ticket.previousPlaceId)})` : '';
-      return [ticket.fullName ?? TEXTS[language].passenger, `${placeOf(ticket, language) ?? ''}${was}`];
+      return [shownName(ticket) ?? TEXTS[language].passenger, `${placeOf(ticket, language) ?? ''}${was}`];
     });
   return {
     language,

@@ -1,5 +1,6 @@
 import type { Language } from '@river-ferry/domain/language';
 import { compact } from '@river-ferry/domain/look-alikes';
+import { shownName } from '@river-ferry/domain/names';
 import { type Html, html } from '../../infra/html.ts';
 import type { Attachment, Mail } from '../../providers/mail/mailer.ts';
 import { TEXTS } from './texts.ts';
@@ -15,7 +16,8 @@ export interface JourneyEnd {
 }
 
 export interface PrintedTicket {
-  name: string;
+  fullName: string;
+  latinName?: string;
   /** The fare type, the place and the price. */
   details: string;
   code: string;
@@ -56,7 +58,11 @@ function asText({ language, heading, paragraphs, journey = [], tickets = [], fac
     paragraphs,
     journey.map(({ label, pier, time, date }) => `${label}: ${pier}, ${time}, ${date}`),
     // Unspaced here, so that searching a mailbox for the code finds the letter.
-    ...tickets.map(({ name, details, code }) => [name, details, `${TEXTS[language].code}: ${compact(code)}`]),
+    ...tickets.map(({ details, code, ...names }) => [
+      shownName(names),
+      details,
+      `${TEXTS[language].code}: ${compact(code)}`,
+    ]),
     facts.map(([label, value]) => `${label}: ${value}`),
     notes,
   ];
@@ -78,10 +84,10 @@ function asHtml({ language, subject, heading, paragraphs, journey, tickets = [],
   );
   const passes = tickets.map(
     (
-      { name, details, code },
+      { details, code, ...names },
       index,
     ) => html`<div style="border-top:2px dashed ${INK.line};padding:20px 0;text-align:center">
-      <div style="font-weight:600">${name}</div>
+      <div style="font-weight:600">${shownName(names)}</div>
       <div style="${quiet}">${details}</div>
       <img src="cid:${qrContentId(index)}" width="240" height="240" alt="QR" style="margin:8px 0">
       <div style="font:600 18px ui-monospace,Menlo,Consolas,monospace">${code}</div></div>`,

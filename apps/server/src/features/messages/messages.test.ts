@@ -1,3 +1,4 @@
+import { inflateSync } from 'node:zlib';
 import { returnTicket } from '@river-ferry/contract/bookings';
 import { listNotifications } from '@river-ferry/contract/notifications';
 import { HOUR, MINUTE } from '@river-ferry/domain/time';
@@ -54,6 +55,25 @@ test("a receipt carries each pier's own clock, the tickets, a PDF and a calendar
       .match(/\/Type \/Page\n/g),
   ).toHaveLength(2);
   expect(file(mail, 'trip.ics').toString()).toMatch(/DTSTART:20270602T040000Z\r\nDTEND:20270602T080000Z/);
+});
+
+test('a name in another script has its Latin spelling in the letter, and no box in the PDF', async () => {
+  const { world, person, voyage } = await setUp();
+  const document = { type: 'foreign_passport', number: 'E12345678', fullName: '王小明', birthDate: '1990-01-01' };
+  await buy(world, person, voyage, { travellers: [adult(world, { document })] });
+  const [mail] = await mailTo(world, person.email);
+  expect([mail.text, mail.html]).toEqual(Array(2).fill(expect.stringContaining('王小明 (Wang Xiao Ming)')));
+  const streams = [
+    ...file(mail, 'tickets.pdf')
+      .toString('latin1')
+      .matchAll(/stream\n(.*?)\nendstream/gs),
+  ];
+  const page = streams
+    .map(([, bytes]) => inflateSync(Buffer.from(bytes, 'latin1')).toString())
+    .find((text) => text.includes(' TJ'));
+  // Glyph 0 is the box that a font draws for what it lacks.
+  const glyphs = [...page.matchAll(/<([\da-f]+)>/g)].flatMap(([, run]) => run.match(/.{4}/g));
+  expect([glyphs.length > 100, glyphs.includes('0000')]).toEqual([true, false]);
 });
 
 test("a refund has its receipt, in the passenger's language", async () => {

@@ -1,6 +1,7 @@
 import type { Booking } from '@river-ferry/contract/bookings';
 import { formats } from '@river-ferry/domain/format';
 import type { Language } from '@river-ferry/domain/language';
+import { shownName } from '@river-ferry/domain/names';
 import { describeReturnRule } from '@river-ferry/domain/return-words';
 import { formatTicketCode } from '@river-ferry/domain/ticket-code';
 import { isoIn } from '../../infra/zones.ts';
@@ -24,7 +25,8 @@ export function ticketReceipt(booking: Booking, payment: PaymentRow | undefined,
     tickets: booking.tickets
       .filter((ticket) => ticket.status !== 'refunded')
       .map((ticket) => ({
-        name: ticket.fullName ?? texts.passenger,
+        fullName: ticket.fullName ?? texts.passenger,
+        latinName: ticket.latinName,
         details: [fareOf(ticket, language), placeOf(ticket, language), format.money(ticket.fare)]
           .filter(Boolean)
           .join(' · '),
@@ -70,7 +72,8 @@ export function refundReceipt(
 ): Letter {
   const [texts, format] = [TEXTS[language], formats[language]];
   const amount = format.money(refund.amount);
-  const name = booking?.tickets.find(({ id }) => id === refund.ticketId)?.fullName;
+  const ticket = booking?.tickets.find(({ id }) => id === refund.ticketId);
+  const name = ticket && shownName(ticket);
   const passenger: Fact[] = name ? [[texts.passenger, name]] : [];
   return {
     language,

@@ -1,11 +1,9 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { INK, type Letter } from './letter.ts';
+import { FONT, fitsOwnLine, printable } from './printable.ts';
 import { TEXTS } from './texts.ts';
 
-// PDF's built-in fonts have neither Cyrillic nor the rouble sign.
-const FONT = createRequire(import.meta.url).resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf');
 const MARGIN = 48;
 const QR_SIZE = 200;
 
@@ -18,13 +16,15 @@ export function ticketPdf(letter: Letter, qrImages: readonly Buffer[], createdAt
     pdf
       .fontSize(size)
       .fillColor(colour)
-      .text(text, { width: pdf.page.width - 2 * MARGIN, paragraphGap: gap });
+      .text(printable(text), { width: pdf.page.width - 2 * MARGIN, paragraphGap: gap });
   };
 
-  for (const [index, { name, details, code }] of tickets.entries()) {
+  for (const [index, { fullName, latinName, details, code }] of tickets.entries()) {
     pdf.addPage();
     write(TEXTS[language].brand, 12, INK.river, 10);
-    write(name, 22, INK.text);
+    // Naming features makes PDFKit set the line as a whole, which Arabic and Hebrew need.
+    if (latinName && fitsOwnLine(fullName)) pdf.fontSize(22).fillColor(INK.text).text(fullName, { features: [] });
+    write(latinName ?? fullName, 22, INK.text);
     write(details, 13, INK.quiet, 16);
     for (const { label, pier, time, date } of journey) {
       write(`${label}: ${date}`, 10, INK.quiet);

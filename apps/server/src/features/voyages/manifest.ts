@@ -1,5 +1,6 @@
 import type { ManifestEntry } from '@river-ferry/contract/office/voyages';
 import { and, eq, isNotNull, or } from 'drizzle-orm';
+import { latinNameOf } from '../../infra/latin.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { bookings, tickets } from '../bookings/tables.ts';
 
@@ -15,6 +16,7 @@ export async function readManifest({ db, keyring }: Scope, tripId: string): Prom
     ...ticket,
     ...leg,
     ticketId: ticket.id,
+    latinName: latinNameOf(ticket.fullName),
     documentNumber: ticket.sealedNumber && keyring.open(ticket.sealedNumber),
     isAboard: ticket.usedAt !== null,
   }));

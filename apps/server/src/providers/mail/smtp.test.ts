@@ -49,3 +49,11 @@ test('a line break in a subject adds no header', async () => {
   });
   expect(relay.received).toMatchObject([{ to: ['a@example.com'], mail: { subject: 'Pier Bcc: b@example.com' } }]);
 });
+
+test("a Cyrillic domain reaches a relay that knows only ASCII, and the Message-ID is in the sender's domain", async () => {
+  const { relay, mail } = await setUp();
+  await mail.send({ id: '1', to: 'test@погода.рф', subject: 'Tickets', text: 'Text', html: 'Text', attachments: [] });
+  const [{ to, mail: received }] = relay.received;
+  expect([to, received.messageId]).toEqual([['test@погода.рф'], '<1@example.com>']);
+  expect(received.headerLines.map(({ line }) => line)).toContain('To: test@xn--80afd2bbd.xn--p1ai');
+});

@@ -1,4 +1,6 @@
+import { domainToASCII } from 'node:url';
 import { createTransport } from 'nodemailer';
+import { withAsciiDomain } from './address.ts';
 import type { Mailer } from './mailer.ts';
 
 export interface SmtpSettings {
@@ -10,6 +12,8 @@ export interface SmtpSettings {
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 
 export function createSmtpMailer({ url, from }: SmtpSettings): Mailer & { close(): void } {
+  // Spam filters distrust a Message-ID whose domain is not a real one.
+  const ownDomain = domainToASCII(from.replace(/^.*@|>$/g, ''));
   const transport = createTransport({
     url,
     pool: true,
@@ -30,9 +34,10 @@ export function createSmtpMailer({ url, from }: SmtpSettings): Mailer & { close(
         filename: fileName,
         cid: contentId,
       }));
-      const messageId = `<${id}@river-ferry>`;
+      const messageId = `<${id}@${ownDomain}>`;
+      const recipient = { name: '', address: withAsciiDomain(to) };
       await transport
-        .sendMail({ from, to: { name: '', address: to }, messageId, subject, text, html, attachments: files })
+        .sendMail({ from, to: recipient, messageId, subject, text, html, attachments: files })
         .catch((error: { code?: string; responseCode?: number }) => {
           // The server's own words usually quote the address.
           throw new Error(`The mail server did not take the letter: ${error.code} ${error.responseCode ?? ''}`.trim());

@@ -7,7 +7,12 @@ const Amount = z.strictObject({ value: z.string().regex(/^\d+\.\d\d$/), currency
 type Amount = { value: string };
 
 const Receipt = z.strictObject({
-  customer: z.object({ email: z.string().max(254) }),
+  customer: z.object({
+    email: z
+      .string()
+      .max(254)
+      .regex(/@[a-z\d.-]+$/i),
+  }),
   tax_system_code: z.int().min(1).max(6).optional(),
   items: z
     .array(

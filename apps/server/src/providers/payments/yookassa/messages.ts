@@ -1,6 +1,7 @@
 import type { Kopecks } from '@river-ferry/domain/money';
 import type { PaymentStatus } from '@river-ferry/domain/payments';
 import { z } from 'zod';
+import { withAsciiDomain } from '../../mail/address.ts';
 import type { ProviderPayment, ProviderRefund, Receipt, ReceiptState } from '../payment-service.ts';
 
 export const PAYMENT_MODES = ['full_payment', 'full_prepayment'] as const;
@@ -27,7 +28,7 @@ export function fiscalReceipt(
   { paymentMode, taxSystemCode }: FiscalSettings,
 ): object {
   return {
-    customer: { email },
+    customer: { email: withAsciiDomain(email) },
     tax_system_code: taxSystemCode,
     items: items.map(({ description, amount }) => ({
       description: shortened(description),
