@@ -28,7 +28,10 @@ export const Traveller = z
   .refine((traveller) => !(traveller.lapChild && traveller.fareType === 'child'), "A child can't bring a lap child");
 export type Traveller = z.infer<typeof Traveller>;
 
-const Hold = Command.extend({ replaces: Id.nullish().describe('An own hold, released only if this one succeeds') });
+const Hold = Command.extend({
+  replaces: Id.nullish().describe('An own hold, released only if this one succeeds'),
+  total: Money.nullish().describe('The price that was shown, unless only as "from". The hold is refused at any other'),
+});
 
 export const VoyageHold = Hold.extend({
   voyageId: Id,
@@ -130,6 +133,11 @@ export const bookingRefusals = refusals({
     message: "This ticket can't be returned: {obstacle}.",
     facts: z.object({ obstacle: z.enum(RETURN_OBSTACLES) }),
   },
+  total_changed: {
+    status: 409,
+    message: 'The price is now {total} kopecks. Confirm the new amount.',
+    facts: z.object({ total: Money }),
+  },
   refund_changed: {
     status: 409,
     message: 'The refund is now {refund} kopecks. Confirm the new amount.',
@@ -143,6 +151,7 @@ export const holdPlaces = route({
   access: 'user',
   summary: 'Hold places on a voyage or a shared ride for 15 minutes',
   body: z.union([VoyageHold, SharedRideHold]),
+  shown: { field: 'total' },
   reply: Booking,
 });
 

@@ -28,6 +28,6 @@ export const holdExchange = route({
   access: 'user',
   summary: "Hold places on another voyage for some tickets' travellers. Paying for them returns those tickets",
   body: ExchangeHold,
-  shown: { field: 'refund' },
+  shown: { field: ['refund', 'total'] },
   reply: Booking,
 });

@@ -33,6 +33,7 @@ export interface FileReply {
 export interface Action {
   name: string;
   payload: z.ZodType;
+  shown?: Pick<Shown, 'field'>;
   result: z.ZodType;
 }
 

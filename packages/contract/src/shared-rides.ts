@@ -82,6 +82,11 @@ export const sharedRideRefusals = refusals({
   departure_out_of_range: { status: 422, message: `The departure must be within the next ${MAX_DAYS_AHEAD} days.` },
   too_many_rides: { status: 409, message: `No more than ${MAX_UPCOMING_RIDES} upcoming rides are taken.` },
   ride_has_bookings: { status: 409, message: 'Once a seat is held or sold, only more seats can be added.' },
+  seats_changed: {
+    status: 409,
+    message: 'The ride still stands: {paidSeats} seats are now sold. Confirm again.',
+    facts: z.object({ paidSeats: z.int() }),
+  },
   too_early_to_start: { status: 409, message: 'A ride can start an hour before its time at the earliest.' },
   ride_out_of_order: {
     status: 409,
@@ -97,7 +102,19 @@ export const changeRide = action({ name: 'sharedRide.change', payload: RidePlan,
 export const startRide = action({ name: 'sharedRide.start', payload: OfRide, result: Done });
 export const finishRide = action({ name: 'sharedRide.finish', payload: OfRide, result: Done });
 /** Refunds every ticket in full. */
-export const cancelRide = action({ name: 'sharedRide.cancel', payload: OfRide, result: Done });
+export const cancelRide = action({
+  name: 'sharedRide.cancel',
+  payload: OfRide.extend({
+    paidSeats: z
+      .int()
+      .min(0)
+      .max(MAX_BOAT_CAPACITY)
+      .optional()
+      .describe('As the captain saw them. It is refused if more have been sold'),
+  }),
+  shown: { field: 'paidSeats' },
+  result: Done,
+});
 
 export const searchSharedRides = route({
   method: 'GET',

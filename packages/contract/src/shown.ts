@@ -11,7 +11,7 @@ export interface Shown {
   /** A preview of the consequences. */
   figures?: z.ZodType;
   /** A single number, such as a total, travels in this field of the body and has a refusal of its own. */
-  field?: string;
+  field?: string | readonly string[];
 }
 
 export const SHOWN_PARTS = ['version', 'figures'] as const;
@@ -61,4 +61,6 @@ export type Carrying<R> = (R extends { shown: { version: object } }
   ? { shown: { version: string | undefined } }
   : unknown) &
   (R extends { shown: { figures: object } } ? { shown: { figures: string } } : unknown) &
-  (R extends { shown: { field: infer Field extends string } } ? { body: Record<Field, number> } : unknown);
+  (R extends { shown: { field: infer Field } } ? { body: Record<NamesIn<Field>, number | null> } : unknown);
+
+type NamesIn<Field> = Extract<Field extends readonly unknown[] ? Field[number] : Field, string>;

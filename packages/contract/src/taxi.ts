@@ -175,6 +175,7 @@ export const createOrder = action({ name: 'order.create', payload: NewOrder, res
 export const cancelOrder = action({
   name: 'order.cancel',
   payload: OfOrder.extend({ fee: z.int().min(0).max(MAX_FARE).default(0) }),
+  shown: { field: 'fee' },
   result: z.object({ fee: Money }),
 });
 export const rateOrder = action({

@@ -32,7 +32,7 @@ interface CheckoutContext extends Draft {
 }
 
 type Who = Pick<VoyageHold, 'travellers'> | Pick<ExchangeHold, 'bookingId' | 'tickets' | 'refund'>;
-type Submit = { type: 'submit'; sailing: Sailing } & Who;
+type Submit = { type: 'submit'; sailing: Sailing; total: number | null } & Who;
 
 export type CheckoutEvent =
   | { type: 'open'; sailing: Sailing; party: Party }

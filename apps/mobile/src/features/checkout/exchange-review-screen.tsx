@@ -33,14 +33,14 @@ function Review({ sailing, voyage, old }: { sailing: Sailing; voyage: Voyage; ol
     old,
     moving.map(({ ticket }) => ticket),
   );
-  const { total: price, mayCostMore } = usePrices(voyage, travellers);
+  const { total: price, mayCostMore, firmTotal } = usePrices(voyage, travellers);
   const objection = objectionIn(error);
   const objected = objection && moving[objection.traveller]?.[objection.isLapChild ? 'lapChild' : 'ticket'];
   const hindrance = obstacle ? words.obstacle(obstacle) : isOnline ? null : t('holdOffline');
 
   function submit(): void {
     const tickets = moving.map(({ ticket, placeId }) => ({ ticketId: ticket.id, placeId }));
-    checkout.send({ type: 'submit', sailing, bookingId: old.id, tickets, refund });
+    checkout.send({ type: 'submit', sailing, bookingId: old.id, tickets, refund, total: firmTotal });
   }
 
   const footer = (

@@ -33,13 +33,18 @@ function Travellers({ sailing, voyage }: { sailing: Sailing; voyage: Voyage }): 
   const inUse = party.flatMap(({ person, lapChild }) => [person, lapChild].flatMap((each) => each?.document ?? []));
   const unused = saved.filter((document) => !inUse.map(identityOf).includes(identityOf(document)));
   const unready = party.findIndex(({ request }) => request === null);
-  const { total, mayCostMore, of: priceOf } = usePrices(voyage, travellers);
+  const { total, mayCostMore, firmTotal, of: priceOf } = usePrices(voyage, travellers);
   const objection = objectionIn(error);
 
   function submit(): void {
     setHasTried(unready >= 0);
     if (unready < 0)
-      checkout.send({ type: 'submit', sailing, travellers: party.flatMap(({ request }) => request ?? []) });
+      checkout.send({
+        type: 'submit',
+        sailing,
+        total: firmTotal,
+        travellers: party.flatMap(({ request }) => request ?? []),
+      });
   }
 
   const footer = (

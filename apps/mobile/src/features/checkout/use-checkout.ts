@@ -4,7 +4,7 @@ import { isRefusal } from '@river-ferry/contract/refusal';
 import { getVoyage, type Voyage } from '@river-ferry/contract/trips';
 import type { Party } from '@river-ferry/domain/fares';
 import { MINUTE, SECOND } from '@river-ferry/domain/time';
-import { type UseQueryResult, useQuery } from '@tanstack/react-query';
+import { type UseQueryResult, useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { router, useIsFocused } from 'expo-router';
 import { createContext, useContext, useEffect } from 'react';
@@ -54,6 +54,7 @@ export function useCheckout(flow?: Flow): Checkout {
   const { savedDraft, checkoutByAccount } = flow ?? flowOnScreen;
   const phone = usePhone();
   const account = useAccount();
+  const queryClient = useQueryClient();
   const running = checkoutByAccount.get(account);
   if (running) return running;
 
@@ -71,6 +72,7 @@ export function useCheckout(flow?: Flow): Checkout {
       } catch (error) {
         // The cause may be a booking of the user's own that this phone hasn't heard of.
         if (isRefusal(error)) bookings.invalidate();
+        if (isRefusal(error, 'total_changed')) await queryClient.invalidateQueries({ queryKey: ['voyage'] });
         throw error;
       }
     },

@@ -10,6 +10,8 @@ interface Prices {
   total: Kopecks;
   /** Whether a place that is left to the server could cost more than that. */
   mayCostMore: boolean;
+  /** The total that a hold must come to; null when it is shown only as "from". */
+  firmTotal: Kopecks | null;
 }
 
 export function usePrices({ layout, fares }: Voyage, travellers: readonly DraftTraveller[]): Prices {
@@ -19,9 +21,7 @@ export function usePrices({ layout, fares }: Voyage, travellers: readonly DraftT
   );
   const [least, most] = [Math.min(...supplements.values()), Math.max(...supplements.values())];
   const of: Prices['of'] = ({ fareType, placeId }) => fares[fareType] + (supplements.get(placeId) ?? least);
-  return {
-    of,
-    total: sumOf(travellers, of),
-    mayCostMore: most > least && travellers.some(({ placeId }) => placeId === null),
-  };
+  const total = sumOf(travellers, of);
+  const mayCostMore = most > least && travellers.some(({ placeId }) => placeId === null);
+  return { of, total, mayCostMore, firmTotal: mayCostMore ? null : total };
 }

@@ -134,10 +134,10 @@ function Ride({ ride }: { ride: OwnSharedRide }): ReactElement {
         <ConfirmedButton
           button={{ label: t('cancel'), variant: 'plain' }}
           title={t('cancelTitle')}
-          message={t('cancelMessage')}
+          message={t('cancelMessage', { paidSeats: ride.paidSeats })}
           cancelLabel={t('keep')}
           destructive
-          onConfirm={() => enqueue(cancelRide, { rideId }, { subject: rideId })}
+          onConfirm={() => enqueue(cancelRide, { rideId, paidSeats: ride.paidSeats }, { subject: rideId })}
         />
       )}
     </Screen>

@@ -43,7 +43,9 @@ export function BookingSheet({ ride, hold, onStale, onClose }: BookingSheetProps
       if (hold?.lines.length === seats) return hold;
       if (unanswered.current?.seats !== seats)
         unanswered.current = { clientId: randomUUID(), seats, replaces: hold?.id };
-      const held = await api(holdPlaces, { body: { ...unanswered.current, sharedRideId: ride.id } });
+      const held = await api(holdPlaces, {
+        body: { ...unanswered.current, sharedRideId: ride.id, total: seats * ride.seatPrice },
+      });
       await saveBooking(held);
       return held;
     },

@@ -63,7 +63,15 @@ export async function holdFor(
   if ((live?.holds ?? 0) >= MAX_LIVE_HOLDS) throw bookingRefusals.too_many_holds();
   if (locked.trip.captainId === userId) throw bookingRefusals.own_ride();
 
-  return reserve(tx, locked, { ...party, userId, tender: 'online', fare: fareOf(locked.trip, request, tx.now) });
+  const record = await reserve(tx, locked, {
+    ...party,
+    userId,
+    tender: 'online',
+    fare: fareOf(locked.trip, request, tx.now),
+  });
+  const { total } = record.booking;
+  if ((request.total ?? total) !== total) throw bookingRefusals.total_changed({ total });
+  return record;
 }
 
 /** `nextTripId` is a trip that the transaction will lock next, which must come first if its id does. */

@@ -63,7 +63,7 @@ export const sharedRidesFeature: Feature = {
     handleAction(changeRide, (tx, { caller, payload }) => replan(tx, caller.userId, payload)),
     handleAction(startRide, (tx, { caller, payload }) => start(tx, caller.userId, payload.rideId)),
     handleAction(finishRide, (tx, { caller, payload }) => finish(tx, caller.userId, payload.rideId)),
-    handleAction(cancelRide, (tx, { caller, payload }) => cancel(tx, caller.userId, payload.rideId)),
+    handleAction(cancelRide, (tx, { caller, payload }) => cancel(tx, caller.userId, payload.rideId, payload.paidSeats)),
   ],
   chores: [{ name: 'cancel abandoned shared rides', every: 2 * SECOND, run: sweepAbandonedRides }],
 };

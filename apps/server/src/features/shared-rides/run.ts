@@ -62,10 +62,12 @@ async function callOff(tx: Tx, { trip }: Ride): Promise<void> {
   await changeTrip(tx, trip, { status: 'cancelled' });
 }
 
-export async function cancel(tx: Tx, captainId: string, rideId: string): Promise<void> {
+export async function cancel(tx: Tx, captainId: string, rideId: string, seatsShown = Infinity): Promise<void> {
   const ride = await lockOwnRide(tx, captainId, rideId);
   if (ride.status === 'done' || ride.status === 'cancelled')
     throw sharedRideRefusals.ride_out_of_order({ status: ride.status });
+  // A seat that was returned meanwhile is no reason to keep a ride on sale.
+  if (ride.paidSeats > seatsShown) throw sharedRideRefusals.seats_changed({ paidSeats: ride.paidSeats });
   await callOff(tx, ride);
   await freeCaptain(tx, captainId, 'shared', rideId);
 }
