@@ -66,8 +66,8 @@ export const captainBehaviours: Behaviour<Handset>[] = [
     'report a no-show',
     10,
     (phone) =>
-      rowsOf(captainOrdersResource, ({ status, arrivedAt }) =>
-        mayReportNoShow(status, Date.parse(arrivedAt ?? ''), phone.now()),
+      rowsOf(captainOrdersResource, ({ status, waitingSince }) =>
+        mayReportNoShow({ status, waitingSince: Date.parse(waitingSince ?? '') }, phone.now()),
       )(phone),
     (phone, { id: orderId }) => phone.enqueue(reportNoShow, { orderId }, { subject: orderId }),
   ),

@@ -5,6 +5,7 @@
  */
 import { isSamePlace } from '@river-ferry/domain/geo';
 import {
+  AFTER_CANCEL_STATES,
   BID_OBSTACLES,
   CANCEL_CAUSES,
   DISPUTE_STATUSES,
@@ -47,7 +48,10 @@ const OrderStatus = z.enum(ORDER_STATUSES);
 export const Fare = z.int().min(MIN_FARE).max(MAX_FARE);
 
 export const Pin = Coordinates.extend({
-  pier: z.object({ id: Id, name: z.string(), nameEn: z.string() }).nullable().describe('The one within 1 km, if any'),
+  pier: Coordinates.partial()
+    .extend({ id: Id, name: z.string(), nameEn: z.string() })
+    .nullable()
+    .describe('The one within 1 km, if any'),
 });
 export type Pin = z.infer<typeof Pin>;
 
@@ -91,9 +95,20 @@ export const Order = Request.extend({
   refunds: z.array(Refund),
   incomingMessages: z.int().describe('How many the other person has sent'),
   acceptedAt: Time.nullable(),
-  arrivedAt: Time.nullable(),
+  arrivedAt: Time.nullable().describe('Like the next two, when it happened, which may be long before the server heard'),
   startedAt: Time.nullable(),
   endedAt: Time.nullable(),
+  waitingSince: Time.nullable()
+    .default(null)
+    .describe('The fee and the wait for a no-show run from then. Null in `arriving` while the boat is over 1 km away'),
+  endReceivedAt: Time.nullable()
+    .default(null)
+    .describe('When the server heard of the end. The chat closes a day later'),
+  afterCancel: z
+    .enum(AFTER_CANCEL_STATES)
+    .nullable()
+    .default(null)
+    .describe('For a ride that is said to have taken place although it was cancelled'),
   version: Version,
 });
 export type Order = z.infer<typeof Order>;
@@ -140,7 +155,11 @@ export const taxiRefusals = refusals({
   offer_gone: { status: 409, message: 'This offer no longer stands. Choose another.' },
   captain_taken: { status: 409, message: 'This captain has just taken another ride. Choose another offer.' },
   status_out_of_order: { status: 409, message: "That can't be done while the order is {status}.", facts: InStatus },
-  order_cancelled: { status: 409, message: 'This order was cancelled.' },
+  order_cancelled: {
+    status: 409,
+    message: 'This order was cancelled.',
+    facts: z.object({ context: z.literal('reported').optional().describe('Staff were told that it took place') }),
+  },
   fee_changed: {
     status: 409,
     message: 'Cancelling now costs {fee} kopecks. Confirm that amount.',
@@ -157,6 +176,7 @@ export const taxiRefusals = refusals({
 });
 
 const OfOrder = z.object({ orderId: Id });
+const FromBoat = OfOrder.extend({ position: Coordinates.optional().describe('Where the boat was at the press') });
 const Page = z.object({ cursor: Id.optional(), limit: queryInt(1, 200).default(100) });
 
 export const NewOrder = z
@@ -193,10 +213,10 @@ export const sendOffer = action({ name: 'offer.send', payload: NewOffer, result:
 export const dropOffer = action({ name: 'offer.drop', payload: OfOrder.extend({ offerId: Id }), result: Done });
 export const setRideStatus = action({
   name: 'ride.status',
-  payload: OfOrder.extend({ status: z.enum(RIDE_STEPS) }),
+  payload: FromBoat.extend({ status: z.enum(RIDE_STEPS) }),
   result: Done,
 });
-export const reportNoShow = action({ name: 'ride.noShow', payload: OfOrder, result: Done });
+export const reportNoShow = action({ name: 'ride.noShow', payload: FromBoat, result: Done });
 export const markPaidDirectly = action({ name: 'ride.paidDirectly', payload: OfOrder, result: Done });
 export const sendMessage = action({
   name: 'message.send',

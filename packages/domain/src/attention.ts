@@ -14,7 +14,7 @@ export const ATTENTION_KINDS = [
   'mail_gave_up',
   /** An action's `clientId`; the whole action is sealed in the item. */
   'action_failed',
-  /** A taxi order. */
+  /** A taxi order or a shared ride. */
   'started_after_cancel',
   /** A booking sold aboard with no network. */
   'sale_conflict',

@@ -9,6 +9,8 @@ export const NO_SHOW_WAIT = 10 * MINUTE;
 export const LONGEST_RIDE = DAY;
 export const CHAT_AFTER_RIDE = DAY;
 export const FEED_RADIUS_KM = 15;
+/** A boat that is farther than this from the pickup has not arrived, whatever its captain says. */
+const AT_PICKUP_METRES = 1000;
 export const MAX_PARTY = 20;
 export const MAX_ETA_MIN = 180;
 /** 1 ₽, the least that a payment provider takes. */
@@ -35,6 +37,13 @@ export type RideStep = (typeof RIDE_STEPS)[number];
 
 export const OFFER_STATUSES = ['sent', 'accepted', 'declined', 'void'] as const;
 
+/** What became of a captain's word that a cancelled ride took place: it waits for staff, or they have decided. */
+export const AFTER_CANCEL_STATES = ['reported', 'declined', 'recorded'] as const;
+
+/** The moments at which the boat's position is kept, for whoever judges a dispute. */
+export const RIDE_MOMENTS = ['accepted', 'arrived', 'started', 'ended'] as const;
+export type RideMoment = (typeof RIDE_MOMENTS)[number];
+
 /** `service` is the blocking of the captain. */
 export const CANCEL_CAUSES = ['passenger', 'captain', 'no_show', 'service'] as const;
 export type CancelCause = (typeof CANCEL_CAUSES)[number];
@@ -44,6 +53,7 @@ export const SETTLEMENTS = ['online', 'direct', 'waived'] as const;
 export type Settlement = (typeof SETTLEMENTS)[number];
 
 export const DISPUTE_STATUSES = ['open', 'upheld', 'waived'] as const;
+export type DisputeStatus = (typeof DISPUTE_STATUSES)[number];
 
 /** Waiting for a captain. */
 export function isOpen(status: OrderStatus): boolean {
@@ -85,13 +95,24 @@ export function cancelFeeOf(price: Kopecks, percent: number): Kopecks {
   return fee < MIN_FARE ? 0 : fee;
 }
 
-/** What cancelling costs the passenger now. `cancelFee` is the one shown with the accepted offer. */
-export function feeToCancel(status: OrderStatus, cancelFee: Kopecks): Kopecks {
-  return status === 'arriving' ? cancelFee : 0;
+/** A boat whose position is unknown is taken at its captain's word. */
+export function isAwayFrom(pickup: Point, boat: Point | null): boolean {
+  return boat !== null && Math.round(distanceKm(boat, pickup) * 1000) > AT_PICKUP_METRES;
 }
 
-export function mayReportNoShow(status: OrderStatus, arrivedAt: Instant | null, now: Instant): boolean {
-  return status === 'arriving' && arrivedAt !== null && now - arrivedAt >= NO_SHOW_WAIT;
+interface Waiting {
+  status: OrderStatus;
+  /** Since when the server has known the boat to be at the pickup, with its captain's "I have arrived". */
+  waitingSince: Instant | null;
+}
+
+/** What cancelling costs the passenger now. `cancelFee` is the one shown with the accepted offer. */
+export function feeToCancel({ status, waitingSince, cancelFee }: Waiting & { cancelFee: Kopecks }): Kopecks {
+  return status === 'arriving' && waitingSince !== null ? cancelFee : 0;
+}
+
+export function mayReportNoShow({ status, waitingSince }: Waiting, now: Instant): boolean {
+  return status === 'arriving' && waitingSince !== null && now - waitingSince >= NO_SHOW_WAIT;
 }
 
 export function isFarePayable(status: OrderStatus): boolean {
@@ -121,8 +142,16 @@ export function mayDispute(order: Charged, hasDispute: boolean): boolean {
   return !isActive(order.status) && chargeOf(order) > 0 && isOurs && !hasDispute;
 }
 
-export function isChatOpen(order: { acceptedAt: Instant | null; endedAt: Instant | null }, now: Instant): boolean {
-  return order.acceptedAt !== null && (order.endedAt === null || now < order.endedAt + CHAT_AFTER_RIDE);
+/** A waived fare that the captain took by hand is theirs to give back: the service holds none of it. */
+export function isOwedBackByCaptain(settlement: Settlement | null, dispute: DisputeStatus | null | undefined): boolean {
+  return settlement === 'direct' && dispute === 'waived';
+}
+
+export function isChatOpen(
+  order: { acceptedAt: Instant | null; endReceivedAt: Instant | null },
+  now: Instant,
+): boolean {
+  return order.acceptedAt !== null && (order.endReceivedAt === null || now < order.endReceivedAt + CHAT_AFTER_RIDE);
 }
 
 export const FEED_OBSTACLES = ['not_verified', 'offline', 'on_ride', 'no_position'] as const;

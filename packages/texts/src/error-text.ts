@@ -7,6 +7,7 @@ const NAMESPACE = 'refusals';
 
 /**
  * Gives words to the server's refusal codes; a refusal's facts fill the `{{placeholders}}`.
+ * One with the fact `context` takes the words `code_context`, if there are any.
  * Call it in a feature's `refusals.ts`, which the app loads at start.
  */
 export function defineRefusals<En extends Record<string, string>>(texts: Texts<En>): void {
@@ -57,7 +58,8 @@ function wordsFor(error: unknown, lng: Language): string {
   const facts = isRefusal(error) ? error.body : RefusalBody.safeParse(error).data;
   const silence = error instanceof Outdated ? 'app_outdated' : 'unreachable';
   const code = error instanceof Unreachable ? silence : (facts?.code ?? 'unexpected');
-  return catalog.t([code, 'unknown_refusal'], { lng, ns: NAMESPACE, replace: facts ?? {} });
+  const context = typeof facts?.context === 'string' ? facts.context : undefined;
+  return catalog.t([code, 'unknown_refusal'], { lng, ns: NAMESPACE, replace: facts ?? {}, context });
 }
 
 /** Puts any failure into a language: a `Refusal`, a stored refusal's body, no answer, or a fault of ours. */

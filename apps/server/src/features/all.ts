@@ -5,6 +5,7 @@ import { attentionListFeature } from './attention-list/index.ts';
 import { auditFeature } from './audit/index.ts';
 import { boardingFeature } from './boarding/index.ts';
 import { bookingPayable, bookingsFeature } from './bookings/index.ts';
+import { cancelledRidesFeature } from './cancelled-rides/index.ts';
 import { captainReviewFeature } from './captain-review/index.ts';
 import { captainsFeature, positionHandler } from './captains/index.ts';
 import { carrierAdminFeature } from './carrier-admin/index.ts';
@@ -41,6 +42,7 @@ export const allFeatures: readonly Feature[] = [
   actionsFeature,
   attentionListFeature,
   auditFeature,
+  cancelledRidesFeature,
   captainReviewFeature,
   carrierAdminFeature,
   disputesFeature,

@@ -21,6 +21,8 @@ export interface Feature {
   jobs?: JobHandler[];
   chores?: Chore[];
   topics?: TopicGuard[];
+  /** Runs in the transaction that ends some of a user's sessions, with the time at which each had begun. */
+  onSessionsEnded?(tx: Tx, userId: string, signedInAt: readonly Instant[]): Promise<void>;
   /** For what is no JSON route: a socket, a plain page, a provider's listener. Runs once, before any request. */
   mount?(server: FastifyInstance, app: App): void | Promise<void>;
 }

@@ -36,6 +36,7 @@ export const AUDIT_VERBS = {
   pier: ['save', 'delete'],
   captain: ['verify', 'block'],
   dispute: ['upheld', 'waived'],
+  ride: ['took_place'],
   news: ['save', 'delete'],
   settings: ['save'],
   admin: ['add', 'remove'],

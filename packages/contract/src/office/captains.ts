@@ -1,7 +1,21 @@
 import { CAPTAIN_STATUSES } from '@river-ferry/domain/captain';
+import { RIDE_MOMENTS } from '@river-ferry/domain/taxi';
 import { z } from 'zod';
 import { Captain } from '../captains.ts';
-import { ById, Command, Done, Id, line, Money, pageOf, paragraphs, queryInt, Time, Version } from '../fields.ts';
+import {
+  ById,
+  Command,
+  Coordinates,
+  Done,
+  Id,
+  line,
+  Money,
+  pageOf,
+  paragraphs,
+  queryInt,
+  Time,
+  Version,
+} from '../fields.ts';
 import { refusals } from '../refusal.ts';
 import { route } from '../route.ts';
 import { Order } from '../taxi.ts';
@@ -26,7 +40,12 @@ export const Dispute = Order.pick({
   arrivedAt: true,
   startedAt: true,
   endedAt: true,
+  waitingSince: true,
+  afterCancel: true,
 }).extend({
+  disputedAt: Time.nullable(),
+  settledAt: Time.nullable().describe('When the charge was paid or waived'),
+  positions: z.partialRecord(z.enum(RIDE_MOMENTS), Coordinates).describe('Where the boat was, if that is known'),
   charge: Money.describe('The fare or the cancellation fee'),
   passengerPhone: z.string().nullable(),
   captainPhone: z.string().nullable(),
@@ -93,6 +112,10 @@ export const decideDispute = route({
   access: 'admin',
   summary: "Uphold a ride's charge, or waive it and refund what was paid",
   params: ById,
-  body: Command.extend({ verdict: z.enum(['upheld', 'waived']), answer: paragraphs(500, 0) }),
+  body: Command.extend({
+    verdict: z.enum(['upheld', 'waived']),
+    answer: paragraphs(500, 0),
+  }),
+  shown: { version: Dispute.pick({ settlement: true, charge: true }) },
   reply: Done,
 });

@@ -29,6 +29,7 @@ const AttentionFacts = z
 export const AttentionItem = z.object({
   id: Id,
   kind: z.enum(ATTENTION_KINDS),
+  subjectId: Id,
   createdAt: Time,
   facts: AttentionFacts,
   voyage: VoyageLabel.nullable(),

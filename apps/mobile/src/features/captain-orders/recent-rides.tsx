@@ -9,12 +9,15 @@ import { routeName } from '../map/index.ts';
 import { rideTitleKey } from './ride-title.ts';
 import { useTexts } from './texts.ts';
 
-/** For as long as their chat is open: a passenger may have left a bag aboard. */
+/** For as long as their chat is open, since a passenger may have left a bag aboard, or their fare is unpaid. */
 export function RecentRides({ orders, now }: { orders: readonly Order[]; now: Instant }): ReactElement | null {
   const t = useTexts();
   const format = useFormat();
   const recent = orders.filter(
-    ({ endedAt }) => endedAt && isChatOpen({ acceptedAt: 0, endedAt: Date.parse(endedAt) }, now),
+    ({ status, due, endedAt, endReceivedAt }) =>
+      endedAt &&
+      ((status === 'finished' && due > 0) ||
+        isChatOpen({ acceptedAt: 0, endReceivedAt: Date.parse(endReceivedAt ?? endedAt) }, now)),
   );
   if (recent.length === 0) return null;
   return (
@@ -24,7 +27,7 @@ export function RecentRides({ orders, now }: { orders: readonly Order[]; now: In
           <ListRow
             key={order.id}
             title={routeName(order, format)}
-            subtitle={`${format.time(order.createdAt)} · ${t(rideTitleKey(order))}`}
+            subtitle={`${format.dateTime(order.createdAt)} · ${t(rideTitleKey(order))}`}
             value={format.money(chargeOf(order))}
             onPress={() => router.push(`/order/${order.id}`)}
           />

@@ -83,8 +83,8 @@ export function OtherButtons({ order }: { order: Order }): ReactElement {
   const now = useNow(5 * SECOND);
   const { id: orderId, status } = order;
   const options = { subject: orderId };
-  const arrivedAt = order.arrivedAt === null ? null : Date.parse(order.arrivedAt);
-  const hasWaited = mayReportNoShow(status, arrivedAt, now);
+  const waitingSince = order.waitingSince === null ? null : Date.parse(order.waitingSince);
+  const hasWaited = mayReportNoShow({ status, waitingSince }, now);
   return (
     <>
       {isFarePayable(status) && order.settlement === null && (
@@ -106,9 +106,9 @@ export function OtherButtons({ order }: { order: Order }): ReactElement {
           onConfirm={() => enqueue(reportNoShow, { orderId }, options)}
         />
       )}
-      {status === 'arriving' && arrivedAt !== null && !hasWaited && (
+      {status === 'arriving' && waitingSince !== null && !hasWaited && (
         <Text variant="small" color="quiet">
-          {t('noShowIn', { wait: format.wait(Math.min(NO_SHOW_WAIT, arrivedAt + NO_SHOW_WAIT - now)) })}
+          {t('noShowIn', { wait: format.wait(Math.min(NO_SHOW_WAIT, waitingSince + NO_SHOW_WAIT - now)) })}
         </Text>
       )}
       {mayCancel(status) && (

@@ -24,7 +24,10 @@ export function useUnreadCount(order: Order): number {
   return Math.max(0, order.incomingMessages - readCount);
 }
 
-export function useIsChatOpen({ acceptedAt, endedAt }: Order): boolean {
+export function useIsChatOpen({ acceptedAt, endedAt, endReceivedAt }: Order): boolean {
   const instant = (time: string | null): Instant | null => (time === null ? null : Date.parse(time));
-  return isChatOpen({ acceptedAt: instant(acceptedAt), endedAt: instant(endedAt) }, useNow(MINUTE));
+  return isChatOpen(
+    { acceptedAt: instant(acceptedAt), endReceivedAt: instant(endReceivedAt ?? endedAt) },
+    useNow(MINUTE),
+  );
 }

@@ -1,5 +1,5 @@
 import type { Order } from '@river-ferry/contract/taxi';
-import { feeToCancel, isUnderWay } from '@river-ferry/domain/taxi';
+import { isUnderWay } from '@river-ferry/domain/taxi';
 import { type ReactElement, useState } from 'react';
 import { useIsOnline } from '../../data/index.ts';
 import { Banner, Button, type ButtonProps, ConfirmDialog, showFailure } from '../../ui/index.ts';
@@ -25,11 +25,7 @@ export function CancelButton({ order, ...look }: CancelButtonProps): ReactElemen
 
   return (
     <>
-      <Button
-        {...look}
-        label={t(hasCaptain ? 'cancelRide' : 'cancelOrder')}
-        onPress={() => setFee(feeToCancel(order.status, order.cancelFee))}
-      />
+      <Button {...look} label={t(hasCaptain ? 'cancelRide' : 'cancelOrder')} onPress={() => setFee(order.fee)} />
       <ConfirmDialog
         visible={fee !== null}
         destructive

@@ -32,7 +32,7 @@ export function PinFields({ route, aimed, onAim, onPick, children }: PinFieldsPr
   function field(end: End): ReactElement {
     const pin = route[end];
     const pier = piers.find(({ id }) => id === pin?.pier?.id);
-    const value = pin ? pinName(pin, format) : t('choosePier');
+    const value = pier ? format.name(pier) : pin ? pinName(pin, format) : t('choosePier');
     const offset = pin && pier && !isSamePlace(pin, pier) && format.distance(distanceKm(pin, pier) * 1000);
     return (
       <Row gap="none" style={styles.row}>

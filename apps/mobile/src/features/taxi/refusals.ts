@@ -9,6 +9,8 @@ defineRefusals({
     captain_taken: 'That captain has just taken another ride.',
     status_out_of_order: 'The ride has moved on, so that can’t be done now.',
     order_cancelled: 'This order was cancelled.',
+    order_cancelled_reported:
+      'The ride was cancelled while you had no signal. We have passed what you marked to the service, which will decide whether it counts and tell you.',
     fee_changed: 'The boat has arrived, so cancelling now costs {{fee, money}}. The order still stands.',
     nothing_due: 'There is nothing to pay for this ride now.',
     not_disputable: 'This ride has no charge that can be disputed.',
@@ -24,6 +26,8 @@ defineRefusals({
     captain_taken: 'Этот капитан только что взял другой заказ.',
     status_out_of_order: 'Статус поездки изменился, и сейчас это сделать нельзя.',
     order_cancelled: 'Этот заказ отменён.',
+    order_cancelled_reported:
+      'Поездку отменили, пока у вас не было связи. Мы передали ваши отметки сервису: он решит, засчитать ли её, и сообщит вам.',
     fee_changed: 'Катер уже подошёл, и отмена теперь стоит {{fee, money}}. Заказ в силе.',
     nothing_due: 'Сейчас за эту поездку платить не нужно.',
     not_disputable: 'В этой поездке нет платы, которую можно оспорить.',

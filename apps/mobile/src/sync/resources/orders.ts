@@ -8,7 +8,7 @@ import {
   Order,
   rateOrder,
 } from '@river-ferry/contract/taxi';
-import { feeToCancel, isActive, mayCancel, ORDER_LIFETIME } from '@river-ferry/domain/taxi';
+import { isActive, mayCancel, ORDER_LIFETIME } from '@river-ferry/domain/taxi';
 import { isoUtc } from '@river-ferry/domain/time';
 import type { Pending } from '../outbox-item.ts';
 import { awaitsRefund, fetchHistory } from '../paging.ts';
@@ -76,6 +76,9 @@ function provisional({ payload, createdAt }: Pending<typeof createOrder>, userId
     arrivedAt: null,
     startedAt: null,
     endedAt: null,
+    waitingSince: null,
+    endReceivedAt: null,
+    afterCancel: null,
     version: 0,
   };
 }
@@ -83,7 +86,7 @@ function provisional({ payload, createdAt }: Pending<typeof createOrder>, userId
 function changed(order: Order, { action, payload, createdAt }: Change): Order {
   switch (action) {
     case 'order.cancel': {
-      const fee = feeToCancel(order.status, order.cancelFee);
+      const { fee } = order;
       if (!mayCancel(order.status) || fee > payload.fee) return order;
       return { ...order, status: 'cancelled', cancelCause: 'passenger', fee, due: fee, endedAt: isoUtc(createdAt) };
     }

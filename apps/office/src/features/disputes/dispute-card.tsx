@@ -1,5 +1,6 @@
 import { Button, Stack, Typography } from '@mui/material';
 import { type Dispute, decideDispute } from '@river-ferry/contract/office/captains';
+import { versionOf } from '@river-ferry/contract/shown';
 import type { Pin } from '@river-ferry/contract/taxi';
 import { coordinatesText } from '@river-ferry/domain/geo';
 import { type ReactNode, useState } from 'react';
@@ -71,7 +72,8 @@ export function DisputeCard({ ride }: { ride: Dispute }): ReactNode {
           title={title}
           submitLabel={t(`do_${verdict}`)}
           defaultValues={{ answer: '' }}
-          onSubmit={({ answer }) => decide.mutateAsync({ params: { id }, body: { verdict, answer } })}
+          onSubmit={({ answer }, shown) => decide.mutateAsync({ params: { id }, body: { verdict, answer }, shown })}
+          version={versionOf(decideDispute, ride)}
           onClose={() => setVerdict(null)}
         >
           {t(`hint_${verdict}`)}

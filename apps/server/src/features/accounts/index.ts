@@ -20,8 +20,8 @@ export const accountsFeature: Feature = {
     handle(verifyCode, (app, { address, body: { phone, code, language } }) =>
       authServiceFor(app, { address, language }).verifyCode(phone, code),
     ),
-    handleWrite(signOut, async (tx, { caller }) => {
-      await endSession(tx, caller);
+    handle(signOut, async (app, { caller }) => {
+      await app.transaction((tx) => endSession(app, tx, caller));
       return {};
     }),
     handleRead(getMe, (scope, { caller }) => readProfile(scope, caller.userId)),

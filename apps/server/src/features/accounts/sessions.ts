@@ -2,7 +2,7 @@ import { topic } from '@river-ferry/contract/topics';
 import { DAY } from '@river-ferry/domain/time';
 import { eq } from 'drizzle-orm';
 import { prepared, type Slots } from '../../infra/database/prepared.ts';
-import type { Caller } from '../../infra/feature.ts';
+import type { App, Caller } from '../../infra/feature.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { staff } from '../carriers/tables.ts';
 import { sessions, users } from './tables.ts';
@@ -45,7 +45,8 @@ export async function openSession(tx: Tx, userId: string): Promise<string> {
   return token;
 }
 
-export async function endSession(tx: Tx, { sessionId, userId }: Caller): Promise<void> {
+export async function endSession(app: App, tx: Tx, { sessionId, userId, signedInAt }: Caller): Promise<void> {
   await tx.db.delete(sessions).where(eq(sessions.id, sessionId));
+  for (const feature of app.features) await feature.onSessionsEnded?.(tx, userId, [signedInAt]);
   tx.recheck(topic('user', userId));
 }

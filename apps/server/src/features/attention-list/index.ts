@@ -19,6 +19,7 @@ import { users } from '../accounts/tables.ts';
 import { attentionItems as items } from '../attention/tables.ts';
 import { auditAdmin } from '../audit/index.ts';
 import { bookings } from '../bookings/tables.ts';
+import { leaveCancelled } from '../cancelled-rides/index.ts';
 import { retryRefund, settleRefundOutside } from '../payments/index.ts';
 import { payments, refunds } from '../payments/tables.ts';
 import { orders } from '../taxi/tables.ts';
@@ -80,6 +81,7 @@ async function readOpenItems(scope: Scope, where: SQL | undefined, limit: number
 async function apply(tx: Tx, caller: Caller, item: typeof items.$inferSelect, remedy: Remedy): Promise<void> {
   const { kind, subjectId: id } = item;
   if (kind === 'mail_gave_up') await (remedy === 'retry' ? runJobNow(tx, id) : deleteJob(tx, { id }));
+  if (kind === 'started_after_cancel') await leaveCancelled(tx, id);
   if (kind === 'refund_failed')
     await (remedy === 'retry' ? retryRefund(tx, id) : settleRefundOutside(tx, id, caller.userId));
 }

@@ -21,6 +21,8 @@ export const captains = pgTable(
     sealedLicence: text().notNull(),
     photoId: uuid().references(() => photos.id, { onDelete: 'set null' }),
     online: boolean().notNull().default(false),
+    /** When the session began that last went online or made an offer. */
+    dutySignedInAt: instant(),
     /** The one active ride: a taxi order or a trip. */
     rideKind: text({ enum: RIDE_KINDS }),
     rideId: uuid(),

@@ -8,11 +8,11 @@ type Earning = Omit<EarningRow, 'gross' | 'commission'> & { fare: Kopecks; commi
 
 export async function recordEarning(tx: Tx, { fare, commissionPct, ...ride }: Earning): Promise<void> {
   const { gross, commission } = takingsOf(fare, commissionPct, ride.settlement);
-  const money = { gross, commission, settlement: ride.settlement };
+  const row = { ...ride, gross, commission };
   await tx.db
     .insert(earnings)
-    .values({ ...ride, ...money })
-    .onConflictDoUpdate({ target: [earnings.id, earnings.kind], set: money });
+    .values(row)
+    .onConflictDoUpdate({ target: [earnings.id, earnings.kind], set: row });
   tx.publish(topic('user', ride.captainId), changed('earnings'));
 }
 

@@ -4,9 +4,9 @@ import { isPositionFresh } from '@river-ferry/domain/captain';
 import { formats } from '@river-ferry/domain/format';
 import { distanceKm, sailingMinutes } from '@river-ferry/domain/geo';
 import type { Language } from '@river-ferry/domain/language';
+import { pinName } from '@river-ferry/domain/pins';
 import { type Instant, isoWithOffset, MINUTE, SECOND, wallClock } from '@river-ferry/domain/time';
 import { html } from '../../infra/html.ts';
-import { placeName } from '../taxi/index.ts';
 import { banner, facts, journey, mapButton, type Page } from './page.ts';
 import { TEXTS } from './texts.ts';
 
@@ -48,8 +48,8 @@ export function ridePage(order: Order, boat: BoatPosition | null, now: Instant, 
   // A link is made only once a captain has been accepted.
   const status = order.status as keyof typeof TONES;
   const ends = [
-    { pier: format.name(placeName(order.pickup)), time: order.startedAt ? format.time(order.startedAt) : undefined },
-    { pier: format.name(placeName(order.dropoff)), time: arrivalOf(order, boat, now) },
+    { pier: format.name(pinName(order.pickup)), time: order.startedAt ? format.time(order.startedAt) : undefined },
+    { pier: format.name(pinName(order.dropoff)), time: arrivalOf(order, boat, now) },
   ];
   const whereabouts = whereaboutsOf(order, boat, now, language);
   const { name = '', regNumber = '' } = order.captain?.boat ?? {};

@@ -2,11 +2,11 @@ import type { Booking } from '@river-ferry/contract/bookings';
 import { formats } from '@river-ferry/domain/format';
 import type { Language } from '@river-ferry/domain/language';
 import { shownName } from '@river-ferry/domain/names';
+import { pinName } from '@river-ferry/domain/pins';
 import { describeReturnRule } from '@river-ferry/domain/return-words';
 import { formatTicketCode } from '@river-ferry/domain/ticket-code';
 import { isoIn } from '../../infra/zones.ts';
 import type { PaymentRow, RefundRow } from '../payments/tables.ts';
-import { placeName } from '../taxi/index.ts';
 import type { OrderRow } from '../taxi/tables.ts';
 import { fareOf, helpNotes, journeyOf, placeOf, routeOf, vesselFacts } from './booking-words.ts';
 import type { Fact, Letter } from './letter.ts';
@@ -53,8 +53,8 @@ export function rideReceipt(order: OrderRow, payment: PaymentRow, language: Lang
     heading: texts.ride.heading,
     paragraphs: [order.status === 'cancelled' ? texts.ride.feeIntro : texts.ride.intro],
     facts: [
-      [texts.ride.from, format.name(placeName(order.pickup))],
-      [texts.ride.to, format.name(placeName(order.dropoff))],
+      [texts.ride.from, format.name(pinName(order.pickup))],
+      [texts.ride.to, format.name(pinName(order.dropoff))],
       [texts.ride.ordered, `${format.dateTime(orderedAt)} (${format.zone(orderedAt)})`],
       [texts.paidBy, texts.methods[payment.method]],
       [texts.total, amount],

@@ -58,6 +58,7 @@ export async function eraseAccount(tx: Tx, userId: string): Promise<void> {
   await db
     .delete(answers)
     .where(and(inArray(answers.userId, bidFor), sql`strpos(${answers.outcome}::text, ${userId}) > 0`));
+  await db.update(orders).set({ positions: {} }).where(eq(orders.captainId, userId));
   await db.delete(boatPositions).where(eq(boatPositions.captainId, userId));
   await db.delete(photos).where(and(eq(photos.ownerId, userId), eq(photos.purpose, 'boat')));
 

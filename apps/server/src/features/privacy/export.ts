@@ -54,6 +54,10 @@ async function gatherCaptainData({ db, keyring }: Scope, userId: string): Promis
   if (!row) return null;
   const { status, boatName, regNumber, capacity, sealedLicence, ratingSum, ratingCount } = row.captain;
   const earned = await db.select().from(earnings).where(eq(earnings.captainId, userId));
+  const sailed = await db
+    .select({ orderId: orders.id, at: orders.positions })
+    .from(orders)
+    .where(eq(orders.captainId, userId));
   const paid = await db.select().from(payouts).where(eq(payouts.captainId, userId));
   return {
     status,
@@ -61,6 +65,7 @@ async function gatherCaptainData({ db, keyring }: Scope, userId: string): Promis
     rating: { sum: ratingSum, count: ratingCount },
     boat: { name: boatName, regNumber, capacity, jpegInBase64: row.photo && Buffer.from(row.photo).toString('base64') },
     lastPosition: row.position && { lat: row.position.lat, lon: row.position.lon, at: isoUtc(row.position.at) },
+    positionsOnRides: sailed,
     rides: earned.map(({ route, gross, commission, endedAt }) => ({
       ...route,
       gross,

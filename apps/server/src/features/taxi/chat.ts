@@ -1,6 +1,8 @@
 import { MAX_MESSAGES_PER_PERSON, type Message, taxiRefusals } from '@river-ferry/contract/taxi';
 import { changed, topic } from '@river-ferry/contract/topics';
+import { happenedAt } from '@river-ferry/domain/action-time';
 import { isChatOpen } from '@river-ferry/domain/taxi';
+import type { Instant } from '@river-ferry/domain/time';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { isoIn } from '../../infra/zones.ts';
@@ -11,7 +13,7 @@ import { lockOwnOrder, readOwnOrder, saveOrder } from './store.ts';
 type NewMessage = Record<'orderId' | 'senderId' | 'text' | 'clientId', string>;
 
 /** Numbered under the order's lock, so whoever has read up to a number has missed nothing before it. */
-export async function postMessage(tx: Tx, message: NewMessage): Promise<string> {
+export async function postMessage(tx: Tx, message: NewMessage, actedAt: Instant): Promise<string> {
   const { order } = await lockOwnOrder(tx, message.senderId, 'either', message.orderId);
   if (!isChatOpen(order, tx.now)) throw taxiRefusals.chat_closed();
   const isPassenger = order.passengerId === message.senderId;
@@ -20,7 +22,12 @@ export async function postMessage(tx: Tx, message: NewMessage): Promise<string> 
 
   const id = tx.random.uuid();
   const number = order.passengerMessages + order.captainMessages + 1;
-  await tx.db.insert(messages).values({ ...message, id, number, sentAt: tx.now });
+  const [previous] = await tx.db
+    .select({ sentAt: messages.sentAt })
+    .from(messages)
+    .where(and(eq(messages.orderId, order.id), eq(messages.number, number - 1)));
+  const sentAt = happenedAt(actedAt, tx.now, [previous?.sentAt ?? order.acceptedAt]);
+  await tx.db.insert(messages).values({ ...message, id, number, sentAt });
   await saveOrder(tx, order, { [counter]: order[counter] + 1 });
   tx.publish(topic('messages', order.id), changed('messages', order.id));
   await (isPassenger ? notifyCaptain : notifyPassenger)(tx, order, 'message');

@@ -1,21 +1,33 @@
 import { taxiRefusals } from '@river-ferry/contract/taxi';
 import { chargeOf, mayDispute } from '@river-ferry/domain/taxi';
+import type { Instant } from '@river-ferry/domain/time';
 import { and, eq } from 'drizzle-orm';
 import type { Tx } from '../../infra/scope.ts';
+import { afterStatuses } from './moments.ts';
 import { settleOtherwise } from './money.ts';
-import { notifyPassenger } from './notices.ts';
+import { notifyBoth, notifyCaptain } from './notices.ts';
 import { lockOrder, lockOwnOrder, saveOrder } from './store.ts';
 import { orders } from './tables.ts';
 
-export async function openDispute(tx: Tx, passengerId: string, orderId: string, reason: string): Promise<void> {
+export async function openDispute(
+  tx: Tx,
+  passengerId: string,
+  { orderId, reason }: { orderId: string; reason: string },
+  actedAt: Instant,
+): Promise<void> {
   const { order } = await lockOwnOrder(tx, passengerId, 'passenger', orderId);
   if (!mayDispute(order, order.disputeStatus !== null)) throw taxiRefusals.not_disputable();
   const isOwnAndOpen = and(eq(orders.passengerId, passengerId), eq(orders.disputeStatus, 'open'));
   if ((await tx.db.$count(orders, isOwnAndOpen)) > 0) throw taxiRefusals.dispute_open();
-  await saveOrder(tx, order, { disputeStatus: 'open', disputeReason: reason, disputedAt: tx.now });
+  const disputedAt = afterStatuses(order, actedAt, tx.now);
+  await saveOrder(tx, order, { disputeStatus: 'open', disputeReason: reason, disputedAt });
+  await notifyCaptain(tx, order, 'disputed', chargeOf(order));
 }
 
-/** An administrator's verdict on the charge: `upheld` makes it due again, `waived` drops it and refunds it if paid. */
+/**
+ * An administrator's verdict on the charge: `upheld` makes it due again, `waived` drops it and refunds it if paid.
+ * What the captain took by hand, the captain is told to give back.
+ */
 export async function settleDispute(
   tx: Tx,
   orderId: string,
@@ -25,6 +37,7 @@ export async function settleDispute(
   const { order: before } = await lockOrder(tx, orderId);
   if (before.disputeStatus !== 'open') throw taxiRefusals.dispute_settled();
   const order = await saveOrder(tx, before, { disputeStatus: verdict, disputeAnswer: answer });
-  if (verdict === 'waived' && order.settlement !== 'direct') await settleOtherwise(tx, order, 'waived');
-  await notifyPassenger(tx, order, verdict, chargeOf(order));
+  const isDirect = order.settlement === 'direct';
+  if (verdict === 'waived' && !isDirect) await settleOtherwise(tx, order, 'waived', tx.now);
+  await notifyBoth(tx, order, verdict === 'waived' && isDirect ? 'waived_direct' : verdict);
 }

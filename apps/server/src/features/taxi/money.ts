@@ -1,8 +1,11 @@
 import { paymentRefusals } from '@river-ferry/contract/payments';
 import { taxiRefusals } from '@river-ferry/contract/taxi';
+import { happenedAt } from '@river-ferry/domain/action-time';
 import { formats } from '@river-ferry/domain/format';
 import type { RefundReason } from '@river-ferry/domain/payments';
-import { amountDue, chargeOf, isFarePayable, type Settlement } from '@river-ferry/domain/taxi';
+import { pinName } from '@river-ferry/domain/pins';
+import { amountDue, chargeOf, isFarePayable, isOwedBackByCaptain, type Settlement } from '@river-ferry/domain/taxi';
+import type { Instant } from '@river-ferry/domain/time';
 import type { Caller } from '../../infra/feature.ts';
 import { enqueue, jobKind } from '../../infra/jobs/queue.ts';
 import type { Tx } from '../../infra/scope.ts';
@@ -10,9 +13,10 @@ import { dateIn } from '../../infra/zones.ts';
 import { requireEmail } from '../accounts/index.ts';
 import { type Bill, NO_VAT, type Payable, startRefund } from '../payments/index.ts';
 import type { Trail } from '../payments/tables.ts';
-import { notifyCaptain } from './notices.ts';
+import { notifyBoth, notifyCaptain } from './notices.ts';
+import { refuseIfOvertaken } from './overtaken.ts';
 import { outOfOrder } from './ride.ts';
-import { lockOrder, lockOwnOrder, placeName, readOwnOrder, saveOrder } from './store.ts';
+import { lockOrder, lockOwnOrder, readOwnOrder, saveOrder } from './store.ts';
 import type { OrderRow } from './tables.ts';
 
 /** A ride's fare or fee is paid, and the passenger is due a receipt. */
@@ -38,12 +42,11 @@ async function billForOrder(tx: Tx, caller: Caller, orderId: string): Promise<Bi
   // In Russian, as a fiscal receipt must be.
   const what = order.status === 'cancelled' ? 'Отмена водного такси' : 'Водное такси';
   const day = formats.ru.date(dateIn(order.timeZone, order.createdAt), 'full');
-  const description = `${what} ${placeName(order.pickup).name} — ${placeName(order.dropoff).name}, ${day}`;
+  const description = `${what} ${pinName(order.pickup).name} — ${pinName(order.dropoff).name}, ${day}`;
   const receipt = { email: requireEmail(caller), vatCode: NO_VAT, items: [{ description, amount }] };
   return { ...trailOfOrder(order), description, receipt };
 }
 
-// A charge never changes once it can be paid, so a payment always matches it.
 export const orderPayable: Payable = {
   purpose: 'order',
   bill: billForOrder,
@@ -52,7 +55,9 @@ export const orderPayable: Payable = {
     return {
       async receive() {
         if (order.settlement) return REFUND_REASON[order.settlement];
-        await saveOrder(tx, order, { settlement: 'online', paymentId: payment.id });
+        // It was for the fee of a ride that has since been recorded as made.
+        if (payment.amount !== chargeOf(order)) return REFUND_REASON.waived;
+        await saveOrder(tx, order, { settlement: 'online', settledAt: tx.now, paymentId: payment.id });
         enqueue(tx, orderPaidJob, { orderId: order.id, paymentId: payment.id });
         if (isFarePayable(order.status)) await notifyCaptain(tx, order, 'paid', payment.amount);
         return null;
@@ -61,16 +66,30 @@ export const orderPayable: Payable = {
   },
 };
 
-/** Settles a locked order without the provider, and gives back what was paid through it. */
-export async function settleOtherwise(tx: Tx, order: OrderRow, settlement: 'direct' | 'waived'): Promise<void> {
+/** Gives back what was paid through the provider for a locked order's charge. */
+export function refundCharge(tx: Tx, order: OrderRow, because: 'direct' | 'waived'): void {
   const { paymentId } = order;
-  await saveOrder(tx, order, { settlement, paymentId: null });
   if (paymentId)
-    startRefund(tx, trailOfOrder(order), { paymentId, amount: chargeOf(order), reason: REFUND_REASON[settlement] });
+    startRefund(tx, trailOfOrder(order), { paymentId, amount: chargeOf(order), reason: REFUND_REASON[because] });
 }
 
-export async function takeDirectly(tx: Tx, captainId: string, orderId: string): Promise<void> {
+/** Settles a locked order without the provider. */
+export function settleOtherwise(
+  tx: Tx,
+  order: OrderRow,
+  settlement: 'direct' | 'waived',
+  settledAt: Instant,
+): Promise<OrderRow> {
+  refundCharge(tx, order, settlement);
+  return saveOrder(tx, order, { settlement, settledAt, paymentId: null });
+}
+
+export async function takeDirectly(tx: Tx, captainId: string, orderId: string, actedAt: Instant): Promise<void> {
   const record = await lockOwnOrder(tx, captainId, 'captain', orderId);
-  if (!isFarePayable(record.order.status)) throw outOfOrder(record, tx.now);
-  if (record.order.settlement !== 'direct') await settleOtherwise(tx, record.order, 'direct');
+  const { order: before } = record;
+  refuseIfOvertaken(before, { isPaidDirectly: true });
+  if (!isFarePayable(before.status)) throw outOfOrder(record, tx.now);
+  if (before.settlement === 'direct') return;
+  const order = await settleOtherwise(tx, before, 'direct', happenedAt(actedAt, tx.now, [before.startedAt]));
+  if (isOwedBackByCaptain(order.settlement, order.disputeStatus)) await notifyBoth(tx, order, 'waived_direct');
 }

@@ -1,77 +1,11 @@
 import type { Language } from '@river-ferry/contract/fields';
 import { formats } from '@river-ferry/domain/format';
 import type { Kopecks } from '@river-ferry/domain/money';
+import { chargeOf } from '@river-ferry/domain/taxi';
 import type { Tx } from '../../infra/scope.ts';
 import { notify } from '../notifications/index.ts';
-import type { OrderRow } from './tables.ts';
-
-/** A title and a body. `{amount}` stands for a sum of money. */
-type Wording = Record<Language, [title: string, body: string]>;
-
-const MESSAGE: Wording = {
-  en: ['New message', 'Open the chat to read it.'],
-  ru: ['Новое сообщение', 'Откройте чат, чтобы прочитать.'],
-};
-
-const TO_PASSENGER = {
-  offer: {
-    en: ['New offer: {amount}', 'A captain is ready to take you.'],
-    ru: ['Новое предложение: {amount}', 'Капитан готов вас отвезти.'],
-  },
-  expired: {
-    en: ['Your order has expired', 'No offer was accepted in 10 minutes. Try again.'],
-    ru: ['Время заказа истекло', 'За 10 минут катер не был выбран. Попробуйте ещё раз.'],
-  },
-  arriving: {
-    en: ['Your boat has arrived', 'The captain is waiting at the pickup point.'],
-    ru: ['Катер на месте', 'Капитан ждёт вас в точке посадки.'],
-  },
-  on_board: {
-    en: ['Your ride has started', 'The fare is {amount}.'],
-    ru: ['Поездка началась', 'Стоимость — {amount}.'],
-  },
-  finished: {
-    en: ['Your ride is finished', 'The fare is {amount}. How was it?'],
-    ru: ['Поездка завершена', 'Стоимость — {amount}. Как всё прошло?'],
-  },
-  cancelled: {
-    en: ['Your ride is cancelled', "The captain can't take you. There is no charge."],
-    ru: ['Поездка отменена', 'Капитан не сможет вас отвезти. Платить не нужно.'],
-  },
-  no_show: {
-    en: ['The captain has stopped waiting', 'The ride is cancelled. The fee is {amount}.'],
-    ru: ['Капитан вас не дождался', 'Поездка отменена. Плата за отмену — {amount}.'],
-  },
-  upheld: {
-    en: ['Your dispute is settled', 'The charge of {amount} stands.'],
-    ru: ['Обращение рассмотрено', 'Начисление {amount} остаётся в силе.'],
-  },
-  waived: {
-    en: ['Your dispute is settled', 'The charge of {amount} is waived.'],
-    ru: ['Обращение рассмотрено', 'Начисление {amount} отменено.'],
-  },
-  message: MESSAGE,
-} satisfies Record<string, Wording>;
-
-const TO_CAPTAIN = {
-  order: {
-    en: ['New order nearby', 'Name your price before it expires.'],
-    ru: ['Новый заказ рядом', 'Предложите цену, пока он открыт.'],
-  },
-  accepted: {
-    en: ['Offer accepted: {amount}', 'Head for the pickup point.'],
-    ru: ['Предложение принято: {amount}', 'Направляйтесь к точке посадки.'],
-  },
-  cancelled: {
-    en: ['The ride is cancelled', 'There is no need to go to the pickup point.'],
-    ru: ['Поездка отменена', 'Идти к точке посадки не нужно.'],
-  },
-  paid: {
-    en: ['Paid in the app: {amount}', 'Take no money for this ride.'],
-    ru: ['Оплачено в приложении: {amount}', 'Брать деньги за эту поездку не нужно.'],
-  },
-  message: MESSAGE,
-} satisfies Record<string, Wording>;
+import type { OfferRow, OrderRow } from './tables.ts';
+import { OFF_DUTY, TO_CAPTAIN, TO_PASSENGER, type Wording } from './wordings.ts';
 
 function worded({ en, ru }: Wording, amount: Kopecks): Record<'title' | 'body', Record<Language, string>> {
   const part = (index: 0 | 1): Record<Language, string> => ({
@@ -109,5 +43,35 @@ export async function notifyCaptain(
     type: notice === 'order' ? 'offer' : 'status',
     refId: id,
     opens: { app: 'captain', path: notice === 'order' ? '/orders' : pathTo(id, notice) },
+  });
+}
+
+/** Tells the passenger and the captain, each in their own words, what became of the order's charge. */
+export async function notifyBoth(
+  tx: Tx,
+  order: OrderRow,
+  notice: keyof typeof TO_PASSENGER & keyof typeof TO_CAPTAIN,
+): Promise<void> {
+  await notifyPassenger(tx, order, notice, chargeOf(order));
+  await notifyCaptain(tx, order, notice, chargeOf(order));
+}
+
+export type Bid = Pick<OfferRow, 'orderId' | 'captainId' | 'price'>;
+
+/** Tells captains how offers ended that they didn't end themselves. */
+export async function notifyBidders(
+  tx: Tx,
+  bids: readonly Bid[],
+  notice: keyof typeof TO_CAPTAIN & `bid_${string}`,
+): Promise<void> {
+  await Promise.all(bids.map((bid) => notifyCaptain(tx, { ...bid, id: bid.orderId }, notice, bid.price)));
+}
+
+export function notifyOffDuty(tx: Tx, captainId: string): Promise<void> {
+  return notify(tx, captainId, {
+    ...worded(OFF_DUTY, 0),
+    type: 'status',
+    refId: captainId,
+    opens: { app: 'captain', path: '/orders' },
   });
 }

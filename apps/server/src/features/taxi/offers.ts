@@ -1,34 +1,47 @@
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { MAX_OFFERS_PER_CAPTAIN, type NewOffer, taxiRefusals } from '@river-ferry/contract/taxi';
+import { happenedAt } from '@river-ferry/domain/action-time';
 import { bidObstacle, cancelFeeOf, isOpen } from '@river-ferry/domain/taxi';
 import type { Instant } from '@river-ferry/domain/time';
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
+import type { Caller } from '../../infra/feature.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
-import { lockCaptain, occupyCaptain, requireVerified, tellFeed } from '../captains/index.ts';
+import { lockCaptain, occupyCaptain, requireVerified, tellFeed, updateCaptain } from '../captains/index.ts';
 import { readServiceSettings } from '../service-settings/index.ts';
 import { bidderOf, tellFeedsOf } from './feed.ts';
-import { notifyCaptain, notifyPassenger } from './notices.ts';
+import { positionsWith } from './moments.ts';
+import { type Bid, notifyBidders, notifyCaptain, notifyPassenger } from './notices.ts';
 import { lockOrder, type OrderRecord, readOrder, readOwnOrder, saveOrder, statusOf, tellOrder } from './store.ts';
 import { isSent, type OfferRow, offers, orders } from './tables.ts';
 
 /** Ends live offers. Their rows are locked in id order, since two acceptances may void each other's. */
-export async function closeOffers(tx: Tx, which: SQL | undefined, status: 'void' | 'declined' = 'void'): Promise<void> {
+export async function closeOffers(
+  tx: Tx,
+  which: SQL | undefined,
+  status: 'void' | 'declined' = 'void',
+): Promise<Bid[]> {
   const live = tx.db.select({ id: offers.id }).from(offers).where(and(isSent, which)).orderBy(offers.id).for('update');
   const closed = await tx.db
     .update(offers)
     .set({ status })
     .from(orders)
     .where(and(inArray(offers.id, live), eq(orders.id, offers.orderId)))
-    .returning({ orderId: offers.orderId, captainId: offers.captainId, passengerId: orders.passengerId });
+    .returning({
+      orderId: offers.orderId,
+      captainId: offers.captainId,
+      price: offers.price,
+      passengerId: orders.passengerId,
+    });
   for (const { orderId, captainId, passengerId } of closed) {
     tellOrder(tx, { id: orderId, passengerId, captainId: null });
     tellFeed(tx, captainId);
   }
+  return closed;
 }
 
 /** Call it under the captain's lock. */
-export function voidOffersOf(tx: Tx, captainId: string): Promise<void> {
-  return closeOffers(tx, eq(offers.captainId, captainId));
+export async function voidOffersOf(tx: Tx, captainId: string): Promise<void> {
+  await closeOffers(tx, eq(offers.captainId, captainId));
 }
 
 function requireOpen(record: OrderRecord, now: Instant): void {
@@ -36,7 +49,8 @@ function requireOpen(record: OrderRecord, now: Instant): void {
   if (!isOpen(status)) throw taxiRefusals.order_closed({ status });
 }
 
-export async function makeOffer(tx: Tx, captainId: string, offer: NewOffer, actedAt: Instant): Promise<void> {
+export async function makeOffer(tx: Tx, caller: Caller, offer: NewOffer, actedAt: Instant): Promise<void> {
+  const captainId = caller.userId;
   const captain = await lockCaptain(tx, captainId);
   requireVerified(captain);
   const [record, { cancelFeePct, commissionPct }] = await Promise.all([
@@ -61,10 +75,12 @@ export async function makeOffer(tx: Tx, captainId: string, offer: NewOffer, acte
     status: 'sent',
     cancelFee: cancelFeeOf(offer.price, cancelFeePct),
     commissionPct,
-    createdAt: tx.now,
+    createdAt: happenedAt(actedAt, tx.now, [order.createdAt]),
   };
   const [isNew] = await tx.db.insert(offers).values(row).onConflictDoNothing({ target: offers.id }).returning();
   if (!isNew) throw commonRefusals.id_taken();
+  if (captain.dutySignedInAt !== caller.signedInAt)
+    await updateCaptain(tx, captain, { dutySignedInAt: caller.signedInAt });
   tellOrder(tx, order);
   tellFeed(tx, captainId);
   await notifyPassenger(tx, order, 'offer', offer.price);
@@ -82,7 +98,8 @@ export async function dropOwnOffer(tx: Tx, userId: string, orderId: string, offe
   const offer = record.offers.find(({ id, captainId }) => id === offerId && (isPassenger || captainId === userId));
   if (!offer) throw commonRefusals.not_found({ what: 'order' });
   if (offer.status === 'accepted') throw taxiRefusals.order_closed({ status: statusOf(record, tx.now) });
-  await closeOffers(tx, eq(offers.id, offerId), isPassenger ? 'declined' : 'void');
+  const closed = await closeOffers(tx, eq(offers.id, offerId), isPassenger ? 'declined' : 'void');
+  if (isPassenger) await notifyBidders(tx, closed, 'bid_declined');
 }
 
 /** Locks the captain, then the order. Whatever voids an offer holds one of the two, so this one can't slip away. */
@@ -96,10 +113,16 @@ export async function accept(tx: Tx, passengerId: string, orderId: string, offer
   if (status !== 'sent') throw taxiRefusals.offer_gone();
 
   await tx.db.update(offers).set({ status: 'accepted' }).where(eq(offers.id, offerId));
-  await closeOffers(tx, or(eq(offers.orderId, orderId), eq(offers.captainId, captainId)));
+  const closed = await closeOffers(tx, or(eq(offers.orderId, orderId), eq(offers.captainId, captainId)));
+  await notifyBidders(
+    tx,
+    closed.filter((bid) => bid.captainId !== captainId),
+    'bid_lost',
+  );
   await occupyCaptain(tx, captain, 'taxi', orderId);
   const terms = { acceptedOfferId: offerId, captainId, price, etaMin, cancelFee, commissionPct };
-  const order = await saveOrder(tx, record.order, { ...terms, status: 'accepted', acceptedAt: tx.now });
+  const positions = positionsWith(record.order, 'accepted', { actedAt: tx.now }, captain.position);
+  const order = await saveOrder(tx, record.order, { ...terms, status: 'accepted', acceptedAt: tx.now, positions });
   await tellFeedsOf(tx, order);
   await notifyCaptain(tx, order, 'accepted', price);
   return readOrder(tx, orderId);

@@ -1,6 +1,7 @@
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { MAX_ORDERS_PER_HOUR, type NewOrder, type Pin, taxiRefusals } from '@river-ferry/contract/taxi';
 import type { Point } from '@river-ferry/domain/geo';
+import { pinBeside } from '@river-ferry/domain/pins';
 import { amountDue, ORDER_LIFETIME, orderStatusAt } from '@river-ferry/domain/taxi';
 import { HOUR } from '@river-ferry/domain/time';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
@@ -9,7 +10,7 @@ import type { Scope, Tx } from '../../infra/scope.ts';
 import { bookings } from '../bookings/tables.ts';
 import { readSurroundings } from '../piers/index.ts';
 import { tellFeedsOf } from './feed.ts';
-import { notifyCaptain, notifyPassenger } from './notices.ts';
+import { notifyBidders, notifyCaptain, notifyPassenger } from './notices.ts';
 import { closeOffers } from './offers.ts';
 import { lockOrder, saveOrder, tellOrder } from './store.ts';
 import { isOrderActive, isSearching, isUnsettled, type OrderRow, offers, orders } from './tables.ts';
@@ -44,10 +45,7 @@ export async function placeOrder(tx: Tx, passengerId: string, { id, pickup, drop
   // Payments find what they are for by id alone, and a phone chooses this one.
   if ((await tx.db.$count(bookings, eq(bookings.id, id))) > 0) throw commonRefusals.id_taken();
   const { pierAt, zoneAt } = await readSurroundings(tx);
-  function pinAt(point: Point): Pin {
-    const pier = pierAt(point);
-    return { ...point, pier: pier && { id: pier.id, name: pier.name, nameEn: pier.nameEn } };
-  }
+  const pinAt = (point: Point): Pin => pinBeside(point, pierAt(point));
   const route = { pickup: pinAt(pickup), dropoff: pinAt(dropoff), timeZone: zoneAt(pickup) };
   const times = { createdAt: tx.now, expiresAt: tx.now + ORDER_LIFETIME };
   const [order] = await tx.db
@@ -61,9 +59,9 @@ export async function placeOrder(tx: Tx, passengerId: string, { id, pickup, drop
   await Promise.all(nearest.map((captainId) => notifyCaptain(tx, { id, captainId }, 'order')));
 }
 
-/** Takes a locked, open order off the feeds and voids its offers. */
-export async function withdraw(tx: Tx, order: OrderRow): Promise<void> {
-  await closeOffers(tx, eq(offers.orderId, order.id));
+/** Takes a locked, open order off the feeds, voids its offers and tells their captains why. */
+export async function withdraw(tx: Tx, order: OrderRow, why: 'bid_cancelled' | 'bid_expired'): Promise<void> {
+  await notifyBidders(tx, await closeOffers(tx, eq(offers.orderId, order.id)), why);
   await tellFeedsOf(tx, order);
 }
 
@@ -71,7 +69,7 @@ export async function withdraw(tx: Tx, order: OrderRow): Promise<void> {
 async function expire(tx: Tx, orderId: string): Promise<OrderRow | null> {
   const { order } = await lockOrder(tx, orderId);
   if (order.status !== 'searching') return null;
-  await withdraw(tx, order);
+  await withdraw(tx, order, 'bid_expired');
   return saveOrder(tx, order, { status: 'expired', endedAt: order.expiresAt });
 }
 

@@ -1,7 +1,6 @@
 import { commonRefusals } from '@river-ferry/contract/refusal';
-import type { Pin } from '@river-ferry/contract/taxi';
 import { changed, topic } from '@river-ferry/contract/topics';
-import { coordinatesText } from '@river-ferry/domain/geo';
+import { pinName } from '@river-ferry/domain/pins';
 import { chargeOf, isActive, type OrderStatus, orderStatusAt } from '@river-ferry/domain/taxi';
 import type { Instant } from '@river-ferry/domain/time';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
@@ -94,10 +93,6 @@ export function statusOf({ order, offers: made }: Pick<OrderRecord, 'order' | 'o
   return status === 'searching' && made.some((offer) => offer.status === 'sent') ? 'offered' : status;
 }
 
-export function placeName(pin: Pin): { name: string; nameEn: string } {
-  return { name: pin.pier?.name ?? coordinatesText(pin), nameEn: pin.pier?.nameEn ?? coordinatesText(pin) };
-}
-
 export function tellOrder(
   tx: Tx,
   { id, passengerId, captainId }: Pick<OrderRow, 'id' | 'passengerId' | 'captainId'>,
@@ -107,6 +102,8 @@ export function tellOrder(
   tx.publish(topic('user', passengerId), event);
   if (captainId) tx.publish(topic('user', captainId), event);
 }
+
+const EARNING_FIELDS = ['status', 'settlement', 'disputeStatus', 'endedAt'] as const;
 
 /** Saves a locked order, and keeps its captain's earnings in step with it. */
 export async function saveOrder(
@@ -119,14 +116,15 @@ export async function saveOrder(
   await tx.db.update(orders).set(written).where(eq(orders.id, order.id));
   tellOrder(tx, order);
 
-  const { id, captainId, endedAt, timeZone, commissionPct, settlement } = order;
-  const hasMoneyChanged = order.status !== before.status || settlement !== before.settlement;
-  if (hasMoneyChanged && captainId && endedAt !== null && !isActive(order.status) && chargeOf(order) > 0) {
+  const { id, captainId, endedAt, timeZone, commissionPct } = order;
+  const hasEarningChanged = EARNING_FIELDS.some((field) => order[field] !== before[field]);
+  if (hasEarningChanged && captainId && endedAt !== null && !isActive(order.status) && chargeOf(order) > 0) {
     await recordEarning(tx, {
-      ...{ id, captainId, endedAt, timeZone, commissionPct, settlement },
+      ...{ id, captainId, endedAt, timeZone, commissionPct },
+      settlement: order.disputeStatus === 'waived' ? 'waived' : order.settlement,
       kind: 'taxi',
       isFee: order.status === 'cancelled',
-      route: { from: placeName(order.pickup), to: placeName(order.dropoff) },
+      route: { from: pinName(order.pickup), to: pinName(order.dropoff) },
       passengers: order.pax,
       fare: chargeOf(order),
     });

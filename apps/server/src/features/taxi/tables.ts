@@ -1,5 +1,14 @@
 import type { Pin } from '@river-ferry/contract/taxi';
-import { CANCEL_CAUSES, DISPUTE_STATUSES, OFFER_STATUSES, ORDER_STATUSES, SETTLEMENTS } from '@river-ferry/domain/taxi';
+import type { Point } from '@river-ferry/domain/geo';
+import {
+  AFTER_CANCEL_STATES,
+  CANCEL_CAUSES,
+  DISPUTE_STATUSES,
+  OFFER_STATUSES,
+  ORDER_STATUSES,
+  type RideMoment,
+  SETTLEMENTS,
+} from '@river-ferry/domain/taxi';
 import { sql } from 'drizzle-orm';
 import { check, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../infra/database/columns.ts';
@@ -37,6 +46,8 @@ export const orders = pgTable(
     fee: integer().notNull().default(0),
     cancelCause: text({ enum: CANCEL_CAUSES }),
     settlement: text({ enum: SETTLEMENTS }),
+    settledAt: instant(),
+    afterCancel: text({ enum: AFTER_CANCEL_STATES }),
     /** The payment that stands; any other is refunded. */
     paymentId: uuid(),
     disputeStatus: text({ enum: DISPUTE_STATUSES }),
@@ -50,9 +61,16 @@ export const orders = pgTable(
     createdAt: instant().notNull(),
     expiresAt: instant().notNull(),
     acceptedAt: instant(),
+    /** These three say when it happened, by the phone that it happened on. */
     arrivedAt: instant(),
     startedAt: instant(),
     endedAt: instant(),
+    /** These three say when the server knew of it. Fees and deadlines go by them. */
+    waitingSince: instant(),
+    startReceivedAt: instant(),
+    endReceivedAt: instant(),
+    /** Shown only to whoever judges a dispute. */
+    positions: jsonb().$type<Partial<Record<RideMoment, Point>>>().notNull().default({}),
   },
   (table) => [
     uniqueIndex('one_order_per_passenger').on(table.passengerId).where(isOrderActive),

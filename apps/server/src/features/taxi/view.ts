@@ -42,7 +42,7 @@ function orderView(record: OrderRecord, viewerId: string, now: Instant, cardOf: 
         status: status === 'expired' && offer.status === 'sent' ? 'void' : offer.status,
         captain: cardOf(offer.captainId),
       })),
-    fee: order.fee || feeToCancel(status, cancelFee),
+    fee: order.fee || feeToCancel(order),
     due: amountDue(order),
     dispute: order.disputeStatus && {
       status: order.disputeStatus,
@@ -56,6 +56,9 @@ function orderView(record: OrderRecord, viewerId: string, now: Instant, cardOf: 
     arrivedAt: local(order.arrivedAt),
     startedAt: local(order.startedAt),
     endedAt: local(status === 'expired' ? order.expiresAt : order.endedAt),
+    waitingSince: local(order.waitingSince),
+    endReceivedAt: local(order.endReceivedAt),
+    afterCancel: order.afterCancel,
     version:
       sumOf([order, ...payments], (part) => part.version) + sumOf(offers, (offer) => (offer.status === 'sent' ? 1 : 2)),
   };

@@ -1,4 +1,5 @@
 import { listAudit } from '@river-ferry/contract/office/audit';
+import { findCancelledRides, recordTookPlace } from '@river-ferry/contract/office/cancelled-rides';
 import * as captains from '@river-ferry/contract/office/captains';
 import * as carriers from '@river-ferry/contract/office/carriers';
 import { deleteNews, listOfficeNews, saveNews } from '@river-ferry/contract/office/news';
@@ -7,9 +8,9 @@ import { deletePier, savePier } from '@river-ferry/contract/office/piers';
 import { getServiceSettings, saveServiceSettings } from '@river-ferry/contract/office/settings';
 import type { RequestOf } from '@river-ferry/contract/route';
 import { DEFAULT_SERVICE_SETTINGS } from '@river-ferry/contract/service-settings';
-import { disputeOrder } from '@river-ferry/contract/taxi';
+import { cancelOrder, disputeOrder } from '@river-ferry/contract/taxi';
 import { act } from '../../testing/steps.ts';
-import { addCaptain, PICKUP } from '../../testing/taxi.ts';
+import { addCaptain, addRide, PICKUP } from '../../testing/taxi.ts';
 import { addCarrier, addPier } from '../../testing/voyages.ts';
 import { own, type Probe, theirs } from '../probe.ts';
 import type { Scene } from '../scene.ts';
@@ -27,6 +28,12 @@ function newsItem({ world }: Scene): RequestOf<typeof saveNews> {
 
 async function dispute({ world, people, orderId }: Scene): Promise<void> {
   await act(world, people.passenger, disputeOrder, { orderId, reason: 'Secret reason' });
+}
+
+async function cancelledRide({ world, people: { passenger, captain } }: Scene): Promise<string> {
+  const { orderId } = await addRide(world, 'accepted', { passenger, captain });
+  await act(world, passenger, cancelOrder, { orderId });
+  return orderId;
 }
 
 export const adminProbes: Probe[] = [
@@ -76,6 +83,13 @@ export const adminProbes: Probe[] = [
     await dispute(scene);
     return { params: { id: scene.orderId }, body: scene.command({ verdict: 'waived' as const, answer: 'Sorry' }) };
   }),
+  theirs(findCancelledRides, 'admin', (scene) =>
+    cancelledRide(scene).then(() => ({ query: {}, body: { text: 'Test' } })),
+  ),
+  theirs(recordTookPlace, 'admin', async (scene) => ({
+    params: { kind: 'taxi' as const, id: await cancelledRide(scene) },
+    body: scene.command({ settlement: 'due' as const, fare: 100_000, note: 'Rang both' }),
+  })),
 
   theirs(listOfficeNews, 'admin'),
   theirs(saveNews, 'admin', newsItem),

@@ -78,7 +78,7 @@ export const captainProbes: Probe[] = [
     await scene.world.app.transaction(async ({ db, now }) =>
       db
         .update(orders)
-        .set({ arrivedAt: now - HOUR })
+        .set({ waitingSince: now - HOUR })
         .where(eq(orders.id, orderId)),
     );
     return { orderId };

@@ -17,7 +17,7 @@ import * as voyages from '@river-ferry/contract/office/voyages';
 import { listPiers } from '@river-ferry/contract/piers';
 import type { Action, ReplyOf, Route } from '@river-ferry/contract/route';
 import { cancelRide } from '@river-ferry/contract/shared-rides';
-import { cancelOrder, getOrder, setRideStatus } from '@river-ferry/contract/taxi';
+import { cancelOrder, getOrder, markPaidDirectly, setRideStatus } from '@river-ferry/contract/taxi';
 import { act, buy, pay } from '../../testing/steps.ts';
 import type { Parts } from '../probe.ts';
 import { first, type Scene } from '../scene.ts';
@@ -71,6 +71,13 @@ export const STALE_PROBES: StaleProbe[] = [
     version: among(listOfficeNews),
   },
   { target: captains.barCaptain, version: read(captains.getOfficeCaptain) },
+  {
+    target: captains.decideDispute,
+    version: {
+      see: async (ask) => first((await ask(captains.listDisputes, { query: {} })).items),
+      meanwhile: (_, { world, people, orderId }) => act(world, people.captain, markPaidDirectly, { orderId }),
+    },
+  },
   { target: addPayout, version: read(getPayee) },
   { target: refundOutsideRule, version: read(getOfficeBooking) },
   { target: keeps.keepOnVoyage, version: read(keeps.listVoyageKeeps) },

@@ -1,6 +1,7 @@
 /** Every route and action that changes something and declares no `shown`, under the reason why nothing can be stale. */
 export const UNCHECKED: Record<string, string[]> = {
   'It only reads, and is a POST for the sake of its body': [
+    'POST /api/office/cancelled-rides/search',
     'POST /api/office/captains/search',
     'POST /api/office/bookings/search',
     'POST /api/office/sales/search',
@@ -69,7 +70,6 @@ export const UNCHECKED: Record<string, string[]> = {
   'It gives or sends what stands now, and changes no record': ['POST /api/office/bookings/:id/resend'],
   'It can be done once, and a second attempt is refused by name': [
     'POST /api/office/attention/:id/settle',
-    'POST /api/office/disputes/:id/decide',
   ],
   "It changes only the fields that were edited, so a second device's edit of others stands": [
     'PATCH /api/me',
