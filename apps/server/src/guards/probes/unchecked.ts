@@ -68,9 +68,7 @@ export const UNCHECKED: Record<string, string[]> = {
     'offer.drop',
   ],
   'It gives or sends what stands now, and changes no record': ['POST /api/office/bookings/:id/resend'],
-  'It can be done once, and a second attempt is refused by name': [
-    'POST /api/office/attention/:id/settle',
-  ],
+  'It can be done once, and a second attempt is refused by name': ['POST /api/office/attention/:id/settle'],
   "It changes only the fields that were edited, so a second device's edit of others stands": [
     'PATCH /api/me',
     'profile.update',
