@@ -93,5 +93,11 @@ export function patternOf(
   Object.assign(last, { departAt: last.arriveAt, mayBoard: false });
   const ends: Pattern['ends'] = [itemAt(stopTimes, 0).sequence, itemAt(stopTimes, -1).sequence];
   const startsAt = (itemAt(stopTimes, 0).depart ?? 0) * 1000;
-  return { trip, calls, ends, startsAt, hasEstimates: stopTimes.some(({ arrive }) => arrive === undefined) };
+  return {
+    trip,
+    calls,
+    ends,
+    startsAt,
+    hasEstimates: stopTimes.some(({ arrive, isEstimate }) => isEstimate || arrive === undefined),
+  };
 }

@@ -76,6 +76,18 @@ describe('stops', () => {
     expect(voyages[0]?.isApproximate).toBe(true);
   });
 
+  test.each([
+    ['0', true],
+    ['1', false],
+    ['', false],
+  ])('with a timepoint of "%s", whether the time counts as an estimate is %s', async (timepoint, isApproximate) => {
+    const rows = ['t,08:00:00,,a,1,,,1', `t,08:20:00,,b,2,,,${timepoint}`, 't,09:00:00,,c,3,,,1'];
+    const file = stopTimes(...rows).replace('drop_off_type', '$&,timepoint');
+    const { voyages, findings } = await read({ 'stop_times.txt': file });
+    expect(Boolean(voyages[0]?.isApproximate)).toBe(isApproximate);
+    expect(findings.warnings.some(({ code }) => code === 'approximate_times')).toBe(isApproximate);
+  });
+
   test('nobody is sold a boarding or a landing that the feed forbids', async () => {
     const rows = ['t,08:00:00,,a,1', 't,08:20:00,,b,2,1,0', 't,08:40:00,,c,3,3,1', 't,09:00:00,,d,4'];
     expect(await onSale({ 'stop_times.txt': stopTimes(...rows) })).toEqual([

@@ -17,6 +17,8 @@ export interface StopTime {
   stopId: string;
   arrive?: number;
   depart?: number;
+  /** The feed says that the time is approximate. */
+  isEstimate: boolean;
   mayBoard: boolean;
   mayAlight: boolean;
 }
@@ -154,6 +156,7 @@ export function readStopTimes(feed: Feed, trips: Trips): Promise<boolean> {
       stopId,
       arrive: arrive ?? depart,
       depart: depart ?? arrive,
+      isEstimate: row.text('timepoint') === '0',
       mayBoard: pickup !== NOT_AVAILABLE,
       mayAlight: dropOff !== NOT_AVAILABLE,
     });

@@ -77,7 +77,7 @@ export const en = {
   merged_trips: ({ count }: Count) =>
     `A guess: trips that leave one pier in the same minute, and trips between their later stops, are taken for one sailing and share its seats. Only the listed pairs of stops are sold. Voyages made this way: ${number(count)}.`,
   approximate_times: ({ count }: Count) =>
-    `The feed gives only an interval, or no time at some stops, so times are estimated. Voyages affected: ${number(count)}.`,
+    `The feed gives only an interval, or an approximate time or none at some stops, so times are estimates. Voyages affected: ${number(count)}.`,
   stops_on_request: ({ count }: Count) =>
     `Stops made on request are sold like any other. Trips that have them: ${number(count)}.`,
   feed_goes_on: ({ until, last }: { until: string; last: string }) =>
@@ -98,6 +98,10 @@ export const en = {
   time_skipped: ({ value }: Value) => `There is no ${value} at this pier on that day: the clocks go forward.`,
   time_twice: ({ value }: Value) => `${value} comes twice at this pier on that day: the clocks go back.`,
   no_travel_time: () => 'The arrival must be later than the departure. Each time is local to its pier.',
+  arrives_next_day: ({ value, hours }: Value & { hours: number }) =>
+    `${value} is taken for the next day, which makes a voyage of about ${hours} h. If that is a slip, correct it; if not, write the date before the time.`,
+  split_fare: ({ value }: Value) =>
+    `“${value}” could be one fare or two values, since this file separates values with commas. Put the fare in quotation marks, remove the column after the fares, or save the file as .xlsx.`,
   empty_fare: () => 'The fare is empty. Write it in roubles, or 0 if travel is free.',
   bad_fare: ({ value }: Value) => `“${value}” is not a fare in roubles and whole kopecks, such as 1250.50.`,
   ambiguous_fare: ({ value }: Value) =>

@@ -114,10 +114,10 @@ function timeOfCell(instant: number): Reading<ClockTime> {
   return elapsed >= 0 && elapsed < 2 * DAY ? { value: { seconds: elapsed / 1000 } } : { problem: 'bad_time' };
 }
 
-/** Below 1 it is a time cell that lost its format. But 8.3 could be 08:30 or 08:18, and 0.3 could be 00:30 or 07:12. */
+/** Below 1 it is a time cell that lost its format. But 8.3 could be 08:30 or 08:18, and 0.25 could be 00:25 or 06:00. */
 function timeOfNumber(cell: number): Reading<ClockTime> {
   const seconds = Math.round((cell * DAY) / 1000);
-  const mayBeTyped = /^0\.[0-5]\d?$/.test(String(cell)) && seconds % 3600 !== 0;
+  const mayBeTyped = /^0\.[0-5]\d?$/.test(String(cell));
   const isFraction = cell >= 0 && cell < 1 && seconds % 60 === 0;
   return isFraction && !mayBeTyped ? { value: { seconds } } : { problem: 'number_for_time' };
 }

@@ -47,8 +47,8 @@ test('a time reads the same however it is written', () => {
         `${two(hours)}:${two(minutes)}:00`,
         `${two(hours)}.${two(minutes)}`,
         `${hours % 12 || 12}:${two(minutes)} ${hours < 12 ? 'AM' : 'PM'}`,
-        // Every 72 minutes the fraction is short enough to have been typed as a time, which is tried below.
-        ...(minutes > 0 && seconds % (72 * 60) === 0 ? [] : [seconds / 86_400]),
+        // Every 72 minutes until 14:24 the fraction is short enough to have been typed as a time, which is tried below.
+        ...(seconds > 0 && seconds < 0.6 * 86_400 && seconds % (72 * 60) === 0 ? [] : [seconds / 86_400]),
         excelCell(seconds / 86_400),
         excelCell(seconds / 86_400 + 1462),
       ]) {
@@ -104,6 +104,8 @@ test.each([
   [readDate, 1.06, 'bad_date'],
   [readTime, 8.3, 'number_for_time'],
   [readTime, 0.3, 'number_for_time'],
+  [readTime, 0.25, 'number_for_time'],
+  [readTime, 0.5, 'number_for_time'],
   [readTime, 0.45, 'number_for_time'],
   [readTime, '800', 'number_for_time'],
   [readTime, '0.25', 'number_for_time'],

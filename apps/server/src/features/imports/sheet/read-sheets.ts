@@ -1,10 +1,11 @@
+import { FARE_TYPES } from '@river-ferry/domain/fares';
 import { addDays } from '@river-ferry/domain/time';
 import { forEachPaced } from '../../../infra/pace.ts';
 import { dateIn, instantIn } from '../../../infra/zones.ts';
 import { Findings, UnreadableFile } from '../findings.ts';
 import { LIMITS } from '../limits.ts';
 import { itemAt, startOf, type Timetable, type TimetableVoyage } from '../timetable.ts';
-import { type Cell, cellText } from './cells.ts';
+import { type Cell, cellText, readFare } from './cells.ts';
 import { HEADERS, type Header, isHeader, readHeader } from './columns.ts';
 import { type Known, rowReader } from './row.ts';
 
@@ -23,6 +24,9 @@ export interface Sheet {
 const TITLE_ROWS = 100;
 const COLUMN_COUNT = Object.keys(HEADERS).length;
 
+/** `1250,50`, `1250,5`, or thousands as in `1,250`. */
+const CUT_AT_COMMA = /^(\d[\d ]*,(\d\d|[1-9])|[1-9]\d?,\d{3}(\.\d\d?)?)( ?[₽\p{L}.]+)?$/u;
+
 const isFilled = (cell: Cell): boolean => Boolean(cell !== null && cell !== '' && cellText(cell));
 
 /** True when the row's values cannot be trusted to stand under their headers. */
@@ -31,6 +35,19 @@ function isShifted(cells: Cell[], { titles, indexes }: Header, sheet: Sheet): bo
   const spill = cells.map((cell, index) => index > lastColumn && isFilled(cell));
   if (spill.some((isSpilt, index) => isSpilt && !titles[index])) return true;
   return Boolean(sheet.splitsAtCommas) && cells.length > titles.length && spill.includes(true);
+}
+
+/** A fare that may have been cut at its own comma, pushing the fares after it along and the last into a spare column. */
+function splitFare(cells: Cell[], { titles, indexes }: Header): { column?: string; value: string } | undefined {
+  const fares = FARE_TYPES.map((type) => indexes[type]);
+  for (const index of fares.toSorted((a, b) => a - b)) {
+    let next = index + 1;
+    while (fares.includes(next)) next += 1;
+    const isSpareFilled = !Object.values(indexes).includes(next) && 'value' in readFare(cells[next]);
+    const value = `${cellText(cells[index])},${cellText(cells[index + 1])}`;
+    if (isSpareFilled && CUT_AT_COMMA.test(value)) return { column: titles[index], value };
+  }
+  return undefined;
 }
 
 /** Reads one voyage from each row under a header. Rows with problems are reported; the others are still returned. */
@@ -62,6 +79,8 @@ export async function readSheets(sheets: Sheet[], known: Known): Promise<Timetab
           if (filled.length <= 2)
             return findings.problem(origin, 'not_a_voyage', { value: filled.map(cellText).join(' ') });
           if (isShifted(cells, header, sheet)) return findings.problem(origin, 'extra_cells', {});
+          const split = sheet.splitsAtCommas && splitFare(cells, header);
+          if (split) return findings.problem({ ...origin, column: split.column }, 'split_fare', { value: split.value });
           const voyage = readRow(cells, header, origin, sheet.countsFrom1904);
           if (!voyage) return;
           const first = rowByKey.get(voyage.sourceKey);

@@ -22,6 +22,7 @@ const KNOWN = {
 const EN = 'Date,Vessel,From,To,Departs,Arrives,Adult,Child,Concession';
 const RU = 'Дата;Судно;Откуда;Куда;Отправление;Прибытие;Взрослый;Детский;Льготный';
 const ROW = '01.06.2027;Метеор-1;Казань;Плёс;8:00;10:30;1 250,50;600;0';
+const COMMA_ROW = '01.06.2027,Метеор-1,Казань,Плёс,8:00,10:30';
 const VOYAGE = 'Метеор-1 Казань Плёс 06-01T05:00 06-01T07:30 125050 60000 0';
 
 async function read(file: string | Buffer) {
@@ -63,6 +64,7 @@ describe('a sheet as people save it', () => {
   test.each<[string, string | Buffer]>([
     ['semicolons', `${RU}\r\n${ROW}\r\n`],
     ['commas', `${EN}\n2027-06-01,Meteor 1,Kazan,Plyos,08:00:00,10:30:00,"1,250.50",600,0`],
+    ['commas and a spare column', `${EN},Seats\n${COMMA_ROW},1250.50,600,0,120`],
     ['tabs in UTF-16', iconv.encode(`${RU}\r\n${ROW}`.replaceAll(';', '\t'), 'utf16le', { addBOM: true })],
     ['a BOM', `\uFEFF${RU}\n${ROW}`],
     ['Windows-1251', iconv.encode(`${RU}\r\n${ROW}`, 'win1251')],
@@ -138,6 +140,16 @@ test.each([
   expect(voyages).toEqual([expect.stringContaining(times)]);
 });
 
+test.each([
+  ['8:00;7:50', ['7:50 is taken for the next day, which makes a voyage of about 24 h']],
+  ['22:00;6:00', []],
+  ['8:00;02.06.2027 7:50', []],
+])('times of %s warn of a likely slip, or do not', async (times, expected) => {
+  const file = Buffer.from(`${RU}\n${ROW.replace('8:00;10:30', times)}`);
+  const { findings } = await readTimetable(file, KNOWN, { from: new Date(0) });
+  expect(findings.warnings.map(({ message }) => message.en.split('.')[0])).toEqual(expected);
+});
+
 describe('what cannot be read is named by row, column and cause, and the other rows still show', () => {
   const second = ROW.replace('01.06', '02.06');
   test.each([
@@ -165,6 +177,9 @@ describe('what cannot be read is named by row, column and cause, and the other r
     ['1 missing_column', `${RU.replace(';Детский', '')}\n${ROW}`],
     ['1 Adult repeated_column', `${RU};Adult\n${ROW};1`],
     ['1 above_header', `${ROW}\n${RU}`],
+    ['2 Adult split_fare', `${EN},Note\n${COMMA_ROW},1250,50,600,0`],
+    ['2 Adult split_fare', `${EN},Note,Seats\n${COMMA_ROW},1,250,600,0,by request`],
+    ['2 Child split_fare', `${EN},Note\n${COMMA_ROW},1250,600,5 ₽,0`],
     ['2 extra_cells', `${EN},Note\n${ROW.replaceAll(';', ',')},`],
   ])('%s', async (problem, file) => expect(await read(file)).toEqual({ voyages: [], problems: [problem] }));
 });

@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '@river-ferry/domain/time';
+import { DAY, HOUR, MINUTE } from '@river-ferry/domain/time';
 import { offsetIn } from '../../../infra/zones.ts';
 import type { Findings } from '../findings.ts';
 import { nameIndex, nameKey } from '../names.ts';
@@ -11,6 +11,9 @@ export interface Known {
   piers: TimetablePier[];
   vessels: { name: string; nameEn?: string }[];
 }
+
+/** An arrival that is put on the next day and makes a longer voyage than this may be a slip of the hand. */
+const LONGEST_NIGHT = 12 * HOUR;
 
 /** When a pier's clock shows this time: never in the hour that spring skips, twice in the one that autumn repeats. */
 function instantsOf(day: number, { seconds }: ClockTime, { timeZone }: TimetablePier): number[] {
@@ -88,9 +91,15 @@ export function rowReader(
 
     const departAt = instant('departs', day, departs, from);
     if (departAt === undefined) return undefined;
-    const arriveAt = instant('arrives', arrives.day ?? arrivalDay(day, departAt, arrives, to), arrives, to);
+    const lastDay = arrives.day ?? arrivalDay(day, departAt, arrives, to);
+    const arriveAt = instant('arrives', lastDay, arrives, to);
     if (arriveAt === undefined) return undefined;
     if (arriveAt <= departAt) return findings.problem(at('arrives'), 'no_travel_time', {});
+    const isRolledOver = arrives.day === undefined && arrives.seconds * 1000 < DAY && lastDay > day;
+    if (isRolledOver && arriveAt - departAt > LONGEST_NIGHT) {
+      const hours = Math.round((arriveAt - departAt) / HOUR);
+      findings.warn(at('arrives'), 'arrives_next_day', { value: textOf('arrives'), hours });
+    }
 
     return {
       sourceKey: ['sheet', nameKey(vessel.name), from.id ?? from.name, to.id ?? to.name, departAt].join('|'),
