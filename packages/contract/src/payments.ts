@@ -1,9 +1,22 @@
-import { PAYMENT_METHODS, PAYMENT_STATUSES, REFUND_REASONS, REFUND_STATUSES } from '@river-ferry/domain/payments';
+import type { Kopecks } from '@river-ferry/domain/money';
+import {
+  MAX_ONLINE_SUM,
+  MAX_PAYMENT,
+  MIN_ONLINE_SUM,
+  PAYMENT_METHODS,
+  PAYMENT_STATUSES,
+  type PaymentMethod,
+  REFUND_REASONS,
+  REFUND_STATUSES,
+  totalObstacle,
+} from '@river-ferry/domain/payments';
 import { z } from 'zod';
 import { Command, Id, Money } from './fields.ts';
-import { refusals } from './refusal.ts';
+import { type Refusal, refusals } from './refusal.ts';
 
 export const MAX_PAYMENT_ATTEMPTS = 30;
+/** Links that start with it open the installed passenger app. */
+export const PASSENGER_APP_SCHEME = 'riverferry';
 
 export const Payment = z.object({
   id: Id,
@@ -25,10 +38,31 @@ export const Refund = z.object({
 });
 export type Refund = z.infer<typeof Refund>;
 
-export const PaymentRequest = Command.extend({ method: z.enum(PAYMENT_METHODS) });
+export const PaymentRequest = Command.extend({
+  method: z.enum(PAYMENT_METHODS),
+  returnTo: z.enum(['web', 'phone']).optional().describe("Which app the provider's page leads back to"),
+});
 export type PaymentRequest = z.infer<typeof PaymentRequest>;
 
+const OverLimit = z.object({ total: Money, limit: Money });
+
 export const paymentRefusals = refusals({
+  total_too_small: { status: 422, message: 'Under {limit} kopecks cannot be paid online.', facts: OverLimit },
+  total_too_large: { status: 422, message: 'Over {limit} kopecks cannot be paid online at once.', facts: OverLimit },
+  too_large_for_card: {
+    status: 422,
+    message: 'A card takes at most {limit} kopecks. Pay by transfer.',
+    facts: OverLimit,
+  },
   already_paid: { status: 409, message: 'This is already paid.' },
   too_many_payments: { status: 409, message: `No more than ${MAX_PAYMENT_ATTEMPTS} attempts to pay are taken.` },
 });
+
+/** The refusal of a total that can't be paid online, in this way or in any. */
+export function totalRefusal(total: Kopecks, method?: PaymentMethod): Refusal | null {
+  const obstacle = totalObstacle(total);
+  if (obstacle)
+    return paymentRefusals[obstacle]({ total, limit: total < MIN_ONLINE_SUM ? MIN_ONLINE_SUM : MAX_ONLINE_SUM });
+  const limit = MAX_PAYMENT[method ?? 'sbp'];
+  return total > limit ? paymentRefusals.too_large_for_card({ total, limit }) : null;
+}

@@ -6,7 +6,23 @@ import { route } from './route.ts';
 export const DELETION_OBSTACLES = ['upcoming_trip', 'active_ride', 'unsettled_money', 'last_admin'] as const;
 export type DeletionObstacle = (typeof DELETION_OBSTACLES)[number];
 
-const Obstacles = z.object({ obstacles: z.array(z.enum(DELETION_OBSTACLES)) });
+export const UNSETTLED_MONEY = [
+  'payment_pending',
+  'payment_with_staff',
+  'refund_pending',
+  'ride_never_started',
+  'dispute_open',
+  'shift_open',
+  'fare_owed',
+  'earnings_unsettled',
+] as const;
+export type UnsettledMoney = (typeof UNSETTLED_MONEY)[number];
+
+const Obstacles = z.object({
+  obstacles: z.array(z.enum(DELETION_OBSTACLES)),
+  unsettled: z.array(z.enum(UNSETTLED_MONEY)).describe('What `unsettled_money` stands for'),
+});
+export type Obstacles = z.infer<typeof Obstacles>;
 
 export const privacyRefusals = refusals({
   deletion_must_wait: { status: 409, message: "The account can't be deleted yet: {obstacles}.", facts: Obstacles },

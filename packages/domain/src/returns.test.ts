@@ -54,3 +54,16 @@ test('a rule reads in plain words', () => {
   expect(describeReturnRule([{ hoursBefore: 0, refundPct: 100 }], 'ru')).toEqual(['До отправления: полный возврат']);
   expect(describeReturnRule([], 'en')).toEqual(['No refund on return']);
 });
+
+test('a return is a sum that the provider can send, leaves one that it can keep, and never costs the passenger', () => {
+  const sendable = fc.property(
+    fc.integer({ min: 100, max: 30_000 }),
+    fc.integer({ min: 1, max: 100 }),
+    (fare, refundPct) => {
+      const { refund } = quote(HOUR, { fare, rule: [{ hoursBefore: 0, refundPct }] });
+      const extra = refund - percentOf(fare, refundPct);
+      return refund >= 100 && (refund === fare || fare - refund >= 100) && extra >= 0 && extra < 200;
+    },
+  );
+  fc.assert(sendable, { seed: 1, numRuns: 2000 });
+});

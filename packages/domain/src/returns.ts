@@ -1,5 +1,6 @@
 import type { TicketStatus } from './booking.ts';
 import { type Kopecks, percentOf } from './money.ts';
+import { roundRefund } from './payments.ts';
 import { HOUR, type Instant } from './time.ts';
 
 export type ReturnRule = readonly { hoursBefore: number; refundPct: number }[];
@@ -59,5 +60,6 @@ export function quoteReturn(ticket: ReturnableTicket, now: Instant): ReturnQuote
 
   const row = sortedRule(ticket.rule).find(({ hoursBefore }) => hoursBefore * HOUR <= ticket.leavesAt - now);
   const refundPct = allowsFullReturn(ticket) ? 100 : (row?.refundPct ?? 0);
-  return refundPct > 0 ? { refund: percentOf(ticket.fare, refundPct), refundPct, obstacle: null } : refuse('too_late');
+  const refund = roundRefund(percentOf(ticket.fare, refundPct), ticket.fare);
+  return refundPct > 0 ? { refund, refundPct, obstacle: null } : refuse('too_late');
 }

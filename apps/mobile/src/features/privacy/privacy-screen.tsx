@@ -47,7 +47,8 @@ function Deletion({ isOnline }: { isOnline: boolean }): ReactElement {
     enabled: isOnline,
     gcTime: 0,
   });
-  const obstacles = check.data?.obstacles ?? [];
+  const { obstacles: found = [], unsettled = [] } = check.data ?? {};
+  const obstacles = [...found.filter((obstacle) => obstacle !== 'unsettled_money'), ...unsettled];
   const deletion = useMutation({
     async mutationFn() {
       await api(deleteMyAccount);

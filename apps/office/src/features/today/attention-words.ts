@@ -12,6 +12,7 @@ const REFUND_FAILURES = [
   'rejected_by_timeout',
   'payment_expired',
   'yoo_money_account_closed',
+  'under_minimum',
 ] as const;
 
 interface Words {
@@ -43,9 +44,9 @@ export function useAttentionWords({ kind, facts }: AttentionItem): Words {
     title: word(kind, values),
     story: [word(`${kind}_why`, values), ...conflicts.map((conflict) => t(conflict))].join(' '),
     sender: t(kind === 'sale_conflict' ? 'seller' : kind === 'started_after_cancel' ? 'captain' : 'sender'),
-    remedy: (remedy) =>
-      remedy === 'close' && kind !== 'refund_failed'
-        ? t(`${kind}_close`)
-        : word(remedy === 'retry' ? remedy : 'paid_outside', values),
+    remedy(remedy) {
+      if (remedy === 'retry') return t(kind === 'payment_stuck' ? 'payment_stuck_retry' : 'retry');
+      return remedy === 'close' && kind !== 'refund_failed' ? t(`${kind}_close`) : t('paid_outside');
+    },
   };
 }

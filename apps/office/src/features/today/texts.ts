@@ -34,11 +34,21 @@ export const useTexts = defineTexts('today', {
     rejected_by_timeout: 'The passenger’s bank didn’t answer in time.',
     payment_expired: 'The payment is too old to be refunded online.',
     yoo_money_account_closed: 'The passenger’s wallet is closed.',
+    under_minimum: 'It wasn’t sent: the payment provider refunds no sum under 1 ₽, and leaves none on a payment.',
     otherFailure: 'The payment provider answered: “{{text}}”.',
     payment_mismatch: 'A payment came with the wrong amount',
     payment_mismatch_why:
       'We asked for {{expected, money}}; payment {{providerId}} is for {{paid}}. Nothing was issued for it. Refund it in the provider’s dashboard.',
     payment_mismatch_close: 'I have refunded it',
+    payment_stuck: 'A payment of {{amount, money}} has no outcome',
+    payment_stuck_why:
+      'In a day the payment provider hasn’t said whether payment {{providerId}} was made. Look it up in the provider’s dashboard. If it has ended there, ask again: the passenger then gets their tickets or their money.',
+    payment_stuck_retry: 'Ask again',
+    payment_stuck_close: 'It wasn’t paid',
+    refund_stuck: 'A refund of {{amount, money}} has no outcome yet',
+    refund_stuck_why:
+      'The payment provider isn’t confirming it, and it may already have been made. Don’t pay it another way. We keep asking; check the shop’s key and the provider’s dashboard.',
+    refund_stuck_close: 'Take note',
     receipt_failed: 'No fiscal receipt for {{amount, money}}',
     receipt_failed_why:
       'The money moved, but the receipt for operation {{providerId}} wasn’t registered. Issue it by hand on the till.',
@@ -51,6 +61,10 @@ export const useTexts = defineTexts('today', {
     returned_but_boarded_why:
       'Ticket {{code}} was returned for {{amount, money}}, but a phone with no signal let it aboard at {{first}}. Its place may be sold again. Collect the fare or write it off.',
     returned_but_boarded_close: 'Record what was done',
+    sms_not_sent: 'An SMS about a changed voyage didn’t go out',
+    sms_not_sent_why:
+      'Some of its passengers may not know of the change, unless they have seen the app or their e-mail. Ring them.',
+    sms_not_sent_close: 'Mark as handled',
     mail_gave_up: 'An e-mail couldn’t be delivered',
     mail_gave_up_why:
       'We tried for hours. The passenger still sees everything in the app. Send it again, or ring them.',
@@ -107,11 +121,21 @@ export const useTexts = defineTexts('today', {
     rejected_by_timeout: 'Банк пассажира не ответил вовремя.',
     payment_expired: 'Платёж слишком давний, чтобы вернуть его онлайн.',
     yoo_money_account_closed: 'Кошелёк пассажира закрыт.',
+    under_minimum: 'Он не отправлен: платёжный сервис не возвращает меньше 1 ₽ и не оставляет меньше 1 ₽ от платежа.',
     otherFailure: 'Платёжный сервис ответил: «{{text}}».',
     payment_mismatch: 'Платёж пришёл с другой суммой',
     payment_mismatch_why:
       'Мы ждали {{expected, money}}, а платёж {{providerId}} — на {{paid}}. По нему ничего не выдано. Верните его в личном кабинете платёжного сервиса.',
     payment_mismatch_close: 'Платёж возвращён',
+    payment_stuck: 'Платёж на {{amount, money}} не завершён',
+    payment_stuck_why:
+      'За сутки платёжный сервис не сообщил, прошёл ли платёж {{providerId}}. Найдите его в личном кабинете сервиса. Если там он завершён, запросите снова: пассажир получит билеты или деньги.',
+    payment_stuck_retry: 'Запросить снова',
+    payment_stuck_close: 'Он не оплачен',
+    refund_stuck: 'Исход возврата {{amount, money}} пока неизвестен',
+    refund_stuck_why:
+      'Платёжный сервис его не подтверждает, и он мог уже пройти. Не возвращайте деньги другим способом. Мы продолжаем запрашивать; проверьте ключ магазина и личный кабинет сервиса.',
+    refund_stuck_close: 'Принять к сведению',
     receipt_failed: 'Не пробит чек на {{amount, money}}',
     receipt_failed_why:
       'Деньги прошли, но чек по операции {{providerId}} не зарегистрирован. Пробейте его на кассе вручную.',
@@ -124,6 +148,10 @@ export const useTexts = defineTexts('today', {
     returned_but_boarded_why:
       'За билет {{code}} вернули {{amount, money}}, но телефон без связи пропустил его в {{first}}. Место могли продать снова. Возьмите плату за проезд или спишите её.',
     returned_but_boarded_close: 'Записать решение',
+    sms_not_sent: 'SMS об изменении рейса не отправлено',
+    sms_not_sent_why:
+      'Часть пассажиров может не знать об изменении, если не заглядывала в приложение или почту. Позвоните им.',
+    sms_not_sent_close: 'Отметить решённым',
     mail_gave_up: 'Письмо не удалось доставить',
     mail_gave_up_why:
       'Мы пробовали несколько часов. В приложении пассажир всё видит. Отправьте письмо снова или позвоните ему.',

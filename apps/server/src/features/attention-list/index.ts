@@ -20,7 +20,7 @@ import { attentionItems as items } from '../attention/tables.ts';
 import { auditAdmin } from '../audit/index.ts';
 import { bookings } from '../bookings/tables.ts';
 import { leaveCancelled } from '../cancelled-rides/index.ts';
-import { retryRefund, settleRefundOutside } from '../payments/index.ts';
+import { retryRefund, settleRefundOutside, settleStuckPayment } from '../payments/index.ts';
 import { payments, refunds } from '../payments/tables.ts';
 import { orders } from '../taxi/tables.ts';
 import { trips } from '../trips/tables.ts';
@@ -82,6 +82,7 @@ async function apply(tx: Tx, caller: Caller, item: typeof items.$inferSelect, re
   const { kind, subjectId: id } = item;
   if (kind === 'mail_gave_up') await (remedy === 'retry' ? runJobNow(tx, id) : deleteJob(tx, { id }));
   if (kind === 'started_after_cancel') await leaveCancelled(tx, id);
+  if (kind === 'payment_stuck') await settleStuckPayment(tx, id, remedy === 'retry');
   if (kind === 'refund_failed')
     await (remedy === 'retry' ? retryRefund(tx, id) : settleRefundOutside(tx, id, caller.userId));
 }

@@ -1,2 +1,2 @@
-export { raiseAttention } from './raise.ts';
+export { closeAttention, raiseAttention } from './raise.ts';
 export * from './sailed.ts';

@@ -93,7 +93,9 @@ const RULES: Partial<Record<Fault['kind'], string>> = {
 
   payment_unwatched: `
     select id, amount from payments p
-    where status = 'pending' and not exists (select from jobs j where j.id = p.id and j.run_at is not null)`,
+    where status = 'pending' and not exists (select from jobs j where j.id = p.id and j.run_at is not null)
+      and not exists (select from attention_items a
+        where a.kind = 'payment_stuck' and a.subject_id = p.id and a.settled_at is null)`,
 
   refund_unwatched: `
     select id, amount, status from refunds r

@@ -8,10 +8,13 @@ import type { Scope, Tx } from '../../infra/scope.ts';
 import { ProviderRefused } from '../../providers/providers.ts';
 import { isServedPhone } from '../accounts/index.ts';
 import { type UserRow, users } from '../accounts/tables.ts';
+import { raiseAttention } from '../attention/index.ts';
 import { type BookingRecord, bookingView, type Disruption, readBooking } from '../bookings/index.ts';
 import { disruptionSummary, isOvertaken } from './disruptions.ts';
 
 const WORTH_AN_SMS_FROM_MIN = 30;
+/** With a job's back-off, half a minute of failures. */
+const FAILURES_BEFORE_STAFF = 5;
 
 /** The recipient is a position in `phonesOf`, which keeps phone numbers out of the jobs table. */
 const disruptionSmsJob = jobKind<{ bookingId: string; cause: Disruption; recipient: number }>(
@@ -54,22 +57,31 @@ async function isUnderDailyCap(app: App): Promise<boolean> {
   return until === null;
 }
 
+/** One item for the trip, however many of its passengers an outage leaves untold. */
+function tellOperator(app: App, { id, carrierId }: BookingRecord['trip']): Promise<void> {
+  return app.transaction((tx) => raiseAttention(tx, { kind: 'sms_not_sent', subjectId: id, carrierId, tripId: id }));
+}
+
 export const disruptionTexter = handleJob(
   disruptionSmsJob,
   async (app, { bookingId, cause, recipient }, { id, attempts }) => {
-    const { booking, phone, language } = await app.read(async (scope) => {
+    const { booking, trip, phone, language } = await app.read(async (scope) => {
       const record = await readBooking(scope, bookingId);
       const buyer = await buyerOf(scope, record);
       const phone = phonesOf(scope, record, buyer)[recipient];
-      return { booking: bookingView(scope, record), phone, language: buyer?.language ?? 'ru' };
+      return { booking: bookingView(scope, record), trip: record.trip, phone, language: buyer?.language ?? 'ru' };
     });
     if (!phone || isOvertaken(booking, cause)) return;
     // Counted once, or an outage's retries would use up the day's cap with nothing sent.
-    if (attempts === 1 && !(await isUnderDailyCap(app))) return;
+    if (attempts === 1 && !(await isUnderDailyCap(app))) {
+      return app.settings.disruptionSmsPerDay > 0 ? tellOperator(app, trip) : undefined;
+    }
     await app.providers.sms
       .send({ id, phone, text: disruptionSummary(booking, cause, language) })
-      .catch((err: unknown) => {
+      .catch(async (err: unknown) => {
         const isStillOfUse = app.clock.now() < Date.parse(booking.trip.to.arriveAt);
+        if (isStillOfUse && (err instanceof ProviderRefused || attempts === FAILURES_BEFORE_STAFF))
+          await tellOperator(app, trip);
         if (isStillOfUse && !(err instanceof ProviderRefused)) throw err;
         app.log.warn({ err, bookingId }, 'An SMS about a disrupted trip was not sent');
       });

@@ -1,21 +1,23 @@
 import type { App, Feature } from '../../infra/feature.ts';
 import { handleJob } from '../../infra/jobs/queue.ts';
 import type { Hint } from '../../providers/payments/payment-service.ts';
-import { askProvider, nextLook, watchPaymentJob } from './attempts.ts';
+import { watchPaymentJob } from './attempts.ts';
 import { receiptWatcher } from './fiscal-receipts.ts';
 import type { Payable } from './payable.ts';
 import { advanceRefund, sendRefundJob } from './refunds.ts';
-import { RETURN_PAGE } from './return-page.ts';
+import { RETURN_PATH, sendReturnPage } from './return-page.ts';
 import { findPayment, settle } from './settle.ts';
 import type { PaymentRow } from './tables.ts';
+import { watchPayment, watchRefund } from './watch.ts';
 
 export { NO_VAT } from '../../providers/payments/payment-service.ts';
 export { handlePayment } from './attempts.ts';
 export { writeLedger } from './ledger.ts';
 export type { Bill, Payable } from './payable.ts';
 export { refundConfirmedJob, retryRefund, settleRefundOutside, startRefund } from './refunds.ts';
-export { paymentTurnedBackJob, type TurnedBack } from './settle.ts';
+export { isOverdue, paymentTurnedBackJob, type TurnedBack } from './settle.ts';
 export { paymentView, refundView } from './views.ts';
+export { settleStuckPayment } from './watch.ts';
 
 export function paymentsFeature(payables: readonly Payable[]): Feature {
   function payableOf(payment: PaymentRow): Payable {
@@ -39,17 +41,13 @@ export function paymentsFeature(payables: readonly Payable[]): Feature {
       receiptWatcher,
       handleJob(watchPaymentJob, async (app, { paymentId }) => {
         const [payment] = await app.read((scope) => findPayment(scope, { id: paymentId }));
-        if (payment?.status !== 'pending') return;
-        const { status } = await askProvider(app, payableOf(payment), payment);
-        return status === 'pending' ? nextLook(payment.createdAt, app.clock.now()) : undefined;
+        return payment?.status === 'pending' ? watchPayment(app, payableOf(payment), payment) : undefined;
       }),
-      handleJob(sendRefundJob, async (app, { refundId }, job) =>
-        (await advanceRefund(app, { id: refundId })) ? nextLook(job.createdAt, app.clock.now()) : undefined,
-      ),
+      handleJob(sendRefundJob, (app, { refundId }, job) => watchRefund(app, refundId, job)),
     ],
     mount(server, app) {
       app.providers.payments.onCallback((hint) => followHint(app, hint));
-      server.get('/pay/done', (_, reply) => reply.type('text/html; charset=utf-8').send(RETURN_PAGE));
+      server.get(RETURN_PATH, sendReturnPage);
     },
   };
 }

@@ -7,7 +7,7 @@ import { enqueue, jobKind } from '../../infra/jobs/queue.ts';
 import type { Tx } from '../../infra/scope.ts';
 import type { PaymentService, ProviderRefund } from '../../providers/payments/payment-service.ts';
 import { ProviderRefused } from '../../providers/providers.ts';
-import { raiseAttention } from '../attention/index.ts';
+import { closeAttention, raiseAttention } from '../attention/index.ts';
 import { watchReceipt } from './fiscal-receipts.ts';
 import { tellPayer, trailOf, writeLedger } from './ledger.ts';
 import { type PaymentRow, payments, type RefundRow, refunds, type Trail } from './tables.ts';
@@ -102,6 +102,7 @@ async function askAbout(provider: PaymentService, refund: RefundRow, payment: Pa
       idempotencyKey,
       providerPaymentId: String(payment.providerId),
       amount,
+      paid: payment.amount,
       receipt,
     });
   } catch (error) {
@@ -128,6 +129,7 @@ async function recordAnswer(tx: Tx, refund: RefundRow, payment: PaymentRow, answ
     .update(payments)
     .set({ refundedAmount: sql`${payments.refundedAmount} + ${confirmed}`, version: sql`${payments.version} + 1` })
     .where(eq(payments.id, payment.id));
+  await closeAttention(tx, 'refund_stuck', refundId);
   tellPayer(tx, refund);
   if (status === 'failed') {
     const facts = { amount, failure: answer.failure };

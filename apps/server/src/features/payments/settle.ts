@@ -1,11 +1,12 @@
 import type { RefundReason } from '@river-ferry/domain/payments';
+import { DAY, type Instant } from '@river-ferry/domain/time';
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import { prepared, type Slots } from '../../infra/database/prepared.ts';
 import type { App } from '../../infra/feature.ts';
 import { deleteJob, enqueue, jobKind } from '../../infra/jobs/queue.ts';
 import type { Tx } from '../../infra/scope.ts';
 import type { ProviderPayment } from '../../providers/payments/payment-service.ts';
-import { raiseAttention } from '../attention/index.ts';
+import { closeAttention, raiseAttention } from '../attention/index.ts';
 import { watchReceipt } from './fiscal-receipts.ts';
 import { tellPayer, writeLedger } from './ledger.ts';
 import type { Payable } from './payable.ts';
@@ -21,6 +22,11 @@ export interface TurnedBack extends Pick<PaymentRow, 'purpose' | 'subjectId' | '
 
 /** Money came that buys nothing. The payer must hear now: the refund's receipt may be days away. */
 export const paymentTurnedBackJob = jobKind<TurnedBack>('payment.turned_back', 'messages');
+
+/** The provider ends an unpaid payment after an hour. By this time staff have been told of one that it hasn't. */
+export function isOverdue({ createdAt }: Pick<PaymentRow, 'createdAt'>, now: Instant): boolean {
+  return now - createdAt >= DAY;
+}
 
 const nextVersion = sql`${payments.version} + 1`;
 const linked = (slot: Slots<Link>) => ({
@@ -77,6 +83,7 @@ export async function settle(
     if (!isFirst) return;
     writeLedger(tx, payment, { amount: payment.amount, tender: 'online', paymentId: payment.id });
     tx.queue(deleteJob, payment);
+    if (isOverdue(payment, tx.now)) await closeAttention(tx, 'payment_stuck', payment.id);
     tellPayer(tx, payment);
     watchReceipt(tx, 'payment', payment, remote);
     const reason = await subject.receive();
@@ -94,6 +101,7 @@ export async function cancelPayment(tx: Tx, payment: PaymentRow, failure: string
     .update(payments)
     .set({ status: 'cancelled', failure, version: nextVersion })
     .where(and(eq(payments.id, payment.id), eq(payments.status, 'pending')));
+  if (isOverdue(payment, tx.now)) await closeAttention(tx, 'payment_stuck', payment.id);
   tellPayer(tx, payment);
 }
 

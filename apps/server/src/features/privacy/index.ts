@@ -32,11 +32,11 @@ export const privacyFeature: Feature = {
       const bytes = Buffer.from(JSON.stringify(await gatherPersonalData(scope, userId), null, 2));
       return { contentType: 'application/json; charset=utf-8', fileName: 'river-ferry-data.json', bytes };
     }),
-    handleRead(getDeletionObstacles, async (scope, { caller }) => ({ obstacles: await readObstacles(scope, caller) })),
+    handleRead(getDeletionObstacles, (scope, { caller }) => readObstacles(scope, caller)),
     handleWrite(deleteMyAccount, async (tx, { caller }) => {
       await lockUser(tx, caller);
-      const obstacles = await readObstacles(tx, caller);
-      if (obstacles.length > 0) throw privacyRefusals.deletion_must_wait({ obstacles });
+      const found = await readObstacles(tx, caller);
+      if (found.obstacles.length > 0) throw privacyRefusals.deletion_must_wait(found);
       await eraseAccount(tx, caller.userId);
       return {};
     }),

@@ -1,4 +1,10 @@
-import { DELETION_OBSTACLES, type DeletionObstacle } from '@river-ferry/contract/privacy';
+import {
+  DELETION_OBSTACLES,
+  type DeletionObstacle,
+  type Obstacles,
+  UNSETTLED_MONEY,
+  type UnsettledMoney,
+} from '@river-ferry/contract/privacy';
 import { and, eq, gt, inArray, isNotNull, isNull, lte, ne, or, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Caller } from '../../infra/feature.ts';
@@ -7,6 +13,7 @@ import { users } from '../accounts/tables.ts';
 import { bookings } from '../bookings/tables.ts';
 import { captains } from '../captains/tables.ts';
 import { readBalance } from '../earnings/index.ts';
+import { isOverdue } from '../payments/index.ts';
 import { payments, refunds } from '../payments/tables.ts';
 import { shifts } from '../pier-sales/tables.ts';
 import { isUnstartedRide } from '../shared-rides/index.ts';
@@ -14,7 +21,7 @@ import { readDebts } from '../taxi/index.ts';
 import { isRiding, isSearching, orders } from '../taxi/tables.ts';
 import { isUnfinished, trips } from '../trips/tables.ts';
 
-export async function readObstacles(scope: Scope, { userId, isAdmin }: Caller): Promise<DeletionObstacle[]> {
+export async function readObstacles(scope: Scope, { userId, isAdmin }: Caller): Promise<Obstacles> {
   const { db, now } = scope;
   const hasAny = async (table: PgTable, ...where: (SQL | undefined)[]): Promise<boolean> =>
     (await db.$count(table, and(...where))) > 0;
@@ -36,6 +43,22 @@ export async function readObstacles(scope: Scope, { userId, isAdmin }: Caller): 
     .where(eq(bookings.userId, userId))
     .unionAll(db.select({ id: orders.id }).from(orders).where(eq(orders.passengerId, userId)));
 
+  const pending = await db
+    .select({ createdAt: payments.createdAt })
+    .from(payments)
+    .where(and(inArray(payments.subjectId, bought), eq(payments.status, 'pending')));
+  const money: Record<UnsettledMoney, boolean> = {
+    payment_pending: pending.some((payment) => !isOverdue(payment, now)),
+    payment_with_staff: pending.some((payment) => isOverdue(payment, now)),
+    refund_pending: await hasAny(refunds, inArray(refunds.subjectId, bought), ne(refunds.status, 'succeeded')),
+    ride_never_started: await hasAny(trips, isUnstartedRide, lte(trips.arriveAt, now), inArray(trips.id, booked)),
+    dispute_open: await hasAny(orders, eq(orders.passengerId, userId), eq(orders.disputeStatus, 'open')),
+    shift_open: await hasAny(shifts, eq(shifts.userId, userId), isNull(shifts.closedAt)),
+    fare_owed: (await readDebts(scope, userId)).length > 0,
+    earnings_unsettled: (await readBalance(scope, userId)).owed !== 0,
+  };
+  const unsettled = UNSETTLED_MONEY.filter((cause) => money[cause]);
+
   const found: Record<DeletionObstacle, boolean> = {
     upcoming_trip:
       (await hasAny(trips, isAhead, inArray(trips.id, booked))) ||
@@ -43,15 +66,8 @@ export async function readObstacles(scope: Scope, { userId, isAdmin }: Caller): 
     active_ride:
       (await hasAny(orders, eq(orders.passengerId, userId), isOrdering)) ||
       (await hasAny(captains, eq(captains.id, userId), isNotNull(captains.rideId))),
-    unsettled_money:
-      (await hasAny(payments, inArray(payments.subjectId, bought), eq(payments.status, 'pending'))) ||
-      (await hasAny(refunds, inArray(refunds.subjectId, bought), ne(refunds.status, 'succeeded'))) ||
-      (await hasAny(trips, isUnstartedRide, lte(trips.arriveAt, now), inArray(trips.id, booked))) ||
-      (await hasAny(orders, eq(orders.passengerId, userId), eq(orders.disputeStatus, 'open'))) ||
-      (await hasAny(shifts, eq(shifts.userId, userId), isNull(shifts.closedAt))) ||
-      (await readDebts(scope, userId)).length > 0 ||
-      (await readBalance(scope, userId)).owed !== 0,
+    unsettled_money: unsettled.length > 0,
     last_admin: isAdmin && !(await hasAny(users, eq(users.isAdmin, true), ne(users.id, userId))),
   };
-  return DELETION_OBSTACLES.filter((obstacle) => found[obstacle]);
+  return { obstacles: DELETION_OBSTACLES.filter((obstacle) => found[obstacle]), unsettled };
 }

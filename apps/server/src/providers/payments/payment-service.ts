@@ -1,3 +1,4 @@
+import type { Language } from '@river-ferry/domain/language';
 import type { Kopecks } from '@river-ferry/domain/money';
 import type { PaymentMethod, PaymentStatus } from '@river-ferry/domain/payments';
 import type { Instant } from '@river-ferry/domain/time';
@@ -22,6 +23,8 @@ export interface NewPayment {
   amount: Kopecks;
   description: string;
   returnUrl: string;
+  /** Of the provider's form. Left out, the provider chooses. */
+  language?: Language;
   /** When we first asked, which tells the adapter whether the provider still remembers the key. */
   createdAt: Instant;
   receipt: Receipt;
@@ -45,6 +48,8 @@ export interface NewRefund {
   idempotencyKey: string;
   providerPaymentId: string;
   amount: Kopecks;
+  /** The whole payment. */
+  paid: Kopecks;
   /** Null when the whole payment goes back. */
   receipt: Receipt | null;
 }
@@ -74,6 +79,7 @@ export interface Hint {
 export interface PaymentService {
   createPayment(payment: NewPayment): Promise<ProviderPayment>;
   getStatus(providerId: string): Promise<ProviderPayment>;
+  /** Rejects with `ProviderRefused` only when it is certain that this refund has not been made. */
   refund(refund: NewRefund): Promise<ProviderRefund>;
   getRefund(providerId: string): Promise<ProviderRefund>;
   readBooks(from: Instant, until: Instant): Promise<ProviderBooks>;

@@ -35,7 +35,11 @@ export const PaymentBody = z.strictObject({
   // The real default only holds the money, which would be our mistake.
   capture: z.literal(true),
   payment_method_data: z.object({ type: z.enum(['sbp', 'bank_card']) }),
-  confirmation: z.object({ type: z.enum(['redirect', 'qr']), return_url: z.url().max(2048) }),
+  confirmation: z.object({
+    type: z.enum(['redirect', 'qr']),
+    return_url: z.url().max(2048),
+    locale: z.enum(['ru_RU', 'en_US']).optional(),
+  }),
   description: z.string().max(128),
   metadata: z.record(z.string().max(32), z.string().max(512)),
   receipt: Receipt,

@@ -5,8 +5,8 @@ import type { Clock } from '../../infra/clock.ts';
 import { html } from '../../infra/html.ts';
 import { kopecksOf, PaymentBody, problemWithRefund, RefundBody, receiptAddsUp } from './yookassa-rules.ts';
 
-/** How the next matching call goes wrong. `lost` and `late_500` strike after it has taken effect. */
-export type Fault = 202 | 401 | 429 | 500 | 'late_500' | 'lost';
+/** How the next matching call goes wrong. `lost`, `hang` and `late_500` strike after it has taken effect. */
+export type Fault = 202 | 401 | 403 | 429 | 500 | 'late_500' | 'lost' | 'hang';
 
 export interface SimulatedObject {
   id: string;
@@ -29,7 +29,13 @@ export interface YooKassaSimulator {
   refunds: SimulatedObject[];
   /** The body of every POST that arrived. */
   posted: unknown[];
-  options: { callbackUrl?: string; callbackCopies: number; refundsStayPending: boolean; receiptState: string };
+  options: {
+    callbackUrl?: string;
+    callbackCopies: number;
+    linksExpire: boolean;
+    refundsStayPending: boolean;
+    receiptState: string;
+  };
   /** For example `failNext('POST /payments', 429)`. */
   failNext(call: string, ...faults: Fault[]): void;
   /** Ends a pending payment or refund: with success, or cancelled for a reason. Gives the callbacks' statuses. */
@@ -46,6 +52,7 @@ const failure = (status: number, code: string, parameter?: string): Answer => [
 const FAULTS: Record<number, Answer> = {
   202: [202, { type: 'processing', retry_after: 1 }],
   401: failure(401, 'invalid_credentials'),
+  403: failure(403, 'forbidden'),
   429: [429, { type: 'error', code: 'too_many_requests', retry_after: 1 }],
   500: failure(500, 'internal_server_error'),
 };
@@ -57,6 +64,7 @@ export async function startYooKassa(clock: Clock): Promise<YooKassaSimulator> {
   const posted: unknown[] = [];
   const options: YooKassaSimulator['options'] = {
     callbackCopies: 1,
+    linksExpire: true,
     refundsStayPending: false,
     receiptState: 'succeeded',
   };
@@ -65,7 +73,7 @@ export async function startYooKassa(clock: Clock): Promise<YooKassaSimulator> {
   const server = Fastify({ forceCloseConnections: true });
 
   function expireOldLinks(): void {
-    for (const payment of payments) {
+    for (const payment of options.linksExpire ? payments : []) {
       if (payment.status !== 'pending' || clock.now() - Date.parse(payment.created_at) < HOUR) continue;
       Object.assign(payment, {
         status: 'canceled',
@@ -77,6 +85,8 @@ export async function startYooKassa(clock: Clock): Promise<YooKassaSimulator> {
   function createPayment(input: unknown): Answer {
     const { data: body, error } = PaymentBody.safeParse(input);
     if (!body) return failure(400, 'invalid_request', error.issues[0]?.path.join('.'));
+    if (body.payment_method_data.type === 'bank_card' && kopecksOf(body.amount) > 35_000_000)
+      return failure(400, 'invalid_request', 'amount');
     if (!receiptAddsUp(body.receipt, body.amount)) return failure(400, 'invalid_request', 'receipt');
     const id = randomUUID();
     const link = `${server.listeningOrigin}/checkout/${id}`;
@@ -163,6 +173,7 @@ export async function startYooKassa(clock: Clock): Promise<YooKassaSimulator> {
         return found ? [200, found] : failure(404, 'not_found');
       }
       const [status, body] = (typeof fault === 'number' && FAULTS[fault]) || answer();
+      if (fault === 'hang') return void reply.hijack();
       if (fault === 'lost') return void request.socket.destroy();
       const [sentStatus, sentBody] = fault === 'late_500' ? failure(500, 'internal_server_error') : [status, body];
       reply.code(sentStatus).send(sentBody);

@@ -17,6 +17,9 @@ export interface YooKassaHttp {
   list<T>(path: string, filters: Record<string, string>, item: z.ZodType<T>): Promise<T[]>;
 }
 
+/** The key is wrong, or the shop may not do this. The request itself was not looked at. */
+export class ShopRefused extends ProviderRefused {}
+
 const TRIES = 3;
 const FIRST_PAUSE = 1800;
 const MAX_PAUSE = 5 * SECOND;
@@ -45,8 +48,10 @@ export function createYooKassaHttp(
         await new Promise<void>((resume) => timers.after(pause + random.below(Math.ceil(pause / 4) + 1), resume));
         continue;
       }
-      if (response.status === 401 || response.status === 403)
+      if (response.status === 401 || response.status === 403) {
         log.error({ code }, 'YooKassa refuses the shop or its key');
+        if (code !== undefined) throw new ShopRefused(code);
+      }
       // A clash of keys proves only that the first request arrived. Without a code, the answer is not YooKassa's.
       const isDefinite = !isBusy && response.status < 500 && code !== undefined && parameter !== 'Idempotence-Key';
       if (isDefinite) throw new ProviderRefused(parameter ? `${code}: ${parameter}` : code);

@@ -2,7 +2,6 @@ import { returnTicket } from '@river-ferry/contract/bookings';
 import { DAY, HOUR, MINUTE, SECOND } from '@river-ferry/domain/time';
 import { describe, expect, test } from 'vitest';
 import { attentionItems } from '../../../features/attention/tables.ts';
-import { retryRefund } from '../../../features/payments/index.ts';
 import { addPerson, addVoyage, hold, refetch, startPaying } from '../../../testing/index.ts';
 import { createWorldOnYooKassa } from '../../../testing/simulators/yookassa-world.ts';
 import { YOOKASSA_SENDERS } from './callbacks.ts';
@@ -172,15 +171,14 @@ describe('a refund', () => {
     expect((await seen()).refunds).toMatchObject([{ status: 'succeeded' }]);
   });
 
-  test('retried by staff after a lost reply and a refused key is not made twice', async () => {
+  test('whose reply is lost and whose look-up is refused is neither failed nor made twice', async () => {
     const { world, shop, seen, attention, buyAndReturn } = await setUp();
     shop.failNext('POST /refunds', 'lost');
     await buyAndReturn();
     shop.failNext('GET /refunds', 401);
     await world.advance(MINUTE);
-    const [item] = await attention();
-    await world.app.transaction((tx) => retryRefund(tx, item.subjectId));
-    await world.settle();
+    expect([await attention(), (await seen()).refunds[0].status]).toEqual([[], 'pending']);
+    await world.advance(MINUTE);
     expect(shop.refunds).toHaveLength(1);
     expect((await seen()).refunds).toMatchObject([{ status: 'succeeded' }]);
   });

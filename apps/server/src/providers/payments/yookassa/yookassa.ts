@@ -1,3 +1,6 @@
+import type { Language } from '@river-ferry/domain/language';
+import { sumOf } from '@river-ferry/domain/money';
+import { MIN_ONLINE_SUM, roundRefund } from '@river-ferry/domain/payments';
 import { HOUR, isoUtc } from '@river-ferry/domain/time';
 import type { z } from 'zod';
 import type { Feature } from '../../../infra/feature.ts';
@@ -5,7 +8,7 @@ import type { Services } from '../../../infra/services.ts';
 import { ProviderRefused } from '../../providers.ts';
 import type { Hint, PaymentService, ProviderPayment } from '../payment-service.ts';
 import { callbackRoute } from './callbacks.ts';
-import { createYooKassaHttp, type Shop } from './http.ts';
+import { createYooKassaHttp, type Shop, ShopRefused } from './http.ts';
 import {
   type FiscalSettings,
   fiscalReceipt,
@@ -33,6 +36,12 @@ export interface YooKassa extends PaymentService {
 
 /** A key is remembered for 24 hours; after that the same request counts as a new one. */
 const KEY_LIFE = 23 * HOUR;
+const LOCALES: Record<Language, string> = { en: 'en_US', ru: 'ru_RU' };
+
+/** A refusal of the shop, or of the look-up, says nothing of an earlier attempt whose answer was lost. */
+function unknownOutcome(cause: unknown): never {
+  throw new Error(`The refund's outcome is unknown: ${cause instanceof Error ? cause.message : cause}`, { cause });
+}
 
 export function createYooKassa(
   settings: YooKassaSettings,
@@ -48,14 +57,18 @@ export function createYooKassa(
   }
 
   return {
-    async createPayment({ paymentId, method, amount, description, returnUrl, receipt, createdAt }) {
+    async createPayment({ paymentId, method, amount, description, returnUrl, language, receipt, createdAt }) {
       // No answer ever brought a link, so nobody can have paid, and giving up loses nothing.
       if (parts.clock.now() - createdAt > KEY_LIFE) throw new ProviderRefused('never_answered');
       const body = {
         amount: roubles(amount),
         capture: true,
         payment_method_data: { type: method === 'sbp' ? 'sbp' : 'bank_card' },
-        confirmation: { type: method === 'sbp' ? settings.sbpConfirmation : 'redirect', return_url: returnUrl },
+        confirmation: {
+          type: method === 'sbp' ? settings.sbpConfirmation : 'redirect',
+          return_url: returnUrl,
+          locale: language && LOCALES[language],
+        },
         description: shortened(description),
         metadata: { paymentId },
         receipt: fiscalReceipt(receipt, settings),
@@ -65,19 +78,27 @@ export function createYooKassa(
 
     getStatus: async (providerId) => checked(await http.get(`/payments/${encodeURIComponent(providerId)}`, YooPayment)),
 
-    async refund({ refundId, idempotencyKey, providerPaymentId, amount, receipt }) {
+    async refund({ refundId, idempotencyKey, providerPaymentId, amount, paid, receipt }) {
       // A key protects for a day only, and not at all once staff have retried. Looking first protects always.
       const description = `Возврат ${refundId}`;
-      const earlier = await http.list('/refunds', { payment_id: providerPaymentId }, YooRefund);
-      const made = earlier.find((refund) => refund.description === description && refund.status !== 'canceled');
+      const earlier = await http.list('/refunds', { payment_id: providerPaymentId }, YooRefund).catch(unknownOutcome);
+      const standing = earlier.filter(({ status }) => status !== 'canceled');
+      const made = standing.find((refund) => refund.description === description);
       if (made) return readRefund(made);
+      const left = paid - sumOf(standing, (refund) => refund.amount.value);
+      if (amount <= left && (amount < MIN_ONLINE_SUM || roundRefund(amount, left) !== amount))
+        throw new ProviderRefused('under_minimum');
       const body = {
         payment_id: providerPaymentId,
         amount: roubles(amount),
         description,
         receipt: receipt ? fiscalReceipt(receipt, settings) : undefined,
       };
-      return readRefund(await http.post('/refunds', idempotencyKey, body, YooRefund));
+      return http
+        .post('/refunds', idempotencyKey, body, YooRefund)
+        .then(readRefund, (error: unknown) =>
+          error instanceof ShopRefused ? unknownOutcome(error) : Promise.reject(error),
+        );
     },
 
     getRefund: async (providerId) =>
