@@ -4,7 +4,7 @@ import { FARE_TYPES } from '@river-ferry/domain/fares';
 import { MARKS } from '@river-ferry/domain/marks';
 import { TRIP_KINDS, TRIP_STATUSES } from '@river-ferry/domain/trip';
 import { z } from 'zod';
-import { ById, Done, Id, LatinName, line, listOf, Time, Version } from './fields.ts';
+import { ById, Id, LatinName, line, listOf, Time, Version } from './fields.ts';
 import { refusals } from './refusal.ts';
 import { action, route } from './route.ts';
 import { StopIndex, TripStop } from './trips.ts';
@@ -117,7 +117,9 @@ export const scanTicket = action({
 export const undoCheckIn = action({
   name: 'ticket.undoCheckIn',
   payload: z.object({ tripId: Id, code: ScannedText }),
-  result: Done,
+  result: z.object({
+    usedAt: Time.nullable().default(null).describe("Set when another phone's scan keeps the passenger aboard"),
+  }),
 });
 
 export const markVoyage = action({

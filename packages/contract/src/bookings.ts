@@ -1,5 +1,6 @@
 import { BOOKING_STATUSES, MAX_LIVE_HOLDS, MAX_TRAVELLERS, TICKET_STATUSES } from '@river-ferry/domain/booking';
 import { FARE_TYPES } from '@river-ferry/domain/fares';
+import { JOURNEY_STAGES } from '@river-ferry/domain/marks';
 import { RETURN_OBSTACLES } from '@river-ferry/domain/returns';
 import { TRIP_KINDS, TRIP_STATUSES } from '@river-ferry/domain/trip';
 import { z } from 'zod';
@@ -42,7 +43,12 @@ export const VoyageHold = Hold.extend({
 });
 export type VoyageHold = z.infer<typeof VoyageHold>;
 
-export const SharedRideHold = Hold.extend({ sharedRideId: Id, seats: z.int().min(1).max(MAX_TRAVELLERS) });
+export const SharedRideHold = Hold.extend({
+  sharedRideId: Id,
+  seats: z.int().min(1).max(MAX_TRAVELLERS),
+  from: Id.optional().describe('The piers that were searched for. Left out, the booking is for the whole route'),
+  to: Id.optional(),
+}).refine(({ from, to }) => (from === undefined) === (to === undefined), 'Give both from and to, or neither');
 export type SharedRideHold = z.infer<typeof SharedRideHold>;
 
 /** One line of the price. */
@@ -81,6 +87,10 @@ export const Booking = z.object({
   trip: z.object({
     id: Id,
     status: z.enum(TRIP_STATUSES),
+    stage: z
+      .enum(JOURNEY_STAGES)
+      .default('waiting')
+      .describe("Where this booking's journey stands, by the crew's marks"),
     vesselName: z.string(),
     carrierName: z.string().nullable(),
     supportPhone: z.string().nullable(),
@@ -88,6 +98,7 @@ export const Booking = z.object({
     from: TripStop,
     to: TripStop,
   }),
+  chatUntil: Time.nullable().default(null).describe('On a shared ride, until when the captain can be written to'),
   returnRule: ReturnRule,
   exchange: z
     .object({ bookingId: Id, ticketIds: z.array(Id), refund: Money.describe('Promised while the hold lasts') })

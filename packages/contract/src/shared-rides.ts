@@ -21,6 +21,16 @@ import { ReturnRule } from './trips.ts';
 
 const RideStatus = z.enum(SHARED_RIDE_STATUSES);
 
+export const MeetingPoint = Coordinates.extend({
+  name: z.string(),
+  nameEn: z.string(),
+  position: z.number().describe('Along the route: 0 is its first point, and 1.5 halfway along its second stretch'),
+  at: Time.describe('An estimate, except at the first point'),
+});
+export type MeetingPoint = z.infer<typeof MeetingPoint>;
+
+const Journey = z.object({ from: MeetingPoint, to: MeetingPoint });
+
 export const SharedRide = z.object({
   id: Id,
   status: RideStatus,
@@ -35,9 +45,14 @@ export const SharedRide = z.object({
 });
 export type SharedRide = z.infer<typeof SharedRide>;
 
+export const FoundRide = SharedRide.extend({ journey: Journey.describe('Between the piers that were searched for') });
+export type FoundRide = z.infer<typeof FoundRide>;
+
 export const OwnSharedRide = SharedRide.omit({ captain: true }).extend({
   paidSeats: z.int(),
   heldSeats: z.int(),
+  startedAt: Time.nullable().default(null),
+  finishedAt: Time.nullable().default(null),
   bookings: z.array(
     z.object({
       id: Id,
@@ -45,6 +60,8 @@ export const OwnSharedRide = SharedRide.omit({ captain: true }).extend({
       name: z.string().nullable().describe('Null until paid, and from a day after the ride'),
       seats: z.int().describe('Returned ones left out'),
       boarded: z.int(),
+      journey: Journey.nullable().default(null).describe('With the times that the passenger was given'),
+      chatUntil: Time.nullable().default(null),
     }),
   ),
   version: Version.describe("Rises with the captain's changes; sales leave it alone"),
@@ -88,6 +105,11 @@ export const sharedRideRefusals = refusals({
     facts: z.object({ paidSeats: z.int() }),
   },
   too_early_to_start: { status: 409, message: 'A ride can start an hour before its time at the earliest.' },
+  passengers_still_due: {
+    status: 409,
+    message: 'Passengers not checked in: {count}. They have until {until} to come.',
+    facts: z.object({ count: z.int(), until: Time }),
+  },
   ride_out_of_order: {
     status: 409,
     message: "That can't be done while the ride is {status}.",
@@ -122,7 +144,7 @@ export const searchSharedRides = route({
   access: 'user',
   summary: 'Rides still to leave on a day that pass within 3 km of one pier and then of another, full ones too',
   query: z.object({ from: Id, to: Id, date: Day }),
-  reply: listOf(SharedRide).extend({ nextDate: Day.nullable().describe('The next later day with such a ride') }),
+  reply: listOf(FoundRide).extend({ nextDate: Day.nullable().describe('The next later day with such a ride') }),
 });
 
 export const getSharedRide = route({

@@ -218,9 +218,18 @@ export const setRideStatus = action({
 });
 export const reportNoShow = action({ name: 'ride.noShow', payload: FromBoat, result: Done });
 export const markPaidDirectly = action({ name: 'ride.paidDirectly', payload: OfOrder, result: Done });
+/** What a chat is about. */
+export type ChatSubject = { orderId: string } | { bookingId: string };
+
+export function chatIdOf(subject: ChatSubject): string {
+  return 'orderId' in subject ? subject.orderId : subject.bookingId;
+}
+
+const said = { text: paragraphs(MAX_MESSAGE_LENGTH) };
+
 export const sendMessage = action({
   name: 'message.send',
-  payload: OfOrder.extend({ text: paragraphs(MAX_MESSAGE_LENGTH) }),
+  payload: z.union([OfOrder.extend(said), z.object({ bookingId: Id.describe('On a shared ride'), ...said })]),
   result: ById,
 });
 
@@ -300,4 +309,10 @@ export const listMessages = route({
       .describe('Only later numbers'),
   }),
   reply: listOf(Message),
+});
+
+export const listBookingMessages = route({
+  ...listMessages,
+  path: '/api/bookings/:id/messages',
+  summary: 'The chat of a booking on a shared ride, oldest first. It is open to the passenger and the captain',
 });

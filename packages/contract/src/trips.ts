@@ -27,10 +27,11 @@ export const TripStop = z.object({
   timeZone: z.string(),
   arriveAt: Time.describe('Expected: the timetable plus the announced delay'),
   departAt: Time.describe('Expected: the timetable plus the announced delay'),
-  leavesAt: Time.describe("When sales and returns close: `departAt`, or the crew's mark if that came first"),
+  leavesAt: Time.describe("When sales and returns close: `departAt`, or when the crew's mark reached the server"),
   delayMin: z.int(),
   wasMoved: z.boolean().optional().describe('An earlier announcement allowed a full return, and that stands'),
-  arrivedAt: Time.nullable(),
+  isEstimate: z.boolean().optional().describe("A shared ride's point after its first, whose time is not promised"),
+  arrivedAt: Time.nullable().describe('When the crew made the mark'),
   departedAt: Time.nullable(),
   dropped: z.boolean(),
 });

@@ -1,4 +1,15 @@
-import { isOver, type TripStatus } from './trip.ts';
+import { happenedAt } from './action-time.ts';
+import { hasLeft, hasReached } from './disruptions.ts';
+import type { Instant } from './time.ts';
+import {
+  isOver,
+  type Leg,
+  type MarkField,
+  type Passage,
+  stopAt,
+  type Stop as TimedStop,
+  type TripStatus,
+} from './trip.ts';
 
 /** `boarding` opens the first stop. At any later one, arriving does. */
 export const MARKS = ['boarding', 'departed', 'arrived'] as const;
@@ -63,4 +74,51 @@ export function withMark<Time, Stop extends MarkedStop<Time>>(
   if (trip.stops[stop]?.[field] !== null && status === trip.status) return null;
   const stops = trip.stops.map((each, index) => (index === stop ? { ...each, [field]: each[field] ?? at } : each));
   return { status, stops };
+}
+
+/**
+ * The stops with one more mark, made at `actedAt` by a phone and reaching the server at `now`. It is kept in order with
+ * the marks before and after it on the route, whatever that phone's clock said.
+ */
+export function withMarkTimes(
+  stops: readonly TimedStop[],
+  { stop: index, field }: { stop: number; field: MarkField },
+  actedAt: Instant,
+  now: Instant,
+): TimedStop[] {
+  const marks = stops.flatMap(({ arrivedAt, departedAt }) => [arrivedAt, departedAt]);
+  const own = 2 * index + Number(field === 'departedAt');
+  const latest = Math.min(now, ...marks.slice(own + 1).filter((mark) => mark !== null));
+  const at = happenedAt(actedAt, latest, marks.slice(0, own));
+  return stops.map((stop, position) => {
+    if (position !== index || stop[field] !== null) return stop;
+    return { ...stop, [field]: at, ...(at < now && { heardAt: { ...stop.heardAt, [field]: now } }) };
+  });
+}
+
+/** `withMark` for the server, which keeps both of a mark's times. */
+export function withQueuedMark(
+  trip: Passage,
+  mark: StopMark,
+  actedAt: Instant,
+  now: Instant,
+): { status: TripStatus; stops: TimedStop[] } | null {
+  const marked = withMark(trip, mark, now);
+  if (!marked) return null;
+  const [was, is] = [stopAt(trip.stops, mark.stop), stopAt(marked.stops, mark.stop)];
+  const field = (['arrivedAt', 'departedAt'] as const).find((each) => was[each] !== is[each]);
+  return field ? { ...marked, stops: withMarkTimes(trip.stops, { stop: mark.stop, field }, actedAt, now) } : marked;
+}
+
+/** `approaching`: the vessel is under way, and has yet to come to the passenger's stop. */
+export const JOURNEY_STAGES = ['waiting', 'approaching', 'boarding', 'departed', 'arrived'] as const;
+export type JourneyStage = (typeof JOURNEY_STAGES)[number];
+
+/** By the crew's marks alone: a time that has passed proves nothing. */
+export function journeyStage(trip: Progress, { from, to }: Leg): JourneyStage {
+  if (trip.status === 'arrived' || hasReached(trip.stops, to)) return 'arrived';
+  if (hasLeft(trip.stops, from)) return 'departed';
+  const isAlongside = trip.status === 'boarding' || stopAt(trip.stops, from).arrivedAt !== null;
+  if (isAlongside && currentStop(trip) === from) return 'boarding';
+  return trip.status === 'departed' ? 'approaching' : 'waiting';
 }

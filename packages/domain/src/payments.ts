@@ -47,5 +47,6 @@ export const REFUND_REASONS = [
   'paid_directly',
   'charge_waived',
   'exchange_failed',
+  'left_ashore',
 ] as const;
 export type RefundReason = (typeof REFUND_REASONS)[number];

@@ -1,6 +1,7 @@
-import { type Point, passesOf, sailingMinutes } from './geo.ts';
+import { passesOf, sailingMinutes } from './geo.ts';
+import { CHAT_AFTER_RIDE } from './taxi.ts';
 import { DAY, HOUR, type Instant, MINUTE } from './time.ts';
-import { type Landing, plannedStop, type Stop, type TripStatus } from './trip.ts';
+import { type Landing, plannedStop, type Stop, stopAt, type TripStatus } from './trip.ts';
 
 export const MATCH_RADIUS_KM = 3;
 export const MAX_RIDE_POINTS = 10;
@@ -38,11 +39,14 @@ export function isWaiting(status: TripStatus): boolean {
   return status === 'scheduled' || status === 'boarding';
 }
 
-/** A ride with no start and no scan is cancelled a day after its time, whether or not that is recorded yet. */
+/**
+ * A ride that was never started ends a day after its time, whether or not that is recorded yet: as done if somebody was
+ * checked in, and otherwise as cancelled.
+ */
 export function sharedRideStatusAt(ride: RideState, now: Instant): SharedRideStatus {
   if (ride.status === 'arrived') return 'done';
   if (ride.status === 'departed' || ride.status === 'cancelled') return ride.status;
-  if (!ride.hasScan && now >= ride.departAt + ABANDONED_AFTER) return 'cancelled';
+  if (now >= ride.departAt + ABANDONED_AFTER) return ride.hasScan ? 'done' : 'cancelled';
   return ride.paidSeats >= ride.seats ? 'full' : 'open';
 }
 
@@ -54,10 +58,58 @@ export function mayStartAt(departAt: Instant, now: Instant): boolean {
   return now >= departAt - EARLIEST_START;
 }
 
-/** True when the route passes the origin and, later, the destination. */
-export function servesJourney(route: readonly Point[], origin: Point, destination: Point): boolean {
-  const boarding = Math.min(...passesOf(route, origin, MATCH_RADIUS_KM));
-  return passesOf(route, destination, MATCH_RADIUS_KM).some((landing) => landing > boarding);
+/** The route's own point stands in for a pier that it is named after, or that lies beyond an end of the route. */
+function pointAt(stops: readonly Stop[], position: number, pier: Landing): RidePoint {
+  const nearby = [Math.floor(position), Math.ceil(position)];
+  const isEnd = position === 0 || position === stops.length - 1;
+  const own = isEnd ? position : nearby.find((index) => stopAt(stops, index).pierId === pier.pierId);
+  const { pierId, name, nameEn, lat, lon, timeZone } = own === undefined ? pier : stopAt(stops, own);
+  const along = own ?? position;
+  const [before, after] = [stopAt(stops, Math.floor(along)), stopAt(stops, Math.ceil(along))];
+  const minutes = Math.round(((after.arriveAt - before.departAt) * (along % 1)) / MINUTE);
+  return { pierId, name, nameEn, lat, lon, timeZone, position: along, at: before.departAt + minutes * MINUTE };
+}
+
+/** Where and when a ride takes somebody from one pier to another. Null unless it passes the first and, later, the second. */
+export function pointsBetween(stops: readonly Stop[], origin: Landing, destination: Landing): OwnPoints | null {
+  const passes = (pier: Landing): RidePoint[] =>
+    passesOf(stops, pier, MATCH_RADIUS_KM).map((position) => pointAt(stops, position, pier));
+  const boardings = passes(origin);
+  const to = passes(destination).find(({ position }) => boardings.some((from) => from.position < position));
+  const from = to && boardings.findLast(({ position }) => position < to.position);
+  return from && to ? { from, to } : null;
+}
+
+/** A booking that names no points is for the whole route. */
+export function pointsOf(stops: readonly Stop[], own: OwnPoints | null): OwnPoints {
+  const end = (index: number): RidePoint => pointAt(stops, index, stopAt(stops, index));
+  return own ?? { from: end(0), to: end(stops.length - 1) };
+}
+
+/** A late start moves every estimate. An early one moves none: the captain waits for the times that were given. */
+export function expectedAt(stops: readonly Stop[], point: RidePoint): Instant {
+  const { departAt, departedAt } = stopAt(stops, 0);
+  const lateMin = point.position === 0 || departedAt === null ? 0 : Math.floor((departedAt - departAt) / MINUTE);
+  return point.at + Math.max(0, lateMin) * MINUTE;
+}
+
+export type RideStep = 'start' | 'finish';
+
+/**
+ * Those who may still come: a start at `at` would leave them at the first point before the time that they were given,
+ * and a finish anywhere. Whoever's time has passed has missed the boat.
+ */
+export function stillDue<T extends { from: Pick<RidePoint, 'position' | 'at'> }>(
+  passengers: readonly T[],
+  step: RideStep,
+  at: Instant,
+): T[] {
+  return passengers.filter(({ from }) => at < from.at && (step === 'finish' || from.position === 0));
+}
+
+/** Until a day after the ride was to end. */
+export function rideChatEnd(arriveAt: Instant): Instant {
+  return arriveAt + CHAT_AFTER_RIDE;
 }
 
 /** Only the first time is promised; the later ones are estimates. */

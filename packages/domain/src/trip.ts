@@ -21,6 +21,8 @@ export interface Landing {
   timeZone: string;
 }
 
+export type MarkField = 'arrivedAt' | 'departedAt';
+
 export interface Stop extends Landing {
   /** Timetabled; `delayMin` is not included. */
   arriveAt: Instant;
@@ -29,9 +31,11 @@ export interface Stop extends Landing {
   delayMin: number;
   /** An earlier announcement allowed a full return. */
   wasMoved?: boolean;
-  /** When the crew's marks reached the server. */
+  /** When the crew made its marks. */
   arrivedAt: Instant | null;
   departedAt: Instant | null;
+  /** When each reached the server, if that was later. Deadlines go by these. */
+  heardAt?: Partial<Record<MarkField, Instant>>;
   dropped: boolean;
 }
 
@@ -60,10 +64,17 @@ export function expectedArrival(stop: Stop): Instant {
   return stop.arriveAt + stop.delayMin * MINUTE;
 }
 
+export function markHeardAt(stop: Stop, field: MarkField): Instant | null {
+  return stop.heardAt?.[field] ?? stop[field];
+}
+
 /** When sales and returns close at a stop. A mark at a later stop proves that this one was left. */
 export function leavesAt(stops: readonly Stop[], index: number): Instant {
   const stop = stopAt(stops, index);
-  const marks = [stop.departedAt, ...stops.slice(index + 1).flatMap((later) => [later.arrivedAt, later.departedAt])];
+  const later = stops
+    .slice(index + 1)
+    .flatMap((each) => [markHeardAt(each, 'arrivedAt'), markHeardAt(each, 'departedAt')]);
+  const marks = [markHeardAt(stop, 'departedAt'), ...later];
   return Math.min(expectedDeparture(stop), ...marks.filter((mark) => mark !== null));
 }
 

@@ -29,6 +29,7 @@ async function start(): Promise<Phone> {
     sql: await openSqlite((obstacle) => storeBlocked.emit(obstacle)),
     secrets: secureStore,
     clock: timersOn(Date.now),
+    uptime: () => performance.now(),
     random: Math.random,
     newId: randomUUID,
     onError: logFault,

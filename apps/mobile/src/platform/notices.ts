@@ -6,6 +6,8 @@ export interface Notice {
   body: string;
   /** The screen that a tap opens. */
   path: string;
+  /** That screen is open already. */
+  isOpen?: boolean;
 }
 
 export interface ScheduledNotice extends Notice {
@@ -27,6 +29,6 @@ export interface Notifications {
   clear(): Promise<void>;
 }
 
-export function toastNotice({ title, body, path }: Notice): void {
-  showToast(title, { message: body, tone: 'info', opens: path });
+export function toastNotice({ title, body, path, isOpen }: Notice): void {
+  showToast(title, { message: body, tone: 'info', opens: isOpen ? undefined : path });
 }

@@ -97,7 +97,7 @@ export class Account {
   };
 
   async load(): Promise<void> {
-    await deleteExpired(this.#store, this.link.now());
+    await deleteExpired(this.#store, this.link.sureNow());
     await this.outbox.load();
     await this.open(userResource).loaded;
     this.#planPoll();
@@ -205,6 +205,7 @@ export class Account {
   }
 
   async #dropExpired(): Promise<void> {
-    for (const id of await deleteExpired(this.#store, this.link.now())) await this.#collections.get(id)?.noteExpired();
+    for (const id of await deleteExpired(this.#store, this.link.sureNow()))
+      await this.#collections.get(id)?.noteExpired();
   }
 }

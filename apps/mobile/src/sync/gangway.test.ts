@@ -15,7 +15,8 @@ import {
   createWorld,
   refetch,
 } from '../../../server/src/testing/index.ts';
-import { judge, recordScan, restOfParty } from './gangway.ts';
+import { onAnotherPhone } from '../../../server/src/testing/people.ts';
+import { judge, recordScan, restOfParty, undoOutcomes } from './gangway.ts';
 import { downloadLists } from './list-downloads.ts';
 import { crewTripsResource } from './resources/crew-trips.ts';
 import { passengerListResource } from './resources/passenger-list.ts';
@@ -29,7 +30,7 @@ async function setUp() {
   const mate = await addPerson(world, { crewOf: voyage.vesselId });
 
   async function addCrewPhone() {
-    const phone = await fleet.addPhone(mate, { app: 'captain' });
+    const phone = await fleet.addPhone(await onAnotherPhone(world, mate), { app: 'captain' });
     downloadLists(phone.phone, phone.account);
     await fleet.settle();
     const list = (id = voyage.id) => phone.account.open(passengerListResource, id).view().data;
@@ -196,4 +197,39 @@ test("a mark reaches the list of trips on the crew's other phones", async () => 
   await bridge.phone.account.outbox.enqueue(markVoyage, { tripId: voyage.id, stop: 0, mark: 'departed' });
   await fleet.settle();
   expect((await gangway.phone.show(crewTripsResource)).data).toMatchObject([{ status: 'departed' }]);
+});
+
+test.each([
+  ['while the app is open', false],
+  ['between two starts', true],
+])('a clock that jumps ahead with no signal %s does not take the list', async (_, isClosed) => {
+  const { fleet, voyage, sell, addCrewPhone } = await setUp();
+  await sell();
+  const { phone } = await addCrewPhone();
+  phone.setSignal('down');
+  if (isClosed) phone.kill();
+  phone.skew = 5 * DAY;
+  await fleet.pass(MINUTE);
+  for (let start = 0; start < 6; start++) await phone.restart();
+  await fleet.pass(MINUTE);
+  expect((await phone.show(passengerListResource, voyage.id)).data.tickets).toHaveLength(1);
+});
+
+test("an undo that leaves the same account's other phone's scan says so, and shows the passenger aboard", async () => {
+  const { fleet, voyage, sell, addCrewPhone } = await setUp();
+  const [{ code }] = (await sell()).tickets;
+  const [bow, stern] = [await addCrewPhone(), await addCrewPhone()];
+  stern.phone.setSignal('down');
+  await bow.scan(code);
+  await fleet.pass(MINUTE);
+  await stern.scan(code);
+  const { outbox } = stern.phone.account;
+  await outbox.enqueue(undoCheckIn, { tripId: voyage.id, code });
+  const heard = [];
+  outbox.answered.listen((items) => heard.push(...undoOutcomes(items), stern.list().tickets[0].status));
+
+  stern.phone.setSignal('up');
+  await fleet.pass(5 * SECOND);
+  expect(heard).toEqual([{ code, usedAt: '2027-06-01T09:00:00+03:00' }, 'used']);
+  expect([bow, stern].map(({ list }) => list().tickets[0].status)).toEqual(['used', 'used']);
 });

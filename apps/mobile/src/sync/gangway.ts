@@ -1,9 +1,10 @@
 import { ed25519 } from '@noble/curves/ed25519.js';
-import { type ListedTicket, type PassengerList, scanTicket } from '@river-ferry/contract/boarding';
+import { type ListedTicket, type PassengerList, scanTicket, undoCheckIn } from '@river-ferry/contract/boarding';
 import { readScan, seatOwner, type Verdict, verdictOn } from '@river-ferry/domain/boarding';
 import type { SignedTicket, TicketClaim } from '@river-ferry/domain/ticket-qr';
 import { base64urlnopad } from '@scure/base';
 import type { Outbox } from './outbox.ts';
+import type { OutboxItem } from './outbox-item.ts';
 import { ticketFromClaim } from './resources/passenger-list.ts';
 
 /** What the phone made of a scan, by its saved list alone. */
@@ -38,6 +39,14 @@ export function recordScan(outbox: Outbox, judgement: Judgement, reason?: string
   const { tripId, stop, text: code, verdict } = judgement;
   const outcome = verdict === 'accepted' ? { admitted: true, reason } : { turnedAway: true };
   return outbox.enqueue(scanTicket, { tripId, stop, code, ...outcome });
+}
+
+/** The undos among answered actions. `usedAt` is set where another phone's scan keeps the passenger aboard. */
+export function undoOutcomes(answered: readonly OutboxItem[]): { code: string; usedAt: string | null }[] {
+  return answered.flatMap(({ action, state, payload, result }) => {
+    if (action !== undoCheckIn.name || state !== 'done') return [];
+    return [{ code: undoCheckIn.payload.parse(payload).code, ...undoCheckIn.result.parse(result) }];
+  });
 }
 
 /** The adult or lap child who boards as one with this ticket. */

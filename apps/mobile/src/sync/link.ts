@@ -7,6 +7,7 @@ import { z } from 'zod';
 import type { Ports } from './ports.ts';
 import { defineSetting, type Settings } from './settings.ts';
 import { Signal } from './signal.ts';
+import { SureTime } from './sure-time.ts';
 import { Backoff } from './timers.ts';
 
 const ANSWER_LIMIT = 20 * SECOND;
@@ -38,6 +39,7 @@ export class Link {
   readonly #settings: Settings;
   readonly #reprobe: Backoff;
   readonly #probeApi: Api;
+  readonly #sureTime: SureTime;
   #isOnline = true;
   #isOutdated = false;
   #isClosed = false;
@@ -47,6 +49,7 @@ export class Link {
   constructor(ports: Ports, settings: Settings) {
     this.#ports = ports;
     this.#settings = settings;
+    this.#sureTime = new SureTime(ports, settings, this.now());
     this.#reprobe = new Backoff(ports, LONGEST_BETWEEN_PROBES);
     this.#probeApi = createApi({ transport: (request) => this.#exchange(request, PROBE_LIMIT), token: () => null });
   }
@@ -64,12 +67,18 @@ export class Link {
   /** The server's time, as well as this phone can tell. */
   readonly now = (): Instant => this.#ports.clock.now() + this.#settings.get(skewSetting);
 
+  /** `now`, unless the phone's clock may have jumped ahead. */
+  sureNow(): Instant {
+    return this.#sureTime.atMost(this.now());
+  }
+
   api(token: string | null): Api {
     return createApi({ transport: (request) => this.#send(request), token: () => token });
   }
 
   /** `mostAge` is how long ago the server may have read its clock. A slow reply must not set a right clock back. */
   noteServerTime(serverNow: Instant, mostAge = 0): void {
+    if (Number.isFinite(serverNow)) this.#sureTime.noteServerTime(serverNow);
     const ahead = this.now() - serverNow;
     if (!(ahead < -SKEW_TOLERANCE || ahead > mostAge + SKEW_TOLERANCE)) return;
     this.#settings.set(skewSetting, serverNow - this.#ports.clock.now()).catch(this.#ports.onError);

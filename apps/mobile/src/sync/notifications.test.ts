@@ -6,6 +6,7 @@ import { describe, expect, test } from 'vitest';
 import { changeTrip, lockPlaces } from '../../../server/src/features/bookings/index.ts';
 import { notify } from '../../../server/src/features/notifications/index.ts';
 import { addPerson, addVoyage, buy, createWorld, hold } from '../../../server/src/testing/index.ts';
+import { showsTheSame } from './notifications.ts';
 import { createFleet } from './testing/index.ts';
 
 async function setUp(options = {}) {
@@ -126,4 +127,16 @@ describe('boarding reminders', () => {
     });
     expect(phone.reminders).toEqual([]);
   });
+});
+
+test.each([
+  ['/booking/1', '/booking/1', false],
+  ['/booking/1', '/booking/1/chat', false],
+  ['/booking/1/chat', '/booking/1', false],
+  ['/booking/2/pay', '/booking/1', false],
+  ['/booking/1/pay', '/booking/1', true],
+  ['/ride/1/chat/2', '/ride/1/chat/2', true],
+  ['/order/1', '/order/1', true],
+])('on the screen %s, news for %s is left out: %s', (screen, path, expected) => {
+  expect(showsTheSame(screen, path)).toBe(expected);
 });

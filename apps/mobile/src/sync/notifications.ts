@@ -38,6 +38,15 @@ const shownSetting = defineSetting({
   initial: {},
 });
 
+/** Screens that are nothing but the latest news of their subject. A ticket is not one: it lies open for its QR. */
+const LIVE_SCREENS = [/^\/orders$/, /^\/order\/[^/]+$/, /\/chat(\/[^/]+)?$/, /\/pay$/];
+
+/** Whether the open screen tells what a notification that opens `path` would. A payment screen follows its subject. */
+export function showsTheSame(screen: string, path: string): boolean {
+  const isAboutIt = screen === path || screen === `${path}/pay`;
+  return isAboutIt && LIVE_SCREENS.some((pattern) => pattern.test(screen));
+}
+
 /** Hands each of the account's notifications to `show` once, whether it came over the socket or waited on the server. */
 export function watchNotifications(
   account: Account,

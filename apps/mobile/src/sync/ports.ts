@@ -38,6 +38,8 @@ export interface Ports {
   sql: SqlDriver;
   secrets: Secrets;
   clock: DeviceClock;
+  /** Milliseconds from some moment of this run. Setting the clock doesn't move it, and it may stand still in sleep. */
+  uptime(): number;
   /** From 0 up to 1. */
   random(): number;
   newId(): string;

@@ -1,5 +1,6 @@
 import type { Booking } from '@river-ferry/contract/bookings';
 import { type Instant, MINUTE } from '@river-ferry/domain/time';
+import { isOver } from '@river-ferry/domain/trip';
 import type { Account } from './account.ts';
 import type { Cancel } from './ports.ts';
 import { bookingsResource } from './resources/bookings.ts';
@@ -19,7 +20,7 @@ export interface Reminder {
 /** The nearest reminders still to come. Two bookings that board together get one. */
 function remindersFor(bookings: readonly Booking[], now: Instant): Reminder[] {
   const boardings = new Map(
-    bookings.filter(isToBoard).map((booking) => [`${booking.trip.id} ${booking.trip.from.index}`, booking]),
+    bookings.filter(isToBoard).map((booking) => [`${booking.trip.id} ${booking.trip.from.departAt}`, booking]),
   );
   return [...boardings.values()]
     .flatMap(({ id: bookingId, trip }) =>
@@ -36,7 +37,7 @@ function remindersFor(bookings: readonly Booking[], now: Instant): Reminder[] {
 }
 
 function isToBoard({ trip, tickets }: Booking): boolean {
-  const willCall = trip.status !== 'cancelled' && !trip.from.dropped && trip.from.departedAt === null;
+  const willCall = !isOver(trip) && !trip.from.dropped && trip.stage !== 'departed' && trip.stage !== 'arrived';
   return willCall && tickets.some(({ status }) => status === 'valid');
 }
 

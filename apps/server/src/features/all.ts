@@ -10,6 +10,7 @@ import { captainReviewFeature } from './captain-review/index.ts';
 import { captainsFeature, positionHandler } from './captains/index.ts';
 import { carrierAdminFeature } from './carrier-admin/index.ts';
 import { carrierTermsFeature } from './carrier-terms/index.ts';
+import { chatFeature } from './chat/index.ts';
 import { disputesFeature } from './disputes/index.ts';
 import { documentsFeature } from './documents/index.ts';
 import { earningsFeature } from './earnings/index.ts';
@@ -32,8 +33,8 @@ import { pushFeature } from './push/index.ts';
 import { realtimeFeature } from './realtime/index.ts';
 import { reportsFeature } from './reports/index.ts';
 import { serviceSettingsFeature } from './service-settings/index.ts';
-import { hasTicketFrom, sharedRidesFeature } from './shared-rides/index.ts';
-import { hasOfferFrom, orderPayable, taxiFeature } from './taxi/index.ts';
+import { bookingChat, hasTicketFrom, sharedRidesFeature } from './shared-rides/index.ts';
+import { hasOfferFrom, orderChat, orderPayable, taxiFeature } from './taxi/index.ts';
 import { tripsFeature } from './trips/index.ts';
 import { voyagesFeature } from './voyages/index.ts';
 
@@ -54,6 +55,7 @@ export const allFeatures: readonly Feature[] = [
   boardingFeature,
   bookingsFeature,
   carrierTermsFeature,
+  chatFeature({ orderId: orderChat, bookingId: bookingChat }),
   documentsFeature,
   fleetFeature,
   linesFeature,

@@ -39,6 +39,12 @@ export async function addPerson(world: World, options: PersonOptions = {}): Prom
   });
 }
 
+/** The same account, signed in once more. */
+export async function onAnotherPhone(world: World, person: TestPerson): Promise<TestPerson> {
+  const token = await world.app.transaction((tx) => openSession(tx, person.userId));
+  return { ...person, token, api: world.apiFor(token) };
+}
+
 export async function addPeople(world: World, count: number): Promise<TestPerson[]> {
   const people: TestPerson[] = [];
   while (people.length < count) people.push(await addPerson(world));

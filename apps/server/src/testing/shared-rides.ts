@@ -30,6 +30,12 @@ export async function addSharedRide(
   return { id: plan.id, captain, plan };
 }
 
-export function holdSeats(world: World, person: TestPerson, { id }: { id: string }, seats = 1): Promise<Booking> {
-  return person.api(holdPlaces, { body: { clientId: world.random.uuid(), sharedRideId: id, seats } });
+export function holdSeats(
+  world: World,
+  person: TestPerson,
+  { id }: { id: string },
+  seats = 1,
+  piers: { from?: string; to?: string } = {},
+): Promise<Booking> {
+  return person.api(holdPlaces, { body: { clientId: world.random.uuid(), sharedRideId: id, seats, ...piers } });
 }

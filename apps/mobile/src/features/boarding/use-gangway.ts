@@ -35,7 +35,7 @@ function tellNotSaved(error: unknown): void {
 /** The verdict shows at once; the scan is saved and sent behind it. */
 export function useGangway(list: PassengerList, stop: number | undefined): Gangway {
   const t = useTexts();
-  const { outbox } = useAccount();
+  const { outbox, link } = useAccount();
   const [last, setLast] = useState<Outcome | null>(null);
   const [isShown, show] = useState(false);
 
@@ -73,7 +73,7 @@ export function useGangway(list: PassengerList, stop: number | undefined): Gangw
     undo(tickets) {
       const owners = tickets.filter(({ lapOf }) => !tickets.some(({ id }) => id === lapOf));
       Promise.all(owners.map(({ code }) => outbox.enqueue(undoCheckIn, { tripId: list.trip.id, code }))).then(
-        () => showToast(t('undone'), { tone: 'neutral' }),
+        () => void (!link.isOnline && showToast(t('undoneHere'), { tone: 'neutral' })),
         tellNotSaved,
       );
       setLast(null);

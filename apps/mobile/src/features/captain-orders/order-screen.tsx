@@ -8,7 +8,7 @@ import { useNow, useResource, useRow } from '../../data/index.ts';
 import { captainOrdersResource } from '../../sync/resources/captain-orders.ts';
 import { feedResource } from '../../sync/resources/feed.ts';
 import { EmptyState, LoadingState, SavedDataState, Screen } from '../../ui/index.ts';
-import { ChatScreen } from '../chat/index.ts';
+import { OrderChat } from '../chat/index.ts';
 import { OfferScreen } from './offer-screen.tsx';
 import { RideScreen } from './ride-screen.tsx';
 import { useTexts } from './texts.ts';
@@ -53,5 +53,5 @@ export function OrderChatScreen(): ReactElement {
   const t = useTexts();
   const { id } = useLocalSearchParams<{ id: string }>();
   const quickReplies = [t('onMyWay'), t('imHere'), t('runningLate'), t('whereAreYou')];
-  return <WonOrder id={id}>{(order) => <ChatScreen order={order} quickReplies={quickReplies} />}</WonOrder>;
+  return <WonOrder id={id}>{(order) => <OrderChat order={order} quickReplies={quickReplies} />}</WonOrder>;
 }

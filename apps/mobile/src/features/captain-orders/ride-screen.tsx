@@ -8,7 +8,7 @@ import { openInMaps } from '../../platform/links.ts';
 import { useAwakeScreen } from '../../platform/screen-light.ts';
 import { Badge, Banner, Button, Card, Entry, IconButton, Row, showFailure, Text } from '../../ui/index.ts';
 import { LocationBanner, PendingBadge, useBoat } from '../captain/index.ts';
-import { ChatButton, useIsChatOpen } from '../chat/index.ts';
+import { OrderChatButton, useIsChatOpen } from '../chat/index.ts';
 import { MapScreen, pinName, routeName, routePins } from '../map/index.ts';
 import { Course } from './course.tsx';
 import { OtherButtons, StepButton } from './ride-buttons.tsx';
@@ -82,7 +82,7 @@ export function RideScreen({ order }: { order: Order }): ReactElement {
       trailing={<PendingBadge subject={order.id} />}
       footer={
         <Row wrap>
-          {isChatOpen && <ChatButton order={order} style={SIDE} />}
+          {isChatOpen && <OrderChatButton order={order} style={SIDE} />}
           {isActive ? (
             <StepButton order={order} style={MAIN} />
           ) : (

@@ -1,21 +1,27 @@
-import type { Order } from '@river-ferry/contract/taxi';
+import { chatIdOf, type Order } from '@river-ferry/contract/taxi';
 import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useResource } from '../../data/index.ts';
-import { messagesResource } from '../../sync/resources/messages.ts';
+import { useSession } from '../../data/index.ts';
 import { Button, type ButtonProps, makeStyles, radius, Text } from '../../ui/index.ts';
-import { useUnreadCount } from './chat-state.ts';
+import { type Chat, useMessages, useOrderChat } from './chat.ts';
+import { useChatMemo } from './chat-state.ts';
 import { useTexts } from './texts.ts';
 
-/** Opens the order's chat, and counts the messages not read yet. */
-export function ChatButton({ order, style }: { order: Order; style?: ButtonProps['style'] }): ReactElement {
+/** Opens a chat, and counts the messages not read yet. */
+export function ChatButton({
+  chat,
+  style,
+  ...button
+}: { chat: Chat } & Partial<Pick<ButtonProps, 'style' | 'label' | 'compact'>>): ReactElement {
   const t = useTexts();
   const styles = useStyles();
   // Kept up to date from here, so that what came before a dead zone can be read inside it.
-  useResource(messagesResource, order.id);
-  const count = useUnreadCount(order);
+  const messages = useMessages(chat).data;
+  const userId = useSession().user?.id;
+  const [{ readCount }] = useChatMemo(chatIdOf(chat.subject));
+  const count = (chat.incoming ?? messages.filter(({ senderId }) => senderId !== userId).length) - readCount;
   return (
     <View style={style}>
       <Button
@@ -23,7 +29,8 @@ export function ChatButton({ order, style }: { order: Order; style?: ButtonProps
         aria-label={count > 0 ? t('chatUnread', { count }) : undefined}
         icon={MessageCircle}
         variant="secondary"
-        onPress={() => router.push(`/order/${order.id}/chat`)}
+        onPress={() => router.push(chat.path)}
+        {...button}
       />
       {count > 0 && (
         <View aria-hidden style={styles.count}>
@@ -34,6 +41,10 @@ export function ChatButton({ order, style }: { order: Order; style?: ButtonProps
       )}
     </View>
   );
+}
+
+export function OrderChatButton({ order, style }: { order: Order; style?: ButtonProps['style'] }): ReactElement {
+  return <ChatButton chat={useOrderChat(order)} style={style} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -1,14 +1,13 @@
-import type { Order } from '@river-ferry/contract/taxi';
+import { chatIdOf, type Order } from '@river-ferry/contract/taxi';
 import type { FlashListRef } from '@shopify/flash-list';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useResource, useSession } from '../../data/index.ts';
-import { messagesResource } from '../../sync/resources/messages.ts';
 import { Banner, EmptyState, goBack, List, SavedDataState, Screen, space } from '../../ui/index.ts';
 import { Bubble } from './bubble.tsx';
-import { useChatMemo, useIsChatOpen } from './chat-state.ts';
+import { type Chat, useMessages, useOrderChat } from './chat.ts';
+import { useChatMemo } from './chat-state.ts';
 import { Composer } from './composer.tsx';
 import { useTexts } from './texts.ts';
 import { type Line, useLines } from './use-lines.ts';
@@ -16,22 +15,21 @@ import { type Line, useLines } from './use-lines.ts';
 const FOLLOWS_NEWEST = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
 interface ChatScreenProps {
-  order: Order;
+  chat: Chat;
   /** Sent with one tap. */
   quickReplies?: readonly string[];
 }
 
 /** The same for the passenger and the captain. */
-export function ChatScreen({ order, quickReplies = [] }: ChatScreenProps): ReactElement {
+export function ChatScreen({ chat, quickReplies = [] }: ChatScreenProps): ReactElement {
   const t = useTexts();
   const list = useRef<FlashListRef<Line>>(null);
-  const messages = useResource(messagesResource, order.id);
-  const lines = useLines(order, messages.data);
-  const isOpen = useIsChatOpen(order);
-  const isPassenger = useSession().user?.id === order.passenger.id;
-  const otherName = (isPassenger ? order.captain?.name : order.passenger.name) || t('chat');
+  const messages = useMessages(chat);
+  const lines = useLines(chat, messages.data);
+  const { isOpen } = chat;
+  const otherName = chat.name || t('chat');
 
-  const [{ readCount }, remember] = useChatMemo(order.id);
+  const [{ readCount }, remember] = useChatMemo(chatIdOf(chat.subject));
   const incoming = lines.filter(({ state }) => state === 'incoming').length;
   const markRead = useEffectEvent((count: number) => count > readCount && remember({ readCount: count }));
   useEffect(() => void markRead(incoming), [incoming]);
@@ -39,12 +37,12 @@ export function ChatScreen({ order, quickReplies = [] }: ChatScreenProps): React
   return (
     <Screen
       title={otherName}
-      subtitle={isPassenger ? order.captain?.boat.name : t('passenger')}
-      back={() => goBack(`/order/${order.id}`)}
+      subtitle={chat.role}
+      back={() => goBack(chat.ridePath)}
       scroll={false}
       footer={
         isOpen ? (
-          <Composer orderId={order.id} quickReplies={quickReplies} onSent={() => list.current?.scrollToEnd()} />
+          <Composer subject={chat.subject} quickReplies={quickReplies} onSent={() => list.current?.scrollToEnd()} />
         ) : (
           <Banner tone="neutral" icon={Lock} title={t('closed')} message={t('closedMessage')} />
         )
@@ -71,6 +69,13 @@ export function ChatScreen({ order, quickReplies = [] }: ChatScreenProps): React
       )}
     </Screen>
   );
+}
+
+export function OrderChat({
+  order,
+  quickReplies,
+}: { order: Order } & Pick<ChatScreenProps, 'quickReplies'>): ReactElement {
+  return <ChatScreen chat={useOrderChat(order)} quickReplies={quickReplies} />;
 }
 
 const styles = StyleSheet.create({

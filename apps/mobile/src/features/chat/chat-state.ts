@@ -6,6 +6,7 @@ import { defineSetting, useNow, useSetting } from '../../data/index.ts';
 
 const CHATS_REMEMBERED = 50;
 
+/** `orderId` holds the id of whatever the chat is about. */
 const Memo = z.object({ orderId: z.string(), readCount: z.int(), draft: z.string() });
 type Memo = z.infer<typeof Memo>;
 
@@ -17,11 +18,6 @@ export function useChatMemo(orderId: string): [Memo, (change: Partial<Memo>) => 
   const memo = memos.find((saved) => saved.orderId === orderId) ?? { orderId, readCount: 0, draft: '' };
   const others = memos.filter((saved) => saved !== memo).slice(0, CHATS_REMEMBERED - 1);
   return [memo, (change) => void save([{ ...memo, ...change }, ...others])];
-}
-
-export function useUnreadCount(order: Order): number {
-  const [{ readCount }] = useChatMemo(order.id);
-  return Math.max(0, order.incomingMessages - readCount);
 }
 
 export function useIsChatOpen({ acceptedAt, endedAt, endReceivedAt }: Order): boolean {

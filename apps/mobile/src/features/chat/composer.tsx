@@ -1,4 +1,4 @@
-import { sendMessage } from '@river-ferry/contract/taxi';
+import { type ChatSubject, chatIdOf, sendMessage } from '@river-ferry/contract/taxi';
 import { MAX_MESSAGE_LENGTH } from '@river-ferry/domain/taxi';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { type ReactElement, useState } from 'react';
@@ -13,18 +13,18 @@ const CHARACTERS_PER_ROW = 28;
 const MAX_ROWS = 4;
 
 interface ComposerProps {
-  orderId: string;
+  subject: ChatSubject;
   quickReplies: readonly string[];
   onSent: () => void;
 }
 
-export function Composer({ orderId, quickReplies, onSent }: ComposerProps): ReactElement {
+export function Composer({ subject, quickReplies, onSent }: ComposerProps): ReactElement {
   const t = useTexts();
   const enqueue = useEnqueue();
-  const [memo, remember] = useChatMemo(orderId);
+  const [memo, remember] = useChatMemo(chatIdOf(subject));
   const [draft, setDraft] = useState(memo.draft);
   const { length } = draft.trim();
-  const isValid = sendMessage.payload.safeParse({ orderId, text: draft }).success;
+  const isValid = sendMessage.payload.safeParse({ ...subject, text: draft }).success;
   const over = length - MAX_MESSAGE_LENGTH;
   const problem = over > 0 ? t('tooLong', { limit: MAX_MESSAGE_LENGTH, over }) : t('unprintable');
 
@@ -34,7 +34,7 @@ export function Composer({ orderId, quickReplies, onSent }: ComposerProps): Reac
   }
 
   function send(text: string): void {
-    enqueue(sendMessage, { orderId, text }, { subject: orderId }).then(onSent, (error) => {
+    enqueue(sendMessage, { ...subject, text }, { subject: chatIdOf(subject) }).then(onSent, (error) => {
       type(text);
       showFailure(error);
     });

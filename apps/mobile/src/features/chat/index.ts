@@ -1,3 +1,4 @@
-export { ChatButton } from './chat-button.tsx';
-export { ChatScreen } from './chat-screen.tsx';
+export { type Chat, useBookingChat } from './chat.ts';
+export { ChatButton, OrderChatButton } from './chat-button.tsx';
+export { ChatScreen, OrderChat } from './chat-screen.tsx';
 export { useIsChatOpen } from './chat-state.ts';

@@ -19,7 +19,7 @@ export const useTexts = defineTexts('chat', {
     tooLong: 'A message takes {{limit}} characters at most. Remove {{over}}.',
     unprintable: 'The message has characters that can’t be sent. Type it again.',
     closed: 'This chat is closed',
-    closedMessage: 'A chat is open from accepting an offer until a day after the ride.',
+    closedMessage: 'A chat is open while you have a ride booked together, and for a day after it.',
   },
   ru: {
     chat: 'Чат',
@@ -39,6 +39,6 @@ export const useTexts = defineTexts('chat', {
     tooLong: 'В сообщении не больше {{limit}} символов. Лишних: {{over}}.',
     unprintable: 'В сообщении есть символы, которые нельзя отправить. Наберите его заново.',
     closed: 'Чат закрыт',
-    closedMessage: 'Чат работает с выбора предложения и ещё сутки после поездки.',
+    closedMessage: 'Чат работает, пока у вас есть общая поездка, и ещё сутки после неё.',
   },
 });

@@ -1,8 +1,9 @@
-import { type Message, type Order, sendMessage } from '@river-ferry/contract/taxi';
+import { chatIdOf, type Message, sendMessage } from '@river-ferry/contract/taxi';
 import { useMemo } from 'react';
 import { isUnsent, type OutboxItem, useOutbox, useSession } from '../../data/index.ts';
 import { inZoneOf } from '../../i18n/index.ts';
 import { messageKey } from '../../sync/resources/messages.ts';
+import type { Chat } from './chat.ts';
 
 export interface Line {
   key: string;
@@ -15,7 +16,8 @@ export interface Line {
 }
 
 /** The messages with how far each has got, then those that the server refused. */
-export function useLines({ id: orderId, createdAt: orderedAt }: Order, messages: readonly Message[]): Line[] {
+export function useLines({ subject, zoneOf }: Chat, messages: readonly Message[]): Line[] {
+  const id = chatIdOf(subject);
   const { items } = useOutbox();
   const userId = useSession().user?.id;
   return useMemo(() => {
@@ -27,16 +29,16 @@ export function useLines({ id: orderId, createdAt: orderedAt }: Order, messages:
         key: messageKey(message),
         clientId,
         text,
-        at: inZoneOf(orderedAt, Date.parse(sentAt)),
+        at: inZoneOf(zoneOf, Date.parse(sentAt)),
         state: senderId === userId ? ownState : 'incoming',
       };
     });
     for (const { action, state, payload, clientId, createdAt, error } of items) {
       if (action !== sendMessage.name || state !== 'refused') continue;
       const { data } = sendMessage.payload.safeParse(payload);
-      if (data?.orderId === orderId)
-        lines.push({ key: clientId, clientId, text: data.text, at: inZoneOf(orderedAt, createdAt), state, error });
+      if (data && chatIdOf(data) === id)
+        lines.push({ key: clientId, clientId, text: data.text, at: inZoneOf(zoneOf, createdAt), state, error });
     }
     return lines;
-  }, [items, messages, orderId, orderedAt, userId]);
+  }, [items, messages, id, zoneOf, userId]);
 }

@@ -7,7 +7,7 @@ import { useAccount, usePhone } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
 import type { ScheduledNotice } from '../../platform/notices.ts';
 import { notifications } from '../../platform/notifications.ts';
-import { watchNotifications } from '../../sync/notifications.ts';
+import { showsTheSame, watchNotifications } from '../../sync/notifications.ts';
 import { type Reminder, watchReminders } from '../../sync/reminders.ts';
 import { useTexts } from './texts.ts';
 import { usePushToken } from './use-push-token.ts';
@@ -20,9 +20,8 @@ export function Notices({ app }: { app: AppName }): null {
   const channelName = useTexts()('channel');
 
   const show = useEffectEvent(({ id, title, body, opens: { path } }: Notification) => {
-    // A payment screen follows its own booking or order too.
-    const isLookingAtIt = [path, `${path}/pay`].includes(pathname) && AppState.currentState === 'active';
-    if (!isLookingAtIt) notifications.show({ id, title, body, path }).catch(phone.ports.onError);
+    if (AppState.currentState === 'active' && showsTheSame(pathname, path)) return;
+    notifications.show({ id, title, body, path, isOpen: pathname === path }).catch(phone.ports.onError);
   });
 
   useEffect(() => notifications.start(channelName), [channelName]);

@@ -12,21 +12,12 @@ import { z } from 'zod';
 import { piersResource, useEnqueue, usePhone, useResource } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
 import { captainResource } from '../../sync/resources/captain.ts';
-import {
-  Banner,
-  Button,
-  Card,
-  DiscardGuard,
-  FormField,
-  goBack,
-  SavedDataState,
-  Screen,
-  Stepper,
-  showFailure,
-} from '../../ui/index.ts';
+import { isWaitingRide } from '../../sync/resources/own-rides.ts';
+import { Button, DiscardGuard, FormField, goBack, SavedDataState, Screen, showFailure } from '../../ui/index.ts';
 import { FareField, fareAsTyped, Standing, TypedFare } from '../captain/index.ts';
 import { DayStrip, useTodayAt } from '../search/index.ts';
 import { type DraftRoute, RouteEditor } from './route-editor.tsx';
+import { MoreSeatsForm, SeatsField } from './seats.tsx';
 import { useTexts } from './texts.ts';
 import { readTime } from './typed-time.ts';
 import { WithRide } from './with-ride.tsx';
@@ -68,7 +59,6 @@ function PlanForm({ captain, ride }: { captain: Captain; ride?: OwnSharedRide })
   const offset = pier?.utcOffsetMinutes ?? 0;
   const today = useTodayAt(pier);
   const typedTime = readTime(watch('time'));
-  const isBooked = ride !== undefined && ride.bookings.length > 0;
 
   const submit = handleSubmit(async ({ date, time, ...terms }) => {
     const [departAt, now] = [Date.parse(`${date ?? today}T${time}Z`) - offset * MINUTE, link.now()];
@@ -83,25 +73,6 @@ function PlanForm({ captain, ride }: { captain: Captain; ride?: OwnSharedRide })
     else router.replace(`/ride/${id}`);
   });
 
-  const seats = (
-    <Controller
-      control={control}
-      name="seats"
-      render={({ field: { value, onChange } }) => (
-        <Card>
-          <Stepper
-            label={t('seats')}
-            hint={t('seatsHint', { capacity })}
-            value={value}
-            min={isBooked ? ride.seats : 1}
-            max={capacity}
-            onChange={onChange}
-          />
-        </Card>
-      )}
-    />
-  );
-
   return (
     <Screen
       title={t(ride ? 'changeTitle' : 'newTitle')}
@@ -113,44 +84,42 @@ function PlanForm({ captain, ride }: { captain: Captain; ride?: OwnSharedRide })
         />
       }
     >
-      {isBooked ? (
-        <Banner title={t('onlySeats')} />
-      ) : (
-        <>
-          <Controller
-            control={control}
-            name="points"
-            render={({ field: { value, onChange }, fieldState: { invalid } }) => (
-              <RouteEditor
-                points={value}
-                onChange={onChange}
-                error={invalid ? t(value.includes(null) ? 'routeMissing' : 'routeRepeats') : undefined}
-              />
-            )}
+      <Controller
+        control={control}
+        name="points"
+        render={({ field: { value, onChange }, fieldState: { invalid } }) => (
+          <RouteEditor
+            points={value}
+            onChange={onChange}
+            error={invalid ? t(value.includes(null) ? 'routeMissing' : 'routeRepeats') : undefined}
           />
-          <Controller
-            control={control}
-            name="date"
-            render={({ field }) => <DayStrip today={today} value={field.value ?? today} onChange={field.onChange} />}
-          />
-          <FormField
-            control={control}
-            name="time"
-            label={t('time')}
-            placeholder="09:30"
-            hint={
-              start && typedTime
-                ? t('timeHint', { time: typedTime, zone: format.zone(isoWithOffset(0, offset)) })
-                : undefined
-            }
-            invalidText={t('timeInvalid')}
-            inputMode="decimal"
-            autoComplete="off"
-          />
-          <FormField control={control} name="seatPrice" label={t('seatPrice')} hint={t('fixedLater')} as={FareField} />
-        </>
-      )}
-      {seats}
+        )}
+      />
+      <Controller
+        control={control}
+        name="date"
+        render={({ field }) => <DayStrip today={today} value={field.value ?? today} onChange={field.onChange} />}
+      />
+      <FormField
+        control={control}
+        name="time"
+        label={t('time')}
+        placeholder="09:30"
+        hint={
+          start && typedTime
+            ? t('timeHint', { time: typedTime, zone: format.zone(isoWithOffset(0, offset)) })
+            : undefined
+        }
+        invalidText={t('timeInvalid')}
+        inputMode="decimal"
+        autoComplete="off"
+      />
+      <FormField control={control} name="seatPrice" label={t('seatPrice')} hint={t('fixedLater')} as={FareField} />
+      <Controller
+        control={control}
+        name="seats"
+        render={({ field }) => <SeatsField value={field.value} min={1} capacity={capacity} onChange={field.onChange} />}
+      />
       <DiscardGuard when={formState.isDirty && !formState.isSubmitting} />
     </Screen>
   );
@@ -159,6 +128,8 @@ function PlanForm({ captain, ride }: { captain: Captain; ride?: OwnSharedRide })
 function ForVerified({ ride }: { ride?: OwnSharedRide }): ReactElement {
   const t = useTexts();
   const saved = useResource(captainResource);
+  if (saved.data?.status === 'verified' && ride && (ride.bookings.length > 0 || !isWaitingRide(ride)))
+    return <MoreSeatsForm ride={ride} capacity={saved.data.boat.capacity} />;
   if (saved.data?.status === 'verified') return <PlanForm captain={saved.data} ride={ride} />;
   return (
     <Screen title={t('ride')}>

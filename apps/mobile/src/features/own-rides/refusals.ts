@@ -9,6 +9,7 @@ defineRefusals({
     seats_changed:
       'The ride isn’t cancelled: more seats were sold meanwhile, {{paidSeats}} in all. Open it and decide again.',
     too_early_to_start: 'A ride can start an hour before its time at the earliest.',
+    passengers_still_due: 'It is too early: not everybody is checked in. Still ashore: {{count}}.',
     ride_out_of_order: 'The ride has already started, ended or been cancelled.',
   },
   ru: {
@@ -19,6 +20,7 @@ defineRefusals({
     seats_changed:
       'Поездка не отменена: за это время купили ещё места, всего {{paidSeats}}. Откройте её и решите заново.',
     too_early_to_start: 'Начать поездку можно не раньше чем за час до отправления.',
+    passengers_still_due: 'Ещё рано: не все прошли посадку. Осталось на берегу: {{count}}.',
     ride_out_of_order: 'Поездка уже началась, завершилась или отменена.',
   },
 });

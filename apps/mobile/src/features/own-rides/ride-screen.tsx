@@ -1,7 +1,7 @@
 import { cancelRide, finishRide, type OwnSharedRide, startRide } from '@river-ferry/contract/shared-rides';
 import { sumOf } from '@river-ferry/domain/money';
-import { EARLIEST_START, mayStartAt } from '@river-ferry/domain/shared-ride';
-import { SECOND } from '@river-ferry/domain/time';
+import { EARLIEST_START, mayStartAt, type RideStep, stillDue } from '@river-ferry/domain/shared-ride';
+import { type Instant, SECOND } from '@river-ferry/domain/time';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -9,58 +9,43 @@ import type { ReactElement } from 'react';
 import { useEnqueue, useNow, useResource } from '../../data/index.ts';
 import { inZoneOf, useFormat } from '../../i18n/index.ts';
 import { isWaitingRide, ownRidesResource } from '../../sync/resources/own-rides.ts';
-import { passengerListResource } from '../../sync/resources/passenger-list.ts';
-import {
-  Badge,
-  Button,
-  ConfirmedButton,
-  IconButton,
-  ListGroup,
-  ListRow,
-  Screen,
-  Section,
-  Text,
-} from '../../ui/index.ts';
-
+import { Button, ConfirmedButton, IconButton, Screen, Text } from '../../ui/index.ts';
+import { type Booked, Bookings, useBookings } from './bookings.tsx';
 import { isOver, RideSummary } from './ride-summary.tsx';
 import { useTexts } from './texts.ts';
 import { WithRide } from './with-ride.tsx';
 
-type Booked = OwnSharedRide['bookings'][number];
-
-/** The saved passenger list knows of scans that the server doesn't yet. Holding it also readies the scanner. */
-function useBookings(ride: OwnSharedRide): Booked[] {
-  const list = useResource(passengerListResource, ride.id).data;
-  if (!list) return ride.bookings;
-  const aboard = list.tickets.filter(({ status }) => status === 'used');
-  return ride.bookings.map((booking) => ({
-    ...booking,
-    boarded: aboard.filter(({ bookingId }) => bookingId === booking.id).length,
-  }));
+/** The server holds the same rule. Gives how many may still come, and until when. */
+function awaited(bookings: Booked[], step: RideStep, now: Instant): { count: number; until: string } | null {
+  const ashore = bookings.flatMap(({ status, seats, boarded, journey }) => {
+    if (status === 'held' || !journey || boarded >= seats) return [];
+    const { position, at } = journey.from;
+    return [{ count: seats - boarded, until: at, from: { position, at: Date.parse(at) } }];
+  });
+  const due = stillDue(ashore, step, now);
+  const last = due.at(-1);
+  return last ? { count: sumOf(due, ({ count }) => count), until: last.until } : null;
 }
 
-function BookingRow({ booking }: { booking: Booked }): ReactElement {
-  const t = useTexts();
-  const { name, seats, boarded, status } = booking;
-  const badge =
-    status === 'held' ? (
-      <Badge tone="warn" label={t('paying')} />
-    ) : seats === 0 ? (
-      <Badge label={t('returned')} />
-    ) : (
-      <Badge tone={boarded === seats ? 'good' : 'neutral'} label={t('aboard', { boarded, seats })} />
-    );
-  const subtitle = seats > 0 ? t('seatCount', { count: seats }) : undefined;
-  return <ListRow title={name ?? t('passenger')} subtitle={subtitle} below={badge} />;
-}
-
-function NextStep({ ride, boarded }: { ride: OwnSharedRide; boarded: number }): ReactElement {
+function NextStep({ ride, bookings }: { ride: OwnSharedRide; bookings: Booked[] }): ReactElement {
   const t = useTexts();
   const format = useFormat();
   const enqueue = useEnqueue();
   const now = useNow(5 * SECOND);
   const [rideId, departAt] = [ride.id, Date.parse(ride.departAt)];
-  if (ride.status === 'departed') {
+  const step = ride.status === 'departed' ? 'finish' : 'start';
+  const due = (step === 'finish' || mayStartAt(departAt, now)) && awaited(bookings, step, now);
+  if (due) {
+    return (
+      <Text variant="small" color="quiet" align="center">
+        {t(step === 'start' ? 'startOnceAboard' : 'finishOnceAboard', {
+          ashore: due.count,
+          time: format.time(due.until),
+        })}
+      </Text>
+    );
+  }
+  if (step === 'finish') {
     return (
       <ConfirmedButton
         button={{ label: t('finish') }}
@@ -82,7 +67,7 @@ function NextStep({ ride, boarded }: { ride: OwnSharedRide; boarded: number }): 
     <ConfirmedButton
       button={{ label: t('start') }}
       title={t('startTitle')}
-      message={t('startMessage', { paid: ride.paidSeats, boarded })}
+      message={t('startMessage', { paid: ride.paidSeats, boarded: sumOf(bookings, ({ boarded }) => boarded) })}
       onConfirm={() => enqueue(startRide, { rideId }, { subject: rideId })}
     />
   );
@@ -113,23 +98,13 @@ function Ride({ ride }: { ride: OwnSharedRide }): ReactElement {
               variant="secondary"
               onPress={() => router.push(`/trip/${rideId}/scan`)}
             />
-            <NextStep ride={ride} boarded={sumOf(bookings, ({ boarded }) => boarded)} />
+            <NextStep ride={ride} bookings={bookings} />
           </>
         )
       }
     >
       <RideSummary ride={ride} />
-      <Section title={t('bookings')}>
-        {bookings.length === 0 ? (
-          <Text color="quiet">{t('noBookings')}</Text>
-        ) : (
-          <ListGroup>
-            {bookings.map((booking) => (
-              <BookingRow key={booking.id} booking={booking} />
-            ))}
-          </ListGroup>
-        )}
-      </Section>
+      <Bookings ride={ride} bookings={bookings} />
       {!isOver(ride) && (
         <ConfirmedButton
           button={{ label: t('cancel'), variant: 'plain' }}

@@ -37,6 +37,16 @@ export function RideSummary({ ride, onPress }: { ride: OwnSharedRide; onPress?: 
           {t('via', { names: names.slice(1, -1) })}
         </Text>
       )}
+      {(ride.startedAt ?? ride.finishedAt) && (
+        <Text variant="small" color="quiet">
+          {[
+            ride.startedAt && t('startedAt', { time: format.time(ride.startedAt) }),
+            ride.finishedAt && t('finishedAt', { time: format.time(ride.finishedAt) }),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
+      )}
       <Divider />
       <Row justify="space-between" wrap>
         <Text variant="label">{t('sold', { paid: ride.paidSeats, seats: ride.seats })}</Text>

@@ -43,6 +43,7 @@ export const useTexts = defineTexts('payment', {
     booking_ended: 'Your payment came after the booking had ended, so it goes back in full.',
     paid_directly: 'You paid the captain directly, so the online payment goes back in full.',
     charge_waived: 'The charge was waived.',
+    left_ashore: 'The boat had already left, or didn’t pick you up.',
     exchange_failed: 'The old ticket could no longer be changed, so the new payment goes back in full.',
   },
   ru: {
@@ -87,6 +88,7 @@ export const useTexts = defineTexts('payment', {
     booking_ended: 'Платёж пришёл после отмены или окончания брони, поэтому он возвращается полностью.',
     paid_directly: 'Вы заплатили капитану напрямую, поэтому онлайн-платёж возвращается полностью.',
     charge_waived: 'Начисление отменено.',
+    left_ashore: 'Катер уже ушёл или не забрал вас.',
     exchange_failed: 'Старый билет уже нельзя обменять, поэтому новый платёж возвращается полностью.',
   },
 });

@@ -1,7 +1,8 @@
 import { type Booking, holdPlaces } from '@river-ferry/contract/bookings';
 import { isRefusal } from '@river-ferry/contract/refusal';
-import type { SharedRide } from '@river-ferry/contract/shared-rides';
+import type { FoundRide } from '@river-ferry/contract/shared-rides';
 import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
+import { isSamePlace } from '@river-ferry/domain/geo';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
@@ -17,7 +18,9 @@ import { RideRoute } from './ride-card.tsx';
 import { useTexts } from './texts.ts';
 
 interface BookingSheetProps {
-  ride: SharedRide;
+  ride: FoundRide;
+  /** Those that were searched for. */
+  piers: { from: string; to: string };
   /** The user's own hold on this ride. */
   hold: Booking | undefined;
   /** The seats on sale have changed. */
@@ -25,13 +28,14 @@ interface BookingSheetProps {
   onClose: () => void;
 }
 
-export function BookingSheet({ ride, hold, onStale, onClose }: BookingSheetProps): ReactElement {
+export function BookingSheet({ ride, piers, hold, onStale, onClose }: BookingSheetProps): ReactElement {
   const t = useTexts();
   const format = useFormat();
   const errorText = useErrorText();
   const api = useApi();
   const isOnline = useIsOnline();
   const saveBooking = useSaveRow(bookingsResource);
+  const { from, to } = ride.journey;
   const [wanted, setWanted] = useState(hold?.lines.length ?? 1);
   const most = Math.min(MAX_TRAVELLERS, ride.freeSeats + (hold?.lines.length ?? 0));
   const seats = Math.max(1, Math.min(wanted, most));
@@ -40,11 +44,12 @@ export function BookingSheet({ ride, hold, onStale, onClose }: BookingSheetProps
 
   const booking = useMutation({
     async mutationFn(): Promise<Booking> {
-      if (hold?.lines.length === seats) return hold;
+      if (hold?.lines.length === seats && isSamePlace(hold.trip.from, from) && isSamePlace(hold.trip.to, to))
+        return hold;
       if (unanswered.current?.seats !== seats)
         unanswered.current = { clientId: randomUUID(), seats, replaces: hold?.id };
       const held = await api(holdPlaces, {
-        body: { ...unanswered.current, sharedRideId: ride.id, total: seats * ride.seatPrice },
+        body: { ...unanswered.current, ...piers, sharedRideId: ride.id, total: seats * ride.seatPrice },
       });
       await saveBooking(held);
       return held;
@@ -59,10 +64,21 @@ export function BookingSheet({ ride, hold, onStale, onClose }: BookingSheetProps
     },
   });
 
-  const pins = ride.points.map((point, index): MapPin => {
-    const kind = index === 0 ? 'pickup' : index === ride.points.length - 1 ? 'dropoff' : 'stop';
-    return { kind, point, label: format.name(point) };
-  });
+  const pins = [
+    ...ride.points.flatMap((point, position) =>
+      position === from.position || position === to.position ? [] : [{ ...point, position }],
+    ),
+    from,
+    to,
+  ]
+    .sort((a, b) => a.position - b.position)
+    .map(
+      (point): MapPin => ({
+        kind: point === from ? 'pickup' : point === to ? 'dropoff' : 'stop',
+        point,
+        label: format.name(point),
+      }),
+    );
   const footer = (
     <>
       {booking.isError && isOnline && <Banner tone="bad" title={errorText(booking.error)} />}

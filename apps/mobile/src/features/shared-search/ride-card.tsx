@@ -1,4 +1,4 @@
-import type { SharedRide } from '@river-ferry/contract/shared-rides';
+import type { FoundRide } from '@river-ferry/contract/shared-rides';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../i18n/index.ts';
@@ -8,21 +8,27 @@ import { useTexts } from './texts.ts';
 
 const FEW_SEATS = 2;
 
-export function RideRoute({ ride, muted }: { ride: SharedRide; muted?: boolean }): ReactElement {
+export function RideRoute({ ride, muted }: { ride: FoundRide; muted?: boolean }): ReactElement {
   const t = useTexts();
-  const names = ride.points.map(useFormat().name);
+  const format = useFormat();
+  const { from, to } = ride.journey;
+  const names = ride.points.map(format.name);
+  const isWhole = from.position === 0 && to.position === names.length - 1;
   return (
     <>
       <JourneyLine
-        departAt={ride.departAt}
-        arriveAt={ride.arriveAt}
-        from={names[0] ?? ''}
-        to={names.at(-1) ?? ''}
+        departAt={from.at}
+        arriveAt={to.at}
+        from={format.name(from)}
+        to={format.name(to)}
+        note={from.position > 0 ? t('estimated') : undefined}
         muted={muted}
       />
-      {names.length > 2 && (
+      {(!isWhole || names.length > 2) && (
         <Text variant="small" color="quiet">
-          {t('via', { places: names.slice(1, -1) })}
+          {isWhole
+            ? t('via', { places: names.slice(1, -1) })
+            : t('partOf', { route: names.join(' — '), time: format.time(ride.departAt) })}
         </Text>
       )}
     </>
@@ -30,7 +36,7 @@ export function RideRoute({ ride, muted }: { ride: SharedRide; muted?: boolean }
 }
 
 interface RideCardProps {
-  ride: SharedRide;
+  ride: FoundRide;
   /** Seats that the user holds here, which a new hold can have. */
   ownSeats: number;
   onOpen: () => void;

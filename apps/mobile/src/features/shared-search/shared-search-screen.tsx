@@ -1,5 +1,5 @@
 import type { Booking } from '@river-ferry/contract/bookings';
-import { type SharedRide, searchSharedRides } from '@river-ferry/contract/shared-rides';
+import { type FoundRide, searchSharedRides } from '@river-ferry/contract/shared-rides';
 import { SECOND } from '@river-ferry/domain/time';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
@@ -17,7 +17,7 @@ export function SharedSearchScreen(): ReactElement {
   const form = useSearchForm();
   const holds = useOwnHolds();
   const rememberRoute = useRememberRoute();
-  const [opened, setOpened] = useState<SharedRide | null>(null);
+  const [opened, setOpened] = useState<FoundRide | null>(null);
 
   const { from, to, date } = form;
   const query = from && to && { from: from.id, to: to.id, date };
@@ -28,9 +28,9 @@ export function SharedSearchScreen(): ReactElement {
     refetchInterval: 30 * SECOND,
     subscribed: useIsFocused(),
   });
-  const holdOn = (ride: SharedRide): Booking | undefined => holds.find(({ sharedRideId }) => sharedRideId === ride.id);
+  const holdOn = (ride: FoundRide): Booking | undefined => holds.find(({ sharedRideId }) => sharedRideId === ride.id);
 
-  function open(ride: SharedRide): void {
+  function open(ride: FoundRide): void {
     if (query) rememberRoute(query.from, query.to);
     setOpened(ride);
   }
@@ -45,9 +45,10 @@ export function SharedSearchScreen(): ReactElement {
         keyOf={({ id }) => id}
         render={(ride) => <RideCard ride={ride} ownSeats={holdOn(ride)?.lines.length ?? 0} onOpen={() => open(ride)} />}
       />
-      {opened && (
+      {opened && query && (
         <BookingSheet
           ride={rides.data?.items.find(({ id }) => id === opened.id) ?? opened}
+          piers={{ from: query.from, to: query.to }}
           hold={holdOn(opened)}
           onStale={rides.refetch}
           onClose={() => setOpened(null)}

@@ -12,7 +12,7 @@ import { useNow } from '../../data/index.ts';
 import { inZoneOf, useFormat } from '../../i18n/index.ts';
 import { Badge, Banner, Button, Card, Column, Divider, makeStyles, Row, space, Text } from '../../ui/index.ts';
 import { CaptainLine } from '../boats/index.ts';
-import { ChatButton } from '../chat/index.ts';
+import { OrderChatButton } from '../chat/index.ts';
 import { MapScreen, pinName, routePins } from '../map/index.ts';
 import { ShareRow } from '../sharing/index.ts';
 import { CancelButton } from './cancel-button.tsx';
@@ -89,7 +89,7 @@ export function LiveView({ order }: { order: Order }): ReactElement {
       }}
       footer={
         <Row align="stretch">
-          <ChatButton order={order} style={styles.half} />
+          <OrderChatButton order={order} style={styles.half} />
           {mayCancel(order.status) && <CancelButton order={order} variant="plain" style={styles.half} />}
           {order.due > 0 && (
             <Button

@@ -1,6 +1,6 @@
 import { isUnderWay } from '@river-ferry/domain/taxi';
 import type { ReactElement } from 'react';
-import { ChatScreen } from '../chat/index.ts';
+import { OrderChat } from '../chat/index.ts';
 import { OrderNotHere } from './order-parts.tsx';
 import { useTexts } from './texts.ts';
 import { useRoutedOrder } from './use-orders.ts';
@@ -12,6 +12,6 @@ export function OrderChatScreen(): ReactElement {
   const { order } = row.data;
   const isMeeting = isUnderWay(order.status) && order.startedAt === null;
   return (
-    <ChatScreen order={order} quickReplies={isMeeting ? [t('replyHere'), t('replyComing'), t('replyWhere')] : []} />
+    <OrderChat order={order} quickReplies={isMeeting ? [t('replyHere'), t('replyComing'), t('replyWhere')] : []} />
   );
 }

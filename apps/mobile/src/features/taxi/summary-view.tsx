@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { isUnsent, useIsOnline, useOutbox, useSession } from '../../data/index.ts';
 import { Badge, Banner, Button, Row, Screen, Text } from '../../ui/index.ts';
-import { ChatButton } from '../chat/index.ts';
+import { OrderChatButton } from '../chat/index.ts';
 import { RefundNotice } from '../payment/index.ts';
 import { Bill } from './bill.tsx';
 import { DisputeButton, DisputeNotice } from './dispute.tsx';
@@ -84,7 +84,7 @@ export function SummaryView({ order, refresh }: { order: Order; refresh: () => P
         <Settlement order={order} />
       </Bill>
       {isFinished && <RatingCard order={order} />}
-      {order.captain && <ChatButton order={order} />}
+      {order.captain && <OrderChatButton order={order} />}
       <DisputeButton order={order} />
     </Screen>
   );

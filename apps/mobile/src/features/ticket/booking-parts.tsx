@@ -11,6 +11,7 @@ import { useTexts } from './texts.ts';
 type Leg = Pick<Booking['trip'], 'from' | 'to'>;
 
 export function LegLine({ leg: { from, to }, muted }: { leg: Leg; muted?: boolean }): ReactElement {
+  const t = useTexts();
   const format = useFormat();
   // A shared ride may promise no time of arrival.
   const arriveAt = Date.parse(to.arriveAt) > Date.parse(from.departAt) ? to.arriveAt : undefined;
@@ -20,6 +21,7 @@ export function LegLine({ leg: { from, to }, muted }: { leg: Leg; muted?: boolea
       arriveAt={arriveAt}
       from={format.name(from)}
       to={format.name(to)}
+      note={from.isEstimate ? t('estimated') : undefined}
       muted={muted}
     />
   );

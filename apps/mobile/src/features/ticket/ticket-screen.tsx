@@ -18,6 +18,8 @@ import { Button, Column, ListGroup, ListRow, Screen, showToast, Text } from '../
 import { RefundNotice } from '../payment/index.ts';
 import { ShareRow } from '../sharing/index.ts';
 import { BookingNotHere } from './booking-parts.tsx';
+import { CaptainChatButton } from './captain-chat.tsx';
+import { JourneyProgress } from './journey-progress.tsx';
 import { PassPager } from './pass-pager.tsx';
 import { useTexts } from './texts.ts';
 import { TripNotice } from './trip-notice.tsx';
@@ -112,11 +114,13 @@ function Tickets({ booking, refresh }: { booking: Booking; refresh: () => Promis
     // A return starts the screen from its top again, where the refund shows.
     <Screen key={booking.refunds.length} title={t('title', { count: tickets.length })} onRefresh={refresh}>
       <TripNotice trip={trip} />
+      <JourneyProgress booking={booking} />
       <PassPager booking={booking} index={index} onTurn={setIndex} />
       {refunds.map((refund) => (
         <RefundNotice key={refund.id} refund={refund} />
       ))}
       {ticket && ticket.status !== 'refunded' && !isOver && <ShareRow key={ticket.id} kind="ticket" id={ticket.id} />}
+      {booking.chatUntil && <CaptainChatButton booking={booking} />}
       <TripLinks booking={booking} />
       {ticket && ticket.status !== 'refunded' && <ChangeOfPlans booking={booking} ticket={ticket} />}
     </Screen>

@@ -7,28 +7,20 @@ import { Banner } from '../../ui/index.ts';
 import { useTexts } from './texts.ts';
 import { useTicketWords } from './words.ts';
 
-/** What has happened to the trip since the ticket was bought, if anything. */
-export function TripNotice({ trip: { status, notice, from, to } }: Pick<Booking, 'trip'>): ReactElement | null {
+/** What the carrier has changed since the ticket was bought, if anything. */
+export function TripNotice({ trip: { status, stage, notice, from, to } }: Pick<Booking, 'trip'>): ReactElement | null {
   const t = useTexts();
   const format = useFormat();
   const words = useTicketWords();
   const dropped = [from, to].find((stop) => stop.dropped);
   const reason = notice ?? undefined;
 
-  if (status === 'cancelled' && to.arrivedAt === null)
+  if (status === 'cancelled' && stage !== 'arrived')
     return <Banner tone="bad" title={t('cancelled')} message={reason} />;
   if (dropped) return <Banner tone="bad" title={t('dropped', { pier: format.name(dropped) })} message={reason} />;
-  if (from.departedAt !== null || status === 'arrived') return null;
-  if (from.delayMin !== 0) {
-    const lines = [
-      t('newTime', { time: format.time(from.departAt) }),
-      reason,
-      allowsFullReturn(from) && t('freeReturn'),
-    ];
-    return (
-      <Banner tone="warn" icon={Clock} title={words.delay(from.delayMin)} message={lines.filter(Boolean).join('\n')} />
-    );
-  }
-  const isAtThePier = from.index === 0 || from.arrivedAt !== null;
-  return status === 'boarding' && isAtThePier ? <Banner tone="good" title={t('boarding')} /> : null;
+  if (stage === 'departed' || stage === 'arrived' || from.delayMin === 0) return null;
+  const lines = [t('newTime', { time: format.time(from.departAt) }), reason, allowsFullReturn(from) && t('freeReturn')];
+  return (
+    <Banner tone="warn" icon={Clock} title={words.delay(from.delayMin)} message={lines.filter(Boolean).join('\n')} />
+  );
 }

@@ -16,7 +16,15 @@ import type { Pending } from '../outbox-item.ts';
 import { compareText, defineList } from '../resource.ts';
 
 const ACTIONS = [publishRide, changeRide, startRide, finishRide, cancelRide];
-const NO_SALES = { paidSeats: 0, heldSeats: 0, bookings: [], returnRule: [], version: 0 };
+const NO_SALES = {
+  paidSeats: 0,
+  heldSeats: 0,
+  bookings: [],
+  returnRule: [],
+  startedAt: null,
+  finishedAt: null,
+  version: 0,
+};
 
 /** The shared rides that this captain runs, by departure. */
 export const ownRidesResource = defineList({
@@ -44,13 +52,14 @@ export function isWaitingRide({ status }: OwnSharedRide): boolean {
 function layOver(ride: OwnSharedRide | undefined, item: Pending<(typeof ACTIONS)[number]>): OwnSharedRide | undefined {
   if (item.action === 'sharedRide.publish') return ride ?? planned(item.payload, NO_SALES);
   if (!ride || ride.status === 'done' || ride.status === 'cancelled') return ride;
+  const at = isoWithOffset(item.createdAt, wallClock(ride.departAt).offsetMinutes);
   switch (item.action) {
     case 'sharedRide.change':
       return isWaitingRide(ride) ? planned(item.payload, ride) : ride;
     case 'sharedRide.start':
-      return { ...ride, status: 'departed' };
+      return { ...ride, status: 'departed', startedAt: ride.startedAt ?? at };
     case 'sharedRide.finish':
-      return ride.status === 'departed' ? { ...ride, status: 'done' } : ride;
+      return ride.status === 'departed' ? { ...ride, status: 'done', finishedAt: at } : ride;
     case 'sharedRide.cancel':
       return { ...ride, status: 'cancelled' };
   }

@@ -102,7 +102,10 @@ function layOver(saved: PassengerList, pending: Queued[]): PassengerList {
 
   for (const item of pending.filter(({ payload }) => payload.tripId === trip.id)) {
     if (item.action === 'ticket.scan' && item.payload.admitted) setBoarded(item.payload.code, item.createdAt);
-    if (item.action === 'ticket.undoCheckIn') setBoarded(item.payload.code, null);
+    if (item.action === 'ticket.undoCheckIn') {
+      setBoarded(item.payload.code, null);
+      if (item.result?.usedAt) setBoarded(item.payload.code, Date.parse(item.result.usedAt));
+    }
     if (item.action === 'ticket.sellAboard') {
       const sold = ticketsSold(item.payload, timeAt(item.payload.from, item.createdAt)).filter(
         ({ code }) => !tickets.has(code),

@@ -122,6 +122,7 @@ export class TestPhone {
     };
     return {
       clock: deviceClock,
+      uptime: () => clock.now(),
       random,
       newId,
       onError,

@@ -1,11 +1,13 @@
 import { currentStop, type StopMark } from '@river-ferry/domain/marks';
-import { wallClock } from '@river-ferry/domain/time';
-import { stopAt } from '@river-ferry/domain/trip';
+import { type Instant, MINUTE, wallClock } from '@river-ferry/domain/time';
 import type { Tx } from '../../infra/scope.ts';
-import { type LiveBooking, readLiveBookings } from '../bookings/index.ts';
+import { journeyView, type LiveBooking, readLiveBookings } from '../bookings/index.ts';
 import { type NewNotification, notify } from '../notifications/index.ts';
 import { stopView } from '../trips/index.ts';
 import type { Trip } from '../trips/tables.ts';
+
+/** A mark that waited longer than this for a signal would call people to a vessel that has gone. */
+const NEWS_FOR = 15 * MINUTE;
 
 type News = Pick<NewNotification, 'type' | 'title' | 'body'>;
 
@@ -13,7 +15,18 @@ function newsFor(trip: Trip, { stop, mark }: StopMark, { booking, tickets }: Liv
   const { name, nameEn, departAt } = stopView(trip.stops, stop);
   const { vesselName } = trip;
   if (booking.fromStop === stop && mark === 'departed') {
-    const to = stopAt(trip.stops, booking.toStop);
+    const { from, to } = journeyView(trip, booking);
+    if (from.isEstimate) {
+      const time = wallClock(from.departAt).time;
+      return {
+        type: 'boarding',
+        title: { en: 'Your boat has set out', ru: 'Катер вышел' },
+        body: {
+          en: `${vesselName} should be at ${from.nameEn} at about ${time}.`,
+          ru: `${vesselName}, ${from.name}: примерно в ${time}.`,
+        },
+      };
+    }
     return {
       type: 'status',
       title: { en: 'Your vessel has left', ru: 'Судно отправилось' },
@@ -40,7 +53,8 @@ function newsFor(trip: Trip, { stop, mark }: StopMark, { booking, tickets }: Liv
 }
 
 /** Tells those who board or get off at the marked stop. */
-export async function announceMark(tx: Tx, trip: Trip, mark: StopMark): Promise<void> {
+export async function announceMark(tx: Tx, trip: Trip, mark: StopMark, actedAt: Instant): Promise<void> {
+  if (tx.now - actedAt >= NEWS_FOR) return;
   for (const live of await readLiveBookings(tx, trip.id)) {
     const { id, userId, status } = live.booking;
     const news = status === 'held' ? null : newsFor(trip, mark, live);

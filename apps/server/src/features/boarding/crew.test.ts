@@ -123,14 +123,57 @@ describe('marks', () => {
     expect((await hold(world, passenger, voyage, { from: voyage.piers[1].id })).status).toBe('held');
   });
 
-  test('one that waited for a signal counts from its arrival and calls nobody to the pier', async () => {
+  test('one that waited for a signal shows when it was made, closes sales from its arrival and calls nobody to the pier', async () => {
     const { world, voyage, passenger, mark, list, heard } = await setUp();
     await buy(world, passenger, voyage);
     const createdAt = isoUtc(world.clock.now() - HOUR);
     await mark(0, 'boarding', { createdAt });
     await mark(0, 'departed', { createdAt });
-    expect((await list()).trip.stops[0].departedAt).toBe('2027-06-01T09:00:00+03:00');
+    expect((await list()).trip.stops[0]).toMatchObject({
+      departedAt: '2027-06-01T08:00:00+03:00',
+      leavesAt: '2027-06-01T09:00:00+03:00',
+    });
     expect(await heard(passenger)).toEqual([]);
+  });
+
+  test('stay in the order of the route, whatever the phones’ clocks say', async () => {
+    const { world, mark, list } = await setUp();
+    const at = (minutes) => ({ createdAt: isoUtc(world.clock.now() + minutes * MINUTE) });
+    await mark(1, 'arrived', at(-30));
+    await mark(0, 'departed', at(600));
+    await mark(1, 'departed', at(-600));
+    await mark(2, 'arrived', at(600));
+    const times = (await list()).trip.stops.flatMap(({ arrivedAt, departedAt }) => [arrivedAt, departedAt]);
+    expect(times.map((time) => time?.slice(11, 16))).toEqual([
+      undefined,
+      '08:30',
+      '08:30',
+      '08:30',
+      '09:00',
+      undefined,
+    ]);
+  });
+
+  test('give each booking the stage of its own journey, at a middle stop too', async () => {
+    const { world, voyage, passenger, mark } = await setUp();
+    const middle = voyage.piers[1].id;
+    const booked = [
+      await buy(world, passenger, voyage, { to: middle }),
+      await buy(world, passenger, voyage, { from: middle }),
+    ];
+    const stages = async () =>
+      (await Promise.all(booked.map((each) => refetch(passenger, each)))).map(({ trip }) => trip.stage);
+    expect(await stages()).toEqual(['waiting', 'waiting']);
+    for (const [stop, made, expected] of [
+      [0, 'boarding', ['boarding', 'waiting']],
+      [0, 'departed', ['departed', 'approaching']],
+      [1, 'arrived', ['arrived', 'boarding']],
+      [1, 'departed', ['arrived', 'departed']],
+      [2, 'arrived', ['arrived', 'arrived']],
+    ]) {
+      await mark(stop, made);
+      expect(await stages()).toEqual(expected);
+    }
   });
 
   test('are refused for a stop that is not served and for a cancelled voyage', async () => {

@@ -7,6 +7,7 @@ import { mark } from './marks.ts';
 import { readPassengerList } from './passenger-list.ts';
 import { scan, undo } from './scan.ts';
 
+export { announceMark } from './announce.ts';
 export { setBoarded } from './check-in.ts';
 export { crewedBy, requireCrew } from './crew.ts';
 

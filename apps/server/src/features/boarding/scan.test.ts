@@ -13,6 +13,7 @@ import {
   hold,
   refetch,
 } from '../../testing/index.ts';
+import { onAnotherPhone } from '../../testing/people.ts';
 import { attentionItems } from '../attention/tables.ts';
 import { tickets } from '../bookings/tables.ts';
 import { scans } from './tables.ts';
@@ -181,6 +182,20 @@ describe('undoing a check-in', () => {
     expect(await rowsOf(scans)).toMatchObject([{ undoneBy: bosun.userId }]);
     expect((await scan()).verdict).toBe('accepted');
   });
+
+  test.each([10, 1])(
+    "with one account on two phones, it leaves the other's scan (its own made %i minutes ago)",
+    async (ago) => {
+      const { world, scan, undo, mate, statuses } = await setUp();
+      const second = await onAnotherPhone(world, mate);
+      await scan({ admitted: true }, mate, 9);
+      await scan({ admitted: true }, second, ago);
+      expect(await undo(second, 5)).toEqual({ usedAt: '2027-06-01T08:51:00+03:00' });
+      expect(await statuses()).toEqual(['used']);
+      expect(await undo(mate)).toEqual({ usedAt: null });
+      expect(await statuses()).toEqual(['valid']);
+    },
+  );
 
   test("a late undo leaves another phone's real boarding alone", async () => {
     const { scan, undo, mate, bosun, openItems } = await setUp();

@@ -17,6 +17,7 @@ import { lockCrewedTrip } from './crew.ts';
 import { scans } from './tables.ts';
 
 type ScanResult = z.output<typeof scanTicket.result>;
+type UndoResult = z.output<typeof undoCheckIn.result>;
 const NO_SUCH_STOP = -1;
 
 /** On a loop a pier is called at twice, and then the ticket's own call is meant. */
@@ -49,11 +50,15 @@ export async function scan(tx: Tx, { caller, payload, actedAt }: ActionCall<type
     boarded,
     reason: payload.reason,
     scannedBy: caller.userId,
+    sessionId: caller.sessionId,
     scannedAt: actedAt,
     receivedAt: tx.now,
   });
-  if (!own || usedAt === null) return { verdict, usedAt: null };
-  return { verdict, usedAt: isoIn(stopAt(trip.stops, own.booking.fromStop).timeZone, usedAt) };
+  return { verdict, usedAt: own && boardingTime(trip, own, usedAt) };
+}
+
+function boardingTime(trip: Trip, { booking }: FoundTicket, usedAt: Instant | null): string | null {
+  return usedAt === null ? null : isoIn(stopAt(trip.stops, booking.fromStop).timeZone, usedAt);
 }
 
 /** Gives the time that stands: that of the earliest scan, in whatever order the phones sync. */
@@ -77,10 +82,10 @@ async function board(tx: Tx, trip: Trip, found: FoundTicket, scannedAt: Instant)
 }
 
 /**
- * An undo may arrive late, so it takes back only what its sender could have meant: their own earlier scans or, if
- * they made none, everybody's. Any other scan still stands.
+ * An undo may arrive late, so it takes back only what its sender could have meant: that phone's own scans or, if
+ * it made none, everybody's earlier ones. Any other scan still stands.
  */
-export async function undo(tx: Tx, { caller, payload, actedAt }: ActionCall<typeof undoCheckIn>): Promise<void> {
+export async function undo(tx: Tx, { caller, payload, actedAt }: ActionCall<typeof undoCheckIn>): Promise<UndoResult> {
   const trip = await lockCrewedTrip(tx, caller.userId, payload.tripId);
   const code = readScan(payload.code)?.code;
   const found = code ? await findByCode(tx, code) : null;
@@ -88,7 +93,9 @@ export async function undo(tx: Tx, { caller, payload, actedAt }: ActionCall<type
 
   const standing = await standingScans(tx, found);
   const earlier = standing.filter(({ scannedAt }) => scannedAt <= actedAt);
-  const own = earlier.filter(({ scannedBy }) => scannedBy === caller.userId);
+  const own = standing.filter(({ sessionId, scannedBy }) =>
+    sessionId === null ? scannedBy === caller.userId : sessionId === caller.sessionId,
+  );
   const undoneIds = (own.length > 0 ? own : earlier).map(({ id }) => id);
   await tx.db.update(scans).set({ undoneAt: tx.now, undoneBy: caller.userId }).where(inArray(scans.id, undoneIds));
 
@@ -97,6 +104,7 @@ export async function undo(tx: Tx, { caller, payload, actedAt }: ActionCall<type
   if (usedAt !== found.ticket.usedAt) await setBoarded(tx, found.booking, found.together, usedAt);
   if (left.length === 0) await dropConflict(tx, caller.userId, found, 'returned_but_boarded');
   if (left.length <= 1) await dropConflict(tx, caller.userId, found, 'double_scan');
+  return { usedAt: boardingTime(trip, found, usedAt) };
 }
 
 async function dropConflict(tx: Tx, userId: string, { together }: FoundTicket, kind: AttentionKind): Promise<void> {

@@ -1,8 +1,10 @@
 import { bookingRefusals, type SharedRideHold, type Traveller, type VoyageHold } from '@river-ferry/contract/bookings';
 import { paymentRefusals } from '@river-ferry/contract/payments';
 import { commonRefusals } from '@river-ferry/contract/refusal';
+import { tripRefusals } from '@river-ferry/contract/trips';
 import { hasTickets, MAX_LIVE_HOLDS } from '@river-ferry/domain/booking';
 import type { Fare } from '@river-ferry/domain/fares';
+import { pointsBetween } from '@river-ferry/domain/shared-ride';
 import type { Instant } from '@river-ferry/domain/time';
 import { and, count, eq, gt } from 'drizzle-orm';
 import { atInstant } from '../../infra/database/columns.ts';
@@ -11,6 +13,7 @@ import type { Caller } from '../../infra/feature.ts';
 import type { Tx } from '../../infra/scope.ts';
 import { requireProfile } from '../accounts/index.ts';
 import { readDocuments } from '../documents/index.ts';
+import { readPierPair } from '../piers/index.ts';
 import { fareBetween, lockTrip } from '../trips/index.ts';
 import type { Trip } from '../trips/tables.ts';
 import { issueTickets } from './issue.ts';
@@ -56,19 +59,18 @@ export async function holdFor(
   const tripId = 'voyageId' in request ? request.voyageId : request.sharedRideId;
   // If the new hold is refused, this rolls back with it and the old one stands.
   if (request.replaces) await release(tx, userId, request.replaces, tripId);
-  const [[live], locked] = await Promise.all([
+  const [[live], locked, piers] = await Promise.all([
     countLiveHolds(tx, { userId, now: tx.now }),
     lockPlaces(tx, tripId, travellerKeysOf(party.riders)),
+    'sharedRideId' in request && request.from && request.to ? readPierPair(tx, request.from, request.to) : null,
   ]);
   if ((live?.holds ?? 0) >= MAX_LIVE_HOLDS) throw bookingRefusals.too_many_holds();
   if (locked.trip.captainId === userId) throw bookingRefusals.own_ride();
 
-  const record = await reserve(tx, locked, {
-    ...party,
-    userId,
-    tender: 'online',
-    fare: fareOf(locked.trip, request, tx.now),
-  });
+  const fare = fareOf(locked.trip, request, tx.now);
+  const points = piers && pointsBetween(locked.trip.stops, ...piers);
+  if (piers && !points) throw tripRefusals.route_not_sold();
+  const record = await reserve(tx, locked, { ...party, userId, tender: 'online', fare, points });
   const { total } = record.booking;
   if ((request.total ?? total) !== total) throw bookingRefusals.total_changed({ total });
   return record;

@@ -29,6 +29,7 @@ import { bookings } from './tables.ts';
 import { bookingView } from './view.ts';
 
 export { bookingPaidJob, issueTickets } from './issue.ts';
+export { chatEndOf, journeyView } from './journey.ts';
 export { bookingPayable } from './pay.ts';
 export { failHolds, holdClaims, type LockedPlaces, lockPlaces, requirePlaced } from './places.ts';
 export * from './record.ts';

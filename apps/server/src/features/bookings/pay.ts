@@ -28,8 +28,11 @@ async function billForBooking(tx: Tx, caller: Caller, bookingId: string): Promis
   if ((await readSurrender(tx, record)) === null) throw exchangeRefusals.exchange_ended();
 
   // In Russian, as a fiscal receipt must be.
-  const [from, to] = [stopAt(trip.stops, booking.fromStop), stopAt(trip.stops, booking.toStop)];
-  const { date, time } = wallClock(isoIn(from.timeZone, from.departAt));
+  const { from, to } = booking.points ?? {
+    from: stopAt(trip.stops, booking.fromStop),
+    to: stopAt(trip.stops, booking.toStop),
+  };
+  const { date, time } = wallClock(isoIn(from.timeZone, 'at' in from ? from.at : from.departAt));
   const description = `Билет ${from.name} — ${to.name}, ${date.split('-').reverse().join('.')} ${time}`;
   const items = record.tickets.filter(({ fare }) => fare > 0).map(({ fare }) => ({ description, amount: fare }));
   const receipt = { email: requireEmail(caller), vatCode: carrier?.vatCode ?? NO_VAT, items };

@@ -12,7 +12,13 @@ import { refundTickets, type TicketRefund } from './refund.ts';
 import { type BookingRow, bookings, type TicketRow } from './tables.ts';
 
 export type Disruption =
-  'trip_cancelled' | 'stop_dropped' | 'rescheduled' | 'arrival_changed' | 'vessel_changed' | 'ticket_voided';
+  | 'trip_cancelled'
+  | 'stop_dropped'
+  | 'rescheduled'
+  | 'arrival_changed'
+  | 'vessel_changed'
+  | 'ticket_voided'
+  | 'left_ashore';
 
 export interface BookingDisruption {
   bookingId: string;

@@ -8,7 +8,7 @@ import { latinNameOf } from '../../infra/latin.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { isoIn } from '../../infra/zones.ts';
 import { paymentView, refundView } from '../payments/index.ts';
-import { legView } from '../trips/index.ts';
+import { chatEndOf, journeyView, stageOf } from './journey.ts';
 import { type BookingRecord, legOf } from './record.ts';
 import type { TicketRow } from './tables.ts';
 
@@ -16,7 +16,8 @@ import type { TicketRow } from './tables.ts';
 export function bookingView({ now, keyring }: Pick<Scope, 'now' | 'keyring'>, record: BookingRecord): Booking {
   const { booking, trip, carrier, tickets, payments, refunds } = record;
   const leg = legOf(booking);
-  const { from, to } = legView(trip, leg);
+  const { from, to } = journeyView(trip, booking);
+  const chatEnd = chatEndOf(trip, booking);
   const isVoyage = trip.kind === 'voyage';
   const signer = keyring.signer();
 
@@ -63,6 +64,7 @@ export function bookingView({ now, keyring }: Pick<Scope, 'now' | 'keyring'>, re
     trip: {
       id: trip.id,
       status: trip.status,
+      stage: stageOf(record),
       vesselName: trip.vesselName,
       carrierName: carrier?.name ?? null,
       supportPhone: carrier?.supportPhone ?? null,
@@ -70,6 +72,7 @@ export function bookingView({ now, keyring }: Pick<Scope, 'now' | 'keyring'>, re
       from,
       to,
     },
+    chatUntil: chatEnd === null ? null : isoUtc(chatEnd),
     returnRule: booking.returnRule,
     exchange: booking.exchange,
     lines,

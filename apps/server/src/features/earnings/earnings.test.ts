@@ -1,3 +1,4 @@
+import { scanTicket } from '@river-ferry/contract/boarding';
 import { returnTicket } from '@river-ferry/contract/bookings';
 import { getEarnings, listEarnedRides } from '@river-ferry/contract/earnings';
 import { finishRide, startRide } from '@river-ferry/contract/shared-rides';
@@ -65,6 +66,7 @@ it('counts a shared ride once finished, less its refunds', async () => {
     body: { clientId: world.random.uuid(), refund: 40_000 },
   });
   await holdSeats(world, passenger, { id: rideId });
+  await act(world, captain, scanTicket, { tripId: rideId, code: tickets[1].code });
   await act(world, captain, startRide, { rideId });
   expect((await today(captain)).balance.owed).toBe(0);
   await act(world, captain, finishRide, { rideId });

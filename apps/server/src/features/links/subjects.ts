@@ -2,7 +2,7 @@ import { commonRefusals } from '@river-ferry/contract/refusal';
 import type { Language } from '@river-ferry/domain/language';
 import { hasLinkLapsed, type LinkKind } from '@river-ferry/domain/links';
 import { isUnderWay } from '@river-ferry/domain/taxi';
-import { stopAt } from '@river-ferry/domain/trip';
+import { markHeardAt, stopAt } from '@river-ferry/domain/trip';
 import type { Scope } from '../../infra/scope.ts';
 import { bookingView, readTicket } from '../bookings/index.ts';
 import { readBoatPosition, readOrder, showOrder } from '../taxi/index.ts';
@@ -21,7 +21,7 @@ export interface Subject {
 async function ownTicket(scope: Scope, userId: string, id: string): Promise<Subject> {
   const record = await readTicket(scope, id, ({ booking }) => booking.userId === userId);
   const booking = bookingView(scope, record);
-  const endedAt = stopAt(record.trip.stops, record.booking.toStop).arrivedAt;
+  const endedAt = markHeardAt(stopAt(record.trip.stops, record.booking.toStop), 'arrivedAt');
   const hasLapsed = hasLinkLapsed({ endedAt, expectedAt: Date.parse(booking.trip.to.arriveAt) }, scope.now);
   return {
     isShareable: record.ticket.status !== 'refunded' && !hasLapsed,

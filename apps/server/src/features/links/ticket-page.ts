@@ -9,20 +9,20 @@ import { fareOf, journeyOf, placeOf, vesselFacts } from '../messages/index.ts';
 import { banner, facts, journey, mapButton, type Page } from './page.ts';
 import { TEXTS } from './texts.ts';
 
-function newsOf({ trip: { status, notice, from, to } }: Booking, language: Language): Html | null {
+function newsOf({ trip: { status, stage, notice, from, to } }: Booking, language: Language): Html | null {
   const [texts, format] = [TEXTS[language], formats[language]];
   const dropped = [from, to].find((stop) => stop.dropped);
   const delayed = (delayMin: number): string =>
     (delayMin > 0 ? texts.delayed : texts.earlier)(format.duration(Math.abs(delayMin) * MINUTE));
 
-  if (to.arrivedAt !== null || status === 'arrived') return banner('good', texts.arrived);
+  if (stage === 'arrived') return banner('good', texts.arrived);
   if (status === 'cancelled') return banner('bad', texts.cancelled, [notice]);
   if (dropped) return banner('bad', texts.dropped(format.name(dropped)), [notice]);
-  if (from.departedAt !== null)
+  if (stage === 'departed')
     return banner('info', texts.underWay, to.delayMin > 0 ? [delayed(to.delayMin), notice] : []);
   if (from.delayMin !== 0)
     return banner('warn', delayed(from.delayMin), [texts.newTime(format.time(from.departAt)), notice]);
-  return status === 'boarding' && (from.index === 0 || from.arrivedAt !== null) ? banner('good', texts.boarding) : null;
+  return stage === 'boarding' ? banner('good', texts.boarding) : null;
 }
 
 async function codeOf(ticket: Ticket, language: Language): Promise<Html> {

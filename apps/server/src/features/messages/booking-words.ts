@@ -14,7 +14,7 @@ export function routeOf({ trip }: Booking, language: Language): string {
 export function journeyOf({ trip }: Booking, language: Language): JourneyEnd[] {
   const format = formats[language];
   const end = (label: string, stop: TripStop, at: string): JourneyEnd => ({
-    label,
+    label: stop.isEstimate ? TEXTS[language].estimated(label) : label,
     pier: format.name(stop),
     time: format.time(at),
     date: `${format.date(at)} (${format.zone(at)})`,

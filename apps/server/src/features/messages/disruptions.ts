@@ -27,6 +27,7 @@ export function disruptionSummary(booking: Booking, cause: Disruption, language:
     return say(route, format.dateTime(from.departAt));
   }
   const trip = `${route}, ${format.dateTime(from.departAt)}`;
+  if (cause === 'left_ashore') return texts.leftAshore(trip);
   if (cause === 'ticket_voided') return texts.voided(trip);
   return cause === 'vessel_changed' ? texts.otherVessel(trip, vesselName) : texts.cannotCarry(trip);
 }

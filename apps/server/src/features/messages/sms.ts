@@ -43,7 +43,8 @@ export async function textTravellers(
 ): Promise<void> {
   const { delayMin } = stopAt(record.trip.stops, record.booking.fromStop);
   const isBigShift = shiftMin < 0 || delayMin >= WORTH_AN_SMS_FROM_MIN;
-  const isUrgent = cause === 'rescheduled' ? isBigShift : cause === 'trip_cancelled' || cause === 'stop_dropped';
+  const isUrgent =
+    cause === 'rescheduled' ? isBigShift : ['trip_cancelled', 'stop_dropped', 'left_ashore'].includes(cause);
   if (!isUrgent) return;
   for (const recipient of phonesOf(tx, record, await buyerOf(tx, record)).keys()) {
     enqueue(tx, disruptionSmsJob, { bookingId: record.booking.id, cause, recipient });

@@ -44,7 +44,11 @@ export async function writeKeep(
   const id = tx.random.uuid();
   const { carrierId, userId, from, to, lineKeepId } = keep;
   const [count, tripId] = [chosen.length, trip.id];
-  await tx.db.insert(keeps).values({ id, tripId, carrierId, userId, from, to, lineKeepId, count, state: 'kept' });
+  const { vesselId, vesselName, capacity, layoutId, stops, returnRule } = trip;
+  const voyage = { vesselId, vesselName, capacity, layoutId, stops, returnRule };
+  await tx.db
+    .insert(keeps)
+    .values({ id, tripId, carrierId, userId, from, to, lineKeepId, count, voyage, state: 'kept' });
   const claim = { tripId, fromStop: from, toStop: to, state: 'kept', bookingId: id } as const;
   if (count > 0) await tx.db.insert(placeClaims).values(chosen.map(({ placeId }) => ({ ...claim, placeId })));
   announcePlaces(tx, tripId);

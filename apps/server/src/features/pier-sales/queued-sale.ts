@@ -18,14 +18,14 @@ import {
   draftBooking,
   holdClaims,
   type LockedPlaces,
-  lockPlaces,
   refundTickets,
   writeBooking,
 } from '../bookings/index.ts';
 import { tickets } from '../bookings/tables.ts';
 import { readClaims } from '../trips/index.ts';
-import { placeClaims, type Trip, trips } from '../trips/tables.ts';
+import { placeClaims, type Trip } from '../trips/tables.ts';
 import { readSeating } from '../vessels/index.ts';
+import { lockVoyageOfKeep } from './gone-voyage.ts';
 import { tellPhone, unsoldOf } from './keeps.ts';
 import { personOf, takeMoney } from './sale.ts';
 import { type KeepRow, keeps } from './tables.ts';
@@ -89,9 +89,10 @@ function conflictsOf(
   sale: KeptSale,
   places: (Place | undefined)[],
 ): SaleConflict[] {
+  // The whole fare goes back, so nothing else about the sale matters.
+  if (!canCarry(trip, sale)) return ['not_carried'];
   const prices = fareFor(trip.fares, sale);
   const found: [SaleConflict, boolean][] = [
-    ['not_carried', !canCarry(trip, sale)],
     ['place_taken', sale.tickets.some(({ placeId }, index) => places[index]?.placeId !== placeId)],
     ['over_capacity', peakLoad(claims, sale) + peopleOf(sale).length > trip.capacity],
     [
@@ -139,11 +140,12 @@ export async function recordQueuedSale(tx: Tx, call: SaleCall): Promise<z.output
   const own = await tx.db
     .select()
     .from(keeps)
-    .where(and(eq(keeps.tripId, sale.tripId), eq(keeps.userId, caller.userId)));
+    .where(and(eq(keeps.tripId, sale.tripId), eq(keeps.userId, caller.userId)))
+    .orderBy(keeps.id);
   const [keep] = own;
   if (!keep) throw commonRefusals.not_found({ what: 'keep' });
-  const locked = (await tx.db.$count(trips, eq(trips.id, sale.tripId))) > 0 ? await lockPlaces(tx, sale.tripId) : null;
-  if (!locked?.trip.stops[sale.to]) {
+  const locked = await lockVoyageOfKeep(tx, keep, sale.to);
+  if (!locked) {
     throw new RecordedRefusal(commonRefusals.action_failed(), (next) =>
       flag(next, call, keep, clientId, ['trip_gone']),
     );
@@ -154,7 +156,7 @@ export async function recordQueuedSale(tx: Tx, call: SaleCall): Promise<z.output
   if (isRepeated) throw commonRefusals.id_taken();
 
   await unkeep(tx, own, sale);
-  const claims = await readClaims(tx, sale.tripId);
+  const claims = await readClaims(tx, locked.trip.id);
   const places = await seat(tx, locked.trip, claims, sale);
   const held = draftAsSold(tx, locked, sale, places);
   writeBooking(tx, held);
@@ -168,6 +170,6 @@ export async function recordQueuedSale(tx: Tx, call: SaleCall): Promise<z.output
     const whole = sold.tickets.map((ticket) => ({ ticket, amount: ticket.fare }));
     refundTickets(tx, sold, whole, locked.trip.status === 'cancelled' ? 'trip_cancelled' : 'stop_dropped');
   }
-  if (conflicts.length > 0) await flag(tx, call, keep, sold.booking.id, conflicts);
+  if (conflicts.length > 0) await flag(tx, call, { ...keep, tripId: locked.trip.id }, sold.booking.id, conflicts);
   return { bookingId: sold.booking.id, hasConflict: conflicts.length > 0 };
 }

@@ -1,15 +1,11 @@
 import { listPiers } from '@river-ferry/contract/piers';
-import type { Landing } from '@river-ferry/domain/trip';
 import type { Feature } from '../../infra/feature.ts';
 import { handleRead } from '../../infra/handlers.ts';
 import { offsetIn } from '../../infra/zones.ts';
-import { type PierRow, piers } from './tables.ts';
+import { piers } from './tables.ts';
 
 export { FALLBACK_ZONE, readSurroundings, type Surroundings } from './locate.ts';
-
-export function landingAt({ id, ...pier }: PierRow): Landing {
-  return { ...pier, pierId: id };
-}
+export { landingAt, readPierPair } from './pair.ts';
 
 export const piersFeature: Feature = {
   endpoints: [

@@ -24,7 +24,6 @@ export async function eraseAccount(tx: Tx, userId: string): Promise<void> {
   const { db } = tx;
   const ownBookings = db.select({ id: bookings.id }).from(bookings).where(eq(bookings.userId, userId));
   const ownOrders = db.select({ id: orders.id }).from(orders).where(eq(orders.passengerId, userId));
-  const sailedOrders = db.select({ id: orders.id }).from(orders).where(eq(orders.captainId, userId));
 
   await db
     .update(tickets)
@@ -40,9 +39,7 @@ export async function eraseAccount(tx: Tx, userId: string): Promise<void> {
     .update(orders)
     .set({ disputeReason: sql`case when dispute_status is not null then '' end` })
     .where(eq(orders.passengerId, userId));
-  for (const rides of [ownOrders, sailedOrders]) {
-    await db.delete(messages).where(and(inArray(messages.orderId, rides), eq(messages.senderId, userId)));
-  }
+  await db.delete(messages).where(eq(messages.senderId, userId));
 
   await db
     .update(captains)

@@ -38,10 +38,10 @@ function paymentOf({ method, status, amount, receipt, createdAt }: PaymentRow): 
 
 /** Newest first. It reads two stops of each trip and signs no QR, which is most of what showing a booking costs. */
 export async function gatherBookings(scope: Scope, userId: string): Promise<object[]> {
-  const { id, status, total, heldUntil, createdAt } = bookings;
+  const { id, status, total, heldUntil, createdAt, points } = bookings;
   const rows = await scope.db
     .select({
-      booking: { id, status, total, heldUntil, createdAt },
+      booking: { id, status, total, heldUntil, createdAt, points },
       vesselName: trips.vesselName,
       from: sql<Stop>`${trips.stops} -> ${bookings.fromStop}`,
       to: sql<string>`${trips.stops} -> ${bookings.toStop} ->> 'name'`,
@@ -62,9 +62,9 @@ export async function gatherBookings(scope: Scope, userId: string): Promise<obje
       status: bookingStatusAt(booking, scope.now),
       total: booking.total,
       vesselName,
-      from: from.name,
-      to,
-      departAt: isoIn(from.timeZone, expectedDeparture(from)),
+      from: booking.points?.from.name ?? from.name,
+      to: booking.points?.to.name ?? to,
+      departAt: isoIn(from.timeZone, booking.points?.from.at ?? expectedDeparture(from)),
       travellers: parts.tickets.map((ticket) => travellerOf(scope, ticket)),
       payments: parts.payments.map(paymentOf),
       refunds: parts.refunds.map(refundView),

@@ -1,5 +1,5 @@
 import { isoUtc } from '@river-ferry/domain/time';
-import { and, eq, inArray, or } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Scope } from '../../infra/scope.ts';
 import { readProfile } from '../accounts/index.ts';
 import { sessions, users } from '../accounts/tables.ts';
@@ -22,14 +22,7 @@ export async function gatherPersonalData(scope: Scope, userId: string): Promise<
     .from(users)
     .where(eq(users.id, userId));
   const signIns = await db.select({ at: sessions.createdAt }).from(sessions).where(eq(sessions.userId, userId));
-  const rides = db
-    .select({ id: orders.id })
-    .from(orders)
-    .where(or(eq(orders.passengerId, userId), eq(orders.captainId, userId)));
-  const said = await db
-    .select()
-    .from(messages)
-    .where(and(inArray(messages.orderId, rides), eq(messages.senderId, userId)));
+  const said = await db.select().from(messages).where(eq(messages.senderId, userId)).orderBy(messages.id);
   return {
     exportedAt: isoUtc(scope.now),
     note: 'Amounts are in kopecks.',
@@ -39,7 +32,12 @@ export async function gatherPersonalData(scope: Scope, userId: string): Promise<
     documents: await readDocuments(scope, userId),
     bookings: await gatherBookings(scope, userId),
     taxiOrders: (await showOrders(scope, userId, 'passengerId', { limit: MAX_ORDERS })).items,
-    messages: said.map(({ orderId, text, sentAt }) => ({ orderId, text, sentAt: isoUtc(sentAt) })),
+    messages: said.map(({ orderId, bookingId, text, sentAt }) => ({
+      orderId,
+      bookingId,
+      text,
+      sentAt: isoUtc(sentAt),
+    })),
     captain: await gatherCaptainData(scope, userId),
   };
 }

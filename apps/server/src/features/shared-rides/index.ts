@@ -18,11 +18,12 @@ import type { Scope } from '../../infra/scope.ts';
 import { bookings } from '../bookings/tables.ts';
 import { trips } from '../trips/tables.ts';
 import { publish, replan } from './plan.ts';
-import { cancel, finish, start, sweepAbandonedRides } from './run.ts';
+import { cancel, finish, start, sweepForgottenRides } from './run.ts';
 import { findRides } from './search.ts';
 import { readRide } from './store.ts';
 import { showOwnRides, showRides } from './view.ts';
 
+export { bookingChat } from './chat.ts';
 export { publish as publishSharedRides } from './plan.ts';
 export { cancelFutureRides } from './run.ts';
 export { isUnstartedRide } from './store.ts';
@@ -61,9 +62,9 @@ export const sharedRidesFeature: Feature = {
       return { id: payload.id };
     }),
     handleAction(changeRide, (tx, { caller, payload }) => replan(tx, caller.userId, payload)),
-    handleAction(startRide, (tx, { caller, payload }) => start(tx, caller.userId, payload.rideId)),
-    handleAction(finishRide, (tx, { caller, payload }) => finish(tx, caller.userId, payload.rideId)),
+    handleAction(startRide, (tx, { caller, payload, actedAt }) => start(tx, caller.userId, payload.rideId, actedAt)),
+    handleAction(finishRide, (tx, { caller, payload, actedAt }) => finish(tx, caller.userId, payload.rideId, actedAt)),
     handleAction(cancelRide, (tx, { caller, payload }) => cancel(tx, caller.userId, payload.rideId, payload.paidSeats)),
   ],
-  chores: [{ name: 'cancel abandoned shared rides', every: 2 * SECOND, run: sweepAbandonedRides }],
+  chores: [{ name: 'end forgotten shared rides', every: 2 * SECOND, run: sweepForgottenRides }],
 };

@@ -103,7 +103,7 @@ export async function replan(tx: Tx, captainId: string, plan: RidePlan): Promise
     // Holds that ended unpaid name their last stop by position, and it must still exist.
     await tx.db
       .update(bookings)
-      .set({ toStop: planned.stops.length - 1 })
+      .set({ toStop: planned.stops.length - 1, points: null })
       .where(eq(bookings.tripId, trip.id));
   }
   await changeTrip(tx, trip, planned);

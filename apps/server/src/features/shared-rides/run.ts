@@ -1,56 +1,95 @@
 import { sharedRideRefusals } from '@river-ferry/contract/shared-rides';
+import { happenedAt } from '@river-ferry/domain/action-time';
+import { withMarkTimes } from '@river-ferry/domain/marks';
 import { sumOf } from '@river-ferry/domain/money';
-import { ABANDONED_AFTER, isWaiting, mayStartAt } from '@river-ferry/domain/shared-ride';
+import { ABANDONED_AFTER, EARLIEST_START, isWaiting, mayStartAt, stillDue } from '@river-ferry/domain/shared-ride';
+import type { Instant } from '@river-ferry/domain/time';
 import { type Stop, stopAt } from '@river-ferry/domain/trip';
-import { and, eq, lte, ne } from 'drizzle-orm';
+import { and, eq, lte, ne, or, type SQL } from 'drizzle-orm';
 import type { App } from '../../infra/feature.ts';
 import type { Tx } from '../../infra/scope.ts';
+import { announceMark } from '../boarding/index.ts';
 import { changeTrip } from '../bookings/index.ts';
 import { bookings, tickets } from '../bookings/tables.ts';
 import { freeCaptain, lockCaptain, occupyCaptain } from '../captains/index.ts';
 import { recordEarning } from '../earnings/index.ts';
 import { voidOffersOf } from '../taxi/index.ts';
 import { trips } from '../trips/tables.ts';
-import { isUnstartedRide, isWaitingRide, lockOwnRide, lockRide, type Ride, readRides } from './store.ts';
+import { checkInTimes, readParties, refundLeftAshore, requireNobodyDue } from './passengers.ts';
+import { isRideUnderWay, isWaitingRide, lockOwnRide, lockRide, type Ride, readRides } from './store.ts';
 
-function marked(stops: readonly Stop[], index: number, mark: Partial<Stop>): Stop[] {
-  return stops.map((stop, position) => (position === index ? { ...stop, ...mark } : stop));
-}
-
-export async function start(tx: Tx, captainId: string, rideId: string): Promise<void> {
+/**
+ * A start that waited for a signal comes after sales that the captain never heard of, and may have left people behind.
+ * They get their money back. A ride that has ended by itself meanwhile only learns its time.
+ */
+export async function start(tx: Tx, captainId: string, rideId: string, actedAt: Instant): Promise<void> {
   const { trip, status } = await lockOwnRide(tx, captainId, rideId);
-  if (status !== 'open' && status !== 'full') throw sharedRideRefusals.ride_out_of_order({ status });
+  if (status === 'cancelled' || stopAt(trip.stops, 0).departedAt !== null)
+    throw sharedRideRefusals.ride_out_of_order({ status });
   if (!mayStartAt(trip.departAt, tx.now)) throw sharedRideRefusals.too_early_to_start();
+
+  const parties = await readParties(tx, trip);
+  const checkIns = checkInTimes(parties.filter(({ from }) => from.position === 0));
+  const leftAt = happenedAt(actedAt, tx.now, [trip.departAt - EARLIEST_START, ...checkIns]);
+  const stops = withMarkTimes(trip.stops, { stop: 0, field: 'departedAt' }, leftAt, tx.now);
+  if (status === 'done') return void (await changeTrip(tx, trip, { stops }));
+
+  const soldLate = parties.filter(({ soldAt }) => soldAt > leftAt);
+  const soldInTime = parties.filter(({ soldAt }) => soldAt <= leftAt);
+  requireNobodyDue(soldInTime, 'start', tx.now);
   await occupyCaptain(tx, await lockCaptain(tx, captainId), 'shared', rideId);
   await voidOffersOf(tx, captainId);
-  await changeTrip(tx, trip, { status: 'departed', stops: marked(trip.stops, 0, { departedAt: tx.now }) });
+  refundLeftAshore(tx, trip, [...soldLate, ...stillDue(soldInTime, 'start', leftAt)]);
+  const started = await changeTrip(tx, trip, { status: 'departed', stops });
+  await announceMark(tx, started, { stop: 0, mark: 'departed' }, leftAt);
 }
 
-export async function finish(tx: Tx, captainId: string, rideId: string): Promise<void> {
-  const { trip, status, paidSeats, commissionPct } = await lockOwnRide(tx, captainId, rideId);
-  if (status !== 'departed') throw sharedRideRefusals.ride_out_of_order({ status });
+export async function finish(tx: Tx, captainId: string, rideId: string, actedAt: Instant): Promise<void> {
+  const ride = await lockOwnRide(tx, captainId, rideId);
+  const { trip, status } = ride;
   const last = trip.stops.length - 1;
-  await changeTrip(tx, trip, { status: 'arrived', stops: marked(trip.stops, last, { arrivedAt: tx.now }) });
-  await freeCaptain(tx, captainId, 'shared', rideId);
+  if ((status !== 'departed' && status !== 'done') || stopAt(trip.stops, last).arrivedAt !== null)
+    throw sharedRideRefusals.ride_out_of_order({ status });
+
+  const parties = await readParties(tx, trip);
+  const earlier = [trip.departAt - EARLIEST_START, stopAt(trip.stops, 0).departedAt, ...checkInTimes(parties)];
+  const endedAt = happenedAt(actedAt, tx.now, earlier);
+  const stops = withMarkTimes(trip.stops, { stop: last, field: 'arrivedAt' }, endedAt, tx.now);
+  if (status === 'done') return void (await changeTrip(tx, trip, { stops }));
+
+  requireNobodyDue(parties, 'finish', tx.now);
+  refundLeftAshore(tx, trip, stillDue(parties, 'finish', endedAt));
+  await conclude(tx, ride, stops, endedAt);
+}
+
+/** Ends a locked ride as made, and credits its captain with the fares that stand. */
+async function conclude(
+  tx: Tx,
+  { trip, captainId, commissionPct }: Ride,
+  stops: Stop[],
+  endedAt: Instant,
+): Promise<void> {
+  await changeTrip(tx, trip, { status: 'arrived', stops });
+  await freeCaptain(tx, captainId, 'shared', trip.id);
 
   const sold = await tx.db
-    .select({ fare: tickets.fare, refunded: tickets.refunded })
+    .select({ status: tickets.status, fare: tickets.fare, refunded: tickets.refunded })
     .from(bookings)
     .innerJoin(tickets, eq(tickets.bookingId, bookings.id))
-    .where(and(eq(bookings.tripId, rideId), ne(tickets.status, 'reserved')));
+    .where(and(eq(bookings.tripId, trip.id), ne(tickets.status, 'reserved')));
   const nameAt = (index: number): Pick<Stop, 'name' | 'nameEn'> => {
-    const { name, nameEn } = stopAt(trip.stops, index);
+    const { name, nameEn } = stopAt(stops, index);
     return { name, nameEn };
   };
   await recordEarning(tx, {
-    id: rideId,
+    id: trip.id,
     captainId,
     kind: 'shared',
     isFee: false,
-    route: { from: nameAt(0), to: nameAt(last) },
-    passengers: paidSeats,
-    endedAt: tx.now,
-    timeZone: stopAt(trip.stops, 0).timeZone,
+    route: { from: nameAt(0), to: nameAt(stops.length - 1) },
+    passengers: sold.filter(({ status }) => status !== 'refunded').length,
+    endedAt,
+    timeZone: stopAt(stops, 0).timeZone,
     fare: sumOf(sold, ({ fare, refunded }) => fare - refunded),
     commissionPct,
     settlement: 'online',
@@ -85,18 +124,31 @@ export async function cancelFutureRides(tx: Tx, captainId: string): Promise<void
   }
 }
 
-/** Such a ride already reads as cancelled and can't be started. Sweeping it is what sends the refunds. */
-export async function sweepAbandonedRides(app: App): Promise<void> {
-  const abandoned = await app.read(async ({ db, now }) =>
-    db
-      .select({ id: trips.id })
-      .from(trips)
-      .where(and(isUnstartedRide, lte(trips.departAt, now - ABANDONED_AFTER))),
+/** With no start, only a check-in shows that the boat came for a party. */
+async function endForgotten(tx: Tx, ride: Ride): Promise<void> {
+  const { trip } = ride;
+  if (ride.status === 'cancelled') return callOff(tx, ride);
+  const parties = await readParties(tx, trip);
+  const unmet = parties.filter((party) => checkInTimes([party]).length === 0);
+  if (isWaiting(trip.status)) refundLeftAshore(tx, trip, unmet);
+  const earlier = [stopAt(trip.stops, 0).departedAt, ...checkInTimes(parties)];
+  await conclude(tx, ride, trip.stops, happenedAt(trip.arriveAt, tx.now, earlier));
+}
+
+/** One that was never started already reads as over. Sweeping it is what moves the money. */
+export async function sweepForgottenRides(app: App): Promise<void> {
+  const isForgotten = (now: Instant): SQL | undefined =>
+    or(
+      and(isWaitingRide, lte(trips.departAt, now - ABANDONED_AFTER)),
+      and(isRideUnderWay, lte(trips.arriveAt, now - ABANDONED_AFTER)),
+    );
+  const forgotten = await app.read(async ({ db, now }) =>
+    db.select({ id: trips.id, captainId: trips.captainId }).from(trips).where(isForgotten(now)),
   );
-  for (const { id } of abandoned) {
+  for (const { id, captainId } of forgotten) {
     await app.transaction(async (tx) => {
-      const ride = await lockRide(tx, id);
-      if (ride.status === 'cancelled' && isWaiting(ride.trip.status)) await callOff(tx, ride);
+      const ride = await lockOwnRide(tx, String(captainId), id);
+      if ((await tx.db.$count(trips, and(eq(trips.id, id), isForgotten(tx.now)))) > 0) await endForgotten(tx, ride);
     });
   }
 }

@@ -187,6 +187,7 @@ describe('running', () => {
     const world = await createWorld();
     const ride = await addSharedRide(world, { departsIn: HOUR });
     const { passenger, booking } = await buySeats(world, ride, 2);
+    world.clock.advance(HOUR);
     await press(world, ride, startRide);
     await press(world, ride, cancelRide);
     await world.settle();
@@ -212,11 +213,11 @@ describe('running', () => {
     world.clock.advance(1);
     const statuses = async () =>
       (await Promise.all([abandoned, scanned, started].map(view))).map(({ status }) => status);
-    expect(await statuses()).toEqual(['cancelled', 'open', 'departed']);
+    expect(await statuses()).toEqual(['cancelled', 'done', 'departed']);
     await expect(press(world, abandoned, startRide)).rejects.toMatchObject({ code: 'ride_out_of_order' });
     await act(world, abandoned.captain, scanTicket, { tripId: abandoned.id, code: stranded.booking.tickets[0].code });
     await world.advance(0);
-    expect(await statuses()).toEqual(['cancelled', 'open', 'departed']);
+    expect(await statuses()).toEqual(['cancelled', 'done', 'departed']);
     expect((await refetch(stranded.passenger, stranded.booking)).status).toBe('refunded');
     expect(await balances(world)).toEqual({ ledger: 50_000, bank: 50_000 });
   });

@@ -23,6 +23,8 @@ export interface Ride {
 /** Neither started nor cancelled. Spelled out to match a partial index. */
 export const isWaitingRide = sql`${trips.kind} = 'shared' and ${trips.status} in ('scheduled', 'boarding')`;
 
+export const isRideUnderWay = sql`${trips.kind} = 'shared' and ${trips.status} = 'departed'`;
+
 /** A scan made after the ride was abandoned doesn't bring it back. */
 const hasScan = sql<boolean>`exists (
   select from bookings join tickets on tickets.booking_id = bookings.id

@@ -1,15 +1,22 @@
-import type { OwnSharedRide, SharedRide } from '@river-ferry/contract/shared-rides';
-import { DAY } from '@river-ferry/domain/time';
+import type { FoundRide, MeetingPoint, OwnSharedRide, SharedRide } from '@river-ferry/contract/shared-rides';
+import { type OwnPoints, pointsOf, type RidePoint } from '@river-ferry/domain/shared-ride';
+import { DAY, type Instant } from '@river-ferry/domain/time';
 import { stopAt } from '@river-ferry/domain/trip';
 import { and, eq, gt, inArray, or, sql } from 'drizzle-orm';
 import type { Scope } from '../../infra/scope.ts';
 import { isoIn } from '../../infra/zones.ts';
+import { chatEndOf } from '../bookings/index.ts';
 import { bookings, tickets } from '../bookings/tables.ts';
 import { readCards } from '../captains/index.ts';
 import { isUnfinished, trips } from '../trips/tables.ts';
 import { type Ride, readRides } from './store.ts';
 
 const HISTORY = 30 * DAY;
+
+export function journeyOf({ from, to }: OwnPoints): FoundRide['journey'] {
+  const shown = (point: RidePoint): MeetingPoint => ({ ...point, at: isoIn(point.timeZone, point.at) });
+  return { from: shown(from), to: shown(to) };
+}
 
 function rideView({ trip, status, heldSeats, paidSeats }: Ride): Omit<SharedRide, 'captain'> {
   const { timeZone } = stopAt(trip.stops, 0);
@@ -48,6 +55,7 @@ export async function showOwnRides(scope: Scope, captainId: string): Promise<Own
         id: bookings.id,
         tripId: bookings.tripId,
         status: bookings.status,
+        points: bookings.points,
         name: sql<string | null>`min(${tickets.fullName}) filter (where ${tickets.status} in ('valid', 'used'))`,
         seats: sql`count(*) filter (where ${tickets.status} <> 'refunded')`.mapWith(Number),
         boarded: sql`count(*) filter (where ${tickets.status} = 'used')`.mapWith(Number),
@@ -62,9 +70,17 @@ export async function showOwnRides(scope: Scope, captainId: string): Promise<Own
   return rides.map((ride) => {
     const { trip, heldSeats, paidSeats } = ride;
     const showsNames = scope.now < trip.arriveAt + DAY;
+    const [first, last] = [stopAt(trip.stops, 0), stopAt(trip.stops, trip.stops.length - 1)];
+    const local = (at: Instant | null): string | null => (at === null ? null : isoIn(first.timeZone, at));
     const own = booked
       .filter(({ tripId }) => tripId === trip.id)
-      .map((booking) => ({ ...booking, name: showsNames ? booking.name : null }));
-    return { ...rideView(ride), heldSeats, paidSeats, bookings: own, version: trip.version };
+      .map((booking) => ({
+        ...booking,
+        name: showsNames ? booking.name : null,
+        journey: journeyOf(pointsOf(trip.stops, booking.points)),
+        chatUntil: local(chatEndOf(trip, booking)),
+      }));
+    const times = { startedAt: local(first.departedAt), finishedAt: local(last.arrivedAt) };
+    return { ...rideView(ride), ...times, heldSeats, paidSeats, bookings: own, version: trip.version };
   });
 }

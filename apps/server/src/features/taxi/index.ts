@@ -9,13 +9,11 @@ import {
   getFeed,
   getOrder,
   listCaptainOrders,
-  listMessages,
   listOrders,
   markPaidDirectly,
   payOrder,
   rateOrder,
   reportNoShow,
-  sendMessage,
   sendOffer,
   setRideStatus,
 } from '@river-ferry/contract/taxi';
@@ -25,7 +23,6 @@ import { handleAction, handleCommand, handleRead, handleWrite } from '../../infr
 import { requireProfile } from '../accounts/index.ts';
 import { handlePayment } from '../payments/index.ts';
 import { noticeBoats } from './arrival.ts';
-import { postMessage, readChat } from './chat.ts';
 import { openDispute } from './disputes.ts';
 import { readFeed } from './feed.ts';
 import { orderPayable, takeDirectly } from './money.ts';
@@ -37,6 +34,7 @@ import { readOwnOrder } from './store.ts';
 import { taxiTopics } from './topics.ts';
 import { readBoatPosition, showOrder, showOrders } from './view.ts';
 
+export { orderChat } from './chat.ts';
 export { settleDispute } from './disputes.ts';
 export { orderPaidJob, orderPayable } from './money.ts';
 export { hasOfferFrom, voidOffersOf } from './offers.ts';
@@ -63,9 +61,6 @@ export const taxiFeature: Feature = {
       const { order } = await readOwnOrder(scope, caller.userId, 'passenger', params.id);
       return { position: await readBoatPosition(scope, order) };
     }),
-    handleRead(listMessages, async (scope, { caller, params, query }) => ({
-      items: await readChat(scope, caller.userId, params.id, query.after),
-    })),
   ],
   actions: [
     handleAction(createOrder, async (tx, { caller, payload }) => {
@@ -94,9 +89,6 @@ export const taxiFeature: Feature = {
     ),
     handleAction(rateOrder, (tx, { caller, payload }) => rate(tx, caller.userId, payload.orderId, payload.rating)),
     handleAction(disputeOrder, (tx, { caller, payload, actedAt }) => openDispute(tx, caller.userId, payload, actedAt)),
-    handleAction(sendMessage, async (tx, { caller, payload, clientId, actedAt }) => ({
-      id: await postMessage(tx, { ...payload, senderId: caller.userId, clientId }, actedAt),
-    })),
   ],
   topics: taxiTopics,
   onSessionsEnded: goOffDuty,

@@ -15,8 +15,6 @@ function worded({ en, ru }: Wording, amount: Kopecks): Record<'title' | 'body', 
   return { title: part(0), body: part(1) };
 }
 
-const pathTo = (orderId: string, notice: string): string => `/order/${orderId}${notice === 'message' ? '/chat' : ''}`;
-
 export function notifyPassenger(
   tx: Tx,
   { id, passengerId }: OrderRow,
@@ -27,7 +25,7 @@ export function notifyPassenger(
     ...worded(TO_PASSENGER[notice], amount),
     type: notice === 'offer' ? 'offer' : 'status',
     refId: id,
-    opens: { app: 'passenger', path: pathTo(id, notice) },
+    opens: { app: 'passenger', path: `/order/${id}` },
   });
 }
 
@@ -42,7 +40,7 @@ export async function notifyCaptain(
     ...worded(TO_CAPTAIN[notice], amount),
     type: notice === 'order' ? 'offer' : 'status',
     refId: id,
-    opens: { app: 'captain', path: notice === 'order' ? '/orders' : pathTo(id, notice) },
+    opens: { app: 'captain', path: notice === 'order' ? '/orders' : `/order/${id}` },
   });
 }
 

@@ -1,4 +1,3 @@
-import { isChatOpen } from '@river-ferry/domain/taxi';
 import { and, eq } from 'drizzle-orm';
 import { prepared, type Slots } from '../../infra/database/prepared.ts';
 import type { TopicGuard } from '../../infra/feature.ts';
@@ -18,13 +17,6 @@ export const taxiTopics: TopicGuard[] = [
     kind: 'taxi_order',
     mayFollow: async (scope, { userId }, id) =>
       (await findOrderRow(scope, { id })).some((order) => isParty(order, userId, 'either')),
-  },
-  {
-    kind: 'messages',
-    mayFollow: async (scope, { userId }, id) =>
-      (await findOrderRow(scope, { id })).some(
-        (order) => isParty(order, userId, 'either') && isChatOpen(order, scope.now),
-      ),
   },
   {
     kind: 'boat_position',

@@ -3,11 +3,6 @@ import type { Language } from '@river-ferry/contract/fields';
 /** A title and a body. `{amount}` stands for a sum of money. */
 export type Wording = Record<Language, [title: string, body: string]>;
 
-const MESSAGE: Wording = {
-  en: ['New message', 'Open the chat to read it.'],
-  ru: ['Новое сообщение', 'Откройте чат, чтобы прочитать.'],
-};
-
 export const TO_PASSENGER = {
   offer: {
     en: ['New offer: {amount}', 'A captain is ready to take you.'],
@@ -73,7 +68,6 @@ export const TO_PASSENGER = {
       'Сервис записал, что вы заплатили капитану {amount}. Платить больше не нужно.',
     ],
   },
-  message: MESSAGE,
 } satisfies Record<string, Wording>;
 
 export const TO_CAPTAIN = {
@@ -141,7 +135,6 @@ export const TO_CAPTAIN = {
     en: ['Paid in the app: {amount}', 'Take no money for this ride.'],
     ru: ['Оплачено в приложении: {amount}', 'Брать деньги за эту поездку не нужно.'],
   },
-  message: MESSAGE,
 } satisfies Record<string, Wording>;
 
 export const OFF_DUTY: Wording = {

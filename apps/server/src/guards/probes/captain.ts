@@ -8,7 +8,8 @@ import type { RideStep } from '@river-ferry/domain/taxi';
 import { HOUR } from '@river-ferry/domain/time';
 import { eq } from 'drizzle-orm';
 import { orders } from '../../features/taxi/tables.ts';
-import { act } from '../../testing/steps.ts';
+import { holdSeats } from '../../testing/shared-rides.ts';
+import { act, pay } from '../../testing/steps.ts';
 import { addRide, bid, kmNorth, orderTaxi, PICKUP } from '../../testing/taxi.ts';
 import { addPier } from '../../testing/voyages.ts';
 import { own, type Probe, theirs } from '../probe.ts';
@@ -24,6 +25,10 @@ export async function rideAt({ world, people }: Scene, status: 'accepted' | Ride
 async function offerMade({ world, people }: Scene): Promise<{ orderId: string; offerId: string }> {
   const orderId = await orderTaxi(world, people.passenger);
   return { orderId, offerId: await bid(world, people.captain, orderId) };
+}
+
+async function seatBought({ world, people, sharedRide }: Scene): Promise<string> {
+  return (await pay(world, people.passenger, await holdSeats(world, people.passenger, sharedRide))).id;
 }
 
 async function rideStarted({ world, people, sharedRide }: Scene): Promise<{ rideId: string }> {
@@ -113,6 +118,14 @@ export const captainProbes: Probe[] = [
     isLocalTime: true,
   })),
   theirs(shared.changeRide, 'captain', ({ sharedRide }) => ({ ...sharedRide.plan, seats: 4 })),
+  theirs(taxi.sendMessage, ['passenger', 'captain'], async (scene) => ({
+    bookingId: await seatBought(scene),
+    text: 'By the steps',
+  })),
+  theirs(taxi.listBookingMessages, ['passenger', 'captain'], async (scene) => ({
+    params: { id: await seatBought(scene) },
+    query: {},
+  })),
   theirs(shared.startRide, 'captain', ({ sharedRide }) => ({ rideId: sharedRide.id })),
   theirs(shared.finishRide, 'captain', rideStarted),
   theirs(shared.cancelRide, 'captain', ({ sharedRide }) => ({ rideId: sharedRide.id })),

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ListDownloads } from '../../../features/boarding/index.ts';
+import { ListDownloads, UndoOutcomes } from '../../../features/boarding/index.ts';
 import { Duty } from '../../../features/captain/index.ts';
 import { OfferOutcomes } from '../../../features/captain-orders/index.ts';
 import { Notices } from '../../../features/notifications/index.ts';
@@ -15,6 +15,7 @@ export default function SignedIn(): ReactElement {
     <>
       <Stack screenOptions={{ headerShown: false }} />
       <ListDownloads />
+      <UndoOutcomes />
       <Duty />
       <OfferOutcomes />
       <StockKeeper />

@@ -1,0 +1,1 @@
+export { PassengerChatScreen as default } from '../../../../../../features/own-rides/bookings.tsx';

@@ -1,0 +1,1 @@
+export { CaptainChatScreen as default } from '../../../../../features/ticket/captain-chat.tsx';
