@@ -1,4 +1,5 @@
 import { BOOKING_STATUSES, MAX_LIVE_HOLDS, MAX_TRAVELLERS, TICKET_STATUSES } from '@river-ferry/domain/booking';
+import { AGE_GROUPS } from '@river-ferry/domain/escorts';
 import { FARE_TYPES } from '@river-ferry/domain/fares';
 import { JOURNEY_STAGES } from '@river-ferry/domain/marks';
 import { RETURN_OBSTACLES } from '@river-ferry/domain/returns';
@@ -70,6 +71,8 @@ export const Ticket = BookingLine.extend({
   status: z.enum(TICKET_STATUSES),
   usedAt: Time.nullable(),
   cabinId: z.string().nullable(),
+  ageGroup: z.enum(AGE_GROUPS).default('minor').describe("On the day of boarding, by the carrier's terms"),
+  wasCorrected: z.boolean().default(false).describe('The buyer has used their one correction'),
   lapOf: Id.nullable().describe("For a lap child, the adult's ticket"),
   previousPlaceId: z.string().nullable().describe('Set when the carrier moved the traveller'),
 });
@@ -131,6 +134,17 @@ export const bookingRefusals = refusals({
     facts: Who,
   },
   sex_and_citizenship_required: { status: 422, message: 'This carrier needs sex and citizenship.', facts: Who },
+  child_needs_adult: {
+    status: 422,
+    message: "A child under {age} needs an adult in this purchase, or on the account's ticket for this voyage.",
+    facts: Who.extend({ age: z.int() }),
+  },
+  lap_needs_adult: { status: 422, message: 'Only someone of 18 or over can bring a lap child.', facts: Who },
+  child_left_alone: {
+    status: 409,
+    message: "This would leave a child with no adult. Return the child's ticket first, or change both together.",
+    facts: z.object({ ticketIds: z.array(Id) }),
+  },
   document_in_use: {
     status: 409,
     message: 'This document already has a place on this voyage.',
@@ -219,7 +233,12 @@ export const returnTicket = route({
   access: 'user',
   summary: 'Return a ticket for the amount that the passenger saw',
   params: ById,
-  body: Command.extend({ refund: Money }),
+  body: Command.extend({
+    refund: Money,
+    lapChildTo: Id.optional().describe(
+      "Another adult's ticket, to which its lap child moves in place of being returned",
+    ),
+  }),
   shown: { field: 'refund' },
   reply: ReturnQuote,
 });

@@ -29,6 +29,7 @@ export type PierTraveller = z.infer<typeof PierTraveller>;
 export const SaleRequest = Command.extend({
   travellers: z.array(PierTraveller).min(1).max(MAX_TRAVELLERS),
   tender: PierTender,
+  hasAdultElsewhere: z.boolean().optional().describe("The seller has seen the ticket of a young child's adult"),
   total: Money.optional().describe('The price that the seller named. The sale is refused at any other'),
 });
 export type SaleRequest = z.infer<typeof SaleRequest>;

@@ -35,6 +35,7 @@ import { reportsFeature } from './reports/index.ts';
 import { serviceSettingsFeature } from './service-settings/index.ts';
 import { bookingChat, hasTicketFrom, sharedRidesFeature } from './shared-rides/index.ts';
 import { hasOfferFrom, orderChat, orderPayable, taxiFeature } from './taxi/index.ts';
+import { travellersFeature } from './travellers/index.ts';
 import { tripsFeature } from './trips/index.ts';
 import { voyagesFeature } from './voyages/index.ts';
 
@@ -75,6 +76,7 @@ export const allFeatures: readonly Feature[] = [
   realtimeFeature([positionHandler]),
   sharedRidesFeature,
   taxiFeature,
+  travellersFeature,
   tripsFeature,
   voyagesFeature,
 ];

@@ -24,7 +24,7 @@ export const AUDIT_VERBS = {
   line: ['save', 'delete'],
   vessel: ['save', 'delete', 'add_crew', 'remove_crew'],
   timetable: ['import'],
-  booking: ['refund', 'resend'],
+  booking: ['refund', 'resend', 'correct', 'add_lap_child', 'move_lap_child'],
   attention: ['retry', 'paid_outside', 'close'],
   sale: ['create', 'return', 'payOut', 'void'],
   shift: ['close'],

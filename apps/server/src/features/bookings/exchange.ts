@@ -8,6 +8,7 @@ import { leavesAt } from '@river-ferry/domain/trip';
 import type { Caller } from '../../infra/feature.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { lockTrip, readTrip } from '../trips/index.ts';
+import { readLeftAlone, requireNobodyLeftAlone, without } from './escorts.ts';
 import { holdFor } from './hold.ts';
 import { issueTickets } from './issue.ts';
 import { type BookingRecord, readBooking, readOwnBooking } from './record.ts';
@@ -34,6 +35,7 @@ export async function holdInExchange(tx: Tx, caller: Caller, request: ExchangeHo
   );
   if (obstacle) throw bookingRefusals.not_returnable({ obstacle });
   if (refund !== request.refund) throw bookingRefusals.refund_changed({ refund, refundPct });
+  await requireNobodyLeftAlone(tx, old, without(old, given));
 
   const { carrier } = await readTrip(tx, request.voyageId);
   const copy = (ticket: TicketRow): Person => personOn(ticket, carrier?.needsSexAndCitizenship ?? false);
@@ -55,7 +57,10 @@ export async function holdInExchange(tx: Tx, caller: Caller, request: ExchangeHo
 }
 
 /** What paying for this booking now would give up: nothing for a plain purchase, and null if it is too late. */
-export async function readSurrender(scope: Scope, { booking }: BookingRecord): Promise<Surrender | 'nothing' | null> {
+export async function readSurrender(
+  scope: Scope,
+  { booking, tickets }: BookingRecord,
+): Promise<Surrender | 'nothing' | null> {
   if (!booking.exchange) return 'nothing';
   const record = await readBooking(scope, booking.exchange.bookingId);
   const given = ticketsOf(record, booking.exchange.ticketIds);
@@ -64,7 +69,17 @@ export async function readSurrender(scope: Scope, { booking }: BookingRecord): P
     { refundPct: booking.exchange.refundPct, isHeld: bookingStatusAt(booking, scope.now) === 'held' },
     scope.now,
   );
-  return refundPct === null ? null : { record, refunds: refundsAt(refundPct, given) };
+  if (refundPct === null || !areSamePeople(record, given, tickets)) return null;
+  const stranded = await readLeftAlone(scope, record, without(record, given));
+  return stranded.length > 0 ? null : { record, refunds: refundsAt(refundPct, given) };
+}
+
+/** Money can come after the hold has ended, and by then a name may have been corrected or a lap child added. */
+function areSamePeople(old: BookingRecord, given: readonly TicketRow[], copies: readonly TicketRow[]): boolean {
+  const moving = old.tickets.filter(({ id, lapOf }) => given.some((ticket) => ticket.id === (lapOf ?? id)));
+  const roll = (party: readonly TicketRow[]): string =>
+    JSON.stringify(party.map(({ fullName, birthDate, travellerKey }) => [fullName, birthDate, travellerKey]).sort());
+  return roll(moving) === roll(copies);
 }
 
 /** Call it under the old trip's lock. */

@@ -28,10 +28,12 @@ import { lockTicket, type MayTouch, quoteFor, readTicket, returnUnderRule } from
 import { bookings } from './tables.ts';
 import { bookingView } from './view.ts';
 
+export * from './amend.ts';
+export * from './escorts.ts';
 export { bookingPaidJob, issueTickets } from './issue.ts';
 export { chatEndOf, journeyView } from './journey.ts';
 export { bookingPayable } from './pay.ts';
-export { failHolds, holdClaims, type LockedPlaces, lockPlaces, requirePlaced } from './places.ts';
+export { failHolds, holdClaims, type LockedPlaces, lockPlaces, requirePlaced, rivalBooking } from './places.ts';
 export * from './record.ts';
 export { refundTickets } from './refund.ts';
 export * from './reserve.ts';
@@ -109,7 +111,7 @@ export const bookingsFeature: Feature = {
       quoteFor(await readTicket(scope, params.id, ownedBy(caller)), scope.now),
     ),
     handleCommand(returnTicket, async (tx, { caller, params, body }) =>
-      returnUnderRule(tx, await lockTicket(tx, params.id, ownedBy(caller)), body.refund),
+      returnUnderRule(tx, await lockTicket(tx, params.id, ownedBy(caller)), body),
     ),
   ],
   chores: [{ name: 'sweep lapsed holds', every: 2 * SECOND, run: sweepLapsedHolds }],

@@ -14,6 +14,7 @@ import { requireEmail } from '../accounts/index.ts';
 import { type Bill, NO_VAT, type Payable } from '../payments/index.ts';
 import { tellCaptain } from '../trips/index.ts';
 import { trips } from '../trips/tables.ts';
+import { findUnescorted } from './escorts.ts';
 import { readSurrender, surrender } from './exchange.ts';
 import { issueTickets } from './issue.ts';
 import { failHolds, findPlaces, holdClaims, lockPlaces, rivalBooking } from './places.ts';
@@ -71,7 +72,9 @@ async function deliver(tx: Tx, record: BookingRecord, paymentId: string): Promis
     await failHolds(tx, booking.tripId, [booking.id]);
     return 'exchange_failed';
   }
-  if (bookingStatusAt(booking, tx.now) !== 'held' && !(await holdAgain(tx, record))) return 'places_gone';
+  const hasLapsed = bookingStatusAt(booking, tx.now) !== 'held';
+  if (hasLapsed && (await findUnescorted(tx, record))) return 'booking_ended';
+  if (hasLapsed && !(await holdAgain(tx, record))) return 'places_gone';
   if (old !== 'nothing') surrender(tx, old);
   issueTickets(tx, record, paymentId);
   return null;

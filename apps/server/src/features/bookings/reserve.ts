@@ -9,10 +9,10 @@ import { sumOf } from '@river-ferry/domain/money';
 import type { Tender } from '@river-ferry/domain/payments';
 import { newTicketCode } from '@river-ferry/domain/ticket-code';
 import type { Instant } from '@river-ferry/domain/time';
-import { expectedDeparture, isOnSale, leavesAt, stopAt } from '@river-ferry/domain/trip';
+import { isOnSale, leavesAt } from '@river-ferry/domain/trip';
 import { insertInto } from '../../infra/database/prepared.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
-import { dateIn } from '../../infra/zones.ts';
+import { boardingDate, requireEscorts } from './escorts.ts';
 import { findPlaces, holdClaims, type LockedPlaces, requirePlaced, rivalBooking } from './places.ts';
 import { type BookingRecord, tellOwner } from './record.ts';
 import { type BookingRow, bookings, type Exchange, type TicketRow, tickets } from './tables.ts';
@@ -38,6 +38,8 @@ export interface Reservation {
   fare: Fare;
   riders: readonly Rider[];
   exchange?: Exchange;
+  /** At the pier, where no account ties two sales together, the seller vouches for a young child's adult. */
+  hasAdultElsewhere?: boolean;
   points?: BookingRow['points'];
   /** The hold ends by then, however much of its time is left. */
   endsBy?: Instant;
@@ -87,6 +89,7 @@ export async function placeParty(tx: Tx, locked: LockedPlaces, reservation: Rese
   checkDocumentsAreFree(locked, reservation);
 
   const record = draftBooking(tx, locked, reservation, places);
+  await requireEscorts(tx, record, reservation.hasAdultElsewhere);
   writeBooking(tx, record);
   holdClaims(tx, record.booking, record.tickets);
   return record;
@@ -159,8 +162,7 @@ function everyone(riders: readonly Rider[]): { person: Person; travelsAs: FareTy
 }
 
 function checkTravellers({ trip, carrier }: LockedPlaces, { fare, riders }: Reservation): void {
-  const origin = stopAt(trip.stops, fare.from);
-  const date = dateIn(origin.timeZone, expectedDeparture(origin));
+  const date = boardingDate({ trip }, fare.from);
   for (const { person, travelsAs, traveller } of everyone(riders)) {
     const { documentType: type, birthDate } = person;
     if (!carrier || !type || !birthDate) continue;

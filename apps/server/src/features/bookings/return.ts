@@ -7,6 +7,8 @@ import { leavesAt, stopAt } from '@river-ferry/domain/trip';
 import { and, eq, ne } from 'drizzle-orm';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { lockTrip } from '../trips/index.ts';
+import { handOver } from './amend.ts';
+import { requireNobodyLeftAlone, without } from './escorts.ts';
 import { type BookingRecord, readBooking } from './record.ts';
 import { refundTickets } from './refund.ts';
 import { type TicketRow, tickets } from './tables.ts';
@@ -54,10 +56,19 @@ export function quoteFor(record: TicketRecord, now: Instant): ReturnQuote {
 }
 
 /** Returns a locked ticket under its rule, but only for the amount that the passenger was shown. */
-export function returnUnderRule(tx: Tx, record: TicketRecord, shown: Kopecks): ReturnQuote & { refundIds: string[] } {
+export async function returnUnderRule(
+  tx: Tx,
+  record: TicketRecord,
+  { refund: shown, lapChildTo }: { refund: Kopecks; lapChildTo?: string },
+): Promise<ReturnQuote & { refundIds: string[] }> {
   const quote = quoteFor(record, tx.now);
   const { refund, refundPct, obstacle } = quote;
   if (obstacle) throw bookingRefusals.not_returnable({ obstacle });
   if (refund !== shown) throw bookingRefusals.refund_changed({ refund, refundPct });
-  return { ...quote, refundIds: refundTickets(tx, record, [{ ticket: record.ticket, amount: refund }], 'returned') };
+  const { ticket } = record;
+  await requireNobodyLeftAlone(tx, record, without(record, [ticket]));
+  const lapChild = record.tickets.find(({ lapOf }) => lapOf === ticket.id);
+  const party = lapChild && lapChildTo ? await handOver(tx, record, lapChild, lapChildTo) : record.tickets;
+  const refundIds = refundTickets(tx, { ...record, tickets: party }, [{ ticket, amount: refund }], 'returned');
+  return { ...quote, refundIds };
 }

@@ -3,11 +3,12 @@ import { bookingStatusAt } from '@river-ferry/domain/booking';
 import { cabinOf } from '@river-ferry/domain/layout';
 import { sumOf } from '@river-ferry/domain/money';
 import { writeTicketQr } from '@river-ferry/domain/ticket-qr';
-import { isoUtc } from '@river-ferry/domain/time';
+import { isoUtc, wallClock } from '@river-ferry/domain/time';
 import { latinNameOf } from '../../infra/latin.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { isoIn } from '../../infra/zones.ts';
 import { paymentView, refundView } from '../payments/index.ts';
+import { ageGroupOn } from './escorts.ts';
 import { chatEndOf, journeyView, stageOf } from './journey.ts';
 import { type BookingRecord, legOf } from './record.ts';
 import type { TicketRow } from './tables.ts';
@@ -42,6 +43,8 @@ export function bookingView({ now, keyring }: Pick<Scope, 'now' | 'keyring'>, re
         code,
         qr,
         latinName,
+        ageGroup: ageGroupOn(ticket, wallClock(from.departAt).date, carrier),
+        wasCorrected: ticket.wasCorrected,
         status,
         usedAt: used,
         cabinId: cabinOf(line.placeId),

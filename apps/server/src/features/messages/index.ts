@@ -16,6 +16,8 @@ import {
 import { notify } from '../notifications/index.ts';
 import { paymentTurnedBackJob, refundConfirmedJob, type TurnedBack } from '../payments/index.ts';
 import { orderPaidJob } from '../taxi/index.ts';
+import { ticketsAmendedJob } from '../travellers/index.ts';
+import { amendmentMailJob, announceAmendment, draftAmendment } from './amendments.ts';
 import { type Draft, draftDisruption, draftRefundReceipt, draftRideReceipt, draftTicketReceipt } from './compose.ts';
 import { disruptionSummary, isOvertaken } from './disruptions.ts';
 import { type Letter, renderLetter } from './letter.ts';
@@ -31,6 +33,10 @@ const disruptionMailJob = jobKind<{ bookingId: string; cause: Disruption }>('boo
 
 // Loaded on first use: the PDF library is large, and the server starts without it.
 const attachments = (): Promise<typeof import('./attachments.ts')> => import('./attachments.ts');
+
+async function attachTickets(letter: Letter, booking: Booking): Promise<Attachment[]> {
+  return (await attachments()).ticketAttachments(letter, booking);
+}
 
 function mailJob<Payload>(
   kind: JobKind<Payload>,
@@ -85,9 +91,9 @@ function announceTurnedBack(tx: Tx, { userId, purpose, subjectId, amount, reason
 
 export const messagesFeature: Feature = {
   jobs: [
-    mailJob(bookingPaidJob, draftTicketReceipt, async (letter, booking) =>
-      (await attachments()).ticketAttachments(letter, booking),
-    ),
+    mailJob(bookingPaidJob, draftTicketReceipt, attachTickets),
+    handleJobOnce(ticketsAmendedJob, announceAmendment),
+    mailJob(amendmentMailJob, draftAmendment, attachTickets),
     mailJob(orderPaidJob, draftRideReceipt),
     mailJob(refundConfirmedJob, draftRefundReceipt),
     handleJobOnce(paymentTurnedBackJob, announceTurnedBack),

@@ -28,6 +28,12 @@ const en = {
     heading: 'Your tickets',
     intro: 'Show a QR code at boarding: in the app, in this letter or printed from the attached PDF.',
   },
+  amended: {
+    corrected: 'Traveller’s details corrected',
+    lap_child_added: 'Lap child added',
+    byStaff: 'The carrier made this change. Check your tickets.',
+    intro: 'Here are your tickets as they stand. The codes that you already have stay valid.',
+  },
   ride: {
     subject: (amount: string): string => `Water taxi receipt: ${amount}`,
     heading: 'Payment received',
@@ -110,6 +116,12 @@ const ru: typeof en = {
     subject: (route, date) => `Билеты и квитанция: ${route}, ${date}`,
     heading: 'Ваши билеты',
     intro: 'При посадке покажите QR-код: в приложении, в этом письме или на распечатке из PDF во вложении.',
+  },
+  amended: {
+    corrected: 'Данные пассажира исправлены',
+    lap_child_added: 'Добавлен ребёнок без места',
+    byStaff: 'Изменение внёс перевозчик. Проверьте билеты.',
+    intro: 'Вот ваши билеты с новыми данными. Прежние коды продолжают действовать.',
   },
   ride: {
     subject: (amount) => `Квитанция за водное такси: ${amount}`,

@@ -26,6 +26,8 @@ import {
   lockBooking,
   readBooking,
   refundTickets,
+  requireNobodyLeftAlone,
+  without,
 } from '../bookings/index.ts';
 import { officeViews, search } from './find.ts';
 
@@ -61,6 +63,7 @@ async function refund(tx: Tx, call: Call<typeof refundOutsideRule>): Promise<{ r
     if (amount > refundable) throw passengerRefusals.beyond_fare({ ticketId: id, refundable });
     return { ticket, amount };
   });
+  await requireNobodyLeftAlone(tx, record, without(record, call.body.tickets));
   refundTickets(tx, record, refunds, 'by_carrier');
   if (refunds.some(({ ticket }) => ticket.status === 'valid'))
     enqueue(tx, bookingDisruptedJob, { bookingId: record.booking.id, cause: 'ticket_voided', shiftMin: 0 });

@@ -41,7 +41,8 @@ export async function sellFree(
   if (!isSoldAboard(trip, fare) || tx.now >= trip.arriveAt + DAY) throw tripRefusals.not_on_sale();
 
   const riders = await ridersOf(tx, userId, carrier, body);
-  const held = await placeParty(tx, locked, { userId: null, tender: body.tender, fare, riders });
+  const { tender, hasAdultElsewhere } = body;
+  const held = await placeParty(tx, locked, { userId: null, tender, fare, riders, hasAdultElsewhere });
   const { booking, tickets } = await takeMoney(tx, { userId, carrierId: carrier.id, kind: 'aboard' }, held, body.total);
   await setBoarded(tx, booking, tickets, tx.now);
   tellPhone(tx, userId);

@@ -50,7 +50,8 @@ async function payOut(
 export async function returnTicket(tx: Tx, { caller, params, body }: PayOutCall): Promise<Sale> {
   const record = await lockTicket(tx, params.id, ({ trip }) => trip.carrierId === caller.staff.carrierId);
   if (record.booking.tender === 'online') throw windowRefusals.sold_online();
-  return payOut(tx, caller, record, returnUnderRule(tx, record, body.refund).refundIds, 'sale.return');
+  const { refundIds } = await returnUnderRule(tx, record, body);
+  return payOut(tx, caller, record, refundIds, 'sale.return');
 }
 
 export async function payWhatIsOwed(tx: Tx, call: PayOutCall): Promise<Sale> {

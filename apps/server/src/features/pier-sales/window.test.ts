@@ -2,6 +2,7 @@ import { scanTicket } from '@river-ferry/contract/boarding';
 import { cancelVoyage } from '@river-ferry/contract/office/disruptions';
 import { findBookings } from '@river-ferry/contract/office/passengers';
 import { settleAttention } from '@river-ferry/contract/office/today';
+import { addLapChildInOffice, moveLapChildInOffice } from '@river-ferry/contract/office/travellers';
 import {
   closeShift,
   findSales,
@@ -139,7 +140,7 @@ describe('selling', () => {
   });
 });
 
-test("a cashier's routes are selling, returning and looking up, all within their carrier", async () => {
+test("a cashier's routes are selling, returning, lap children and looking up, all within their carrier", async () => {
   const { world, hire, sell, find, command, shift } = await setUp();
   const sale = await sell();
   const rival = await hire('operator', await addCarrier(world));
@@ -157,7 +158,16 @@ test("a cashier's routes are selling, returning and looking up, all within their
 
   const routes = world.app.features.flatMap(({ endpoints = [] }) => endpoints.map(({ route }) => route));
   const changes = routes.filter(({ access, method }) => ['cashier', 'office'].includes(access) && method !== 'GET');
-  const own = [sellAtWindow, findSales, returnAtWindow, payOwed, voidSale, closeShift];
+  const own = [
+    sellAtWindow,
+    findSales,
+    returnAtWindow,
+    payOwed,
+    voidSale,
+    addLapChildInOffice,
+    moveLapChildInOffice,
+    closeShift,
+  ];
   expect(changes.map(({ path }) => path).sort()).toEqual([...own, settleAttention].map(({ path }) => path).sort());
   // Operators and administrators share this one, so it turns a cashier away itself.
   await expect(command(settleAttention, sale, { remedy: 'close', note: 'No' })).rejects.toMatchObject({ status: 403 });

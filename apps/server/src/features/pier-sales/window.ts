@@ -68,7 +68,8 @@ export async function sell(tx: Tx, { caller, body }: Call<typeof sellAtWindow>):
   if (locked.trip.carrierId !== caller.staff.carrierId) throw commonRefusals.not_found({ what: 'trip' });
   const fare = fareBetween(locked.trip, body, tx.now);
   const riders = await ridersOf(tx, caller.userId, locked.carrier, body);
-  const held = await reserve(tx, locked, { userId: null, tender: body.tender, fare, riders });
+  const { tender, hasAdultElsewhere } = body;
+  const held = await reserve(tx, locked, { userId: null, tender, fare, riders, hasAdultElsewhere });
   const sold = await takeMoney(tx, atWindow(caller), held, body.total);
   audit(tx, caller, 'sale.create', sold.booking.id, { total: sold.booking.total, tender: body.tender });
   return saleView(tx, caller, sold, caller.userId);

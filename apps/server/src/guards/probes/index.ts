@@ -6,9 +6,17 @@ import { captainProbes, rideAt } from './captain.ts';
 import { operatorProbes } from './operator.ts';
 import { passengerProbes } from './passenger.ts';
 import { pierProbes } from './pier.ts';
+import { travellerProbes } from './travellers.ts';
 
 /** Every route and action needs one at least. */
-export const PROBES: Probe[] = [...passengerProbes, ...captainProbes, ...pierProbes, ...operatorProbes, ...adminProbes];
+export const PROBES: Probe[] = [
+  ...passengerProbes,
+  ...captainProbes,
+  ...pierProbes,
+  ...travellerProbes,
+  ...operatorProbes,
+  ...adminProbes,
+];
 
 interface TopicProbe {
   allowed: Role[] | 'anyone signed in';

@@ -12,12 +12,14 @@ import { getOfficeBooking, refundOutsideRule } from '@river-ferry/contract/offic
 import { addPayout, getPayee } from '@river-ferry/contract/office/payouts';
 import { savePier } from '@river-ferry/contract/office/piers';
 import { getServiceSettings, saveServiceSettings } from '@river-ferry/contract/office/settings';
+import { correctInOffice, getOfficeTicketHolder } from '@river-ferry/contract/office/travellers';
 import { getVessel, previewVessel, saveVessel } from '@river-ferry/contract/office/vessels';
 import * as voyages from '@river-ferry/contract/office/voyages';
 import { listPiers } from '@river-ferry/contract/piers';
 import type { Action, ReplyOf, Route } from '@river-ferry/contract/route';
 import { cancelRide } from '@river-ferry/contract/shared-rides';
 import { cancelOrder, getOrder, markPaidDirectly, setRideStatus } from '@river-ferry/contract/taxi';
+import { correctTicketHolder, getTicketHolder } from '@river-ferry/contract/travellers';
 import { act, buy, pay } from '../../testing/steps.ts';
 import type { Parts } from '../probe.ts';
 import { first, type Scene } from '../scene.ts';
@@ -80,6 +82,8 @@ export const STALE_PROBES: StaleProbe[] = [
   },
   { target: addPayout, version: read(getPayee) },
   { target: refundOutsideRule, version: read(getOfficeBooking) },
+  { target: correctInOffice, version: read(getOfficeTicketHolder) },
+  { target: correctTicketHolder, version: read(getTicketHolder) },
   { target: keeps.keepOnVoyage, version: read(keeps.listVoyageKeeps) },
   { target: keeps.keepOnLine, version: read(keeps.listLineKeeps) },
 

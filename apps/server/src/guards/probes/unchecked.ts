@@ -7,6 +7,12 @@ export const UNCHECKED: Record<string, string[]> = {
     'POST /api/office/sales/search',
     'POST /api/office/voyages/:id/preview',
   ],
+  'It costs nothing and names the adult, whose lap must still be free': [
+    'POST /api/tickets/:id/lap-child',
+    'POST /api/tickets/:id/move',
+    'POST /api/office/tickets/:id/lap-child',
+    'POST /api/office/tickets/:id/move',
+  ],
   'It is about a session or a device, and no screen shows what it replaces': [
     'POST /api/auth/code',
     'POST /api/auth/verify',
