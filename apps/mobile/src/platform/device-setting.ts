@@ -5,6 +5,8 @@ import { settingsStore } from './settings-store.ts';
 export interface DeviceSetting<Value> {
   get(): Value;
   set(value: Value): void;
+  /** False while it follows its fallback. */
+  isChosen(): boolean;
   useValue(): Value;
 }
 
@@ -26,6 +28,7 @@ export function deviceSetting<Value extends string>(
       settingsStore.set(key, value);
       changed.emit();
     },
+    isChosen: () => settingsStore.get(key) !== null,
     useValue: () => useSyncExternalStore(changed.listen, get),
   };
 }

@@ -8,7 +8,8 @@ import { z } from 'zod';
 import { useCountdown, useServiceInfo, useSession } from '../../data/index.ts';
 import { useErrorText, useFormat, useLanguage } from '../../i18n/index.ts';
 import { serverUrl } from '../../platform/server-url.ts';
-import { Banner, Button, Screen, showToast, Text, TextField, themeSetting } from '../../ui/index.ts';
+import { Banner, Button, Screen, showToast, Text, TextField } from '../../ui/index.ts';
+import { adoptPreferences } from './adopt-preferences.ts';
 import { useTexts } from './texts.ts';
 import { type SentCode, useCodeRequest } from './use-code-request.ts';
 
@@ -41,10 +42,7 @@ export function CodeStep({ sent, onSent, onBack }: CodeStepProps): ReactElement 
 
   const verify = useMutation({
     async mutationFn(typed: string) {
-      const user = await verifyCode(sent.phone, typed, language);
-      if (themeSetting.get() === 'system') themeSetting.set(user.theme);
-      // E-mails and notifications follow the app's language. Signing in doesn't wait for that, or depend on it.
-      if (user.language !== language) saveProfile({ language }).catch(() => undefined);
+      adoptPreferences(await verifyCode(sent.phone, typed, language), saveProfile);
     },
   });
   const resend = useCodeRequest((next) => {

@@ -6,8 +6,9 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useSession } from '../../data/index.ts';
-import { languageSetting, useErrorText, useLanguage } from '../../i18n/index.ts';
+import { useErrorText } from '../../i18n/index.ts';
 import { Banner, Button, FormField, goBack, RiverHeader, Row, Screen, Text, useTheme } from '../../ui/index.ts';
+import { switchLanguage } from './adopt-preferences.ts';
 import { useTexts } from './texts.ts';
 import { type SentCode, useCodeRequest } from './use-code-request.ts';
 
@@ -21,7 +22,6 @@ interface PhoneStepProps {
 export function PhoneStep({ initialPhone, onSent }: PhoneStepProps): ReactElement {
   const t = useTexts();
   const errorText = useErrorText();
-  const language = useLanguage();
   const { role } = useTheme();
   const { user, unsentCount } = useSession();
   const request = useCodeRequest(onSent);
@@ -53,13 +53,7 @@ export function PhoneStep({ initialPhone, onSent }: PhoneStepProps): ReactElemen
         <Text variant="heading" level={2}>
           {t('title')}
         </Text>
-        <Button
-          label={t('otherLanguage')}
-          icon={Languages}
-          variant="plain"
-          compact
-          onPress={() => languageSetting.set(language === 'ru' ? 'en' : 'ru')}
-        />
+        <Button label={t('otherLanguage')} icon={Languages} variant="plain" compact onPress={switchLanguage} />
       </Row>
       <FormField
         control={control}
