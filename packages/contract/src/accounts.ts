@@ -39,7 +39,7 @@ export const ProfileChange = z
     consent: z.literal(true),
     theme: User.shape.theme,
     language: Language,
-    notifications: NotificationSettings,
+    notifications: NotificationSettings.partial(),
   })
   .partial();
 export type ProfileChange = z.infer<typeof ProfileChange>;

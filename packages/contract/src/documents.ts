@@ -59,9 +59,33 @@ export const listDocuments = route({
   reply: listOf(SavedDocument),
 });
 
+const DocumentField = z.object(fields).keyof();
+type DocumentField = z.infer<typeof DocumentField>;
+type Fields = z.infer<z.ZodObject<typeof fields>>;
+
+/** A number means something only with its type, so they count as edited together. */
+export function editedFields(before: Fields, after: Fields): DocumentField[] {
+  const edited = DocumentField.options.filter((field) => (before[field] ?? null) !== (after[field] ?? null));
+  return edited.includes('type') || edited.includes('number')
+    ? [...new Set([...edited, 'type', 'number'] as const)]
+    : edited;
+}
+
+/** Lays an edit over the document as it stands, which another device may have changed since the form was opened. */
+export function withEdit(saved: Fields | undefined, edit: Fields & { edited?: DocumentField[] }): Fields {
+  const sourceOf = (field: DocumentField): Fields => (saved && edit.edited?.includes(field) === false ? saved : edit);
+  return Object.fromEntries(DocumentField.options.map((field) => [field, sourceOf(field)[field]])) as Fields;
+}
+
 export const saveDocument = action({
   name: 'document.save',
-  payload: z.object({ id: Id, ...typedFields }).transform(withPrintedNumber),
+  payload: z
+    .object({
+      id: Id,
+      ...typedFields,
+      edited: z.array(DocumentField).max(20).optional().describe('With it, a saved document keeps its other fields'),
+    })
+    .transform(withPrintedNumber),
   result: ById,
 });
 

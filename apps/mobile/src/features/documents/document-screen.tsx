@@ -1,4 +1,4 @@
-import { deleteDocument, type SavedDocument, saveDocument } from '@river-ferry/contract/documents';
+import { deleteDocument, editedFields, type SavedDocument, saveDocument } from '@river-ferry/contract/documents';
 import { documentIdentity } from '@river-ferry/domain/documents';
 import { isoUtc, MINUTE } from '@river-ferry/domain/time';
 import { randomUUID } from 'expo-crypto';
@@ -37,7 +37,7 @@ function DocumentEditor({ saved }: { saved?: SavedDocument }): ReactElement {
       const message = t('duplicate', { name: twin.fullName });
       return form.setError('number', { type: 'worded', message }, { shouldFocus: true });
     }
-    await enqueue(saveDocument, { id, ...details });
+    await enqueue(saveDocument, { id, ...details, edited: saved && editedFields(saved, details) });
     showToast(t('saved'));
     router.dismissTo('/documents');
   });

@@ -11,9 +11,10 @@ export function EditProfileScreen(): ReactElement {
   const { user } = useSession();
   const enqueue = useEnqueue();
   const form = useContactForm(user);
-  const { isDirty, isSubmitting } = form.formState;
-  const save = form.handleSubmit(async (contact) => {
-    await enqueue(updateProfile, contact);
+  const { isDirty, isSubmitting, dirtyFields } = form.formState;
+  const save = form.handleSubmit(async ({ name, email }) => {
+    // What wasn't touched here may have been changed on another device.
+    await enqueue(updateProfile, { ...(dirtyFields.name && { name }), ...(dirtyFields.email && { email }) });
     showToast(t('saved'));
     goBack('/profile');
   });

@@ -32,7 +32,7 @@ export function Settings({ notifications }: { notifications: NotificationSetting
   const [isBlocked, setBlocked] = useState(false);
 
   function switchNotifications(kind: keyof NotificationSettings, isOn: boolean): void {
-    change({ notifications: { ...notifications, [kind]: isOn } });
+    change({ notifications: { [kind]: isOn } });
     if (isOn) systemNotifications.askPermission().then((isAllowed) => setBlocked(!isAllowed), showFailure);
   }
 

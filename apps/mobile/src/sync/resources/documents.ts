@@ -1,4 +1,4 @@
-import { deleteDocument, listDocuments, SavedDocument, saveDocument } from '@river-ferry/contract/documents';
+import { deleteDocument, listDocuments, SavedDocument, saveDocument, withEdit } from '@river-ferry/contract/documents';
 import { isoUtc } from '@river-ferry/domain/time';
 import { compareText, defineList } from '../resource.ts';
 
@@ -16,7 +16,13 @@ export const documentsResource = defineList({
     const documents = new Map(saved.map((document) => [document.id, document]));
     for (const { action, payload, createdAt: queuedAt } of pending) {
       const { createdAt = isoUtc(queuedAt), version = 0 } = documents.get(payload.id) ?? {};
-      if (action === 'document.save') documents.set(payload.id, { ...payload, createdAt, version });
+      if (action === 'document.save')
+        documents.set(payload.id, {
+          ...withEdit(documents.get(payload.id), payload),
+          id: payload.id,
+          createdAt,
+          version,
+        });
       else documents.delete(payload.id);
     }
     return [...documents.values()];

@@ -10,6 +10,11 @@ export const userResource = defineValue({
   overlay(saved, pending) {
     const given = pending.flatMap(({ payload }) => Object.entries(payload)).filter(([, value]) => value !== undefined);
     const { consent, ...change }: ProfileChange = Object.fromEntries(given);
-    return saved && { ...saved, ...change, hasConsent: consent ?? saved.hasConsent };
+    const notifications = Object.assign(
+      {},
+      saved?.notifications,
+      ...pending.map(({ payload }) => payload.notifications),
+    );
+    return saved && { ...saved, ...change, notifications, hasConsent: consent ?? saved.hasConsent };
   },
 });

@@ -4,10 +4,11 @@ import { commonRefusals } from '@river-ferry/contract/refusal';
 import { changed, topic } from '@river-ferry/contract/topics';
 import { isoUtc } from '@river-ferry/domain/time';
 import { eq, sql } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Caller } from '../../infra/feature.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { staff } from '../carriers/tables.ts';
-import { type UserRow, users } from './tables.ts';
+import { users } from './tables.ts';
 
 export async function readProfile(scope: Scope, userId: string): Promise<User> {
   const [row] = await scope.db
@@ -27,7 +28,11 @@ export async function readProfile(scope: Scope, userId: string): Promise<User> {
 }
 
 /** With no changes it still raises the version, for when something shown in the profile changed elsewhere. */
-export async function updateUser(tx: Tx, userId: string, changes: Partial<Omit<UserRow, 'id'>> = {}): Promise<void> {
+export async function updateUser(
+  tx: Tx,
+  userId: string,
+  changes: Omit<PgUpdateSetSource<typeof users>, 'id'> = {},
+): Promise<void> {
   await tx.db
     .update(users)
     .set({ ...changes, version: sql`${users.version} + 1` })
@@ -35,8 +40,18 @@ export async function updateUser(tx: Tx, userId: string, changes: Partial<Omit<U
   tx.publish(topic('user', userId), changed('user'));
 }
 
-export function changeProfile(tx: Tx, userId: string, { consent, ...changes }: ProfileChange): Promise<void> {
-  return updateUser(tx, userId, { ...changes, ...(consent && { consentVersion: CONSENT_VERSION, consentAt: tx.now }) });
+export function changeProfile(
+  tx: Tx,
+  userId: string,
+  { consent, notifications, ...changes }: ProfileChange,
+): Promise<void> {
+  return updateUser(tx, userId, {
+    ...changes,
+    ...(notifications && {
+      notifications: sql`${users.notifications} || ${JSON.stringify(notifications)}::text::jsonb`,
+    }),
+    ...(consent && { consentVersion: CONSENT_VERSION, consentAt: tx.now }),
+  });
 }
 
 /** The account for a number, made if there is none, so that staff and crew can be named before they sign in. */

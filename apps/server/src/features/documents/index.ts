@@ -5,6 +5,7 @@ import {
   MAX_DOCUMENTS,
   type SavedDocument,
   saveDocument,
+  withEdit,
 } from '@river-ferry/contract/documents';
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { changed, topic } from '@river-ferry/contract/topics';
@@ -34,7 +35,9 @@ export const documentsFeature: Feature = {
   ],
   actions: [
     handleAction(saveDocument, async (tx, { caller: { userId }, payload }) => {
-      const { id, number, sex = null, citizenship = null, ...rest } = payload;
+      const { id } = payload;
+      const before = (await readDocuments(tx, userId)).find((document) => document.id === id);
+      const { number, sex = null, citizenship = null, ...rest } = withEdit(before, payload);
       // A day's grace, since it is already tomorrow somewhere.
       if (Date.parse(rest.birthDate) > tx.now + DAY) throw documentRefusals.born_in_future();
       const others = await tx.db.$count(documents, and(eq(documents.userId, userId), ne(documents.id, id)));
