@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { STAFF_ROLES } from '../accounts.ts';
 import { Day, Id, Money, pageOf, queryInt, Time } from '../fields.ts';
 import { route } from '../route.ts';
+import { Pin } from '../taxi.ts';
 import { TripStop } from '../trips.ts';
 import { VoyageLabel } from './voyages.ts';
 
@@ -48,10 +49,35 @@ export type AuditAction = { [Thing in AuditThing]: `${Thing}.${AuditVerb<Thing>}
 
 const Rule = z.array(z.object({ hoursBefore: z.number(), refundPct: z.number() })).readonly();
 
+/** Parts of a line, a vessel or a news item that an entry names as edited without giving their values. */
+export const EDITED_PARTS = [
+  'name',
+  'vesselId',
+  'calls',
+  'otherStarts',
+  'season',
+  'fares',
+  'returnRule',
+  'layout',
+  'kind',
+  'title',
+  'titleEn',
+  'body',
+  'bodyEn',
+  'photoId',
+] as const;
+export type EditedPart = (typeof EDITED_PARTS)[number];
+
 /** An entry has some of these, and the back office has words for each. None holds a traveller's name or document. */
 export const AuditFacts = z
   .object({
     name: z.string(),
+    nameEn: z.string(),
+    lat: z.number(),
+    lon: z.number(),
+    edited: z.array(z.enum(EDITED_PARTS)),
+    publishedAt: Time,
+    ticketCodes: z.array(z.string()),
     vessel: z.string(),
     regNumber: z.string(),
     role: z.enum(STAFF_ROLES),
@@ -76,7 +102,7 @@ export const AuditFacts = z
     removed: z.int(),
     changeSold: z.boolean(),
     timeZone: z.string(),
-    fares: z.array(z.object({ adult: Money })),
+    fares: z.array(z.object({ adult: Money, child: Money, concession: Money })),
     returnRule: Rule,
     childUnderAge: z.int(),
     lapChildMaxAge: z.int(),
@@ -87,6 +113,9 @@ export const AuditFacts = z
     commissionPct: z.int(),
     cancelFeePct: z.int(),
     sharedRideReturnRule: Rule,
+    concessionText: z.string(),
+    concessionTextEn: z.string(),
+    payInstructions: z.string(),
     reason: z.string(),
     note: z.string(),
   })
@@ -106,6 +135,7 @@ export const AuditEntry = z.object({
   about: z
     .object({
       voyage: VoyageLabel.nullable(),
+      ride: z.object({ pickup: Pin, dropoff: Pin, orderedAt: Time }).nullable().describe('A taxi ride'),
       stops: z.array(TripStop.pick({ name: true, nameEn: true })),
       name: z.string().nullable().describe('Of a vessel or a line'),
       phone: z.string().nullable(),

@@ -6,6 +6,8 @@ import type { Tx } from '../../infra/scope.ts';
 import { readLog } from './read-log.ts';
 import { auditLog, type LoggedFacts } from './tables.ts';
 
+export { editedParts } from './edited.ts';
+
 const insertEntries = insertInto(auditLog);
 
 function log(tx: Tx, entry: Omit<typeof auditLog.$inferSelect, 'id' | 'at'>): void {

@@ -2,7 +2,7 @@ import type { AuditEntry, AuditThing, listAudit } from '@river-ferry/contract/of
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import type { ReplyOf } from '@river-ferry/contract/route';
 import { isoUtc } from '@river-ferry/domain/time';
-import { stopAt } from '@river-ferry/domain/trip';
+import { expectedDeparture, servedEnds } from '@river-ferry/domain/trip';
 import { and, desc, eq, like, lt, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Call, Caller } from '../../infra/feature.ts';
@@ -15,6 +15,7 @@ import { bookings } from '../bookings/tables.ts';
 import { carriers } from '../carriers/tables.ts';
 import { lines } from '../lines/tables.ts';
 import { keeps, shifts } from '../pier-sales/tables.ts';
+import { orders } from '../taxi/tables.ts';
 import { type Trip, trips } from '../trips/tables.ts';
 import { vessels } from '../vessels/tables.ts';
 import { auditLog, type LoggedFacts } from './tables.ts';
@@ -31,14 +32,14 @@ const subjectIf = (...things: AuditThing[]): SQL =>
 const fact = (name: keyof LoggedFacts): SQL => sql`(${auditLog.facts} ->> ${name}::text)::uuid`;
 const firstOf = (...values: SQLWrapper[]): SQL => sql`coalesce(${sql.join(values, sql`, `)})`;
 
-type Voyage = Pick<Trip, 'id' | 'stops' | 'departAt'>;
+type Voyage = Pick<Trip, 'id' | 'stops'>;
 
 function aboutVoyage(trip: Voyage | null, facts: LoggedFacts): Pick<AuditEntry['about'], 'voyage' | 'stops'> {
   if (!trip) return { voyage: null, stops: [] };
-  const { id, stops, departAt } = trip;
-  const [from, to] = [stopAt(stops, 0), stopAt(stops, stops.length - 1)];
+  const { id, stops } = trip;
+  const [from, to] = servedEnds(stops);
   return {
-    voyage: { id, from, to, departAt: isoIn(from.timeZone, departAt) },
+    voyage: { id, from, to, departAt: isoIn(from.timeZone, expectedDeparture(from)) },
     stops: [facts.stop, facts.from, facts.to].flatMap((index) => (index === undefined ? [] : (stops[index] ?? []))),
   };
 }
@@ -49,13 +50,26 @@ export async function readLog(
 ): Promise<ReplyOf<typeof listAudit>> {
   const person = alias(users, 'person');
   const tripId = firstOf(subjectIf('voyage'), fact('tripId'), bookings.tripId, keeps.tripId, attentionItems.tripId);
-  const personId = firstOf(fact('userId'), keeps.userId, shifts.userId, subjectIf('captain', 'payout'));
+  const personId = firstOf(
+    fact('userId'),
+    keeps.userId,
+    shifts.userId,
+    orders.captainId,
+    subjectIf('captain', 'payout'),
+  );
   const rows = await db
     .select({
       entry: auditLog,
       actor: { id: users.id, name: users.name, phone: users.phone },
       carrierName: carriers.name,
-      trip: { id: trips.id, stops: trips.stops, departAt: trips.departAt },
+      trip: { id: trips.id, stops: trips.stops },
+      order: {
+        id: orders.id,
+        pickup: orders.pickup,
+        dropoff: orders.dropoff,
+        at: orders.createdAt,
+        timeZone: orders.timeZone,
+      },
       name: sql<string | null>`${firstOf(vessels.name, lines.name)}`,
       phone: person.phone,
     })
@@ -63,6 +77,7 @@ export async function readLog(
     .leftJoin(users, eq(users.id, auditLog.actorId))
     .leftJoin(carriers, eq(carriers.id, auditLog.carrierId))
     .leftJoin(bookings, eq(bookings.id, subjectIf('booking', 'sale')))
+    .leftJoin(orders, eq(orders.id, subjectIf('dispute')))
     .leftJoin(keeps, eq(keeps.id, subjectIf('keep')))
     .leftJoin(shifts, eq(shifts.id, subjectIf('shift')))
     .leftJoin(attentionItems, eq(attentionItems.id, subjectIf('attention')))
@@ -82,12 +97,16 @@ export async function readLog(
     )
     .orderBy(desc(auditLog.id))
     .limit(limit + 1);
-  const entries = rows.map(({ entry, actor, carrierName, trip, ...named }) => ({
+  const entries = rows.map(({ entry, actor, carrierName, trip, order, ...named }) => ({
     ...entry,
     at: isoUtc(entry.at),
     actor,
     carrierName,
-    about: { ...named, ...aboutVoyage(trip, entry.facts) },
+    about: {
+      ...named,
+      ride: order && { ...order, orderedAt: isoIn(order.timeZone, order.at) },
+      ...aboutVoyage(trip, entry.facts),
+    },
   }));
   return pageFrom(entries, limit);
 }

@@ -43,7 +43,7 @@ export const disputesFeature: Feature = {
       async (tx, { caller, params: { id }, body: { verdict, answer } }) => {
         await settleDispute(tx, id, verdict, answer || null);
         const { order } = await readOrder(tx, id);
-        auditAdmin(tx, caller, `dispute.${verdict}`, id, { amount: chargeOf(order) });
+        auditAdmin(tx, caller, `dispute.${verdict}`, id, { amount: chargeOf(order), note: answer });
         return {};
       },
       {

@@ -15,7 +15,7 @@ import { eq } from 'drizzle-orm';
 import type { Call, Feature } from '../../infra/feature.ts';
 import { handleRead, handleWrite } from '../../infra/handlers.ts';
 import type { Scope } from '../../infra/scope.ts';
-import { audit } from '../audit/index.ts';
+import { audit, editedParts } from '../audit/index.ts';
 import { lines } from '../lines/tables.ts';
 import { trips } from '../trips/tables.ts';
 import { lockOwnVessel, readOwnVessel, readSeating, type Seating } from '../vessels/index.ts';
@@ -59,9 +59,13 @@ export const fleetFeature: Feature = {
     handleWrite(
       saveVessel,
       async (tx, { caller, params, body }) => {
+        const [old] = await tx.db.select().from(vessels).where(eq(vessels.id, params.id));
+        const before = old && { ...old, layout: (await readSeating(tx, old.layoutId)).layout };
         const outcome = await refit(tx, caller.staff.carrierId, params.id, body);
         audit(tx, caller, 'vessel.save', params.id, {
           name: body.name,
+          regNumber: body.regNumber,
+          edited: editedParts(before, body),
           capacity: body.capacity,
           updated: outcome.updated,
         });

@@ -11,7 +11,7 @@ import { and, eq, gt, ne } from 'drizzle-orm';
 import type { Call, Feature } from '../../infra/feature.ts';
 import { handleRead, handleWrite } from '../../infra/handlers.ts';
 import type { Scope } from '../../infra/scope.ts';
-import { audit } from '../audit/index.ts';
+import { audit, editedParts } from '../audit/index.ts';
 import { trips } from '../trips/tables.ts';
 import { vessels } from '../vessels/tables.ts';
 import { outcomeOf } from './plan.ts';
@@ -49,9 +49,17 @@ export const linesFeature: Feature = {
     handleWrite(
       saveLine,
       async (tx, { caller, params, body }) => {
+        const [before] = await tx.db.select().from(lines).where(eq(lines.id, params.id));
         const outcome = outcomeOf(await saveSeason(tx, caller.staff.carrierId, params.id, body));
         const { added, changed, removed } = outcome;
-        audit(tx, caller, 'line.save', params.id, { name: body.name, added, changed, removed });
+        audit(tx, caller, 'line.save', params.id, {
+          name: body.name,
+          edited: editedParts(before, body),
+          fares: body.fares,
+          added,
+          changed,
+          removed,
+        });
         return outcome;
       },
       {

@@ -71,6 +71,7 @@ async function refund(tx: Tx, call: Call<typeof refundOutsideRule>): Promise<{ r
   audit(tx, call.caller, 'booking.refund', record.booking.id, {
     amount,
     count: refunds.length,
+    ticketCodes: refunds.map(({ ticket }) => ticket.code),
     reason: call.body.reason,
   });
   return { refunded: amount };

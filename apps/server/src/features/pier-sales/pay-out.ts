@@ -43,7 +43,10 @@ async function payOut(
     .returning();
   for (const { id, amount } of paid)
     await enterInShift(tx, atWindow(caller), record, { amount: -amount, refundId: id });
-  audit(tx, caller, action, record.booking.id, { refund: sumOf(paid, ({ amount }) => amount) });
+  const ticketCodes = record.tickets
+    .filter(({ id }) => paid.some(({ ticketId }) => ticketId === id))
+    .map(({ code }) => code);
+  audit(tx, caller, action, record.booking.id, { refund: sumOf(paid, ({ amount }) => amount), ticketCodes });
   return readSaleView(tx, caller, await readBooking(tx, record.booking.id));
 }
 
