@@ -8,6 +8,7 @@ export const TOPIC_KINDS = [
   'boat_position',
   'messages',
   'order_feed',
+  'news',
 ] as const;
 export type TopicKind = (typeof TOPIC_KINDS)[number];
 export type Topic = `${TopicKind}:${string}`;
@@ -15,6 +16,10 @@ export type Topic = `${TopicKind}:${string}`;
 export function topic(kind: TopicKind, id: string): Topic {
   return `${kind}:${id}`;
 }
+
+/** There is one feed, so its topic has the nil id. */
+export const NEWS_FEED_ID = '00000000-0000-0000-0000-000000000000';
+export const NEWS_TOPIC = topic('news', NEWS_FEED_ID);
 
 export const TopicEvent = z.discriminatedUnion('kind', [
   /** A hint to fetch again. `what` names the kind of row: `booking`, `order`, `user`, `places` and so on. */

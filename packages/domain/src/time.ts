@@ -44,3 +44,8 @@ export function addDays(date: CalendarDate, days: number): CalendarDate {
 export function daysBetween(from: CalendarDate, to: CalendarDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY;
 }
+
+/** A time that belongs to no pier, on the clock of the device that shows it. */
+export function onOwnClock(time: string): string {
+  return isoWithOffset(Date.parse(time), -new Date(time).getTimezoneOffset());
+}

@@ -1,8 +1,9 @@
 import { getMe } from '@river-ferry/contract/accounts';
 import { releaseHold, returnTicket } from '@river-ferry/contract/bookings';
 import { deleteDocument, saveDocument } from '@river-ferry/contract/documents';
+import { deleteNews, saveNews } from '@river-ferry/contract/office/news';
 import { commonRefusals } from '@river-ferry/contract/refusal';
-import { DAY, HOUR, MINUTE, SECOND } from '@river-ferry/domain/time';
+import { DAY, HOUR, isoUtc, MINUTE, SECOND } from '@river-ferry/domain/time';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { act, addPerson, addPier, addVoyage, buy, createWorld, hold } from '../../../server/src/testing/index.ts';
@@ -171,6 +172,32 @@ test('the bundled piers show until the first refresh', async () => {
   await fleet.settle();
   expect((await phone.show(piersResource)).data).toMatchObject([{ id: pier.id }]);
   expect((await phone.show(newsResource)).status).toBe('ready');
+});
+
+test('news reaches an open app when it is published, when its time comes and when it is deleted', async () => {
+  const { world, fleet, phone } = await setUp();
+  const admin = await addPerson(world, { isAdmin: true });
+  const feed = phone.account.open(newsResource);
+  feed.hold();
+  async function titlesAfter(time) {
+    await fleet.advance(time);
+    await fleet.settle();
+    return feed.view().data.map(({ title }) => title);
+  }
+  async function publish(title, publishedAt) {
+    const params = { id: world.random.uuid() };
+    const blank = { kind: 'news', body: 'Text', titleEn: null, bodyEn: null, photoId: null };
+    await admin.api(saveNews, { params, body: { ...blank, title, publishedAt } });
+    return { params };
+  }
+  expect(await titlesAfter(10 * SECOND)).toEqual([]);
+
+  const now = await publish('Now', null);
+  await publish('Later', isoUtc(world.clock.now() + 30 * SECOND));
+  expect(await titlesAfter(10 * SECOND)).toEqual(['Now']);
+  expect(await titlesAfter(30 * SECOND)).toEqual(['Later', 'Now']);
+  await admin.api(deleteNews, now);
+  expect(await titlesAfter(10 * SECOND)).toEqual(['Later']);
 });
 
 test('a damaged row is left out, and fetched again', async () => {

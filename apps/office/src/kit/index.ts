@@ -10,7 +10,7 @@ export { SearchField, Segments } from './filters.tsx';
 export { FormRow, type FormShown } from './form.tsx';
 export { defineTexts, useErrorText, useFormat, useLanguage } from './i18n.ts';
 export { CountInput, MoneyField, MoneyInput, PhoneInput, PierInput, VesselInput } from './inputs.tsx';
-export { Moment, onOwnClock } from './moment.tsx';
+export { Moment } from './moment.tsx';
 export { Badge, Page, Panel, type Tone } from './page.tsx';
 export { useDone, useSearchParam } from './page-state.ts';
 export { Panels } from './panels.tsx';

@@ -1,10 +1,6 @@
-import { isoWithOffset } from '@river-ferry/domain/time';
+import { onOwnClock } from '@river-ferry/domain/time';
 import type { ReactNode } from 'react';
 import { useFormat } from './i18n.ts';
-
-export function onOwnClock(time: string): string {
-  return isoWithOffset(Date.parse(time), -new Date(time).getTimezoneOffset());
-}
 
 /** A time that belongs to no pier, on this browser's clock. */
 export function Moment({ at }: { at: string }): ReactNode {

@@ -1,4 +1,5 @@
 import type { NewsItem } from '@river-ferry/contract/news';
+import { onOwnClock } from '@river-ferry/domain/time';
 import type { ReactElement } from 'react';
 import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useFormat, useLanguage } from '../../i18n/index.ts';
@@ -34,7 +35,7 @@ function Dateline({ item }: { item: NewsItem }): ReactElement {
     <Row wrap>
       <Badge label={t(item.kind)} tone={item.kind === 'offer' ? 'warn' : 'info'} />
       <Text variant="caption" color="quiet">
-        {useFormat().date(item.publishedAt, 'dayMonth')}
+        {useFormat().date(onOwnClock(item.publishedAt), 'dayMonth')}
       </Text>
     </Row>
   );

@@ -1,5 +1,6 @@
 import { listNews, NewsItem } from '@river-ferry/contract/news';
-import { MINUTE } from '@river-ferry/domain/time';
+import { NEWS_TOPIC } from '@river-ferry/contract/topics';
+import { SECOND } from '@river-ferry/domain/time';
 import { defineList } from '../resource.ts';
 
 export const newsResource = defineList({
@@ -8,5 +9,7 @@ export const newsResource = defineList({
   key: (item) => item.id,
   compare: (a, b) => Date.parse(b.publishedAt) - Date.parse(a.publishedAt),
   fetch: async ({ api }) => (await api(listNews)).items,
-  minInterval: MINUTE,
+  topics: () => [NEWS_TOPIC],
+  refreshOn: ['news'],
+  minInterval: 5 * SECOND,
 });

@@ -3,12 +3,13 @@ import { type NewsInput, type OfficeNews, saveNews } from '@river-ferry/contract
 import { MAX_PHOTO_BYTES, uploadPhoto } from '@river-ferry/contract/photos';
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { versionOf } from '@river-ferry/contract/shown';
+import { onOwnClock } from '@river-ferry/domain/time';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { type ReactNode, useRef, useState } from 'react';
 import { maxLength, required, SelectInput, TextInput } from 'react-admin';
 import { useController } from 'react-hook-form';
 import { v7 as uuid } from 'uuid';
-import { api, Failure, FormDialog, FormRow, type FormShown, onOwnClock, Photo, useWrite } from '../../kit/index.ts';
+import { api, Failure, FormDialog, FormRow, type FormShown, Photo, useWrite } from '../../kit/index.ts';
 import { useTexts } from './texts.ts';
 
 const UPLOAD = { mutationKey: ['news picture'] };

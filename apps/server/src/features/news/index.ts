@@ -2,14 +2,16 @@ import { ById } from '@river-ferry/contract/fields';
 import { listNews } from '@river-ferry/contract/news';
 import { deleteNews, listOfficeNews, saveNews } from '@river-ferry/contract/office/news';
 import { commonRefusals } from '@river-ferry/contract/refusal';
+import { changed, NEWS_FEED_ID, NEWS_TOPIC } from '@river-ferry/contract/topics';
 import { isoUtc } from '@river-ferry/domain/time';
 import { and, desc, eq, lte, type SQL, sql } from 'drizzle-orm';
 import { lockRow } from '../../infra/database/lock-row.ts';
 import type { Feature } from '../../infra/feature.ts';
 import { handleRead, handleWrite } from '../../infra/handlers.ts';
+import { enqueue, handleJobOnce, jobKind } from '../../infra/jobs/queue.ts';
 import { pageFrom } from '../../infra/paging.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
-import { auditAdmin } from '../audit/index.ts';
+import { auditAdmin, editedParts } from '../audit/index.ts';
 import { deletePhoto, keepPhoto } from '../photos/index.ts';
 import { photos } from '../photos/tables.ts';
 import { news } from './tables.ts';
@@ -40,7 +42,15 @@ async function dropIfUnused(tx: Tx, photoId: string | null | undefined): Promise
   if (photoId && (await tx.db.$count(news, eq(news.photoId, photoId))) === 0) await deletePhoto(tx, photoId);
 }
 
+const newsDueJob = jobKind<Record<string, never>>('news.due', 'messages');
+
+async function tellReaders(tx: Tx): Promise<void> {
+  tx.publish(NEWS_TOPIC, changed('news'));
+}
+
 export const newsFeature: Feature = {
+  topics: [{ kind: 'news', mayFollow: async (_scope, _caller, id) => id === NEWS_FEED_ID }],
+  jobs: [handleJobOnce(newsDueJob, tellReaders)],
   endpoints: [
     handleRead(listNews, async (scope) => {
       const items = await readNews(scope, lte(news.publishedAt, scope.now), FEED_LENGTH);
@@ -61,7 +71,13 @@ export const newsFeature: Feature = {
           .values({ ...item, id })
           .onConflictDoUpdate({ target: news.id, set: item });
         await dropIfUnused(tx, before?.photoId);
-        auditAdmin(tx, caller, 'news.save', id, { name: body.title });
+        await tellReaders(tx);
+        if (item.publishedAt > tx.now) enqueue(tx, newsDueJob, {}, { runAt: item.publishedAt });
+        auditAdmin(tx, caller, 'news.save', id, {
+          name: body.title,
+          publishedAt: isoUtc(item.publishedAt),
+          edited: editedParts(before, item),
+        });
         return {};
       },
       {
@@ -77,6 +93,7 @@ export const newsFeature: Feature = {
       const [gone] = await tx.db.delete(news).where(eq(news.id, id)).returning();
       if (!gone) throw commonRefusals.not_found({ what: 'news' });
       await dropIfUnused(tx, gone.photoId);
+      await tellReaders(tx);
       auditAdmin(tx, caller, 'news.delete', id, { name: gone.title });
       return {};
     }),

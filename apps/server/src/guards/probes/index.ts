@@ -1,4 +1,4 @@
-import type { TopicKind } from '@river-ferry/contract/topics';
+import { NEWS_FEED_ID, type TopicKind } from '@river-ferry/contract/topics';
 import type { Probe } from '../probe.ts';
 import type { Role, Scene } from '../scene.ts';
 import { adminProbes } from './admin.ts';
@@ -26,6 +26,7 @@ interface TopicProbe {
 export const TOPIC_PROBES: Record<TopicKind, TopicProbe> = {
   user: { allowed: ['passenger'], id: ({ people }) => people.passenger.userId },
   trip_places: { allowed: 'anyone signed in', id: ({ voyage }) => voyage.id },
+  news: { allowed: 'anyone signed in', id: () => NEWS_FEED_ID },
   trip_crew: { allowed: ['crew'], id: ({ voyage }) => voyage.id },
   taxi_order: { allowed: ['passenger', 'captain'], id: ({ orderId }) => orderId },
   messages: { allowed: ['passenger', 'captain'], id: ({ orderId }) => orderId },
