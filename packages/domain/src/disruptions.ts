@@ -1,6 +1,6 @@
 import { shifted } from './returns.ts';
 import type { Instant } from './time.ts';
-import { expectedArrival, expectedDeparture, isOver, type Passage, type Stop, stopAt } from './trip.ts';
+import { expectedArrival, expectedDeparture, isOver, type Passage, type Stop, servedEnds, stopAt } from './trip.ts';
 
 export type ScheduleChange =
   /** `delayMin` counts from the timetable, replaces an earlier delay and holds for every later stop. */
@@ -72,9 +72,6 @@ function without({ status, stops: before }: Passage, isDropped: (index: number) 
 
 /** From the first stop that is served to the last. */
 export function dutySpan(stops: readonly Stop[]): { departAt: Instant; arriveAt: Instant } {
-  const served = stops.filter((stop) => !stop.dropped);
-  return {
-    departAt: expectedDeparture(stopAt(served, 0)),
-    arriveAt: expectedArrival(stopAt(served, served.length - 1)),
-  };
+  const [first, last] = servedEnds(stops);
+  return { departAt: expectedDeparture(first), arriveAt: expectedArrival(last) };
 }

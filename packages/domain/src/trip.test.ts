@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { HOUR, isoWithOffset, MINUTE, wallClock } from './time.ts';
-import { canCarry, directLegs, isOnSale, leavesAt, plannedStop } from './trip.ts';
+import { canCarry, directLegs, isOnSale, leavesAt, plannedStop, servedEnds, statusByClock } from './trip.ts';
 
 const stopsAt = (piers, changes = {}) =>
   [...piers].map((pierId, index) => ({ ...plannedStop({ pierId }, index * HOUR, index * HOUR), ...changes[index] }));
@@ -44,4 +44,22 @@ test.each([240, -210, 0])('a time written at offset %i reads back', (offset) => 
   const instant = Date.parse('2027-06-01T21:30:00Z');
   const iso = isoWithOffset(instant, offset);
   expect([Date.parse(iso), wallClock(iso).offsetMinutes]).toEqual([instant, offset]);
+});
+
+test('a voyage is named by the stops that it still serves', () => {
+  const calls = [true, false, true, false, true].map((dropped, index) => ({ dropped, index }));
+  expect(servedEnds(calls).map(({ index }) => index)).toEqual([1, 3]);
+});
+
+test.each([
+  ['scheduled', 99, 'scheduled'],
+  ['scheduled', 100, 'due_out'],
+  ['boarding', 100, 'boarding'],
+  ['departed', 199, 'departed'],
+  ['scheduled', 200, 'due_in'],
+  ['departed', 200, 'due_in'],
+  ['arrived', 200, 'arrived'],
+  ['cancelled', 200, 'cancelled'],
+])('a voyage marked %s reads at %i as %s', (status, now, expected) => {
+  expect(statusByClock(status, { departAt: 100, arriveAt: 200 }, now)).toBe(expected);
 });

@@ -56,6 +56,27 @@ export function stopAt<T>(stops: readonly T[], index: number): T {
   return stop;
 }
 
+export function servedStops<T extends Pick<Stop, 'dropped'>>(stops: readonly T[]): T[] {
+  return stops.filter((stop) => !stop.dropped);
+}
+
+/** Where a voyage really starts and ends, which is what names it. */
+export function servedEnds<T extends Pick<Stop, 'dropped'>>(stops: readonly T[]): [first: T, last: T] {
+  const served = servedStops(stops);
+  return [stopAt(served, 0), stopAt(served, served.length - 1)];
+}
+
+/** How a voyage stands by the clock where its crew's marks lag behind; a crew need not mark anything. */
+export function statusByClock(
+  status: TripStatus,
+  { departAt, arriveAt }: Record<'departAt' | 'arriveAt', Instant>,
+  now: Instant,
+): TripStatus | 'due_out' | 'due_in' {
+  if (isOver({ status })) return status;
+  if (now >= arriveAt) return 'due_in';
+  return status === 'scheduled' && now >= departAt ? 'due_out' : status;
+}
+
 export function expectedDeparture(stop: Stop): Instant {
   return stop.departAt + stop.delayMin * MINUTE;
 }

@@ -50,7 +50,8 @@ export const getToday = route({
   method: 'GET',
   path: '/api/office/today',
   access: 'operator',
-  summary: "The carrier's voyages that leave today by their first pier's clock, or are still under way",
+  summary:
+    "The carrier's voyages that leave or were due to leave today by their first pier's clock, or are still under way",
   reply: listOf(VoyageRow).extend({ date: Day, hasMore: z.boolean() }),
 });
 

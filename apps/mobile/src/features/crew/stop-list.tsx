@@ -2,6 +2,7 @@ import type { PassengerList } from '@river-ferry/contract/boarding';
 import type { TripStop } from '@river-ferry/contract/trips';
 import { headcountAt, isExpected } from '@river-ferry/domain/boarding';
 import { currentStop, nextMark } from '@river-ferry/domain/marks';
+import { servedEnds } from '@river-ferry/domain/trip';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -47,7 +48,7 @@ function StopRow({ list, stop, onPress }: StopProps & { onPress(): void }): Reac
   const { stops } = list.trip;
   const reached = currentStop(list.trip);
   const count = headcountAt(list.tickets, stop.index, reached);
-  const [isFirst, isLast] = [stop.index === 0, stop.index === stops.length - 1];
+  const [isFirst, isLast] = servedEnds(stops).map(({ index }) => index === stop.index);
   const time = isLast ? stop.arriveAt : stop.departAt;
   const start = stops[0]?.departAt ?? time;
   const traffic = [

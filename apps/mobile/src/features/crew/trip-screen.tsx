@@ -1,6 +1,6 @@
 import { isExpected } from '@river-ferry/domain/boarding';
 import { currentStop } from '@river-ferry/domain/marks';
-import { stopAt } from '@river-ferry/domain/trip';
+import { servedEnds, stopAt } from '@river-ferry/domain/trip';
 import { router } from 'expo-router';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Users from 'lucide-react-native/icons/users';
@@ -20,7 +20,7 @@ function Trip(props: ListProps): ReactElement {
   const t = useTexts();
   const format = useFormat();
   const [showsEverybody, showEverybody] = useState(false);
-  const [first, last] = [stopAt(trip.stops, 0), stopAt(trip.stops, trip.stops.length - 1)];
+  const [first, last] = servedEnds(trip.stops);
   const reached = stopAt(trip.stops, currentStop(trip));
   // Under way, those who will get off at the next stop are still aboard.
   const isUnderWay =

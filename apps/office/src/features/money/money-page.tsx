@@ -1,6 +1,6 @@
 import { Button, TextField } from '@mui/material';
 import { exportLedger, getReport, MAX_REPORT_DAYS, Span } from '@river-ferry/contract/office/reports';
-import { addDays, isoUtc } from '@river-ferry/domain/time';
+import { addDays, isoUtc, onOwnClock } from '@river-ferry/domain/time';
 import { useMutation } from '@tanstack/react-query';
 import { Download } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -10,7 +10,6 @@ import {
   Failure,
   FormRow,
   Loaded,
-  onOwnClock,
   Page,
   Panel,
   serverNow,

@@ -2,7 +2,7 @@ import { Alert, Button, Typography } from '@mui/material';
 import { getToday } from '@river-ferry/contract/office/today';
 import type { VoyageRow } from '@river-ferry/contract/office/voyages';
 import { sumOf } from '@river-ferry/domain/money';
-import { stopAt } from '@river-ferry/domain/trip';
+import { servedEnds } from '@river-ferry/domain/trip';
 import { Sunrise } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router-dom';
@@ -20,12 +20,12 @@ export default function TodayPage(): ReactNode {
   const today = useRead(getToday, {}, REFRESH);
   const { date, items = [] } = today.data ?? {};
 
-  const zones = items.map(({ stops }) => format.zone(stopAt(stops, 0).departAt)).sort();
+  const zones = items.map(({ stops }) => format.zone(servedEnds(stops)[0].departAt)).sort();
   const usualZone = zones[Math.floor(zones.length / 2)];
 
   /** Unmarked, a 16:00 in the next zone would seem out of order before a 15:00. */
   function departure({ stops }: VoyageRow): string {
-    const { departAt } = stopAt(stops, 0);
+    const { departAt } = servedEnds(stops)[0];
     const time = date && departAt.startsWith(date) ? format.time(departAt) : format.dateTime(departAt);
     return format.zone(departAt) === usualZone ? time : `${time} (${format.zone(departAt)})`;
   }

@@ -6,7 +6,7 @@ import {
   type OfficeVoyage,
 } from '@river-ferry/contract/office/voyages';
 import { shownName } from '@river-ferry/domain/names';
-import { stopAt } from '@river-ferry/domain/trip';
+import { servedEnds } from '@river-ferry/domain/trip';
 import { Printer, Users } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router-dom';
@@ -47,7 +47,7 @@ function Manifest({
   const kit = useKitTexts();
   const format = useFormat();
   const routeName = useRouteName();
-  const { departAt } = stopAt(stops, 0);
+  const { departAt } = servedEnds(stops)[0];
   const facts = [
     routeName(stops),
     `${format.date(departAt, 'full')}, ${format.time(departAt)}`,

@@ -2,17 +2,19 @@ import { LinearProgress, MenuItem, Stack, TextField } from '@mui/material';
 import type { VoyageRow } from '@river-ferry/contract/office/voyages';
 import type { TripStop } from '@river-ferry/contract/trips';
 import { MINUTE } from '@river-ferry/domain/time';
-import { type Leg, stopAt, type TripStatus } from '@river-ferry/domain/trip';
+import { type Leg, servedEnds, statusByClock, stopAt } from '@river-ferry/domain/trip';
 import type { ReactNode } from 'react';
-import { Badge, type Tone, useFormat } from '../../kit/index.ts';
+import { Badge, serverNow, type Tone, useFormat } from '../../kit/index.ts';
 import { useTexts } from './texts.ts';
 
-const TONES: Record<TripStatus, Tone> = {
+const TONES: Record<ReturnType<typeof statusByClock>, Tone> = {
   scheduled: 'neutral',
   boarding: 'success',
   departed: 'primary',
   arrived: 'neutral',
   cancelled: 'error',
+  due_out: 'primary',
+  due_in: 'neutral',
 };
 
 export function DelayBadge({ minutes }: { minutes: number }): ReactNode {
@@ -22,11 +24,17 @@ export function DelayBadge({ minutes }: { minutes: number }): ReactNode {
 }
 
 export function VoyageStatus({
-  voyage: { status, stops },
+  voyage: { status: marked, stops },
 }: {
   voyage: Pick<VoyageRow, 'status' | 'stops'>;
 }): ReactNode {
   const t = useTexts();
+  const [first, last] = servedEnds(stops);
+  const status = statusByClock(
+    marked,
+    { departAt: Date.parse(first.departAt), arriveAt: Date.parse(last.arriveAt) },
+    serverNow(),
+  );
   if (status === 'cancelled') return <Badge tone="error" label={t(status)} />;
   const delayMin = stops.findLast((stop) => stop.delayMin !== 0)?.delayMin ?? 0;
   const isShortened = stops.some((stop) => stop.dropped);
@@ -57,8 +65,8 @@ export function LoadBar({ taken, capacity }: { taken: number; capacity: number }
 /** Words a leg, or the whole voyage. */
 export function useRouteName(): (stops: readonly TripStop[], leg?: Leg) => string {
   const format = useFormat();
-  return (stops, { from, to } = { from: 0, to: stops.length - 1 }) =>
-    `${format.name(stopAt(stops, from))} — ${format.name(stopAt(stops, to))}`;
+  return (stops, leg) =>
+    (leg ? [stopAt(stops, leg.from), stopAt(stops, leg.to)] : servedEnds(stops)).map(format.name).join(' — ');
 }
 
 interface StopSelectProps {

@@ -1,7 +1,7 @@
 import { Alert, Button, Stack } from '@mui/material';
 import { deleteVoyage, getOfficeVoyage, type OfficeVoyage } from '@river-ferry/contract/office/voyages';
 import { SECOND } from '@river-ferry/domain/time';
-import { isOver, stopAt } from '@river-ferry/domain/trip';
+import { isOver, servedEnds } from '@river-ferry/domain/trip';
 import { ClipboardList } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link, useParams } from 'react-router-dom';
@@ -28,7 +28,7 @@ function Voyage({ voyage }: { voyage: OfficeVoyage }): ReactNode {
 
   const subtitle = (
     <Stack direction="row" gap={1.5} alignItems="center" flexWrap="wrap">
-      {`${format.dateTime(stopAt(stops, 0).departAt)} · ${vesselName}`}
+      {`${format.dateTime(servedEnds(stops)[0].departAt)} · ${vesselName}`}
       <VoyageStatus voyage={voyage} />
     </Stack>
   );

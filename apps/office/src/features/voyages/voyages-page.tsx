@@ -3,7 +3,7 @@ import { Day } from '@river-ferry/contract/fields';
 import { listLines } from '@river-ferry/contract/office/lines';
 import { listVessels } from '@river-ferry/contract/office/vessels';
 import { listOfficeVoyages, type VoyageRow } from '@river-ferry/contract/office/voyages';
-import { stopAt } from '@river-ferry/domain/trip';
+import { servedEnds, servedStops } from '@river-ferry/domain/trip';
 import { CalendarDays, Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router-dom';
@@ -57,14 +57,14 @@ export default function VoyagesPage(): ReactNode {
   const [vesselId, setVesselId] = useSearchParam('vessel');
   const query = { from: Day.safeParse(from).data, lineId: lineId || undefined, vesselId: vesselId || undefined };
   const pages = usePages(listOfficeVoyages, { query });
-  const departureOf = ({ stops }: VoyageRow): string => stopAt(stops, 0).departAt;
+  const departureOf = ({ stops }: VoyageRow): string => servedEnds(stops)[0].departAt;
 
   const routeOf = ({ stops }: VoyageRow): ReactNode => (
     <>
       {routeName(stops)}
-      {stops.length > 2 && (
+      {servedStops(stops).length > 2 && (
         <Typography variant="body2" color="text.secondary">
-          {t('stopsBetween', { count: stops.length - 2 })}
+          {t('stopsBetween', { count: servedStops(stops).length - 2 })}
         </Typography>
       )}
     </>
@@ -104,9 +104,7 @@ export default function VoyagesPage(): ReactNode {
             { title: t('route'), cell: routeOf },
             {
               title: t('arrives'),
-              cell: (voyage) => (
-                <PierTime at={stopAt(voyage.stops, voyage.stops.length - 1).arriveAt} since={departureOf(voyage)} />
-              ),
+              cell: (voyage) => <PierTime at={servedEnds(voyage.stops)[1].arriveAt} since={departureOf(voyage)} />,
             },
             { title: t('vessel'), cell: (voyage) => voyage.vesselName },
             { title: t('load'), cell: (voyage) => <LoadBar taken={voyage.peak} capacity={voyage.capacity} /> },

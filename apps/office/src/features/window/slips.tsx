@@ -6,9 +6,10 @@ import { formatPhone } from '@river-ferry/domain/phone';
 import { PIER_TENDERS } from '@river-ferry/domain/pier-sales';
 import { describeReturnRule } from '@river-ferry/domain/return-words';
 import { formatTicketCode } from '@river-ferry/domain/ticket-code';
+import { onOwnClock } from '@river-ferry/domain/time';
 import { QRCodeSVG } from 'qrcode.react';
 import { Fragment, type ReactNode } from 'react';
-import { onOwnClock, useFormat, useKitTexts, useLanguage } from '../../kit/index.ts';
+import { useFormat, useKitTexts, useLanguage } from '../../kit/index.ts';
 import { useTexts } from './texts.ts';
 
 export function usePlaceText(): (ticket: Ticket) => string {

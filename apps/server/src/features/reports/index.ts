@@ -1,7 +1,8 @@
+import { MAX_DELAY_MIN } from '@river-ferry/contract/office/disruptions';
 import { exportLedger, getReport } from '@river-ferry/contract/office/reports';
 import { getToday, MAX_DEPARTURES_TODAY } from '@river-ferry/contract/office/today';
-import { DAY } from '@river-ferry/domain/time';
-import { and, between, eq, gt, lte, ne, or, sql } from 'drizzle-orm';
+import { DAY, MINUTE } from '@river-ferry/domain/time';
+import { and, between, eq, gt, lte, ne, or, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import { atInstant } from '../../infra/database/columns.ts';
 import type { Feature } from '../../infra/feature.ts';
 import { handle, handleRead } from '../../infra/handlers.ts';
@@ -18,14 +19,17 @@ export const reportsFeature: Feature = {
     handleRead(getToday, async (scope, { caller: { staff } }) => {
       const { now } = scope;
       const zone = sql`(${trips.stops} -> 0 ->> 'timeZone')`;
+      const dayOf = (time: SQLWrapper): SQL => sql`(${time} at time zone ${zone})::date`;
+      const timetabled = sql`to_timestamp((${trips.stops} -> 0 ->> 'departAt')::bigint / 1000)`;
+      // A delayed voyage stays from the day that it was due until the day that it leaves.
       const leavesToday = and(
         gt(trips.departAt, now - 2 * DAY),
-        sql`(${trips.departAt} at time zone ${zone})::date = (${atInstant(now)} at time zone ${zone})::date`,
+        sql`${dayOf(atInstant(now))} between symmetric ${dayOf(timetabled)} and ${dayOf(trips.departAt)}`,
       );
       const isUnderWay = and(lte(trips.departAt, now), gt(trips.arriveAt, now), ne(trips.status, 'cancelled'));
       const where = and(
         eq(trips.carrierId, staff.carrierId),
-        between(trips.departAt, now - LONGEST_VOYAGE, now + 2 * DAY),
+        between(trips.departAt, now - LONGEST_VOYAGE, now + 2 * DAY + MAX_DELAY_MIN * MINUTE),
         or(isUnderWay, leavesToday),
       );
       const rows = await officeVoyageRows(scope, where, MAX_DEPARTURES_TODAY + 1);

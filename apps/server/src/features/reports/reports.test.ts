@@ -1,7 +1,8 @@
 import { returnTicket } from '@river-ferry/contract/bookings';
+import { changeVoyage } from '@river-ferry/contract/office/disruptions';
 import { exportLedger, getReport, MAX_LEDGER_ROWS } from '@river-ferry/contract/office/reports';
 import { getToday } from '@river-ferry/contract/office/today';
-import { HOUR } from '@river-ferry/domain/time';
+import { HOUR, MINUTE } from '@river-ferry/domain/time';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import * as t from '../../testing/index.ts';
@@ -75,4 +76,16 @@ test('today is the day at each first pier, and takes in last night’s voyage wh
     date: '2027-06-01',
     items: [{ id: overnight.id }, { id: early.id }, { id: late.id, sold: 2, held: 1, aboard: 0 }],
   });
+});
+
+test('a voyage that is delayed past midnight stays in today, and is in tomorrow too', async () => {
+  const world = await t.createWorld();
+  const voyage = await t.addVoyage(world, { departsIn: 14 * HOUR });
+  const operator = await t.addOperatorOf(world, voyage);
+  const change = { kind: 'delay', stop: 0, delayMin: 120 };
+  await operator.api(changeVoyage, { params: voyage, body: { clientId: world.random.uuid(), change } });
+  expect(await operator.api(getToday)).toMatchObject({ date: '2027-06-01', items: [{ id: voyage.id }] });
+  await world.advance(15 * HOUR + 30 * MINUTE);
+  const nextDay = await t.addOperatorOf(world, voyage);
+  expect(await nextDay.api(getToday)).toMatchObject({ date: '2027-06-02', items: [{ id: voyage.id }] });
 });

@@ -4,7 +4,7 @@ import type { ParsedRequestOf, ReplyOf } from '@river-ferry/contract/route';
 import { sumOf } from '@river-ferry/domain/money';
 import { type ClaimState, type Claims, peakLoad } from '@river-ferry/domain/places';
 import { DAY } from '@river-ferry/domain/time';
-import { expectedDeparture, type Stop, stopAt } from '@river-ferry/domain/trip';
+import { expectedDeparture, type Stop, servedEnds } from '@river-ferry/domain/trip';
 import { and, eq, gt, gte, lt, type SQL, sql } from 'drizzle-orm';
 import { atInstant } from '../../infra/database/columns.ts';
 import type { Scope } from '../../infra/scope.ts';
@@ -24,7 +24,7 @@ export async function readOwnVoyage(scope: Scope, carrierId: string, id: string)
 }
 
 export function labelOf({ id = null, stops }: { id?: string | null; stops: readonly Stop[] }): VoyageLabel {
-  const [from, to] = [stopAt(stops, 0), stopAt(stops, stops.length - 1)];
+  const [from, to] = servedEnds(stops);
   return { id, from, to, departAt: isoIn(from.timeZone, expectedDeparture(from)) };
 }
 
