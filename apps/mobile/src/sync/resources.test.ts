@@ -180,7 +180,7 @@ test('news reaches an open app when it is published, when its time comes and whe
   const feed = phone.account.open(newsResource);
   feed.hold();
   async function titlesAfter(time) {
-    await fleet.advance(time);
+    await world.advance(time);
     await fleet.settle();
     return feed.view().data.map(({ title }) => title);
   }

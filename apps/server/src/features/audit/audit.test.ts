@@ -12,18 +12,16 @@ import { expect, test } from 'vitest';
 import { PROBES } from '../../guards/probes/index.ts';
 import {
   act,
-  addCaptain,
   addOperatorOf,
   addPerson,
-  addRide,
   addVesselOf,
   addVoyage,
   buy,
   createWorld,
   lineInput,
-  PICKUP,
   vesselInput,
 } from '../../testing/index.ts';
+import { addCaptain, addRide, PICKUP } from '../../testing/taxi.ts';
 
 async function setUp() {
   const world = await createWorld();
