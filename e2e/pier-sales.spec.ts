@@ -3,9 +3,10 @@ import { scanTicket } from '@river-ferry/contract/boarding';
 import { cancelVoyage } from '@river-ferry/contract/office/disruptions';
 import { addCrew, saveVessel } from '@river-ferry/contract/office/vessels';
 import { addVoyage, getManifest } from '@river-ferry/contract/office/voyages';
-import { listShifts } from '@river-ferry/contract/office/window';
+import { findSales, listShifts, payOwed } from '@river-ferry/contract/office/window';
 import { listPiers } from '@river-ferry/contract/piers';
 import { saloonLayout } from '@river-ferry/domain/layout';
+import { button, loseNextReply } from './support/checkout.ts';
 import { signInToOffice } from './support/office.ts';
 import { signInOnScreen } from './support/screens.ts';
 import { adultTraveller, expect, expectAccessible, readQr, signIn, test } from './support/test.ts';
@@ -31,7 +32,8 @@ async function setScene(demo, open) {
     body: { clientId: randomUUID(), date: DATE, vesselId: vessel.id, calls, ...tariff },
   });
 
-  const { page } = await open('office');
+  const cashier = await open('office');
+  const { page } = cashier;
   // The browser's print dialog would stop the page.
   await page.evaluate(() => Object.assign(window, { printed: 0, print: () => window.printed++ }));
   await signInToOffice(page, demo, demo.accounts.cashier);
@@ -44,7 +46,7 @@ async function setScene(demo, open) {
     await page.keyboard.press('Enter');
     await expect(page.getByRole('textbox', { name: 'Cash received' })).toBeFocused();
   };
-  return { operator, voyage, page, sold, nextSale };
+  return { operator, voyage, page, cashier, sold, nextSale };
 }
 
 test('A cashier, an online passenger and an offline crew phone sell out one multi-stop voyage between them', async ({
@@ -196,4 +198,89 @@ test('The printed ticket’s QR decodes on A4 and on an 80 mm roll, and boards; 
   await page.getByRole('checkbox', { name: 'Only with money owed' }).check();
   await confirm('Pay out 1 000 ₽');
   await expect(page.getByRole('row', { name: 'Cash 2 000 ₽ 1 500 ₽ 500 ₽' })).toBeVisible();
+});
+
+test('At the window, a lost reply is told as what it was, and a refusal outlives its dialog', {
+  tag: '@release',
+}, async ({ demo, open }) => {
+  const { operator, voyage, page, cashier, sold, nextSale } = await setScene(demo, open);
+  const seats = async () => (await operator.api(getManifest, { params: voyage })).items.map(({ placeId }) => placeId);
+  const sell = button(page, /^Sell for 1\s000/);
+
+  await test.step('an unknown sale stops the next, outlives a reload and ends with its tickets', async () => {
+    await loseNextReply(page, /\/office\/sales$/, cashier.loseServer);
+    await sell.click();
+    await expect(page.getByText('Nothing else is sold until the server says')).toBeVisible();
+    await sell.click();
+    await page.route('**/settle', (route) => route.abort());
+    await cashier.goOnline();
+    await page.reload();
+    await page.evaluate(() => Object.assign(window, { print() {} }));
+    await expect(page.getByText('Nothing else is sold until the server says')).toBeVisible();
+    await page.unroute('**/settle');
+    await expect(sold).toContainText(/This is the sale that got no answer.*1\s000\s₽/);
+    await expectAccessible(page);
+    await button(sold, 'Next sale').click();
+    expect(await seats()).toHaveLength(1);
+  });
+
+  await test.step('the same sale again is another customer’s', async () => {
+    await sell.dblclick();
+    await nextSale();
+    expect(new Set(await seats()).size).toBe(2);
+    expect(await page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('commands')))).toEqual([]);
+  });
+
+  await test.step('money that another window has paid out is refused, and the refusal stays', async () => {
+    await operator.api(cancelVoyage, { params: voyage, body: { clientId: randomUUID(), reason: 'Fog' } });
+    await page.getByRole('checkbox', { name: 'Only with money owed' }).check();
+    const owed = async () => (await operator.api(findSales, { body: {} })).items.filter((sale) => sale.owed > 0);
+    const payOutElsewhere = (id) =>
+      operator.api(payOwed, { params: { id }, body: { clientId: randomUUID(), refund: 100_000 } });
+    await expect(button(page, /^Pay out/)).toHaveCount(2);
+    await page.route('**/pay-out', async (route) => {
+      await payOutElsewhere(route.request().url().split('/').at(-2));
+      await route.continue();
+    });
+    await button(page, /^Pay out/)
+      .first()
+      .dblclick();
+    await button(page.getByRole('dialog'), /^Pay out/).click();
+    const refusal = page.getByRole('dialog', { name: 'This wasn’t done' });
+    await expect(refusal.getByRole('alert')).toBeVisible();
+    await expect(page.getByText(/^Give back/)).toBeHidden();
+    await button(refusal, 'Close').click();
+
+    await button(page, /^Pay out/).click();
+    await payOutElsewhere((await owed())[0].id);
+    await expect(page.getByRole('dialog')).toContainText('it no longer applies', { timeout: 30_000 });
+  });
+});
+
+test('Aboard, a sale whose reply was lost is not made twice after going back', { tag: '@release' }, async ({
+  demo,
+  open,
+}) => {
+  const { operator, voyage } = await setScene(demo, open);
+  const crew = await open('captain');
+  const { page } = crew;
+  await signInOnScreen(page, demo, demo.accounts.crew);
+  await page.goto(`/trip/${voyage.id}`);
+  await button(page, /^Sell aboard/).click();
+  await page.getByRole('radio', { name: STOPS[2] }).click();
+  await button(page, 'More: Adults').dblclick();
+  await loseNextReply(page, /\/sales$/, crew.loseServer);
+  await button(page, /^Take 3\s000\s₽ in cash/).click();
+  await expect(page.getByText(/Don’t sell it again/)).toBeVisible();
+
+  await button(page, 'Back').click();
+  await crew.goOnline();
+  await expect(page.getByRole('banner')).toContainText(/Sale aboard for 3\s000\s₽.*It went through/, {
+    timeout: 30_000,
+  });
+  await button(page, /^Sell aboard/).click();
+  await expect(page.getByRole('dialog').getByText(/^Seat/)).toHaveCount(3);
+  await button(page, 'Done').dblclick();
+  await expect(page.getByText('Cash to hand in').locator('..')).toContainText('3 000 ₽');
+  expect((await operator.api(getManifest, { params: voyage })).items).toHaveLength(3);
 });

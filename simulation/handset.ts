@@ -50,7 +50,7 @@ export class Handset extends Actor {
   }
 
   override get api(): Api {
-    return this.account.api;
+    return this.account.api as Api;
   }
 
   override get isPresent(): boolean {

@@ -69,15 +69,21 @@ export async function latestBooking(account: Account): Promise<Booking> {
   return booking;
 }
 
-/** Lets the next matching request reach the server, and loses its reply. */
-export async function loseNextReply(page: Page, path: RegExp): Promise<void> {
-  await page.evaluate((source) => {
-    const send = window.fetch;
-    window.fetch = async (url, init) => {
-      const reply = await send(url, init);
-      if (init?.method !== 'POST' || !new RegExp(source).test(String(url))) return reply;
-      window.fetch = send;
-      throw new TypeError('Failed to fetch');
-    };
-  }, path.source);
+/** Lets the next matching request reach the server, and loses its reply. `meanwhile` may cut the network too. */
+export async function loseNextReply(page: Page, path: RegExp, meanwhile = (): unknown => undefined): Promise<void> {
+  const hook = `meanwhile${randomUUID().slice(0, 8)}`;
+  await page.exposeFunction(hook, meanwhile);
+  await page.evaluate(
+    ([source, hook]) => {
+      const send = window.fetch;
+      window.fetch = async (url, init) => {
+        const reply = await send(url, init);
+        if (init?.method !== 'POST' || !new RegExp(source).test(String(url))) return reply;
+        window.fetch = send;
+        await Reflect.get(window, hook)();
+        throw new TypeError('Failed to fetch');
+      };
+    },
+    [path.source, hook] as const,
+  );
 }

@@ -2,6 +2,9 @@ import { reportCrash } from '@river-ferry/contract/crashes';
 import { createRoot } from 'react-dom/client';
 import { createBrowserRouter, RouterProvider } from 'react-router-dom';
 import { App } from './shell/app.tsx';
+import { ignoreSecondClicks } from './shell/second-click.ts';
+
+ignoreSecondClicks();
 
 const router = createBrowserRouter([{ path: '*', element: <App /> }]);
 

@@ -1,4 +1,5 @@
 import { Outdated, Unreachable } from '@river-ferry/contract/client';
+import { Unanswered } from '@river-ferry/contract/command-sender';
 import type { Language } from '@river-ferry/contract/fields';
 import { isRefusal, RefusalBody } from '@river-ferry/contract/refusal';
 import { addTexts, catalog, type Texts } from './catalog.ts';
@@ -17,6 +18,9 @@ export function defineRefusals<En extends Record<string, string>>(texts: Texts<E
 defineRefusals({
   en: {
     unreachable: 'The server isn’t answering. Check your connection and try again.',
+    unanswered: 'No answer came, so this may have gone through. You will be told as soon as the server answers.',
+    never_arrived: 'This didn’t go through, and nothing was changed. You can try again.',
+    done_earlier: 'Your earlier try had gone through, so this one wasn’t sent.',
     unexpected: 'Something went wrong. Please try again.',
     app_outdated: 'This needs a newer version of the app. Update it and try again.',
     unknown_refusal: 'The service refused this. A newer version of the app can say why.',
@@ -36,6 +40,9 @@ defineRefusals({
   },
   ru: {
     unreachable: 'Сервер не отвечает. Проверьте связь и попробуйте ещё раз.',
+    unanswered: 'Ответа нет: возможно, запрос выполнен. Мы сообщим, как только сервер ответит.',
+    never_arrived: 'Запрос не выполнен, ничего не изменилось. Можно повторить.',
+    done_earlier: 'Прошлая попытка удалась, поэтому эту мы не отправили.',
     unexpected: 'Что-то пошло не так. Попробуйте ещё раз.',
     app_outdated: 'Для этого нужна новая версия приложения. Обновите его и попробуйте ещё раз.',
     unknown_refusal: 'Сервис отказал. Причину покажет новая версия приложения.',
@@ -54,10 +61,14 @@ defineRefusals({
   },
 });
 
+function silenceOf(error: Unreachable): string {
+  if (error instanceof Outdated) return 'app_outdated';
+  return error instanceof Unanswered ? 'unanswered' : 'unreachable';
+}
+
 function wordsFor(error: unknown, lng: Language): string {
   const facts = isRefusal(error) ? error.body : RefusalBody.safeParse(error).data;
-  const silence = error instanceof Outdated ? 'app_outdated' : 'unreachable';
-  const code = error instanceof Unreachable ? silence : (facts?.code ?? 'unexpected');
+  const code = error instanceof Unreachable ? silenceOf(error) : (facts?.code ?? 'unexpected');
   const context = typeof facts?.context === 'string' ? facts.context : undefined;
   return catalog.t([code, 'unknown_refusal'], { lng, ns: NAMESPACE, replace: facts ?? {}, context });
 }

@@ -7,6 +7,7 @@ export { userResource } from '../sync/resources/user.ts';
 export { defineSetting } from '../sync/settings.ts';
 export { DataProvider, useAccount, usePhone } from './provider.tsx';
 export { startPhone } from './start-phone.ts';
+export { useCommand, useIsStanding, useLostCommands } from './use-command.ts';
 export { useApi, useCountdown, useIsOnline, useIsOutdated, useNow, useTopic } from './use-link.ts';
 export { useDelivery, useEnqueue, useOutbox } from './use-outbox.ts';
 export { type ResourceState, useRefreshOnFocus, useResource, useRow, useSaveRow } from './use-resource.ts';

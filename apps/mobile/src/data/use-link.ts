@@ -1,4 +1,4 @@
-import type { Api } from '@river-ferry/contract/client';
+import type { PlainApi } from '@river-ferry/contract/commands';
 import type { Topic } from '@river-ferry/contract/topics';
 import { type Instant, SECOND } from '@river-ferry/domain/time';
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
@@ -7,7 +7,7 @@ import type { TopicListener } from '../sync/realtime.ts';
 import { useAccount, usePhone } from './provider.tsx';
 
 /** For requests that need the network. Use it inside react-query for what lives only in memory. */
-export function useApi(): Api {
+export function useApi(): PlainApi {
   return useAccount().api;
 }
 

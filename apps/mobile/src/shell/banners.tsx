@@ -18,6 +18,7 @@ import {
 import { useErrorText, useFormat } from '../i18n/index.ts';
 import { offerUpdate } from '../platform/update.ts';
 import { Banner, Column, Icon, makeStyles, Row, showToast, size, space, Text, ToastHost } from '../ui/index.ts';
+import { SettledBanner, useSettledCommand } from './settled-banner.tsx';
 import { useTexts } from './texts.ts';
 
 /** The part of an action's name before its dot. */
@@ -95,9 +96,10 @@ export function Banners({ children }: { children: ReactNode }): ReactElement {
   const isSigningIn = usePathname() === '/sign-in';
   const isExpired = useSession().status === 'expired' && !isSigningIn;
   const [refused, ...moreRefused] = useOutbox().items.filter((item) => item.state === 'refused');
+  const settled = useSettledCommand();
   useAllSentToast(isOnline, refused !== undefined);
 
-  const hasBanners = isDemo || !isOnline || isExpired || refused !== undefined;
+  const hasBanners = isDemo || !isOnline || isExpired || refused !== undefined || settled !== undefined;
   return (
     <>
       {hasBanners && (
@@ -125,6 +127,7 @@ export function Banners({ children }: { children: ReactNode }): ReactElement {
               style={styles.banner}
             />
           )}
+          {settled && <SettledBanner command={settled} style={styles.banner} />}
           {refused && <RefusedBanner item={refused} more={moreRefused.length} />}
         </View>
       )}

@@ -1,16 +1,21 @@
 import type { Api } from '@river-ferry/contract/client';
+import type { CommandSender } from '@river-ferry/contract/command-sender';
+import type { PlainApi } from '@river-ferry/contract/commands';
 import type { Report } from '@river-ferry/contract/realtime';
 import { commonRefusals, isRefusal } from '@river-ferry/contract/refusal';
 import { SECOND } from '@river-ferry/domain/time';
 import type { z } from 'zod';
 import { Collection, type CollectionContext } from './collection.ts';
+import { openCommands } from './commands.ts';
 import type { Link } from './link.ts';
 import { Outbox } from './outbox.ts';
 import type { Cancel, Ports } from './ports.ts';
 import { Realtime } from './realtime.ts';
 import type { Resource } from './resource.ts';
+import { bookingsResource } from './resources/bookings.ts';
 import { userResource } from './resources/user.ts';
 import { deleteExpired } from './saved-rows.ts';
+import type { Settings } from './settings.ts';
 import { Signal } from './signal.ts';
 import type { Store } from './store/store.ts';
 import { Timer, waitAtMost } from './timers.ts';
@@ -27,6 +32,7 @@ export type SessionStatus = 'signed_out' | 'signed_in' | 'expired';
 export interface AccountContext {
   ports: Ports;
   store: Store;
+  settings: Settings;
   link: Link;
   userId: string | null;
   token: string | null;
@@ -39,6 +45,7 @@ export class Account {
   readonly statusChanged = new Signal<SessionStatus>();
   readonly userId: string | null;
   readonly outbox: Outbox;
+  readonly commands: CommandSender;
   readonly realtime: Realtime;
   readonly ports: Ports;
   readonly link: Link;
@@ -51,8 +58,9 @@ export class Account {
   #token: string | null;
   #catchUps = 0;
   #polls = 0;
+  #isClosed = false;
 
-  constructor({ ports, store, link, userId, token }: AccountContext) {
+  constructor({ ports, store, settings, link, userId, token }: AccountContext) {
     this.userId = userId;
     this.#token = token;
     this.ports = ports;
@@ -64,6 +72,14 @@ export class Account {
     const canSend = (): boolean => this.#token !== null && link.isOnline;
     const common = { ports, store: this.#store, api: this.#call, userId: userId ?? '', now: link.now };
     this.outbox = new Outbox({ ...common, canSend });
+    this.commands = openCommands({
+      ports,
+      link,
+      settings,
+      api: this.#callInTurn,
+      isClosed: () => this.#isClosed,
+      refresh: () => this.#refreshAfterLostCommand(),
+    });
     this.realtime = new Realtime({
       ports,
       onServerTime: (now) => link.noteServerTime(now),
@@ -90,11 +106,10 @@ export class Account {
     return this.#token === null ? 'expired' : 'signed_in';
   }
 
-  /** A direct request. One that writes waits for the outbox, since it may lean on a queued document or e-mail. */
-  readonly api: Api = async (route, ...request) => {
-    if (route.method !== 'GET') await this.outbox.drain();
-    return this.#call(route, ...request);
-  };
+  /** A direct request. A command goes through `commands`. */
+  get api(): PlainApi {
+    return this.#callInTurn;
+  }
 
   async load(): Promise<void> {
     await deleteExpired(this.#store, this.link.sureNow());
@@ -134,12 +149,13 @@ export class Account {
       this.#catchUps--;
     }
     const collections = [...this.#collections.values()];
-    await Promise.all(collections.map((collection) => collection.resume()));
+    await Promise.all([...collections.map((collection) => collection.resume()), this.#settleCommands()]);
     const hasFailed = collections.some(({ isUnanswered }) => isUnanswered);
     if (this.#shared.canRefresh() && !hasFailed) await this.outbox.forgetDelivered().catch(this.ports.onError);
   }
 
   close(): void {
+    this.#isClosed = true;
     this.#token = null;
     this.#store.close();
     this.#poll.clear();
@@ -148,6 +164,12 @@ export class Account {
     for (const cancel of this.#cancels) cancel();
     for (const collection of this.#collections.values()) collection.close();
   }
+
+  /** A request that writes waits for the outbox, since it may lean on a queued document or e-mail. */
+  readonly #callInTurn: Api = async (route, ...request) => {
+    if (route.method !== 'GET') await this.outbox.drain();
+    return this.#call(route, ...request);
+  };
 
   readonly #call: Api = async (route, ...request) => {
     if (route.access !== 'public' && this.#token === null) throw commonRefusals.not_signed_in();
@@ -158,6 +180,16 @@ export class Account {
       throw error;
     }
   };
+
+  async #settleCommands(): Promise<void> {
+    if (this.#shared.isOnline()) await this.commands.settle().catch(this.ports.onError);
+  }
+
+  /** The next hold is built from the saved bookings, so those are waited for. */
+  #refreshAfterLostCommand(): Promise<void> {
+    for (const collection of this.#collections.values()) collection.invalidate();
+    return this.open(bookingsResource).refresh();
+  }
 
   #expire(): void {
     if (this.#token === null) return;
@@ -200,6 +232,7 @@ export class Account {
       this.realtime.resubscribe();
       const isFullRound = ++this.#polls % POLLS_PER_FULL_ROUND === 0;
       for (const collection of this.#collections.values()) collection.poll(isFullRound);
+      void this.#settleCommands();
       this.#dropExpired().catch(this.ports.onError);
     });
   }

@@ -162,7 +162,14 @@ export class Phone {
   }
 
   #newAccount(userId: string | null, token: string | null): Account {
-    return new Account({ ports: this.ports, store: this.#store, link: this.link, userId, token });
+    return new Account({
+      ports: this.ports,
+      store: this.#store,
+      settings: this.settings,
+      link: this.link,
+      userId,
+      token,
+    });
   }
 
   async #endLeftSession(): Promise<void> {

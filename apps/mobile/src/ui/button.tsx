@@ -4,7 +4,7 @@ import { type Glyph, Icon } from './icon.tsx';
 import { Text } from './text.tsx';
 import { useTheme } from './theme.tsx';
 import { type ColorName, radius, size, space } from './tokens.ts';
-import { Touchable } from './touchable.tsx';
+import { Touchable, type TouchableProps } from './touchable.tsx';
 
 interface Look {
   ink: ColorName;
@@ -87,7 +87,8 @@ export function Hindrance({ children }: { children: string }): ReactElement {
   );
 }
 
-type IconButtonProps = Pick<ButtonProps, 'label' | 'onPress' | 'variant' | 'disabled' | 'style'> & { icon: Glyph };
+type IconButtonProps = Pick<ButtonProps, 'label' | 'onPress' | 'variant' | 'disabled' | 'style'> &
+  Pick<TouchableProps, 'repeats'> & { icon: Glyph };
 
 export function IconButton({ label, icon, variant = 'plain', style, ...props }: IconButtonProps): ReactElement {
   const { ink, fill } = useLook(variant, props.disabled);

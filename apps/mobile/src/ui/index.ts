@@ -4,6 +4,7 @@ export { Button, type ButtonProps, Hindrance, IconButton } from './button.tsx';
 export { Card } from './card.tsx';
 export { Badge, Chip } from './chip.tsx';
 export { ConfirmedButton } from './confirmed-button.tsx';
+export { FailureBanner } from './failure-banner.tsx';
 export { DiscardGuard, FormDateField, FormField } from './form.tsx';
 export { type Glyph, Icon, IconTile } from './icon.tsx';
 export { JourneyLine } from './journey-line.tsx';

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { isSecondTap } from '../platform/second-tap.ts';
 import { Button, IconButton } from './button.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
@@ -58,7 +59,12 @@ export function Sheet({ visible, title, onClose, children, footer, tall }: Sheet
             </Column>
           )}
         </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={[StyleSheet.absoluteFill, styles.behind]} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={(event) => isSecondTap(event) || onClose()}
+          style={[StyleSheet.absoluteFill, styles.behind]}
+        />
       </KeyboardAvoidingView>
     </Modal>
   );

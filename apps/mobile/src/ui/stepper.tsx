@@ -28,6 +28,7 @@ export function Stepper({ label, hint, value, min = 0, max, onChange }: StepperP
           <IconButton
             label={t('fewer', { label })}
             icon={Minus}
+            repeats
             variant="secondary"
             disabled={value <= min}
             onPress={() => onChange(value - 1)}
@@ -38,6 +39,7 @@ export function Stepper({ label, hint, value, min = 0, max, onChange }: StepperP
           <IconButton
             label={t('more', { label })}
             icon={Plus}
+            repeats
             variant="secondary"
             disabled={value >= max}
             onPress={() => onChange(value + 1)}

@@ -1,4 +1,5 @@
 import { createApi } from '@river-ferry/contract/client';
+import type { PlainApi } from '@river-ferry/contract/commands';
 import type { FileReply } from '@river-ferry/contract/route';
 import { type Instant, MINUTE } from '@river-ferry/domain/time';
 
@@ -22,7 +23,8 @@ export function serverNow(): Instant {
   return Date.now() + clockSkew;
 }
 
-export const api = createApi({
+/** For the kit alone, which sends commands through it. */
+export const anyApi = createApi({
   async transport({ url, method, headers, body }) {
     const signal = AbortSignal.timeout(TIME_LIMIT);
     const response = await fetch(url, { method, headers, body: body as BodyInit | undefined, signal });
@@ -34,6 +36,8 @@ export const api = createApi({
     clockSkew = now - Date.now();
   },
 });
+
+export const api: PlainApi = anyApi;
 
 export function downloadFile({ bytes, contentType, fileName }: FileReply): void {
   const link = document.createElement('a');

@@ -1,11 +1,11 @@
-import { Unreachable } from '@river-ferry/contract/client';
+import type { Reminder } from '@river-ferry/contract/command-sender';
+import type { CommandOf, CommandRoute, NoCommand } from '@river-ferry/contract/commands';
 import { listPiers, type Pier } from '@river-ferry/contract/piers';
 import type { ReplyOf, RequestOf, Route } from '@river-ferry/contract/route';
 import type { Carrying } from '@river-ferry/contract/shown';
 import {
   type InfiniteData,
   keepPreviousData,
-  QueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -13,19 +13,13 @@ import {
   useMutation,
   useQuery,
 } from '@tanstack/react-query';
-import { useRef } from 'react';
-import { v4 as uuid } from 'uuid';
-import { api } from './api.ts';
+import { anyApi } from './api.ts';
+import { useCommands } from './commands.ts';
+import { refreshReads } from './query-client.ts';
+import { useKitTexts } from './texts.ts';
+import { noteFailure, rescue, useVanishing } from './unread.ts';
 
-export const queryClient = new QueryClient({
-  defaultOptions: {
-    // "Offline" means that our server doesn't answer, whatever the browser believes.
-    queries: { networkMode: 'always', retry: (failures, error) => error instanceof Unreachable && failures < 1 },
-    mutations: { networkMode: 'always' },
-  },
-});
-
-const call = api as <R extends Route>(route: R, request: unknown) => Promise<ReplyOf<R>>;
+const call = anyApi as <R extends Route>(route: R, request: unknown) => Promise<ReplyOf<R>>;
 
 interface ReadOptions {
   enabled?: boolean;
@@ -83,37 +77,40 @@ export function usePages<R extends Route>(
 function useChange<Reply, Request>(
   send: (request: Request) => Promise<Reply>,
 ): UseMutationResult<Reply, Error, Request> {
+  const isMounted = useVanishing();
   return useMutation({
     mutationFn: send,
+    onMutate: () => noteFailure(null),
+    onError(error) {
+      noteFailure(error);
+      if (!isMounted()) rescue(error);
+    },
     // Also after a refusal, which often means that the page is out of date.
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: ['api'] }),
+    onSettled: refreshReads,
   });
 }
 
-export function useWrite<R extends Route>(route: R): UseMutationResult<ReplyOf<R>, Error, RequestOf<R> & Carrying<R>> {
-  return useChange((request) => call(route, request));
+/** For a change that is harmless to repeat. */
+export function useWrite<R extends Route>(
+  route: R & NoCommand<R>,
+): UseMutationResult<ReplyOf<R>, Error, RequestOf<R> & Carrying<R>> {
+  return useChange((request) => call<R>(route, request));
 }
 
-type CommandOf<R extends Route> =
-  RequestOf<R> extends { body: infer Body }
-    ? Omit<RequestOf<R>, 'body'> & { body: Omit<Body, 'clientId'> } & Carrying<R>
-    : never;
-
-/** Adds the `clientId`. The same request keeps its id until the server answers, so a double click or a retry acts once. */
-export function useCommand<R extends Route>(route: R): UseMutationResult<ReplyOf<R>, Error, CommandOf<R>> {
-  const unanswered = useRef(new Map<string, string>());
-  return useChange(async (request: CommandOf<R>) => {
-    const content = JSON.stringify({ ...request, shown: undefined });
-    const clientId = unanswered.current.get(content) ?? uuid();
-    unanswered.current.set(content, clientId);
-    try {
-      const reply = await call(route, { ...request, body: { ...request.body, clientId } });
-      unanswered.current.delete(content);
-      return reply;
-    } catch (error) {
-      if (!(error instanceof Unreachable)) unanswered.current.delete(content);
-      throw error;
-    }
+/** For a request with a `clientId`. If its outcome comes late, it is named by `remind`, or else by the page's title. */
+export function useCommand<R extends CommandRoute>(
+  route: R,
+  remind?: (request: CommandOf<R>) => Partial<Reminder>,
+): UseMutationResult<ReplyOf<R>, Error, CommandOf<R> & Carrying<R>> {
+  const t = useKitTexts();
+  const commands = useCommands();
+  return useChange((request) => {
+    const page = document.querySelector('h1')?.textContent ?? '';
+    return commands.send(route, request, {
+      what: t('changeOn', { page }),
+      done: t('doNotRepeat'),
+      ...remind?.(request),
+    });
   });
 }
 

@@ -2,8 +2,8 @@ import { Alert, Button } from '@mui/material';
 import { isRefusal } from '@river-ferry/contract/refusal';
 import { type ReactNode, useEffect, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
-import { queryClient } from './data.ts';
 import { type Clash, isSame, mergeEdits, withValueAt } from './merge-edits.ts';
+import { queryClient } from './query-client.ts';
 import { useKitTexts } from './texts.ts';
 
 interface Saved<Values> {

@@ -1,9 +1,10 @@
 import { Box } from '@mui/material';
 import { commonRefusals, isRefusal } from '@river-ferry/contract/refusal';
-import { type BaseSyntheticEvent, type ReactNode, useState } from 'react';
+import { type BaseSyntheticEvent, type ReactNode, useRef, useState } from 'react';
 import { type DefaultValues, type FieldValues, type Path, type UseFormReturn, useForm } from 'react-hook-form';
 import { useFormVersion } from './form-version.tsx';
 import { useKitTexts } from './texts.ts';
+import { rescue, useVanishing } from './unread.ts';
 
 /** Goes into the request as its `shown`. A new record has no version. */
 export interface FormShown {
@@ -37,6 +38,9 @@ export function useSubmission<Values extends FieldValues>({
   const form = useForm<Values>({ defaultValues: defaultValues as DefaultValues<Values> });
   const [error, setError] = useState<unknown>(null);
   const record = useFormVersion(form, { values: defaultValues, version });
+  const isMounted = useVanishing();
+  // A second Enter can come before the button is drawn as busy.
+  const isSubmitting = useRef(false);
 
   async function send(values: Values): Promise<void> {
     setError(null);
@@ -47,6 +51,7 @@ export function useSubmission<Values extends FieldValues>({
     } catch (failure) {
       setError(failure);
       record.onFailed(failure);
+      if (!isMounted()) rescue(failure);
       const facts = isRefusal(failure) ? commonRefusals.invalid_request.facts.safeParse(failure.facts).data : undefined;
       for (const path of facts?.fields.map((field) => field.path as Path<Values>) ?? []) {
         if (path && form.getValues(path) !== undefined) form.setError(path, { message: t('invalid') });
@@ -57,8 +62,15 @@ export function useSubmission<Values extends FieldValues>({
   function submit(event: BaseSyntheticEvent): void {
     // React carries a dialog's submit up to a form on the page behind it.
     event.stopPropagation();
+    event.preventDefault();
+    if (isSubmitting.current) return;
+    isSubmitting.current = true;
     form.clearErrors();
-    void form.handleSubmit(send)(event);
+    void form
+      .handleSubmit(send)(event)
+      .finally(() => {
+        isSubmitting.current = false;
+      });
   }
   return { form, error, notice: record.notice, submit };
 }

@@ -1,6 +1,7 @@
 export { defineRefusals } from '@river-ferry/texts/error-text';
 export { ActionBar } from './action-bar.tsx';
 export { api, downloadFile, serverNow } from './api.ts';
+export { useCommands, useLostCommands } from './commands.ts';
 export { useCommand, usePages, usePiers, useRead, useWrite } from './data.ts';
 export { DeleteButton, RemoveButton } from './delete-button.tsx';
 export { ConfirmDialog, FormDialog } from './dialogs.tsx';
@@ -23,6 +24,7 @@ export { SaveForm } from './save-form.tsx';
 export { Empty, Failure, Loaded, LoadedPages } from './states.tsx';
 export { type Column, PagedTable, Table } from './table.tsx';
 export { useKitTexts } from './texts.ts';
+export { useRescue } from './unread.ts';
 export { useSettled } from './use-settled.ts';
 export { useUser } from './user.ts';
 export { useVoyageText, VoyageName } from './voyage-name.tsx';

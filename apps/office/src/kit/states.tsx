@@ -1,10 +1,13 @@
 import { Alert, Button, Skeleton, Stack, Typography } from '@mui/material';
+import { Unanswered } from '@river-ferry/contract/command-sender';
 import { isRefusal } from '@river-ferry/contract/refusal';
 import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { useLostCommands } from './commands.ts';
 import type { Pages } from './data.ts';
 import { useErrorText } from './i18n.ts';
 import { useKitTexts } from './texts.ts';
+import { useRescue } from './unread.ts';
 
 export function Waiting(): ReactNode {
   const t = useKitTexts();
@@ -16,11 +19,20 @@ export function Waiting(): ReactNode {
   );
 }
 
-/** Words an error; nothing when there is none. */
+/** It goes when the outcome is known, which is then told above the page. */
+function NoAnswer({ error }: { error: Unanswered }): ReactNode {
+  const errorText = useErrorText();
+  const isUnknown = useLostCommands().some(({ clientId, settlement }) => clientId === error.clientId && !settlement);
+  return isUnknown && <Alert severity="warning">{errorText(error)}</Alert>;
+}
+
+/** Words an error; nothing when there is none. A change's failure outlives a refresh that takes this away. */
 export function Failure({ error, retry }: { error: unknown; retry?: () => unknown }): ReactNode {
   const t = useKitTexts();
   const errorText = useErrorText();
+  useRescue(error);
   if (!error) return null;
+  if (error instanceof Unanswered) return <NoAnswer error={error} />;
   const action = retry && (
     <Button color="inherit" size="small" onClick={() => retry()}>
       {t('retry')}

@@ -9,6 +9,7 @@ import { Loaded, useRead } from '../kit/index.ts';
 import { rolesOf, UserContext } from '../kit/user.ts';
 import { Brand, DemoMark } from './brand.tsx';
 import { Gate } from './gate.tsx';
+import { LateNews } from './late-news.tsx';
 import { Menu } from './menu.tsx';
 import { useDocumentLanguage } from './preferences.tsx';
 import { useTexts } from './texts.ts';
@@ -96,6 +97,7 @@ function Workspace({ children }: { children: ReactNode }): ReactNode {
           maxWidth={1320}
           sx={{ p: { xs: 2, md: 3.5 }, outline: 0, '@media print': { p: 0 } }}
         >
+          <LateNews />
           {children}
         </Stack>
       </Box>

@@ -58,6 +58,8 @@ export type Call<R extends Route> = ParsedRequestOf<R> & {
 export interface Endpoint<R extends Route = Route> {
   route: R;
   answer(app: App, call: Call<R>): Promise<ReplyOf<R> | unknown>;
+  /** For a command that stores something other than its reply: makes the reply from that. */
+  recall?(app: App, stored: unknown): Promise<unknown>;
 }
 
 export interface ActionCall<A extends Action> {

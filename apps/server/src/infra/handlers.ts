@@ -1,5 +1,5 @@
+import type { CommandRoute } from '@river-ferry/contract/commands';
 import type { Action, ReplyOf, Route } from '@river-ferry/contract/route';
-import type { z } from 'zod';
 import type { ActionHandler, App, Call, Caller, Endpoint } from './feature.ts';
 import { once } from './once.ts';
 import type { Scope, Tx } from './scope.ts';
@@ -38,8 +38,6 @@ export function handleWrite<R extends Route>(route: R, write: Handler<Tx, R>, ..
   return handle(route, (app, call) => app.transaction((tx) => answer(tx, call)));
 }
 
-type CommandRoute = Route & { body: z.ZodType<{ clientId: string }> };
-
 /** One transaction, once for each `clientId`. */
 export function handleCommand<R extends CommandRoute>(
   route: R,
@@ -49,7 +47,8 @@ export function handleCommand<R extends CommandRoute>(
   const answer = checked(route, write, current);
   return handle(route, (app, call) => {
     const { caller, params, body } = call as { caller: Caller; params?: unknown; body: { clientId: string } };
-    const request = { userId: caller.userId, clientId: body.clientId, content: [route.path, params, body] };
+    const { path } = route;
+    const request = { userId: caller.userId, clientId: body.clientId, path, content: [path, params, body] };
     return once(app, request, (tx) => answer(tx, call));
   });
 }

@@ -36,7 +36,8 @@ export const jobs = pgTable(
  */
 export type Lane = (typeof jobs.lane.enumValues)[number];
 
-export type Outcome = { result: unknown } | { status: number; refusal: RefusalBody };
+/** `path` names a command's route. An action has none, nor has an answer that 0.1.0 stored. */
+export type Outcome = { result: unknown; path?: string } | { status: number; refusal: RefusalBody };
 
 /** The first answer to each `clientId`. */
 export const answers = pgTable(

@@ -1,19 +1,25 @@
 import { type Booking, payBooking, releaseHold } from '@river-ferry/contract/bookings';
 import { HOLD_TIME, hasTickets } from '@river-ferry/domain/booking';
 import { MINUTE, SECOND } from '@river-ferry/domain/time';
-import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
 import { type ReactElement, useEffect, useState } from 'react';
-import { bookingsResource, useApi, useCountdown, useIsOnline, useNow, useRow, useSaveRow } from '../../data/index.ts';
-import { useErrorText, useFormat } from '../../i18n/index.ts';
+import {
+  bookingsResource,
+  useCommand,
+  useCountdown,
+  useIsOnline,
+  useNow,
+  useRow,
+  useSaveRow,
+} from '../../data/index.ts';
+import { useFormat } from '../../i18n/index.ts';
 import {
   Button,
   Card,
   ConfirmDialog,
   Divider,
-  FieldError,
+  FailureBanner,
   Icon,
   LoadingState,
   Row,
@@ -78,18 +84,14 @@ function Bill({ booking: { trip, lines, total } }: { booking: Booking }): ReactE
 
 function Release({ id }: { id: string }): ReactElement {
   const t = useTexts();
-  const errorText = useErrorText();
-  const api = useApi();
   const isOnline = useIsOnline();
-  const [clientId, setClientId] = useState<string | null>(null);
-  const release = useMutation({
-    mutationFn: (body: { clientId: string }) => api(releaseHold, { params: { id }, body }),
-    onSuccess: useSaveRow(bookingsResource),
-  });
+  const [isAsking, setAsking] = useState(false);
+  const reminder = { what: t('releasing'), done: t('releasedLate') };
+  const release = useCommand(releaseHold, reminder, { onSuccess: useSaveRow(bookingsResource) });
   return (
     <>
-      <Button label={t('release')} variant="plain" disabled={!isOnline} onPress={() => setClientId(randomUUID())} />
-      {clientId && (
+      <Button label={t('release')} variant="plain" disabled={!isOnline} onPress={() => setAsking(true)} />
+      {isAsking && (
         <ConfirmDialog
           visible
           destructive
@@ -98,10 +100,13 @@ function Release({ id }: { id: string }): ReactElement {
           confirmLabel={t('release')}
           cancelLabel={t('keepHold')}
           busy={release.isPending}
-          onConfirm={() => release.mutate({ clientId })}
-          onCancel={() => setClientId(null)}
+          onConfirm={() => release.mutate({ params: { id }, body: {} })}
+          onCancel={() => {
+            setAsking(false);
+            release.reset();
+          }}
         >
-          {release.isError && <FieldError>{errorText(release.error)}</FieldError>}
+          <FailureBanner error={release.error} />
         </ConfirmDialog>
       )}
     </>
@@ -131,7 +136,6 @@ function Paid({ booking: { id, exchange } }: { booking: Booking }): ReactElement
 /** Pays for a voyage or a shared ride. */
 export function BookingPayScreen(): ReactElement {
   const t = useTexts();
-  const api = useApi();
   const now = useNow();
   const { id } = useLocalSearchParams<{ id: string }>();
   const row = useRow(bookingsResource, id);
@@ -145,7 +149,8 @@ export function BookingPayScreen(): ReactElement {
       path={`/booking/${id}/pay`}
       amount={booking.total}
       payments={booking.payments}
-      start={(body) => api(payBooking, { params: { id }, body })}
+      route={payBooking}
+      id={id}
       refresh={row.refresh}
       notice={<Countdown heldUntil={booking.heldUntil} />}
     >

@@ -17,14 +17,17 @@ import {
 import { holdToReplace } from './own-holds.ts';
 
 export interface CheckoutPorts {
-  hold(request: VoyageHold | ExchangeHold): Promise<Booking>;
+  /** Settles an earlier request that got no answer, and gives the hold that it made, if any. */
+  takeUp(isExchange: boolean): Promise<Booking | undefined>;
+  hold(request: Omit<VoyageHold, 'clientId'> | Omit<ExchangeHold, 'clientId'>): Promise<Booking>;
   /** The user's live holds, newest first. */
   ownHolds(): readonly Booking[];
-  newId(): string;
 }
 
 interface CheckoutContext extends Draft {
   ports: CheckoutPorts;
+  /** What is being held right now. */
+  submitted: Submit | null;
   /** Why the last request for a hold failed. */
   error: unknown;
   /** Chosen places that someone else got first. */
@@ -49,12 +52,15 @@ const UNTROUBLED = { error: null, lostPlaces: [] };
 
 const contentOf = (submit: Submit): string => JSON.stringify(submit);
 
-function requestFor({ sent, ports }: CheckoutContext, submit: Submit): Draft['sent'] {
-  const content = contentOf(submit);
-  // A request with no answer may have landed, so it is repeated to the letter.
-  if (sent?.content === content && sent.bookingId === null) return sent;
-  const replaces = holdToReplace(submit.sailing, ports.ownHolds())?.id ?? null;
-  return { content, clientId: ports.newId(), replaces, bookingId: null };
+/** Nothing has changed since a request whose hold still stands, and so does any payment for it. */
+function isHeld({ sent, ports }: CheckoutContext, submit: Submit): boolean {
+  return sent?.content === contentOf(submit) && ports.ownHolds().some(({ id }) => id === sent.bookingId);
+}
+
+/** The last request got no answer, and has turned out to have made this hold. */
+function havingLanded({ sent, submitted }: CheckoutContext, hold: Booking | undefined): Draft['sent'] {
+  const isOurs = sent?.bookingId === null && hold && hold.voyageId === submitted?.sailing.voyageId;
+  return isOurs ? { ...sent, bookingId: hold.id } : sent;
 }
 
 function losing({ travellers }: Draft, placeIds: string[]): Partial<CheckoutContext> {
@@ -76,21 +82,22 @@ export const checkoutMachine = setup({
     emitted: {} as { type: 'held'; bookingId: string },
   },
   actors: {
-    hold: fromPromise<Booking, { context: CheckoutContext; event: CheckoutEvent }>(
-      async ({ input: { context, event } }) => {
-        if (event.type !== 'submit' || !context.sent) throw new Error('Only a submitted draft can be held');
-        const { clientId, replaces } = context.sent;
-        const { type, sailing, ...who } = event;
-        return context.ports.hold({ clientId, replaces, ...sailing, ...who });
-      },
+    takeUp: fromPromise<Booking | undefined, CheckoutContext>(({ input }) =>
+      input.ports.takeUp(input.exchange !== null),
     ),
+    hold: fromPromise<Booking, CheckoutContext>(async ({ input: { ports, submitted } }) => {
+      if (!submitted) throw new Error('Only a submitted draft can be held');
+      const { type, sailing, ...who } = submitted;
+      const replaces = holdToReplace(sailing, ports.ownHolds())?.id ?? null;
+      return ports.hold({ replaces, ...sailing, ...who });
+    }),
   },
   actions: {
     announceHold: emit(({ context }) => ({ type: 'held', bookingId: String(context.sent?.bookingId) }) as const),
   },
 }).createMachine({
   id: 'checkout',
-  context: ({ input: { ports, draft } }) => ({ ...draft, ports, ...UNTROUBLED }),
+  context: ({ input: { ports, draft } }) => ({ ...draft, ports, submitted: null, ...UNTROUBLED }),
   initial: 'editing',
   on: {
     open: {
@@ -128,18 +135,7 @@ export const checkoutMachine = setup({
           actions: assign(({ context }) => ({ ...UNTROUBLED, travellers: withoutPlaces(context.travellers) })),
         },
         placesLost: { actions: assign(({ context, event }) => losing(context, event.placeIds)) },
-        submit: [
-          {
-            // Back and forth with nothing changed: that hold still stands, and so does any payment for it.
-            guard: ({ context: { sent, ports }, event }) =>
-              sent?.content === contentOf(event) && ports.ownHolds().some(({ id }) => id === sent.bookingId),
-            actions: 'announceHold',
-          },
-          {
-            target: 'holding',
-            actions: assign(({ context, event }) => ({ ...UNTROUBLED, sent: requestFor(context, event) })),
-          },
-        ],
+        submit: { target: 'holding', actions: assign(({ event }) => ({ ...UNTROUBLED, submitted: event })) },
         paid: {
           guard: ({ context, event }) => context.sent?.bookingId === event.bookingId,
           actions: assign(({ context }) => afterPurchase(context)),
@@ -147,17 +143,50 @@ export const checkoutMachine = setup({
       },
     },
     holding: {
-      invoke: {
-        src: 'hold',
-        input: ({ context, event }) => ({ context, event }),
-        onDone: {
-          target: 'editing',
-          actions: [
-            assign({ sent: ({ context: { sent }, event }) => sent && { ...sent, bookingId: event.output.id } }),
-            'announceHold',
+      initial: 'settling',
+      exit: assign({ submitted: null }),
+      states: {
+        settling: {
+          invoke: {
+            src: 'takeUp',
+            input: ({ context }) => context,
+            onDone: {
+              target: 'deciding',
+              actions: assign({ sent: ({ context, event }) => havingLanded(context, event.output) }),
+            },
+            onError: { target: '#checkout.editing', actions: assign({ error: ({ event }) => event.error }) },
+          },
+        },
+        deciding: {
+          always: [
+            {
+              guard: ({ context }) => context.submitted !== null && isHeld(context, context.submitted),
+              target: '#checkout.editing',
+              actions: 'announceHold',
+            },
+            { target: 'sending' },
           ],
         },
-        onError: { target: 'editing', actions: assign(({ context, event }) => afterFailure(context, event.error)) },
+        sending: {
+          entry: assign({
+            sent: ({ context: { submitted } }) => submitted && { content: contentOf(submitted), bookingId: null },
+          }),
+          invoke: {
+            src: 'hold',
+            input: ({ context }) => context,
+            onDone: {
+              target: '#checkout.editing',
+              actions: [
+                assign({ sent: ({ context: { sent }, event }) => sent && { ...sent, bookingId: event.output.id } }),
+                'announceHold',
+              ],
+            },
+            onError: {
+              target: '#checkout.editing',
+              actions: assign(({ context, event }) => afterFailure(context, event.error)),
+            },
+          },
+        },
       },
     },
   },

@@ -15,7 +15,7 @@ function held(id: string, voyageId: string, to = 'samara', payments: object[] = 
 }
 
 /** A checkout whose requests fail in these ways, in turn, and then succeed. */
-function checkout(failures: Error[] = [], draft = EMPTY_DRAFT, holds: Booking[] = []) {
+function checkout(failures: Error[] = [], draft = EMPTY_DRAFT, holds: Booking[] = [], landed?: Booking) {
   const requests: VoyageHold[] = [];
   async function hold(request: VoyageHold) {
     const failure = failures[requests.push(request) - 1];
@@ -24,7 +24,7 @@ function checkout(failures: Error[] = [], draft = EMPTY_DRAFT, holds: Booking[] 
     holds.splice(0, holds.length, booking);
     return booking;
   }
-  const ports = { hold, ownHolds: () => holds, newId: () => crypto.randomUUID() };
+  const ports = { hold, ownHolds: () => holds, takeUp: async () => landed };
   const actor = createActor(checkoutMachine, { input: { ports, draft } }).start();
   const announced: string[] = [];
   actor.on('held', ({ bookingId }) => announced.push(bookingId));
@@ -36,12 +36,35 @@ function checkout(failures: Error[] = [], draft = EMPTY_DRAFT, holds: Booking[] 
   return { actor, submit, requests, announced };
 }
 
-test('a request with no answer is repeated to the letter, even after a restart that has found its hold', async () => {
-  const before = checkout([new Unreachable()]);
-  const saved = Draft.parse(await before.submit());
-  const after = checkout([], saved, [held('landed', 'morning')]);
-  await after.submit();
-  expect(after.requests).toEqual(before.requests);
+test('a request with no answer that turns out to have landed leads to its hold, also after a restart', async () => {
+  const saved = Draft.parse(await checkout([new Unreachable()]).submit());
+  const landed = held('landed', 'morning');
+  const { submit, requests, announced } = checkout([], saved, [landed], landed);
+  await submit();
+  expect([requests, announced]).toEqual([[], ['landed']]);
+});
+
+test('if that hold has lapsed since, a new one is made', async () => {
+  const saved = Draft.parse(await checkout([new Unreachable()]).submit());
+  const { submit, announced } = checkout([], saved, [], held('lapsed', 'morning'));
+  await submit();
+  expect(announced).toEqual(['hold-1']);
+});
+
+test('if the travellers have changed since, that hold is replaced', async () => {
+  const saved = Draft.parse(await checkout([new Unreachable()]).submit());
+  const landed = held('landed', 'morning');
+  const { submit, requests } = checkout([], saved, [landed], landed);
+  await submit('another passport');
+  expect(requests).toMatchObject([{ replaces: 'landed' }]);
+});
+
+test('a draft that 0.1.0 saved with an unanswered request opens, and replaces the hold that it may have made', async () => {
+  const sent = { content: '{}', clientId: 'old', replaces: null, bookingId: null };
+  const saved = Draft.parse({ sailing: SAILING, party: TWO_ADULTS, travellers: [], exchange: null, sent });
+  const { submit, requests } = checkout([], saved, [held('landed', 'morning')]);
+  await submit();
+  expect(requests).toMatchObject([{ replaces: 'landed' }]);
 });
 
 test('going on with nothing changed keeps the hold, and a change replaces it', async () => {
@@ -53,7 +76,7 @@ test('going on with nothing changed keeps the hold, and a change replaces it', a
   expect(requests.map(({ replaces }) => replaces)).toEqual([null, 'hold-1']);
 });
 
-test('a taken place is dropped and named, the rest stays, and the next try has a new id', async () => {
+test('a taken place is dropped and named, the rest stays, and the next try is sent', async () => {
   const { actor, submit, requests } = checkout([tripRefusals.place_taken({ placeIds: ['1A'] })]);
   actor.send({ type: 'edit', key: 1, change: { placeId: '1A', phone: '900' } });
   actor.send({ type: 'edit', key: 2, change: { placeId: '1B' } });
@@ -62,7 +85,7 @@ test('a taken place is dropped and named, the rest stays, and the next try has a
     travellers: [{ placeId: null, phone: '900' }, { placeId: '1B' }],
   });
   await submit();
-  expect(requests[1]?.clientId).not.toBe(requests[0]?.clientId);
+  expect(requests).toHaveLength(2);
 });
 
 test('another voyage and party keep the people but not their places', () => {

@@ -47,8 +47,6 @@ export const Draft = z.object({
   sent: z
     .object({
       content: z.string(),
-      clientId: z.string(),
-      replaces: z.string().nullable(),
       bookingId: z.string().nullable(),
     })
     .nullable(),

@@ -4,7 +4,7 @@ import { useSelector } from '@xstate/react';
 import type { ReactElement } from 'react';
 import { bookingsResource, useIsOnline, useResource } from '../../data/index.ts';
 import { useErrorText, useFormat } from '../../i18n/index.ts';
-import { Banner, Button, Card, Column, Divider, goBack, Hindrance, Screen, Text } from '../../ui/index.ts';
+import { Button, Card, Column, Divider, FailureBanner, goBack, Hindrance, Screen, Text } from '../../ui/index.ts';
 import { ReturnRuleCard, TripSummary, useExchangeQuote, useTicketWords } from '../ticket/index.ts';
 import type { Sailing } from './draft.ts';
 import { ExchangeCost } from './exchange-cost.tsx';
@@ -46,9 +46,9 @@ function Review({ sailing, voyage, old }: { sailing: Sailing; voyage: Voyage; ol
   const footer = (
     <>
       <LostPlaces onChooseAgain={() => goBack(EXCHANGE.paths.seats)} />
-      {error !== null && hindrance === null && (
-        <Banner
-          tone="bad"
+      {hindrance === null && (
+        <FailureBanner
+          error={error}
           title={objected ? t('cannotMove', { name: objected.fullName ?? '' }) : errorText(error)}
           message={objected && `${errorText(error)} ${t('cannotMoveHint')}`}
         />

@@ -1,2 +1,2 @@
 export { holdOn } from './own-holds.ts';
-export { useOwnHolds, useStartCheckout, useStartExchange } from './use-checkout.ts';
+export { liveHolds, useOwnHolds, useStartCheckout, useStartExchange } from './use-checkout.ts';

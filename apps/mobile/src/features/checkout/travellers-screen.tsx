@@ -6,7 +6,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
 import { documentsResource, useIsOnline, useResource } from '../../data/index.ts';
 import { useErrorText } from '../../i18n/index.ts';
-import { Banner, Button, FieldError, goBack, Hindrance, Screen } from '../../ui/index.ts';
+import { Button, FailureBanner, FieldError, goBack, Hindrance, Screen } from '../../ui/index.ts';
 import { Total } from '../payment/index.ts';
 import type { Sailing } from './draft.ts';
 import { checkParty, identityOf, objectionIn } from './party.ts';
@@ -50,10 +50,10 @@ function Travellers({ sailing, voyage }: { sailing: Sailing; voyage: Voyage }): 
   const footer = (
     <>
       <LostPlaces onChooseAgain={() => goBack('/checkout/seats')} />
-      {error !== null && isOnline && (
-        <Banner
-          tone="bad"
-          title={objection ? t('checkDetails', { number: objection.traveller + 1 }) : errorText(error)}
+      {isOnline && (
+        <FailureBanner
+          error={error}
+          title={objection ? t('checkDetails', { number: objection.traveller + 1 }) : undefined}
           action={
             objection?.bookingId
               ? { label: t('openBooking'), onPress: () => router.push(`/booking/${objection.bookingId}`) }

@@ -5,7 +5,6 @@ import { getVoyage, type Voyage } from '@river-ferry/contract/trips';
 import type { Party } from '@river-ferry/domain/fares';
 import { MINUTE, SECOND } from '@river-ferry/domain/time';
 import { type UseQueryResult, useQuery, useQueryClient } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { router, useIsFocused } from 'expo-router';
 import { createContext, useContext, useEffect } from 'react';
 import { type Actor, createActor } from 'xstate';
@@ -18,9 +17,11 @@ import {
   usePhone,
   useResource,
 } from '../../data/index.ts';
+import type { Account } from '../../sync/account.ts';
 import { type CheckoutPorts, checkoutMachine } from './checkout-machine.ts';
 import { Draft, EMPTY_DRAFT, type Sailing } from './draft.ts';
 import { isHeldAt } from './own-holds.ts';
+import { useTexts } from './texts.ts';
 
 export type Checkout = Actor<typeof checkoutMachine>;
 
@@ -48,6 +49,14 @@ export const EXCHANGE = flowOf('checkout.exchange', {
 });
 export const FlowContext = createContext(PURCHASE);
 
+/** The user's live holds at this very moment, newest first. */
+export function liveHolds(account: Account): Booking[] {
+  return account
+    .open(bookingsResource)
+    .view()
+    .data.filter((booking) => isHeldAt(booking, account.link.now()));
+}
+
 /** The account's one checkout of a flow. It outlives its screens, so going back loses nothing. */
 export function useCheckout(flow?: Flow): Checkout {
   const flowOnScreen = useContext(FlowContext);
@@ -60,13 +69,14 @@ export function useCheckout(flow?: Flow): Checkout {
 
   const bookings = account.open(bookingsResource);
   const ports: CheckoutPorts = {
-    newId: randomUUID,
-    ownHolds: () => bookings.view().data.filter((booking) => isHeldAt(booking, phone.link.now())),
+    takeUp: (isExchange) => account.commands.takeUp(isExchange ? holdExchange : holdPlaces),
+    ownHolds: () => liveHolds(account),
     async hold(body) {
+      const reminder = { what: useTexts.now('holding') };
       try {
         const booking = await ('travellers' in body
-          ? account.api(holdPlaces, { body })
-          : account.api(holdExchange, { body }));
+          ? account.commands.send(holdPlaces, { body }, reminder)
+          : account.commands.send(holdExchange, { body }, reminder));
         await bookings.save(booking);
         return booking;
       } catch (error) {

@@ -1,11 +1,9 @@
-import type { Payment, PaymentRequest } from '@river-ferry/contract/payments';
-import { isRefusal } from '@river-ferry/contract/refusal';
+import type { Payment } from '@river-ferry/contract/payments';
 import type { PaymentMethod } from '@river-ferry/domain/payments';
 import { assign, fromPromise, setup } from 'xstate';
 
 export interface PaymentPorts {
-  start(request: PaymentRequest): Promise<Payment>;
-  newId(): string;
+  start(method: PaymentMethod): Promise<Payment>;
 }
 
 interface PaymentContext extends PaymentPorts {
@@ -14,8 +12,6 @@ interface PaymentContext extends PaymentPorts {
   payments: readonly Payment[];
   /** The attempt on screen: waited for, or declined. */
   attempt: Payment | null;
-  /** Ids of requests that got no answer. Each may have landed, so it is repeated rather than replaced. */
-  unanswered: Partial<Record<PaymentMethod, string>>;
   error: unknown;
 }
 
@@ -48,13 +44,11 @@ export const paymentMachine = setup({
     input: {} as PaymentPorts & { payments: readonly Payment[] },
   },
   actors: {
-    start: fromPromise<Payment, PaymentContext>(({ input: { start, method, unanswered } }) =>
-      start({ method, clientId: String(unanswered[method]) }),
-    ),
+    start: fromPromise<Payment, PaymentContext>(({ input: { start, method } }) => start(method)),
   },
 }).createMachine({
   id: 'payment',
-  context: ({ input }) => ({ ...input, ...takingUp(input.payments), unanswered: {}, error: null }),
+  context: ({ input }) => ({ ...input, ...takingUp(input.payments), error: null }),
   initial: 'waiting',
   on: {
     seen: {
@@ -69,13 +63,9 @@ export const paymentMachine = setup({
       on: {
         seen: {
           // The app was killed before it had saved this attempt, or another device began it.
-          guard: ({ context: { payments, attempt, error }, event }) => {
+          guard: ({ context: { payments, attempt }, event }) => {
             const last = event.payments.at(-1);
-            return (
-              error === null &&
-              last?.status === 'pending' &&
-              ![attempt, ...payments].some((each) => each?.id === last.id)
-            );
+            return last?.status === 'pending' && ![attempt, ...payments].some((each) => each?.id === last.id);
           },
           target: 'waiting',
           actions: assign(({ event }) => takingUp(event.payments)),
@@ -94,10 +84,7 @@ export const paymentMachine = setup({
       exit: assign({ error: null }),
     },
     starting: {
-      entry: assign(({ context: { unanswered, method, newId } }) => ({
-        attempt: null,
-        unanswered: { ...unanswered, [method]: unanswered[method] ?? newId() },
-      })),
+      entry: assign({ attempt: null }),
       invoke: {
         src: 'start',
         input: ({ context }) => context,
@@ -107,15 +94,11 @@ export const paymentMachine = setup({
         },
         onError: {
           target: 'choosing',
-          actions: assign(({ context: { unanswered, method }, event: { error } }) => ({
-            error,
-            unanswered: isRefusal(error) ? { ...unanswered, [method]: undefined } : unanswered,
-          })),
+          actions: assign({ error: ({ event }) => event.error }),
         },
       },
     },
     waiting: {
-      entry: assign({ unanswered: ({ context }) => ({ ...context.unanswered, [context.method]: undefined }) }),
       always: { guard: ({ context: { attempt } }) => !attempt || attempt.status === 'cancelled', target: 'choosing' },
       on: { payAnotherWay: 'choosing' },
     },

@@ -1,5 +1,5 @@
 import { Unreachable } from '@river-ferry/contract/client';
-import { type Payment, type PaymentRequest, paymentRefusals } from '@river-ferry/contract/payments';
+import { type Payment, paymentRefusals } from '@river-ferry/contract/payments';
 import { expect, test } from 'vitest';
 import { createActor, waitFor } from 'xstate';
 import { paymentMachine } from './payment-machine.ts';
@@ -11,46 +11,44 @@ const attempt = (change: Partial<Payment> = {}): Payment => ({
 
 /** A payer whose requests get these answers in turn. */
 function payer(answers: (Payment | Error)[], payments: Payment[] = []) {
-  const requests: PaymentRequest[] = [];
-  let ids = 0;
-  async function start(request: PaymentRequest) {
+  const requests: Payment['method'][] = [];
+  async function start(request: Payment['method']) {
     const answer = answers[requests.push(request) - 1] ?? new Error('One request too many');
     if (answer instanceof Error) throw answer;
     return answer;
   }
-  const actor = createActor(paymentMachine, { input: { payments, start, newId: () => `id-${++ids}` } }).start();
+  const actor = createActor(paymentMachine, { input: { payments, start } }).start();
   async function pay(method: Payment['method'] = 'sbp') {
     actor.send({ type: 'choose', method });
     actor.send({ type: 'pay' });
     return waitFor(actor, (state) => !state.matches('starting'));
   }
-  return { actor, pay, clientIds: () => requests.map(({ clientId }) => clientId) };
+  return { actor, pay, requests };
 }
 
-test('a request with no answer is repeated under its id, also after a try with the other method', async () => {
-  const { pay, clientIds } = payer([new Unreachable(), new Unreachable(), attempt()]);
-  await pay('sbp');
-  await pay('card');
-  expect((await pay('sbp')).value).toBe('waiting');
-  expect(clientIds()).toEqual(['id-1', 'id-2', 'id-1']);
+test('an attempt whose reply was lost is waited for once it is seen, and the error goes', async () => {
+  const { actor, pay } = payer([new Unreachable()]);
+  expect((await pay()).value).toBe('choosing');
+  actor.send({ type: 'seen', payments: [attempt()] });
+  expect(actor.getSnapshot()).toMatchObject({ value: 'waiting', context: { error: null } });
 });
 
-test('a refusal and a decline each end their id', async () => {
-  const { actor, pay, clientIds } = payer([paymentRefusals.too_many_payments(), attempt(), attempt({ id: 'second' })]);
+test('a refusal and a decline each lead to a new attempt', async () => {
+  const { actor, pay, requests } = payer([paymentRefusals.too_many_payments(), attempt(), attempt({ id: 'second' })]);
   await pay();
   await pay();
   actor.send({ type: 'seen', payments: [attempt({ status: 'cancelled' })] });
   expect(actor.getSnapshot()).toMatchObject({ value: 'choosing', context: { attempt: { status: 'cancelled' } } });
   expect((await pay()).context.attempt?.id).toBe('second');
-  expect(clientIds()).toEqual(['id-1', 'id-2', 'id-3']);
+  expect(requests).toHaveLength(3);
 });
 
 test('an open attempt is taken up again instead of being doubled', async () => {
-  const { actor, pay, clientIds } = payer([], [attempt()]);
+  const { actor, pay, requests } = payer([], [attempt()]);
   expect(actor.getSnapshot().value).toBe('waiting');
   actor.send({ type: 'payAnotherWay' });
   expect((await pay()).context.attempt?.id).toBe('first');
-  expect(clientIds()).toEqual([]);
+  expect(requests).toEqual([]);
 });
 
 test('a link that comes later is shown, and a stale copy never takes it away', async () => {

@@ -1,19 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { payBooking } from '@river-ferry/contract/bookings';
 import { Email } from '@river-ferry/contract/fields';
-import type { Payment, PaymentRequest } from '@river-ferry/contract/payments';
+import type { Payment } from '@river-ferry/contract/payments';
 import { isRefusal } from '@river-ferry/contract/refusal';
+import type { payOrder } from '@river-ferry/contract/taxi';
 import type { Kopecks } from '@river-ferry/domain/money';
-import { PAYMENT_METHODS } from '@river-ferry/domain/payments';
+import { PAYMENT_METHODS, type PaymentMethod } from '@river-ferry/domain/payments';
 import { useMachine } from '@xstate/react';
-import { randomUUID } from 'expo-crypto';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { useIsOnline, useSession } from '../../data/index.ts';
-import { useErrorText } from '../../i18n/index.ts';
-import { Banner, Button, Hindrance, ListGroup, RadioRow, Screen, Text } from '../../ui/index.ts';
+import { useAccount, useIsOnline, useSession } from '../../data/index.ts';
+import { Banner, Button, FailureBanner, Hindrance, ListGroup, RadioRow, Screen, Text } from '../../ui/index.ts';
 import { EmailField } from '../profile/index.ts';
 import { paymentMachine } from './payment-machine.ts';
 import { openPayment, PendingPayment } from './pending-payment.tsx';
@@ -36,8 +36,9 @@ export interface PaymentScreenProps {
   amount: Kopecks;
   /** The bill's attempts, oldest first. */
   payments: readonly Payment[];
-  /** Calls the bill's own payment route. */
-  start(request: PaymentRequest): Promise<Payment>;
+  /** The bill's own payment route, and its id there. */
+  route: typeof payBooking | typeof payOrder;
+  id: string;
   /** Fetches the bill again. */
   refresh(): Promise<unknown>;
   /** Above everything, such as a countdown. */
@@ -48,9 +49,9 @@ export interface PaymentScreenProps {
 
 /** Takes the money for any bill. Render it while the bill is open, and something else once it is paid or has lapsed. */
 export function PaymentScreen(props: PaymentScreenProps): ReactElement {
-  const { path, amount, payments, refresh, notice, children } = props;
+  const { path, route, id, amount, payments, refresh, notice, children } = props;
   const t = useTexts();
-  const errorText = useErrorText();
+  const { commands } = useAccount();
   const isOnline = useIsOnline();
   const { user, saveProfile } = useSession();
   // A saved address that no letter can reach is asked for again.
@@ -59,10 +60,14 @@ export function PaymentScreen(props: PaymentScreenProps): ReactElement {
   const typedEmail = useRef<string | null>(null);
   const opensCardForm = useRef(false);
 
-  async function start(request: PaymentRequest): Promise<Payment> {
+  async function start(method: PaymentMethod): Promise<Payment> {
     try {
       if (typedEmail.current) await saveProfile({ email: typedEmail.current });
-      const payment = await props.start(request);
+      const earlier = await commands.takeUp(route, { id });
+      const payment =
+        earlier?.status === 'pending' && earlier.method === method
+          ? earlier
+          : await commands.send(route, { params: { id }, body: { method } }, { what: t('opening') });
       // The bank app is next, and ours may be killed behind it: save the attempt with the bill now.
       void refresh();
       return payment;
@@ -73,7 +78,7 @@ export function PaymentScreen(props: PaymentScreenProps): ReactElement {
     }
   }
 
-  const [state, send] = useMachine(paymentMachine, { input: { payments, start, newId: randomUUID } });
+  const [state, send] = useMachine(paymentMachine, { input: { payments, start } });
   const { method, attempt, error } = state.context;
   const awaited = state.matches('waiting') ? attempt : null;
   useEffect(() => send({ type: 'seen', payments }), [send, payments]);
@@ -116,7 +121,7 @@ export function PaymentScreen(props: PaymentScreenProps): ReactElement {
   const failure = WORDED_FAILURES.find((reason) => reason === attempt?.failure) ?? 'declinedGeneral';
   const footer = (
     <>
-      {error !== null && isOnline && <Banner tone="bad" title={errorText(error)} />}
+      {isOnline && <FailureBanner error={error} />}
       {!isOnline && <Hindrance>{t('offline')}</Hindrance>}
       <Button label={t('pay', { amount })} disabled={!isOnline} busy={state.matches('starting')} onPress={submit} />
     </>

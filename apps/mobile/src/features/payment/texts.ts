@@ -2,6 +2,7 @@ import { defineTexts } from '../../i18n/index.ts';
 
 export const useTexts = defineTexts('payment', {
   en: {
+    opening: 'Opening the payment',
     title: 'Payment',
     method: 'How to pay',
     sbp: 'Fast bank transfer',
@@ -47,6 +48,7 @@ export const useTexts = defineTexts('payment', {
     exchange_failed: 'The old ticket could no longer be changed, so the new payment goes back in full.',
   },
   ru: {
+    opening: 'Начало оплаты',
     title: 'Оплата',
     method: 'Способ оплаты',
     sbp: 'СБП',

@@ -1,4 +1,5 @@
 import type { CrewTrip } from '@river-ferry/contract/boarding';
+import { Unanswered } from '@river-ferry/contract/command-sender';
 import type { DocumentDetails } from '@river-ferry/contract/documents';
 import { currentStop, nextMark } from '@river-ferry/domain/marks';
 import type { PierTender } from '@river-ferry/domain/pier-sales';
@@ -13,6 +14,7 @@ import {
   Banner,
   Button,
   Card,
+  FailureBanner,
   ListGroup,
   ListRow,
   LoadingState,
@@ -23,6 +25,7 @@ import {
   Text,
 } from '../../ui/index.ts';
 import { type ListProps, StopSheet, WithPassengerList } from '../boarding/index.ts';
+import { LateSale, UnknownSale } from './lost-sale.tsx';
 import { DocumentSheet, ONE_ADULT, PartyCard, peopleIn, travellersOf } from './party.tsx';
 import { SoldSheet } from './sold-sheet.tsx';
 import { useStock } from './stock.tsx';
@@ -55,6 +58,11 @@ function Seller({ list: { trip } }: ListProps): ReactElement {
   const sell = useSell(trip, kept);
   const ride = rides.length === 1 ? rides[0] : rides.find((each) => each.to === to);
 
+  function clearParty(): void {
+    setRiders(ONE_ADULT);
+    setDocuments([]);
+  }
+
   async function finish(tender: PierTender, given: DocumentDetails[]): Promise<void> {
     if (!ride || isSelling.current) return;
     isSelling.current = true;
@@ -66,11 +74,10 @@ function Seller({ list: { trip } }: ListProps): ReactElement {
       );
       giveSignal('good');
       setOutcome({ sold });
-      setRiders(ONE_ADULT);
-      setDocuments([]);
+      clearParty();
     } catch (error) {
       giveSignal('bad');
-      setOutcome({ error });
+      setOutcome(error instanceof Unanswered ? {} : { error });
       offers.refresh();
     }
     isSelling.current = false;
@@ -100,9 +107,8 @@ function Seller({ list: { trip } }: ListProps): ReactElement {
       subtitle={`${format.dateTime(from.departAt)} · ${trip.vesselName}`}
       footer={
         <>
-          {outcome.error !== undefined && (
-            <Banner tone="bad" title={errorText(outcome.error)} onDismiss={() => setOutcome({})} />
-          )}
+          <UnknownSale tripId={trip.id} />
+          <FailureBanner error={outcome.error} onDismiss={() => setOutcome({})} />
           <Button
             label={ride ? (ride.source ? t('takeCash', ride) : t('tooFew')) : t('choose')}
             disabled={!ride?.source}
@@ -185,7 +191,20 @@ function Seller({ list: { trip } }: ListProps): ReactElement {
           onClose={() => setAsking(null)}
         />
       )}
-      {outcome.sold && <SoldSheet sold={outcome.sold} onClose={() => setOutcome({})} />}
+      {outcome.sold ? (
+        <SoldSheet sold={outcome.sold} onClose={() => setOutcome({})} />
+      ) : (
+        !asking &&
+        !isPickingStop && (
+          <LateSale
+            tripId={trip.id}
+            onTold={() => {
+              setOutcome({});
+              clearParty();
+            }}
+          />
+        )
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import type { CrewTrip } from '@river-ferry/contract/boarding';
-import { Unreachable } from '@river-ferry/contract/client';
 import { listOffersAboard, sellFreePlaces, sellKeptPlaces, type TripStock } from '@river-ferry/contract/pier-sales';
 import { topic } from '@river-ferry/contract/topics';
 import { type Party, partyPrice, partySize } from '@river-ferry/domain/fares';
@@ -7,10 +6,10 @@ import { type Kopecks, sumOf } from '@river-ferry/domain/money';
 import { isSoldAboard, keptFor } from '@river-ferry/domain/pier-sales';
 import { newTicketCode } from '@river-ferry/domain/ticket-code';
 import { useQuery } from '@tanstack/react-query';
-import { getRandomValues, randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
+import { getRandomValues } from 'expo-crypto';
 import { useAccount, useIsOnline, useTopic } from '../../data/index.ts';
 import { keptSale, type SaleWish } from '../../sync/selling.ts';
+import { useTexts } from './texts.ts';
 
 export interface Ride {
   to: number;
@@ -78,13 +77,12 @@ function newCode(): string {
   return newTicketCode((below) => (getRandomValues(new Uint32Array(1))[0] ?? 0) % below);
 }
 
-/** A request that got no answer keeps its `clientId`, so trying it again sells once. */
 export function useSell(
   trip: CrewTrip,
   kept: TripStock | undefined,
 ): (wish: SaleWish, total: Kopecks) => Promise<Sold> {
-  const { api, outbox } = useAccount();
-  const unanswered = useRef(new Map<string, string>());
+  const t = useTexts();
+  const { commands, outbox } = useAccount();
   return async (wish, total) => {
     const sale = kept ? keptSale(kept, wish, newCode) : null;
     if (sale) {
@@ -92,12 +90,11 @@ export function useSell(
       return { total: sumOf(sale.tickets, ({ fare }) => fare), tickets: sale.tickets };
     }
     const body = { ...wish, travellers: [...wish.travellers], total };
-    const content = JSON.stringify(body);
-    const clientId = unanswered.current.get(content) ?? randomUUID();
-    unanswered.current.delete(content);
-    return api(sellFreePlaces, { params: { id: trip.id }, body: { ...body, clientId } }).catch((error: unknown) => {
-      if (error instanceof Unreachable) unanswered.current.set(content, clientId);
-      throw error;
-    });
+    const reminder = {
+      what: t('saleFor', { total }),
+      done: t(`wentThrough_${wish.tender}`, { total }),
+      toldAt: `/trip/${trip.id}/sell`,
+    };
+    return commands.send(sellFreePlaces, { params: { id: trip.id }, body }, reminder);
   };
 }

@@ -1,17 +1,16 @@
 import { type Booking, holdPlaces } from '@river-ferry/contract/bookings';
-import { isRefusal } from '@river-ferry/contract/refusal';
 import type { FoundRide } from '@river-ferry/contract/shared-rides';
 import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
 import { isSamePlace } from '@river-ferry/domain/geo';
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { bookingsResource, useApi, useIsOnline, useSaveRow } from '../../data/index.ts';
-import { useErrorText, useFormat } from '../../i18n/index.ts';
-import { Banner, Button, Card, Divider, Hindrance, Sheet, Stepper, Text } from '../../ui/index.ts';
+import { bookingsResource, useAccount, useIsOnline, useSaveRow } from '../../data/index.ts';
+import { useFormat } from '../../i18n/index.ts';
+import { Button, Card, Divider, FailureBanner, Hindrance, Sheet, Stepper, Text } from '../../ui/index.ts';
 import { CaptainLine } from '../boats/index.ts';
+import { liveHolds } from '../checkout/index.ts';
 import { type MapPin, RiverMap } from '../map/index.ts';
 import { ReturnRuleCard } from '../ticket/index.ts';
 import { RideRoute } from './ride-card.tsx';
@@ -31,26 +30,22 @@ interface BookingSheetProps {
 export function BookingSheet({ ride, piers, hold, onStale, onClose }: BookingSheetProps): ReactElement {
   const t = useTexts();
   const format = useFormat();
-  const errorText = useErrorText();
-  const api = useApi();
+  const account = useAccount();
   const isOnline = useIsOnline();
   const saveBooking = useSaveRow(bookingsResource);
   const { from, to } = ride.journey;
   const [wanted, setWanted] = useState(hold?.lines.length ?? 1);
   const most = Math.min(MAX_TRAVELLERS, ride.freeSeats + (hold?.lines.length ?? 0));
   const seats = Math.max(1, Math.min(wanted, most));
-  // A request with no answer may have landed, so the same wish is repeated to the letter.
-  const unanswered = useRef<{ clientId: string; seats: number; replaces?: string }>(undefined);
 
   const booking = useMutation({
     async mutationFn(): Promise<Booking> {
-      if (hold?.lines.length === seats && isSamePlace(hold.trip.from, from) && isSamePlace(hold.trip.to, to))
-        return hold;
-      if (unanswered.current?.seats !== seats)
-        unanswered.current = { clientId: randomUUID(), seats, replaces: hold?.id };
-      const held = await api(holdPlaces, {
-        body: { ...unanswered.current, ...piers, sharedRideId: ride.id, total: seats * ride.seatPrice },
-      });
+      // An earlier try that got no answer may have left a hold.
+      await account.commands.takeUp(holdPlaces);
+      const own = liveHolds(account).find(({ sharedRideId }) => sharedRideId === ride.id);
+      if (own?.lines.length === seats && isSamePlace(own.trip.from, from) && isSamePlace(own.trip.to, to)) return own;
+      const body = { ...piers, sharedRideId: ride.id, seats, replaces: own?.id, total: seats * ride.seatPrice };
+      const held = await account.commands.send(holdPlaces, { body }, { what: t('holding') });
       await saveBooking(held);
       return held;
     },
@@ -58,10 +53,7 @@ export function BookingSheet({ ride, piers, hold, onStale, onClose }: BookingShe
       onClose();
       router.push(`/booking/${id}/pay`);
     },
-    onError(error) {
-      if (isRefusal(error)) unanswered.current = undefined;
-      onStale();
-    },
+    onError: () => void onStale(),
   });
 
   const pins = [
@@ -81,7 +73,7 @@ export function BookingSheet({ ride, piers, hold, onStale, onClose }: BookingShe
     );
   const footer = (
     <>
-      {booking.isError && isOnline && <Banner tone="bad" title={errorText(booking.error)} />}
+      {isOnline && <FailureBanner error={booking.error} />}
       {!isOnline && <Hindrance>{t('bookOffline')}</Hindrance>}
       <Button
         label={most > 0 ? t('book', { count: seats, total: seats * ride.seatPrice }) : t('full')}

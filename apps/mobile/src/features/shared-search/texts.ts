@@ -2,6 +2,7 @@ import { defineTexts } from '../../i18n/index.ts';
 
 export const useTexts = defineTexts('sharedSearch', {
   en: {
+    holding: 'Holding your seats',
     title: 'Shared rides',
     via: 'Via {{places, list}}',
     partOf: 'Part of the ride {{route}}, which starts at {{time}}',
@@ -18,6 +19,7 @@ export const useTexts = defineTexts('sharedSearch', {
     bookOffline: 'Booking needs a connection.',
   },
   ru: {
+    holding: 'Бронирование мест',
     title: 'Попутные поездки',
     via: 'Через {{places, list}}',
     partOf: 'Часть поездки {{route}}, начало в {{time}}',

@@ -1,3 +1,4 @@
+import { Unanswered } from '@river-ferry/contract/command-sender';
 import { isRefusal } from '@river-ferry/contract/refusal';
 import { dropOffer, type Order } from '@river-ferry/contract/taxi';
 import { SECOND } from '@river-ferry/domain/time';
@@ -5,9 +6,9 @@ import Timer from 'lucide-react-native/icons/timer';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useCountdown, useEnqueue, useIsOnline } from '../../data/index.ts';
-import { useErrorText, useFormat } from '../../i18n/index.ts';
+import { useFormat } from '../../i18n/index.ts';
 import { isProvisional } from '../../sync/resources/orders.ts';
-import { Badge, Banner, Column, Hindrance, showFailure, Text } from '../../ui/index.ts';
+import { Badge, Column, FailureBanner, Hindrance, showFailure, Text } from '../../ui/index.ts';
 import { MapScreen, routePins } from '../map/index.ts';
 import { CancelButton } from './cancel-button.tsx';
 import { OfferCard } from './offer-card.tsx';
@@ -38,7 +39,6 @@ interface OffersViewProps {
 export function OffersView({ order, acceptingId, error, onAccept, onDismissError }: OffersViewProps): ReactElement {
   const t = useTexts();
   const format = useFormat();
-  const errorText = useErrorText();
   const enqueue = useEnqueue();
   const isOnline = useIsOnline();
   const route = useRouteWords(order);
@@ -57,11 +57,14 @@ export function OffersView({ order, acceptingId, error, onAccept, onDismissError
       map={{ pins: routePins(order, format) }}
       footer={
         <>
-          {error !== null && isOnline && (
-            <Banner
-              tone="bad"
-              title={errorText(error)}
-              message={isRefusal(error) ? t(hasChoice ? 'chooseAnother' : 'waitForAnother') : undefined}
+          {(isOnline || error instanceof Unanswered) && (
+            <FailureBanner
+              error={error}
+              message={
+                isRefusal(error) && !isRefusal(error, 'never_arrived')
+                  ? t(hasChoice ? 'chooseAnother' : 'waitForAnother')
+                  : undefined
+              }
               onDismiss={onDismissError}
             />
           )}

@@ -1,24 +1,17 @@
-import { isRefusal } from '@river-ferry/contract/refusal';
 import type { Order } from '@river-ferry/contract/taxi';
 import { assign, fromPromise, setup } from 'xstate';
 import type { Stage } from './standing.ts';
 
-interface Acceptance {
-  offerId: string;
-  clientId: string;
-}
-
 export interface OrderPorts {
   /** Settles once the saved order shows whatever the server said. */
-  accept(acceptance: Acceptance): Promise<Order>;
-  newId(): string;
+  accept(offerId: string): Promise<Order>;
 }
 
 interface OrderContext {
   ports: OrderPorts;
   stage: Stage;
-  /** Kept while its fate is unknown, so that another tap repeats it to the letter. */
-  acceptance: Acceptance | null;
+  /** The offer that was last chosen. */
+  offerId: string | null;
   /** Why the last acceptance failed. */
   error: unknown;
 }
@@ -49,21 +42,21 @@ export const orderMachine = setup({
     input: {} as Pick<OrderContext, 'ports' | 'stage'>,
   },
   actors: {
-    accept: fromPromise<Order, OrderContext>(async ({ input: { ports, acceptance } }) => {
-      if (!acceptance) throw new Error('No offer was chosen');
-      return ports.accept(acceptance);
+    accept: fromPromise<Order, OrderContext>(async ({ input: { ports, offerId } }) => {
+      if (!offerId) throw new Error('No offer was chosen');
+      return ports.accept(offerId);
     }),
   },
 }).createMachine({
   id: 'order',
-  context: ({ input }) => ({ ...input, acceptance: null, error: null }),
+  context: ({ input }) => ({ ...input, offerId: null, error: null }),
   initial: 'following',
   on: {
     seen: [
       {
         guard: ({ context, event }) => STATE_OF[event.stage] !== STATE_OF[context.stage],
         target: '.following',
-        actions: assign(({ event }) => ({ stage: event.stage, acceptance: null, error: null })),
+        actions: assign(({ event }) => ({ stage: event.stage, offerId: null, error: null })),
       },
     ],
   },
@@ -83,10 +76,7 @@ export const orderMachine = setup({
           on: {
             accept: {
               target: 'accepting',
-              actions: assign(({ context: { acceptance, ports }, event: { offerId } }) => ({
-                acceptance: acceptance?.offerId === offerId ? acceptance : { offerId, clientId: ports.newId() },
-                error: null,
-              })),
+              actions: assign(({ event: { offerId } }) => ({ offerId, error: null })),
             },
             dismiss: { actions: assign({ error: null }) },
           },
@@ -98,10 +88,7 @@ export const orderMachine = setup({
             onDone: { target: '#order.following', actions: assign({ stage: ({ event }) => event.output.status }) },
             onError: {
               target: 'choosing',
-              actions: assign(({ context, event: { error } }) => ({
-                error,
-                acceptance: isRefusal(error) ? null : context.acceptance,
-              })),
+              actions: assign({ error: ({ event }) => event.error }),
             },
           },
         },

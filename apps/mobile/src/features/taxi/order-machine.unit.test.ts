@@ -1,4 +1,3 @@
-import { Unreachable } from '@river-ferry/contract/client';
 import { taxiRefusals } from '@river-ferry/contract/taxi';
 import { expect, test } from 'vitest';
 import { createActor, waitFor } from 'xstate';
@@ -6,11 +5,9 @@ import { orderMachine } from './order-machine.ts';
 
 function start(stage, outcomes = []) {
   const sent = [];
-  let serial = 0;
   const ports = {
-    newId: () => `id-${++serial}`,
-    async accept(acceptance) {
-      sent.push(acceptance);
+    async accept(offerId) {
+      sent.push(offerId);
       const outcome = outcomes.shift();
       if (outcome instanceof Error) throw outcome;
       return outcome;
@@ -24,19 +21,18 @@ function start(stage, outcomes = []) {
   return { actor, accept, sent };
 }
 
-test('an acceptance with no answer is repeated to the letter, and a refused one is not', async () => {
-  const { accept, sent } = start('offered', [new Unreachable(), taxiRefusals.captain_taken(), { status: 'accepted' }]);
-  await accept('a');
+test('after a refused acceptance another offer can be accepted', async () => {
+  const { accept, sent } = start('offered', [taxiRefusals.captain_taken(), { status: 'accepted' }]);
   expect((await accept('a')).context.error).toMatchObject({ code: 'captain_taken' });
-  expect((await accept('a')).value).toBe('underWay');
-  expect(sent.map(({ clientId }) => clientId)).toEqual(['id-1', 'id-1', 'id-2']);
+  expect((await accept('b')).value).toBe('underWay');
+  expect(sent).toEqual(['a', 'b']);
 });
 
 test('a tap on a second offer while the first is being accepted sends nothing', async () => {
   const { actor, accept, sent } = start('offered', [{ status: 'accepted' }]);
   actor.send({ type: 'accept', offerId: 'a' });
   await accept('b');
-  expect(sent).toMatchObject([{ offerId: 'a' }]);
+  expect(sent).toEqual(['a']);
 });
 
 test('the reason for a lost race stays while offers come and go', async () => {

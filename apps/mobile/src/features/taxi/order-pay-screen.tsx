@@ -1,14 +1,12 @@
 import { payOrder } from '@river-ferry/contract/taxi';
 import { router, useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
-import { useApi } from '../../data/index.ts';
 import { PaymentScreen } from '../payment/index.ts';
 import { Bill } from './bill.tsx';
 import { OrderNotHere } from './order-parts.tsx';
 import { useRoutedOrder } from './use-orders.ts';
 
 export function OrderPayScreen(): ReactElement | null {
-  const api = useApi();
   const row = useRoutedOrder();
   const { id } = row;
   const order = row.data?.order;
@@ -24,7 +22,8 @@ export function OrderPayScreen(): ReactElement | null {
       path={`/order/${id}/pay`}
       amount={order.due}
       payments={order.payments}
-      start={(body) => api(payOrder, { params: { id }, body })}
+      route={payOrder}
+      id={id}
       refresh={row.refresh}
     >
       <Bill order={order} />

@@ -1,6 +1,5 @@
 import { acceptOffer } from '@river-ferry/contract/taxi';
 import { useMachine } from '@xstate/react';
-import { randomUUID } from 'expo-crypto';
 import { Redirect } from 'expo-router';
 import { type ReactElement, useEffect, useLayoutEffect, useState } from 'react';
 import { useAccount, useIsOnline, useOutbox } from '../../data/index.ts';
@@ -11,17 +10,21 @@ import { type OrderPorts, orderMachine } from './order-machine.ts';
 import { OrderNotHere } from './order-parts.tsx';
 import { creationOf, type Standing } from './standing.ts';
 import { SummaryView } from './summary-view.tsx';
+import { useTexts } from './texts.ts';
 import { useRoutedOrder } from './use-orders.ts';
 import { ExpiredView, HeldView, QueuedView } from './waiting-views.tsx';
 
 function OrderFlow({ order, stage, refresh }: Standing & { refresh: () => Promise<void> }): ReactElement {
+  const t = useTexts();
   const account = useAccount();
   const isOnline = useIsOnline();
   const ports: OrderPorts = {
-    newId: randomUUID,
-    async accept(body) {
+    async accept(offerId) {
+      const params = { id: order.id };
       try {
-        const accepted = await account.api(acceptOffer, { params: { id: order.id }, body });
+        const accepted =
+          (await account.commands.takeUp(acceptOffer, params)) ??
+          (await account.commands.send(acceptOffer, { params, body: { offerId } }, { what: t('acceptingOffer') }));
         await account.open(ordersResource).save(accepted);
         return accepted;
       } catch (error) {
@@ -42,7 +45,7 @@ function OrderFlow({ order, stage, refresh }: Standing & { refresh: () => Promis
   return (
     <OffersView
       order={order}
-      acceptingId={state.matches({ open: 'accepting' }) ? (state.context.acceptance?.offerId ?? null) : null}
+      acceptingId={state.matches({ open: 'accepting' }) ? state.context.offerId : null}
       error={state.context.error}
       onAccept={(offerId) => send({ type: 'accept', offerId })}
       onDismissError={() => send({ type: 'dismiss' })}

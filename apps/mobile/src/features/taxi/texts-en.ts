@@ -47,6 +47,7 @@ export const en = {
   decline: 'Decline {{boat}}',
   offer_void: 'Withdrawn',
   offer_declined: 'Declined',
+  acceptingOffer: 'Accepting the offer',
   chooseAnother: 'Your other offers still stand.',
   waitForAnother: 'Your order is still open to other captains.',
   acceptNeedsNetwork: 'Accepting an offer needs a connection.',

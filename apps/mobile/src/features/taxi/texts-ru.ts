@@ -48,6 +48,7 @@ export const ru = {
   decline: 'Отклонить {{boat}}',
   offer_void: 'Отозвано',
   offer_declined: 'Отклонено',
+  acceptingOffer: 'Выбор предложения',
   chooseAnother: 'Остальные предложения в силе.',
   waitForAnother: 'Ваш заказ по-прежнему видят другие капитаны.',
   acceptNeedsNetwork: 'Чтобы выбрать катер, нужна связь.',

@@ -1,12 +1,9 @@
 import { type Booking, returnTicket, type Ticket } from '@river-ferry/contract/bookings';
 import { isRefusal } from '@river-ferry/contract/refusal';
 import type { Kopecks } from '@river-ferry/domain/money';
-import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
-import { bookingsResource, useApi, useIsOnline, useRow } from '../../data/index.ts';
-import { useErrorText } from '../../i18n/index.ts';
+import { bookingsResource, useCommand, useIsOnline, useRow } from '../../data/index.ts';
 import {
   Banner,
   Button,
@@ -14,6 +11,7 @@ import {
   Column,
   ConfirmDialog,
   Divider,
+  FailureBanner,
   goBack,
   Hindrance,
   Screen,
@@ -26,12 +24,6 @@ import { useTexts } from './texts.ts';
 import { useReturnQuote } from './use-return-quote.ts';
 import { useTicketWords } from './words.ts';
 
-interface Confirmation {
-  clientId: string;
-  /** The amount that the passenger saw. The server refuses any other. */
-  refund: Kopecks;
-}
-
 interface ReturnProps {
   booking: Booking;
   ticket: Ticket;
@@ -41,14 +33,13 @@ interface ReturnProps {
 function Return({ booking, ticket, refresh }: ReturnProps): ReactElement {
   const t = useTexts();
   const words = useTicketWords();
-  const errorText = useErrorText();
-  const api = useApi();
   const isOnline = useIsOnline();
   const { refund, refundPct, obstacle } = useReturnQuote(booking, ticket);
   const [firstShown] = useState(refund);
-  const [confirming, setConfirming] = useState<Confirmation | null>(null);
-  const request = useMutation({
-    mutationFn: (body: Confirmation) => api(returnTicket, { params: { id: ticket.id }, body }),
+  // The amount that the passenger saw. The server refuses any other.
+  const [confirming, setConfirming] = useState<{ refund: Kopecks } | null>(null);
+  const reminder = { what: t('returnTitle'), done: t('returned') };
+  const request = useCommand(returnTicket, reminder, {
     // Whatever the answer, or the lack of one, the booking tells what happened.
     onSettled: () => refresh().then(() => setConfirming(null)),
   });
@@ -60,11 +51,6 @@ function Return({ booking, ticket, refresh }: ReturnProps): ReactElement {
     goBack(`/booking/${booking.id}`);
   }, [isReturned, booking.id]);
 
-  function askToConfirm(): void {
-    const unanswered = isRefusal(request.error) ? undefined : request.variables;
-    setConfirming(unanswered?.refund === refund ? unanswered : { clientId: randomUUID(), refund });
-  }
-
   const hasChanged = obstacle === null && refund !== firstShown;
   const isExplained = obstacle !== null || (hasChanged && isRefusal(request.error, 'refund_changed'));
   const hindrance = obstacle ? t(obstacle) : isOnline ? null : t('returnOffline');
@@ -75,12 +61,12 @@ function Return({ booking, ticket, refresh }: ReturnProps): ReactElement {
   ];
   const footer = (
     <>
-      {request.isError && !isExplained && <Banner tone="bad" title={errorText(request.error)} />}
+      {!isExplained && <FailureBanner error={request.error} />}
       {hindrance && <Hindrance>{hindrance}</Hindrance>}
       <Button
         label={obstacle ? t('returnTicket') : t('returnFor', { refund })}
         disabled={hindrance !== null}
-        onPress={askToConfirm}
+        onPress={() => setConfirming({ refund })}
       />
     </>
   );
@@ -119,7 +105,7 @@ function Return({ booking, ticket, refresh }: ReturnProps): ReactElement {
           confirmLabel={t('confirm')}
           cancelLabel={t('keep')}
           busy={request.isPending}
-          onConfirm={() => request.mutate(confirming)}
+          onConfirm={() => request.mutate({ params: { id: ticket.id }, body: confirming })}
           onCancel={() => setConfirming(null)}
         />
       )}

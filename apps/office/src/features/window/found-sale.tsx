@@ -26,9 +26,9 @@ interface PayOutProps {
 function PayOut({ route, id, sale, refund, label, title, terms }: PayOutProps): ReactNode {
   const t = useTexts();
   const done = useDone();
-  const payOut = useCommand(route as typeof payOwed);
   const [isAsking, setAsking] = useState(false);
   const handOver = t(sale.tender === 'cash' ? 'back_cash' : 'back_terminal', { refund });
+  const payOut = useCommand(route as typeof payOwed, () => ({ what: label, done: `${handOver} ${t('unlessGiven')}` }));
   return (
     <>
       <Button size="small" variant={route === payOwed ? 'contained' : 'text'} onClick={() => setAsking(true)}>

@@ -1,13 +1,15 @@
 import { Checkbox, FormControlLabel, Stack } from '@mui/material';
+import { Unanswered } from '@river-ferry/contract/command-sender';
 import { type Departure, sellAtWindow } from '@river-ferry/contract/office/window';
 import { saleRefusals } from '@river-ferry/contract/pier-sales';
 import { isRefusal } from '@river-ferry/contract/refusal';
 import type { CarrierTerms } from '@river-ferry/contract/trips';
 import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
-import { type ReactNode, type SubmitEvent, useEffect, useRef, useState } from 'react';
+import { type ReactNode, type SubmitEvent, useCallback, useEffect, useRef, useState } from 'react';
 import { useCommand } from '../../kit/index.ts';
 import { faultsOf, ONE_ADULT, partyProblem, peopleOf, totalOf, travellersOf } from './draft.ts';
 import { JourneyChoice, keyOf } from './journey-choice.tsx';
+import { useLostSale } from './lost-sale.tsx';
 import { PartyCounts } from './party-counts.tsx';
 import { usePrint } from './printer.tsx';
 import { TicketSlips } from './slips.tsx';
@@ -28,7 +30,11 @@ interface SaleFormProps {
 export function SaleForm({ pierId, carrier, departures, onLater }: SaleFormProps): ReactNode {
   const t = useTexts();
   const print = usePrint();
-  const sell = useCommand(sellAtWindow);
+  const sell = useCommand(sellAtWindow, ({ body: { total = 0 } }) => ({
+    what: t('saleFor', { total }),
+    done: t('lateSaleHint'),
+    toldAt: '/window',
+  }));
   // When the chosen departure leaves, nothing takes its place: Enter must not sell the next one unasked.
   const [departureKey, setDeparture] = useState(departures[0] && keyOf(departures[0]));
   const [destinationId, setDestination] = useState<string>();
@@ -50,13 +56,20 @@ export function SaleForm({ pierId, carrier, departures, onLater }: SaleFormProps
   const problem = partyProblem(draft);
   const obstacle = ride ? problem && t(problem, { max: MAX_TRAVELLERS }) : t('chooseDeparture');
 
-  // What was last sent: a price that the server corrected, or one that got no answer, holds for that very sale.
+  // What was last sent: a price that the server corrected holds for that very sale.
   const content = JSON.stringify([ride, draft, payment.tender]);
   const [sent, setSent] = useState<string>();
   const failure = sent === content ? sell.error : null;
   const corrected = isRefusal(failure, 'price_changed') && saleRefusals.price_changed.facts.parse(failure.facts).total;
-  const unanswered = failure && !isRefusal(failure) ? sell.variables?.body.total : undefined;
-  const total = corrected || (unanswered ?? (destination ? totalOf(draft, destination) : 0));
+  const total = corrected || (destination ? totalOf(draft, destination) : 0);
+
+  const clear = useCallback(() => {
+    setDraft(ONE_ADULT);
+    setPayment(EXACT_CASH);
+    setTried(false);
+  }, []);
+  const isSoldLate = useLostSale()?.settlement?.outcome === 'done' && failure instanceof Unanswered;
+  useEffect(() => void (isSoldLate && clear()), [isSoldLate, clear]);
 
   function submit(event: SubmitEvent<HTMLFormElement>): void {
     event.preventDefault();
@@ -78,9 +91,7 @@ export function SaleForm({ pierId, carrier, departures, onLater }: SaleFormProps
       {
         onSuccess(sale) {
           setSold({ sale, change });
-          setDraft(ONE_ADULT);
-          setPayment(EXACT_CASH);
-          setTried(false);
+          clear();
           print(<TicketSlips sale={sale} />);
         },
         onSettled() {

@@ -52,7 +52,7 @@ export function CloseShift({ shift }: { shift: Shift }): ReactNode {
   const t = useTexts();
   const done = useDone();
   const print = usePrint();
-  const close = useCommand(closeShift);
+  const close = useCommand(closeShift, () => ({ what: t('closeShift'), done: t('shiftClosed') }));
   const [isAsking, setAsking] = useState(false);
   async function submit({ countedCash }: { countedCash: Kopecks | null }): Promise<void> {
     const closed = await close.mutateAsync({ params: { id: shift.id }, body: { cash: shift.cash.net, countedCash } });

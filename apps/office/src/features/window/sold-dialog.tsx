@@ -1,4 +1,4 @@
-import { Button, Dialog, DialogActions, DialogContent, DialogTitle, Stack, Typography } from '@mui/material';
+import { Alert, Button, Dialog, DialogActions, DialogContent, DialogTitle, Stack, Typography } from '@mui/material';
 import type { Sale } from '@river-ferry/contract/office/window';
 import type { Kopecks } from '@river-ferry/domain/money';
 import { type ReactNode, useId } from 'react';
@@ -13,8 +13,14 @@ export interface Sold {
   change: Kopecks | null;
 }
 
+interface SoldDialogProps extends Sold {
+  /** The answer came after the cashier had moved on: nothing was printed, and no stray Enter may dismiss it. */
+  isLate?: boolean;
+  onClose(): void;
+}
+
 /** It stands between one sale and the next, so that a second click or Enter can't sell again. */
-export function SoldDialog({ sale, change, onClose }: Sold & { onClose(): void }): ReactNode {
+export function SoldDialog({ sale, change, isLate, onClose }: SoldDialogProps): ReactNode {
   const t = useTexts();
   const format = useFormat();
   const print = usePrint();
@@ -34,6 +40,7 @@ export function SoldDialog({ sale, change, onClose }: Sold & { onClose(): void }
       <DialogTitle id={titleId}>{t('sold')}</DialogTitle>
       <DialogContent>
         <Stack gap={2}>
+          {isLate && <Alert severity="info">{`${t('lateSale')} ${t('lateSaleHint')}`}</Alert>}
           <Stack direction="row" gap={4} flexWrap="wrap">
             <Amount label={t(sale.tender === 'cash' ? 'takeCash' : 'takeTerminal')} amount={sale.total} />
             {change !== null && <Amount label={t('change')} amount={change} />}
@@ -46,7 +53,7 @@ export function SoldDialog({ sale, change, onClose }: Sold & { onClose(): void }
       </DialogContent>
       <DialogActions>
         <Button onClick={() => print(<TicketSlips sale={sale} />)}>{t('reprint')}</Button>
-        <Button variant="contained" autoFocus onClick={onClose}>
+        <Button variant="contained" autoFocus={!isLate} onClick={onClose}>
           {t('nextSale')}
         </Button>
       </DialogActions>

@@ -1,10 +1,10 @@
-import { Alert, AlertTitle, Box, Button, FormControlLabel, Radio, RadioGroup, Stack } from '@mui/material';
-import { isRefusal } from '@river-ferry/contract/refusal';
+import { Box, Button, FormControlLabel, Radio, RadioGroup, Stack } from '@mui/material';
 import type { Kopecks } from '@river-ferry/domain/money';
 import { PIER_TENDERS, type PierTender } from '@river-ferry/domain/pier-sales';
 import type { ReactNode, Ref } from 'react';
-import { MoneyField, useErrorText } from '../../kit/index.ts';
+import { MoneyField } from '../../kit/index.ts';
 import { Amount } from './amount.tsx';
+import { SaleFailure } from './lost-sale.tsx';
 import { useTexts } from './texts.ts';
 
 export interface Payment {
@@ -41,17 +41,11 @@ export function Till({
   onChange,
 }: TillProps): ReactNode {
   const t = useTexts();
-  const errorText = useErrorText();
   const change = changeFor(payment, total);
   const isWrong = wasTried && change !== null && !(change >= 0);
   return (
     <Stack gap={2} pt={2} borderTop={1} borderColor="divider">
-      {Boolean(error) && (
-        <Alert severity={isRefusal(error) ? 'error' : 'warning'}>
-          {isRefusal(error) && <AlertTitle>{errorText(error)}</AlertTitle>}
-          {t(isRefusal(error) ? 'notSold' : 'noAnswer')}
-        </Alert>
-      )}
+      <SaleFailure error={error} />
       <Stack direction="row" gap={2} alignItems="flex-start" flexWrap="wrap">
         <RadioGroup
           row

@@ -7,6 +7,7 @@ import { Ship } from 'lucide-react';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Empty, Loaded, Page, Panel, useFormat, usePages, useRead } from '../../kit/index.ts';
 import { LookUp } from './look-up.tsx';
+import { LateSale } from './lost-sale.tsx';
 import { PAPERS, Printer, usePaper } from './printer.tsx';
 import { SaleForm } from './sale-form.tsx';
 import { OwnShift } from './shift.tsx';
@@ -110,6 +111,7 @@ export default function WindowPage(): ReactNode {
             <LookUp />
           </Stack>
         </Box>
+        <LateSale />
       </Printer>
     </Page>
   );

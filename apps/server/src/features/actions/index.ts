@@ -1,4 +1,5 @@
 import { type ActionResult, type QueuedAction, sendActions } from '@river-ferry/contract/actions';
+import { settleCommand } from '@river-ferry/contract/commands';
 import { Id, TimeInput } from '@river-ferry/contract/fields';
 import { commonRefusals, invalidRequest, Refusal } from '@river-ferry/contract/refusal';
 import { DAY } from '@river-ferry/domain/time';
@@ -9,6 +10,7 @@ import { handle } from '../../infra/handlers.ts';
 import { type OnceRequest, once, RecordedRefusal } from '../../infra/once.ts';
 import { spendQuota } from '../../infra/quota.ts';
 import { raiseAttention } from '../attention/index.ts';
+import { settle } from './settle.ts';
 
 const MAX_CRASHES = 5;
 /** SQLSTATE classes that blame the database's state, not the action: connection, rollback, resources, shutdown. */
@@ -62,6 +64,7 @@ function handOverToStaff(app: App, request: OnceRequest, queued: QueuedAction): 
 
 export const actionsFeature: Feature = {
   endpoints: [
+    handle(settleCommand, settle),
     handle(sendActions, async (app, { caller, body }) => {
       const results: ActionResult[] = [];
       for (const queued of body.actions) {

@@ -28,23 +28,36 @@ const countAttempts = prepared((db, slot: Slots<{ subjectId: string }>) =>
 );
 
 export function handlePayment(route: PaymentRoute, payable: Payable): Endpoint {
-  return handle(route, async (app, call) => paymentView(await startPayment(app, payable, call)));
+  return {
+    ...handle(route, async (app, call) => paymentView(await startPayment(app, route, payable, call))),
+    recall: async (app, id) => paymentView(await readPayment(app, String(id))),
+  };
+}
+
+async function readPayment(app: App, id: string): Promise<PaymentRow> {
+  const [payment] = await app.read((scope) => findPayment(scope, { id }));
+  if (!payment) throw new Error(`Payment ${id} is missing`);
+  return payment;
 }
 
 /** The attempt and its watcher are committed before the provider hears of it, so a crash can't lose its money. */
-async function startPayment(app: App, payable: Payable, call: Call<PaymentRoute>): Promise<PaymentRow> {
+async function startPayment(
+  app: App,
+  { path }: PaymentRoute,
+  payable: Payable,
+  call: Call<PaymentRoute>,
+): Promise<PaymentRow> {
   const { caller, params, body } = call;
   let created: PaymentRow | undefined;
   const id = await once(
     app,
-    { userId: caller.userId, clientId: body.clientId, content: [payable.purpose, params.id, body] },
+    { userId: caller.userId, clientId: body.clientId, path, content: [payable.purpose, params.id, body] },
     async (tx) => {
       created = await recordAttempt(tx, payable, call);
       return created.id;
     },
   );
-  const [payment] = created?.id === id ? [created] : await app.read((scope) => findPayment(scope, { id }));
-  if (!payment) throw new Error(`Payment ${id} is missing`);
+  const payment = created?.id === id ? created : await readPayment(app, id);
   if (payment.providerId !== null || payment.status !== 'pending') return payment;
 
   return askProvider(app, payable, payment).catch((err: unknown) => {

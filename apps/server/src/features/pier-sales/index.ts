@@ -9,7 +9,7 @@ import {
 } from '@river-ferry/contract/pier-sales';
 import { SECOND } from '@river-ferry/domain/time';
 import { lockRow } from '../../infra/database/lock-row.ts';
-import type { Feature } from '../../infra/feature.ts';
+import type { Endpoint, Feature } from '../../infra/feature.ts';
 import { handle, handleAction, handleCommand, handleRead, handleWrite } from '../../infra/handlers.ts';
 import { once } from '../../infra/once.ts';
 import { requireAsShown } from '../../infra/shown.ts';
@@ -47,7 +47,7 @@ const atTheWindow = [
   handleCommand(windowRoutes.closeShift, close),
 ];
 
-const keepingPlaces = [
+const keepingPlaces: Endpoint[] = [
   handleRead(keepRoutes.listVoyageKeeps, async (scope, { caller, params }) => {
     const trip = await readOwnVoyage(scope, caller.staff.carrierId, params.id);
     return {
@@ -82,25 +82,29 @@ const keepingPlaces = [
   handleRead(keepRoutes.listLineKeeps, (scope, { caller, params }) =>
     readLineKeeps(scope, caller.staff.carrierId, params.id),
   ),
-  handle(keepRoutes.keepOnLine, async (app, call) => {
-    const { caller, params, body } = call;
-    const request = {
-      userId: caller.userId,
-      clientId: body.clientId,
-      content: [keepRoutes.keepOnLine.path, params, body],
-    };
-    const id = await once(app, request, async (tx) => {
-      await requireAsShown(tx, keepRoutes.keepOnLine, call, {
-        lock: () => lockRow(tx, lines, params.id),
-        version: () => readLineKeeps(tx, caller.staff.carrierId, params.id),
+  {
+    ...handle(keepRoutes.keepOnLine, async (app, call) => {
+      const { caller, params, body } = call;
+      const request = {
+        userId: caller.userId,
+        clientId: body.clientId,
+        path: keepRoutes.keepOnLine.path,
+        content: [keepRoutes.keepOnLine.path, params, body],
+      };
+      const id = await once(app, request, async (tx) => {
+        await requireAsShown(tx, keepRoutes.keepOnLine, call, {
+          lock: () => lockRow(tx, lines, params.id),
+          version: () => readLineKeeps(tx, caller.staff.carrierId, params.id),
+        });
+        const added = await addLineKeep(tx, caller.staff.carrierId, params.id, body);
+        audit(tx, caller, 'lineKeep.create', added, { lineId: params.id, userId: body.userId, count: body.count });
+        return added;
       });
-      const added = await addLineKeep(tx, caller.staff.carrierId, params.id, body);
-      audit(tx, caller, 'lineKeep.create', added, { lineId: params.id, userId: body.userId, count: body.count });
-      return added;
-    });
-    await applyLineKeeps(app, id);
-    return { id };
-  }),
+      await applyLineKeeps(app, id);
+      return { id };
+    }),
+    recall: (app, id) => applyLineKeeps(app, String(id)).then(() => ({ id })),
+  },
   handle(keepRoutes.endLineKeep, (app, { caller, params }) =>
     endLineKeep(app, caller, caller.staff.carrierId, params.id).then(() => ({})),
   ),

@@ -1,6 +1,7 @@
 import * as accounts from '@river-ferry/contract/accounts';
 import { sendActions } from '@river-ferry/contract/actions';
 import * as bookings from '@river-ferry/contract/bookings';
+import { settleCommand } from '@river-ferry/contract/commands';
 import { deleteDocument, listDocuments, saveDocument } from '@river-ferry/contract/documents';
 import { holdExchange } from '@river-ferry/contract/exchanges';
 import { createLink, getLink, revokeLink } from '@river-ferry/contract/links';
@@ -53,6 +54,11 @@ export const passengerProbes: Probe[] = [
   own(sendActions, 'passenger', ({ world, command }) => {
     const createdAt = isoUtc(world.clock.now());
     return { body: { actions: [command({ action: accounts.updateProfile.name, payload: PROFILE, createdAt })] } };
+  }),
+  own(settleCommand, 'passenger', async ({ people, held, command }) => {
+    const body = command();
+    await people.passenger.api(bookings.releaseHold, { params: { id: held.id }, body });
+    return { params: { id: body.clientId } };
   }),
 
   own(listDocuments, 'passenger'),

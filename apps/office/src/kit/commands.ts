@@ -1,0 +1,45 @@
+import { CommandSender, Intent, type LostCommand } from '@river-ferry/contract/command-sender';
+import { useSyncExternalStore } from 'react';
+import { v4 as uuid } from 'uuid';
+import { z } from 'zod';
+import { anyApi, serverNow } from './api.ts';
+import { refreshReads } from './query-client.ts';
+import { useUser } from './user.ts';
+
+const senders = new Map<string, CommandSender>();
+
+function readIntents(key: string): Intent[] {
+  try {
+    return z.array(Intent).parse(JSON.parse(localStorage.getItem(key) ?? '[]'));
+  } catch {
+    return [];
+  }
+}
+
+/** What is stored names no traveller, so it stays through a sign-out and is settled when the same user is back. */
+function openCommands(userId: string): CommandSender {
+  const key = `office.commands.${userId}`;
+  const commands = new CommandSender({
+    api: anyApi,
+    newId: uuid,
+    now: serverNow,
+    refresh: async () => refreshReads(),
+    read: () => readIntents(key),
+    write: async (intents) =>
+      intents.length > 0 ? localStorage.setItem(key, JSON.stringify(intents)) : localStorage.removeItem(key),
+  });
+  window.addEventListener('storage', () => commands.reread());
+  senders.set(userId, commands);
+  return commands;
+}
+
+export function useCommands(): CommandSender {
+  const { id } = useUser();
+  return senders.get(id) ?? openCommands(id);
+}
+
+/** The commands that got no answer, each until the user has been told what became of it. */
+export function useLostCommands(): readonly LostCommand[] {
+  const commands = useCommands();
+  return useSyncExternalStore(commands.listen, commands.lost);
+}
