@@ -106,7 +106,13 @@ test('A shared ride is published with no network, booked, boarded and finished, 
   camera.clear();
   await page.goBack();
   await expect(shown('1 of 2 aboard')).toBeVisible();
+  await expect(shown('Not aboard yet: 1. Check them in, or start at 06:45.')).toBeVisible();
   await expectAccessible(page);
+  await page.getByRole('button', { name: 'Scan tickets' }).click();
+  camera.show((await passenger.api(getBooking, { params })).tickets[1].qr);
+  await expect(shown('2 of 2 aboard').last()).toBeVisible();
+  camera.clear();
+  await page.goBack();
   await pressAndConfirm(page, 'Start ride');
   await pressAndConfirm(page, 'Finish ride');
 

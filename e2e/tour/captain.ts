@@ -142,6 +142,9 @@ async function joinRide(tour: Tour, passenger: Visitor): Promise<void> {
   await passenger.press('Book … seats for …');
   await passenger.press('Pay …');
   await passenger.stop('shared-ticket', 'Ticket … of …');
+  await passenger.press('Chat with the captain');
+  await passenger.press('I’m at the pier');
+  await passenger.stop('shared-chat', 'I’m at the pier');
 }
 
 /** From signing up, through a taxi ride with no signal and a shared ride, to the week's earnings. */
@@ -167,8 +170,12 @@ export async function captainsDay(tour: Tour): Promise<void> {
   tour.camera.show(String((await latestBooking(account)).tickets[0]?.qr));
   await captain.see('Accepted');
   tour.camera.clear();
+  await captain.press('Board … more of this party');
   await captain.page.goBack();
   await captain.stop('ride-booked', '… of … aboard');
+  await captain.press('Chat, … new');
+  await captain.stop('ride-chat', 'On my way');
+  await captain.press('Back');
   await captain.confirm('Start ride');
   await captain.confirm('Finish ride');
   await captain.press('Back');

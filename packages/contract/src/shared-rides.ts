@@ -113,7 +113,7 @@ export const sharedRideRefusals = refusals({
   ride_out_of_order: {
     status: 409,
     message: "That can't be done while the ride is {status}.",
-    facts: z.object({ status: RideStatus }),
+    facts: z.object({ status: RideStatus, context: z.literal('reported').optional().describe('Staff have been told') }),
   },
 });
 

@@ -10,6 +10,8 @@ defineRefusals({
       'The ride isn’t cancelled: more seats were sold meanwhile, {{paidSeats}} in all. Open it and decide again.',
     too_early_to_start: 'A ride can start an hour before its time at the earliest.',
     passengers_still_due: 'It is too early: not everybody is checked in. Still ashore: {{count}}.',
+    ride_out_of_order_reported:
+      'The ride was cancelled and refunded before this reached us. Staff have been told, and can record that it took place.',
     ride_out_of_order: 'The ride has already started, ended or been cancelled.',
   },
   ru: {
@@ -21,6 +23,8 @@ defineRefusals({
       'Поездка не отменена: за это время купили ещё места, всего {{paidSeats}}. Откройте её и решите заново.',
     too_early_to_start: 'Начать поездку можно не раньше чем за час до отправления.',
     passengers_still_due: 'Ещё рано: не все прошли посадку. Осталось на берегу: {{count}}.',
+    ride_out_of_order_reported:
+      'Поездку отменили и вернули деньги раньше, чем это дошло до нас. Сотрудники уже знают и могут записать, что она состоялась.',
     ride_out_of_order: 'Поездка уже началась, завершилась или отменена.',
   },
 });

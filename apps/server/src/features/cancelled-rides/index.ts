@@ -1,5 +1,4 @@
 import { type CancelledRide, findCancelledRides, recordTookPlace } from '@river-ferry/contract/office/cancelled-rides';
-import { commonRefusals } from '@river-ferry/contract/refusal';
 import { RIDE_KINDS, type RideKind } from '@river-ferry/domain/captain';
 import { normalizePhone } from '@river-ferry/domain/phone';
 import type { Instant } from '@river-ferry/domain/time';
@@ -18,9 +17,10 @@ import {
   readSailingReports,
 } from '../attention/index.ts';
 import { auditAdmin } from '../audit/index.ts';
+import { cancelledSharedRides } from '../shared-rides/index.ts';
 import { cancelledTaxiRides } from '../taxi/index.ts';
 
-const KINDS: Partial<Record<RideKind, CancelledRides>> = { taxi: cancelledTaxiRides };
+const KINDS: Record<RideKind, CancelledRides> = { taxi: cancelledTaxiRides, shared: cancelledSharedRides };
 
 const MAX_NAMESAKES = 1000;
 
@@ -70,14 +70,13 @@ export const cancelledRidesFeature: Feature = {
       const userIds = text === '' ? undefined : await findPeople(scope, text);
       const found: CancelledRide[] = [];
       for (const each of id && !kind ? RIDE_KINDS : [kind ?? 'taxi']) {
-        const rows = await KINDS[each]?.find(scope, { id, userIds, cursor, limit: limit + 1 });
-        found.push(...(await showRides(scope, each, rows ?? [])));
+        const rows = await KINDS[each].find(scope, { id, userIds, cursor, limit: limit + 1 });
+        found.push(...(await showRides(scope, each, rows)));
       }
       return pageFrom(found, limit);
     }),
     handleCommand(recordTookPlace, async (tx, { caller, params: { kind, id }, body: { settlement, fare, note } }) => {
       const rides = KINDS[kind];
-      if (!rides) throw commonRefusals.not_found({ what: 'ride' });
       const [ride] = await rides.find(tx, { id, limit: 1 });
       const { startedAt, finishedAt } = (await readSailingReports(tx, [id])).get(id) ?? {};
       await rides.record(tx, id, { settlement, fare, startedAt, finishedAt });

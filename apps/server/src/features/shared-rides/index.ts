@@ -27,6 +27,7 @@ export { bookingChat } from './chat.ts';
 export { publish as publishSharedRides } from './plan.ts';
 export { cancelFutureRides } from './run.ts';
 export { isUnstartedRide } from './store.ts';
+export { cancelledSharedRides } from './took-place.ts';
 
 async function hasBooked(scope: Scope, userId: string, where: SQL | undefined): Promise<boolean> {
   const [found] = await scope.db

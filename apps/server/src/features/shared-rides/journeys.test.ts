@@ -1,8 +1,10 @@
 import { scanTicket } from '@river-ferry/contract/boarding';
 import { listEarnedRides } from '@river-ferry/contract/earnings';
 import { listNotifications } from '@river-ferry/contract/notifications';
+import { findCancelledRides, recordTookPlace } from '@river-ferry/contract/office/cancelled-rides';
+import { listAttention } from '@river-ferry/contract/office/today';
 import { finishRide, listOwnRides, searchSharedRides, startRide } from '@river-ferry/contract/shared-rides';
-import { listBookingMessages, sendMessage } from '@river-ferry/contract/taxi';
+import { listBookingMessages, listOrders, payOrder, sendMessage } from '@river-ferry/contract/taxi';
 import { DAY, HOUR, isoUtc, MINUTE } from '@river-ferry/domain/time';
 import { describe, expect, it } from 'vitest';
 import { act, addPerson, addPier, createWorld, mailTo, pay, refetch } from '../../testing/index.ts';
@@ -35,7 +37,8 @@ async function setUp() {
         person,
         booking,
         now: () => refetch(person, booking),
-        board: (index = 0) => act(world, captain, scanTicket, { tripId: ride.id, code: booking.tickets[index].code }),
+        board: (index = 0) =>
+          act(world, captain, scanTicket, { tripId: ride.id, code: booking.tickets[index].code, admitted: true }),
         heard: async () => {
           await world.settle();
           return (await person.api(listNotifications, { query: {} })).items.map(({ title }) => title);
@@ -199,5 +202,66 @@ describe('with no signal', () => {
     expect(await earned()).toMatchObject([{ gross: 50_000 }]);
     const next = await addSharedRide(world, { captain, departsIn: HOUR });
     await act(world, captain, startRide, { rideId: next.id });
+  });
+});
+
+describe('a ride that syncs after it was cancelled and refunded', () => {
+  async function sailUnheard() {
+    const scene = await setUp();
+    const { world, ride, piers, buy, press } = scene;
+    const [pair, absent] = [await buy(piers.midway, 2), await buy()];
+    await world.advance(HOUR + DAY);
+    await pair.board();
+    for (const [action, time] of [
+      [startRide, '10:01'],
+      [finishRide, '10:50'],
+    ])
+      await expect(press(action, time)).rejects.toMatchObject({
+        code: 'ride_out_of_order',
+        facts: { context: 'reported' },
+      });
+    const admin = await addPerson(world, { isAdmin: true });
+    const record = (settlement, fare = 100_000) =>
+      admin.api(recordTookPlace, {
+        params: { kind: 'shared', id: ride.id },
+        body: { clientId: world.random.uuid(), settlement, fare, note: 'Rang both' },
+      });
+    const ordersOf = async ({ person }) => (await person.api(listOrders, { query: {} })).items;
+    return { ...scene, pair, absent, admin, record, ordersOf };
+  }
+
+  it('reaches staff once, and recording it makes the fares of those carried due', async () => {
+    const { world, ride, pair, absent, admin, record, ordersOf, own, earned } = await sailUnheard();
+    const open = async () => (await admin.api(listAttention, { query: {} })).items;
+    expect((await open()).filter(({ kind }) => kind === 'started_after_cancel')).toMatchObject([
+      { facts: { price: 100_000 } },
+    ]);
+    expect((await admin.api(findCancelledRides, { query: {}, body: { id: ride.id } })).items).toMatchObject([
+      { kind: 'shared', fare: 100_000, passengers: [{ id: pair.person.userId }], report: { startedAt: at('10:01') } },
+    ]);
+    await expect(record('due', 150_000)).rejects.toMatchObject({ code: 'fare_changed' });
+    await record('due');
+    await expect(record('due')).rejects.toMatchObject({ code: 'not_cancelled' });
+
+    expect(await open()).toEqual([]);
+    expect(await own()).toMatchObject({ status: 'done', startedAt: at('10:01'), finishedAt: at('10:50') });
+    expect(await ordersOf(absent)).toEqual([]);
+    const [order] = await ordersOf(pair);
+    expect(order).toMatchObject({ status: 'finished', due: 100_000, pax: 2, pickup: { pier: { name: 'Midway' } } });
+    expect(await pair.heard()).toContain('Your cancelled ride took place');
+    const payment = await pair.person.api(payOrder, {
+      params: order,
+      body: { clientId: world.random.uuid(), method: 'card' },
+    });
+    await world.bank.decide(payment.id, 'succeeded');
+    expect(await earned()).toMatchObject([{ gross: 100_000, settlement: 'online', finishedAt: at('10:50') }]);
+    expect(await world.app.read(findFaults)).toEqual([]);
+  });
+
+  it('can be recorded as paid directly', async () => {
+    const { pair, record, ordersOf, earned } = await sailUnheard();
+    await record('direct');
+    expect(await ordersOf(pair)).toMatchObject([{ due: 0, settlement: 'direct' }]);
+    expect(await earned()).toMatchObject([{ settlement: 'direct' }]);
   });
 });

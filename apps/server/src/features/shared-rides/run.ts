@@ -17,6 +17,7 @@ import { voidOffersOf } from '../taxi/index.ts';
 import { trips } from '../trips/tables.ts';
 import { checkInTimes, readParties, refundLeftAshore, requireNobodyDue } from './passengers.ts';
 import { isRideUnderWay, isWaitingRide, lockOwnRide, lockRide, type Ride, readRides } from './store.ts';
+import { sailedAfterCancel } from './took-place.ts';
 
 /**
  * A start that waited for a signal comes after sales that the captain never heard of, and may have left people behind.
@@ -24,6 +25,8 @@ import { isRideUnderWay, isWaitingRide, lockOwnRide, lockRide, type Ride, readRi
  */
 export async function start(tx: Tx, captainId: string, rideId: string, actedAt: Instant): Promise<void> {
   const { trip, status } = await lockOwnRide(tx, captainId, rideId);
+  if (status === 'cancelled' && mayStartAt(trip.departAt, tx.now))
+    throw sailedAfterCancel(trip, { startedAt: actedAt });
   if (status === 'cancelled' || stopAt(trip.stops, 0).departedAt !== null)
     throw sharedRideRefusals.ride_out_of_order({ status });
   if (!mayStartAt(trip.departAt, tx.now)) throw sharedRideRefusals.too_early_to_start();
@@ -48,6 +51,8 @@ export async function finish(tx: Tx, captainId: string, rideId: string, actedAt:
   const ride = await lockOwnRide(tx, captainId, rideId);
   const { trip, status } = ride;
   const last = trip.stops.length - 1;
+  if (status === 'cancelled' && mayStartAt(trip.departAt, tx.now))
+    throw sailedAfterCancel(trip, { finishedAt: actedAt });
   if ((status !== 'departed' && status !== 'done') || stopAt(trip.stops, last).arrivedAt !== null)
     throw sharedRideRefusals.ride_out_of_order({ status });
 

@@ -34,6 +34,7 @@ import { readOwnOrder } from './store.ts';
 import { taxiTopics } from './topics.ts';
 import { readBoatPosition, showOrder, showOrders } from './view.ts';
 
+export { billForRide } from './bill.ts';
 export { orderChat } from './chat.ts';
 export { settleDispute } from './disputes.ts';
 export { orderPaidJob, orderPayable } from './money.ts';
