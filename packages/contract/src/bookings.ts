@@ -1,8 +1,15 @@
-import { BOOKING_STATUSES, MAX_LIVE_HOLDS, MAX_TRAVELLERS, TICKET_STATUSES } from '@river-ferry/domain/booking';
+import {
+  BOOKING_STATUSES,
+  HOLD_END_CAUSES,
+  MAX_LIVE_HOLDS,
+  MAX_TRAVELLERS,
+  TICKET_STATUSES,
+} from '@river-ferry/domain/booking';
 import { AGE_GROUPS } from '@river-ferry/domain/escorts';
 import { FARE_TYPES } from '@river-ferry/domain/fares';
 import { JOURNEY_STAGES } from '@river-ferry/domain/marks';
 import { RETURN_OBSTACLES } from '@river-ferry/domain/returns';
+import { SEATING_NOTES } from '@river-ferry/domain/seating/harm';
 import { TRIP_KINDS, TRIP_STATUSES } from '@river-ferry/domain/trip';
 import { z } from 'zod';
 import { DocumentDetails } from './documents.ts';
@@ -75,8 +82,11 @@ export const Ticket = BookingLine.extend({
   wasCorrected: z.boolean().default(false).describe('The buyer has used their one correction'),
   lapOf: Id.nullable().describe("For a lap child, the adult's ticket"),
   previousPlaceId: z.string().nullable().describe('Set when the carrier moved the traveller'),
+  changedTo: Id.nullable().default(null).describe('The booking that took its place in a change of date'),
 });
 export type Ticket = z.infer<typeof Ticket>;
+
+export const SeatingNotes = z.array(z.enum(SEATING_NOTES)).max(SEATING_NOTES.length);
 
 export const Booking = z.object({
   id: Id,
@@ -86,7 +96,10 @@ export const Booking = z.object({
   status: z.enum(BOOKING_STATUSES),
   total: Money,
   heldUntil: Time,
+  endCause: z.enum(HOLD_END_CAUSES).nullable().default(null).describe('Why a failed hold ended'),
+  isEndRead: z.boolean().default(false).describe('Whether its owner has seen that the hold ended unpaid'),
   placeIds: z.array(z.string()),
+  seatingNotes: SeatingNotes.default([]).describe('How the places fall short of what the party had or chose'),
   trip: z.object({
     id: Id,
     status: z.enum(TRIP_STATUSES),
@@ -151,6 +164,20 @@ export const bookingRefusals = refusals({
     facts: Who.extend({ bookingId: Id.nullable().describe('Null when it stands twice in this request') }),
   },
   too_many_holds: { status: 409, message: `Pay for or release one of your ${MAX_LIVE_HOLDS} holds first.` },
+  too_many_unpaid_places: {
+    status: 409,
+    message: 'You hold {held} unpaid places on this trip, and {max} is the most. Pay for them or release them first.',
+    facts: z.object({ held: z.int(), max: z.int() }),
+  },
+  holding_paused: {
+    status: 409,
+    message: 'Too many of your holds on this trip ended unpaid. Try again in {minutes} min.',
+    facts: z.object({ minutes: z.int(), retryAfterSeconds: z.int() }),
+  },
+  child_without_adult: {
+    status: 409,
+    message: 'A child would be in a cabin with no adult of their party. Choose the places by hand.',
+  },
   own_ride: { status: 409, message: "A captain can't book their own ride." },
   hold_ended: { status: 409, message: 'The hold has ended. Choose places again.' },
   not_returnable: {
@@ -185,7 +212,14 @@ export const listBookings = route({
   path: '/api/bookings',
   access: 'user',
   summary: 'Own bookings, newest first, except those that ended with no money moved',
-  query: z.object({ cursor: Id.optional(), limit: queryInt(1, 200).default(100) }),
+  query: z.object({
+    cursor: Id.optional(),
+    limit: queryInt(1, 200).default(100),
+    ended: z
+      .literal('unread')
+      .optional()
+      .describe('Also the holds that ended in the last 30 days and are not yet read'),
+  }),
   reply: pageOf(Booking),
 });
 
@@ -205,6 +239,15 @@ export const releaseHold = route({
   summary: 'Give up a hold',
   params: ById,
   body: Command,
+  reply: Booking,
+});
+
+export const readHoldEnd = route({
+  method: 'POST',
+  path: '/api/bookings/:id/read',
+  access: 'user',
+  summary: 'Say that the owner has seen how a hold ended',
+  params: ById,
   reply: Booking,
 });
 

@@ -5,7 +5,7 @@ import { MAX_PRICE } from '@river-ferry/domain/money';
 import { PIER_TENDERS } from '@river-ferry/domain/pier-sales';
 import { normalizeTicketCode } from '@river-ferry/domain/ticket-code';
 import { z } from 'zod';
-import { Booking } from './bookings.ts';
+import { Booking, SeatingNotes } from './bookings.ts';
 import { DocumentDetails, RecordedDocument, TravellerName } from './documents.ts';
 import { ById, Command, Done, Id, line, Money, queryInt } from './fields.ts';
 import { refusals } from './refusal.ts';
@@ -31,6 +31,9 @@ export const SaleRequest = Command.extend({
   tender: PierTender,
   hasAdultElsewhere: z.boolean().optional().describe("The seller has seen the ticket of a young child's adult"),
   total: Money.optional().describe('The price that the seller named. The sale is refused at any other'),
+  seatingNotes: SeatingNotes.optional().describe(
+    'What the seller knows of the places. The sale is refused at any more',
+  ),
 });
 export type SaleRequest = z.infer<typeof SaleRequest>;
 
@@ -65,6 +68,11 @@ export const saleRefusals = refusals({
     status: 409,
     message: 'The price is now {total} kopecks. Confirm the new amount.',
     facts: z.object({ total: Money }),
+  },
+  seating_falls_short: {
+    status: 409,
+    message: 'The best places left fall short ({seatingNotes}) and cost {total} kopecks. Confirm them.',
+    facts: z.object({ seatingNotes: SeatingNotes, total: Money }),
   },
   documents_required: { status: 422, message: "This carrier needs every traveller's document." },
 });

@@ -1,5 +1,7 @@
 import type { Place } from './layout.ts';
 import type { Kopecks } from './money.ts';
+import { clusterCount, isPutAlone, notesOn, type SeatingNote, type Sitter } from './seating/harm.ts';
+import { seatParty, sittersOf } from './seating/party.ts';
 import { type Leg, legsOverlap } from './trip.ts';
 
 /** `blocked` is off sale; `kept` is for one crew phone to sell. */
@@ -22,11 +24,14 @@ export interface PlaceRequest {
   leg: Leg;
   /** One for each traveller who needs a place; null leaves the choice to us. */
   wishes: readonly (string | null)[];
+  /** Who each wish is for. Left out, all are adults with no kind of place in mind. */
+  travellers?: readonly Pick<Sitter, 'isChild' | 'kind'>[];
   lapChildren: number;
 }
 
 export type Allocation =
-  | { outcome: 'placed'; places: Place[] }
+  | { outcome: 'placed'; places: Place[]; notes: SeatingNote[] }
+  | { outcome: 'child_without_adult' }
   | { outcome: 'too_few_places'; wanted: number; free: number }
   | { outcome: 'place_taken' | 'unknown_place'; placeIds: string[] };
 
@@ -69,7 +74,7 @@ export function lowestSupplement(places: readonly Place[], claims: readonly Clai
 export function allocate(
   vessel: { places: readonly Place[]; capacity: number },
   claims: readonly Claims[],
-  { leg, wishes, lapChildren }: PlaceRequest,
+  { leg, wishes, travellers, lapChildren }: PlaceRequest,
   pick: (below: number) => number,
 ): Allocation {
   const taken = takenPlaces(claims, leg);
@@ -89,41 +94,14 @@ export function allocate(
   }
   if (headroom < people) return { outcome: 'too_few_places', wanted: people, free: headroom };
 
-  const open = free.filter((place) => !chosen.includes(place));
-  const picked = sideBySide(open, wishes.length - chosen.length, chosen[0], pick);
-  const places = wishes.flatMap((wish) =>
-    wish === null ? picked.splice(0, 1) : chosen.filter((place) => place.placeId === wish),
+  const party = sittersOf(
+    wishes.map((wish, index) => ({
+      ...(travellers?.[index] ?? { isChild: false, kind: null }),
+      chosen: chosen.find(({ placeId }) => placeId === wish),
+    })),
   );
-  return { outcome: 'placed', places };
-}
-
-/** The cheapest `count` places, as close together (and to `companion`) as they can be; random among equals. */
-function sideBySide(
-  open: readonly Place[],
-  count: number,
-  companion: Place | undefined,
-  pick: (below: number) => number,
-): Place[] {
-  if (count === 0) return [];
-  const dearest = open.map((place) => place.supplement).sort((a, b) => a - b)[count - 1] ?? 0;
-  const cheaper = open.filter((place) => place.supplement < dearest);
-  const candidates = open.filter((place) => place.supplement === dearest);
-  const size = count - cheaper.length;
-
-  let best: number[] = [];
-  let leastSpread = Number.POSITIVE_INFINITY;
-  for (const [start, first] of candidates.entries()) {
-    const last = candidates[start + size - 1];
-    if (!last) break;
-    const spread = distance(first, last) + (companion ? distance(companion, first) + distance(companion, last) : 0);
-    if (spread < leastSpread) [best, leastSpread] = [[], spread];
-    if (spread === leastSpread) best.push(start);
-  }
-  const start = best[pick(best.length)] ?? 0;
-  return [...cheaper, ...candidates.slice(start, start + size)];
-}
-
-/** Another row is further than any aisle in the same row. */
-function distance(one: Place, other: Place): number {
-  return Math.abs(one.row - other.row) * 100 + Math.abs(one.group - other.group);
+  const open = chosen.length > 0 ? free.filter((place) => !chosen.includes(place)) : free;
+  const places = seatParty(open, party, pick);
+  if (party.some((_, index) => isPutAlone(party, places, index))) return { outcome: 'child_without_adult' };
+  return { outcome: 'placed', places, notes: notesOn(party, places, Math.max(1, clusterCount(chosen))) };
 }

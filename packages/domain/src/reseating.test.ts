@@ -21,7 +21,7 @@ test('tickets are refused exactly when some leg is overfull, and no place is giv
         seats.map((seat) => claim(`b${index}`, old[seat].placeId, 'sold', from, from + legs)),
       );
       const vessel = vesselWith(size, 4);
-      const seats = reseat(claims, vessel);
+      const seats = reseat(claims, old, vessel)?.seats ?? null;
       const peak = peakLoad(
         claims.map((each) => ({ ...each, placeIds: [each.placeId] })),
         { from: 0, to: 6 },
@@ -41,7 +41,12 @@ test('tickets are refused exactly when some leg is overfull, and no place is giv
 
 test('a party moves as one, around those who can stay and around places off sale', () => {
   const claims = [claim('pair', '1D'), claim('pair', '1E'), claim('alone', '1A'), claim(null, '1C', 'blocked')];
-  expect(claims.map((each) => reseat(claims, vesselWith(8, 4)).get(each))).toEqual(['2A', '2B', '1A', '1C']);
+  expect(claims.map((each) => reseat(claims, vesselWith(24, 6).places, vesselWith(8, 4)).seats.get(each))).toEqual([
+    '2A',
+    '2B',
+    '1A',
+    '1C',
+  ]);
 });
 
 test('a ticket outranks a place off sale and a hold', () => {
@@ -51,7 +56,7 @@ test('a ticket outranks a place off sale and a hold', () => {
     claim('hold', '1A', 'held'),
     claim(null, '1B', 'blocked'),
   ];
-  expect([...reseat(claims, vesselWith(2, 2)).keys()]).toEqual(claims.slice(0, 2));
+  expect([...reseat(claims, vesselWith(18, 2).places, vesselWith(2, 2)).seats.keys()]).toEqual(claims.slice(0, 2));
 });
 
 test('berths go to berths, and a lap child counts toward the capacity', () => {
@@ -63,6 +68,10 @@ test('berths go to berths, and a lap child counts toward the capacity', () => {
   ];
   const places = placesOf({ decks: [{ name: '', nameEn: '', rows }] });
   const claims = [claim('seat', '5A'), claim('berth', '3-1'), claim('berth', null)];
-  expect(claims.map((each) => reseat(claims, { places, capacity: 3 }).get(each))).toEqual(['1A', '7-1', null]);
-  expect(reseat(claims, { places, capacity: 2 })).toBeNull();
+  expect(claims.map((each) => reseat(claims, [], { places, capacity: 3 }).seats.get(each))).toEqual([
+    '1A',
+    '7-1',
+    null,
+  ]);
+  expect(reseat(claims, [], { places, capacity: 2 })).toBeNull();
 });

@@ -1,5 +1,9 @@
-import { cabinOf, type Place } from './layout.ts';
-import { allocate, type ClaimState, type Claims, peakLoad, takenPlaces } from './places.ts';
+import { kindOf, type Place } from './layout.ts';
+import { type ClaimState, type Claims, peakLoad } from './places.ts';
+import { Chart, costOf, hardestFirst, isStaying, type Mover } from './seating/chart.ts';
+import { clusterCount, HARM, isPutAlone, notesOn, type SeatingNote } from './seating/harm.ts';
+import { makeWay } from './seating/make-way.ts';
+import { searchAll } from './seating/search.ts';
 import type { Leg } from './trip.ts';
 
 /** One place on one leg. A null place is a child on a lap. */
@@ -7,6 +11,9 @@ export interface Claim extends Leg {
   state: ClaimState;
   placeId: string | null;
   bookingId: string | null;
+  isChild?: boolean;
+  /** A place on the new vessel that an operator has set for this ticket. No two may clash. */
+  byHand?: string | undefined;
 }
 
 interface Accommodation {
@@ -14,117 +21,134 @@ interface Accommodation {
   capacity: number;
 }
 
-/** Each claim that stands on the new vessel, with its place there. The others end. */
-export type Reseating<C> = Map<C, string | null>;
-
-function partiesOf<C extends Claim>(claims: readonly C[], state: ClaimState): C[][] {
-  const parties = new Map<unknown, C[]>();
-  for (const claim of claims.filter((each) => each.state === state)) {
-    const key = state === 'sold' || state === 'held' ? claim.bookingId : claim;
-    parties.set(key, [...(parties.get(key) ?? []), claim]);
-  }
-  return [...parties.values()];
+export interface Reseating<C> {
+  /** Each claim that stands on the new vessel, with its place there. The others end. */
+  seats: Map<C, string | null>;
+  /** By booking, for those that are worse off. */
+  notes: Map<string | null, SeatingNote[]>;
+  /** Children for whom nothing was found but a cabin with no adult of their party. Only a hand may put them there. */
+  putAlone: C[];
 }
 
-const isInCabin = (claim: Claim): boolean => cabinOf(claim.placeId) !== null;
+type Party<C> = Mover & { state: ClaimState; claims: C[]; seated: C[] };
 
-class Chart<C extends Claim> {
-  readonly seats: Reseating<C> = new Map();
-  private readonly claims: Claims[] = [];
-  private readonly vessel: Accommodation;
-
-  constructor(vessel: Accommodation) {
-    this.vessel = vessel;
+function partiesOf<C extends Claim>(claims: readonly C[], from: readonly Place[], to: readonly Place[]): Party<C>[] {
+  const byId = (places: readonly Place[]): Map<unknown, Place> => new Map(places.map((it) => [it.placeId, it]));
+  const [oldPlaces, newPlaces] = [byId(from), byId(to)];
+  const groups = new Map<unknown, [C, ...C[]]>();
+  for (const claim of claims) {
+    const key = claim.state === 'sold' || claim.state === 'held' ? claim.bookingId : claim;
+    groups.set(key, [...(groups.get(key) ?? []), claim] as [C, ...C[]]);
   }
-
-  /** Leaves the whole party where it is, if those places exist and are free. */
-  keep(party: readonly C[]): boolean {
-    const [first] = party;
-    if (!first) return true;
-    const taken = takenPlaces(this.claims, first);
-    const isOpen = ({ placeId }: C): boolean =>
-      placeId === null || (!taken.has(placeId) && this.vessel.places.some((place) => place.placeId === placeId));
-    if (!party.every(isOpen) || !this.hasRoomFor(party)) return false;
-    this.seat(
-      party,
-      party.map((claim) => claim.placeId),
-    );
-    return true;
-  }
-
-  /** Moves the party together: berths to berths and seats to seats. */
-  moveAlike(party: readonly C[]): boolean {
-    const seated = party.filter((claim) => claim.placeId !== null);
-    const berths = this.find(seated.filter(isInCabin), (place) => place.kind === 'cabin');
-    const seats = this.find(
-      seated.filter((claim) => !isInCabin(claim)),
-      (place) => place.kind === 'seat',
-    );
-    if (!berths || !seats || !this.hasRoomFor(party)) return false;
-    this.seat(
-      party,
-      party.map((claim) => (claim.placeId && (isInCabin(claim) ? berths : seats).shift()) ?? null),
-    );
-    return true;
-  }
-
-  moveAnywhere(party: readonly C[]): boolean {
-    const found = this.find(
-      party.filter((claim) => claim.placeId !== null),
-      () => true,
-    );
-    if (!found || !this.hasRoomFor(party)) return false;
-    this.seat(
-      party,
-      party.map((claim) => (claim.placeId && found.shift()) ?? null),
-    );
-    return true;
-  }
-
-  private hasRoomFor(party: readonly C[]): boolean {
-    const [first] = party;
-    return !first || first.state === 'blocked' || peakLoad(this.claims, first) + party.length <= this.vessel.capacity;
-  }
-
-  private find(movers: readonly C[], isWanted: (place: Place) => boolean): string[] | null {
-    const [leg] = movers;
-    if (!leg) return [];
-    const vessel = { ...this.vessel, places: this.vessel.places.filter(isWanted) };
-    // No chance is involved, so the preview shows the very places that the change will give.
-    const found = allocate(vessel, this.claims, { leg, wishes: movers.map(() => null), lapChildren: 0 }, () => 0);
-    return found.outcome === 'placed' ? found.places.map((place) => place.placeId) : null;
-  }
-
-  private seat(party: readonly C[], placeIds: (string | null)[]): void {
-    for (const [index, claim] of party.entries()) this.seats.set(claim, placeIds[index] ?? null);
-    const [first] = party;
-    if (first) this.claims.push({ from: first.from, to: first.to, state: first.state, placeIds });
-  }
+  return [...groups.values()].map((group) => {
+    const seated = group.filter(({ placeId }) => placeId !== null);
+    const had = seated.flatMap(({ placeId }) => oldPlaces.get(placeId) ?? []);
+    const stay = seated.flatMap(({ placeId, byHand }) => newPlaces.get(byHand ?? placeId) ?? []);
+    const sitters = seated.map(({ placeId, isChild = false, byHand }) => ({
+      isChild,
+      kind: kindOf(String(placeId)),
+      chosen: newPlaces.get(byHand),
+    }));
+    const [{ from, to, state }] = group;
+    return {
+      from,
+      to,
+      state,
+      claims: group,
+      seated,
+      sitters,
+      stay: new Set(stay).size === seated.length ? stay : null,
+      allowedClusters: Math.max(1, clusterCount(had)),
+      worth: Math.max(0, ...had.map(({ supplement }) => supplement)),
+    };
+  });
 }
+
+/** The best seating found for the tickets, around the parties that are `spared`. */
+function seatTickets(places: readonly Place[], sold: readonly Mover[], spared: readonly Mover[]): Chart | null {
+  function attempt(staying: readonly Mover[], turns: readonly Mover[]): Chart | null {
+    const chart = new Chart(places);
+    for (const party of spared) for (const place of party.stay ?? []) chart.close(place, party);
+    for (const party of sold) for (const { chosen } of party.sitters) if (chosen) chart.close(chosen, party);
+    for (const party of staying) {
+      const own = chart.ownPlaces(party);
+      if (own) chart.put(party, own);
+    }
+    return chart.seatInTurn(turns.filter((party) => !chart.seated.has(party))) ? chart : null;
+  }
+
+  const turns = hardestFirst(sold);
+  // In boarding order nobody is left out unless some leg is truly overfull.
+  const boarding = [...turns].sort((a, b) => a.from - b.from);
+  const gentle = attempt(sold, turns) ?? attempt(sold, boarding);
+  if (gentle && !isHarmful(gentle)) return gentle;
+  if (gentle) makeWay(gentle);
+  const afresh = gentle && !isHarmful(gentle) ? null : (attempt([], turns) ?? attempt([], boarding));
+  if (afresh) makeWay(afresh);
+  const best = gentle && (!afresh || gentle.cost <= afresh.cost) ? gentle : afresh;
+  if (best) searchAll(best);
+  return best;
+}
+
+const harmIn = (chart: Chart): number => Math.floor(chart.cost / HARM.split);
+const isHarmful = (chart: Chart): boolean => harmIn(chart) > 0;
+const loadOf = ({ from, to, state, claims }: Party<Claim>): Claims => ({
+  from,
+  to,
+  state,
+  placeIds: claims.map(({ placeId }) => placeId),
+});
 
 /**
- * Seats every ticket on another vessel or layout, or gives null when they don't fit. It moves as few parties as it
- * can, each together. Holds and places off sale keep what is left.
+ * Seats every ticket on another vessel or layout with the least harm, moving others out of the way where that helps,
+ * or gives null when they don't fit. Holds and places off sale keep what is left. A hold is moved only with no harm,
+ * since its payment may be under way.
  */
-export function reseat<C extends Claim>(claims: readonly C[], vessel: Accommodation): Reseating<C> | null {
-  const boardsAt = (party: C[]): number => party[0]?.from ?? 0;
-  const sold = partiesOf(claims, 'sold').sort(
-    (a, b) => boardsAt(a) - boardsAt(b) || Number(b.some(isInCabin)) - Number(a.some(isInCabin)) || b.length - a.length,
-  );
-  const offSale = [...partiesOf(claims, 'kept'), ...partiesOf(claims, 'blocked')];
-  const held = partiesOf(claims, 'held');
+export function reseat<C extends Claim>(
+  claims: readonly C[],
+  oldPlaces: readonly Place[],
+  { places, capacity }: Accommodation,
+): Reseating<C> | null {
+  const parties = partiesOf(claims, oldPlaces, places);
+  const inState = (state: ClaimState): Party<C>[] => parties.filter((party) => party.state === state);
+  const sold = inState('sold');
+  const aboard = sold.map(loadOf);
+  if (sold.some((party) => peakLoad(aboard, party) > capacity)) return null;
 
-  function attempt(staying: C[][]): Reseating<C> | null {
-    const chart = new Chart<C>(vessel);
-    const settled = new Set(staying.filter((party) => chart.keep(party)));
-    const isLeft = (party: C[]): boolean => !settled.has(party);
-    const place = (party: C[]): boolean => chart.keep(party) || chart.moveAlike(party);
-    if (!sold.filter(isLeft).every((party) => place(party) || chart.moveAnywhere(party))) return null;
-    for (const party of offSale.filter(isLeft)) chart.keep(party);
-    for (const party of held.filter(isLeft)) place(party);
-    return chart.seats;
+  const others = [...inState('kept'), ...inState('blocked'), ...inState('held')];
+  const around = seatTickets(places, sold, others);
+  const over = others.length === 0 || (around && !isHarmful(around)) ? null : seatTickets(places, sold, []);
+  const found = around && (!over || harmIn(around) <= harmIn(over)) ? around : over;
+  if (!found) return null;
+
+  const chart = new Chart(places);
+  for (const [party, seated] of found.seated) chart.put(party, seated.places);
+  function admit(party: Party<C>, find: (party: Mover) => Place[] | null): void {
+    if (chart.seated.has(party)) return;
+    if (party.state !== 'blocked' && peakLoad(aboard, party) + party.claims.length > capacity) return;
+    const given = find(party);
+    if (!given || costOf(party, given) >= HARM.split) return;
+    chart.put(party, given);
+    aboard.push(loadOf(party));
   }
+  for (const party of others) admit(party, (it) => chart.ownPlaces(it));
+  for (const party of inState('held')) admit(party, (it) => chart.bestFor(it));
+  return outcomeOf(parties, chart);
+}
 
-  // The last try seats everyone in boarding order, which fails only when some leg is truly overfull.
-  return attempt([...sold, ...offSale, ...held]) ?? attempt(sold) ?? attempt([]);
+function outcomeOf<C extends Claim>(parties: readonly Party<C>[], chart: Chart): Reseating<C> {
+  const outcome: Reseating<C> = { seats: new Map(), notes: new Map(), putAlone: [] };
+  for (const party of parties) {
+    const { claims, seated, sitters, allowedClusters } = party;
+    const { places, cost } = chart.seated.get(party) ?? {};
+    if (!places) continue;
+    for (const claim of claims) outcome.seats.set(claim, places[seated.indexOf(claim)]?.placeId ?? null);
+    const isByHand = sitters.some(({ chosen }) => chosen);
+    if (!isByHand && Number(cost) < HARM.split) continue;
+    const notes = notesOn(sitters, places, allowedClusters);
+    if (notes.length > 0) outcome.notes.set(claims[0]?.bookingId ?? null, notes);
+    if (isByHand || !isStaying(party, places))
+      outcome.putAlone.push(...seated.filter((_, index) => isPutAlone(sitters, places, index)));
+  }
+  return outcome;
 }

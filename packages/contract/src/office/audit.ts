@@ -16,6 +16,7 @@ export const AUDIT_VERBS = {
     'cancel',
     'delay',
     'swap',
+    'reseat',
     'drop_stop',
     'end_early',
     'tariff',

@@ -1,5 +1,7 @@
+import { MAX_PLACES } from '@river-ferry/domain/layout';
 import { z } from 'zod';
-import { ById, Command, Id, Money, paragraphs } from '../fields.ts';
+import { SeatingNotes } from '../bookings.ts';
+import { ById, Command, Id, line, Money, paragraphs } from '../fields.ts';
 import { refusals } from '../refusal.ts';
 import { route } from '../route.ts';
 import { StopIndex, TripStop } from '../trips.ts';
@@ -8,6 +10,15 @@ import { OfficeVoyage, VoyageLabel } from './voyages.ts';
 export const MAX_DELAY_MIN = 3 * 24 * 60;
 export const MAX_ADVANCE_MIN = 24 * 60;
 export const MAX_REASON = 500;
+
+export const PlaceByHand = z.object({ ticketId: Id, placeId: line(16) });
+export type PlaceByHand = z.infer<typeof PlaceByHand>;
+
+const PlacesByHand = z
+  .array(PlaceByHand)
+  .max(MAX_PLACES)
+  .refine((all) => new Set(all.map(({ ticketId }) => ticketId)).size === all.length, 'Name each ticket once')
+  .describe('Everyone else is seated around these');
 
 export const VoyageChange = z.discriminatedUnion('kind', [
   z.object({
@@ -21,7 +32,8 @@ export const VoyageChange = z.discriminatedUnion('kind', [
   }),
   z.object({ kind: z.literal('drop_stop'), stop: StopIndex }),
   z.object({ kind: z.literal('end_early'), stop: StopIndex.describe('The new last stop') }),
-  z.object({ kind: z.literal('swap'), vesselId: Id }),
+  z.object({ kind: z.literal('swap'), vesselId: Id, places: PlacesByHand.optional() }),
+  z.object({ kind: z.literal('reseat'), places: PlacesByHand }),
   z.object({ kind: z.literal('cancel') }),
 ]);
 export type VoyageChange = z.infer<typeof VoyageChange>;
@@ -34,6 +46,8 @@ export const AffectedTicket = z.object({
   placeId: z.string().nullable(),
   newPlaceId: z.string().nullable().describe('Null when the place stays'),
   refund: Money.nullable().describe('The fare, or with a new place the supplement that it is not worth'),
+  seatingNotes: SeatingNotes.describe('How its party is worse off'),
+  needsHand: z.boolean().describe('A child left in a cabin with no adult: the change is refused until that is mended'),
   mayReturnInFull: z.boolean(),
   isReachable: z.boolean().describe('False for a sale at the pier: no message goes out, and a refund waits there'),
 });
@@ -42,6 +56,15 @@ export type AffectedTicket = z.infer<typeof AffectedTicket>;
 export const ChangePreview = z.object({
   stops: z.array(TripStop),
   tickets: z.array(AffectedTicket),
+  seating: z
+    .object({
+      placeIds: z.array(z.string()),
+      tickets: z.array(
+        AffectedTicket.pick({ ticketId: true, fullName: true, from: true, to: true }).extend({ placeId: z.string() }),
+      ),
+    })
+    .nullable()
+    .describe('For a swap or a reseating: every place, and who would have it'),
   holdsEnded: z.int(),
   offSaleEnded: z.array(z.string()).describe('Blocked or kept places that the new vessel cannot spare'),
   clash: VoyageLabel.nullable().describe('Another voyage of the vessel that a delay runs into'),
@@ -67,7 +90,7 @@ const Announced = z.object({
   vesselId: Id.nullable(),
   stops: z.array(TripStop.pick({ departAt: true, dropped: true })),
 });
-const Consequences = ChangePreview.omit({ stops: true });
+const Consequences = ChangePreview.omit({ stops: true, seating: true });
 
 export const previewVoyageChange = route({
   method: 'POST',
@@ -83,7 +106,7 @@ export const changeVoyage = route({
   method: 'POST',
   path: '/api/office/voyages/:id/changes',
   access: 'operator',
-  summary: 'Delay, shorten or cancel a voyage or swap its vessel, with the refunds and messages that follow',
+  summary: 'Delay, shorten or cancel a voyage or swap its vessel or places, with the refunds and messages that follow',
   params: ById,
   body: Explained.extend({ change: VoyageChange }),
   shown: { version: Announced, figures: Consequences },

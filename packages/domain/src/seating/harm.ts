@@ -42,7 +42,13 @@ export function isPutAlone(party: readonly Sitter[], places: readonly Place[], i
 }
 
 export function clusterCount(places: readonly Place[]): number {
-  return places.length < 2 ? places.length : clustersOf(places).length;
+  const isOneRun = places.every((place, index) => {
+    const before = places[index - 1];
+    return (
+      !before || (place.order === before.order + 1 && place.row === before.row && place.cabinId === before.cabinId)
+    );
+  });
+  return isOneRun ? Math.min(1, places.length) : clustersOf(places).length;
 }
 
 /** `places` has one for each sitter, in order. Being in up to `allowedClusters` is no harm. */

@@ -32,7 +32,14 @@ import {
   useTheme,
 } from '../../ui/index.ts';
 import { PaymentScreen, PriceLines } from '../payment/index.ts';
-import { BookingNotHere, ReturnRuleCard, TripNotice, TripSummary, useTicketWords } from '../ticket/index.ts';
+import {
+  BookingNotHere,
+  ReturnRuleCard,
+  SeatingNotice,
+  TripNotice,
+  TripSummary,
+  useTicketWords,
+} from '../ticket/index.ts';
 import { ExchangeCost } from './exchange-cost.tsx';
 import { HoldEnded } from './hold-ended.tsx';
 import { isHeldAt } from './own-holds.ts';
@@ -152,7 +159,12 @@ export function BookingPayScreen(): ReactElement {
       route={payBooking}
       id={id}
       refresh={row.refresh}
-      notice={<Countdown heldUntil={booking.heldUntil} />}
+      notice={
+        <>
+          <Countdown heldUntil={booking.heldUntil} />
+          <SeatingNotice notes={booking.seatingNotes} />
+        </>
+      }
     >
       <TripNotice trip={booking.trip} />
       {booking.exchange && <ExchangeCost price={booking.total} refund={booking.exchange.refund} />}

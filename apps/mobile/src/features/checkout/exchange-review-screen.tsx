@@ -33,7 +33,15 @@ function Review({ sailing, voyage, old }: { sailing: Sailing; voyage: Voyage; ol
     old,
     moving.map(({ ticket }) => ticket),
   );
-  const { total: price, mayCostMore, firmTotal } = usePrices(voyage, travellers);
+  const {
+    total: price,
+    mayCostMore,
+    firmTotal,
+  } = usePrices(
+    voyage,
+    travellers,
+    moving.map(({ ticket }) => ticket.placeId),
+  );
   const objection = objectionIn(error);
   const objected = objection && moving[objection.traveller]?.[objection.isLapChild ? 'lapChild' : 'ticket'];
   const hindrance = obstacle ? words.obstacle(obstacle) : isOnline ? null : t('holdOffline');

@@ -1,18 +1,32 @@
-import type { Booking } from '@river-ferry/contract/bookings';
+import { type Booking, readHoldEnd } from '@river-ferry/contract/bookings';
 import { wallClock } from '@river-ferry/domain/time';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import TimerOff from 'lucide-react-native/icons/timer-off';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
+import { AppState } from 'react-native';
+import { bookingsResource, useApi, useIsOnline, useSaveRow } from '../../data/index.ts';
 import { Banner, Button, Card, EmptyState, Screen } from '../../ui/index.ts';
 import { RefundNotice, usePaymentPolling } from '../payment/index.ts';
 import { TripNotice, TripSummary } from '../ticket/index.ts';
+import { useHoldTexts } from './hold-texts.ts';
 import { isBeingPaid } from './own-holds.ts';
 import { useTexts } from './texts.ts';
 import { useCheckout } from './use-checkout.ts';
 
+/** Takes the ended hold off Home and Trips, on every device. If that fails, it stays there to be opened again. */
+function useMarkAsRead({ id, status, isEndRead }: Booking): void {
+  const [api, save, isOnline, isFocused] = [useApi(), useSaveRow(bookingsResource), useIsOnline(), useIsFocused()];
+  const isDue = !isEndRead && status !== 'held' && isOnline && isFocused && AppState.currentState === 'active';
+  useEffect(() => {
+    if (isDue) api(readHoldEnd, { params: { id } }).then(save, () => {});
+  }, [api, save, id, isDue]);
+}
+
 /** A booking that ended unpaid. Its payment link still works, so money may yet come, and go back. */
 export function HoldEnded({ booking, refresh }: { booking: Booking; refresh: () => Promise<void> }): ReactElement {
   const t = useTexts();
+  const why = useHoldTexts();
+  useMarkAsRead(booking);
   const checkout = useCheckout();
   const { trip, refunds } = booking;
   const hasFailed = booking.status === 'failed';
@@ -37,7 +51,7 @@ export function HoldEnded({ booking, refresh }: { booking: Booking; refresh: () 
         icon={TimerOff}
         tone="warn"
         title={t(booking.exchange ? 'notChanged' : hasFailed ? 'failed' : 'expired')}
-        message={t(hasFailed ? 'failedMessage' : 'expiredMessage')}
+        message={hasFailed ? why(booking.endCause ?? 'released') : t('expiredMessage')}
       />
       {refunds.map((refund) => (
         <RefundNotice key={refund.id} refund={refund} />

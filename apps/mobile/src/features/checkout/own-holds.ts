@@ -16,14 +16,13 @@ export function holdOn(voyageId: string, holds: readonly Booking[]): Booking | u
 }
 
 /**
- * The own hold that a new one supersedes: the one on this voyage, or one for another sailing between the same piers,
- * or the oldest if there is no room for more. A hold on another voyage is left alone while it is being paid for.
+ * The own hold that a new one supersedes: the one on this voyage, or the oldest if there is no room for more. The seat
+ * map says so first. A hold on another voyage is left alone while it is being paid for.
  */
-export function holdToReplace({ voyageId, from, to }: Sailing, newestFirst: readonly Booking[]): Booking | undefined {
-  const idle = newestFirst.filter((hold) => !isBeingPaid(hold));
-  return (
-    holdOn(voyageId, newestFirst) ??
-    idle.find(({ trip }) => trip.from.pierId === from && trip.to.pierId === to) ??
-    (newestFirst.length >= MAX_LIVE_HOLDS ? idle.at(-1) : undefined)
-  );
+export function holdToReplace(
+  { voyageId }: Pick<Sailing, 'voyageId'>,
+  newestFirst: readonly Booking[],
+): Booking | undefined {
+  const oldestIdle = newestFirst.filter((hold) => !isBeingPaid(hold)).at(-1);
+  return holdOn(voyageId, newestFirst) ?? (newestFirst.length >= MAX_LIVE_HOLDS ? oldestIdle : undefined);
 }

@@ -15,6 +15,12 @@ defineRefusals({
     document_in_use: 'This document already has a place on this voyage.',
     too_many_holds: 'You have too many unpaid bookings. Pay for or cancel one of them in Trips.',
     total_changed: 'Nothing was booked: the price is now {{total, money}}. Check it and continue.',
+    too_many_unpaid_places:
+      'You can hold up to {{max}} unpaid places on one trip, and you have {{held}}. Pay for or cancel them in Trips.',
+    holding_paused: 'Too many of your bookings on this trip ended unpaid. You can book it again in {{minutes}} min.',
+    child_without_adult:
+      'Only berths are left, and a child would be in a cabin without an adult of yours. Choose places yourself, or another voyage.',
+    seating_falls_short: 'The places that are left are not what was asked for. Tell the passengers, and confirm.',
     own_ride: 'You can’t book a ride of your own.',
     hold_ended: 'The hold has ended. Choose places again.',
     not_exchangeable: 'A ticket can be changed only to another voyage.',
@@ -34,6 +40,12 @@ defineRefusals({
     document_in_use: 'По этому документу уже есть место на этом рейсе.',
     too_many_holds: 'Слишком много неоплаченных броней. Оплатите или отмените одну из них в «Поездках».',
     total_changed: 'Места не забронированы: теперь цена — {{total, money}}. Проверьте её и продолжите.',
+    too_many_unpaid_places:
+      'Без оплаты можно держать до {{max}} мест на рейсе, а у вас уже {{held}}. Оплатите или отмените их в «Поездках».',
+    holding_paused: 'Слишком много ваших броней на этот рейс остались без оплаты. Попробуйте через {{minutes}} мин.',
+    child_without_adult:
+      'Остались только каюты, и ребёнок оказался бы без своих взрослых. Выберите места сами или другой рейс.',
+    seating_falls_short: 'Оставшиеся места хуже запрошенных. Предупредите пассажиров и подтвердите.',
     own_ride: 'Нельзя забронировать собственную поездку.',
     hold_ended: 'Время брони вышло. Выберите места заново.',
     not_exchangeable: 'Билет можно обменять только на другой рейс.',

@@ -3,7 +3,6 @@ import { type PlaceState, tripRefusals, type Voyage } from '@river-ferry/contrac
 import { legsOverlap } from '@river-ferry/domain/trip';
 import { useSelector } from '@xstate/react';
 import { router } from 'expo-router';
-import Timer from 'lucide-react-native/icons/timer';
 import {
   type ReactElement,
   useCallback,
@@ -20,7 +19,8 @@ import { useTicketWords } from '../ticket/index.ts';
 import { placeIdsOn } from './deck-grid.ts';
 import { DeckPlan } from './deck-plan.tsx';
 import type { DraftTraveller, Sailing } from './draft.ts';
-import { holdOn, isBeingPaid } from './own-holds.ts';
+import { OwnHoldNotice } from './own-hold-notice.tsx';
+import { holdOn } from './own-holds.ts';
 import { Legend, type PlaceLook } from './place-mark.tsx';
 import { LostPlaces, StepNotReady, useSailingCaption, WithSailing } from './step-frame.tsx';
 import { useTexts } from './texts.ts';
@@ -52,8 +52,8 @@ function Seats({ voyage, places, travellers }: SeatsProps): ReactElement {
   const isLarge = useIsTextLarge();
   const checkout = useCheckout();
   const { paths } = useContext(FlowContext);
-  const hold = holdOn(voyage.id, useOwnHolds());
-  const own = ownPlaces(hold, voyage);
+  const holds = useOwnHolds();
+  const own = ownPlaces(holdOn(voyage.id, holds), voyage);
   const states = useMemo(() => new Map(places.items.map(({ placeId, state }) => [placeId, state])), [places]);
   const { total } = usePrices(voyage, travellers);
   const stateOf = (placeId: string): PlaceState['state'] =>
@@ -141,14 +141,7 @@ function Seats({ voyage, places, travellers }: SeatsProps): ReactElement {
 
   return (
     <Screen title={t('seatsTitle', { count: travellers.length })} subtitle={captionOf(voyage)} footer={footer}>
-      {hold && (
-        <Banner
-          icon={Timer}
-          title={t('ownHold')}
-          message={t(isBeingPaid(hold) ? 'ownHoldPaying' : 'ownHoldHint')}
-          action={{ label: t('payForThem'), onPress: () => router.push(`/booking/${hold.id}/pay`) }}
-        />
-      )}
+      <OwnHoldNotice voyage={voyage} holds={holds} />
       {decks.length > 1 && (
         <TileStrip
           kind="tabs"

@@ -76,7 +76,6 @@ export const useTexts = defineTexts('checkout', {
     expired: 'The hold has ended',
     expiredMessage: 'The places went back on sale because they weren’t paid for in time.',
     failed: 'This booking is cancelled',
-    failedMessage: 'Its places are no longer held.',
     latePayment: 'Already paid?',
     latePaymentExpired:
       'If the money arrives while the places are still free, you get your tickets. Otherwise it goes back in full.',
@@ -177,7 +176,6 @@ export const useTexts = defineTexts('checkout', {
     expired: 'Время брони вышло',
     expiredMessage: 'Места не были оплачены вовремя и вернулись в продажу.',
     failed: 'Бронь отменена',
-    failedMessage: 'Места за вами больше не держим.',
     latePayment: 'Уже заплатили?',
     latePaymentExpired: 'Если деньги придут, пока места свободны, вы получите билеты. Иначе вернём всю сумму.',
     latePaymentFailed: 'Если деньги придут, вернём всю сумму.',

@@ -1,6 +1,7 @@
 import type { Booking, Ticket } from '@river-ferry/contract/bookings';
 import { shownName } from '@river-ferry/domain/names';
 import { formatTicketCode } from '@river-ferry/domain/ticket-code';
+import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import IdCard from 'lucide-react-native/icons/id-card';
 import TicketX from 'lucide-react-native/icons/ticket-x';
@@ -10,6 +11,7 @@ import { useFormat } from '../../i18n/index.ts';
 import {
   Badge,
   Banner,
+  Button,
   Card,
   Column,
   IconTile,
@@ -51,10 +53,17 @@ function Code({ ticket, isDrawn }: { ticket: Ticket; isDrawn: boolean }): ReactE
     return (
       <Column align="center" gap="sm" style={styles.returned}>
         <IconTile icon={TicketX} tone="neutral" size={64} />
-        <Text variant="heading">{t('returned')}</Text>
+        <Text variant="heading">{t(ticket.changedTo ? 'exchanged' : 'returned')}</Text>
         <Text variant="small" color="quiet" align="center">
           {t('void')}
         </Text>
+        {ticket.changedTo && (
+          <Button
+            label={t('openNew')}
+            variant="secondary"
+            onPress={() => router.push(`/booking/${ticket.changedTo}`)}
+          />
+        )}
       </Column>
     );
   }

@@ -4,13 +4,14 @@ import { daysBetween, type Instant, MINUTE, SECOND, wallClock } from '@river-fer
 import { router } from 'expo-router';
 import Ship from 'lucide-react-native/icons/ship';
 import Timer from 'lucide-react-native/icons/timer';
+import TimerOff from 'lucide-react-native/icons/timer-off';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useCountdown } from '../../data/index.ts';
 import { inZoneOf, useFormat } from '../../i18n/index.ts';
 import { Badge, Card, Entry, Icon, Perforation, Row, Text } from '../../ui/index.ts';
 import { LegLine, useTicketWords } from '../ticket/index.ts';
-import type { Standing } from './standing.ts';
+import { amountOf, isChanged, type Standing } from './standing.ts';
 import { useTexts } from './texts.ts';
 
 function HoldBadge({ heldUntil }: { heldUntil: string }): ReactElement {
@@ -24,6 +25,7 @@ function StatusBadge({ booking, phase }: Standing): ReactElement {
   const format = useFormat();
   const { delayMin, departedAt } = booking.trip.from;
   if (phase === 'held') return <HoldBadge heldUntil={booking.heldUntil} />;
+  if (phase === 'ended') return <Badge tone="bad" icon={TimerOff} label={t(booking.exchange ? 'notChanged' : phase)} />;
   if (phase === 'cancelled') return <Badge tone="bad" label={t(phase)} />;
   if (phase === 'aboard') return <Badge tone="info" label={t(phase)} />;
   if (phase !== 'booked') return <Badge label={t(phase)} />;
@@ -31,7 +33,8 @@ function StatusBadge({ booking, phase }: Standing): ReactElement {
     const time = format.duration(Math.abs(delayMin) * MINUTE);
     return <Badge tone="warn" label={t(delayMin > 0 ? 'delayedBy' : 'earlierBy', { time })} />;
   }
-  return <Badge tone="good" label={t(booking.status === 'partly_refunded' ? 'partlyReturned' : 'paid')} />;
+  const partly = isChanged(booking) ? 'partlyChanged' : 'partlyReturned';
+  return <Badge tone="good" label={t(booking.status === 'partly_refunded' ? partly : 'paid')} />;
 }
 
 function useDayLabel(departAt: string, now: Instant): string {
@@ -63,20 +66,25 @@ export function BookingCard({ standing, now }: { standing: Standing; now: Instan
   const { from, vesselName } = booking.trip;
   const day = useDayLabel(from.departAt, now);
   const party = usePartyLabel(booking);
+  const { amount, isRefund } = amountOf(booking);
   const isShared = booking.kind === 'shared';
   return (
-    <Card onPress={() => router.push(`/booking/${booking.id}${phase === 'held' ? '/pay' : ''}`)}>
+    <Card onPress={() => router.push(`/booking/${booking.id}${booking.tickets.length === 0 ? '/pay' : ''}`)}>
       <Row justify="space-between" wrap>
         <Text variant="label">{day}</Text>
         <StatusBadge {...standing} />
       </Row>
-      <LegLine leg={booking.trip} muted={!isUpcoming || phase === 'cancelled'} />
+      <LegLine leg={booking.trip} muted={!isUpcoming || phase === 'cancelled' || phase === 'ended'} />
       <Perforation />
       <Entry
         lead={<Icon icon={isShared ? Users : Ship} color="quiet" size={20} />}
         aside={
-          <Text variant="heading" tabular>
-            {format.money(booking.total)}
+          <Text
+            variant={isRefund ? 'label' : 'heading'}
+            color={isRefund || phase === 'ended' ? 'quiet' : undefined}
+            tabular
+          >
+            {isRefund ? t('refund', { amount }) : format.money(amount)}
           </Text>
         }
       >

@@ -12,7 +12,7 @@ export const bookingsResource = defineList({
   compare: (a, b) => compareText(b.createdAt, a.createdAt) || compareText(b.id, a.id),
   fetch: (context: FetchContext<readonly Booking[], void>) =>
     fetchHistory(context, {
-      page: (query) => context.api(listBookings, { query }),
+      page: (query) => context.api(listBookings, { query: { ...query, ended: 'unread' } }),
       mayChange: (booking, settledBefore) =>
         Date.parse(booking.trip.to.arriveAt) > settledBefore || awaitsRefund(booking),
     }),

@@ -1,5 +1,10 @@
 import { MenuItem, Stack, TextField, ToggleButton, ToggleButtonGroup } from '@mui/material';
-import { MAX_ADVANCE_MIN, MAX_DELAY_MIN, type VoyageChange } from '@river-ferry/contract/office/disruptions';
+import {
+  MAX_ADVANCE_MIN,
+  MAX_DELAY_MIN,
+  type PlaceByHand,
+  type VoyageChange,
+} from '@river-ferry/contract/office/disruptions';
 import { listVessels } from '@river-ferry/contract/office/vessels';
 import type { OfficeVoyage } from '@river-ferry/contract/office/voyages';
 import type { TripStop } from '@river-ferry/contract/trips';
@@ -18,6 +23,7 @@ export interface Draft {
   minutes: string;
   isEarlier: boolean;
   vesselId: string;
+  places: PlaceByHand[];
 }
 
 /** The stops that a change of this kind can name. */
@@ -32,9 +38,10 @@ const limitOf = ({ isEarlier }: Draft): number => (isEarlier ? MAX_ADVANCE_MIN :
 const hasMinutes = (draft: Draft): boolean => /^\d+$/.test(draft.minutes) && Number(draft.minutes) <= limitOf(draft);
 
 export function changeOf(draft: Draft): VoyageChange | null {
-  const { kind, stop, minutes, isEarlier, vesselId } = draft;
+  const { kind, stop, minutes, isEarlier, vesselId, places } = draft;
   if (kind === 'cancel') return { kind };
-  if (kind === 'swap') return vesselId ? { kind, vesselId } : null;
+  if (kind === 'swap') return vesselId ? { kind, vesselId, places } : null;
+  if (kind === 'reseat') return { kind, places };
   if (stop === undefined) return null;
   if (kind !== 'delay') return { kind, stop };
   return hasMinutes(draft) ? { kind, stop, delayMin: (isEarlier ? -1 : 1) * Number(minutes) } : null;
@@ -55,7 +62,7 @@ function VesselField({ draft, onChange }: Omit<FieldsProps, 'voyage'>): ReactNod
       select
       label={t('newVessel')}
       value={draft.vesselId}
-      onChange={(event) => onChange({ ...draft, vesselId: event.target.value })}
+      onChange={(event) => onChange({ ...draft, vesselId: event.target.value, places: [] })}
     >
       {vessels.map(({ id, name, seats, berths }) => (
         <MenuItem key={id} value={id}>
@@ -69,7 +76,7 @@ function VesselField({ draft, onChange }: Omit<FieldsProps, 'voyage'>): ReactNod
 export function ChangeFields({ voyage, draft, onChange }: FieldsProps): ReactNode {
   const t = useChangeTexts();
   const { kind } = draft;
-  if (kind === 'cancel') return null;
+  if (kind === 'cancel' || kind === 'reseat') return null;
   if (kind === 'swap') return <VesselField draft={draft} onChange={onChange} />;
   const isWrong = draft.minutes !== '' && !hasMinutes(draft);
   return (

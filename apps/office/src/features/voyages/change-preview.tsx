@@ -1,4 +1,4 @@
-import { Alert } from '@mui/material';
+import { Alert, Typography } from '@mui/material';
 import type { AffectedTicket, ChangePreview, VoyageChange } from '@river-ferry/contract/office/disruptions';
 import { type Kopecks, sumOf } from '@river-ferry/domain/money';
 import type { ReactNode } from 'react';
@@ -20,12 +20,24 @@ export function Consequences({ change, preview }: { change: VoyageChange; previe
   const { stops, tickets, holdsEnded, offSaleEnded, clash } = preview;
   const total = refundTotal(preview);
   const unreachable = tickets.filter((ticket) => !ticket.isReachable).length;
+  const worseOff = tickets.filter(({ seatingNotes }) => seatingNotes.length > 0);
   const moved = change.kind === 'delay' ? stops[change.stop] : undefined;
 
   function outcomeOf({ refund, newPlaceId: place, mayReturnInFull }: AffectedTicket): string {
     if (place !== null) return refund === null ? t('moved', { place }) : t('movedDown', { place, amount: refund });
-    if (refund !== null) return t('refunded', { amount: refund });
+    if (refund !== null) return t(preview.seating ? 'staysCheaper' : 'refunded', { amount: refund });
     return t(mayReturnInFull ? 'mayReturn' : 'stands');
+  }
+
+  function shortfallOf({ needsHand, seatingNotes }: AffectedTicket): ReactNode {
+    const notes = needsHand ? [t('needsHand')] : seatingNotes.map((note) => t(`note_${note}`));
+    return (
+      notes.length > 0 && (
+        <Typography variant="body2" fontWeight={600} color={needsHand ? 'error' : 'warning'}>
+          {notes.join(' · ')}
+        </Typography>
+      )
+    );
   }
 
   const summary = [
@@ -38,6 +50,8 @@ export function Consequences({ change, preview }: { change: VoyageChange; previe
   return (
     <>
       <Alert severity={total > 0 ? 'warning' : 'info'}>{summary.filter(Boolean).join(' ')}</Alert>
+      {tickets.some(({ needsHand }) => needsHand) && <Alert severity="error">{t('childrenAlone')}</Alert>}
+      {worseOff.length > 0 && <Alert severity="warning">{t('worseOff', { count: worseOff.length })}</Alert>}
       {unreachable > 0 && <Alert severity="warning">{t('unreachable', { count: unreachable })}</Alert>}
       {offSaleEnded.length > 0 && <Alert severity="warning">{t('offSaleEnded', { places: offSaleEnded })}</Alert>}
       {clash && (
@@ -48,13 +62,21 @@ export function Consequences({ change, preview }: { change: VoyageChange; previe
       {tickets.length > 0 && (
         <Table
           label={t('passengers')}
-          rows={tickets}
+          rows={[...new Set([...worseOff, ...tickets])]}
           rowKey={({ ticketId }) => ticketId}
           columns={[
             { title: words('passenger'), cell: ({ fullName }) => fullName ?? words('unnamed') },
             { title: words('route'), cell: (ticket) => routeName(stops, ticket) },
             { title: words('place'), cell: ({ placeId }) => placeId ?? words('onLap') },
-            { title: t('outcome'), cell: outcomeOf },
+            {
+              title: t('outcome'),
+              cell: (ticket) => (
+                <>
+                  {outcomeOf(ticket)}
+                  {shortfallOf(ticket)}
+                </>
+              ),
+            },
           ]}
         />
       )}

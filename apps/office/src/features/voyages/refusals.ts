@@ -14,6 +14,7 @@ defineRefusals({
     nothing_changes: 'This would change nothing.',
     passengers_do_not_fit:
       'The passengers don’t fit. On the fullest leg: {{people}}. Places on that vessel: {{places}}, capacity: {{capacity}}.',
+    child_without_adult: 'A child would be in a cabin with no adult of their party. Choose the places by hand.',
     place_taken: 'Already taken: {{placeIds, list}}.',
     unknown_place: 'This vessel has no place {{placeIds, list}}.',
   },
@@ -31,6 +32,7 @@ defineRefusals({
     nothing_changes: 'Это ничего не изменит.',
     passengers_do_not_fit:
       'Пассажиры не помещаются. На самом загруженном участке: {{people}}. Мест на судне: {{places}}, вместимость: {{capacity}}.',
+    child_without_adult: 'Ребёнок оказался бы в каюте без своих взрослых. Выберите места вручную.',
     place_taken: 'Уже заняты: {{placeIds, list}}.',
     unknown_place: 'На этом судне нет мест {{placeIds, list}}.',
   },

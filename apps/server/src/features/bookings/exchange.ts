@@ -3,8 +3,10 @@ import { type ExchangeHold, exchangeRefusals } from '@river-ferry/contract/excha
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { bookingStatusAt } from '@river-ferry/domain/booking';
 import { quoteExchange, settledRefundPct } from '@river-ferry/domain/exchanges';
+import { kindOf } from '@river-ferry/domain/layout';
 import { percentOf } from '@river-ferry/domain/money';
 import { leavesAt } from '@river-ferry/domain/trip';
+import { inArray } from 'drizzle-orm';
 import type { Caller } from '../../infra/feature.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { lockTrip, readTrip } from '../trips/index.ts';
@@ -15,7 +17,7 @@ import { type BookingRecord, readBooking, readOwnBooking } from './record.ts';
 import { refundTickets, type TicketRefund } from './refund.ts';
 import type { Person, Rider } from './reserve.ts';
 import { returnableOf } from './return.ts';
-import type { TicketRow } from './tables.ts';
+import { type TicketRow, tickets } from './tables.ts';
 
 /** The old tickets of a change of date, with what each brings back. */
 export interface Surrender {
@@ -43,7 +45,15 @@ export async function holdInExchange(tx: Tx, caller: Caller, request: ExchangeHo
     const lapChild = old.tickets.find(({ lapOf, status }) => lapOf === ticket.id && status !== 'refunded');
     const { placeId } = request.tickets[index] ?? {};
     const phone = ticket.phone ?? undefined;
-    return { person: copy(ticket), fareType: ticket.fareType, placeId, phone, lapChild: lapChild && copy(lapChild) };
+    const kind = kindOf(ticket.placeId ?? '');
+    return {
+      person: copy(ticket),
+      fareType: ticket.fareType,
+      placeId,
+      kind,
+      phone,
+      lapChild: lapChild && copy(lapChild),
+    };
   });
   const record = await holdFor(tx, caller, request, {
     riders,
@@ -52,7 +62,7 @@ export async function holdInExchange(tx: Tx, caller: Caller, request: ExchangeHo
     endsBy: leavesAt(old.trip.stops, old.booking.fromStop),
   });
   if (record.booking.total > 0) return record;
-  surrender(tx, { record: old, refunds: refundsAt(refundPct, given) });
+  await surrender(tx, { record: old, refunds: refundsAt(refundPct, given) }, record.booking.id);
   return issueTickets(tx, record, null);
 }
 
@@ -83,8 +93,11 @@ function areSamePeople(old: BookingRecord, given: readonly TicketRow[], copies: 
 }
 
 /** Call it under the old trip's lock. */
-export function surrender(tx: Tx, { record, refunds }: Surrender): void {
+export async function surrender(tx: Tx, { record, refunds }: Surrender, changedTo: string): Promise<void> {
   refundTickets(tx, record, refunds, 'returned');
+  const ids = refunds.map(({ ticket }) => ticket.id);
+  const changed = record.tickets.filter(({ id, lapOf }) => ids.includes(lapOf ?? id)).map(({ id }) => id);
+  await tx.db.update(tickets).set({ changedTo }).where(inArray(tickets.id, changed));
 }
 
 /** Takes every trip that the request touches, in id order, so that two changes in opposite directions can't deadlock. */
@@ -97,9 +110,9 @@ async function lockOldBooking(tx: Tx, userId: string, request: ExchangeHold): Pr
   return readBooking(tx, request.bookingId);
 }
 
-function ticketsOf({ tickets }: BookingRecord, ids: readonly string[]): TicketRow[] {
+function ticketsOf(record: BookingRecord, ids: readonly string[]): TicketRow[] {
   return ids.map((id) => {
-    const ticket = tickets.find((each) => each.id === id && each.status !== 'reserved');
+    const ticket = record.tickets.find((each) => each.id === id && each.status !== 'reserved');
     if (!ticket) throw commonRefusals.not_found({ what: 'ticket' });
     return ticket;
   });

@@ -2,13 +2,10 @@ import { bookingRefusals, type SharedRideHold, type Traveller, type VoyageHold }
 import { paymentRefusals } from '@river-ferry/contract/payments';
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { tripRefusals } from '@river-ferry/contract/trips';
-import { hasTickets, MAX_LIVE_HOLDS } from '@river-ferry/domain/booking';
+import { hasTickets } from '@river-ferry/domain/booking';
 import type { Fare } from '@river-ferry/domain/fares';
 import { pointsBetween } from '@river-ferry/domain/shared-ride';
 import type { Instant } from '@river-ferry/domain/time';
-import { and, count, eq, gt } from 'drizzle-orm';
-import { atInstant } from '../../infra/database/columns.ts';
-import { prepared, type Slots } from '../../infra/database/prepared.ts';
 import type { Caller } from '../../infra/feature.ts';
 import type { Tx } from '../../infra/scope.ts';
 import { requireProfile } from '../accounts/index.ts';
@@ -16,8 +13,9 @@ import { readDocuments } from '../documents/index.ts';
 import { readPierPair } from '../piers/index.ts';
 import { fareBetween, lockTrip } from '../trips/index.ts';
 import type { Trip } from '../trips/tables.ts';
+import { readUnpaidHolds, requireMayHold } from './hold-limits.ts';
 import { issueTickets } from './issue.ts';
-import { failHolds, isHeld, lockPlaces } from './places.ts';
+import { failHolds, lockPlaces } from './places.ts';
 import { type BookingRecord, lockBooking, readOwnBooking } from './record.ts';
 import {
   type Person,
@@ -28,16 +26,8 @@ import {
   reserve,
   travellerKeysOf,
 } from './reserve.ts';
-import { bookings } from './tables.ts';
 
 type HoldRequest = Omit<VoyageHold, 'travellers'> | SharedRideHold;
-
-const countLiveHolds = prepared((db, slot: Slots<{ userId: string; now: Instant }>) =>
-  db
-    .select({ holds: count() })
-    .from(bookings)
-    .where(and(eq(bookings.userId, slot.userId), isHeld, gt(bookings.heldUntil, atInstant(slot.now)))),
-);
 
 export async function hold(tx: Tx, caller: Caller, request: VoyageHold | SharedRideHold): Promise<BookingRecord> {
   requireProfile(caller);
@@ -59,12 +49,12 @@ export async function holdFor(
   const tripId = 'voyageId' in request ? request.voyageId : request.sharedRideId;
   // If the new hold is refused, this rolls back with it and the old one stands.
   if (request.replaces) await release(tx, userId, request.replaces, tripId);
-  const [[live], locked, piers] = await Promise.all([
-    countLiveHolds(tx, { userId, now: tx.now }),
+  const [unpaid, locked, piers] = await Promise.all([
+    readUnpaidHolds(tx, userId),
     lockPlaces(tx, tripId, travellerKeysOf(party.riders)),
     'sharedRideId' in request && request.from && request.to ? readPierPair(tx, request.from, request.to) : null,
   ]);
-  if ((live?.holds ?? 0) >= MAX_LIVE_HOLDS) throw bookingRefusals.too_many_holds();
+  requireMayHold(unpaid, tripId, party.riders.length, tx.now);
   if (locked.trip.captainId === userId) throw bookingRefusals.own_ride();
 
   const fare = fareOf(locked.trip, request, tx.now);
@@ -82,7 +72,9 @@ export async function release(tx: Tx, userId: string, bookingId: string, nextTri
   if (nextTripId && nextTripId < own.trip.id) await lockTrip(tx, nextTripId);
   const { booking } = await lockBooking(tx, own.booking);
   if (hasTickets(booking.status)) throw paymentRefusals.already_paid();
-  await failHolds(tx, booking.tripId, [booking.id]);
+  // A new hold on the same trip stands in for the old one. Losing another trip is news.
+  const isEndRead = !nextTripId || nextTripId === booking.tripId;
+  await failHolds(tx, booking.tripId, [booking.id], nextTripId ? 'replaced' : 'released', isEndRead);
 }
 
 function fareOf(trip: Trip, request: HoldRequest, now: Instant): Fare {

@@ -5,15 +5,16 @@ import {
   holdPlaces,
   listBookings,
   payBooking,
+  readHoldEnd,
   releaseHold,
   returnTicket,
 } from '@river-ferry/contract/bookings';
 import { holdExchange } from '@river-ferry/contract/exchanges';
 import { commonRefusals } from '@river-ferry/contract/refusal';
-import { SECOND } from '@river-ferry/domain/time';
-import { and, eq, exists, gt, inArray, lt, lte, ne, or } from 'drizzle-orm';
+import { DAY, SECOND } from '@river-ferry/domain/time';
+import { and, eq, exists, gt, inArray, lt, ne, not, or } from 'drizzle-orm';
 import type { App, Call, Caller, Feature } from '../../infra/feature.ts';
-import { handle, handleCommand, handleRead } from '../../infra/handlers.ts';
+import { handle, handleCommand, handleRead, handleWrite } from '../../infra/handlers.ts';
 import { requireAccess } from '../../infra/http/access.ts';
 import { pageFrom } from '../../infra/paging.ts';
 import type { Scope } from '../../infra/scope.ts';
@@ -21,10 +22,11 @@ import { handlePayment } from '../payments/index.ts';
 import { payments } from '../payments/tables.ts';
 import { holdInExchange } from './exchange.ts';
 import { hold, release } from './hold.ts';
+import { lockForReturn, markEndRead, sweepHolds } from './hold-endings.ts';
 import { bookingPayable } from './pay.ts';
-import { isHeld, lockPlaces } from './places.ts';
+import { isHeld } from './places.ts';
 import { type BookingRecord, readBooking, readBookings } from './record.ts';
-import { lockTicket, type MayTouch, quoteFor, readTicket, returnUnderRule } from './return.ts';
+import { type MayTouch, quoteFor, readTicket, returnUnderRule } from './return.ts';
 import { bookings } from './tables.ts';
 import { bookingView } from './view.ts';
 
@@ -33,7 +35,15 @@ export * from './escorts.ts';
 export { bookingPaidJob, issueTickets } from './issue.ts';
 export { chatEndOf, journeyView } from './journey.ts';
 export { bookingPayable } from './pay.ts';
-export { failHolds, holdClaims, type LockedPlaces, lockPlaces, requirePlaced, rivalBooking } from './places.ts';
+export {
+  failHolds,
+  holdClaims,
+  holdEndedJob,
+  type LockedPlaces,
+  lockPlaces,
+  requirePlaced,
+  rivalBooking,
+} from './places.ts';
 export * from './record.ts';
 export { refundTickets } from './refund.ts';
 export * from './reserve.ts';
@@ -56,12 +66,13 @@ function showBooking(app: App, { caller, params }: Call<typeof getBooking>): Pro
   });
 }
 
-/** A hold that ended unpaid is of no further interest, unless money came for it or still may. */
+const UNREAD_END_SHOWS_FOR = 30 * DAY;
+
+/** A hold that ended unpaid is of no further interest once that is read, unless money came for it or still may. */
 function readWorthShowing(
   scope: Scope,
   userId: string,
-  before: string | undefined,
-  limit: number,
+  { cursor: before, limit, ended }: Call<typeof listBookings>['query'],
 ): Promise<BookingRecord[]> {
   const moneyMoved = scope.db
     .select({ id: payments.id })
@@ -71,23 +82,13 @@ function readWorthShowing(
     inArray(bookings.status, ['paid', 'partly_refunded', 'refunded']),
     and(isHeld, gt(bookings.heldUntil, scope.now)),
     exists(moneyMoved),
+    ended && and(not(bookings.isEndRead), gt(bookings.heldUntil, scope.now - UNREAD_END_SHOWS_FOR)),
   );
   return readBookings(
     scope,
     and(eq(bookings.userId, userId), before ? lt(bookings.id, before) : undefined, isWorthShowing),
-    limit,
+    limit + 1,
   );
-}
-
-/** Reads and sales already ignore lapsed holds. Sweeping them is what makes open seat maps hear of it. */
-async function sweepLapsedHolds(app: App): Promise<void> {
-  const lapsed = await app.read(async ({ db, now }) =>
-    db
-      .selectDistinct({ tripId: bookings.tripId })
-      .from(bookings)
-      .where(and(isHeld, lte(bookings.heldUntil, now))),
-  );
-  for (const { tripId } of lapsed) await app.transaction((tx) => lockPlaces(tx, tripId));
 }
 
 export const bookingsFeature: Feature = {
@@ -100,19 +101,20 @@ export const bookingsFeature: Feature = {
       await release(tx, caller.userId, params.id);
       return bookingView(tx, await readBooking(tx, params.id));
     }),
+    handleWrite(readHoldEnd, (tx, { caller, params }) => markEndRead(tx, caller.userId, params.id)),
     handle(getBooking, showBooking),
-    handleRead(listBookings, async (scope, { caller, query: { cursor, limit } }) => {
-      const records = await readWorthShowing(scope, caller.userId, cursor, limit + 1);
+    handleRead(listBookings, async (scope, { caller, query }) => {
+      const records = await readWorthShowing(scope, caller.userId, query);
       const views = records.map((record) => bookingView(scope, record));
-      return pageFrom(views, limit);
+      return pageFrom(views, query.limit);
     }),
     handlePayment(payBooking, bookingPayable),
     handleRead(getReturnQuote, async (scope, { caller, params }) =>
       quoteFor(await readTicket(scope, params.id, ownedBy(caller)), scope.now),
     ),
     handleCommand(returnTicket, async (tx, { caller, params, body }) =>
-      returnUnderRule(tx, await lockTicket(tx, params.id, ownedBy(caller)), body),
+      returnUnderRule(tx, await lockForReturn(tx, caller.userId, params.id, ownedBy(caller)), body),
     ),
   ],
-  chores: [{ name: 'sweep lapsed holds', every: 2 * SECOND, run: sweepLapsedHolds }],
+  chores: [{ name: 'sweep lapsed holds', every: 2 * SECOND, run: sweepHolds }],
 };

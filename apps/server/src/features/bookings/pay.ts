@@ -25,6 +25,7 @@ async function billForBooking(tx: Tx, caller: Caller, bookingId: string): Promis
   const record = await readOwnBooking(tx, caller.userId, bookingId);
   const { booking, trip, carrier } = record;
   if (hasTickets(booking.status)) throw paymentRefusals.already_paid();
+  if (booking.endCause === 'old_ticket_gone') throw exchangeRefusals.exchange_ended();
   if (bookingStatusAt(booking, tx.now) !== 'held') throw bookingRefusals.hold_ended();
   if ((await readSurrender(tx, record)) === null) throw exchangeRefusals.exchange_ended();
 
@@ -69,13 +70,13 @@ async function deliver(tx: Tx, record: BookingRecord, paymentId: string): Promis
   if (obstacle) return obstacle;
   const old = await readSurrender(tx, record);
   if (old === null) {
-    await failHolds(tx, booking.tripId, [booking.id]);
+    await failHolds(tx, booking.tripId, [booking.id], 'old_ticket_gone');
     return 'exchange_failed';
   }
   const hasLapsed = bookingStatusAt(booking, tx.now) !== 'held';
   if (hasLapsed && (await findUnescorted(tx, record))) return 'booking_ended';
   if (hasLapsed && !(await holdAgain(tx, record))) return 'places_gone';
-  if (old !== 'nothing') surrender(tx, old);
+  if (old !== 'nothing') await surrender(tx, old, booking.id);
   issueTickets(tx, record, paymentId);
   return null;
 }
@@ -84,6 +85,7 @@ function obstacleTo(record: BookingRecord, now: Instant): RefundReason | null {
   const status = bookingStatusAt(record.booking, now);
   if (status === 'held') return null;
   if (hasTickets(status)) return 'paid_twice';
+  if (record.booking.endCause === 'old_ticket_gone') return 'exchange_failed';
   if (record.trip.status === 'cancelled') return 'trip_cancelled';
   return status === 'failed' || !isOnSale(record.trip, legOf(record.booking), now) ? 'booking_ended' : null;
 }

@@ -1,11 +1,13 @@
+import { bookingRefusals } from '@river-ferry/contract/bookings';
 import { tripRefusals } from '@river-ferry/contract/trips';
-import type { Place } from '@river-ferry/domain/layout';
+import type { HoldEndCause } from '@river-ferry/domain/booking';
 import { type Allocation, allocate, type Claims, type PlaceRequest } from '@river-ferry/domain/places';
 import type { Instant } from '@river-ferry/domain/time';
 import { type Leg, legsOverlap } from '@river-ferry/domain/trip';
 import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import { atInstant } from '../../infra/database/columns.ts';
 import { insertInto, prepared, type Slots } from '../../infra/database/prepared.ts';
+import { enqueue, jobKind } from '../../infra/jobs/queue.ts';
 import type { Tx } from '../../infra/scope.ts';
 import { announcePlaces, liveClaims, lockTrip, type TripWithCarrier } from '../trips/index.ts';
 import { placeClaims, trips } from '../trips/tables.ts';
@@ -27,6 +29,7 @@ export interface LockedPlaces extends TripWithCarrier {
 
 /** Spelled out, since PostgreSQL can't match a parameter to a partial index when it plans once. */
 export const isHeld = sql`${bookings.status} = 'held'`;
+export const isUnpaid = sql`${bookings.status} in ('held', 'expired', 'failed')`;
 export const nextVersion = sql`${bookings.version} + 1`;
 
 // The booking expires in the statement that frees its places, so an instance with a slower clock can't still pay it.
@@ -64,6 +67,14 @@ const findClaims = prepared((db, slot: Slots<{ tripId: string; now: Instant; tra
 
 const insertClaims = insertInto(placeClaims);
 
+/** A hold ended unpaid, and its owner may be looking elsewhere. */
+export const holdEndedJob = jobKind<{ bookingId: string }>('booking.hold_ended', 'messages');
+
+function tellOfEnd(tx: Tx, booking: Pick<BookingRow, 'id' | 'userId'>): void {
+  tellOwner(tx, booking);
+  enqueue(tx, holdEndedJob, { bookingId: booking.id });
+}
+
 /** Lock, drop lapsed holds, read: sent together, and run by the database in that order. */
 export async function lockPlaces(tx: Tx, tripId: string, travellerKeys: string[] = []): Promise<LockedPlaces> {
   const [locked, lapsed, [found]] = await Promise.all([
@@ -71,7 +82,7 @@ export async function lockPlaces(tx: Tx, tripId: string, travellerKeys: string[]
     dropLapsedHolds(tx, { tripId, now: tx.now }),
     findClaims(tx, { tripId, now: tx.now, travellerKeys }),
   ]);
-  for (const booking of lapsed) tellOwner(tx, booking);
+  for (const booking of lapsed) tellOfEnd(tx, booking);
   if (lapsed.length > 0) announcePlaces(tx, tripId);
   return { ...locked, claims: found?.claims ?? [], travellerClaims: found?.travellerClaims ?? [] };
 }
@@ -81,8 +92,9 @@ export async function findPlaces(tx: Tx, { trip, claims }: LockedPlaces, request
   return allocate({ places, capacity: trip.capacity }, claims, request, tx.random.below);
 }
 
-export function requirePlaced(allocation: Allocation): Place[] {
-  if (allocation.outcome === 'placed') return allocation.places;
+export function requirePlaced(allocation: Allocation): Extract<Allocation, { outcome: 'placed' }> {
+  if (allocation.outcome === 'placed') return allocation;
+  if (allocation.outcome === 'child_without_adult') throw bookingRefusals.child_without_adult();
   if (allocation.outcome === 'too_few_places') {
     throw tripRefusals.too_few_places({ wanted: allocation.wanted, free: allocation.free });
   }
@@ -105,16 +117,25 @@ export function holdClaims(tx: Tx, booking: BookingRow, tickets: readonly Ticket
   announcePlaces(tx, tripId);
 }
 
-/** Ends holds before their time. Call it under their trip's lock; any that is no longer live is left as it is. */
-export async function failHolds(tx: Tx, tripId: string, bookingIds: string[]): Promise<void> {
+/**
+ * Ends holds before their time, and tells each owner unless the end `isEndRead` already. Call it under their trip's
+ * lock; any that is no longer live is left as it is.
+ */
+export async function failHolds(
+  tx: Tx,
+  tripId: string,
+  bookingIds: string[],
+  endCause: HoldEndCause,
+  isEndRead = false,
+): Promise<void> {
   const isLive = and(isHeld, sql`${bookings.heldUntil} > ${atInstant(tx.now)}`);
   const failed = await tx.db
     .update(bookings)
-    .set({ status: 'failed', version: nextVersion })
+    .set({ status: 'failed', endCause, endedAt: tx.now, isEndRead, version: nextVersion })
     .where(and(inArray(bookings.id, bookingIds), isLive))
     .returning({ id: bookings.id, userId: bookings.userId });
   const failedIds = failed.map(({ id }) => id);
   await tx.db.delete(placeClaims).where(and(eq(placeClaims.tripId, tripId), inArray(placeClaims.bookingId, failedIds)));
-  for (const booking of failed) tellOwner(tx, booking);
+  for (const booking of failed) (isEndRead ? tellOwner : tellOfEnd)(tx, booking);
   announcePlaces(tx, tripId);
 }

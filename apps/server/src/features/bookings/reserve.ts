@@ -3,6 +3,7 @@ import type { DocumentDetails } from '@river-ferry/contract/documents';
 import { tripRefusals } from '@river-ferry/contract/trips';
 import { holdDeadline } from '@river-ferry/domain/booking';
 import { documentIdentity } from '@river-ferry/domain/documents';
+import { ageGroupOf } from '@river-ferry/domain/escorts';
 import { type Fare, type FareType, travellerProblem } from '@river-ferry/domain/fares';
 import type { Place } from '@river-ferry/domain/layout';
 import { sumOf } from '@river-ferry/domain/money';
@@ -27,6 +28,8 @@ export interface Rider {
   person: Person;
   fareType: FareType;
   placeId?: string | null;
+  /** The kind of place that they had, for a change of date. */
+  kind?: Place['kind'];
   phone?: string;
   lapChild?: Person;
 }
@@ -85,14 +88,30 @@ export async function placeParty(tx: Tx, locked: LockedPlaces, reservation: Rese
   checkTravellers(locked, reservation);
   const wishes = riders.map((rider) => rider.placeId ?? null);
   const lapChildren = riders.filter((rider) => rider.lapChild).length;
-  const places = requirePlaced(await findPlaces(tx, locked, { leg: fare, wishes, lapChildren }));
+  const isYoung = childrenOn(locked, fare.from);
+  const travellers = riders.map(({ person, fareType, kind = null }) => ({
+    isChild: isYoung({ fareType, birthDate: person.birthDate }),
+    kind,
+  }));
+  const { places, notes } = requirePlaced(await findPlaces(tx, locked, { leg: fare, wishes, travellers, lapChildren }));
   checkDocumentsAreFree(locked, reservation);
 
   const record = draftBooking(tx, locked, reservation, places);
   await requireEscorts(tx, record, reservation.hasAdultElsewhere);
+  // A shared ride's places are hidden.
+  if (locked.trip.kind === 'voyage') record.booking.seatingNotes = notes;
   writeBooking(tx, record);
   holdClaims(tx, record.booking, record.tickets);
   return record;
+}
+
+/** Tells who, of those who board at a stop, is not yet an adult, whatever their fare. */
+export function childrenOn(
+  { trip, carrier }: Pick<LockedPlaces, 'trip' | 'carrier'>,
+  stop: number,
+): (traveller: Pick<TicketRow, 'fareType' | 'birthDate'>) => boolean {
+  const date = boardingDate({ trip }, stop);
+  return ({ fareType, birthDate }) => carrier !== null && ageGroupOf(fareType, birthDate, date, carrier) !== 'adult';
 }
 
 /** The rows of a held booking, not yet written. */

@@ -17,8 +17,9 @@ export type Disruption =
   | 'rescheduled'
   | 'arrival_changed'
   | 'vessel_changed'
-  | 'ticket_voided'
-  | 'left_ashore';
+  | 'left_ashore'
+  | 'place_changed'
+  | 'ticket_voided';
 
 export interface BookingDisruption {
   bookingId: string;
@@ -84,7 +85,7 @@ export async function changeTrip(tx: Tx, before: Trip, changes: TripChanges): Pr
 
   const holds = live.map(({ booking }) => booking).filter(({ status }) => status === 'held');
   const stranded = holds.filter((booking) => !canCarry(trip, legOf(booking))).map(({ id }) => id);
-  if (stranded.length > 0) await failHolds(tx, trip.id, stranded);
+  if (stranded.length > 0) await failHolds(tx, trip.id, stranded, 'not_carried');
   for (const booking of holds.filter(({ id }) => !stranded.includes(id))) await shortenHold(tx, trip, booking);
 
   for (const { booking, tickets, cause, shiftMin, refunds } of impactsOf(before, trip, live)) {

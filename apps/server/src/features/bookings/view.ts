@@ -27,7 +27,7 @@ export function bookingView({ now, keyring }: Pick<Scope, 'now' | 'keyring'>, re
   }
 
   function issued(ticket: TicketRow): Ticket[] {
-    const { id, code, status, usedAt, lapOf, previousPlaceId } = ticket;
+    const { id, code, status, usedAt, lapOf, previousPlaceId, changedTo } = ticket;
     if (status === 'reserved') return [];
     // A standing ticket shows what it is still worth, which is what a phone works out its return from.
     const rebate = status === 'refunded' ? 0 : ticket.refunded;
@@ -50,6 +50,7 @@ export function bookingView({ now, keyring }: Pick<Scope, 'now' | 'keyring'>, re
         cabinId: cabinOf(line.placeId),
         lapOf,
         previousPlaceId,
+        changedTo,
       },
     ];
   }
@@ -63,6 +64,9 @@ export function bookingView({ now, keyring }: Pick<Scope, 'now' | 'keyring'>, re
     status: bookingStatusAt(booking, now),
     total: booking.total,
     heldUntil: isoUtc(booking.heldUntil),
+    endCause: booking.endCause,
+    isEndRead: booking.isEndRead,
+    seatingNotes: booking.seatingNotes,
     placeIds: lines.flatMap((line) => line.placeId ?? []),
     trip: {
       id: trip.id,

@@ -13,7 +13,7 @@ import { TEXTS } from './texts.ts';
  * cancellation, or its reader would come to the pier.
  */
 export function isOvertaken({ status }: Booking, cause: Disruption): boolean {
-  return status === 'refunded' && ['rescheduled', 'arrival_changed', 'vessel_changed'].includes(cause);
+  return status === 'refunded' && ['rescheduled', 'arrival_changed', 'vessel_changed', 'place_changed'].includes(cause);
 }
 
 /** One or two sentences with no names in them, fit for a lock screen or an SMS. */
@@ -29,16 +29,18 @@ export function disruptionSummary(booking: Booking, cause: Disruption, language:
   const trip = `${route}, ${format.dateTime(from.departAt)}`;
   if (cause === 'left_ashore') return texts.leftAshore(trip);
   if (cause === 'ticket_voided') return texts.voided(trip);
+  if (cause === 'place_changed') return texts.otherPlace(trip);
   return cause === 'vessel_changed' ? texts.otherVessel(trip, vesselName) : texts.cannotCarry(trip);
 }
 
 export function disruptionLetter(booking: Booking, cause: Disruption, language: Language): Letter {
   const texts = TEXTS[language].disruption;
   const { notice, from } = booking.trip;
+  const isAboutPlaces = cause === 'vessel_changed' || cause === 'place_changed';
   const places = booking.tickets
     .filter((ticket) => ticket.status !== 'refunded')
     .map((ticket): Fact => {
-      const was = ticket.previousPlaceId ? ` (${texts.was(ticket.previousPlaceId)})` : '';
+      const was = isAboutPlaces && ticket.previousPlaceId ? ` (${texts.was(ticket.previousPlaceId)})` : '';
       return [shownName(ticket) ?? TEXTS[language].passenger, `${placeOf(ticket, language) ?? ''}${was}`];
     });
   return {
@@ -47,9 +49,9 @@ export function disruptionLetter(booking: Booking, cause: Disruption, language: 
     heading: texts.headings[cause],
     paragraphs: [
       disruptionSummary(booking, cause, language),
-      ...(notice && cause !== 'ticket_voided' ? [texts.reason(notice)] : []),
+      ...(notice && cause !== 'ticket_voided' && cause !== 'place_changed' ? [texts.reason(notice)] : []),
       ...(cause === 'rescheduled' && allowsFullReturn(from) ? [texts.fullReturn] : []),
-      ...(cause === 'vessel_changed' ? [texts.codesStand] : []),
+      ...(isAboutPlaces ? [texts.codesStand] : []),
     ],
     journey: journeyOf(booking, language),
     facts: [...vesselFacts(booking, language), ...places],

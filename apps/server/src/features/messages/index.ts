@@ -11,6 +11,7 @@ import {
   bookingPaidJob,
   bookingView,
   type Disruption,
+  holdEndedJob,
   readBooking,
 } from '../bookings/index.ts';
 import { notify } from '../notifications/index.ts';
@@ -20,6 +21,7 @@ import { ticketsAmendedJob } from '../travellers/index.ts';
 import { amendmentMailJob, announceAmendment, draftAmendment } from './amendments.ts';
 import { type Draft, draftDisruption, draftRefundReceipt, draftRideReceipt, draftTicketReceipt } from './compose.ts';
 import { disruptionSummary, isOvertaken } from './disruptions.ts';
+import { announceHoldEnded } from './hold-ended.ts';
 import { type Letter, renderLetter } from './letter.ts';
 import { disruptionTexter, textTravellers } from './sms.ts';
 import { TEXTS } from './texts.ts';
@@ -98,6 +100,7 @@ export const messagesFeature: Feature = {
     mailJob(refundConfirmedJob, draftRefundReceipt),
     handleJobOnce(paymentTurnedBackJob, announceTurnedBack),
     handleJobOnce(bookingDisruptedJob, announceDisruption),
+    handleJobOnce(holdEndedJob, announceHoldEnded),
     disruptionTexter,
     mailJob(disruptionMailJob, draftDisruption, async (letter, booking) =>
       booking.status === 'refunded' ? [] : [(await attachments()).calendarEntry(booking, letter)],

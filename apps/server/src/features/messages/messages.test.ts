@@ -189,6 +189,7 @@ test('a payment that buys nothing is told to its payer at once, while the refund
   await world.bank.decide(payment.id, 'succeeded');
   expect(await mailTo(world, person.email)).toEqual([]);
   const [{ title, body, opens }, ...others] = (await person.api(listNotifications, { query: {} })).items;
-  expect([plain(title), opens.path, others]).toEqual(['Refunding your payment of 550 ₽', `/booking/${booking.id}`, []]);
+  expect([plain(title), opens.path]).toEqual(['Refunding your payment of 550 ₽', `/booking/${booking.id}`]);
+  expect(others).toMatchObject([{ title: 'Your places are no longer held' }]);
   expect(body).toContain('no longer free');
 });

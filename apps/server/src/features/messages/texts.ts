@@ -65,6 +65,16 @@ const en = {
         'When the payment came, the old ticket could no longer be changed on the terms shown, so its date stays as it was.',
     } satisfies Record<RefundReason, string>,
   },
+  holdEnded: {
+    purchase: 'Your places are no longer held',
+    change: 'The change of date has ended',
+    lapsed: 'the time to pay ran out.',
+    released: 'you cancelled the booking.',
+    replaced: 'your newer booking replaced it.',
+    not_carried: 'this trip can no longer carry you.',
+    no_room: 'the seating changed, and places like yours are gone.',
+    old_ticket_gone: 'the old ticket was returned, used or cancelled.',
+  },
   disruption: {
     headings: {
       trip_cancelled: 'Trip cancelled',
@@ -73,6 +83,7 @@ const en = {
       arrival_changed: 'Arrival time changed',
       vessel_changed: 'Vessel changed',
       left_ashore: 'The boat went without you',
+      place_changed: 'Place changed',
       ticket_voided: 'Ticket cancelled by the carrier',
     } satisfies Record<Disruption, string>,
     cannotCarry: (trip: string): string => `${trip}: we can’t carry you. The full fare is being refunded.`,
@@ -85,6 +96,7 @@ const en = {
     voided: (trip: string): string => `${trip}: a ticket is no longer valid. The app shows which, and any refund.`,
     otherVessel: (trip: string, vessel: string): string =>
       `${trip} is now on ${vessel}. Check your place on the ticket.`,
+    otherPlace: (trip: string): string => `${trip}: the carrier has changed a place. Check it on the ticket.`,
     fullReturn: 'If that doesn’t suit you, return the ticket in the app for a full refund before the vessel leaves.',
     codesStand: 'Your ticket codes stay the same.',
     reason: (notice: string): string => `Reason given: ${notice}`,
@@ -154,6 +166,16 @@ const ru: typeof en = {
         'Когда пришёл платёж, прежний билет уже нельзя было обменять на показанных условиях, поэтому дата не изменилась.',
     },
   },
+  holdEnded: {
+    purchase: 'Места больше не за вами',
+    change: 'Обмен билета не состоялся',
+    lapsed: 'время на оплату вышло.',
+    released: 'вы отменили бронь.',
+    replaced: 'бронь заменена вашей новой.',
+    not_carried: 'этот рейс вас уже не довезёт.',
+    no_room: 'рассадка изменилась, и таких мест не осталось.',
+    old_ticket_gone: 'прежний билет возвращён, использован или аннулирован.',
+  },
   disruption: {
     headings: {
       trip_cancelled: 'Рейс отменён',
@@ -162,6 +184,7 @@ const ru: typeof en = {
       arrival_changed: 'Время прибытия изменилось',
       vessel_changed: 'Замена судна',
       left_ashore: 'Катер ушёл без вас',
+      place_changed: 'Место изменилось',
       ticket_voided: 'Перевозчик аннулировал билет',
     },
     cannotCarry: (trip) => `${trip}: поездка не состоится. Возвращаем полную стоимость.`,
@@ -173,6 +196,7 @@ const ru: typeof en = {
     arrives: (trip, time) => `${trip}: новое время прибытия — ${time}.`,
     voided: (trip) => `${trip}: билет больше не действует. Подробности и сумма возврата — в приложении.`,
     otherVessel: (trip, vessel) => `${trip}: теперь судно ${vessel}. Проверьте место в билете.`,
+    otherPlace: (trip) => `${trip}: перевозчик изменил место. Проверьте его в билете.`,
     fullReturn: 'Если время не подходит, верните билет в приложении до отправления и получите полную стоимость.',
     codesStand: 'Коды билетов не меняются.',
     reason: (notice) => `Причина: ${notice}`,

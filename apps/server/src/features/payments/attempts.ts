@@ -11,7 +11,7 @@ import { enqueue, jobKind } from '../../infra/jobs/queue.ts';
 import { once } from '../../infra/once.ts';
 import type { Tx } from '../../infra/scope.ts';
 import { ProviderRefused } from '../../providers/providers.ts';
-import { trailOf } from './ledger.ts';
+import { tellPayer, trailOf } from './ledger.ts';
 import type { Payable } from './payable.ts';
 import { cancelPayment, findPayment, settle } from './settle.ts';
 import { type PaymentRow, payments } from './tables.ts';
@@ -97,6 +97,7 @@ async function recordAttempt(
   };
   tx.queue(insertPayments, [payment]);
   enqueue(tx, watchPaymentJob, { paymentId: payment.id }, { id: payment.id, runAt: nextLook(tx.now, tx.now) });
+  tellPayer(tx, payment);
   return payment;
 }
 

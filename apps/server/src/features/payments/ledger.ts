@@ -15,6 +15,6 @@ export function writeLedger(tx: Tx, trail: Trail, entry: Entry): void {
   tx.queue(insertEntries, [{ ...trailOf(trail), ...entry, id: tx.random.uuid(), at: tx.now }]);
 }
 
-export function tellPayer(tx: Tx, { userId, purpose, subjectId }: Trail): void {
+export function tellPayer(tx: Pick<Tx, 'publish'>, { userId, purpose, subjectId }: Trail): void {
   if (userId) tx.publish(topic('user', userId), changed(purpose, subjectId));
 }

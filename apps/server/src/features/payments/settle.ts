@@ -70,7 +70,10 @@ export async function settle(
     return { ...payment, status: 'cancelled', failure: remote.failure };
   }
   if (remote.status === 'pending') {
-    if (payment.providerId === null) await app.read((scope) => saveLink(scope, link));
+    if (payment.providerId === null) {
+      await app.read((scope) => saveLink(scope, link));
+      tellPayer(app.hub, payment);
+    }
     return { ...payment, ...link };
   }
   if (remote.amount !== payment.amount || remote.currency !== 'RUB') {

@@ -43,7 +43,7 @@ export async function sellFree(
   const riders = await ridersOf(tx, userId, carrier, body);
   const { tender, hasAdultElsewhere } = body;
   const held = await placeParty(tx, locked, { userId: null, tender, fare, riders, hasAdultElsewhere });
-  const { booking, tickets } = await takeMoney(tx, { userId, carrierId: carrier.id, kind: 'aboard' }, held, body.total);
+  const { booking, tickets } = await takeMoney(tx, { userId, carrierId: carrier.id, kind: 'aboard' }, held, body);
   await setBoarded(tx, booking, tickets, tx.now);
   tellPhone(tx, userId);
   return bookingView(tx, await readBooking(tx, booking.id));

@@ -38,7 +38,7 @@ export async function writeKeep(
 ): Promise<string> {
   const { places } = await readSeating(tx, trip.layoutId);
   // No chance here: a crew finds the same places kept on every voyage.
-  const chosen = requirePlaced(
+  const { places: chosen } = requirePlaced(
     allocate({ places, capacity: trip.capacity }, claims, { leg: keep, wishes, lapChildren: 0 }, () => 0),
   );
   const id = tx.random.uuid();

@@ -51,10 +51,17 @@ export async function ridersOf(
   return riders;
 }
 
-/** Turns a hold into tickets against money in hand, but only at the price that the seller named. */
-export async function takeMoney(tx: Tx, seller: Seller, held: BookingRecord, named?: number): Promise<BookingRecord> {
-  const { total } = held.booking;
-  if (named !== undefined && named !== total) throw saleRefusals.price_changed({ total });
+/** Turns a hold into tickets against money in hand, but only at the price and the seating that the seller told of. */
+export async function takeMoney(
+  tx: Tx,
+  seller: Seller,
+  held: BookingRecord,
+  told: Pick<SaleRequest, 'total' | 'seatingNotes'> = {},
+): Promise<BookingRecord> {
+  const { total, seatingNotes } = held.booking;
+  if (seatingNotes.some((note) => told.seatingNotes?.includes(note) === false))
+    throw saleRefusals.seating_falls_short({ seatingNotes, total });
+  if (told.total !== undefined && told.total !== total) throw saleRefusals.price_changed({ total });
   await enterInShift(tx, seller, held, { amount: total });
   return issueTickets(tx, held, null);
 }

@@ -70,7 +70,7 @@ export async function sell(tx: Tx, { caller, body }: Call<typeof sellAtWindow>):
   const riders = await ridersOf(tx, caller.userId, locked.carrier, body);
   const { tender, hasAdultElsewhere } = body;
   const held = await reserve(tx, locked, { userId: null, tender, fare, riders, hasAdultElsewhere });
-  const sold = await takeMoney(tx, atWindow(caller), held, body.total);
+  const sold = await takeMoney(tx, atWindow(caller), held, body);
   audit(tx, caller, 'sale.create', sold.booking.id, { total: sold.booking.total, tender: body.tender });
   return saleView(tx, caller, sold, caller.userId);
 }

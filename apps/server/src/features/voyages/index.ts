@@ -58,8 +58,9 @@ async function disrupt(
   change: VoyageChange,
 ): Promise<OfficeVoyage> {
   const trip = await applyChange(tx, caller.staff.carrierId, params.id, change, body.reason);
-  const { kind, ...facts } = change;
-  audit(tx, caller, `voyage.${kind}`, trip.id, { ...facts, reason: body.reason });
+  const { kind, places, ...facts } = { places: undefined, ...change };
+  const placeIds = places?.length ? places.map(({ placeId }) => placeId) : undefined;
+  audit(tx, caller, `voyage.${kind}`, trip.id, { ...facts, placeIds, reason: body.reason });
   return voyageView(tx, trip);
 }
 

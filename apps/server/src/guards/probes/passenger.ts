@@ -113,6 +113,7 @@ export const passengerProbes: Probe[] = [
   })),
   own(bookings.listBookings, 'passenger'),
   theirs(bookings.getBooking, 'passenger', ({ paid: { id } }) => ({ params: { id } })),
+  theirs(bookings.readHoldEnd, 'passenger', ({ held: { id } }) => ({ params: { id } })),
   theirs(bookings.releaseHold, 'passenger', ({ held: { id }, command }) => ({ params: { id }, body: command() })),
   theirs(bookings.payBooking, 'passenger', ({ held: { id }, command }) => ({
     params: { id },

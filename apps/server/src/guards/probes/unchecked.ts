@@ -19,6 +19,7 @@ export const UNCHECKED: Record<string, string[]> = {
     'DELETE /api/me/session',
     'PUT /api/me/push-token',
     'POST /api/notifications/shown',
+    'POST /api/bookings/:id/read',
     'POST /api/crew/stock',
     'POST /api/actions',
   ],
