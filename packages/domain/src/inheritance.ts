@@ -112,7 +112,7 @@ export type Part = Setting | 'stops';
 
 /** How far a voyage may follow its timetable. */
 export interface Leeway {
-  stops: 'any' | 'times' | 'times_as_delay' | 'none';
+  stops: 'any' | 'times_as_delay' | 'none';
   vesselId: boolean;
   fares: boolean;
   returnRule: boolean;
@@ -139,7 +139,7 @@ export function inherit(voyage: Heir, given: Timetabled, leeway: Leeway): Inheri
   const samePiers = haveSamePiers(voyage.stops, wanted);
   let { stops } = voyage;
   if (!samePiers || !haveSameTimes(stops, wanted)) {
-    const mayMove = leeway.stops === 'any' || (samePiers && leeway.stops !== 'none');
+    const mayMove = leeway.stops === 'any' || (samePiers && leeway.stops === 'times_as_delay');
     outcome[mayMove ? 'changed' : 'held'].push('stops');
     if (mayMove && leeway.stops === 'times_as_delay') {
       const moved = asDelay(stops, wanted);

@@ -6,6 +6,7 @@ import { Day, Id, Language, Money, queryInt, Time } from '../fields.ts';
 import { refusals } from '../refusal.ts';
 import { route } from '../route.ts';
 import { ReturnRule } from '../trips.ts';
+import { Revision } from './revisions.ts';
 
 export const MAX_IMPORT_BYTES = 50 * 1024 * 1024;
 
@@ -34,7 +35,10 @@ export const ImportQuery = z.object({
   language: Language.optional().describe("Of the messages; the operator's own by default"),
   returnRule: RuleText.optional().describe('`hoursBefore:refundPct` rows, such as `24:90,2:50,0:0`'),
   changeSold: Flag.default(false).describe('Also change the times and fares of voyages that have tickets'),
-  removeMissing: Flag.default(false).describe('Remove unsold voyages of earlier imports that the file has dropped'),
+  removeMissing: Flag.default(false).describe("Also remove other imports' unsold voyages that the file's days lack"),
+  addOnly: Flag.default(false).describe(
+    'The file is no new edition of an earlier one, however like it: replace nothing',
+  ),
   firstDay: Day.optional().describe('For a feed; today by default'),
   lastDay: Day.optional().describe('For a feed; by default a year on, or as far as 30,000 trips go'),
   mergePairs: Flag.default(true).describe('For a feed: trips that leave a stop in one minute share their seats'),
@@ -79,6 +83,7 @@ export type ImportNeed = (typeof IMPORT_NEEDS)[number];
 export const ImportResult = z.object({
   kind: z.enum(['gtfs', 'spreadsheet']),
   voyages: z.array(ImportedVoyage).describe('In a preview only'),
+  revision: Revision.optional().describe('In a preview only. Empty when the file has nothing to do with saved voyages'),
   problems: z.array(Finding).describe('The first 1,000. Nothing is saved while there is one'),
   problemCount: z.int(),
   warnings: z.array(Finding),
@@ -86,6 +91,8 @@ export const ImportResult = z.object({
   counts: z.record(z.enum(IMPORT_CHANGES), z.int()),
   soldCount: z.int().describe('Voyages with tickets that `changeSold` applies to'),
   missingCount: z.int().describe('Voyages that `removeMissing` applies to'),
+  removedCount: z.int(),
+  isEdition: z.boolean().describe('The file was taken for a new edition of an earlier import'),
   newPiers: z.array(z.string()),
   newVessels: z.array(z.string()),
 });
@@ -119,7 +126,13 @@ export const importTimetable = route({
   query: ImportQuery,
   upload: { maxBytes: MAX_IMPORT_BYTES },
   shown: {
-    figures: ImportResult.pick({ counts: true, soldCount: true, missingCount: true, newPiers: true, newVessels: true }),
+    figures: ImportResult.pick({
+      counts: true,
+      soldCount: true,
+      missingCount: true,
+      newPiers: true,
+      newVessels: true,
+    }).extend({ revision: Revision.pick({ digest: true }).optional() }),
   },
   reply: ImportResult,
 });

@@ -5,6 +5,7 @@ import { ById, Day, Done, Id, line, listOf } from '../fields.ts';
 import { refusals } from '../refusal.ts';
 import { route } from '../route.ts';
 import { ClockTime, Itinerary } from './itinerary.ts';
+import { KeepReason, Revision } from './revisions.ts';
 import { VoyageLabel } from './voyages.ts';
 
 export const MAX_LINES = 500;
@@ -38,20 +39,17 @@ export const LineRow = Line.omit({ fares: true, returnRule: true }).extend({
 });
 export type LineRow = z.infer<typeof LineRow>;
 
-/** Why a voyage does not follow its line. */
-const KEEP_REASONS = ['sold', 'places_off_sale', 'disrupted', 'own_fares'] as const;
-export type KeepReason = (typeof KEEP_REASONS)[number];
-
 export const SeasonOutcome = z.object({
   added: z.int(),
   changed: z.int(),
   removed: z.int(),
   keptCount: z.int(),
-  kept: z.array(VoyageLabel.extend({ reason: z.enum(KEEP_REASONS) })).describe('The first of them'),
+  kept: z.array(VoyageLabel.extend({ reason: KeepReason })).describe('The first of them'),
   clashCount: z.int(),
   clashes: z
     .array(z.object({ voyage: VoyageLabel, other: VoyageLabel }))
     .describe('The first of them; any refuses the save'),
+  revision: Revision,
 });
 export type SeasonOutcome = z.infer<typeof SeasonOutcome>;
 
@@ -101,7 +99,7 @@ export const saveLine = route({
   summary: "Add a line under the caller's id, or change it, and make the season's voyages match",
   params: ById,
   body: LineInput,
-  shown: { version: Line, figures: SeasonOutcome },
+  shown: { version: Line, figures: z.object({ revision: Revision.pick({ digest: true }) }) },
   reply: SeasonOutcome,
 });
 

@@ -60,6 +60,7 @@ export const RevisedVoyage = VoyageLabel.extend({
   reason: KeepReason.nullable(),
   differences: z.array(z.int()).describe("Positions in the revision's `differences`"),
   loses: Losses.optional(),
+  isReplaced: z.boolean().optional().describe('Past bookings keep this id, cancelled, and the voyage gets a new one'),
 });
 export type RevisedVoyage = z.infer<typeof RevisedVoyage>;
 

@@ -26,6 +26,7 @@ export interface Choices {
   returnRule: { hoursBefore: number; refundPct: number }[];
   changeSold: boolean;
   removeMissing: boolean;
+  addOnly: boolean;
 }
 
 export const FIRST_CHOICES: Choices = {
@@ -41,15 +42,16 @@ export const FIRST_CHOICES: Choices = {
   returnRule: [...USUAL_RETURN_RULE],
   changeSold: false,
   removeMissing: false,
+  addOnly: false,
 };
 
 const amount = (typed: number | null): number | undefined => (typed !== null && typed >= 0 ? typed : undefined);
 
 /** All that can change the preview. Half-typed values are left out. */
 export function previewQuery(choices: Choices, isFeed: boolean, language: Language): ImportQuery {
-  const { changeSold, removeMissing, mergePairs } = choices;
+  const { changeSold, removeMissing, addOnly, mergePairs } = choices;
   const rule = isFeed || choices.hasOwnRule ? ReturnRule.safeParse(choices.returnRule).data : undefined;
-  const common = { language, changeSold, removeMissing, returnRule: rule && ruleAsText(rule) };
+  const common = { language, changeSold, removeMissing, addOnly, returnRule: rule && ruleAsText(rule) };
   if (!isFeed) return common;
   const [adult, child, concession] = [choices.adult, choices.child, choices.concession].map(amount);
   const hasFares = adult !== undefined && child !== undefined && concession !== undefined;

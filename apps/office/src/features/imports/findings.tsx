@@ -2,7 +2,7 @@ import { Alert, Box, Stack } from '@mui/material';
 import type { Finding } from '@river-ferry/contract/office/imports';
 import type { ReactNode } from 'react';
 import { Panel } from '../../kit/index.ts';
-import { Paged } from './paged.tsx';
+import { Paged } from '../revisions/index.ts';
 import { useTexts } from './texts.ts';
 
 interface FindingsProps {

@@ -1,4 +1,5 @@
 import { Alert, AlertTitle, Button, Stack } from '@mui/material';
+import type { ImportResult } from '@river-ferry/contract/office/imports';
 import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { Link } from 'react-router-dom';
@@ -6,17 +7,17 @@ import { Page, useLanguage } from '../../kit/index.ts';
 import { type Choices, FIRST_CHOICES } from './choices.ts';
 import { Downloads } from './downloads.tsx';
 import { type ChosenFile, FilePicker } from './file-picker.tsx';
-import { type Outcome, Review } from './review.tsx';
+import { Review } from './review.tsx';
 import { useTexts } from './texts.ts';
 
-function Saved({ result: { counts, newVessels }, removed }: Outcome): ReactNode {
+function Saved({ counts, newVessels, removedCount }: ImportResult): ReactNode {
   const t = useTexts();
   const language = useLanguage();
   const number = (count: number): string => count.toLocaleString(language);
   return (
     <Alert severity="success">
       <AlertTitle>{t('saved')}</AlertTitle>
-      {t('savedCounts', { added: number(counts.new), changed: number(counts.changed), removed: number(removed) })}
+      {t('savedCounts', { added: number(counts.new), changed: number(counts.changed), removed: number(removedCount) })}
       {newVessels.length > 0 && ` ${t('needCrew')}`}
       <Stack direction="row" gap={1} mt={1} flexWrap="wrap">
         <Button component={Link} to="/voyages" variant="outlined">
@@ -37,17 +38,16 @@ export default function ImportPage(): ReactNode {
   // It outlives a file, so that fares need no retyping once the file is mended.
   const form = useForm<Choices>({ defaultValues: FIRST_CHOICES });
   const [file, setFile] = useState<ChosenFile | null>(null);
-  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const [outcome, setOutcome] = useState<ImportResult | null>(null);
 
   function choose(chosen: ChosenFile): void {
     // Leave to change sold voyages, or to remove any, is given for one file only.
-    form.setValue('changeSold', false);
-    form.setValue('removeMissing', false);
+    for (const choice of ['changeSold', 'removeMissing', 'addOnly'] as const) form.setValue(choice, false);
     setOutcome(null);
     setFile(chosen);
   }
 
-  function finish(saved: Outcome): void {
+  function finish(saved: ImportResult): void {
     setOutcome(saved);
     setFile(null);
   }

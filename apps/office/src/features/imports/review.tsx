@@ -3,10 +3,10 @@ import { type ImportProgress, type ImportResult, importTimetable } from '@river-
 import { isRefusal } from '@river-ferry/contract/refusal';
 import { figuresOf } from '@river-ferry/contract/shown';
 import { type ReactNode, useState } from 'react';
-import { BooleanInput } from 'react-admin';
 import { useFormContext } from 'react-hook-form';
 import { Failure, Panel, useLanguage, useUser, useWrite } from '../../kit/index.ts';
 import { type Choices, layoutQuery, previewQuery } from './choices.ts';
+import { Effects } from './effects.tsx';
 import type { ChosenFile } from './file-picker.tsx';
 import { Findings } from './findings.tsx';
 import { followProgress } from './follow-progress.ts';
@@ -16,13 +16,8 @@ import { useTexts } from './texts.ts';
 import { usePreview } from './use-preview.ts';
 import { VoyageList } from './voyage-list.tsx';
 
-export interface Outcome {
-  result: ImportResult;
-  removed: number;
-}
-
 /** One file from its preview to its saving. */
-export function Review({ file, onSaved }: { file: ChosenFile; onSaved(outcome: Outcome): void }): ReactNode {
+export function Review({ file, onSaved }: { file: ChosenFile; onSaved(result: ImportResult): void }): ReactNode {
   const t = useTexts();
   const language = useLanguage();
   const user = useUser();
@@ -36,7 +31,6 @@ export function Review({ file, onSaved }: { file: ChosenFile; onSaved(outcome: O
 
   const write = useWrite(importTimetable);
   const [progress, setProgress] = useState<ImportProgress | null>(null);
-  const removals = choices.removeMissing ? (result?.missingCount ?? 0) : 0;
 
   async function save(): Promise<void> {
     if (!result) return;
@@ -44,11 +38,13 @@ export function Review({ file, onSaved }: { file: ChosenFile; onSaved(outcome: O
     const request = { query: { ...wanted, ...(isFeed && layoutQuery(choices)) }, body: file.bytes, shown };
     setProgress(null);
     await followProgress(user.id, setProgress, () => write.mutateAsync(request)).then(
-      (saved) => onSaved({ result: saved, removed: choices.removeMissing ? saved.missingCount : 0 }),
+      onSaved,
       () => void query.refetch(),
     );
   }
 
+  // What becomes of a saved voyage has a list of its own.
+  const warnings = result?.warnings.filter(({ code }) => !/^(kept_|missing_(stays|removed|booked))/.test(code)) ?? [];
   const hasDates = Boolean(choices.firstDay || choices.lastDay);
   const hasVoyages = Boolean(result?.voyages.length);
   const total = (count: number): { total: string } => ({ total: count.toLocaleString(language) });
@@ -69,21 +65,7 @@ export function Review({ file, onSaved }: { file: ChosenFile; onSaved(outcome: O
             hint={t('problemsHint')}
             findings={result.problems}
           />
-          <Findings
-            severity="warning"
-            title={t('warnings', total(result.warnings.length))}
-            findings={result.warnings}
-          />
-          {result.soldCount > 0 && (
-            <BooleanInput source="changeSold" label={t('changeSold', total(result.soldCount))} helperText={false} />
-          )}
-          {result.missingCount > 0 && (
-            <BooleanInput
-              source="removeMissing"
-              label={t('removeMissing', total(result.missingCount))}
-              helperText={false}
-            />
-          )}
+          <Findings severity="warning" title={t('warnings', total(warnings.length))} findings={warnings} />
         </>
       )}
       {isFeed && (hasVoyages || hasDates) && (
@@ -92,11 +74,11 @@ export function Review({ file, onSaved }: { file: ChosenFile; onSaved(outcome: O
       {result && hasVoyages && (
         <>
           {result.problemCount === 0 && <RuleTerms isFeed={isFeed} hasOwnRule={choices.hasOwnRule} />}
+          <Effects preview={result} addOnly={choices.addOnly} />
           <VoyageList preview={result} />
           <SaveBar
             preview={result}
             isCurrent={isCurrent}
-            removals={removals}
             isSaving={form.formState.isSubmitting}
             progress={progress}
             error={write.error}

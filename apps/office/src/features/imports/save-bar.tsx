@@ -7,7 +7,6 @@ import { useTexts } from './texts.ts';
 interface SaveBarProps {
   preview: ImportResult;
   isCurrent: boolean;
-  removals: number;
   isSaving: boolean;
   progress: ImportProgress | null;
   error: unknown;
@@ -31,12 +30,12 @@ function Progress({ progress }: Pick<SaveBarProps, 'progress'>): ReactNode {
   );
 }
 
-export function SaveBar({ preview, isCurrent, removals, isSaving, progress, error }: SaveBarProps): ReactNode {
+export function SaveBar({ preview, isCurrent, isSaving, progress, error }: SaveBarProps): ReactNode {
   const t = useTexts();
   const language = useLanguage();
   const count = preview.counts.new + preview.counts.changed;
   // Until a feed's fares are given, nobody can tell whether its saved voyages change.
-  const isIdle = count + removals === 0 && !preview.needs.includes('fares');
+  const isIdle = count + preview.removedCount === 0 && !preview.needs.includes('fares');
   const obstacle = preview.problemCount > 0 ? t('hasProblems') : isIdle && t('nothingToSave');
   return (
     <ActionBar isPinned={!obstacle}>
@@ -50,7 +49,9 @@ export function SaveBar({ preview, isCurrent, removals, isSaving, progress, erro
           </Typography>
         )}
         <Button type="submit" variant="contained" disabled={isSaving || !isCurrent || Boolean(obstacle)}>
-          {count > 0 ? t('save', { count, total: count.toLocaleString(language) }) : t('saveRemovals')}
+          {count > 0 && preview.removedCount === 0
+            ? t('save', { count, total: count.toLocaleString(language) })
+            : t('saveRemovals')}
         </Button>
       </Stack>
     </ActionBar>

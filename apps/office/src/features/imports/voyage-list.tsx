@@ -1,4 +1,4 @@
-import { Box, Chip, Stack, TextField, Typography } from '@mui/material';
+import { Box, Stack, Typography } from '@mui/material';
 import {
   IMPORT_CHANGES,
   type ImportChange,
@@ -6,25 +6,10 @@ import {
   type ImportResult,
 } from '@river-ferry/contract/office/imports';
 import { FARE_TYPES } from '@river-ferry/domain/fares';
-import { foldName } from '@river-ferry/domain/look-alikes';
-import { SearchX } from 'lucide-react';
-import { type ReactNode, useMemo, useState } from 'react';
-import {
-  Badge,
-  type Column,
-  Empty,
-  FormRow,
-  Panel,
-  PierTime,
-  Table,
-  type Tone,
-  useFormat,
-  useLanguage,
-} from '../../kit/index.ts';
-import { Paged } from './paged.tsx';
+import type { ReactNode } from 'react';
+import { Badge, type Column, Panel, PierTime, type Tone, useFormat } from '../../kit/index.ts';
+import { VoyageBrowser } from '../revisions/index.ts';
 import { useTexts } from './texts.ts';
-
-type Group = ImportChange | 'guess' | 'all';
 
 const PAGE_SIZE = 25;
 const NAMES_SHOWN = 12;
@@ -37,27 +22,6 @@ const TONES: Record<ImportChange, Tone> = {
 };
 
 const startOf = (voyage: ImportedVoyage): string => voyage.stops[0]?.departAt ?? '';
-
-function isIn(group: Group, voyage: ImportedVoyage): boolean {
-  return group === 'all' || (group === 'guess' ? voyage.isGuess : voyage.change === group);
-}
-
-function filtered(voyages: ImportedVoyage[], group: Group, day: string, typed: string): ImportedVoyage[] {
-  const wanted = foldName(typed);
-  // A feed has thousands of voyages but few names.
-  const verdicts = new Map<string, boolean>();
-  function fits(name: string): boolean {
-    const verdict = verdicts.get(name) ?? foldName(name).includes(wanted);
-    verdicts.set(name, verdict);
-    return verdict;
-  }
-  return voyages.filter(
-    (voyage) =>
-      isIn(group, voyage) &&
-      startOf(voyage).startsWith(day) &&
-      (fits(voyage.vesselName) || voyage.stops.some((stop) => fits(stop.pierName) || fits(stop.pierNameEn))),
-  );
-}
 
 function Stops({ voyage }: { voyage: ImportedVoyage }): ReactNode {
   const format = useFormat();
@@ -105,13 +69,11 @@ function useColumns(kind: ImportResult['kind']): Column<ImportedVoyage>[] {
 export function VoyageList({ preview }: { preview: ImportResult }): ReactNode {
   const { voyages, kind, newPiers, newVessels } = preview;
   const t = useTexts();
-  const language = useLanguage();
   const columns = useColumns(kind);
-  const [[group, day, typed], setFilters] = useState<[Group, string, string]>(['all', '', '']);
-  const rows = useMemo(() => filtered(voyages, group, day, typed), [voyages, group, day, typed]);
-  const groups = (['all', ...IMPORT_CHANGES, 'guess'] as const)
-    .map((name) => ({ name, size: voyages.filter((voyage) => isIn(name, voyage)).length }))
-    .filter(({ name, size }) => size > 0 || name === group);
+  const groups = IMPORT_CHANGES.map((name) => ({
+    label: t(name),
+    has: ({ change }: ImportedVoyage) => change === name,
+  }));
 
   function listed(all: string[]): string {
     const names = all.slice(0, NAMES_SHOWN).join(', ');
@@ -124,46 +86,15 @@ export function VoyageList({ preview }: { preview: ImportResult }): ReactNode {
       {newVessels.length > 0 && (
         <Typography variant="body2">{t('newVessels', { names: listed(newVessels) })}</Typography>
       )}
-      <Stack direction="row" gap={1} flexWrap="wrap">
-        {groups.map(({ name, size }) => (
-          <Chip
-            key={name}
-            label={`${t(name)}: ${size.toLocaleString(language)}`}
-            aria-pressed={name === group}
-            color={name === group ? 'primary' : 'default'}
-            variant={name === group ? 'filled' : 'outlined'}
-            onClick={() => setFilters([name, day, typed])}
-          />
-        ))}
-      </Stack>
-      {(voyages.length > PAGE_SIZE || day || typed) && (
-        <FormRow>
-          <TextField
-            type="search"
-            label={t('find')}
-            value={typed}
-            onChange={({ target }) => setFilters([group, day, target.value])}
-          />
-          <TextField
-            type="date"
-            label={t('day')}
-            value={day}
-            onChange={({ target }) => setFilters([group, target.value, typed])}
-            slotProps={{ inputLabel: { shrink: true } }}
-          />
-        </FormRow>
-      )}
-      <Paged key={`${group} ${day} ${typed}`} rows={rows} size={PAGE_SIZE}>
-        {(page) => (
-          <Table
-            label={t('voyages')}
-            columns={columns}
-            rows={page}
-            rowKey={(voyage) => page.indexOf(voyage)}
-            empty={<Empty icon={SearchX} title={t('noneFound')} />}
-          />
-        )}
-      </Paged>
+      <VoyageBrowser
+        label={t('voyages')}
+        rows={voyages}
+        groups={[...groups, { label: t('guess'), has: ({ isGuess }) => isGuess }]}
+        columns={columns}
+        pageSize={PAGE_SIZE}
+        departureOf={startOf}
+        namesOf={({ vesselName, stops }) => [vesselName, ...stops.flatMap((stop) => [stop.pierName, stop.pierNameEn])]}
+      />
     </Panel>
   );
 }

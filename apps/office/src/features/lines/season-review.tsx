@@ -2,12 +2,13 @@ import { Alert, Box, Typography } from '@mui/material';
 import type { SeasonOutcome } from '@river-ferry/contract/office/lines';
 import type { ReactNode } from 'react';
 import { ConfirmDialog, Failure, FormRow, type Review, Table, useKitTexts, VoyageName } from '../../kit/index.ts';
+import { RevisionList } from '../revisions/index.ts';
 import { useTexts } from './texts.ts';
 
 export function SeasonReview({ preview, refusal, answer }: Review<SeasonOutcome>): ReactNode {
   const t = useTexts();
   const kit = useKitTexts();
-  const { kept, keptCount, clashes, clashCount } = preview;
+  const { revision, keptCount, clashes, clashCount } = preview;
   return (
     <ConfirmDialog
       title={t('reviewTitle')}
@@ -44,20 +45,8 @@ export function SeasonReview({ preview, refusal, answer }: Review<SeasonOutcome>
           />
         </>
       )}
-      {keptCount > 0 && (
-        <>
-          <Alert severity="warning">{t('kept', { count: keptCount })}</Alert>
-          <Table
-            label={t('why')}
-            rows={kept}
-            rowKey={({ id }) => String(id)}
-            columns={[
-              { title: t('voyage'), cell: (voyage) => <VoyageName voyage={voyage} /> },
-              { title: t('why'), cell: ({ reason }) => t(reason) },
-            ]}
-          />
-        </>
-      )}
+      {keptCount > 0 && <Alert severity="warning">{t('kept', { count: keptCount })}</Alert>}
+      {revision.voyages.length > 0 && <RevisionList revision={revision} />}
     </ConfirmDialog>
   );
 }

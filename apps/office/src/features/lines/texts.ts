@@ -43,11 +43,6 @@ export const useTexts = defineTexts('lines', {
     },
     voyage: 'Voyage',
     clashesWith: 'Overlaps with',
-    why: 'Why',
-    sold: 'It has tickets or holds',
-    places_off_sale: 'It has places off sale',
-    disrupted: 'It has a delay or a dropped stop',
-    own_fares: 'It has fares or a return rule of its own',
   },
   ru: {
     lines: 'Линии',
@@ -92,10 +87,5 @@ export const useTexts = defineTexts('lines', {
     },
     voyage: 'Рейс',
     clashesWith: 'Пересекается с рейсом',
-    why: 'Почему',
-    sold: 'Есть билеты или брони',
-    places_off_sale: 'Есть снятые с продажи места',
-    disrupted: 'Есть задержка или отменённая остановка',
-    own_fares: 'У него свои тарифы или правило возврата',
   },
 });

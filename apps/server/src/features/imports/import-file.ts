@@ -18,7 +18,7 @@ import { describeFinding, UnreadableFile } from './findings.ts';
 import { readTimetable } from './read-timetable.ts';
 import { applyPlan, planLocked } from './save/apply.ts';
 import { type Fleet, type ImportTerms, type Plan, planImport, readFleet } from './save/plan.ts';
-import { review } from './save/review.ts';
+import { review, revisionOf } from './save/review.ts';
 import { findingViews, summaryOf, voyageViews } from './views.ts';
 
 type ImportCall = Call<typeof importTimetable>;
@@ -51,10 +51,19 @@ function asRefusal(error: unknown, language: Language): never {
 export async function importFile(app: App, call: ImportCall): Promise<ImportResult> {
   const { caller, query, body } = call;
   const { carrierId } = caller.staff;
-  const { adult, child, concession, returnRule, changeSold, removeMissing, language = caller.language } = query;
+  const {
+    adult,
+    child,
+    concession,
+    returnRule,
+    changeSold,
+    removeMissing,
+    addOnly,
+    language = caller.language,
+  } = query;
   const hasFares = adult !== undefined && child !== undefined && concession !== undefined;
   const prices = hasFares ? { adult, child, concession } : undefined;
-  const terms: ImportTerms = { carrierId, prices, returnRule, changeSold, removeMissing };
+  const terms: ImportTerms = { carrierId, prices, returnRule, changeSold, removeMissing, addOnly };
   const fleet = await app.read((scope) => readFleet(scope, carrierId));
   const layout = await chosenLayout(app, query, fleet);
   const bytes = Buffer.from(body.buffer, body.byteOffset, body.byteLength);
@@ -67,7 +76,8 @@ export async function importFile(app: App, call: ImportCall): Promise<ImportResu
       const planned = await planImport(scope, timetable, terms);
       return [planned, await review(scope, planned)] as const;
     });
-    return { ...summaryOf(plan, reviewed, language), needs: needsOf(plan, layout), voyages: await voyageViews(plan) };
+    const lists = { voyages: await voyageViews(plan), revision: await revisionOf(plan, reviewed) };
+    return { ...summaryOf(plan, reviewed, language), needs: needsOf(plan, layout), ...lists };
   }
 
   const onProgress = (data: ImportProgress): void =>
@@ -83,12 +93,13 @@ export async function importFile(app: App, call: ImportCall): Promise<ImportResu
     const needs = needsOf(plan, layout);
     if (needs.length > 0) throw importRefusals.import_incomplete({ needs });
 
-    await requireAsShown(tx, importTimetable, call, { figures: async () => summaryOf(plan, reviewed, language) });
-    const removed = removeMissing ? reviewed.removable : [];
-    await applyPlan(tx, plan, { layout, removed, onProgress });
     const summary = summaryOf(plan, reviewed, language);
+    await requireAsShown(tx, importTimetable, call, {
+      figures: async () => ({ ...summary, revision: await revisionOf(plan, reviewed) }),
+    });
+    await applyPlan(tx, plan, reviewed, { layout, onProgress });
     const { kind, counts } = summary;
-    const voyages = { added: counts.new, changed: counts.changed, removed: removed.length };
+    const voyages = { added: counts.new, changed: counts.changed, removed: summary.removedCount };
     audit(tx, caller, 'timetable.import', carrierId, { kind, ...voyages, changeSold });
     return { ...summary, needs, voyages: [] };
   });

@@ -37,8 +37,11 @@ export async function seedFeed(
       ? new StartError(`Nothing was imported from ${path}: ${error.message}`)
       : error;
   });
-  const [plan] = await planLocked(tx, timetable, terms);
+  const [plan, reviewed] = await planLocked(tx, timetable, terms);
   stopOnProblems(path, timetable.findings);
-  await applyPlan(tx, plan, { layout, removed: [] });
-  return { voyageCount: plan.entries.length, vesselIds: [...new Set(plan.entries.map((entry) => entry.vesselId))] };
+  await applyPlan(tx, plan, reviewed, { layout });
+  return {
+    voyageCount: plan.entries.length,
+    vesselIds: [...new Set(plan.entries.map((entry) => entry.vessel.vesselId))],
+  };
 }

@@ -26,8 +26,9 @@ export function findingViews(findings: Finding[], language: Language): FindingVi
     }));
 }
 
-function voyageView({ voyage, piers, prices, change, saved, differences }: Entry): ImportedVoyage {
-  const hasMoved = saved && differences.includes('times') && saved.departAt !== startOf(voyage);
+function voyageView({ voyage, piers, prices, change, saved, revision }: Entry): ImportedVoyage {
+  const parts = revision ? [...revision.changed, ...revision.held] : [];
+  const hasMoved = saved && parts.includes('stops') && saved.departAt !== startOf(voyage);
   return {
     row: voyage.origin.row ?? null,
     vesselName: voyage.vesselName,
@@ -51,7 +52,11 @@ export async function voyageViews({ entries }: Plan): Promise<ImportedVoyage[]> 
   return views;
 }
 
-export function summaryOf(plan: Plan, review: Review, language: Language): Omit<ImportResult, 'voyages' | 'needs'> {
+export function summaryOf(
+  plan: Plan,
+  review: Review,
+  language: Language,
+): Omit<ImportResult, 'voyages' | 'revision' | 'needs'> {
   const { kind, findings } = plan.timetable;
   const counts = IMPORT_CHANGES.map((name) => [name, plan.entries.filter(({ change }) => change === name).length]);
   return {
@@ -61,7 +66,9 @@ export function summaryOf(plan: Plan, review: Review, language: Language): Omit<
     warnings: findingViews(findings.warnings, language),
     counts: Object.fromEntries(counts),
     soldCount: review.soldCount,
-    missingCount: review.removable.length,
+    missingCount: review.missingCount,
+    removedCount: review.revisions.filter(({ fate }) => fate === 'removed').length,
+    isEdition: plan.importId !== undefined,
     newPiers: plan.newPiers.map((pier) => (language === 'ru' ? pier.name : pier.nameEn)),
     newVessels: plan.newVessels.map(({ name }) => name),
   };

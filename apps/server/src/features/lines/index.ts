@@ -9,12 +9,12 @@ import {
 } from '@river-ferry/contract/office/lines';
 import { and, eq, gt, ne } from 'drizzle-orm';
 import type { Call, Feature } from '../../infra/feature.ts';
-import { handleRead, handleWrite } from '../../infra/handlers.ts';
-import type { Scope } from '../../infra/scope.ts';
+import { handle, handleRead, handleWrite } from '../../infra/handlers.ts';
+import type { Scope, Tx } from '../../infra/scope.ts';
+import { requireAsShown } from '../../infra/shown.ts';
 import { audit, editedParts } from '../audit/index.ts';
 import { trips } from '../trips/tables.ts';
 import { vessels } from '../vessels/tables.ts';
-import { outcomeOf } from './plan.ts';
 import { lockSeason, previewSeason, readOwnLine, removeLine, saveSeason } from './save.ts';
 import { lines } from './tables.ts';
 
@@ -24,8 +24,26 @@ function readLine(scope: Scope, { caller, params }: Call<typeof getLine>): Promi
   return readOwnLine(scope, caller.staff.carrierId, params.id);
 }
 
-async function preview(scope: Scope, { caller, params, body }: Call<typeof previewLine>): Promise<SeasonOutcome> {
-  return outcomeOf(await previewSeason(scope, caller.staff.carrierId, params.id, body));
+function preview(scope: Scope, { caller, params, body }: Call<typeof previewLine>): Promise<SeasonOutcome> {
+  return previewSeason(scope, caller.staff.carrierId, params.id, body);
+}
+
+async function save(tx: Tx, call: Call<typeof saveLine>): Promise<SeasonOutcome> {
+  const { caller, params, body } = call;
+  const [before] = await tx.db.select().from(lines).where(eq(lines.id, params.id));
+  let saving: Promise<SeasonOutcome> | undefined;
+  const saved = (): Promise<SeasonOutcome> => {
+    saving ??= saveSeason(tx, caller.staff.carrierId, params.id, body);
+    return saving;
+  };
+  // The figures are those of the save itself, which a mismatch rolls back, so a long season is worked through once.
+  const lock = (): Promise<unknown> => lockSeason(tx, caller.staff.carrierId, params.id, body);
+  await requireAsShown(tx, saveLine, call, { lock, version: readLine, figures: saved });
+  const outcome = await saved();
+  const { added, changed, removed } = outcome;
+  const edited = editedParts(before, body);
+  audit(tx, caller, 'line.save', params.id, { name: body.name, edited, fares: body.fares, added, changed, removed });
+  return outcome;
 }
 
 export const linesFeature: Feature = {
@@ -46,28 +64,7 @@ export const linesFeature: Feature = {
     }),
     handleRead(getLine, readLine),
     handleRead(previewLine, preview, { version: readLine }),
-    handleWrite(
-      saveLine,
-      async (tx, { caller, params, body }) => {
-        const [before] = await tx.db.select().from(lines).where(eq(lines.id, params.id));
-        const outcome = outcomeOf(await saveSeason(tx, caller.staff.carrierId, params.id, body));
-        const { added, changed, removed } = outcome;
-        audit(tx, caller, 'line.save', params.id, {
-          name: body.name,
-          edited: editedParts(before, body),
-          fares: body.fares,
-          added,
-          changed,
-          removed,
-        });
-        return outcome;
-      },
-      {
-        lock: (tx, { caller, params, body }) => lockSeason(tx, caller.staff.carrierId, params.id, body),
-        version: readLine,
-        figures: preview,
-      },
-    ),
+    handle(saveLine, (app, call) => app.transaction((tx) => save(tx, call))),
     handleWrite(deleteLine, async (tx, { caller, params }) => {
       const { name } = await removeLine(tx, caller.staff.carrierId, params.id);
       audit(tx, caller, 'line.delete', params.id, { name });

@@ -1,55 +1,53 @@
-import { type LineInput, lineRefusals } from '@river-ferry/contract/office/lines';
-import type { CalendarDate } from '@river-ferry/domain/time';
-import { daysOf, MAX_SEASON_VOYAGES } from '@river-ferry/domain/timetable';
-import { type Stop, stopAt } from '@river-ferry/domain/trip';
-import { groupBy } from '../../infra/groups.ts';
-import type { Scope } from '../../infra/scope.ts';
-import { dateIn } from '../../infra/zones.ts';
+import { pairInOrder } from '@river-ferry/domain/pairing';
+import type { CalendarDate, Instant } from '@river-ferry/domain/time';
+import { expectedDeparture, type Stop } from '@river-ferry/domain/trip';
 import type { Trip } from '../trips/tables.ts';
-import { readCourse } from '../voyages/index.ts';
 
 /** A voyage that the line calls for. */
 export interface Slot {
-  /** `line/ID/DATE/HH:MM` */
   sourceKey: string;
   stops: Stop[];
+  departAt: Instant;
+  arriveAt: Instant;
 }
 
-export interface Pairing {
-  slot?: Slot;
-  saved?: Trip;
-}
+export const slotKey = (lineId: string, date: CalendarDate, start: string): string => `line/${lineId}/${date}/${start}`;
 
-function dayOf({ sourceKey }: { sourceKey: string | null }): CalendarDate {
+/** Empty for a voyage that an earlier edit took off the line. */
+export function dayOf({ sourceKey }: Pick<Trip, 'sourceKey'>): CalendarDate {
   return sourceKey?.split('/')[2] ?? '';
 }
 
+/** A stop put in front changes when a voyage starts, but not when it leaves the piers that it had. */
+function leavesAsBefore(trip: Trip, slot: Slot): boolean {
+  const leaving = slot.stops.slice(0, -1);
+  return trip.stops
+    .slice(0, -1)
+    .some((was) =>
+      leaving.some(
+        ({ pierId, departAt }) => pierId === was.pierId && [was.departAt, expectedDeparture(was)].includes(departAt),
+      ),
+    );
+}
+
 /**
- * Pairs the line's slots from today on with the voyages that it made before: first by day and time, then what is
- * left of each day in order. So a departure whose time was edited is still one voyage.
+ * Which of a day's voyages is which of its slots. One that keeps its time is itself, whatever has become of it. Only
+ * one that `mayMove` is given another time, so a sold, cancelled or departed voyage uses up no new departure.
  */
-export async function pairSlots(scope: Scope, id: string, line: LineInput, made: readonly Trip[]): Promise<Pairing[]> {
-  const course = await readCourse(scope, line);
-  const today = dateIn(course.timeZone, scope.now);
-  const days = daysOf(line.season).filter((date) => date >= today);
-  const starts = [...new Set([stopAt(line.calls, 0).depart, ...line.otherStarts])].sort();
-  const voyages = days.length * starts.length;
-  if (voyages > MAX_SEASON_VOYAGES) throw lineRefusals.too_many_voyages({ voyages, max: MAX_SEASON_VOYAGES });
-
-  const slots = days.flatMap((date) =>
-    course.stopsOn(date, starts).map((stops, index) => ({ stops, sourceKey: `line/${id}/${date}/${starts[index]}` })),
-  );
-  const current = made.filter((trip) => dayOf(trip) >= today);
-  const byKey = new Map(current.map((trip) => [trip.sourceKey, trip]));
-  const slotKeys = new Set<string | null>(slots.map((slot) => slot.sourceKey));
-  const unmatched = groupBy(
-    current.filter((trip) => !slotKeys.has(trip.sourceKey)).sort((a, b) => a.departAt - b.departAt),
-    dayOf,
-  );
-
-  const pairs = slots.map((slot) => ({
-    slot,
-    saved: byKey.get(slot.sourceKey) ?? unmatched.get(dayOf(slot))?.shift(),
-  }));
-  return [...pairs, ...[...unmatched.values()].flat().map((saved) => ({ saved }))];
+export function pairSlots(
+  slots: readonly Slot[],
+  made: readonly Trip[],
+  { mayMove, isOpen }: { mayMove(trip: Trip): boolean; isOpen(slot: Slot): boolean },
+): Map<Slot, Trip> {
+  const pairs = new Map<Slot, Trip>();
+  const left = new Set(made);
+  for (const isSame of [(trip: Trip, slot: Slot) => trip.sourceKey === slot.sourceKey, leavesAsBefore]) {
+    for (const slot of slots.filter((slot) => !pairs.has(slot))) {
+      const trip = [...left].find((trip) => isSame(trip, slot));
+      if (trip && left.delete(trip)) pairs.set(slot, trip);
+    }
+  }
+  const open = slots.filter((slot) => !pairs.has(slot) && isOpen(slot));
+  for (const [slot, trip] of pairInOrder(open, [...left].filter(mayMove))) pairs.set(slot, trip);
+  return pairs;
 }

@@ -55,7 +55,7 @@ export async function clashesOf(
   return findClashes(proposed, saved.filter(({ id }) => !replaced.has(id)).map(duty));
 }
 
-export function vesselBusy(other: Sailing): Refusal {
+function vesselBusy(other: Sailing): Refusal {
   const { id, departAt } = labelOf(other);
   return voyageRefusals.vessel_busy({ voyageId: id, departAt });
 }

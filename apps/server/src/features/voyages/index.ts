@@ -33,7 +33,7 @@ import { setOnSale } from './off-sale.ts';
 import { canDelete, labelOf, pageOfVoyages, readOwnVoyage, voyageView } from './rows.ts';
 
 export { readCourse } from './course.ts';
-export { clashesOf, type Sailing, vesselBusy } from './duties.ts';
+export { clashesOf, type Sailing } from './duties.ts';
 export { LONGEST_VOYAGE, labelOf, officeVoyageRows, readOwnVoyage } from './rows.ts';
 
 async function lockOwnVoyage(tx: Tx, carrierId: string, id: string): Promise<Trip> {

@@ -5,15 +5,14 @@ import { USUAL_RETURN_RULE } from '@river-ferry/domain/returns';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { batchesOf } from '../../../infra/pace.ts';
 import type { Tx } from '../../../infra/scope.ts';
-import { changeTrip } from '../../bookings/index.ts';
 import { piers } from '../../piers/tables.ts';
-import { createTrips, type NewTrip, sailedBy, saveTrips, type TripChanges } from '../../trips/index.ts';
-import { type Trip, trips } from '../../trips/tables.ts';
-import { createVessel } from '../../vessels/index.ts';
+import { applyRevisions } from '../../revisions/index.ts';
+import { createTrips, type NewTrip, sailedBy } from '../../trips/index.ts';
+import { trips } from '../../trips/tables.ts';
+import { createVessel, tellCrews } from '../../vessels/index.ts';
 import { type Vessel, vessels } from '../../vessels/tables.ts';
 import type { Timetable } from '../timetable.ts';
-import { asDelay, faresOf, stopsOf } from './draft.ts';
-import { savedKey, sourceOf } from './match.ts';
+import { faresOf, savedKey, stopsOf } from './draft.ts';
 import { type Entry, type ImportTerms, type Plan, planImport } from './plan.ts';
 import { type Review, review, touchedBy } from './review.ts';
 
@@ -48,54 +47,42 @@ function known<T>(value: T | undefined, what: string): T {
   return value;
 }
 
-function newTrip(entry: Entry, id: string, vessel: Vessel): NewTrip {
-  const stops = stopsOf(entry);
+function newTrip(entry: Entry, id: string, importId: string, vessel: Vessel): NewTrip {
   return {
     id,
     kind: 'voyage',
     ...sailedBy(vessel),
+    importId,
     sourceKey: savedKey(entry.voyage.sourceKey, id),
-    stops,
-    fares: faresOf(entry, known(entry.prices, 'fares'), stops),
+    stops: stopsOf(entry),
+    fares: faresOf(entry, known(entry.prices, 'fares')),
     returnRule: entry.returnRule ?? USUAL_RETURN_RULE,
-  };
-}
-
-function changesTo(entry: Entry, saved: Trip, vessel: Vessel): TripChanges {
-  const { differences, hasTickets, returnRule = saved.returnRule } = entry;
-  const moves = differences.includes('piers') || differences.includes('times');
-  const moved = (): Trip['stops'] => (hasTickets ? asDelay(entry, saved.stops) : stopsOf(entry));
-  const stops = moves ? moved() : saved.stops;
-  return {
-    ...(saved.vesselId !== vessel.id && sailedBy(vessel)),
-    // A season's voyage stays the season's.
-    ...(sourceOf(saved.sourceKey) && { sourceKey: savedKey(entry.voyage.sourceKey, saved.id) }),
-    stops,
-    fares: faresOf(entry, known(entry.prices, 'fares'), stops),
-    returnRule,
   };
 }
 
 export interface Saving {
   /** For the vessels that a feed brings. */
   layout?: Layout;
-  removed: Trip[];
   onProgress?(progress: ImportProgress): void;
 }
 
 /** Carries out a plan that `planLocked` made in this transaction and that has no problems. */
-export async function applyPlan(tx: Tx, plan: Plan, { layout, removed, onProgress }: Saving): Promise<void> {
+export async function applyPlan(
+  tx: Tx,
+  plan: Plan,
+  { revisions }: Review,
+  { layout, onProgress }: Saving,
+): Promise<void> {
   const { carrierId } = plan.terms;
   for (const batch of batchesOf(plan.newPiers)) await tx.db.insert(piers).values(batch);
   const fleet = new Map(plan.vessels.map((vessel) => [vessel.id, vessel]));
   for (const { id, name } of plan.newVessels) {
     fleet.set(id, await createVessel(tx, { id, name, carrierId, layout: known(layout, 'a layout'), isFromFeed: true }));
   }
-  const vesselOf = (entry: Entry): Vessel => known(fleet.get(entry.vesselId), 'its vessels');
+  const vesselOf = (id: string): Vessel => known(fleet.get(id), 'its vessels');
 
   const added = plan.entries.filter(({ change }) => change === 'new');
-  const changed = plan.entries.filter(({ change }) => change === 'changed');
-  const progress = { done: 0, total: added.length + changed.length + removed.length };
+  const progress = { done: 0, total: added.length + revisions.length };
   async function inBatches<T>(items: T[], write: (batch: T[]) => Promise<unknown>): Promise<void> {
     for (const batch of batchesOf(items)) {
       await write(batch);
@@ -106,28 +93,13 @@ export async function applyPlan(tx: Tx, plan: Plan, { layout, removed, onProgres
     }
   }
 
-  await inBatches(removed, async (batch) =>
-    tx.db.delete(trips).where(
-      inArray(
-        trips.id,
-        batch.map(({ id }) => id),
-      ),
-    ),
-  );
-  await inBatches(changed, async (batch) => {
-    const unsold: { before: Trip; changes: TripChanges }[] = [];
-    for (const entry of batch) {
-      const before = known(entry.saved, 'the voyage that it changes');
-      const changes = changesTo(entry, before, vesselOf(entry));
-      if (entry.hasTickets) await changeTrip(tx, before, changes);
-      else unsold.push({ before, changes });
-    }
-    await saveTrips(tx, unsold);
-  });
+  await inBatches(revisions, (batch) => applyRevisions(tx, batch, vesselOf));
+  const importId = plan.importId ?? tx.random.uuid();
   await inBatches(added, (batch) =>
     createTrips(
       tx,
-      batch.map((entry) => newTrip(entry, tx.random.uuid(), vesselOf(entry))),
+      batch.map((entry) => newTrip(entry, tx.random.uuid(), importId, vesselOf(entry.vessel.vesselId))),
     ),
   );
+  await tellCrews(tx, [...fleet.keys()]);
 }

@@ -1,17 +1,12 @@
-import type { Instant } from '@river-ferry/domain/time';
-import { addTo } from '../../../infra/groups.ts';
+import { pairInOrder } from '@river-ferry/domain/pairing';
+import { type Instant, MINUTE } from '@river-ferry/domain/time';
+import { expectedDeparture } from '@river-ferry/domain/trip';
+import { addTo, groupBy } from '../../../infra/groups.ts';
 import { forEachPaced } from '../../../infra/pace.ts';
 import { dateIn } from '../../../infra/zones.ts';
 import type { Trip } from '../../trips/tables.ts';
 import { endOf, itemAt, startOf } from '../timetable.ts';
-import type { Draft } from './draft.ts';
-
-/** The trip's id makes it unique, since a feed's next edition may hand the same trip_id to another sailing. */
-export const savedKey = (sourceKey: string, tripId: string): string => `${sourceKey}#${tripId}`;
-const fileKeyOf = (trip: Trip): string | undefined => trip.sourceKey?.replace(/#[^#]*$/, '');
-
-/** What a voyage was imported from: any spreadsheet, or one agency's feed. */
-export const sourceOf = (key: string | null): string | undefined => /^(sheet|gtfs\|[^|]*)\|/.exec(key ?? '')?.[1];
+import { type Draft, fileKeyOf } from './draft.ts';
 
 interface Identity {
   vesselId: string | null;
@@ -20,79 +15,120 @@ interface Identity {
   timeZone: string;
 }
 
-const identityOfDraft = ({ voyage, vesselId, piers }: Draft): Identity => ({
-  vesselId,
+const identityOfDraft = ({ voyage, vessel, piers }: Draft): Identity => ({
+  vesselId: vessel.vesselId,
   piers: piers.map((pier) => pier.id).join(),
   departAt: startOf(voyage),
   timeZone: itemAt(piers, 0).timeZone,
 });
 
-const identityOfTrip = ({ vesselId, stops }: Trip): Identity => ({
-  vesselId,
+/** Whatever was done to it since. */
+export const asTimetabled = ({ vesselId, stops, inherited }: Trip): Identity => ({
+  vesselId: inherited?.vesselId ?? vesselId,
   piers: stops.map((stop) => stop.pierId).join(),
-  departAt: itemAt(stops, 0).departAt,
+  departAt: itemAt(stops, 0).departAt + (inherited?.movedMin?.[0] ?? 0) * MINUTE,
   timeZone: itemAt(stops, 0).timeZone,
 });
 
-const sameSailing = ({ vesselId, piers, departAt }: Identity): string => `${vesselId} ${piers} ${departAt}`;
-const sameButVessel = ({ piers, departAt }: Identity): string => `${piers} ${departAt}`;
-const sameDay = (one: Identity): string => `${one.vesselId} ${one.piers} ${dateIn(one.timeZone, one.departAt)}`;
+/** As an export lists it. */
+function asSailed(trip: Trip): Identity {
+  const stops = trip.stops.filter((stop) => !stop.dropped);
+  const departAt = expectedDeparture(itemAt(stops, 0));
+  return { ...asTimetabled({ ...trip, stops }), vesselId: trip.vesselId, departAt };
+}
 
-/**
- * Finds the saved voyage that each voyage of the file stands for, surest signs first. Any saved voyage can match
- * outright; only one that `mayHaveChanged` is taken to have moved or changed vessel.
- */
-export async function matchVoyages(
-  drafts: Draft[],
-  saved: Trip[],
-  mayHaveChanged: (trip: Trip) => boolean,
-): Promise<Map<Draft, Trip>> {
-  const matches = new Map<Draft, Trip>();
-  // A cancelled voyage matches only when no running one does.
-  const left = new Set(saved.toSorted((a, b) => Number(a.status === 'cancelled') - Number(b.status === 'cancelled')));
+const VIEWS: ((trip: Trip) => Identity)[] = [
+  asTimetabled,
+  (trip) => ({ ...asTimetabled(trip), vesselId: trip.vesselId, departAt: itemAt(trip.stops, 0).departAt }),
+  (trip) => ({ ...asTimetabled(trip), departAt: trip.departAt }),
+  asSailed,
+];
 
-  async function pass(
+type Sign = (identity: Identity) => string;
+const sameSailing: Sign = ({ vesselId, piers, departAt }) => `${vesselId} ${piers} ${departAt}`;
+export const sameButVessel: Sign = ({ piers, departAt }) => `${piers} ${departAt}`;
+export const sameButPiers: Sign = ({ vesselId, departAt }) => `${vesselId} ${departAt}`;
+export const sameDayButVessel: Sign = (one) => `${one.piers} ${dateIn(one.timeZone, one.departAt)}`;
+export const sameDay: Sign = (one) => `${one.vesselId} ${sameDayButVessel(one)}`;
+
+type Fits = (draft: Draft, trip: Trip) => boolean;
+export const sharesPier: Fits = ({ piers }, { stops }) =>
+  piers.some((pier) => stops.some((stop) => stop.pierId === pier.id));
+export const overlaps: Fits = ({ voyage }, trip) => startOf(voyage) < trip.arriveAt && trip.departAt < endOf(voyage);
+
+/** Which saved voyage each voyage of the file stands for. Each step pairs some of those that are still left. */
+export class Matching {
+  readonly matches = new Map<Draft, Trip>();
+  readonly left: Set<Trip>;
+  private readonly drafts: readonly Draft[];
+
+  constructor(drafts: readonly Draft[], saved: readonly Trip[]) {
+    this.drafts = drafts;
+    // A cancelled voyage matches only when no running one does.
+    this.left = new Set(saved.toSorted((a, b) => Number(a.status === 'cancelled') - Number(b.status === 'cancelled')));
+  }
+
+  get unmatched(): Draft[] {
+    return this.drafts.filter((draft) => !this.matches.has(draft));
+  }
+
+  /** Any saved voyage can match outright. */
+  async pairRepeated(): Promise<void> {
+    for (const view of VIEWS) {
+      await this.pair(
+        (draft) => sameSailing(identityOfDraft(draft)),
+        (trip) => sameSailing(view(trip)),
+      );
+    }
+    await this.pair((draft) => draft.voyage.sourceKey, fileKeyOf, sharesPier);
+  }
+
+  /** Nearest in time first. */
+  pairBy(sign: Sign, isCandidate: (trip: Trip) => boolean, fits?: Fits): Promise<void> {
+    return this.pair(
+      (draft) => sign(identityOfDraft(draft)),
+      (trip) => (isCandidate(trip) ? sign(asTimetabled(trip)) : undefined),
+      fits,
+    );
+  }
+
+  /** Within a day, keeping the order of its departures. */
+  async pairMoved(isCandidate: (trip: Trip) => boolean, now: Instant): Promise<void> {
+    const saved = groupBy([...this.left].filter(isCandidate), (trip) => sameDay(asTimetabled(trip)));
+    if (saved.size === 0) return;
+    const coming = this.unmatched.map((draft) => ({ draft, ...identityOfDraft(draft) }));
+    const days = groupBy(
+      coming.filter(({ departAt }) => departAt > now),
+      sameDay,
+    );
+    await forEachPaced(days, ([day, listed]) => {
+      for (const [{ draft }, trip] of pairInOrder(listed, saved.get(day) ?? [])) this.take(draft, trip);
+    });
+  }
+
+  release(isWrong: (trip: Trip) => boolean): void {
+    for (const [draft, trip] of this.matches) if (isWrong(trip) && this.matches.delete(draft)) this.left.add(trip);
+  }
+
+  private take(draft: Draft, trip: Trip): void {
+    if (!this.matches.has(draft) && this.left.delete(trip)) this.matches.set(draft, trip);
+  }
+
+  private async pair(
     keyOfDraft: (draft: Draft) => string,
     keyOfTrip: (trip: Trip) => string | undefined,
-    fits: (draft: Draft, trip: Trip) => boolean = () => true,
+    fits: Fits = () => true,
   ): Promise<void> {
-    if (left.size === 0 || matches.size === drafts.length) return;
+    if (this.left.size === 0 || this.matches.size === this.drafts.length) return;
     const byKey = new Map<string | undefined, Trip[]>();
-    await forEachPaced(left, (trip) => addTo(byKey, keyOfTrip(trip), trip));
+    await forEachPaced(this.left, (trip) => addTo(byKey, keyOfTrip(trip), trip));
     const options: { draft: Draft; trip: Trip; gap: number }[] = [];
-    await forEachPaced(drafts, (draft) => {
-      for (const trip of matches.has(draft) ? [] : (byKey.get(keyOfDraft(draft)) ?? [])) {
+    await forEachPaced(this.unmatched, (draft) => {
+      for (const trip of byKey.get(keyOfDraft(draft)) ?? []) {
         const gap = Math.abs(itemAt(trip.stops, 0).departAt - startOf(draft.voyage));
         if (fits(draft, trip)) options.push({ draft, trip, gap });
       }
     });
-    for (const { draft, trip } of options.sort((a, b) => a.gap - b.gap)) {
-      if (!matches.has(draft) && left.delete(trip)) matches.set(draft, trip);
-    }
+    for (const { draft, trip } of options.sort((a, b) => a.gap - b.gap)) this.take(draft, trip);
   }
-
-  const exact = (draft: Draft): string => sameSailing(identityOfDraft(draft));
-  await pass(exact, (trip) => sameSailing(identityOfTrip(trip)));
-  await pass(exact, (trip) => sameSailing({ ...identityOfTrip(trip), departAt: trip.departAt }));
-  await pass(
-    (draft) => draft.voyage.sourceKey,
-    fileKeyOf,
-    ({ piers }, { stops }) => piers.some((pier) => stops.some((stop) => stop.pierId === pier.id)),
-  );
-
-  // A file that repeats a saved voyage is a new edition of that timetable. One that repeats none may only add to
-  // it, so there a voyage has moved only if the vessel could not sail at both times.
-  const isEdition = matches.size > 0;
-  const loosely = (key: (identity: Identity) => string, fits: (draft: Draft, trip: Trip) => boolean): Promise<void> =>
-    pass(
-      (draft) => key(identityOfDraft(draft)),
-      (trip) => (mayHaveChanged(trip) ? key(identityOfTrip(trip)) : undefined),
-      fits,
-    );
-  await loosely(sameButVessel, () => isEdition);
-  await loosely(
-    sameDay,
-    ({ voyage }, trip) => isEdition || (startOf(voyage) < trip.arriveAt && trip.departAt < endOf(voyage)),
-  );
-  return matches;
 }

@@ -6,12 +6,13 @@ import { eq } from 'drizzle-orm';
 import { forEachPaced } from '../../../infra/pace.ts';
 import type { Scope } from '../../../infra/scope.ts';
 import { type PierRow, piers } from '../../piers/tables.ts';
+import { differsFrom, type VoyageRevision } from '../../revisions/index.ts';
 import type { Trip } from '../../trips/tables.ts';
 import { type Vessel, vessels } from '../../vessels/tables.ts';
 import { nameKey } from '../names.ts';
 import { endOf, startOf, type Timetable } from '../timetable.ts';
-import { type Difference, type Draft, differences } from './draft.ts';
-import { matchVoyages, sourceOf } from './match.ts';
+import { type Draft, offerTo } from './draft.ts';
+import { type Recognition, recognise } from './edition.ts';
 import { planPiers } from './piers.ts';
 import { voyagesBetween } from './saved.ts';
 
@@ -22,13 +23,14 @@ export interface ImportTerms {
   returnRule?: ReturnRule;
   changeSold?: boolean;
   removeMissing?: boolean;
+  addOnly?: boolean;
 }
 
 export interface Entry extends Draft {
   change: ImportChange;
   saved?: Trip;
-  differences: Difference[];
-  hasTickets?: boolean;
+  /** Set by the review, where the saved voyage differs. */
+  revision?: VoyageRevision;
 }
 
 export interface Fleet {
@@ -37,17 +39,15 @@ export interface Fleet {
 }
 
 /** What saving a timetable would do. The preview shows it and the import carries it out. */
-export interface Plan {
+export interface Plan extends Omit<Recognition, 'matches'> {
   timetable: Timetable;
   terms: ImportTerms;
   entries: Entry[];
   vessels: Vessel[];
   newPiers: PierRow[];
   newVessels: { id: string; name: string }[];
-  /** The carrier's other voyages at the time. */
-  others: Trip[];
-  /** Those of them that an earlier edition of this file brought and this one has dropped. */
-  missing: Trip[];
+  /** The carrier's voyages at the time. */
+  saved: Trip[];
 }
 
 export async function readFleet({ db }: Scope, carrierId: string): Promise<Fleet> {
@@ -59,39 +59,42 @@ export async function readFleet({ db }: Scope, carrierId: string): Promise<Fleet
 
 function entryOf(draft: Draft, saved: Trip | undefined, now: Instant): Entry {
   const hasLeft = !draft.voyage.calls.some((call) => call.mayBoard && call.departAt > now);
-  if (hasLeft) return { ...draft, saved, change: 'past', differences: [] };
-  if (!saved) return { ...draft, change: 'new', differences: [] };
-  const found = differences(draft, saved);
-  const isSame = found.length === 0 && saved.status !== 'cancelled';
-  return { ...draft, saved, differences: found, change: isSame ? 'unchanged' : 'changed' };
+  if (hasLeft) return { ...draft, saved, change: 'past' };
+  if (!saved) return { ...draft, change: 'new' };
+  const differs = saved.status === 'cancelled' || differsFrom(saved, offerTo(saved, draft));
+  return { ...draft, saved, change: differs ? 'changed' : 'unchanged' };
 }
 
 export async function planImport(scope: Scope, timetable: Timetable, terms: ImportTerms): Promise<Plan> {
   const { voyages, period } = timetable;
   const fleet = await readFleet(scope, terms.carrierId);
   const pierPlan = planPiers(scope, voyages, fleet.piers);
-  const vesselIds = new Map(fleet.vessels.map(({ id, name }) => [nameKey(name), id]));
+  const byKey = new Map<string, Draft['vessel']>(
+    fleet.vessels.map(({ id, name, layoutId }) => [nameKey(name), { vesselId: id, vesselName: name, layoutId }]),
+  );
   const newVessels: Plan['newVessels'] = [];
-  const idByName = new Map<string, string>();
-  for (const name of new Set(voyages.map((voyage) => voyage.vesselName))) {
-    const id = vesselIds.get(nameKey(name)) ?? scope.random.uuid();
-    if (!vesselIds.has(nameKey(name))) newVessels.push({ id, name });
-    vesselIds.set(nameKey(name), id);
-    idByName.set(name, id);
+  const byName = new Map<string, Draft['vessel']>();
+  function vesselNamed(name: string): Draft['vessel'] {
+    let vessel = byName.get(name) ?? byKey.get(nameKey(name));
+    if (!vessel) {
+      vessel = { vesselId: scope.random.uuid(), vesselName: name };
+      newVessels.push({ id: vessel.vesselId, name });
+      byKey.set(nameKey(name), vessel);
+    }
+    byName.set(name, vessel);
+    return vessel;
   }
 
   const drafts: Draft[] = [];
-  const sources = new Set<string | undefined>();
   let { from, until } = period;
   await forEachPaced(voyages, (voyage) => {
     drafts.push({
       voyage,
       piers: voyage.calls.flatMap(({ pier }) => pierPlan.rows.get(pier) ?? []),
-      vesselId: String(idByName.get(voyage.vesselName)),
+      vessel: vesselNamed(voyage.vesselName),
       prices: voyage.fares ?? terms.prices,
       returnRule: terms.returnRule,
     });
-    sources.add(sourceOf(voyage.sourceKey));
     [from, until] = [Math.min(from, startOf(voyage)), Math.max(until, endOf(voyage))];
   });
 
@@ -99,21 +102,8 @@ export async function planImport(scope: Scope, timetable: Timetable, terms: Impo
   if (voyages.length > 0) {
     for await (const page of voyagesBetween(scope, terms.carrierId, from - DAY, until + DAY)) saved.push(...page);
   }
-  const mayHaveChanged = (trip: Trip): boolean =>
-    trip.status === 'scheduled' &&
-    trip.departAt > Math.max(scope.now, period.from - 1) &&
-    trip.departAt < period.until &&
-    sources.has(sourceOf(trip.sourceKey));
-  const matches = await matchVoyages(drafts, saved, mayHaveChanged);
+  const { matches, ...earlier } = await recognise(scope, { ...terms, timetable, drafts }, saved);
   const entries: Entry[] = [];
   await forEachPaced(drafts, (draft) => entries.push(entryOf(draft, matches.get(draft), scope.now)));
-
-  const matched = new Set(matches.values());
-  const others = saved.filter((trip) => !matched.has(trip));
-  // A feed is its agency's whole timetable, while a spreadsheet speaks only for the vessels that it names.
-  const named = new Set<string | null>(idByName.values());
-  const missing = others.filter(
-    (trip) => mayHaveChanged(trip) && (timetable.kind === 'gtfs' || named.has(trip.vesselId)),
-  );
-  return { timetable, terms, entries, vessels: fleet.vessels, newPiers: pierPlan.added, newVessels, others, missing };
+  return { ...earlier, timetable, terms, entries, vessels: fleet.vessels, newPiers: pierPlan.added, newVessels, saved };
 }

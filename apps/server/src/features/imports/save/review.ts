@@ -1,22 +1,30 @@
+import type { Revision } from '@river-ferry/contract/office/revisions';
 import { findClashes } from '@river-ferry/domain/clashes';
-import { batchesOf } from '../../../infra/pace.ts';
+import { dutySpan } from '@river-ferry/domain/disruptions';
+import { haveSamePiers } from '@river-ferry/domain/stop-map';
+import { batchesOf, forEachPaced } from '../../../infra/pace.ts';
 import type { Scope } from '../../../infra/scope.ts';
 import { isoIn } from '../../../infra/zones.ts';
-import { readUse, type Use } from '../../trips/index.ts';
+import { movedSailing, Preview, type Proposal, reviseVoyages, type VoyageRevision } from '../../revisions/index.ts';
+import { readUse } from '../../trips/index.ts';
 import type { Trip } from '../../trips/tables.ts';
 import { endOf, itemAt, startOf } from '../timetable.ts';
+import { offerTo, stopsOf } from './draft.ts';
 import type { Entry, Plan } from './plan.ts';
 
 export interface Review {
+  /** Of every saved voyage that differs from the file or is not in it. */
+  revisions: VoyageRevision[];
   /** Voyages with tickets whose times or fares differ. */
   soldCount: number;
-  /** The missing voyages that nobody has ever booked. */
-  removable: Trip[];
+  /** The missing voyages that could be removed. */
+  missingCount: number;
 }
 
-/** The saved voyages that an import would write to. */
-export function touchedBy({ entries, missing }: Plan): Trip[] {
-  return [...entries.flatMap(({ change, saved }) => (change === 'changed' && saved ? [saved] : [])), ...missing];
+/** The saved voyages that an import may write to. */
+export function touchedBy({ entries, dropped, missing }: Plan): Trip[] {
+  const differing = entries.flatMap(({ change, saved }) => (change === 'changed' && saved ? [saved] : []));
+  return [...differing, ...dropped, ...missing];
 }
 
 function labelOf(trip: Trip): { value: string; at: string } {
@@ -24,61 +32,108 @@ function labelOf(trip: Trip): { value: string; at: string } {
   return { value: `${first.name} – ${last.name}`, at: isoIn(first.timeZone, trip.departAt) };
 }
 
-type Obstacle = 'kept_cancelled' | 'kept_under_way' | 'kept_booked';
-
-function obstacleTo({ differences }: Entry, saved: Trip, use: Use | undefined, now: number): Obstacle | undefined {
-  if (saved.status === 'cancelled') return 'kept_cancelled';
-  if (saved.status !== 'scheduled' || saved.departAt <= now) return 'kept_under_way';
-  if (differences.includes('piers') && use?.hasHistory) return 'kept_booked';
-  return differences.includes('vessel') && use?.hasClaims ? 'kept_booked' : undefined;
+async function reviseAll<Item>(
+  scope: Scope,
+  { terms }: Plan,
+  items: readonly Item[],
+  proposalOf: (item: Item) => Proposal,
+): Promise<VoyageRevision[]> {
+  const revisions: VoyageRevision[] = [];
+  for (const batch of batchesOf(items)) {
+    const proposals = batch.map(proposalOf);
+    const uses = await readUse(
+      scope,
+      proposals.map(({ saved }) => saved.id),
+    );
+    revisions.push(...(await reviseVoyages(scope, proposals, uses, terms.changeSold ? 'tariff_and_times' : 'nothing')));
+  }
+  return revisions;
 }
 
-function checkClashes({ entries, others, vessels, timetable }: Plan, removed: Set<Trip>): void {
-  const real = new Set(vessels.filter((vessel) => !vessel.isFromFeed).map(({ id }) => id));
-  const movesVessel = ({ change, differences }: Entry): boolean =>
-    change === 'new' || (change === 'changed' && differences.some((what) => what !== 'fares' && what !== 'returnRule'));
-  const proposed = entries
-    .filter((entry) => movesVessel(entry) && real.has(entry.vesselId))
-    .map(({ vesselId, voyage }) => ({ vesselId, departAt: startOf(voyage), arriveAt: endOf(voyage), voyage }));
-  const standing = [...others, ...entries.flatMap((entry) => (entry.saved && !movesVessel(entry) ? [entry.saved] : []))]
-    .filter((trip) => trip.status !== 'cancelled' && !removed.has(trip) && real.has(String(trip.vesselId)))
-    .map((trip) => ({ vesselId: String(trip.vesselId), departAt: trip.departAt, arriveAt: trip.arriveAt, trip }));
+/** Whether leave to change sold voyages makes a difference to this one. */
+function needsLeave({ before, offered, use, changed, held, heldFor }: VoyageRevision): boolean {
+  if (!use.hasTickets || (heldFor !== null && heldFor !== 'sold')) return false;
+  const keepsPiers = !offered || haveSamePiers(before.stops, offered.stops);
+  return [...changed, ...held].some((part) => part !== 'vesselId' && (part !== 'stops' || keepsPiers));
+}
 
-  for (const { voyage: proposal, other } of findClashes(proposed, standing)) {
+function warnIfHeld({ timetable: { findings }, terms }: Plan, { voyage }: Entry, revision: VoyageRevision): void {
+  const { heldFor, before } = revision;
+  if (heldFor === null) return;
+  const booked = !terms.changeSold && needsLeave(revision) ? 'kept_sold' : 'kept_booked';
+  const code = heldFor === 'cancelled' ? 'kept_cancelled' : heldFor === 'under_way' ? 'kept_under_way' : booked;
+  findings.warn(voyage.origin, code, labelOf(before));
+}
+
+function checkClashes({ entries, saved, vessels, timetable }: Plan, revisions: VoyageRevision[]): void {
+  const real = new Set<string | null>(vessels.filter((vessel) => !vessel.isFromFeed).map(({ id }) => id));
+  const gone = new Set(revisions.flatMap(({ fate, before }) => (fate === 'removed' ? [before.id] : [])));
+  const proposed = entries.flatMap(({ change, vessel: { vesselId }, voyage, revision }) => {
+    if (change === 'new') return [{ vesselId, departAt: startOf(voyage), arriveAt: endOf(voyage), voyage }];
+    const sailing = revision && movedSailing(revision);
+    if (!sailing) return [];
+    gone.add(revision.before.id);
+    return [{ vesselId: String(sailing.vesselId), ...dutySpan(sailing.stops), voyage }];
+  });
+  const standing = saved
+    .filter((trip) => trip.status !== 'cancelled' && !gone.has(trip.id) && real.has(trip.vesselId))
+    .map((trip) => ({ vesselId: String(trip.vesselId), ...dutySpan(trip.stops), trip }));
+
+  const ofRealVessels = proposed.filter(({ vesselId }) => real.has(vesselId));
+  for (const { voyage: proposal, other } of findClashes(ofRealVessels, standing)) {
     const { origin } = proposal.voyage;
     if ('trip' in other) timetable.findings.problem(origin, 'vessel_busy', labelOf(other.trip));
     else timetable.findings.problem(origin, 'vessel_twice', { row: other.voyage.origin.row ?? 0 });
   }
 }
 
-/** Holds back the changes that would surprise a passenger, and reports a vessel in two places at once. */
+/** Settles what becomes of each saved voyage, and reports a vessel in two places at once. */
 export async function review(scope: Scope, plan: Plan): Promise<Review> {
-  const { findings } = plan.timetable;
-  const uses = new Map<string, Use>();
-  for (const batch of batchesOf(touchedBy(plan).map(({ id }) => id))) {
-    for (const [id, use] of await readUse(scope, batch)) uses.set(id, use);
+  const { timetable, terms, entries } = plan;
+  const { findings } = timetable;
+  const differing = entries.filter((entry): entry is Entry & { saved: Trip } => entry.change === 'changed');
+  const listed = await reviseAll(scope, plan, differing, (entry) => ({
+    saved: entry.saved,
+    offer: offerTo(entry.saved, entry),
+  }));
+  for (const [index, revision] of listed.entries()) {
+    const entry = itemAt(differing, index);
+    Object.assign(entry, { revision, change: revision.fate });
+    warnIfHeld(plan, entry, revision);
   }
-
-  let soldCount = 0;
-  for (const entry of plan.entries) {
-    if (entry.change !== 'changed' || !entry.saved) continue;
-    const use = uses.get(entry.saved.id);
-    const obstacle = obstacleTo(entry, entry.saved, use, scope.now);
-    entry.hasTickets = use?.hasTickets;
-    if (!obstacle && entry.hasTickets) soldCount += 1;
-    const reason = obstacle ?? (entry.hasTickets && !plan.terms.changeSold && 'kept_sold');
-    if (!reason) continue;
-    entry.change = 'kept';
-    findings.warn(entry.voyage.origin, reason, labelOf(entry.saved));
-  }
-
-  const past = plan.entries.filter(({ change }) => change === 'past');
+  const past = entries.filter(({ change }) => change === 'past');
   if (past[0]) findings.warn(past[0].voyage.origin, 'past_voyages', { count: past.length });
-  const removable = plan.missing.filter((trip) => !uses.get(trip.id)?.hasHistory);
-  for (const trip of plan.missing) {
-    const unbooked = plan.terms.removeMissing ? 'missing_removed' : 'missing_stays';
-    findings.warn({}, uses.get(trip.id)?.hasHistory ? 'missing_booked' : unbooked, labelOf(trip));
+
+  const dropped = await reviseAll(scope, plan, plan.dropped, (saved) => ({ saved, isDropped: true }));
+  const missing = await reviseAll(scope, plan, plan.missing, (saved) => ({ saved, isDropped: true }));
+  const beyond = await reviseAll(scope, plan, plan.beyond, (saved) => ({ saved }));
+  const unlisted = [
+    ...dropped,
+    ...(terms.removeMissing ? missing : missing.map(leftOnSale)),
+    ...beyond.map(leftOnSale),
+  ];
+  for (const { fate, heldFor, before } of unlisted) {
+    const stays = heldFor === 'not_listed' ? 'missing_stays' : 'missing_booked';
+    findings.warn({}, fate === 'removed' ? 'missing_removed' : stays, labelOf(before));
   }
-  checkClashes(plan, new Set(plan.terms.removeMissing ? removable : []));
-  return { soldCount, removable };
+
+  const revisions = [...listed, ...unlisted];
+  checkClashes(plan, revisions);
+  const missingCount = missing.filter(({ fate }) => fate === 'removed').length;
+  return { revisions, soldCount: listed.filter(needsLeave).length, missingCount };
+}
+
+function leftOnSale(revision: VoyageRevision): VoyageRevision {
+  return revision.fate === 'removed' ? { ...revision, fate: 'kept', heldFor: 'not_listed' } : revision;
+}
+
+/** A file that touches nothing saved has an empty one, since its own list of voyages says it all. */
+export async function revisionOf({ entries }: Plan, { revisions }: Review): Promise<Revision> {
+  const preview = new Preview();
+  await forEachPaced(revisions, (revision) => preview.add(revision));
+  if (revisions.length > 0 || entries.some(({ saved }) => saved)) {
+    const added = entries.filter(({ change }) => change === 'new');
+    await forEachPaced(added, (entry) => preview.addNew(stopsOf(entry), entry.vessel.vesselName));
+  }
+  return preview.finish();
 }

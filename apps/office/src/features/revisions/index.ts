@@ -1,0 +1,3 @@
+export { Paged } from './paged.tsx';
+export { RevisionList } from './revision-list.tsx';
+export { VoyageBrowser } from './voyage-browser.tsx';
