@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { Booking, SeatingNotes } from './bookings.ts';
 import { DocumentDetails, RecordedDocument, TravellerName } from './documents.ts';
 import { ById, Command, Done, Id, line, Money, queryInt } from './fields.ts';
-import { refusals } from './refusal.ts';
+import { isRefusal, refusals } from './refusal.ts';
 import { action, route } from './route.ts';
 import { MAX_STOPS, Prices, StopIndex } from './trips.ts';
 
@@ -46,11 +46,13 @@ export const LegOffer = PricedLeg.extend({
 });
 export type LegOffer = z.infer<typeof LegOffer>;
 
+const Spot = z.object({ order: z.int(), row: z.int(), column: z.int(), group: z.int() });
+
 export const TripStock = z.object({
   tripId: Id,
   needsDocuments: z.boolean(),
   fares: z.array(PricedLeg),
-  places: z.array(Leg.extend({ placeId: z.string(), supplement: Money })),
+  places: z.array(Leg.extend({ placeId: z.string(), supplement: Money, spot: Spot.optional() })),
 });
 export type TripStock = z.infer<typeof TripStock>;
 
@@ -76,6 +78,14 @@ export const saleRefusals = refusals({
   },
   documents_required: { status: 422, message: "This carrier needs every traveller's document." },
 });
+
+const Correction = z.object({ total: Money, seatingNotes: SeatingNotes.default([]) });
+
+/** The terms on which a sale that was refused for its price or its seating will go through. */
+export function correctionIn(error: unknown): z.infer<typeof Correction> | undefined {
+  if (!isRefusal(error) || !['price_changed', 'seating_falls_short'].includes(error.code)) return undefined;
+  return Correction.parse(error.facts);
+}
 
 export const collectStock = route({
   method: 'POST',

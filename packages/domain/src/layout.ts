@@ -17,12 +17,8 @@ export interface Layout {
   decks: Deck[];
 }
 
-/** A seat or one berth. */
-export interface Place {
-  placeId: string;
-  kind: 'seat' | 'cabin';
-  cabinId: string | null;
-  supplement: Kopecks;
+/** Where on its vessel a place is. */
+export interface Spot {
   /** Among the vessel's places, from bow to stern and from port to starboard. */
   order: number;
   /** Counted through all decks, with one left out between two decks. */
@@ -30,6 +26,14 @@ export interface Place {
   column: number;
   /** Equal for places that are side by side: seats with no aisle between them, or one cabin's berths. */
   group: number;
+}
+
+/** A seat or one berth. */
+export interface Place extends Spot {
+  placeId: string;
+  kind: 'seat' | 'cabin';
+  cabinId: string | null;
+  supplement: Kopecks;
 }
 
 export const MAX_PLACES = 2000;
@@ -54,7 +58,7 @@ export function placesOf(layout: Layout): Place[] {
   let group = 0;
   for (const [row, cells] of layout.decks.flatMap((deck) => [...deck.rows, []]).entries()) {
     for (const [column, cell] of cells.entries()) {
-      const where = (): Pick<Place, 'order' | 'row' | 'column' | 'group'> => ({
+      const where = (): Spot => ({
         order: places.length,
         row,
         column,

@@ -1,5 +1,7 @@
 import type { FareType } from './fares.ts';
-import type { Place } from './layout.ts';
+import { cabinOf, kindOf, type Place, type Spot } from './layout.ts';
+import { harmOf, notesOn, type SeatingNote } from './seating/harm.ts';
+import { seatParty } from './seating/party.ts';
 import { MINUTE } from './time.ts';
 import { isOver, type Leg, legsOverlap, type TripStatus } from './trip.ts';
 
@@ -17,7 +19,7 @@ export type SaleConflict = (typeof SALE_CONFLICTS)[number];
 export const VOID_WITHIN = 15 * MINUTE;
 
 /** A place that is kept for a crew phone on these legs and not yet sold. */
-export type KeptPlace = Leg & Pick<Place, 'placeId' | 'supplement'>;
+export type KeptPlace = Leg & Pick<Place, 'placeId' | 'supplement'> & { spot?: Spot | undefined };
 
 /** What stays kept once a place is sold for a leg. Taking the same leg out twice changes nothing. */
 export function withoutLeg<Kept extends Leg & { placeId: string | null }>(
@@ -39,6 +41,30 @@ export function keptFor(kept: readonly KeptPlace[], leg: Leg): KeptPlace[] {
   return kept
     .filter(({ from, to }) => from <= leg.from && leg.to <= to)
     .sort((a, b) => a.supplement - b.supplement || a.to - b.to || b.from - a.from);
+}
+
+/**
+ * Seats a party in kept places, which `keptFor` has listed and which are enough. The first ones are taken unless others
+ * serve the party better.
+ */
+export function seatInKept(
+  kept: readonly KeptPlace[],
+  fareTypes: readonly FareType[],
+): { places: Place[]; notes: SeatingNote[] } {
+  const open = kept.map(({ placeId, supplement, spot }, order): Place => {
+    // With no plan of the vessel, the list stands in for a row.
+    const where = spot ?? { order, row: 0, column: order, group: 0 };
+    return { placeId, supplement, kind: kindOf(placeId), cabinId: cabinOf(placeId), ...where };
+  });
+  const party = fareTypes.map((fareType) => ({ isChild: fareType === 'child', kind: null }));
+  const first = open.slice(0, party.length);
+  const best = seatParty(
+    open.sort((a, b) => a.order - b.order),
+    party,
+    () => 0,
+  );
+  const places = harmOf(party, best) < harmOf(party, first) ? best : first;
+  return { places, notes: notesOn(party, places) };
 }
 
 interface Landed {

@@ -6,7 +6,7 @@ import {
   type TripStock,
 } from '@river-ferry/contract/pier-sales';
 import { fareFor } from '@river-ferry/domain/fares';
-import { keptFor, type PierTender } from '@river-ferry/domain/pier-sales';
+import { keptFor, type PierTender, seatInKept } from '@river-ferry/domain/pier-sales';
 import type { Leg } from '@river-ferry/domain/trip';
 import { z } from 'zod';
 import type { Account } from './account.ts';
@@ -61,10 +61,14 @@ export interface SaleWish extends Leg {
  */
 export function keptSale(stock: TripStock, { travellers, ...terms }: SaleWish, newCode: () => string): KeptSale | null {
   const prices = fareFor(stock.fares, terms);
-  const places = keptFor(stock.places, terms);
-  const spare = places.slice(travellers.length);
+  const kept = keptFor(stock.places, terms);
   const lapChildren = travellers.filter(({ lapChild }) => lapChild).length;
-  if (!prices || places.length < travellers.length + lapChildren) return null;
+  if (!prices || kept.length < travellers.length + lapChildren) return null;
+  const { places } = seatInKept(
+    kept,
+    travellers.map(({ fareType }) => fareType),
+  );
+  const spare = kept.filter(({ placeId }) => !places.some((place) => place.placeId === placeId));
   const tickets = places.flatMap(({ placeId, supplement }, index) => {
     const traveller = travellers[index];
     if (!traveller) return [];

@@ -20,7 +20,6 @@ defineRefusals({
     holding_paused: 'Too many of your bookings on this trip ended unpaid. You can book it again in {{minutes}} min.',
     child_without_adult:
       'Only berths are left, and a child would be in a cabin without an adult of yours. Choose places yourself, or another voyage.',
-    seating_falls_short: 'The places that are left are not what was asked for. Tell the passengers, and confirm.',
     own_ride: 'You can’t book a ride of your own.',
     hold_ended: 'The hold has ended. Choose places again.',
     not_exchangeable: 'A ticket can be changed only to another voyage.',
@@ -45,7 +44,6 @@ defineRefusals({
     holding_paused: 'Слишком много ваших броней на этот рейс остались без оплаты. Попробуйте через {{minutes}} мин.',
     child_without_adult:
       'Остались только каюты, и ребёнок оказался бы без своих взрослых. Выберите места сами или другой рейс.',
-    seating_falls_short: 'Оставшиеся места хуже запрошенных. Предупредите пассажиров и подтвердите.',
     own_ride: 'Нельзя забронировать собственную поездку.',
     hold_ended: 'Время брони вышло. Выберите места заново.',
     not_exchangeable: 'Билет можно обменять только на другой рейс.',

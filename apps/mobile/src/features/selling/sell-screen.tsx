@@ -1,6 +1,7 @@
 import type { CrewTrip } from '@river-ferry/contract/boarding';
 import { Unanswered } from '@river-ferry/contract/command-sender';
 import type { DocumentDetails } from '@river-ferry/contract/documents';
+import { correctionIn } from '@river-ferry/contract/pier-sales';
 import { currentStop, nextMark } from '@river-ferry/domain/marks';
 import type { PierTender } from '@river-ferry/domain/pier-sales';
 import { wallClock } from '@river-ferry/domain/time';
@@ -25,6 +26,7 @@ import {
   Text,
 } from '../../ui/index.ts';
 import { type ListProps, StopSheet, WithPassengerList } from '../boarding/index.ts';
+import { SeatingNotice } from '../ticket/index.ts';
 import { LateSale, UnknownSale } from './lost-sale.tsx';
 import { DocumentSheet, ONE_ADULT, PartyCard, peopleIn, travellersOf } from './party.tsx';
 import { SoldSheet } from './sold-sheet.tsx';
@@ -51,12 +53,16 @@ function Seller({ list: { trip } }: ListProps): ReactElement {
   const [documents, setDocuments] = useState<DocumentDetails[]>([]);
   const [asking, setAsking] = useState<{ tender: PierTender; position: number } | null>(null);
   const [isPickingStop, pickStop] = useState(false);
-  const [outcome, setOutcome] = useState<{ busy?: PierTender; sold?: Sold; error?: unknown }>({});
+  const [outcome, setOutcome] = useState<{ busy?: PierTender; sold?: Sold; error?: unknown; content?: string }>({});
   const isSelling = useRef(false);
   const from = stopAt(trip.stops, pickedFrom ?? lastCall(trip));
   const { rides, needsDocuments, ...offers } = useRides(trip, kept, from.index, riders);
   const sell = useSell(trip, kept);
-  const ride = rides.length === 1 ? rides[0] : rides.find((each) => each.to === to);
+  const offered = rides.length === 1 ? rides[0] : rides.find((each) => each.to === to);
+  // What the server corrected holds for that very sale.
+  const content = JSON.stringify([from.index, offered?.to, offered?.source, riders]);
+  const correction = outcome.content === content ? correctionIn(outcome.error) : undefined;
+  const ride = offered && { ...offered, ...correction };
 
   function clearParty(): void {
     setRiders(ONE_ADULT);
@@ -68,16 +74,13 @@ function Seller({ list: { trip } }: ListProps): ReactElement {
     isSelling.current = true;
     setOutcome({ busy: tender });
     try {
-      const sold = await sell(
-        { from: from.index, to: ride.to, tender, travellers: travellersOf(riders, given) },
-        ride.total,
-      );
+      const sold = await sell({ from: from.index, to: ride.to, tender, travellers: travellersOf(riders, given) }, ride);
       giveSignal('good');
       setOutcome({ sold });
       clearParty();
     } catch (error) {
       giveSignal('bad');
-      setOutcome(error instanceof Unanswered ? {} : { error });
+      setOutcome(error instanceof Unanswered ? {} : { error, content });
       offers.refresh();
     }
     isSelling.current = false;
@@ -109,6 +112,7 @@ function Seller({ list: { trip } }: ListProps): ReactElement {
         <>
           <UnknownSale tripId={trip.id} />
           <FailureBanner error={outcome.error} onDismiss={() => setOutcome({})} />
+          <SeatingNotice notes={ride?.seatingNotes ?? []} />
           <Button
             label={ride ? (ride.source ? t('takeCash', ride) : t('tooFew')) : t('choose')}
             disabled={!ride?.source}
@@ -150,7 +154,7 @@ function Seller({ list: { trip } }: ListProps): ReactElement {
                 key={each.to}
                 title={format.name(stopAt(trip.stops, each.to))}
                 subtitle={describe(each)}
-                selected={each === ride}
+                selected={each === offered}
                 onPress={() => setTo(each.to)}
               />
             ))}

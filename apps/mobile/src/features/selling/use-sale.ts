@@ -1,9 +1,10 @@
 import type { CrewTrip } from '@river-ferry/contract/boarding';
 import { listOffersAboard, sellFreePlaces, sellKeptPlaces, type TripStock } from '@river-ferry/contract/pier-sales';
 import { topic } from '@river-ferry/contract/topics';
-import { type Party, partyPrice, partySize } from '@river-ferry/domain/fares';
+import { FARE_TYPES, type Party, partyPrice, partySize } from '@river-ferry/domain/fares';
 import { type Kopecks, sumOf } from '@river-ferry/domain/money';
-import { isSoldAboard, keptFor } from '@river-ferry/domain/pier-sales';
+import { isSoldAboard, keptFor, seatInKept } from '@river-ferry/domain/pier-sales';
+import type { SeatingNote } from '@river-ferry/domain/seating/harm';
 import { newTicketCode } from '@river-ferry/domain/ticket-code';
 import { useQuery } from '@tanstack/react-query';
 import { getRandomValues } from 'expo-crypto';
@@ -19,6 +20,8 @@ export interface Ride {
   /** Kept places go first, since selling them never waits for the server. Null when the party fits neither. */
   source: 'kept' | 'free' | null;
   total: Kopecks;
+  /** Of kept places. Those of free ones come with the server's answer. */
+  seatingNotes: SeatingNote[];
 }
 
 export interface Sold {
@@ -51,6 +54,7 @@ export function useRides(
   useTopic(topic('trip_places', trip.id), { onEvent: refresh, onGap: refresh });
 
   const size = partySize(party);
+  const fareTypes = FARE_TYPES.flatMap((type) => Array.from({ length: party[type] }, () => type));
   const rides = trip.stops.flatMap(({ index: to }): Ride[] => {
     const keptFare = kept?.fares.find((fare) => fare.from === from && fare.to === to);
     const offer = isOnline ? offers.data?.items.find((each) => each.to === to) : undefined;
@@ -58,7 +62,8 @@ export function useRides(
     const fitsKept = places.length >= size + party.lap;
     const prices = fitsKept ? keptFare : (offer ?? keptFare);
     if (!prices || !isSoldAboard(trip, { from, to })) return [];
-    const supplements = fitsKept ? places.map(({ supplement }) => supplement) : (offer?.supplements ?? []);
+    const seating = fitsKept ? seatInKept(places, fareTypes) : null;
+    const supplements = seating?.places.map(({ supplement }) => supplement) ?? offer?.supplements ?? [];
     return [
       {
         to,
@@ -66,6 +71,7 @@ export function useRides(
         freeCount: offer?.freePlaces ?? null,
         source: fitsKept ? 'kept' : (offer?.freePlaces ?? 0) >= size ? 'free' : null,
         total: partyPrice(prices, party) + sumOf(supplements.slice(0, size), Number),
+        seatingNotes: seating?.notes ?? [],
       },
     ];
   });
@@ -80,16 +86,16 @@ function newCode(): string {
 export function useSell(
   trip: CrewTrip,
   kept: TripStock | undefined,
-): (wish: SaleWish, total: Kopecks) => Promise<Sold> {
+): (wish: SaleWish, terms: Pick<Ride, 'total' | 'seatingNotes'>) => Promise<Sold> {
   const t = useTexts();
   const { commands, outbox } = useAccount();
-  return async (wish, total) => {
+  return async (wish, { total, seatingNotes }) => {
     const sale = kept ? keptSale(kept, wish, newCode) : null;
     if (sale) {
       await outbox.enqueue(sellKeptPlaces, sale);
       return { total: sumOf(sale.tickets, ({ fare }) => fare), tickets: sale.tickets };
     }
-    const body = { ...wish, travellers: [...wish.travellers], total };
+    const body = { ...wish, travellers: [...wish.travellers], total, seatingNotes };
     const reminder = {
       what: t('saleFor', { total }),
       done: t(`wentThrough_${wish.tender}`, { total }),

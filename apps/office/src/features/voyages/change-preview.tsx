@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Table, useFormat, VoyageName } from '../../kit/index.ts';
 import { useChangeTexts } from './change-texts.ts';
 import { useRouteName } from './parts.tsx';
+import { useSeatingWords } from './seating-words.ts';
 import { useTexts } from './texts.ts';
 
 export function refundTotal({ tickets }: ChangePreview): Kopecks {
@@ -16,6 +17,7 @@ export function Consequences({ change, preview }: { change: VoyageChange; previe
   const t = useChangeTexts();
   const words = useTexts();
   const format = useFormat();
+  const seatingWords = useSeatingWords();
   const routeName = useRouteName();
   const { stops, tickets, holdsEnded, offSaleEnded, clash } = preview;
   const total = refundTotal(preview);
@@ -30,11 +32,11 @@ export function Consequences({ change, preview }: { change: VoyageChange; previe
   }
 
   function shortfallOf({ needsHand, seatingNotes }: AffectedTicket): ReactNode {
-    const notes = needsHand ? [t('needsHand')] : seatingNotes.map((note) => t(`note_${note}`));
+    const notes = needsHand ? t('needsHand') : seatingWords(seatingNotes);
     return (
-      notes.length > 0 && (
+      notes !== '' && (
         <Typography variant="body2" fontWeight={600} color={needsHand ? 'error' : 'warning'}>
-          {notes.join(' · ')}
+          {notes}
         </Typography>
       )
     );

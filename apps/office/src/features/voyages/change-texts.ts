@@ -39,10 +39,6 @@ export const useChangeTexts = defineTexts('voyage-changes', {
     moved: 'Moves to {{place}}',
     movedDown: 'Moves to {{place}}, with {{amount, money}} of the supplement refunded',
     staysCheaper: 'Keeps the place, with {{amount, money}} of the supplement refunded',
-    note_split: 'The party is split',
-    note_seat_for_berth: 'The party loses a berth',
-    note_berth_for_seat: 'The party gets a berth for a seat',
-    note_child_apart: 'A child is apart from the adults',
     needsHand: 'A child in a cabin with no adult of their party',
     childrenAlone:
       'A child would be in a cabin with no adult of their party. Set that child’s place by hand, or choose another vessel.',
@@ -108,10 +104,6 @@ export const useChangeTexts = defineTexts('voyage-changes', {
     moved: 'Пересадка на {{place}}',
     movedDown: 'Пересадка на {{place}}, возврат доплаты {{amount, money}}',
     staysCheaper: 'Место прежнее, возврат доплаты {{amount, money}}',
-    note_split: 'Попутчики не рядом',
-    note_seat_for_berth: 'В заказе кресло вместо каюты',
-    note_berth_for_seat: 'В заказе каюта вместо кресла',
-    note_child_apart: 'Ребёнок отдельно от взрослых',
     needsHand: 'Ребёнок в каюте без своих взрослых',
     childrenAlone:
       'Ребёнок оказался бы в каюте без своих взрослых. Назначьте ему место вручную или выберите другое судно.',

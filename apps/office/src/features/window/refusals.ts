@@ -5,6 +5,8 @@ defineRefusals({
     route_not_sold: 'This voyage sells no tickets between these piers.',
     not_on_sale: 'This voyage has left or was cancelled.',
     too_few_places: 'Too few places: {{wanted}} wanted, {{free}} free.',
+    seating_falls_short:
+      'Not sold yet: better places are not to be had. Tell the passengers, then sell again or choose places by hand.',
     price_changed: 'The price is now {{total, money}}.',
     documents_required: 'Every traveller’s document is needed.',
     sex_and_citizenship_required: 'Every traveller’s sex and citizenship are needed.',
@@ -24,6 +26,8 @@ defineRefusals({
     route_not_sold: 'На этот рейс не продают билеты между этими причалами.',
     not_on_sale: 'Рейс уже отправился или отменён.',
     too_few_places: 'Не хватает мест: нужно {{wanted}}, свободно {{free}}.',
+    seating_falls_short:
+      'Пока не продано: мест лучше нет. Предупредите пассажиров и продайте ещё раз или выберите места вручную.',
     price_changed: 'Теперь цена — {{total, money}}.',
     documents_required: 'Нужен документ каждого пассажира.',
     sex_and_citizenship_required: 'Нужны пол и гражданство каждого пассажира.',

@@ -1,12 +1,12 @@
-import { Checkbox, FormControlLabel, Stack } from '@mui/material';
+import { Alert, Checkbox, FormControlLabel, Stack } from '@mui/material';
 import { Unanswered } from '@river-ferry/contract/command-sender';
 import { type Departure, sellAtWindow } from '@river-ferry/contract/office/window';
-import { saleRefusals } from '@river-ferry/contract/pier-sales';
-import { isRefusal } from '@river-ferry/contract/refusal';
+import { correctionIn } from '@river-ferry/contract/pier-sales';
 import type { CarrierTerms } from '@river-ferry/contract/trips';
 import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
 import { type ReactNode, type SubmitEvent, useCallback, useEffect, useRef, useState } from 'react';
 import { useCommand } from '../../kit/index.ts';
+import { useSeatingWords } from '../voyages/index.ts';
 import { faultsOf, ONE_ADULT, partyProblem, peopleOf, totalOf, travellersOf } from './draft.ts';
 import { JourneyChoice, keyOf } from './journey-choice.tsx';
 import { useLostSale } from './lost-sale.tsx';
@@ -29,6 +29,7 @@ interface SaleFormProps {
 
 export function SaleForm({ pierId, carrier, departures, onLater }: SaleFormProps): ReactNode {
   const t = useTexts();
+  const seatingWords = useSeatingWords();
   const print = usePrint();
   const sell = useCommand(sellAtWindow, ({ body: { total = 0 } }) => ({
     what: t('saleFor', { total }),
@@ -56,12 +57,14 @@ export function SaleForm({ pierId, carrier, departures, onLater }: SaleFormProps
   const problem = partyProblem(draft);
   const obstacle = ride ? problem && t(problem, { max: MAX_TRAVELLERS }) : t('chooseDeparture');
 
-  // What was last sent: a price that the server corrected holds for that very sale.
+  // What was last sent: a price or a seating that the server corrected holds for that very sale.
   const content = JSON.stringify([ride, draft, payment.tender]);
   const [sent, setSent] = useState<string>();
   const failure = sent === content ? sell.error : null;
-  const corrected = isRefusal(failure, 'price_changed') && saleRefusals.price_changed.facts.parse(failure.facts).total;
-  const total = corrected || (destination ? totalOf(draft, destination) : 0);
+  const { total, seatingNotes } = correctionIn(failure) ?? {
+    total: destination ? totalOf(draft, destination) : 0,
+    seatingNotes: [],
+  };
 
   const clear = useCallback(() => {
     setDraft(ONE_ADULT);
@@ -87,7 +90,9 @@ export function SaleForm({ pierId, carrier, departures, onLater }: SaleFormProps
     isSending.current = true;
     setSent(content);
     sell.mutate(
-      { body: { ...ride, travellers: travellersOf(draft, needsDocuments), tender: payment.tender, total } },
+      {
+        body: { ...ride, travellers: travellersOf(draft, needsDocuments), tender: payment.tender, total, seatingNotes },
+      },
       {
         onSuccess(sale) {
           setSold({ sale, change });
@@ -129,6 +134,7 @@ export function SaleForm({ pierId, carrier, departures, onLater }: SaleFormProps
         {ride && (wantsDetails || needsDocuments) && (
           <TravellerDetails draft={draft} carrier={carrier} ride={ride} showsFaults={wasTried} onChange={setDraft} />
         )}
+        {seatingNotes.length > 0 && <Alert severity="warning">{seatingWords(seatingNotes)}</Alert>}
         <Till
           payment={payment}
           total={total}

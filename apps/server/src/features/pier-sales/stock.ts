@@ -33,10 +33,17 @@ async function readTripStocks(scope: Scope, own: readonly KeepRow[]): Promise<Tr
   const stocks: TripStock[] = [];
   for (const { trip, carrier } of voyages) {
     const claims = unsold.filter(({ tripId }) => tripId === trip.id);
-    const places = (await readSeating(scope, trip.layoutId)).places.flatMap(({ placeId, supplement }) =>
-      claims
-        .filter((claim) => claim.placeId === placeId)
-        .map(({ fromStop, toStop }) => ({ placeId, supplement, from: fromStop, to: toStop })),
+    const places = (await readSeating(scope, trip.layoutId)).places.flatMap(
+      ({ placeId, supplement, order, row, column, group }) =>
+        claims
+          .filter((claim) => claim.placeId === placeId)
+          .map(({ fromStop, toStop }) => ({
+            placeId,
+            supplement,
+            spot: { order, row, column, group },
+            from: fromStop,
+            to: toStop,
+          })),
     );
     stocks.push({
       tripId: trip.id,
