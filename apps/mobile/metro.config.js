@@ -18,6 +18,11 @@ const UNUSED = [
     name: /(find|search)\w*Numbers|Matcher|AsYouType|Incomplete/,
   },
   { from: /[\\/]react-native-qrcode-svg[\\/]/, name: /LogoSVG/ },
+  { from: /[\\/]drizzle-orm[\\/]relations\.c?js$/, name: /pg-core/ },
+  {
+    from: /[\\/]react-native-web[\\/]dist[\\/](index|vendor.*Animated)\.js$/,
+    name: /(FlatList|SectionList|VirtualizedList|CheckBox|Picker|ProgressBar)$/,
+  },
 ];
 
 config.resolver.resolveRequest = (context, name, platform) => {
