@@ -34,6 +34,11 @@ export const OfficeBooking = Booking.pick({
 export type OfficeBooking = z.infer<typeof OfficeBooking>;
 
 export const passengerRefusals = refusals({
+  refund_under_minimum: {
+    status: 422,
+    message: 'The provider refunds no sum under 1 rouble, and leaves none. It can refund {nearest} kopecks.',
+    facts: z.object({ ticketId: Id, nearest: Money }),
+  },
   beyond_fare: {
     status: 409,
     message: 'Only {refundable} kopecks of this fare are left to refund.',

@@ -7,7 +7,7 @@ import { type ReactElement, useState } from 'react';
 import { documentsResource, useIsOnline, useResource } from '../../data/index.ts';
 import { useErrorText } from '../../i18n/index.ts';
 import { Button, FailureBanner, FieldError, goBack, Hindrance, Screen } from '../../ui/index.ts';
-import { Total } from '../payment/index.ts';
+import { Total, TotalNotice } from '../payment/index.ts';
 import type { Sailing } from './draft.ts';
 import { checkParty, identityOf, objectionIn } from './party.ts';
 import { LostPlaces, StepNotReady, useSailingCaption, WithSailing } from './step-frame.tsx';
@@ -63,6 +63,7 @@ function Travellers({ sailing, voyage }: { sailing: Sailing; voyage: Voyage }): 
       )}
       {hasTried && unready >= 0 && <FieldError>{t('checkDetails', { number: unready + 1 })}</FieldError>}
       {!isOnline && <Hindrance>{t('holdOffline')}</Hindrance>}
+      {!error && <TotalNotice total={total} />}
       <Total label={mayCostMore ? t('totalFrom') : undefined} amount={total} />
       <Button
         label={t(total === 0 && !mayCostMore ? 'getTickets' : 'toPayment')}

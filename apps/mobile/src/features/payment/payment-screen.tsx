@@ -5,12 +5,13 @@ import type { Payment } from '@river-ferry/contract/payments';
 import { isRefusal } from '@river-ferry/contract/refusal';
 import type { payOrder } from '@river-ferry/contract/taxi';
 import type { Kopecks } from '@river-ferry/domain/money';
-import { PAYMENT_METHODS, type PaymentMethod } from '@river-ferry/domain/payments';
+import { MAX_PAYMENT, methodsFor, PAYMENT_METHODS, type PaymentMethod } from '@river-ferry/domain/payments';
 import { useMachine } from '@xstate/react';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 import { useAccount, useIsOnline, useSession } from '../../data/index.ts';
 import { Banner, Button, FailureBanner, Hindrance, ListGroup, RadioRow, Screen, Text } from '../../ui/index.ts';
@@ -67,7 +68,11 @@ export function PaymentScreen(props: PaymentScreenProps): ReactElement {
       const payment =
         earlier?.status === 'pending' && earlier.method === method
           ? earlier
-          : await commands.send(route, { params: { id }, body: { method } }, { what: t('opening') });
+          : await commands.send(
+              route,
+              { params: { id }, body: { method, returnTo: Platform.OS === 'web' ? 'web' : 'phone' } },
+              { what: t('opening') },
+            );
       // The bank app is next, and ours may be killed behind it: save the attempt with the bill now.
       void refresh();
       return payment;
@@ -117,6 +122,7 @@ export function PaymentScreen(props: PaymentScreenProps): ReactElement {
     );
   }
 
+  const methods = methodsFor(amount);
   const submit = savedEmail ? () => pay(null) : form.handleSubmit(({ email }) => pay(email));
   const failure = WORDED_FAILURES.find((reason) => reason === attempt?.failure) ?? 'declinedGeneral';
   const footer = (
@@ -136,7 +142,8 @@ export function PaymentScreen(props: PaymentScreenProps): ReactElement {
             key={option}
             icon={ICONS[option]}
             title={t(option)}
-            subtitle={t(`${option}Hint`)}
+            subtitle={methods.includes(option) ? t(`${option}Hint`) : t('upTo', { limit: MAX_PAYMENT[option] })}
+            disabled={!methods.includes(option)}
             selected={option === method}
             onPress={() => send({ type: 'choose', method: option })}
           />

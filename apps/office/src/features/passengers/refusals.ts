@@ -2,6 +2,8 @@ import { defineRefusals } from '../../kit/index.ts';
 
 defineRefusals({
   en: {
+    refund_under_minimum:
+      'The payment provider refunds no sum under 1 ₽, and leaves none. It can refund {{nearest, money}}.',
     beyond_fare: 'Only {{refundable, money}} of this fare is left to refund.',
     lap_child_goes_with_adult: 'A lap child’s ticket is returned with the adult’s.',
     traveller_is_aboard:
@@ -30,6 +32,8 @@ defineRefusals({
     lap_child_boarded: 'Один из двух взрослых уже прошёл посадку, передать ребёнка нельзя.',
     vessel_full: 'Судно заполнено: на борт нельзя взять никого, даже на руках.',
     document_in_use: 'По этому документу у покупателя уже есть место на рейсе.',
+    refund_under_minimum:
+      'Платёжный сервис не возвращает и не оставляет сумму меньше 1 ₽. Можно вернуть {{nearest, money}}.',
     beyond_fare: 'По этому билету можно вернуть не больше {{refundable, money}}.',
     lap_child_goes_with_adult: 'Билет ребёнка на руках возвращается вместе со взрослым.',
     traveller_is_aboard:

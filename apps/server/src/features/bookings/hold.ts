@@ -1,5 +1,5 @@
 import { bookingRefusals, type SharedRideHold, type Traveller, type VoyageHold } from '@river-ferry/contract/bookings';
-import { paymentRefusals } from '@river-ferry/contract/payments';
+import { paymentRefusals, totalRefusal } from '@river-ferry/contract/payments';
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { tripRefusals } from '@river-ferry/contract/trips';
 import { hasTickets } from '@river-ferry/domain/booking';
@@ -63,6 +63,8 @@ export async function holdFor(
   const record = await reserve(tx, locked, { ...party, userId, tender: 'online', fare, points });
   const { total } = record.booking;
   if ((request.total ?? total) !== total) throw bookingRefusals.total_changed({ total });
+  const unpayable = totalRefusal(total);
+  if (unpayable) throw unpayable;
   return record;
 }
 

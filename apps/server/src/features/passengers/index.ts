@@ -10,6 +10,7 @@ import {
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { hasReached } from '@river-ferry/domain/disruptions';
 import { sumOf } from '@river-ferry/domain/money';
+import { roundRefund } from '@river-ferry/domain/payments';
 import { HOUR } from '@river-ferry/domain/time';
 import { expectedArrival, stopAt } from '@river-ferry/domain/trip';
 import type { Call, Feature } from '../../infra/feature.ts';
@@ -61,6 +62,8 @@ async function refund(tx: Tx, call: Call<typeof refundOutsideRule>): Promise<{ r
     if (ticket.status === 'used' && !hasLanded) throw passengerRefusals.traveller_is_aboard();
     const refundable = ticket.fare - ticket.refunded;
     if (amount > refundable) throw passengerRefusals.beyond_fare({ ticketId: id, refundable });
+    const nearest = record.booking.tender === 'online' ? roundRefund(amount, refundable) : amount;
+    if (amount !== nearest) throw passengerRefusals.refund_under_minimum({ ticketId: id, nearest });
     return { ticket, amount };
   });
   await requireNobodyLeftAlone(tx, record, without(record, call.body.tickets));

@@ -72,6 +72,8 @@ test('a refund outside the rule tops up a returned ticket, and never passes its 
   const refund = (amount) =>
     operator.api(refundOutsideRule, command(booking, { reason: 'Illness', tickets: [{ id: ticket.id, amount }] }));
   await expect(refund(55_001)).rejects.toMatchObject({ code: 'beyond_fare' });
+  await expect(refund(50)).rejects.toMatchObject({ code: 'refund_under_minimum', facts: { nearest: 100 } });
+  await expect(refund(54_950)).rejects.toMatchObject({ code: 'refund_under_minimum', facts: { nearest: 55_000 } });
   expect((await operator.api(getOfficeBooking, { params: booking })).tickets).toMatchObject([
     { refundable: 55_000, byRule: 49_500 },
   ]);

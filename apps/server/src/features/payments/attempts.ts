@@ -1,5 +1,5 @@
 import type { payBooking } from '@river-ferry/contract/bookings';
-import { MAX_PAYMENT_ATTEMPTS, paymentRefusals } from '@river-ferry/contract/payments';
+import { MAX_PAYMENT_ATTEMPTS, paymentRefusals, totalRefusal } from '@river-ferry/contract/payments';
 import type { payOrder } from '@river-ferry/contract/taxi';
 import { sumOf } from '@river-ferry/domain/money';
 import { type Instant, MINUTE, SECOND } from '@river-ferry/domain/time';
@@ -13,6 +13,7 @@ import type { Tx } from '../../infra/scope.ts';
 import { ProviderRefused } from '../../providers/providers.ts';
 import { tellPayer, trailOf } from './ledger.ts';
 import type { Payable } from './payable.ts';
+import { RETURN_PATH, returnUrlFor } from './return-page.ts';
 import { cancelPayment, findPayment, settle } from './settle.ts';
 import { type PaymentRow, payments } from './tables.ts';
 import { paymentView } from './views.ts';
@@ -78,17 +79,22 @@ async function recordAttempt(
   ]);
   const attempt = (earlier?.attempts ?? 0) + 1;
   if (attempt > MAX_PAYMENT_ATTEMPTS) throw paymentRefusals.too_many_payments();
+  const amount = sumOf(bill.receipt.items, (item) => item.amount);
+  const refusal = totalRefusal(amount, body.method);
+  if (refusal) throw refusal;
+  const { language } = caller;
   const payment: PaymentRow = {
     ...trailOf(bill),
     id: tx.random.uuid(),
     attempt,
     method: body.method,
     status: 'pending',
-    amount: sumOf(bill.receipt.items, (item) => item.amount),
+    amount,
     promisedBack: 0,
     refundedAmount: 0,
     description: bill.description,
     receipt: bill.receipt,
+    form: { returnUrl: returnUrlFor(tx.settings, bill, language, body.returnTo), language },
     providerId: null,
     payUrl: null,
     failure: null,
@@ -106,13 +112,13 @@ export async function askProvider(app: App, payable: Payable, payment: PaymentRo
   if (payment.providerId !== null) return settle(app, payable, payment, await provider.getStatus(payment.providerId));
   try {
     const { id: paymentId, method, amount, description, receipt, createdAt } = payment;
-    const returnUrl = `${app.settings.publicUrl}/pay/done`;
+    const form = payment.form ?? { returnUrl: `${app.settings.publicUrl}${RETURN_PATH}` };
     const remote = await provider.createPayment({
       paymentId,
       method,
       amount,
       description,
-      returnUrl,
+      ...form,
       receipt,
       createdAt,
     });

@@ -8,7 +8,7 @@ import {
 import { sql } from 'drizzle-orm';
 import { check, index, integer, json, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../infra/database/columns.ts';
-import type { Receipt } from '../../providers/payments/payment-service.ts';
+import type { NewPayment, Receipt } from '../../providers/payments/payment-service.ts';
 
 /** What money is for and whose it is. These ids have no foreign keys: payments knows nothing of what it pays for. */
 const trail = {
@@ -37,6 +37,7 @@ export const payments = pgTable(
     /** Kept so that a retry sends the provider the very same request. */
     description: text().notNull(),
     receipt: json().$type<Receipt>().notNull(),
+    form: json().$type<Pick<NewPayment, 'returnUrl' | 'language'>>(),
     providerId: text(),
     payUrl: text(),
     failure: text(),

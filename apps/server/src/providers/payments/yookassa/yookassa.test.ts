@@ -1,4 +1,4 @@
-import { returnTicket } from '@river-ferry/contract/bookings';
+import { listBookings, payBooking, returnTicket } from '@river-ferry/contract/bookings';
 import { DAY, HOUR, MINUTE, SECOND } from '@river-ferry/domain/time';
 import { describe, expect, test } from 'vitest';
 import { attentionItems } from '../../../features/attention/tables.ts';
@@ -43,6 +43,49 @@ describe('a payment', () => {
     ]);
     expect(JSON.stringify(shop.posted)).not.toContain('Test Traveller');
     expect(await seen()).toMatchObject({ status: 'paid', refunds: [] });
+  });
+
+  test.each([
+    ['en', 'phone', 'en_US', 'riverferry://', 'Open the app'],
+    ['ru', 'web', 'ru_RU', '/', 'Открыть приложение'],
+  ])(
+    'of a payer in %s on the %s asks for that form, and leads back to that app',
+    async (language, returnTo, locale, start, label) => {
+      const { world, shop } = await createWorldOnYooKassa();
+      const person = await addPerson(world, { language });
+      const booking = await hold(world, person, await addVoyage(world));
+      await person.api(payBooking, {
+        params: booking,
+        body: { clientId: world.random.uuid(), method: 'card', returnTo },
+      });
+      const { confirmation } = shop.posted[0];
+      expect(confirmation.locale).toBe(locale);
+      const page = (await world.server.inject({ url: confirmation.return_url })).body;
+      expect(page).toMatch(new RegExp(`<a href="${start}booking/${booking.id}/pay"[^>]*>${label}</a>`));
+      const forged = await world.server.inject({ url: '/pay/done?to=web&bill=/evil.example' });
+      expect(forged.body).toContain('<a href="/"');
+    },
+  );
+
+  test('that no way can make is refused before the hold, and one too large for a card is pointed to a transfer', async () => {
+    const { world, shop } = await createWorldOnYooKassa();
+    const person = await addPerson(world);
+    async function holdAt(adult, travellers) {
+      const voyage = await addVoyage(world, { prices: { adult, child: adult, concession: adult } });
+      return hold(world, person, voyage, { travellers });
+    }
+    await expect(holdAt(99, 1)).rejects.toMatchObject({ code: 'total_too_small', facts: { total: 99, limit: 100 } });
+    await expect(holdAt(17_500_001, 4)).rejects.toMatchObject({
+      code: 'total_too_large',
+      facts: { limit: 70_000_000 },
+    });
+    expect((await person.api(listBookings, { query: {} })).items).toEqual([]);
+
+    const large = await holdAt(17_500_000, 4);
+    await expect(startPaying(world, person, large, 'card')).rejects.toMatchObject({ code: 'too_large_for_card' });
+    expect(shop.posted).toEqual([]);
+    expect((await startPaying(world, person, large, 'sbp')).status).toBe('pending');
+    expect((await startPaying(world, person, await holdAt(17_500_000, 2), 'card')).status).toBe('pending');
   });
 
   test('can ask for a QR instead of a redirect', async () => {
