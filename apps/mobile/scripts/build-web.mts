@@ -45,7 +45,7 @@ async function writeServiceWorker(out: string): Promise<void> {
     // A name with a hash needs no second download past the browser's cache.
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(api|demo|pay|s)([/?]|$)/],
+    navigateFallbackDenylist: [/^\/(account|api|demo|pay|privacy|s)([/?]|$)/],
     cleanupOutdatedCaches: true,
     clientsClaim: true,
     skipWaiting: true,

@@ -6,6 +6,7 @@ import { adminCommand } from './cli/admin.ts';
 import { checkCommand } from './cli/check.ts';
 import { demoCommand } from './cli/demo.ts';
 import { keysCommand } from './cli/keys.ts';
+import { reviewerCommand } from './cli/reviewer.ts';
 import { serveCommand } from './cli/serve.ts';
 import { StartError } from './infra/settings.ts';
 
@@ -18,6 +19,7 @@ const program = new Command('river-ferry')
   .addCommand(demoCommand)
   .addCommand(serveCommand)
   .addCommand(adminCommand)
+  .addCommand(reviewerCommand)
   .addCommand(checkCommand)
   .addCommand(keysCommand);
 

@@ -1,6 +1,7 @@
 import { compact } from '@river-ferry/domain/look-alikes';
 import { CODE_LENGTH } from '@river-ferry/domain/sign-in';
 import { z } from 'zod';
+import { DeviceFacts } from './devices.ts';
 import { Done, Email, Id, Language, Phone, personName, Time, Version } from './fields.ts';
 import { refusals } from './refusal.ts';
 import { action, route } from './route.ts';
@@ -17,7 +18,8 @@ export type NotificationSettings = z.infer<typeof NotificationSettings>;
 
 export const User = z.object({
   id: Id,
-  phone: z.string(),
+  phone: z.string().describe('For an account that has lost its number, the one that it had'),
+  hasLostNumber: z.boolean().default(false),
   name: z.string().nullable(),
   email: z.string().nullable(),
   role: z.enum(['passenger', 'captain']),
@@ -44,6 +46,18 @@ export const ProfileChange = z
   .partial();
 export type ProfileChange = z.infer<typeof ProfileChange>;
 
+export const SignedIn = z.object({ token: z.string(), user: User });
+export type SignedIn = z.infer<typeof SignedIn>;
+
+export const digits = (length: number): z.ZodString =>
+  z
+    .string()
+    .max(20)
+    .overwrite(compact)
+    .regex(new RegExp(`^\\d{${length}}$`), `Must be ${length} digits`);
+export const Code = digits(CODE_LENGTH);
+export const Secret = z.string().max(100);
+
 const Wait = z.object({ retryAfterSeconds: z.int() });
 
 export const accountRefusals = refusals({
@@ -54,6 +68,12 @@ export const accountRefusals = refusals({
   code_not_sent: { status: 424, message: "Couldn't send code, try again" },
   wrong_code: { status: 400, message: 'The code is wrong.', facts: z.object({ guessesLeft: z.int() }) },
   code_expired: { status: 400, message: 'This code is no longer valid. Ask for a new one.' },
+  proof_needed: {
+    status: 403,
+    message: 'This number has not signed in for a long time. Give a second proof, or start a fresh account.',
+    facts: z.object({ challenge: z.string() }),
+  },
+  link_ended: { status: 400, message: 'This link has been used, was replaced or has expired.' },
   profile_incomplete: { status: 409, message: 'Give your name and your consent first.' },
   email_required: { status: 409, message: 'Give an e-mail address for the receipt first.' },
 });
@@ -74,14 +94,11 @@ export const verifyCode = route({
   summary: 'Exchange a code for a session',
   body: z.object({
     phone: Phone,
-    code: z
-      .string()
-      .max(20)
-      .overwrite(compact)
-      .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Must be ${CODE_LENGTH} digits`),
+    code: Code,
+    device: DeviceFacts.optional(),
     language: Language.optional().describe("A new account's language"),
   }),
-  reply: z.object({ token: z.string(), user: User }),
+  reply: SignedIn,
 });
 
 export const signOut = route({

@@ -24,6 +24,8 @@ export const ATTENTION_KINDS = [
   'started_after_cancel',
   /** A booking sold aboard with no network. */
   'sale_conflict',
+  /** The `clientId` of the first of a wiped phone's unsent scans and sales, which are sealed in the item. */
+  'work_not_sent',
 ] as const;
 export type AttentionKind = (typeof ATTENTION_KINDS)[number];
 

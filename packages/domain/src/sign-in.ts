@@ -41,3 +41,20 @@ export function waitBeforeCode(history: SignInHistory, now: Instant): SignInWait
     (resendAt !== null && now < resendAt ? { cause: 'resend_too_soon', until: resendAt } : null)
   );
 }
+
+/** After this long with no sign-in, the number may have been given to someone else. */
+export const DORMANT_AFTER = 90 * DAY;
+export const DOCUMENT_DIGITS = 4;
+export const GUESSES_PER_DOCUMENT = 5;
+/** From the right SMS code to the second proof: time enough for a slow letter. */
+export const PROOF_TIME = 30 * MINUTE;
+export const GUESSES_PER_AUTHENTICATOR = 10;
+export const LINK_LIFE = { number: 7 * DAY, authenticator: 2 * DAY };
+
+export function isDormant(signedInAt: Instant, now: Instant): boolean {
+  return now - signedInAt >= DORMANT_AFTER;
+}
+
+export function lastDigitsOf(documentNumber: string): string {
+  return documentNumber.replace(/\D/g, '').slice(-DOCUMENT_DIGITS);
+}

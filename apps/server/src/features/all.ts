@@ -1,8 +1,11 @@
 import type { Feature } from '../infra/feature.ts';
+import { accountAdminFeature } from './account-admin/index.ts';
+import { accountPagesFeature } from './account-pages/index.ts';
 import { accountsFeature } from './accounts/index.ts';
 import { actionsFeature } from './actions/index.ts';
 import { attentionListFeature } from './attention-list/index.ts';
 import { auditFeature } from './audit/index.ts';
+import { authenticatorsFeature } from './authenticators/index.ts';
 import { boardingFeature } from './boarding/index.ts';
 import { bookingPayable, bookingsFeature } from './bookings/index.ts';
 import { cancelledRidesFeature } from './cancelled-rides/index.ts';
@@ -15,6 +18,7 @@ import { disputesFeature } from './disputes/index.ts';
 import { documentsFeature } from './documents/index.ts';
 import { earningsFeature } from './earnings/index.ts';
 import { fleetFeature } from './fleet/index.ts';
+import { handoverFeature } from './handover/index.ts';
 import { importsFeature } from './imports/index.ts';
 import { linesFeature } from './lines/index.ts';
 import { linksFeature } from './links/index.ts';
@@ -31,6 +35,7 @@ import { piersFeature } from './piers/index.ts';
 import { privacyFeature } from './privacy/index.ts';
 import { pushFeature } from './push/index.ts';
 import { realtimeFeature } from './realtime/index.ts';
+import { recoveryFeature } from './recovery/index.ts';
 import { reportsFeature } from './reports/index.ts';
 import { serviceSettingsFeature } from './service-settings/index.ts';
 import { bookingChat, hasTicketFrom, sharedRidesFeature } from './shared-rides/index.ts';
@@ -41,6 +46,11 @@ import { voyagesFeature } from './voyages/index.ts';
 
 export const allFeatures: readonly Feature[] = [
   accountsFeature,
+  accountAdminFeature,
+  accountPagesFeature,
+  authenticatorsFeature,
+  handoverFeature,
+  recoveryFeature,
   actionsFeature,
   attentionListFeature,
   auditFeature,

@@ -93,7 +93,7 @@ test('each secret is plain to see in what its owners are shown', async () => {
   expect(secretsIn(shown)).toEqual(scene.secrets);
 });
 
-test.each([...PROBES, ...RIVAL_PROBES].map((probe) => [nameOf(probe.target), probe]))(
+test.each([...PROBES, ...RIVAL_PROBES].filter(({ secret }) => !secret).map((probe) => [nameOf(probe.target), probe]))(
   '%s',
   async (_, { target, reach, allowed, prepare }) => {
     const request = httpRequestFor(world, target, await prepare(scene));
@@ -125,6 +125,24 @@ test.each([...PROBES, ...RIVAL_PROBES].map((probe) => [nameOf(probe.target), pro
       await scene.snapshots.restore(before);
       expect({ role, ...(await send(scene, role, request)) }).toMatchObject({ refusal: null });
     }
+  },
+);
+
+test.each(PROBES.filter(({ secret }) => secret).map((probe) => [nameOf(probe.target), probe]))(
+  '%s opens to its secret, and to no session without it',
+  async (_, { target, secret, prepare }) => {
+    const { body } = await prepare(scene);
+    const before = await scene.snapshots.take();
+    for (const role of ['nobody', ...EVERYONE]) {
+      const forged = httpRequestFor(world, target, { body: { ...body, [secret]: scene.people[role]?.token ?? '' } });
+      const { refusal, text } = await send(scene, role, forged);
+      expect([refusal, secretsIn(text)]).toEqual([
+        expect.stringMatching(/^(challenge_ended|link_ended|not_found)$/),
+        [],
+      ]);
+    }
+    expect(writesBetween(before, await scene.snapshots.take())).toEqual({ gone: [], added: [] });
+    expect(await send(scene, 'nobody', httpRequestFor(world, target, { body }))).toMatchObject({ refusal: null });
   },
 );
 

@@ -19,6 +19,8 @@ export interface Probe {
   /** `theirs` names somebody's row and must be refused to others. `own` gives each caller their own data, or public. */
   reach: 'theirs' | 'own';
   allowed: [Role, ...Role[]];
+  /** The field of the body that opens the route, whoever sends it. */
+  secret?: string;
   /** May add rows of its own, since the database is put back after each probe. */
   prepare(scene: Scene): Promise<Parts>;
 }
@@ -49,6 +51,10 @@ function probesThatReach(reach: Probe['reach']): Define {
 
 export const theirs = probesThatReach('theirs');
 export const own = probesThatReach('own');
+
+export function bySecret<R extends Route>(target: R, secret: string, make: Make<R>): Probe {
+  return { ...theirs(target, 'stranger', make), secret };
+}
 
 export interface Answer {
   status: number;

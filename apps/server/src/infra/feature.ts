@@ -38,6 +38,8 @@ export interface Caller {
   hasConsent: boolean;
   isAdmin: boolean;
   staff: { carrierId: string; role: StaffRole } | null;
+  /** An operator's or administrator's roles, kept out of the two fields above until the session has earned them. */
+  withheld?: Pick<Caller, 'isAdmin' | 'staff'> & { until: 'sign_in' | 'authenticator_code' };
 }
 
 interface CallerAt {

@@ -1,4 +1,5 @@
 import type { CommandRoute } from '@river-ferry/contract/commands';
+import { Refusal } from '@river-ferry/contract/refusal';
 import type { Action, ReplyOf, Route } from '@river-ferry/contract/route';
 import type { ActionHandler, App, Call, Caller, Endpoint } from './feature.ts';
 import { once } from './once.ts';
@@ -56,4 +57,11 @@ export function handleCommand<R extends CommandRoute>(
 /** One transaction, once for each `clientId`. */
 export function handleAction<A extends Action>(action: A, run: ActionHandler<A>['run']): ActionHandler {
   return { action, run } satisfies ActionHandler<A> as ActionHandler;
+}
+
+/** For a guess at a secret: `work` gives its refusal instead of throwing it, so that a wrong guess is counted. */
+export async function commitBeforeRefusing<T>(app: App, work: (tx: Tx) => Promise<T | Refusal>): Promise<T> {
+  const outcome = await app.transaction(work);
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
 }

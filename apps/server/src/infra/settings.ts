@@ -1,3 +1,5 @@
+import { DAY } from '@river-ferry/domain/time';
+
 export interface Settings {
   mode: 'demo' | 'serve';
   /** Where passengers reach the service, with no trailing slash. Links in mail and payments start with it. */
@@ -8,6 +10,12 @@ export interface Settings {
   /** Given for one start after `masterKey` is replaced. */
   previousMasterKey?: Buffer;
   signIn: SignInLimits;
+  /** The demo's own accounts, which open with the code alone however far its clock is moved. */
+  seededPhones?: readonly string[];
+  /** How long after its trip a ticket keeps its traveller's details, in milliseconds. */
+  travellerRetention: number;
+  /** Who answers for the personal data, as the privacy policy names them. */
+  dataController: { name: string; email: string; address?: string };
   /** A cap on SMS about disrupted trips, apart from the one on sign-in codes. */
   disruptionSmsPerDay: number;
   /** Address ranges whose `X-Forwarded-For` is believed. */
@@ -38,6 +46,7 @@ interface SignInLimits {
 export const DEFAULT_LIMITS = {
   signIn: { allowedPrefixes: ['+79'], codesPerAddressHour: 300, codesPerDay: 5000, sparesLoopback: false },
   disruptionSmsPerDay: 20_000,
+  travellerRetention: 1096 * DAY,
   requestLimits: { perAddress: 12_000, perAccount: 1200 },
 } satisfies Partial<Settings>;
 

@@ -20,6 +20,7 @@ test('what the command line changes is in the audit log, and what it refuses is 
   expect(items.map(({ action, actor }) => [action, actor])).toEqual([
     ['signingKey.add', null],
     ['admin.remove', null],
+    ['account.authenticator', null],
     ['admin.add', null],
   ]);
   expect(JSON.stringify(items[2])).toContain(phone);

@@ -1,9 +1,11 @@
 import { formatPhone } from '@river-ferry/domain/phone';
-import { isoUtc } from '@river-ferry/domain/time';
+import { DAY, isoUtc } from '@river-ferry/domain/time';
 import { eq } from 'drizzle-orm';
-import { accountFor, isServedPhone, updateUser } from '../features/accounts/index.ts';
+import { accountFor, addReviewer, isServedPhone, readProfile, updateUser } from '../features/accounts/index.ts';
 import { users } from '../features/accounts/tables.ts';
 import { auditCommand } from '../features/audit/index.ts';
+import { dropAuthenticator, hasAuthenticator, offerAuthenticator } from '../features/authenticators/index.ts';
+import { holdsHighRole } from '../infra/http/access.ts';
 import { addSigningKey } from '../infra/keyring.ts';
 import type { Tx } from '../infra/scope.ts';
 import { StartError } from '../infra/settings.ts';
@@ -15,7 +17,30 @@ export async function addAdministrator(tx: Tx, phone: string): Promise<string> {
   const userId = await accountFor(tx, phone);
   await updateUser(tx, userId, { isAdmin: true });
   auditCommand(tx, 'admin.add', userId);
-  return `${formatPhone(phone)} is an administrator, and signs in to the back office with a code by SMS.`;
+  const made = `${formatPhone(phone)} is an administrator, and signs in to the back office with a code by SMS and one from an authenticator app.`;
+  return (await hasAuthenticator(tx, userId)) ? made : `${made}\n${await linkFor(tx, userId)}`;
+}
+
+async function linkFor(tx: Tx, userId: string): Promise<string> {
+  const { url, expiresAt } = await offerAuthenticator(tx, userId);
+  auditCommand(tx, 'account.authenticator', userId);
+  return `This link sets up the authenticator app. It works once, until ${isoUtc(expiresAt)}:\n${url}`;
+}
+
+export async function resetAuthenticator(tx: Tx, phone: string): Promise<string> {
+  const [user] = await tx.db.select().from(users).where(eq(users.phone, phone));
+  if (!user || !holdsHighRole(await readProfile(tx, user.id))) {
+    throw new StartError(`${formatPhone(phone)} is neither an administrator nor an operator.`);
+  }
+  await dropAuthenticator(tx, user.id);
+  return linkFor(tx, user.id);
+}
+
+export async function addStoreReviewer(tx: Tx, days: number): Promise<string> {
+  const expiresAt = tx.now + days * DAY;
+  const { phone, code } = await addReviewer(tx, expiresAt);
+  auditCommand(tx, 'account.reviewer');
+  return `Phone number: ${phone}\nCode: ${code}\nNo SMS is sent. The account works until ${isoUtc(expiresAt)}.`;
 }
 
 export async function removeAdministrator(tx: Tx, phone: string): Promise<string> {

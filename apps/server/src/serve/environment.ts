@@ -1,5 +1,6 @@
 import { isIP } from 'node:net';
 import { APP_VERSION, isEarlier, VERSION_PATTERN } from '@river-ferry/contract/versions';
+import { DAY } from '@river-ferry/domain/time';
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { DEFAULT_LIMITS, StartError } from '../infra/settings.ts';
@@ -103,6 +104,11 @@ export const Variables = z.object({
   EXPO_ACCESS_TOKEN: text.optional(),
   // Only checked here: Expo's SDK reads it from the environment itself.
   EXPO_BASE_URL: serviceUrl.optional(),
+  CONTROLLER_NAME: text.optional(),
+  CONTROLLER_ADDRESS: text.optional(),
+  CONTROLLER_EMAIL: textThat((value) => /^[^\s@<>]+@[^\s@<>]+$/.test(value), 'like privacy@ferry.example').optional(),
+  // No less than the 90 days for which a request's answer is stored, and as long again for a late refund's.
+  TRAVELLER_RETENTION_DAYS: whole(180, 36_500).default(DEFAULT_LIMITS.travellerRetention / DAY),
   PHONE_PREFIXES: listOf(textThat((value) => /^\+\d+$/.test(value), 'like +79')).default([
     ...DEFAULT_LIMITS.signIn.allowedPrefixes,
   ]),

@@ -1,3 +1,4 @@
+import { DAY } from '@river-ferry/domain/time';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
 import { createInstance, type Instance } from '../app.ts';
@@ -31,6 +32,12 @@ function settingsFrom(variables: Variables): Settings {
       codesPerAddressHour: variables.CODES_PER_ADDRESS_HOUR,
       codesPerDay: variables.CODES_PER_DAY,
       sparesLoopback: false,
+    },
+    travellerRetention: variables.TRAVELLER_RETENTION_DAYS * DAY,
+    dataController: {
+      name: variables.CONTROLLER_NAME ?? new URL(variables.PUBLIC_URL).hostname,
+      address: variables.CONTROLLER_ADDRESS,
+      email: variables.CONTROLLER_EMAIL ?? variables.MAIL_FROM.replace(/^.*<|>$/g, ''),
     },
     disruptionSmsPerDay: variables.DISRUPTION_SMS_PER_DAY,
     trustedProxies: variables.TRUSTED_PROXIES,

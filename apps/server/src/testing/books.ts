@@ -26,3 +26,16 @@ export function alterTrip(world: World, { id }: { id: string }, changes: (trip: 
     return changeTrip(tx, trip, changes(trip));
   });
 }
+
+/** Every row of every table but the demo's own mailbox. */
+export function everythingIn(world: World): Promise<string> {
+  return world.app.database.withConnection(async ({ run }) => {
+    const select = async (query: string) => ((await run(query)) as { rows: Record<string, unknown>[] }).rows;
+    const tables = await select(
+      "select tablename from pg_tables where schemaname = 'public' and tablename <> 'local_mail'",
+    );
+    const rows = [];
+    for (const { tablename } of tables) rows.push(await select(`select * from "${tablename}"`));
+    return JSON.stringify(rows);
+  });
+}

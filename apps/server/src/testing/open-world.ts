@@ -65,6 +65,7 @@ export async function openWorld(options: WorldOptions = {}): Promise<World> {
       publicUrl: 'http://localhost',
       mapStyleUrl: 'http://localhost/map/style.json',
       masterKey: Buffer.alloc(32, 1),
+      dataController: { name: 'Test Ferries', email: 'privacy@example.com' },
       ...DEFAULT_LIMITS,
       signIn: { ...DEFAULT_LIMITS.signIn, sparesLoopback: true },
       ...options.settings,

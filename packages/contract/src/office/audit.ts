@@ -42,6 +42,7 @@ export const AUDIT_VERBS = {
   news: ['save', 'delete'],
   settings: ['save'],
   admin: ['add', 'remove'],
+  account: ['number', 'authenticator', 'reviewer'],
   signingKey: ['add'],
 } as const;
 export type AuditThing = keyof typeof AUDIT_VERBS;

@@ -18,6 +18,7 @@ const AttentionFacts = z
     failure: z.string().nullable(),
     providerId: z.string(),
     code: z.string(),
+    codes: z.array(z.string()),
     scannedAt: Time,
     againAt: Time,
     action: z.string(),

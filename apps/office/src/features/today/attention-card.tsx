@@ -1,6 +1,7 @@
 import { Button, Link, Stack, Typography } from '@mui/material';
 import { type AttentionItem, settleAttention } from '@river-ferry/contract/office/today';
 import { needsNote, type Remedy, remediesFor } from '@river-ferry/domain/attention';
+import { formatTicketCode } from '@river-ferry/domain/ticket-code';
 import { Download } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { maxLength, required, TextInput } from 'react-admin';
@@ -47,6 +48,8 @@ export function AttentionCard({ item }: { item: AttentionItem }): ReactNode {
         of={[
           [t('route'), item.voyage && <VoyageName key="voyage" voyage={item.voyage} />],
           [t('places'), facts.placeIds?.join(', ')],
+          [t('takings'), item.kind === 'work_not_sent' && facts.amount ? format.money(facts.amount) : undefined],
+          [t('scanned'), facts.codes?.map(formatTicketCode).join(', ')],
           [t('passenger'), item.passengerPhone && <PhoneLink key="phone" phone={item.passengerPhone} />],
           [words.sender, item.senderPhone && <PhoneLink key="phone" phone={item.senderPhone} />],
         ]}

@@ -73,6 +73,12 @@ export const useTexts = defineTexts('today', {
     action_failed_why:
       'It failed on the server five times, and its sender was told. Ring them, and pass what was sent to your developers.',
     action_failed_close: 'Mark as handled',
+    work_not_sent: 'A signed-out phone had unsent scans or sales',
+    work_not_sent_why:
+      'It was signed out from another device, or its account was deleted, so none of this was recorded. Check it with the crew: the places may still be on sale, and the money is in no shift.',
+    work_not_sent_close: 'Mark as handled',
+    scanned: 'Tickets scanned',
+    takings: 'Money taken',
     started_after_cancel: 'A captain started a cancelled ride',
     started_after_cancel_why:
       'The passenger cancelled while the captain had no signal, so a ride for {{price, money}} may have been made unpaid. Ring both.',
@@ -160,6 +166,12 @@ export const useTexts = defineTexts('today', {
     action_failed_why:
       'Он пять раз вызвал сбой сервера; отправителю об этом сообщили. Позвоните ему и передайте запрос разработчикам.',
     action_failed_close: 'Отметить решённым',
+    work_not_sent: 'На отключённом телефоне остались посадки или продажи',
+    work_not_sent_why:
+      'С него вышли с другого устройства или удалили аккаунт, поэтому ничего из этого не учтено. Сверьтесь с экипажем: места могут оставаться в продаже, а деньги не попали ни в одну смену.',
+    work_not_sent_close: 'Отметить решённым',
+    scanned: 'Отсканированные билеты',
+    takings: 'Принято денег',
     started_after_cancel: 'Капитан начал отменённую поездку',
     started_after_cancel_why:
       'Пассажир отменил заказ, пока у капитана не было связи, поэтому поездка за {{price, money}} могла остаться неоплаченной. Позвоните обоим.',

@@ -1,7 +1,8 @@
 import { normalizeIP } from '@fastify/rate-limit';
-import { accountRefusals, type User } from '@river-ferry/contract/accounts';
+import { accountRefusals, type SignedIn } from '@river-ferry/contract/accounts';
+import type { DeviceFacts } from '@river-ferry/contract/devices';
 import type { Language } from '@river-ferry/contract/fields';
-import { commonRefusals, Refusal } from '@river-ferry/contract/refusal';
+import { commonRefusals, type Refusal } from '@river-ferry/contract/refusal';
 import {
   CODE_LIFE,
   GUESSES_PER_CODE,
@@ -15,37 +16,43 @@ import { DAY, HOUR, type Instant } from '@river-ferry/domain/time';
 import { eq, sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import type { App } from '../../infra/feature.ts';
+import { commitBeforeRefusing } from '../../infra/handlers.ts';
 import { isLoopback } from '../../infra/http/rate-limits.ts';
 import { requireQuota, secondsUntil, spendQuota } from '../../infra/quota.ts';
 import type { Tx } from '../../infra/scope.ts';
 import type { Settings } from '../../infra/settings.ts';
+import { needsSecondProof, openChallenge } from './dormancy.ts';
 import { accountFor, readProfile } from './profile.ts';
+import { codeHashOf, findFixedCodeHash } from './reviewers.ts';
 import { openSession } from './sessions.ts';
-import { signIns } from './tables.ts';
+import { signIns, users } from './tables.ts';
 
 /** The same rules run in both modes. Only the source of codes differs. */
 export interface AuthService {
   requestCode(phone: string): Promise<void>;
-  verifyCode(phone: string, code: string): Promise<{ token: string; user: User }>;
+  verifyCode(phone: string, code: string): Promise<SignedIn>;
 }
 
 interface Visitor {
   address: string;
   language?: Language;
+  device?: DeviceFacts;
 }
 
 /** Whether the service sends SMS to this number, and so whether it can sign in. */
-export function isServedPhone({ signIn }: Settings, phone: string): boolean {
-  return signIn.allowedPrefixes.some((prefix) => phone.startsWith(prefix));
+export function isServedPhone(settings: Settings, phone: string): boolean {
+  return settings.signIn.allowedPrefixes.some((prefix) => phone.startsWith(prefix));
 }
 
-export function authServiceFor(app: App, { address, language = 'ru' }: Visitor): AuthService {
+export function authServiceFor(app: App, { address, language = 'ru', device }: Visitor): AuthService {
   return {
     async requestCode(phone) {
+      const fixedHash = await app.read((scope) => findFixedCodeHash(scope, phone));
+      if (fixedHash) return app.transaction((tx) => saveCode(tx, phone, fixedHash));
       if (!isServedPhone(app.settings, phone)) throw accountRefusals.country_not_served();
       const code = app.providers.signInCodes.create();
       await app.transaction(async (tx) => {
-        await saveCode(tx, phone, code);
+        await saveCode(tx, phone, codeHashOf(tx, phone, code));
         await guardSmsBill(tx, address, app.log);
       });
       try {
@@ -59,20 +66,24 @@ export function authServiceFor(app: App, { address, language = 'ru' }: Visitor):
       }
     },
 
-    async verifyCode(phone, code) {
-      const outcome = await app.transaction(async (tx) => {
+    verifyCode: (phone, code) =>
+      commitBeforeRefusing(app, async (tx) => {
         const refusal = await spendGuess(tx, phone, code);
         if (refusal) return refusal;
-        const userId = await accountFor(tx, phone, language);
-        return { token: await openSession(tx, userId), user: await readProfile(tx, userId) };
-      });
-      if (outcome instanceof Refusal) throw outcome;
-      return outcome;
-    },
+        const [user] = await tx.db.select().from(users).where(eq(users.phone, phone)).for('no key update');
+        if (!user) return signIn(tx, await accountFor(tx, phone, language), device);
+        if (user.expiresAt !== null && tx.now >= user.expiresAt) return accountRefusals.code_expired();
+        if (!(await needsSecondProof(tx, user, device))) return signIn(tx, user.id, device);
+        return accountRefusals.proof_needed({ challenge: await openChallenge(tx, user.id) });
+      }),
   };
 }
 
-async function saveCode(tx: Tx, phone: string, code: string): Promise<void> {
+export async function signIn(tx: Tx, userId: string, device?: DeviceFacts): Promise<SignedIn> {
+  return { token: await openSession(tx, userId, device), user: await readProfile(tx, userId) };
+}
+
+async function saveCode(tx: Tx, phone: string, codeHash: string): Promise<void> {
   const [row] = await tx.db
     .insert(signIns)
     .values({ phone, sentAt: tx.now })
@@ -86,7 +97,7 @@ async function saveCode(tx: Tx, phone: string, code: string): Promise<void> {
   await tx.db
     .update(signIns)
     .set({
-      codeHash: tx.keyring.hash(`${phone} ${code}`),
+      codeHash,
       sentAt: tx.now,
       guessesLeft: GUESSES_PER_CODE,
       history: { ...row.history, sentAt, resendAt: tx.now + RESEND_WAIT },
@@ -107,13 +118,13 @@ async function guardSmsBill(tx: Tx, address: string, log: Logger): Promise<void>
 }
 
 /** Gives the refusal rather than throwing it, since a wrong guess must be committed. */
-async function spendGuess(tx: Tx, phone: string, code: string): Promise<Refusal | null> {
+export async function spendGuess(tx: Tx, phone: string, code: string): Promise<Refusal | null> {
   const [row] = await tx.db.select().from(signIns).where(eq(signIns.phone, phone)).for('update');
   const wait = row && waitBeforeGuess(row.history, tx.now);
   if (wait) return waitRefusal(wait, tx.now);
   if (!row || row.guessesLeft === 0 || tx.now >= row.sentAt + CODE_LIFE) return accountRefusals.code_expired();
 
-  const isRight = row.codeHash === tx.keyring.hash(`${phone} ${code}`);
+  const isRight = row.codeHash === codeHashOf(tx, phone, code);
   const guessesLeft = isRight ? 0 : row.guessesLeft - 1;
   const history = isRight
     ? { ...row.history, resendAt: null }

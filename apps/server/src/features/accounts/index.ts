@@ -1,15 +1,22 @@
 import { getMe, requestCode, signOut, updateMe, updateProfile, verifyCode } from '@river-ferry/contract/accounts';
 import { RESEND_WAIT } from '@river-ferry/domain/sign-in';
 import { SECOND } from '@river-ferry/domain/time';
+import { eq } from 'drizzle-orm';
 import type { Feature } from '../../infra/feature.ts';
 import { handle, handleAction, handleRead, handleWrite } from '../../infra/handlers.ts';
 import { authServiceFor } from './auth-service.ts';
+import { deviceEndpoints } from './devices.ts';
 import { changeProfile, readProfile } from './profile.ts';
-import { endSession } from './sessions.ts';
+import { signOutSessions } from './sessions.ts';
+import { sessions } from './tables.ts';
 
-export { isServedPhone } from './auth-service.ts';
+export { isServedPhone, signIn, spendGuess } from './auth-service.ts';
+export { readDevices } from './devices.ts';
+export { mayHaveLostNumber } from './dormancy.ts';
+export { endLink, type IssuedLink, issueLink, lockLink } from './links.ts';
 export { accountFor, changeProfile, readProfile, requireEmail, requireProfile, updateUser } from './profile.ts';
-export { authenticate, openSession } from './sessions.ts';
+export { addReviewer } from './reviewers.ts';
+export { authenticate, endSessions, noteOwnerProved, openSession } from './sessions.ts';
 
 export const accountsFeature: Feature = {
   endpoints: [
@@ -17,13 +24,14 @@ export const accountsFeature: Feature = {
       await authServiceFor(app, { address, language }).requestCode(phone);
       return { phone, resendInSeconds: RESEND_WAIT / SECOND };
     }),
-    handle(verifyCode, (app, { address, body: { phone, code, language } }) =>
-      authServiceFor(app, { address, language }).verifyCode(phone, code),
+    handle(verifyCode, (app, { address, body: { phone, code, language, device } }) =>
+      authServiceFor(app, { address, language, device }).verifyCode(phone, code),
     ),
-    handle(signOut, async (app, { caller }) => {
-      await app.transaction((tx) => endSession(app, tx, caller));
+    handle(signOut, async (app, { caller: { userId, sessionId } }) => {
+      await app.transaction((tx) => signOutSessions(app, tx, userId, eq(sessions.id, sessionId)));
       return {};
     }),
+    ...deviceEndpoints,
     handleRead(getMe, (scope, { caller }) => readProfile(scope, caller.userId)),
     handleWrite(updateMe, async (tx, { caller, body }) => {
       await changeProfile(tx, caller.userId, body);

@@ -16,11 +16,13 @@ export async function readProfile(scope: Scope, userId: string): Promise<User> {
     .from(users)
     .leftJoin(staff, eq(staff.userId, users.id))
     .where(eq(users.id, userId));
-  if (!row?.user.phone) throw commonRefusals.not_signed_in();
+  const phone = row?.user.phone ?? row?.user.lostPhone;
+  if (!row || !phone) throw commonRefusals.not_signed_in();
   const { user } = row;
   return {
     ...user,
-    phone: row.user.phone,
+    phone,
+    hasLostNumber: user.lostPhone !== null,
     hasConsent: user.consentVersion !== null,
     staff: row.staff,
     createdAt: isoUtc(user.createdAt),
@@ -60,8 +62,10 @@ export async function accountFor(tx: Tx, phone: string, language?: Language): Pr
     .insert(users)
     .values({ id: tx.random.uuid(), phone, language, createdAt: tx.now })
     .onConflictDoUpdate({ target: users.phone, set: { phone } })
-    .returning({ id: users.id });
+    .returning({ id: users.id, expiresAt: users.expiresAt });
   if (!user) throw new Error('The upsert returned no row');
+  // A reviewer's code is known to strangers, so that account takes no post.
+  if (user.expiresAt !== null) throw accountRefusals.country_not_served();
   return user.id;
 }
 

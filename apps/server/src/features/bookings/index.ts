@@ -60,7 +60,8 @@ function showBooking(app: App, { caller, params }: Call<typeof getBooking>): Pro
   return app.read(async (scope) => {
     const record = await readBooking(scope, params.id);
     const { booking, trip } = record;
-    if (booking.userId === null && trip.carrierId === caller.staff?.carrierId) requireAccess(app, 'cashier', caller);
+    if (booking.userId === null && trip.carrierId === (caller.withheld ?? caller).staff?.carrierId)
+      requireAccess(app, 'cashier', caller);
     else if (booking.userId !== caller.userId) throw commonRefusals.not_found({ what: 'booking' });
     return bookingView(scope, record);
   });

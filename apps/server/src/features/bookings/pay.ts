@@ -87,7 +87,9 @@ function obstacleTo(record: BookingRecord, now: Instant): RefundReason | null {
   if (hasTickets(status)) return 'paid_twice';
   if (record.booking.endCause === 'old_ticket_gone') return 'exchange_failed';
   if (record.trip.status === 'cancelled') return 'trip_cancelled';
-  return status === 'failed' || !isOnSale(record.trip, legOf(record.booking), now) ? 'booking_ended' : null;
+  // The travellers' details are erased once no payment is expected, and a ticket can't be issued without them.
+  const isErased = record.trip.kind === 'voyage' && record.tickets.every(({ fullName }) => fullName === null);
+  return status === 'failed' || isErased || !isOnSale(record.trip, legOf(record.booking), now) ? 'booking_ended' : null;
 }
 
 /** A payment link outlives the hold, so money can come for places that were let go. */

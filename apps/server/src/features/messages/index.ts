@@ -27,6 +27,7 @@ import { disruptionTexter, textTravellers } from './sms.ts';
 import { TEXTS } from './texts.ts';
 
 export { fareOf, journeyOf, placeOf, vesselFacts } from './booking-words.ts';
+export { type Letter, renderLetter } from './letter.ts';
 
 /** With the back-off between them, about nine hours of trying. */
 const MAIL_ATTEMPTS = 20;

@@ -30,6 +30,7 @@ export interface Letter {
   subject: string;
   heading: string;
   paragraphs: string[];
+  link?: { label: string; url: string };
   journey?: JourneyEnd[];
   tickets?: PrintedTicket[];
   facts: Fact[];
@@ -52,10 +53,11 @@ export function renderLetter(letter: Letter): Omit<Mail, 'id' | 'to'> {
   };
 }
 
-function asText({ language, heading, paragraphs, journey = [], tickets = [], facts, notes }: Letter): string {
+function asText({ language, heading, paragraphs, link, journey = [], tickets = [], facts, notes }: Letter): string {
   const blocks = [
     [heading],
     paragraphs,
+    link ? [`${link.label}: ${link.url}`] : [],
     journey.map(({ label, pier, time, date }) => `${label}: ${pier}, ${time}, ${date}`),
     // Unspaced here, so that searching a mailbox for the code finds the letter.
     ...tickets.map(({ details, code, ...names }) => [
@@ -73,7 +75,7 @@ function asText({ language, heading, paragraphs, journey = [], tickets = [], fac
 }
 
 // Tables and inline styles, which are all that mail programs agree on.
-function asHtml({ language, subject, heading, paragraphs, journey, tickets = [], facts, notes }: Letter): Html {
+function asHtml({ language, subject, heading, paragraphs, link, journey, tickets = [], facts, notes }: Letter): Html {
   const quiet = `color:${INK.quiet};font-size:14px`;
   const rule = `border-top:1px solid ${INK.line}`;
   const ends = journey?.map(
@@ -107,6 +109,7 @@ function asHtml({ language, subject, heading, paragraphs, journey, tickets = [],
   </div>
   <div style="padding:4px 20px 12px">
     ${paragraphs.map((text) => html`<p>${text}</p>`)}
+    ${link && html`<p><a href="${link.url}" style="display:inline-block;padding:12px 20px;border-radius:12px;background:${INK.river};color:#FFFFFF;font-weight:600;text-decoration:none">${link.label}</a></p>`}
     ${ends && html`<table role="presentation" width="100%" style="margin:20px 0"><tr>${ends}</tr></table>`}
     ${passes}
     <table width="100%" cellspacing="0">${rows}</table>

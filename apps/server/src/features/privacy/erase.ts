@@ -1,12 +1,10 @@
-import { topic } from '@river-ferry/contract/topics';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Tx } from '../../infra/scope.ts';
 import { answers } from '../../infra/tables.ts';
-import { updateUser } from '../accounts/index.ts';
-import { sessions, signIns, users } from '../accounts/tables.ts';
+import { endSessions, updateUser } from '../accounts/index.ts';
+import { accountLinks, authenticators, challenges, knownDevices, signIns, users } from '../accounts/tables.ts';
 import { attentionItems } from '../attention/tables.ts';
-import { personNamed } from '../bookings/index.ts';
-import { bookings, tickets } from '../bookings/tables.ts';
+import { bookings } from '../bookings/tables.ts';
 import { boatPositions, captains } from '../captains/tables.ts';
 import { staff } from '../carriers/tables.ts';
 import { messages } from '../chat/tables.ts';
@@ -18,6 +16,7 @@ import { photos } from '../photos/tables.ts';
 import { voidOffersOf } from '../taxi/index.ts';
 import { offers, orders } from '../taxi/tables.ts';
 import { crew } from '../vessels/tables.ts';
+import { forgetTravellers } from './retention.ts';
 
 /** Bookings, rides, payments and the ledger stay, with their amounts and nothing that names a person. */
 export async function eraseAccount(tx: Tx, userId: string): Promise<void> {
@@ -25,10 +24,8 @@ export async function eraseAccount(tx: Tx, userId: string): Promise<void> {
   const ownBookings = db.select({ id: bookings.id }).from(bookings).where(eq(bookings.userId, userId));
   const ownOrders = db.select({ id: orders.id }).from(orders).where(eq(orders.passengerId, userId));
 
-  await db
-    .update(tickets)
-    .set({ ...personNamed(null), phone: null, version: sql`${tickets.version} + 1` })
-    .where(inArray(tickets.bookingId, ownBookings));
+  await endSessions(tx, userId, undefined, 'account_deleted');
+  await forgetTravellers(tx, eq(bookings.userId, userId));
   for (const subjects of [ownBookings, ownOrders]) {
     await db
       .update(payments)
@@ -66,9 +63,21 @@ export async function eraseAccount(tx: Tx, userId: string): Promise<void> {
   await db
     .delete(signIns)
     .where(inArray(signIns.phone, db.select({ phone: users.phone }).from(users).where(eq(users.id, userId))));
-  for (const table of [documents, notifications, answers, sessions, shareLinks, staff, crew]) {
+  const waysIn = [knownDevices, challenges, accountLinks, authenticators];
+  for (const table of [documents, notifications, shareLinks, staff, crew, ...waysIn]) {
     await db.delete(table).where(eq(table.userId, userId));
   }
-  await updateUser(tx, userId, { phone: null, name: null, email: null, isAdmin: false });
-  tx.recheck(topic('user', userId));
+  // Their ids stay, so that a wiped phone's handover can tell what had already arrived.
+  await db
+    .update(answers)
+    .set({ outcome: { result: null } })
+    .where(eq(answers.userId, userId));
+  await updateUser(tx, userId, {
+    phone: null,
+    lostPhone: null,
+    fixedCodeHash: null,
+    name: null,
+    email: null,
+    isAdmin: false,
+  });
 }

@@ -1,8 +1,9 @@
 import { isoUtc } from '@river-ferry/domain/time';
 import { eq } from 'drizzle-orm';
+import type { Caller } from '../../infra/feature.ts';
 import type { Scope } from '../../infra/scope.ts';
-import { readProfile } from '../accounts/index.ts';
-import { sessions, users } from '../accounts/tables.ts';
+import { readDevices, readProfile } from '../accounts/index.ts';
+import { users } from '../accounts/tables.ts';
 import { boatPositions, captains } from '../captains/tables.ts';
 import { messages } from '../chat/tables.ts';
 import { readDocuments } from '../documents/index.ts';
@@ -15,20 +16,22 @@ import { gatherBookings } from './export-bookings.ts';
 /** Far more than a lifetime of travel. */
 const MAX_ORDERS = 50_000;
 
-export async function gatherPersonalData(scope: Scope, userId: string): Promise<object> {
+export async function gatherPersonalData(scope: Scope, caller: Caller): Promise<object> {
   const { db } = scope;
+  const { userId } = caller;
   const [consent] = await db
     .select({ version: users.consentVersion, at: users.consentAt })
     .from(users)
     .where(eq(users.id, userId));
-  const signIns = await db.select({ at: sessions.createdAt }).from(sessions).where(eq(sessions.userId, userId));
+  const devices = await readDevices(scope, caller);
   const said = await db.select().from(messages).where(eq(messages.senderId, userId)).orderBy(messages.id);
   return {
     exportedAt: isoUtc(scope.now),
     note: 'Amounts are in kopecks.',
     profile: await readProfile(scope, userId),
     consent: consent?.at ? { version: consent.version, at: isoUtc(consent.at) } : null,
-    signedInAt: signIns.map(({ at }) => isoUtc(at)),
+    signedInAt: devices.map(({ signedInAt }) => signedInAt),
+    devices,
     documents: await readDocuments(scope, userId),
     bookings: await gatherBookings(scope, userId),
     taxiOrders: (await showOrders(scope, userId, 'passengerId', { limit: MAX_ORDERS })).items,

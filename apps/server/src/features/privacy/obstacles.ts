@@ -7,7 +7,6 @@ import {
 } from '@river-ferry/contract/privacy';
 import { and, eq, gt, inArray, isNotNull, isNull, lte, ne, or, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import type { Caller } from '../../infra/feature.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { users } from '../accounts/tables.ts';
 import { bookings } from '../bookings/tables.ts';
@@ -21,7 +20,7 @@ import { readDebts } from '../taxi/index.ts';
 import { isRiding, isSearching, orders } from '../taxi/tables.ts';
 import { isUnfinished, trips } from '../trips/tables.ts';
 
-export async function readObstacles(scope: Scope, { userId, isAdmin }: Caller): Promise<Obstacles> {
+export async function readObstacles(scope: Scope, userId: string): Promise<Obstacles> {
   const { db, now } = scope;
   const hasAny = async (table: PgTable, ...where: (SQL | undefined)[]): Promise<boolean> =>
     (await db.$count(table, and(...where))) > 0;
@@ -67,7 +66,9 @@ export async function readObstacles(scope: Scope, { userId, isAdmin }: Caller): 
       (await hasAny(orders, eq(orders.passengerId, userId), isOrdering)) ||
       (await hasAny(captains, eq(captains.id, userId), isNotNull(captains.rideId))),
     unsettled_money: unsettled.length > 0,
-    last_admin: isAdmin && !(await hasAny(users, eq(users.isAdmin, true), ne(users.id, userId))),
+    last_admin:
+      (await hasAny(users, eq(users.isAdmin, true), eq(users.id, userId))) &&
+      !(await hasAny(users, eq(users.isAdmin, true), ne(users.id, userId))),
   };
   return { obstacles: DELETION_OBSTACLES.filter((obstacle) => found[obstacle]), unsettled };
 }

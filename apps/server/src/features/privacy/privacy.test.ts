@@ -6,7 +6,18 @@ import { disputeOrder, markPaidDirectly, sendMessage } from '@river-ferry/contra
 import { DAY } from '@river-ferry/domain/time';
 import { expect, test } from 'vitest';
 import { FIXED_CODE } from '../../providers/sign-in-codes/fixed-code.ts';
-import { act, addPerson, addVoyage, balances, buy, createWorld, hold, pay, startPaying } from '../../testing/index.ts';
+import {
+  act,
+  addPerson,
+  addVoyage,
+  balances,
+  buy,
+  createWorld,
+  everythingIn,
+  hold,
+  pay,
+  startPaying,
+} from '../../testing/index.ts';
 import { addSharedRide, holdSeats } from '../../testing/shared-rides.ts';
 import { addCaptain, addRide, fetchOrder, payForOrder } from '../../testing/taxi.ts';
 import { boatPositions } from '../captains/tables.ts';
@@ -14,18 +25,6 @@ import { recordPayout } from '../earnings/index.ts';
 
 const obstaclesOf = async (person) => (await person.api(getDeletionObstacles)).obstacles;
 const exportOf = async (person) => JSON.parse(Buffer.from((await person.api(exportMyData)).bytes).toString());
-
-/** Every row of every table but the demo's own mailbox. */
-function everything(world) {
-  return world.app.database.withConnection(async ({ run }) => {
-    const { rows: tables } = await run(
-      "select tablename from pg_tables where schemaname = 'public' and tablename <> 'local_mail'",
-    );
-    const rows = [];
-    for (const { tablename } of tables) rows.push((await run(`select * from "${tablename}"`)).rows);
-    return JSON.stringify(rows);
-  });
-}
 
 async function travelledPassenger(world) {
   const passenger = await addPerson(world);
@@ -71,10 +70,10 @@ test('deletion erases the person from every table and keeps the amounts', async 
   const { passenger, captain, orderId } = await travelledPassenger(world);
   await world.advance(2 * DAY);
   const traces = new RegExp(['Private', '1984-03', '9007770077', passenger.phone.slice(3)].join('|'));
-  expect(await everything(world)).toMatch(traces);
+  expect(await everythingIn(world)).toMatch(traces);
 
   await passenger.api(deleteMyAccount);
-  expect(await everything(world)).not.toMatch(traces);
+  expect(await everythingIn(world)).not.toMatch(traces);
   expect(await balances(world)).toEqual({ ledger: 155_000, bank: 155_000 });
   expect((await fetchOrder(captain, orderId)).price).toBe(100_000);
   await expect(passenger.api(getMe)).rejects.toMatchObject({ status: 401 });
@@ -92,7 +91,7 @@ test("a captain's deletion erases their name from what their passengers were onc
   const { orderId } = await addRide(world, 'finished', { captain });
   await act(world, captain, markPaidDirectly, { orderId });
   await captain.api(deleteMyAccount);
-  expect(await everything(world)).not.toMatch(/Private|TEST 1/);
+  expect(await everythingIn(world)).not.toMatch(/Private|TEST 1/);
 });
 
 test('deletion waits for a trip, a payment and a refund', async () => {

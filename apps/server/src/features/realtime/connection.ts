@@ -184,9 +184,10 @@ export class Connection implements Subscriber {
   #check(topics: Topic[]): Promise<Topic[]> {
     return this.#host.read(async (scope) => {
       if (this.#hasEnded) return [];
-      this.#caller = await authenticate(scope, this.#token ?? '');
-      if (this.#caller) return this.#subscriptions.judge(scope, this.#caller, topics);
-      this.#refuse(commonRefusals.not_signed_in(), CLOSE_CODES.notSignedIn);
+      const caller = await authenticate(scope, this.#token ?? '');
+      this.#caller = caller instanceof Refusal ? null : caller;
+      if (!(caller instanceof Refusal)) return this.#subscriptions.judge(scope, caller, topics);
+      this.#refuse(caller, CLOSE_CODES.notSignedIn);
       return [];
     });
   }

@@ -1,6 +1,7 @@
 import { NEWS_FEED_ID, type TopicKind } from '@river-ferry/contract/topics';
 import type { Probe } from '../probe.ts';
 import type { Role, Scene } from '../scene.ts';
+import { accountProbes } from './accounts.ts';
 import { adminProbes } from './admin.ts';
 import { captainProbes, rideAt } from './captain.ts';
 import { operatorProbes } from './operator.ts';
@@ -16,6 +17,7 @@ export const PROBES: Probe[] = [
   ...travellerProbes,
   ...operatorProbes,
   ...adminProbes,
+  ...accountProbes,
 ];
 
 interface TopicProbe {

@@ -1,5 +1,6 @@
 import { holdPlaces } from '@river-ferry/contract/bookings';
 import { holdExchange } from '@river-ferry/contract/exchanges';
+import { findAccounts, giveNumber } from '@river-ferry/contract/office/accounts';
 import * as captains from '@river-ferry/contract/office/captains';
 import { getOwnTerms, saveOwnTerms } from '@river-ferry/contract/office/carrier-terms';
 import { getCarrier, saveCarrier, saveStaff } from '@river-ferry/contract/office/carriers';
@@ -65,6 +66,13 @@ export const STALE_PROBES: StaleProbe[] = [
     target: saveStaff,
     adjust: async (_, { people }) => ({ phone: people.cashier.phone }),
     version: { see: async (ask) => (await ask(getCarrier)).members.find(({ role }) => role === 'cashier') },
+  },
+  {
+    target: giveNumber,
+    version: {
+      see: async (ask, { people }) =>
+        first((await ask(findAccounts, { body: { text: people.passenger.email } })).items),
+    },
   },
   { target: savePier, version: among(listPiers) },
   {

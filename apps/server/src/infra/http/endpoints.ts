@@ -1,4 +1,4 @@
-import { invalidRequest, RefusalBody } from '@river-ferry/contract/refusal';
+import { commonRefusals, invalidRequest, Refusal, RefusalBody } from '@river-ferry/contract/refusal';
 import type { FileReply, Route } from '@river-ferry/contract/route';
 import { stampsIn } from '@river-ferry/contract/shown';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
@@ -8,7 +8,7 @@ import { requireAccess } from './access.ts';
 import { requireAppVersion } from './app-version.ts';
 import type { AccountLimit } from './rate-limits.ts';
 
-export type Authenticate = (scope: Scope, token: string) => Promise<Caller | null>;
+export type Authenticate = (scope: Scope, token: string) => Promise<Caller | Refusal>;
 
 function schemaOf({ path, access, summary, params, query, body, upload, reply }: Route): FastifySchema {
   return {
@@ -48,8 +48,11 @@ export function mountEndpoint(server: FastifyInstance, app: App, guards: Guards,
       requireAppVersion(app.settings, request);
       if (route.access === 'public') return;
       const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
-      const caller = token ? await app.read((scope) => guards.authenticate(scope, token)) : null;
-      if (caller) await guards.limitAccount(request, caller.userId);
+      const caller = token
+        ? await app.read((scope) => guards.authenticate(scope, token))
+        : commonRefusals.not_signed_in();
+      if (caller instanceof Refusal) throw caller;
+      await guards.limitAccount(request, caller.userId);
       callers.set(request, requireAccess(app, route.access, caller));
     },
     async handler(request, reply) {

@@ -11,9 +11,13 @@ const WORDING: Record<Language, (code: string) => string> = {
   en: (code) => `${code} is your River Ferry code. Share it with nobody.`,
 };
 
+export function randomCode(random: Random): string {
+  return String(random.below(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+}
+
 export function smsCodes(sms: SmsSender, random: Random): SignInCodes {
   return {
-    create: () => String(random.below(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0'),
+    create: () => randomCode(random),
     deliver: ({ phone, code, language, address }) =>
       sms.send({ id: random.uuid(), phone, text: WORDING[language](code), lifeMinutes: CODE_LIFE / MINUTE, address }),
   };
