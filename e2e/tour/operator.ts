@@ -79,6 +79,9 @@ async function administer(tour: Tour): Promise<void> {
   await visitWithFirst(admin, '/carriers');
   await glance(admin, 'Edit', 'edit-carrier');
   await glance(admin, 'Add a person', 'add-staff');
+  await visit(admin, '/accounts');
+  await glance(admin, 'Set number', 'set-number');
+  await glance(admin, 'Authenticator link', 'authenticator-link');
   await visitWithFirst(admin, '/payouts');
   await glance(admin, 'Record a payout', 'record-payout');
   await visit(admin, '/piers');

@@ -51,6 +51,10 @@ export async function lookAtProfile(visitor: Visitor): Promise<void> {
   await visitor.stop('toast', 'Profile saved');
   await visitor.press('Your data*');
   await visitor.stop('your-data', 'Download my data');
+  await visitor.page.goto('/profile/devices');
+  await visitor.stop('devices', 'This device');
+  await visitor.page.goto('/profile/number');
+  await visitor.stop('change-number', 'New phone number');
   await visitor.page.goto('/no/such/page');
   await visitor.stop('not-found', 'There is no such page');
 }

@@ -1,4 +1,5 @@
 export { isUnsent, type OutboxItem } from '../sync/outbox-item.ts';
+export { wipedSetting } from '../sync/phone.ts';
 export { bookingsResource } from '../sync/resources/bookings.ts';
 export { documentsResource } from '../sync/resources/documents.ts';
 export { newsResource } from '../sync/resources/news.ts';

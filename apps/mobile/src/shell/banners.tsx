@@ -99,7 +99,9 @@ export function Banners({ children }: { children: ReactNode }): ReactElement {
   const settled = useSettledCommand();
   useAllSentToast(isOnline, refused !== undefined);
 
-  const hasBanners = isDemo || !isOnline || isExpired || refused !== undefined || settled !== undefined;
+  const isNumbering = usePathname() === '/profile/number';
+  const needsNumber = useSession().user?.hasLostNumber && isOnline && !isExpired && !isSigningIn && !isNumbering;
+  const hasBanners = isDemo || needsNumber || !isOnline || isExpired || refused !== undefined || settled !== undefined;
   return (
     <>
       {hasBanners && (
@@ -116,6 +118,14 @@ export function Banners({ children }: { children: ReactNode }): ReactElement {
               title={t('outdated')}
               message={t('outdatedMessage')}
               action={{ label: t('update'), onPress: () => void offerUpdate() }}
+              style={styles.banner}
+            />
+          )}
+          {needsNumber && (
+            <Banner
+              tone="warn"
+              title={t('numberLost')}
+              action={{ label: t('giveNumber'), onPress: () => router.push('/profile/number') }}
               style={styles.banner}
             />
           )}

@@ -1,6 +1,7 @@
 import type { Api } from '@river-ferry/contract/client';
 import type { CommandSender } from '@river-ferry/contract/command-sender';
 import type { PlainApi } from '@river-ferry/contract/commands';
+import { type WipeCause, wipeCauseOf } from '@river-ferry/contract/devices';
 import type { Report } from '@river-ferry/contract/realtime';
 import { commonRefusals, isRefusal } from '@river-ferry/contract/refusal';
 import { SECOND } from '@river-ferry/domain/time';
@@ -26,7 +27,7 @@ export const POLLS_PER_FULL_ROUND = 20;
 /** Subscribing first saves a second refresh, but a blocked socket mustn't keep anyone waiting. */
 const SOCKET_HEAD_START = SECOND;
 
-/** `expired` follows a 401: the saved data and the outbox stay, and nothing is sent until the same user signs in. */
+/** `expired` follows a plain 401: the saved data and the outbox stay, and nothing is sent until the same user signs in. */
 export type SessionStatus = 'signed_out' | 'signed_in' | 'expired';
 
 export interface AccountContext {
@@ -43,6 +44,8 @@ type AnyCollection = Collection<unknown, unknown, unknown>;
 /** One user's data and traffic, from sign-in to sign-out. The next user gets a new one, and this one falls silent. */
 export class Account {
   readonly statusChanged = new Signal<SessionStatus>();
+  /** The server has said that this device must wipe itself. */
+  readonly revoked = new Signal<WipeCause>();
   readonly userId: string | null;
   readonly outbox: Outbox;
   readonly commands: CommandSender;
@@ -176,7 +179,7 @@ export class Account {
     try {
       return await this.#bearerApi(route, ...request);
     } catch (error) {
-      if (isRefusal(error, 'not_signed_in')) this.#expire();
+      if (isRefusal(error, 'not_signed_in')) this.#expire(wipeCauseOf(error));
       throw error;
     }
   };
@@ -191,11 +194,12 @@ export class Account {
     return this.open(bookingsResource).refresh();
   }
 
-  #expire(): void {
+  #expire(cause: WipeCause | undefined): void {
     if (this.#token === null) return;
     this.#token = null;
     this.realtime.stop();
-    this.statusChanged.emit(this.status);
+    if (cause) this.revoked.emit(cause);
+    else this.statusChanged.emit(this.status);
     this.#redraw();
   }
 

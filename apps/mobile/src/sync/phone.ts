@@ -7,11 +7,13 @@ import {
   verifyCode,
 } from '@river-ferry/contract/accounts';
 import { Unreachable } from '@river-ferry/contract/client';
+import { type DeviceFacts, WipeCause } from '@river-ferry/contract/devices';
 import type { Language } from '@river-ferry/contract/fields';
 import type { ReplyOf } from '@river-ferry/contract/route';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { Account } from './account.ts';
+import { Handover } from './handover.ts';
 import { Link, serviceSetting } from './link.ts';
 import type { Ports } from './ports.ts';
 import { bookingsResource } from './resources/bookings.ts';
@@ -25,6 +27,15 @@ import { Store, StoreClosed, wipeAccount } from './store/store.ts';
 const TOKEN = 'session-token';
 /** The token of a session that was left with no signal, kept until the server has ended it too. */
 const ENDED_TOKEN = 'ended-session-token';
+const DEVICE_KEY = 'device-key';
+
+/** Why the device wiped itself, for the sign-in screen to say. */
+export const wipedSetting = defineSetting({
+  name: 'wiped',
+  schema: WipeCause.nullable(),
+  initial: null,
+  scope: 'device',
+});
 
 /** Whose data the store holds. */
 const ownerSetting = defineSetting({ name: 'owner', schema: z.string().nullable(), initial: null });
@@ -38,6 +49,7 @@ export class Phone {
   readonly link: Link;
   readonly #store: Store;
   readonly #switching = new Mutex();
+  readonly #handover: Handover;
   #account: Account;
 
   private constructor(ports: Ports, store: Store, settings: Settings) {
@@ -45,6 +57,8 @@ export class Phone {
     this.settings = settings;
     this.#store = store;
     this.link = new Link(ports, settings);
+    this.#handover = new Handover(ports, settings, this.link);
+    this.link.onlineChanged.listen((isOnline) => isOnline && this.#handover.send());
     this.#account = this.#newAccount(null, null);
     this.link.onlineChanged.listen((isOnline) => void (isOnline && this.#endLeftSession().catch(ports.onError)));
   }
@@ -59,6 +73,7 @@ export class Phone {
     await phone.#enter(userId, userId === null ? null : await ports.secrets.get(TOKEN));
     void phone.link.probe();
     phone.#endLeftSession().catch(ports.onError);
+    phone.#handover.send();
     return phone;
   }
 
@@ -70,8 +85,15 @@ export class Phone {
     return this.link.api(null)(requestCode, { body: { phone, language } });
   }
 
-  async verifyCode(phone: string, code: string, language?: Language): Promise<User> {
-    const { token, user } = await this.link.api(null)(verifyCode, { body: { phone, code, language } });
+  /** A secret that outlives sign-out, by which an account knows a device that it has signed in on. */
+  async deviceKey(): Promise<string> {
+    const key = (await this.ports.secrets.get(DEVICE_KEY)) ?? this.ports.newId() + this.ports.newId();
+    await this.ports.secrets.set(DEVICE_KEY, key);
+    return key;
+  }
+
+  async verifyCode(phone: string, code: string, language?: Language, device?: DeviceFacts): Promise<User> {
+    const { token, user } = await this.link.api(null)(verifyCode, { body: { phone, code, language, device } });
     await this.signIn(token, user);
     if (this.settings.get(serviceSetting) === null) void this.link.probe();
     return user;
@@ -84,6 +106,7 @@ export class Phone {
       const { createdAt } = this.#account.open(userResource).view().data ?? user;
       const isSameUser = this.settings.get(ownerSetting) === user.id && createdAt === user.createdAt;
       await this.#leave(isSameUser, async () => {
+        if (this.settings.get(wipedSetting)) await this.settings.set(wipedSetting, null);
         await this.settings.set(ownerSetting, user.id);
         await this.ports.secrets.set(TOKEN, token);
         await this.#enter(user.id, token, user);
@@ -117,18 +140,34 @@ export class Phone {
 
   stop(): void {
     this.#account.close();
+    this.#handover.close();
     this.link.close();
     this.#store.close();
+  }
+
+  /** The token goes last, so a crash midway meets the same answer and starts over. */
+  async #wipe(account: Account, token: string, cause: WipeCause): Promise<void> {
+    await this.#switching.runExclusive(async () => {
+      if (this.#account !== account) return;
+      account.close();
+      await this.#handover.keep(token, account.outbox.items);
+      await this.settings.set(wipedSetting, cause);
+      await this.#erase();
+      await this.#leave(true, () => this.#enter(null, null));
+    });
+    this.#handover.send();
+  }
+
+  async #erase(): Promise<void> {
+    this.settings.forgetAccount();
+    await this.#store.transaction(wipeAccount);
   }
 
   async #leave(keepData: boolean, enterNext: () => Promise<void>): Promise<void> {
     this.#account.close();
     try {
       await this.ports.secrets.remove(TOKEN);
-      if (!keepData) {
-        this.settings.forgetAccount();
-        await this.#store.transaction(wipeAccount);
-      }
+      if (!keepData) await this.#erase();
       await enterNext();
     } catch (error) {
       await this.#enter(keepData ? this.#account.userId : null, null);
@@ -150,6 +189,7 @@ export class Phone {
       this.ports.secrets.remove(TOKEN).catch(this.ports.onError);
       this.sessionChanged.emit();
     });
+    account.revoked.listen((cause) => token && this.#wipe(account, token, cause).catch(this.ports.onError));
     if (userId !== null) {
       void account.catchUp();
       // These are needed with no signal, so they are kept fresh whether or not a screen shows them.

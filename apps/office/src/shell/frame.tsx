@@ -1,14 +1,8 @@
-import { Box, Button, Drawer, IconButton, Stack, Typography, useMediaQuery } from '@mui/material';
-import { getMe } from '@river-ferry/contract/accounts';
-import { formatPhone } from '@river-ferry/domain/phone';
+import { Box, Button, Drawer, IconButton, Stack, useMediaQuery } from '@mui/material';
 import { Menu as MenuIcon } from 'lucide-react';
-import { type ReactNode, useEffect, useState } from 'react';
-import { useLogout } from 'react-admin';
-import { sessionEvents, sessionToken } from '../kit/api.ts';
-import { Loaded, useRead } from '../kit/index.ts';
-import { rolesOf, UserContext } from '../kit/user.ts';
+import { type ReactNode, useState } from 'react';
+import { Admission } from './admission.tsx';
 import { Brand, DemoMark } from './brand.tsx';
-import { Gate } from './gate.tsx';
 import { LateNews } from './late-news.tsx';
 import { Menu } from './menu.tsx';
 import { useDocumentLanguage } from './preferences.tsx';
@@ -17,38 +11,11 @@ import { WATER } from './theme.ts';
 
 /** Everything behind the sign-in. */
 export function Frame({ children }: { children: ReactNode }): ReactNode {
-  const t = useTexts();
-  const me = useRead(getMe);
-  const logout = useLogout();
   useDocumentLanguage();
-  useEffect(() => {
-    const leave = (): void => void (sessionToken.get() && logout());
-    sessionEvents.addEventListener('ended', leave);
-    return () => sessionEvents.removeEventListener('ended', leave);
-  }, [logout]);
-
-  if (!me.data) {
-    return (
-      <Box component="main" p={3}>
-        <Loaded query={me}>{() => null}</Loaded>
-      </Box>
-    );
-  }
-  if (rolesOf(me.data).length === 0) {
-    return (
-      <Gate title={t('noRole')}>
-        <Typography>{t('noRoleHint', { phone: formatPhone(me.data.phone) })}</Typography>
-        <Button variant="contained" loading={me.isFetching} onClick={() => me.refetch()}>
-          {t('checkAgain')}
-        </Button>
-        <Button onClick={() => logout(undefined, undefined, false)}>{t('signOut')}</Button>
-      </Gate>
-    );
-  }
   return (
-    <UserContext value={me.data}>
+    <Admission>
       <Workspace>{children}</Workspace>
-    </UserContext>
+    </Admission>
   );
 }
 

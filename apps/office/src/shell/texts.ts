@@ -28,6 +28,23 @@ export const useTexts = defineTexts('shell', {
     noRole: 'This number has no access to the back office',
     noRoleHint:
       'Ask the service’s administrator to add {{phone}} to your carrier’s staff. Tickets and taxis are in the passenger app.',
+    authenticator: 'One more code',
+    authenticatorHint:
+      'Open your authenticator app and type its code for River Ferry. If you have lost it, ask the service’s administrator for a new link.',
+    authenticatorCode: 'Code from the app',
+    noAuthenticator: 'You need an authenticator app',
+    noAuthenticatorHint:
+      'Operators and administrators sign in with its code as well as the text message. Ask the service’s administrator for a link that sets one up for {{phone}}. Ten wrong codes also take a new link.',
+    proofTitle: 'Is it still you?',
+    proofLead:
+      'This number hasn’t signed in for a long time, and numbers change hands. Show that the account is yours, or ask the service’s administrator to let you in.',
+    byEmail: 'Send a code by e-mail',
+    byDocument: 'Use a saved document',
+    emailLead: 'If the account has an e-mail address, a code is on its way there.',
+    emailCode: 'Code from the e-mail',
+    documentLead: 'Take the oldest of the documents saved in the passenger app. There are five tries in all.',
+    lastDigits: 'Last four digits',
+    otherWay: 'Another way',
     checkAgain: 'Check again',
     noPage: 'There is no such page',
     noPageHint: 'The address is wrong, or the page isn’t open to your role.',
@@ -62,6 +79,23 @@ export const useTexts = defineTexts('shell', {
     noRole: 'У этого номера нет доступа к диспетчерской',
     noRoleHint:
       'Попросите администратора сервиса добавить {{phone}} в сотрудники вашего перевозчика. Билеты и такси — в приложении для пассажиров.',
+    authenticator: 'Ещё один код',
+    authenticatorHint:
+      'Откройте аутентификатор и введите код для River Ferry. Если доступа к нему нет, попросите у администратора сервиса новую ссылку.',
+    authenticatorCode: 'Код из приложения',
+    noAuthenticator: 'Нужен аутентификатор',
+    noAuthenticatorHint:
+      'Операторы и администраторы входят по СМС и коду из приложения-аутентификатора. Попросите у администратора сервиса ссылку для его настройки на номер {{phone}}. После десяти неверных кодов тоже нужна новая ссылка.',
+    proofTitle: 'Это снова вы?',
+    proofLead:
+      'С этого номера давно не входили, а номера меняют владельцев. Подтвердите, что аккаунт ваш, или попросите администратора сервиса впустить вас.',
+    byEmail: 'Прислать код на почту',
+    byDocument: 'По сохранённому документу',
+    emailLead: 'Если в аккаунте указана почта, код уже отправлен на неё.',
+    emailCode: 'Код из письма',
+    documentLead: 'Нужен самый давний из документов, сохранённых в приложении пассажира. Всего есть пять попыток.',
+    lastDigits: 'Последние четыре цифры',
+    otherWay: 'Другой способ',
     checkAgain: 'Проверить снова',
     noPage: 'Такой страницы нет',
     noPageHint: 'В адресе ошибка, или страница недоступна для вашей роли.',

@@ -1,1 +1,2 @@
+export { openPolicy } from './policy.ts';
 export { PrivacyRow } from './privacy-row.tsx';

@@ -24,7 +24,7 @@ export function EditProfileScreen(): ReactElement {
       footer={<Button label={t('save')} busy={isSubmitting} onPress={() => save().catch(showFailure)} />}
     >
       <ContactFields form={form} />
-      {user && (
+      {user && !user.hasLostNumber && (
         <Text variant="small" color="quiet">
           {t('phoneFixed', { phone: formatPhone(user.phone) })}
         </Text>

@@ -3,6 +3,8 @@ import { formatPhone } from '@river-ferry/domain/phone';
 import { router } from 'expo-router';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { documentsResource, useResource, useSession } from '../../data/index.ts';
@@ -43,7 +45,7 @@ function Identity({ user }: { user: User }): ReactElement {
         <Column gap="none" grow>
           <Text variant="heading">{user.name}</Text>
           <Text variant="small" color="quiet" tabular>
-            {formatPhone(user.phone)}
+            {user.hasLostNumber ? t('noNumber') : formatPhone(user.phone)}
           </Text>
           <Text variant="small" color="quiet" numberOfLines={1}>
             {user.email ?? t('noEmail')}
@@ -86,6 +88,20 @@ export function ProfileScreen({ children }: ProfileScreenProps): ReactElement | 
       {role === 'passenger' && <DocumentsRow />}
       {children}
       <Settings notifications={user.notifications} />
+      <ListGroup>
+        <ListRow
+          icon={Smartphone}
+          title={t('devices')}
+          subtitle={t('devicesHint')}
+          onPress={() => router.push('/profile/devices')}
+        />
+        <ListRow
+          icon={Phone}
+          title={t('changeNumber')}
+          subtitle={t('changeNumberHint')}
+          onPress={() => router.push('/profile/number')}
+        />
+      </ListGroup>
       <PrivacyRow />
       <SignOut />
     </Screen>

@@ -6,7 +6,7 @@ import { useTexts } from './texts.ts';
 
 export function SignOut(): ReactElement {
   const t = useTexts();
-  const { signOut, unsentCount } = useSession();
+  const { signOut, unsentCount, user } = useSession();
   return (
     <ConfirmedButton
       button={{ label: t('signOut'), icon: LogOut, variant: 'danger' }}
@@ -17,6 +17,7 @@ export function SignOut(): ReactElement {
       destructive
       onConfirm={signOut}
     >
+      {user?.hasLostNumber && <Banner tone="warn" title={t('noNumber')} message={t('noWayBack')} />}
       {unsentCount > 0 && (
         <Banner tone="warn" title={t('unsent', { count: unsentCount })} message={t('unsentMessage')} />
       )}

@@ -1,18 +1,15 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { Phone } from '@river-ferry/contract/fields';
 import { formatPhone, normalizePhone } from '@river-ferry/domain/phone';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
-import { useSession } from '../../data/index.ts';
-import { useErrorText } from '../../i18n/index.ts';
-import { Banner, Button, FormField, goBack, RiverHeader, Row, Screen, Text, useTheme } from '../../ui/index.ts';
+import { useWatch } from 'react-hook-form';
+import { useSession, useSetting, wipedSetting } from '../../data/index.ts';
+import { useErrorText, useLanguage } from '../../i18n/index.ts';
+import { Banner, Button, goBack, RiverHeader, Row, Screen, Text, useTheme } from '../../ui/index.ts';
+import { openPolicy } from '../privacy/index.ts';
 import { switchLanguage } from './adopt-preferences.ts';
+import { PhoneField, usePhoneForm } from './phone-field.tsx';
 import { useTexts } from './texts.ts';
 import { type SentCode, useCodeRequest } from './use-code-request.ts';
-
-const PhoneForm = z.object({ phone: Phone });
 
 interface PhoneStepProps {
   initialPhone: string | undefined;
@@ -25,10 +22,9 @@ export function PhoneStep({ initialPhone, onSent }: PhoneStepProps): ReactElemen
   const { role } = useTheme();
   const { user, unsentCount } = useSession();
   const request = useCodeRequest(onSent);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(PhoneForm),
-    defaultValues: { phone: initialPhone ? formatPhone(initialPhone) : '' },
-  });
+  const { control, handleSubmit } = usePhoneForm(initialPhone);
+  const language = useLanguage();
+  const [wiped] = useSetting(wipedSetting);
   const submit = handleSubmit(({ phone }) => request.isPending || request.mutate(phone));
   const typedPhone = normalizePhone(useWatch({ control, name: 'phone' }));
 
@@ -55,18 +51,8 @@ export function PhoneStep({ initialPhone, onSent }: PhoneStepProps): ReactElemen
         </Text>
         <Button label={t('otherLanguage')} icon={Languages} variant="plain" compact onPress={switchLanguage} />
       </Row>
-      <FormField
-        control={control}
-        name="phone"
-        label={t('phone')}
-        hint={t('phoneHint')}
-        invalidText={t('badPhone')}
-        placeholder="+7 900 123-45-67"
-        inputMode="tel"
-        autoComplete="tel"
-        enterKeyHint="send"
-        onSubmitEditing={() => void submit()}
-      />
+      {wiped && <Banner title={t(wiped)} message={t('wipedMessage')} />}
+      <PhoneField control={control} label={t('phone')} hint={t('phoneHint')} onSubmit={submit} />
       {request.error && <Banner tone="bad" title={t('notSent')} message={errorText(request.error)} />}
       {user && typedPhone && typedPhone !== user.phone && (
         <Banner
@@ -78,6 +64,7 @@ export function PhoneStep({ initialPhone, onSent }: PhoneStepProps): ReactElemen
           ].join(' ')}
         />
       )}
+      <Button label={t('policy')} variant="plain" compact onPress={() => openPolicy(language)} />
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { NumberScreen as default } from '../../../../features/sign-in/number-screen.tsx';
