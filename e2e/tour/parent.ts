@@ -101,6 +101,13 @@ async function bookTheWayBack({ demo }: Tour, parent: Visitor): Promise<void> {
 }
 
 async function changePlans(parent: Visitor): Promise<void> {
+  await parent.press('Correct the name or document*');
+  await parent.stop('correct', 'You can do this once');
+  await parent.page.goBack();
+  await parent.press('Add a lap child*');
+  await parent.stop('lap-child', 'Add the child');
+  await parent.page.goBack();
+
   await parent.press('Return ticket');
   await parent.stop('return', 'Refund, … %');
   await parent.press('Return for …');

@@ -40,6 +40,14 @@ const typedFields = { ...fields, fullName: TravellerName };
 export const DocumentDetails = z.object(typedFields).transform(withPrintedNumber);
 export type DocumentDetails = z.infer<typeof DocumentDetails>;
 
+/** A carrier learns sex and citizenship only if it asks for them. */
+export function toldToCarrier(
+  { sex, citizenship, ...rest }: DocumentDetails,
+  carrier: { needsSexAndCitizenship: boolean },
+): DocumentDetails {
+  return carrier.needsSexAndCitizenship ? { ...rest, sex, citizenship } : rest;
+}
+
 /** From a sale that has already been made, and which no name can undo. */
 export const RecordedDocument = z.object(fields).transform(withPrintedNumber);
 

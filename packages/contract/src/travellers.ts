@@ -12,8 +12,11 @@ export const TicketHolder = z.object({
     .nullable()
     .describe('Null for a sale at the pier that asked for none'),
   needsSexAndCitizenship: z.boolean(),
+  lapChildMaxAge: z.int(),
 });
 export type TicketHolder = z.infer<typeof TicketHolder>;
+
+export const ShownHolder = TicketHolder.pick({ fullName: true, document: true });
 
 export const Correction = Command.extend({
   fullName: TravellerName.optional().describe('Alone, it leaves the rest of the document as it is'),
@@ -56,7 +59,7 @@ export const correctTicketHolder = route({
   summary: 'Correct the name or document on a ticket, once',
   params: ById,
   body: Correction.refine(...ONE_CORRECTION),
-  shown: { version: TicketHolder },
+  shown: { version: ShownHolder },
   reply: Booking,
 });
 

@@ -1,4 +1,4 @@
-import { asCyrillic, asLatin, compact } from './look-alikes.ts';
+import { asCyrillic, asLatin, compact, foldName } from './look-alikes.ts';
 import type { CalendarDate } from './time.ts';
 
 export const DOCUMENT_TYPES = ['passport', 'foreign_passport', 'birth_cert', 'other'] as const;
@@ -23,6 +23,20 @@ export function numberProblem(type: DocumentType, typed: string): DocumentType |
 /** Equal for two spellings of one document. */
 export function documentIdentity(type: DocumentType, number: string): string {
   return `${type}:${asLatin(compact(number))}`;
+}
+
+interface NamedDocument {
+  type: DocumentType;
+  number: string;
+  fullName: string;
+}
+
+export function hasSameNumber(a: NamedDocument, b: NamedDocument): boolean {
+  return documentIdentity(a.type, a.number) === documentIdentity(b.type, b.number);
+}
+
+export function isSameHolder(a: NamedDocument, b: NamedDocument): boolean {
+  return hasSameNumber(a, b) && foldName(a.fullName) === foldName(b.fullName);
 }
 
 /** An internal passport has ten digits, an international one nine. */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { AGE_GROUPS, ageGroupOf, freeLaps, leftAlone, unescorted } from './escorts.ts';
+import { AGE_GROUPS, ageGroupOf, freeLaps, lapsFor, leftAlone, unescorted } from './escorts.ts';
 
 const SEEDED = { seed: 1, numRuns: 300 };
 const person = fc
@@ -72,4 +72,6 @@ test('a lap is free if it is an adult’s, with a standing ticket and no child o
     ticket('aunt', { status: 'refunded' }),
   ];
   expect(freeLaps(tickets).map(({ id }) => id)).toEqual(['father']);
+  const movers = [tickets[1], { ...tickets[1], status: 'used' }, tickets[3]];
+  expect(movers.map((child) => lapsFor(tickets, child).length)).toEqual([1, 0, 0]);
 });

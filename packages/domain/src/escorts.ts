@@ -64,3 +64,9 @@ export function freeLaps<Ticket extends LapTicket>(tickets: readonly Ticket[]): 
       ageGroup === 'adult' && fareType !== 'child' && !standing.some(({ lapOf }) => lapOf === id),
   );
 }
+
+/** The adults that a lap child could move to. The two board as one, so neither side may have boarded. */
+export function lapsFor<Ticket extends LapTicket>(tickets: readonly Ticket[], child: Ticket | undefined): Ticket[] {
+  const canMove = child?.lapOf && child.status === 'valid';
+  return canMove ? freeLaps(tickets).filter(({ status }) => status === 'valid') : [];
+}

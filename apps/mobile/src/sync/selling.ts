@@ -53,13 +53,15 @@ export function keepStock(phone: Phone, account: Account): Cancel {
 export interface SaleWish extends Leg {
   tender: PierTender;
   travellers: readonly PierTraveller[];
+  hasAdultElsewhere?: boolean;
 }
 
 /**
  * A sale of kept places at the downloaded fare, ready to queue. Null when too few of them cover the leg. A lap child
  * uses one up too: with no network, that is the only room on the vessel that this phone can be sure of.
  */
-export function keptSale(stock: TripStock, { travellers, ...terms }: SaleWish, newCode: () => string): KeptSale | null {
+export function keptSale(stock: TripStock, wish: SaleWish, newCode: () => string): KeptSale | null {
+  const { travellers, hasAdultElsewhere: _, ...terms } = wish;
   const prices = fareFor(stock.fares, terms);
   const kept = keptFor(stock.places, terms);
   const lapChildren = travellers.filter(({ lapChild }) => lapChild).length;

@@ -1,7 +1,7 @@
 import { ById, Command, Done, line } from '../fields.ts';
 import { PierPerson } from '../pier-sales.ts';
 import { route } from '../route.ts';
-import { Correction, LapMove, ONE_CORRECTION, TicketHolder } from '../travellers.ts';
+import { Correction, LapMove, ONE_CORRECTION, ShownHolder, TicketHolder } from '../travellers.ts';
 
 export const getOfficeTicketHolder = route({
   method: 'GET',
@@ -19,7 +19,7 @@ export const correctInOffice = route({
   summary: 'Correct the name or document on a ticket. Its buyer is told, and keeps their own one correction',
   params: ById,
   body: Correction.extend({ reason: line(300) }).refine(...ONE_CORRECTION),
-  shown: { version: TicketHolder },
+  shown: { version: ShownHolder },
   reply: Done,
 });
 

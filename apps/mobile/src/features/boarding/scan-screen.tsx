@@ -1,4 +1,5 @@
 import { currentStop } from '@river-ferry/domain/marks';
+import { shownName } from '@river-ferry/domain/names';
 import { StatusBar } from 'expo-status-bar';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import CameraOff from 'lucide-react-native/icons/camera-off';
@@ -124,7 +125,10 @@ function Scanner(props: ListProps): ReactElement {
             {last ? (
               <Touchable onPress={() => gangway.show(true)} style={styles.line}>
                 <SolidText variant="label" numberOfLines={1} style={styles.link}>
-                  {[t('lastScan', { verdict: t(last.judgement.verdict) }), last.judgement.ticket?.fullName]
+                  {[
+                    t('lastScan', { verdict: t(last.judgement.verdict) }),
+                    last.judgement.ticket && shownName(last.judgement.ticket),
+                  ]
                     .filter(Boolean)
                     .join(' · ')}
                 </SolidText>

@@ -1,15 +1,16 @@
 import { type DocumentDetails, MAX_DOCUMENTS, saveDocument } from '@river-ferry/contract/documents';
 import type { Voyage } from '@river-ferry/contract/trips';
-import { foldName } from '@river-ferry/domain/look-alikes';
+import { isSameHolder } from '@river-ferry/domain/documents';
 import { MINUTE, wallClock } from '@river-ferry/domain/time';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { documentsResource, useEnqueue, useNow, useResource } from '../../data/index.ts';
 import { inZoneOf } from '../../i18n/index.ts';
-import { Button, Checkbox, Sheet } from '../../ui/index.ts';
+import { Button, Checkbox, ListGroup, RadioRow, Sheet } from '../../ui/index.ts';
 import { DocumentFields, USUAL_DOCUMENT, useDocumentForm } from '../documents/index.ts';
 import type { Person, TypedDocument } from './draft.ts';
-import { identityOf, type TravelsAs } from './party.ts';
+import { KEEPINGS, type Keeping, planKeeping } from './keep-document.ts';
+import type { TravelsAs } from './party.ts';
 import { useTexts } from './texts.ts';
 
 interface DocumentSheetProps {
@@ -26,8 +27,8 @@ export function DocumentSheet({ voyage, travelsAs, person, onChange, onClose }: 
   const enqueue = useEnqueue();
   const { data: saved } = useResource(documentsResource);
   const edited = saved.find(({ id }) => id === person.documentId);
-  const [isToBeSaved, setToBeSaved] = useState(true);
   const hasRoom = saved.length < MAX_DOCUMENTS;
+  const [keeping, setKeeping] = useState<Keeping>(hasRoom ? 'beside' : 'once');
   const now = inZoneOf(voyage.from.departAt, useNow(MINUTE));
   const form = useDocumentForm({
     today: wallClock(now).date,
@@ -47,14 +48,13 @@ export function DocumentSheet({ voyage, travelsAs, person, onChange, onClose }: 
   }
 
   async function finish(details: DocumentDetails): Promise<void> {
-    if (!edited && !(isToBeSaved && hasRoom)) return onDone({ documentId: null, typed: details });
-    // Typing a saved document again corrects it instead of saving it twice. Under another name, it is a slip.
-    const twin = saved.find((each) => each !== edited && identityOf(each) === identityOf(details));
-    if (twin && foldName(twin.fullName) !== foldName(details.fullName)) {
-      return form.setError('number', { type: 'worded', message: t('savedForAnother', { name: twin.fullName }) });
+    const plan = planKeeping(details, saved, edited, keeping);
+    if (plan.does === 'nothing') return onDone({ documentId: null, typed: details });
+    if (plan.does === 'refuse') {
+      const message = t('savedForAnother', { name: plan.saved.fullName });
+      return form.setError('number', { type: 'worded', message }, { shouldFocus: true });
     }
-    // A certificate typed over a passport is a second document, and the passport stays saved.
-    const id = (twin ?? (edited?.type === details.type ? edited : undefined))?.id ?? randomUUID();
+    const id = plan.does === 'update' ? plan.saved.id : randomUUID();
     await enqueue(saveDocument, { id, ...details });
     onDone({ documentId: id, typed: null });
   }
@@ -67,7 +67,26 @@ export function DocumentSheet({ voyage, travelsAs, person, onChange, onClose }: 
       footer={<Button label={t('done')} busy={formState.isSubmitting} onPress={form.handleSubmit(finish)} />}
     >
       <DocumentFields form={form} />
-      {!edited && hasRoom && <Checkbox label={t('keepDocument')} value={isToBeSaved} onChange={setToBeSaved} />}
+      {!edited && hasRoom && (
+        <Checkbox
+          label={t('keepDocument')}
+          value={keeping === 'beside'}
+          onChange={(isOn) => setKeeping(isOn ? 'beside' : 'once')}
+        />
+      )}
+      {edited && person.typed && !isSameHolder(edited, person.typed) && (
+        <ListGroup role="radiogroup" aria-label={t('keeping')}>
+          {KEEPINGS.filter((option) => hasRoom || option !== 'beside').map((option) => (
+            <RadioRow
+              key={option}
+              title={t(`keep_${option}`)}
+              subtitle={t(option === 'over' ? 'savedGoes' : 'savedStays', { name: edited.fullName })}
+              selected={option === keeping}
+              onPress={() => setKeeping(option)}
+            />
+          ))}
+        </ListGroup>
+      )}
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import { bookingRefusals, type Traveller } from '@river-ferry/contract/bookings';
-import { DocumentDetails, type SavedDocument } from '@river-ferry/contract/documents';
+import { DocumentDetails, type SavedDocument, toldToCarrier } from '@river-ferry/contract/documents';
 import { isRefusal } from '@river-ferry/contract/refusal';
 import type { Voyage } from '@river-ferry/contract/trips';
 import { documentIdentity } from '@river-ferry/domain/documents';
@@ -49,9 +49,7 @@ export function checkParty(
     return { document: details, problem: isRepeated ? 'twice' : problemWith(details, travelsAs, voyage) };
   }
 
-  // The carrier learns sex and citizenship only if it asks for them.
-  const told = ({ sex, citizenship, ...rest }: DocumentDetails): DocumentDetails =>
-    voyage.carrier.needsSexAndCitizenship ? { ...rest, sex, citizenship } : rest;
+  const told = (document: DocumentDetails): DocumentDetails => toldToCarrier(document, voyage.carrier);
 
   return travellers.map((draft) => {
     const { fareType, placeId } = draft;

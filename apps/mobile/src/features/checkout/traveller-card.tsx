@@ -60,9 +60,10 @@ export function TravellerCard(props: TravellerCardProps): ReactElement {
   }
 
   const whoQualifies = format.name({ name: carrier.concessionText, nameEn: carrier.concessionTextEn });
+  const withAdult = carrier.aloneFromAge > 0 ? t('aloneFrom', { age: carrier.aloneFromAge }) : '';
   const fareNote = {
     adult: null,
-    child: t('childFare', { age: carrier.childUnderAge }),
+    child: `${t('childFare', { age: carrier.childUnderAge })} ${withAdult}`.trim(),
     concession: `${whoQualifies}\n${t('concessionFare')}`.trim(),
   }[draft.fareType];
   const offersLap = draft.fareType !== 'child' && !lapChild;

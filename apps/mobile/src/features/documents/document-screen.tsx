@@ -1,5 +1,5 @@
 import { deleteDocument, editedFields, type SavedDocument, saveDocument } from '@river-ferry/contract/documents';
-import { documentIdentity } from '@river-ferry/domain/documents';
+import { hasSameNumber } from '@river-ferry/domain/documents';
 import { isoUtc, MINUTE } from '@river-ferry/domain/time';
 import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -31,8 +31,7 @@ function DocumentEditor({ saved }: { saved?: SavedDocument }): ReactElement {
   const { isDirty, isSubmitting } = form.formState;
 
   const save = form.handleSubmit(async (details) => {
-    const identity = documentIdentity(details.type, details.number);
-    const twin = documents.find((other) => other.id !== id && documentIdentity(other.type, other.number) === identity);
+    const twin = documents.find((other) => other.id !== id && hasSameNumber(other, details));
     if (twin) {
       const message = t('duplicate', { name: twin.fullName });
       return form.setError('number', { type: 'worded', message }, { shouldFocus: true });

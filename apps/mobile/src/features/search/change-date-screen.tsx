@@ -1,6 +1,7 @@
 import type { Booking, Ticket } from '@river-ferry/contract/bookings';
 import type { VoyageSummary } from '@river-ferry/contract/trips';
 import { partyOf } from '@river-ferry/domain/fares';
+import { shownName } from '@river-ferry/domain/names';
 import { wallClock } from '@river-ferry/domain/time';
 import { Redirect, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -8,7 +9,7 @@ import { bookingsResource, useRow } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
 import { Card, Checkbox, Column, Divider, Text } from '../../ui/index.ts';
 import { holdOn, useOwnHolds, useStartExchange } from '../checkout/index.ts';
-import { BookingNotHere, TripSummary, useExchangeQuote, useTicketWords } from '../ticket/index.ts';
+import { BookingNotHere, TripSummary, useExchangeQuote, useLeftAlone, useTicketWords } from '../ticket/index.ts';
 import { SearchResults, useSearchForm } from './search-results.tsx';
 import { useTexts } from './texts.ts';
 import { useVoyages } from './use-voyages.ts';
@@ -24,6 +25,7 @@ function ChangeDate({ booking, standing }: { booking: Booking; standing: Ticket[
   // The last ticket that was picked may have been returned meanwhile.
   const moving = picked.length > 0 ? picked : standing;
   const { refund, refundPct, obstacle } = useExchangeQuote(booking, moving);
+  const leftAlone = useLeftAlone(booking, moving);
   const piers = { from: String(from.pierId), to: String(to.pierId) };
   const form = useSearchForm({ ...piers, date: wallClock(from.departAt).date });
   const found = useVoyages(form, partyOf(moving));
@@ -59,7 +61,7 @@ function ChangeDate({ booking, standing }: { booking: Booking; standing: Ticket[
           {standing.map((ticket) => (
             <Checkbox
               key={ticket.id}
-              label={ticket.fullName ?? ''}
+              label={shownName(ticket) ?? ''}
               hint={words.placeOf(ticket)}
               value={moving.includes(ticket)}
               onChange={() => toggle(ticket)}
@@ -67,8 +69,8 @@ function ChangeDate({ booking, standing }: { booking: Booking; standing: Ticket[
           ))}
         </Column>
       )}
-      <Text role="status" variant="small" color={obstacle ? 'warn' : 'quiet'}>
-        {obstacle ? words.obstacle(obstacle) : t('oldRefund', { refund, percent: refundPct })}
+      <Text role="status" variant="small" color={obstacle || leftAlone ? 'warn' : 'quiet'}>
+        {obstacle ? words.obstacle(obstacle) : (leftAlone ?? t('oldRefund', { refund, percent: refundPct }))}
       </Text>
     </Card>
   );

@@ -1,20 +1,26 @@
-import type { DocumentDetails } from '@river-ferry/contract/documents';
+import { type DocumentDetails, TravellerName } from '@river-ferry/contract/documents';
 import type { PierTraveller } from '@river-ferry/contract/pier-sales';
 import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
 import { FARE_TYPES, type FareType, type Party, partySize } from '@river-ferry/domain/fares';
 import { pairLapChildren } from '@river-ferry/domain/pier-sales';
 import type { CalendarDate } from '@river-ferry/domain/time';
 import type { ReactElement } from 'react';
-import { Button, Card, Sheet, Stepper, Text, TextField } from '../../ui/index.ts';
+import { Button, Card, Checkbox, Sheet, Stepper, Text, TextField } from '../../ui/index.ts';
 import { DocumentFields, USUAL_DOCUMENT, useDocumentForm } from '../documents/index.ts';
 import { useTexts } from './texts.ts';
 
 export interface Riders extends Party {
   lap: number;
   name: string;
+  /** The seller's word that children sold with no adult have one aboard. */
+  hasAdultElsewhere?: boolean;
 }
 
 export const ONE_ADULT: Riders = { adult: 1, child: 0, concession: 0, lap: 0, name: '' };
+
+export function hasBadName({ name }: Riders): boolean {
+  return name.trim() !== '' && !TravellerName.safeParse(name.replace(/\s+/g, ' ')).success;
+}
 
 /** In the order in which their documents are asked for. */
 export function peopleIn(riders: Riders): (FareType | 'lap')[] {
@@ -61,9 +67,23 @@ export function PartyCard({ riders, asksName, onChange }: PartyCardProps): React
         max={riders.adult + riders.concession}
         onChange={(lap) => change({ ...riders, lap })}
       />
+      {riders.adult + riders.concession === 0 &&
+        (asksName ? (
+          <Text variant="small" color="quiet">
+            {t('checkEscort')}
+          </Text>
+        ) : (
+          <Checkbox
+            label={t('hasAdultElsewhere')}
+            hint={t('checkEscort')}
+            value={riders.hasAdultElsewhere ?? false}
+            onChange={(hasAdultElsewhere) => change({ ...riders, hasAdultElsewhere })}
+          />
+        ))}
       {asksName && (
         <TextField
           label={t('name')}
+          error={hasBadName(riders) ? t('badName') : undefined}
           value={riders.name}
           onChangeText={(name) => change({ ...riders, name })}
           autoCapitalize="words"

@@ -28,7 +28,7 @@ import {
 import { type ListProps, StopSheet, WithPassengerList } from '../boarding/index.ts';
 import { SeatingNotice } from '../ticket/index.ts';
 import { LateSale, UnknownSale } from './lost-sale.tsx';
-import { DocumentSheet, ONE_ADULT, PartyCard, peopleIn, travellersOf } from './party.tsx';
+import { DocumentSheet, hasBadName, ONE_ADULT, PartyCard, peopleIn, travellersOf } from './party.tsx';
 import { SoldSheet } from './sold-sheet.tsx';
 import { useStock } from './stock.tsx';
 import { useTexts } from './texts.ts';
@@ -74,7 +74,16 @@ function Seller({ list: { trip } }: ListProps): ReactElement {
     isSelling.current = true;
     setOutcome({ busy: tender });
     try {
-      const sold = await sell({ from: from.index, to: ride.to, tender, travellers: travellersOf(riders, given) }, ride);
+      const sold = await sell(
+        {
+          from: from.index,
+          to: ride.to,
+          tender,
+          travellers: travellersOf(riders, given),
+          hasAdultElsewhere: riders.hasAdultElsewhere,
+        },
+        ride,
+      );
       giveSignal('good');
       setOutcome({ sold });
       clearParty();
@@ -115,7 +124,7 @@ function Seller({ list: { trip } }: ListProps): ReactElement {
           <SeatingNotice notes={ride?.seatingNotes ?? []} />
           <Button
             label={ride ? (ride.source ? t('takeCash', ride) : t('tooFew')) : t('choose')}
-            disabled={!ride?.source}
+            disabled={hasBadName(riders) || !ride?.source}
             busy={outcome.busy === 'cash'}
             onPress={start('cash')}
           />
@@ -123,7 +132,7 @@ function Seller({ list: { trip } }: ListProps): ReactElement {
             compact
             variant="plain"
             label={t('takeTerminal')}
-            disabled={!ride?.source}
+            disabled={hasBadName(riders) || !ride?.source}
             busy={outcome.busy === 'terminal'}
             onPress={start('terminal')}
           />

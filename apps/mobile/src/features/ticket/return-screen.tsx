@@ -1,6 +1,8 @@
 import { type Booking, returnTicket, type Ticket } from '@river-ferry/contract/bookings';
 import { isRefusal } from '@river-ferry/contract/refusal';
+import { lapsFor } from '@river-ferry/domain/escorts';
 import type { Kopecks } from '@river-ferry/domain/money';
+import { shownName } from '@river-ferry/domain/names';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { bookingsResource, useCommand, useIsOnline, useRow } from '../../data/index.ts';
@@ -20,7 +22,10 @@ import {
 } from '../../ui/index.ts';
 import { PriceLines } from '../payment/index.ts';
 import { BookingNotHere, ReturnRuleCard, TripSummary } from './booking-parts.tsx';
+import { LapChoice } from './lap-choice.tsx';
 import { useTexts } from './texts.ts';
+import { useTravellerTexts } from './traveller-texts.ts';
+import { useLeftAlone } from './use-left-alone.ts';
 import { useReturnQuote } from './use-return-quote.ts';
 import { useTicketWords } from './words.ts';
 
@@ -35,9 +40,15 @@ function Return({ booking, ticket, refresh }: ReturnProps): ReactElement {
   const words = useTicketWords();
   const isOnline = useIsOnline();
   const { refund, refundPct, obstacle } = useReturnQuote(booking, ticket);
+  const aboutTravellers = useTravellerTexts();
+  const leftAlone = useLeftAlone(booking, [ticket]);
+  const lapChild = booking.tickets.find(({ lapOf }) => lapOf === ticket.id);
+  const laps = lapsFor(booking.tickets, lapChild);
+  const [pickedLap, pickLap] = useState<string | null>();
+  const lapChildTo = pickedLap === null ? undefined : (laps.find(({ id }) => id === pickedLap) ?? laps[0])?.id;
   const [firstShown] = useState(refund);
   // The amount that the passenger saw. The server refuses any other.
-  const [confirming, setConfirming] = useState<{ refund: Kopecks } | null>(null);
+  const [confirming, setConfirming] = useState<{ refund: Kopecks; lapChildTo?: string } | null>(null);
   const reminder = { what: t('returnTitle'), done: t('returned') };
   const request = useCommand(returnTicket, reminder, {
     // Whatever the answer, or the lack of one, the booking tells what happened.
@@ -53,8 +64,8 @@ function Return({ booking, ticket, refresh }: ReturnProps): ReactElement {
 
   const hasChanged = obstacle === null && refund !== firstShown;
   const isExplained = obstacle !== null || (hasChanged && isRefusal(request.error, 'refund_changed'));
-  const hindrance = obstacle ? t(obstacle) : isOnline ? null : t('returnOffline');
-  const lapChild = booking.tickets.find(({ lapOf }) => lapOf === ticket.id);
+  const escortNeeded = leftAlone && `${leftAlone} ${aboutTravellers('returnChildFirst')}`;
+  const hindrance = obstacle ? t(obstacle) : (escortNeeded ?? (isOnline ? null : t('returnOffline')));
   const lines = [
     { key: 'paid', label: t('paid'), amount: ticket.fare },
     ...(refund < ticket.fare ? [{ key: 'kept', label: t('kept'), amount: refund - ticket.fare }] : []),
@@ -66,7 +77,7 @@ function Return({ booking, ticket, refresh }: ReturnProps): ReactElement {
       <Button
         label={obstacle ? t('returnTicket') : t('returnFor', { refund })}
         disabled={hindrance !== null}
-        onPress={() => setConfirming({ refund })}
+        onPress={() => setConfirming({ refund, lapChildTo })}
       />
     </>
   );
@@ -80,13 +91,16 @@ function Return({ booking, ticket, refresh }: ReturnProps): ReactElement {
         <TripSummary trip={booking.trip} />
         <Divider />
         <Column gap="none">
-          <Text variant="strong">{ticket.fullName ?? t('passenger')}</Text>
+          <Text variant="strong">{shownName(ticket) ?? t('passenger')}</Text>
           <Text variant="small" color="quiet">
             {`${words.fare(ticket.fareType)} · ${words.placeOf(ticket)}`}
           </Text>
         </Column>
       </Card>
-      {lapChild && <Banner title={t('withLapChild', { name: lapChild.fullName ?? '' })} />}
+      {lapChild && laps.length === 0 && <Banner title={t('withLapChild', { name: shownName(lapChild) ?? '' })} />}
+      {lapChild && laps.length > 0 && (
+        <LapChoice child={lapChild} adults={laps} chosenId={lapChildTo ?? null} onChoose={pickLap} />
+      )}
       {obstacle === null && (
         <Card>
           <PriceLines lines={lines} total={refund} totalLabel={t('refund', { percent: refundPct })} />

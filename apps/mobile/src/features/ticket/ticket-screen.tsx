@@ -22,6 +22,7 @@ import { CaptainChatButton } from './captain-chat.tsx';
 import { JourneyProgress } from './journey-progress.tsx';
 import { PassPager } from './pass-pager.tsx';
 import { useTexts } from './texts.ts';
+import { TravellerRows } from './traveller-rows.tsx';
 import { TripNotice } from './trip-notice.tsx';
 import { useReturnQuote } from './use-return-quote.ts';
 
@@ -122,6 +123,7 @@ function Tickets({ booking, refresh }: { booking: Booking; refresh: () => Promis
       {ticket && ticket.status !== 'refunded' && !isOver && <ShareRow key={ticket.id} kind="ticket" id={ticket.id} />}
       {booking.chatUntil && <CaptainChatButton booking={booking} />}
       <TripLinks booking={booking} />
+      {ticket && <TravellerRows booking={booking} ticket={ticket} />}
       {ticket && ticket.status !== 'refunded' && <ChangeOfPlans booking={booking} ticket={ticket} />}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { Button } from '@mui/material';
+import { Button, Stack } from '@mui/material';
 import { getOfficeBooking, type OfficeBooking, resendTickets } from '@river-ferry/contract/office/passengers';
 import { shownName } from '@river-ferry/domain/names';
 import { formatTicketCode } from '@river-ferry/domain/ticket-code';
@@ -23,6 +23,7 @@ import {
   useRead,
   VoyageName,
 } from '../../kit/index.ts';
+import { TicketMenu } from '../travellers/index.ts';
 import { RefundDialog, refundableTickets } from './refund-dialog.tsx';
 import { StatusBadge } from './status.tsx';
 import { useTexts } from './texts.ts';
@@ -84,9 +85,21 @@ function BookingView({ booking }: { booking: OfficeBooking }): ReactNode {
                 cell: (ticket) => `${shownName(ticket) ?? t('unnamed')} · ${kit(ticket.fareType)}`,
               },
               { title: t('code'), cell: ({ code }) => formatTicketCode(code) },
-              { title: t('place'), cell: ({ placeId }) => placeId ?? t('lap') },
+              {
+                title: t('place'),
+                cell: ({ placeId, lapOf }) =>
+                  placeId ?? [t('lap'), tickets.find((each) => each.id === lapOf)?.placeId].filter(Boolean).join(', '),
+              },
               { title: t('fare'), align: 'right', cell: ({ fare }) => format.money(fare) },
-              { title: t('status'), cell: ({ status }) => <StatusBadge status={status} /> },
+              {
+                title: t('status'),
+                cell: (ticket) => (
+                  <Stack direction="row" gap={1} alignItems="center" justifyContent="space-between">
+                    <StatusBadge status={ticket.status} />
+                    <TicketMenu booking={booking} ticket={ticket} />
+                  </Stack>
+                ),
+              },
             ]}
           />
         </Panel>

@@ -1,6 +1,7 @@
 import { Checkbox, FormControlLabel, Stack, Typography } from '@mui/material';
 import { type OfficeBooking, refundOutsideRule } from '@river-ferry/contract/office/passengers';
 import { versionOf } from '@river-ferry/contract/shown';
+import { shownName } from '@river-ferry/domain/names';
 import { type ReactNode, useState } from 'react';
 import { maxLength, required, TextInput } from 'react-admin';
 import { FormDialog, type FormShown, MoneyInput, useCommand, useDone } from '../../kit/index.ts';
@@ -43,8 +44,8 @@ export function RefundDialog({ booking, onClose }: { booking: OfficeBooking; onC
       <Typography>
         {t('outsideHint')} {booking.tender !== 'online' && t('atWindow')}
       </Typography>
-      {tickets.map(({ id, fullName, placeId, refundable: max, byRule }) => {
-        const name = [fullName ?? t('unnamed'), placeId].filter(Boolean).join(', ');
+      {tickets.map(({ id, placeId, refundable: max, byRule, ...names }) => {
+        const name = [shownName(names) ?? t('unnamed'), placeId].filter(Boolean).join(', ');
         return (
           <Stack key={id} gap={1}>
             <FormControlLabel

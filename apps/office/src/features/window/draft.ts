@@ -25,6 +25,8 @@ export interface Draft {
   counts: Record<Kind, number>;
   /** By a person's `key`, so that changing a count moves nobody's details to someone else. */
   details: Record<string, Partial<Details>>;
+  /** The cashier's word that children sold with no adult have one on the voyage. */
+  hasAdultElsewhere?: boolean;
 }
 
 export interface DraftPerson extends Details {

@@ -6,6 +6,7 @@ import { shownName } from '@river-ferry/domain/names';
 import { formatTicketCode } from '@river-ferry/domain/ticket-code';
 import { type ReactNode, useState } from 'react';
 import { Badge, ConfirmDialog, useCommand, useDone, useFormat, useKitTexts } from '../../kit/index.ts';
+import { TicketMenu } from '../travellers/index.ts';
 import { usePrint } from './printer.tsx';
 import { TicketSlips, usePlaceText } from './slips.tsx';
 import { useTexts } from './texts.ts';
@@ -54,11 +55,12 @@ function TicketLine({ sale, ticket }: { sale: Sale; ticket: Ticket }): ReactNode
   const kit = useKitTexts();
   const placeText = usePlaceText();
   const { refund = 0, refundPct = 0, obstacle } = sale.quotes[ticket.id] ?? {};
+  const hasLapChild = sale.tickets.some(({ lapOf }) => lapOf === ticket.id);
   const isSoldHere = sale.tender !== 'online';
   const whyNot = isSoldHere && (obstacle === 'too_late' || obstacle === 'departed') && t(obstacle);
   return (
     <Stack direction="row" columnGap={1} alignItems="center" flexWrap="wrap">
-      <Box flex="1 1 180px" minWidth={0} sx={{ overflowWrap: 'anywhere' }}>
+      <Box flex="1 1 130px" minWidth={0} sx={{ overflowWrap: 'anywhere' }}>
         <Typography variant="body2">
           {[shownName(ticket), kit(ticket.fareType), placeText(ticket)].filter(Boolean).join(' · ')}
         </Typography>
@@ -72,6 +74,7 @@ function TicketLine({ sale, ticket }: { sale: Sale; ticket: Ticket }): ReactNode
         </Typography>
       </Box>
       <Badge tone={TONES[ticket.status]} label={t(ticket.status)} />
+      <TicketMenu booking={sale} ticket={ticket} />
       {isSoldHere && obstacle === null && (
         <PayOut
           route={returnAtWindow}
@@ -80,7 +83,9 @@ function TicketLine({ sale, ticket }: { sale: Sale; ticket: Ticket }): ReactNode
           refund={refund}
           label={t('return', { refund })}
           title={t('returnTitle')}
-          terms={t('returnTerms', { pct: refundPct, fare: ticket.fare })}
+          terms={[t('returnTerms', { pct: refundPct, fare: ticket.fare }), hasLapChild && t('withLapChild')]
+            .filter(Boolean)
+            .join(' ')}
         />
       )}
     </Stack>

@@ -1,4 +1,4 @@
-import { Stack, TextField, Typography } from '@mui/material';
+import { Checkbox, FormControlLabel, Stack, TextField, Typography } from '@mui/material';
 import type { CarrierTerms } from '@river-ferry/contract/trips';
 import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
 import type { ReactNode } from 'react';
@@ -22,8 +22,10 @@ export function PartyCounts({ draft, carrier, onChange }: DraftProps): ReactNode
   const kindText = useKindText();
   const format = useFormat();
   const { counts } = draft;
+  const mayNeedAdult = counts.child > 0 && counts.adult + counts.concession === 0 && carrier.aloneFromAge > 0;
   const reminders = [
     counts.child > 0 && t('checkChild', { age: carrier.childUnderAge }),
+    mayNeedAdult && t('checkEscort', { age: carrier.aloneFromAge }),
     counts.lap > 0 && t('checkLap', { age: carrier.lapChildMaxAge }),
     counts.concession > 0 && format.name({ name: carrier.concessionText, nameEn: carrier.concessionTextEn }),
   ].filter(Boolean);
@@ -49,6 +51,17 @@ export function PartyCounts({ draft, carrier, onChange }: DraftProps): ReactNode
         <Typography variant="body2" color="text.secondary">
           {reminders.join(' ')}
         </Typography>
+      )}
+      {mayNeedAdult && carrier.needsSexAndCitizenship && (
+        <FormControlLabel
+          label={t('hasAdultElsewhere')}
+          control={
+            <Checkbox
+              checked={draft.hasAdultElsewhere ?? false}
+              onChange={(_, hasAdultElsewhere) => onChange({ ...draft, hasAdultElsewhere })}
+            />
+          }
+        />
       )}
     </Stack>
   );

@@ -91,7 +91,14 @@ export function SaleForm({ pierId, carrier, departures, onLater }: SaleFormProps
     setSent(content);
     sell.mutate(
       {
-        body: { ...ride, travellers: travellersOf(draft, needsDocuments), tender: payment.tender, total, seatingNotes },
+        body: {
+          ...ride,
+          travellers: travellersOf(draft, needsDocuments),
+          hasAdultElsewhere: draft.hasAdultElsewhere,
+          tender: payment.tender,
+          total,
+          seatingNotes,
+        },
       },
       {
         onSuccess(sale) {

@@ -6,6 +6,7 @@ import { type Place, placesOf } from '@river-ferry/domain/layout';
 import { asLatin, compact } from '@river-ferry/domain/look-alikes';
 import type { ReactNode } from 'react';
 import { FormRow, useFormat, useKitTexts, useRead } from '../../kit/index.ts';
+import { useTravellerTexts } from '../travellers/index.ts';
 import { type Details, type DraftPerson, faultsOf, peopleOf } from './draft.ts';
 import { type DraftProps, useKindText } from './party-counts.tsx';
 import { useTexts } from './texts.ts';
@@ -35,11 +36,11 @@ interface PersonProps {
 
 function PersonFields({ person, places, needsDocument, showsFaults, onChange }: PersonProps): ReactNode {
   const t = useTexts();
+  const words = useTravellerTexts();
   const kit = useKitTexts();
   const format = useFormat();
   const faults = showsFaults ? faultsOf(person, needsDocument) : new Set();
-  const problem = numberProblem(person.type, person.number) ?? person.type;
-  const shape = problem === 'other' ? undefined : t(`${problem}Shape`);
+  const shape = words(`${numberProblem(person.type, person.number) ?? person.type}Shape`);
   const field = (
     name: Exclude<keyof Details, 'place'>,
     why = kit(person[name] ? 'invalid' : 'required'),
@@ -55,30 +56,30 @@ function PersonFields({ person, places, needsDocument, showsFaults, onChange }: 
   return (
     <FormRow min={170}>
       <TextField
-        {...field('fullName', person.fullName ? t('badName') : undefined)}
-        label={t('fullName')}
+        {...field('fullName', person.fullName ? words('badName') : undefined)}
+        label={words('fullName')}
         slotProps={{ htmlInput: { maxLength: 150 } }}
       />
       {needsDocument && (
         <>
-          <TextField {...field('type')} {...native} label={t('documentType')}>
+          <TextField {...field('type')} {...native} label={words('documentType')}>
             {DOCUMENT_TYPES.map((type) => (
               <option key={type} value={type}>
-                {t(type)}
+                {words(type)}
               </option>
             ))}
           </TextField>
-          <TextField {...field('number', shape)} label={t('number')} />
-          <TextField {...field('birthDate')} type="date" label={t('birthDate')} />
-          <TextField {...field('sex')} {...native} label={t('sex')}>
+          <TextField {...field('number', shape)} label={words('number')} />
+          <TextField {...field('birthDate')} type="date" label={words('birthDate')} />
+          <TextField {...field('sex')} {...native} label={words('sex')}>
             <option />
             {SEXES.map((sex) => (
               <option key={sex} value={sex}>
-                {t(sex)}
+                {words(sex)}
               </option>
             ))}
           </TextField>
-          <TextField {...field('citizenship')} label={t('citizenship')} />
+          <TextField {...field('citizenship')} label={words('citizenship')} />
         </>
       )}
       {person.kind !== 'lap' && (

@@ -1,5 +1,6 @@
 import { bookingRefusals } from '@river-ferry/contract/bookings';
 import { type Correction, type TicketHolder, travellerRefusals } from '@river-ferry/contract/travellers';
+import { DEFAULT_TRAVELLER_RULES } from '@river-ferry/domain/fares';
 import { and, eq } from 'drizzle-orm';
 import { enqueue } from '../../infra/jobs/queue.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
@@ -20,11 +21,13 @@ import { onlyTraveller, requireDocumentFree, requireFitFor } from './checks.ts';
 
 export function holderOf({ keyring }: Scope, { ticket, carrier }: TicketRecord): TicketHolder {
   const { fullName, documentType: type, sealedNumber, birthDate, sex, citizenship } = ticket;
+  const { needsSexAndCitizenship, lapChildMaxAge } = carrier ?? DEFAULT_TRAVELLER_RULES;
   const hasDocument = fullName && type && sealedNumber && birthDate;
   return {
     fullName,
     document: hasDocument ? { type, number: keyring.open(sealedNumber), fullName, birthDate, sex, citizenship } : null,
-    needsSexAndCitizenship: carrier?.needsSexAndCitizenship ?? false,
+    needsSexAndCitizenship,
+    lapChildMaxAge,
   };
 }
 

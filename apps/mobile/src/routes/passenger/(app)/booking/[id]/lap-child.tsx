@@ -1,0 +1,1 @@
+export { LapChildScreen as default } from '../../../../../features/ticket/lap-child-screen.tsx';
