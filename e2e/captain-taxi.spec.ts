@@ -48,6 +48,8 @@ test('Acceptance check 7: with no network, "arrived" and a message are pending, 
 
   await helm.installed();
   await helm.goOffline();
+  await captain.context().setGeolocation({ latitude: PICKUP.lat - 0.001, longitude: PICKUP.lon });
+  await expect(captain.getByRole('group', { name: /: 110\sm/ })).toBeVisible();
   await captain.getByRole('button', { name: 'I have arrived' }).click();
   await captain.getByRole('button', { name: 'Chat' }).click();
   await captain.getByRole('button', { name: /I’m at the pickup/ }).click();
@@ -112,9 +114,9 @@ test('A whole ride completes with WebSockets blocked', async ({ demo, open }) =>
   await acceptOnScreen(passenger, 'Заря');
   await polled(captain, heading(captain, 'Go to the pickup'));
 
-  await captain.context().setGeolocation({ latitude: PICKUP.lat - 0.01, longitude: PICKUP.lon });
-  await polled(captain, captain.getByRole('group', { name: /: 1\.1\skm/ }));
-  await polled(passenger, passenger.getByRole('img', { name: new RegExp((PICKUP.lat - 0.01).toFixed(4)) }));
+  await captain.context().setGeolocation({ latitude: PICKUP.lat - 0.005, longitude: PICKUP.lon });
+  await polled(captain, captain.getByRole('group', { name: /: 560\sm/ }));
+  await polled(passenger, passenger.getByRole('img', { name: new RegExp((PICKUP.lat - 0.005).toFixed(4)) }));
 
   await captain.getByRole('button', { name: 'I have arrived' }).click();
   await polled(passenger, heading(passenger, 'Your boat is here'));

@@ -123,6 +123,8 @@ test('serve: a taxi ride, with the passenger on one instance and the captain on 
   await expect(passenger.getByRole('img', { name: 'Boat at 55.7000, 49.1000' })).toBeAttached();
   await expect.poll(() => [...map.asked]).toEqual(['/style.json', '/river.json']);
 
+  await captain.context().setGeolocation({ latitude: kazan.lat - 0.001, longitude: kazan.lon });
+  await expect(captain.getByRole('group', { name: /: 110\sm/ })).toBeVisible();
   await button(captain, 'I have arrived').click();
   await expect(heading(passenger, 'Your boat is here')).toBeVisible();
   await button(captain, 'Chat').click();

@@ -99,6 +99,7 @@ test('check 6: accepting one of two offers voids the other, the boat moves, and 
   await expectAccessible(page);
   await button(page, 'Back').click();
 
+  await first.sailTo(upstream(0));
   await first.act(setRideStatus, { orderId, status: 'arriving' });
   await expect(heading(page, 'Your boat is here')).toBeVisible();
   await first.act(setRideStatus, { orderId, status: 'on_board' });
@@ -160,6 +161,7 @@ test('check 8: an unanswered order expires and is retried; a lost race and a can
 
   // Nobody pays a fee that they weren't shown.
   await button(page, 'Cancel ride').click();
+  await free.sailTo(upstream(0));
   await free.act(setRideStatus, { orderId, status: 'arriving' });
   await button(page, 'Cancel for free').click();
   await expect(page.getByRole('alert')).toContainText(/cancelling now costs 1\s000\s₽/);

@@ -91,6 +91,8 @@ async function carryThroughDeadZone(captain: Visitor, passenger: Visitor): Promi
   await captain.stop('chat', 'sending');
   await captain.press('Back');
   await captain.press('I have arrived');
+  await captain.stop('arrived-from-afar', 'You are … from the pickup');
+  await captain.press('I have arrived anyway');
   await captain.stop('waiting', 'Wait for the passenger');
   await captain.press('Start ride');
   await captain.stop('dead-zone', 'Go to the destination');

@@ -88,7 +88,7 @@ async function administer(tour: Tour): Promise<void> {
   await glance(admin, new RegExp(`^${tour.pier('Kazan').source}$`), 'edit-pier');
   await visit(admin, '/news');
   await glance(admin, 'Add an item', 'add-news');
-  for (const path of ['/disputes', '/settings', '/audit']) await visit(admin, path);
+  for (const path of ['/disputes', '/cancelled-rides', '/settings', '/audit']) await visit(admin, path);
 }
 
 /** On the voyage's page: places are kept for the crew, whose phone collects them and is then lost. */

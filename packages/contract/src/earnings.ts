@@ -18,6 +18,10 @@ export const PeriodTotal = z.object({
   online: Money.describe('Paid through the service'),
   direct: Money.describe('Taken by the captain'),
   unpaid: Money.describe('Not paid by passengers yet'),
+  fares: z
+    .object({ online: Money, direct: Money, unpaid: Money })
+    .optional()
+    .describe('The same three, before commission'),
 });
 export type PeriodTotal = z.infer<typeof PeriodTotal>;
 
@@ -27,7 +31,7 @@ export const Balance = z.object({
   unpaid: Money.describe("The captain's share of what passengers have not paid yet"),
   direct: Money.describe('Fares taken directly, in full'),
   fees: Money.describe("The captain's share of paid cancellation fees: part of `owed`, but of no period"),
-  paidOut: Money,
+  paidOut: Money.describe('Every recorded transfer, less those the other way: corrections, and what the captain paid'),
 });
 export type Balance = z.infer<typeof Balance>;
 

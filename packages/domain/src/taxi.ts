@@ -100,6 +100,15 @@ export function isAwayFrom(pickup: Point, boat: Point | null): boolean {
   return boat !== null && Math.round(distanceKm(boat, pickup) * 1000) > AT_PICKUP_METRES;
 }
 
+/** The captain has said "I have arrived", but the server has yet to see the boat at the pickup. */
+export function isBoatAway<Time>(order: {
+  status: OrderStatus;
+  arrivedAt: Time | null;
+  waitingSince: Time | null;
+}): boolean {
+  return order.status === 'arriving' && order.arrivedAt !== null && order.waitingSince === null;
+}
+
 interface Waiting {
   status: OrderStatus;
   /** Since when the server has known the boat to be at the pickup, with its captain's "I have arrived". */

@@ -17,6 +17,7 @@ import {
 } from '../data/index.ts';
 import { useErrorText, useFormat } from '../i18n/index.ts';
 import { offerUpdate } from '../platform/update.ts';
+import { distinctRefusals } from '../sync/outbox-item.ts';
 import { Banner, Column, Icon, makeStyles, Row, showToast, size, space, Text, ToastHost } from '../ui/index.ts';
 import { SettledBanner, useSettledCommand } from './settled-banner.tsx';
 import { useTexts } from './texts.ts';
@@ -95,8 +96,8 @@ export function Banners({ children }: { children: ReactNode }): ReactElement {
   const isDemo = useServiceInfo()?.mode === 'demo';
   const isSigningIn = usePathname() === '/sign-in';
   const isExpired = useSession().status === 'expired' && !isSigningIn;
-  const [refused, ...moreRefused] = useOutbox().items.filter((item) => item.state === 'refused');
   const settled = useSettledCommand();
+  const [refused, ...moreRefused] = distinctRefusals(useOutbox().items);
   useAllSentToast(isOnline, refused !== undefined);
 
   const isNumbering = usePathname() === '/profile/number';

@@ -48,6 +48,18 @@ export type Pending<A extends Action> = A extends Action
     }
   : never;
 
+/** The refusals to tell of: of several with one subject and one cause, only the last. */
+export function distinctRefusals(items: readonly OutboxItem[]): OutboxItem[] {
+  const refused = items.filter(({ state }) => state === 'refused');
+  return refused.filter((item) => !refused.some((later) => later.seq > item.seq && isRefusedAlike(later, item)));
+}
+
+export function isRefusedAlike(one: OutboxItem, other: OutboxItem): boolean {
+  const hasSameCause =
+    one.subject !== undefined && one.subject === other.subject && one.error?.code === other.error?.code;
+  return one.state === 'refused' && (one.seq === other.seq || hasSameCause);
+}
+
 export function isUnsent(item: OutboxItem): boolean {
   return item.state === 'queued' || item.state === 'held';
 }

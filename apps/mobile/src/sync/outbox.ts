@@ -6,7 +6,7 @@ import { DAY, type Instant, isoUtc } from '@river-ferry/domain/time';
 import { Mutex } from 'async-mutex';
 import { inArray, max, sql } from 'drizzle-orm';
 import type { z } from 'zod';
-import { type EnqueueOptions, isUnsent, nextBatch, OutboxItem } from './outbox-item.ts';
+import { type EnqueueOptions, isRefusedAlike, isUnsent, nextBatch, OutboxItem } from './outbox-item.ts';
 import type { Ports } from './ports.ts';
 import { Signal } from './signal.ts';
 import { inBatches, parseJson, type Store } from './store/store.ts';
@@ -120,11 +120,12 @@ export class Outbox {
     return remove !== undefined;
   }
 
-  /** The user has seen a refusal. */
+  /** The user has seen a refusal, which stands for the earlier ones like it. */
   async dismiss(clientId: string): Promise<void> {
-    await this.#change(() => ({
-      remove: this.#items.filter((item) => item.clientId === clientId && item.state === 'refused'),
-    }));
+    await this.#change(() => {
+      const seen = this.find(clientId);
+      return { remove: this.#items.filter((item) => seen && item.seq <= seen.seq && isRefusedAlike(item, seen)) };
+    });
   }
 
   /** Call only after a refresh: until one succeeds, delivered items are all that shows their effect. */

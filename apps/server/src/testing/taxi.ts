@@ -12,8 +12,10 @@ import {
 } from '@river-ferry/contract/taxi';
 import { KM_PER_DEGREE, type Point } from '@river-ferry/domain/geo';
 import { RIDE_STEPS, type RideStep } from '@river-ferry/domain/taxi';
+import { and, eq } from 'drizzle-orm';
 import { verifyCaptain } from '../features/captain-review/index.ts';
 import { onboard } from '../features/captains/index.ts';
+import { notifications } from '../features/notifications/tables.ts';
 import type { World } from './open-world.ts';
 import { addPerson, type TestPerson } from './people.ts';
 import { act } from './steps.ts';
@@ -72,6 +74,15 @@ export function startPayingOrder(world: World, passenger: TestPerson, id: string
 
 export async function payForOrder(world: World, passenger: TestPerson, id: string): Promise<void> {
   await world.bank.decide((await startPayingOrder(world, passenger, id)).id, 'succeeded');
+}
+
+/** The notifications about an order that wait for a person, oldest first. */
+export async function toldOf(world: World, { userId }: TestPerson, orderId: string): Promise<string[]> {
+  const isTheirs = and(eq(notifications.userId, userId), eq(notifications.refId, orderId));
+  const rows = await world.app.read(async ({ db }) =>
+    db.select().from(notifications).where(isTheirs).orderBy(notifications.id),
+  );
+  return rows.map(({ title, body }) => `${title}: ${body}`.replaceAll('\u00A0', ' '));
 }
 
 export interface TestRide {

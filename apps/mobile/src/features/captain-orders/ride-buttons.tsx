@@ -1,5 +1,7 @@
 import { cancelOrder, markPaidDirectly, type Order, reportNoShow, setRideStatus } from '@river-ferry/contract/taxi';
+import { distanceKm } from '@river-ferry/domain/geo';
 import {
+  isAwayFrom,
   isFarePayable,
   mayCancel,
   mayReportNoShow,
@@ -10,9 +12,10 @@ import {
 import { SECOND } from '@river-ferry/domain/time';
 import Banknote from 'lucide-react-native/icons/banknote';
 import { type ReactElement, useEffect, useState } from 'react';
-import { useEnqueue, useNow } from '../../data/index.ts';
+import { useAccount, useEnqueue, useNow } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
 import { Button, type ButtonProps, ConfirmDialog, ConfirmedButton, showFailure, Text } from '../../ui/index.ts';
+import { boatAt } from '../captain/index.ts';
 
 import { useTexts } from './texts.ts';
 
@@ -22,6 +25,9 @@ const SECOND_TAP = SECOND;
 export function StepButton({ order, style }: { order: Order; style?: ButtonProps['style'] }): ReactElement | null {
   const t = useTexts();
   const enqueue = useEnqueue();
+  const format = useFormat();
+  const { link } = useAccount();
+  const [metresAway, setMetresAway] = useState<number | null>(null);
   const [isResting, setResting] = useState(false);
   const [isFinishing, setFinishing] = useState(false);
   useEffect(() => {
@@ -37,21 +43,34 @@ export function StepButton({ order, style }: { order: Order; style?: ButtonProps
   async function take(status: RideStep, isPaidDirectly = false): Promise<void> {
     setResting(true);
     setFinishing(false);
+    setMetresAway(null);
     try {
       if (isPaidDirectly) await enqueue(markPaidDirectly, { orderId }, { subject: orderId });
-      await enqueue(setRideStatus, { orderId, status }, { subject: orderId });
+      await enqueue(setRideStatus, { orderId, status, position: boatAt(link.now()) }, { subject: orderId });
     } catch (error) {
       showFailure(error);
     }
   }
 
+  function press(status: RideStep): void {
+    const boat = boatAt(link.now());
+    if (status === 'finished') setFinishing(true);
+    else if (status === 'arriving' && boat && isAwayFrom(order.pickup, boat))
+      setMetresAway(distanceKm(boat, order.pickup) * 1000);
+    else void take(status);
+  }
+
   return (
     <>
-      <Button
-        label={t(`do_${step}`)}
-        disabled={isResting}
-        onPress={() => (step === 'finished' ? setFinishing(true) : take(step))}
-        style={style}
+      <Button label={t(`do_${step}`)} disabled={isResting} onPress={() => press(step)} style={style} />
+      <ConfirmDialog
+        visible={metresAway !== null && step === 'arriving'}
+        title={t('farTitle', { distance: format.distance(metresAway ?? 0) })}
+        message={t('farMessage')}
+        confirmLabel={t('farConfirm')}
+        cancelLabel={t('farCancel')}
+        onConfirm={() => take('arriving')}
+        onCancel={() => setMetresAway(null)}
       />
       <ConfirmDialog
         visible={isFinishing}
@@ -103,7 +122,7 @@ export function OtherButtons({ order }: { order: Order }): ReactElement {
           message={t('noShowMessage', { fee: order.cancelFee })}
           cancelLabel={t('keepRide')}
           destructive
-          onConfirm={() => enqueue(reportNoShow, { orderId }, options)}
+          onConfirm={() => enqueue(reportNoShow, { orderId, position: boatAt(now) }, options)}
         />
       )}
       {status === 'arriving' && waitingSince !== null && !hasWaited && (

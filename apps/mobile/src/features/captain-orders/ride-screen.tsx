@@ -12,6 +12,7 @@ import { OrderChatButton, useIsChatOpen } from '../chat/index.ts';
 import { MapScreen, pinName, routeName, routePins } from '../map/index.ts';
 import { Course } from './course.tsx';
 import { OtherButtons, StepButton } from './ride-buttons.tsx';
+import { RideNotices } from './ride-notices.tsx';
 import { RideProgress } from './ride-progress.tsx';
 import { rideTitleKey } from './ride-title.ts';
 import { useTexts } from './texts.ts';
@@ -94,8 +95,8 @@ export function RideScreen({ order }: { order: Order }): ReactElement {
       {isActive && <LocationBanner />}
       {isSailing && boat && <Course from={boat} to={target} />}
       {order.cancelCause ? <Banner tone="warn" title={t(`by_${order.cancelCause}`)} /> : <RideProgress order={order} />}
+      <RideNotices order={order} />
       <FareCard order={order} />
-      {order.dispute?.status === 'open' && <Banner tone="warn" title={t('disputed')} />}
       <OtherButtons order={order} />
     </MapScreen>
   );

@@ -1,4 +1,6 @@
 import type { PositionReport } from '@river-ferry/contract/captains';
+import { isPositionFresh } from '@river-ferry/domain/captain';
+import type { Point } from '@river-ferry/domain/geo';
 import type { Instant } from '@river-ferry/domain/time';
 import { useSyncExternalStore } from 'react';
 import type { TrackingProblem } from '../../platform/tracking.ts';
@@ -29,6 +31,11 @@ export function noteFix(fix: PositionReport, at: Instant): void {
 
 export function lastFixAt(): Instant {
   return fixedAt;
+}
+
+/** Where the boat is, unless its last fix is too old to say. */
+export function boatAt(now: Instant): Point | undefined {
+  return state.fix && isPositionFresh(fixedAt, now) ? { lat: state.fix.lat, lon: state.fix.lon } : undefined;
 }
 
 export function boatState(): BoatState {

@@ -1,6 +1,7 @@
-export { useBoat } from './boat-state.ts';
+export { boatAt, useBoat } from './boat-state.ts';
 
 export { Duty } from './duty.tsx';
+export { DutyWarning } from './duty-warning.tsx';
 export { LocationBanner } from './location-banner.tsx';
 export { PendingBadge, useIsUnsent } from './pending-badge.tsx';
 export { BoatRow, CaptainsTab, Standing } from './standing.tsx';

@@ -9,7 +9,12 @@ import { useTexts } from './texts.ts';
 function Details({ balance, payouts, commissionPct, payInstructions }: Earnings): ReactElement {
   const t = useTexts();
   const format = useFormat();
-  const kinds = ['unpaid', 'direct', 'fees', 'paidOut'] as const;
+  const lines = [
+    [t('unpaidShare'), balance.unpaid],
+    [t('direct'), balance.direct],
+    [t('fees'), balance.fees],
+    [t(balance.paidOut < 0 ? 'paidIn' : 'paidOut'), Math.abs(balance.paidOut)],
+  ] as const;
   return (
     <>
       <Text variant="display" tabular>
@@ -26,7 +31,7 @@ function Details({ balance, payouts, commissionPct, payInstructions }: Earnings)
       )}
       <Section title={t('allTime')}>
         <Card>
-          <Amounts lines={kinds.map((kind) => [t(kind), balance[kind]])} />
+          <Amounts lines={lines} />
         </Card>
         <Text variant="small" color="quiet">
           {t('commissionNow', { pct: commissionPct })}

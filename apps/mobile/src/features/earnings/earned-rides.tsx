@@ -1,6 +1,7 @@
 import { type EarnedRide, listEarnedRides, type PeriodTotal } from '@river-ferry/contract/earnings';
 import type { Period } from '@river-ferry/domain/earnings';
 import { skipToken, useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { useApi } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
@@ -14,7 +15,7 @@ function RideCard({ ride }: { ride: EarnedRide }): ReactElement {
   const format = useFormat();
   const settlement = ride.settlement ?? 'unpaid';
   return (
-    <Card style={{ gap: space.xs }}>
+    <Card style={{ gap: space.xs }} onPress={ride.kind === 'taxi' ? () => router.push(`/order/${ride.id}`) : undefined}>
       <Row justify="space-between" align="flex-start" gap="md">
         <Text variant="strong">{`${format.name(ride.from)} — ${format.name(ride.to)}`}</Text>
         <Text variant="heading" tabular style={{ flexShrink: 0 }}>
@@ -24,8 +25,13 @@ function RideCard({ ride }: { ride: EarnedRide }): ReactElement {
       <Text variant="small" color="quiet">
         {[format.dateTime(ride.finishedAt), t(ride.kind), t('passengers', { count: ride.passengers })].join(' · ')}
       </Text>
-      <Row>
+      <Row wrap justify="space-between">
         <Badge tone={TONES[settlement]} label={t(settlement)} />
+        {ride.commission > 0 && (
+          <Text variant="small" color="quiet">
+            {t('lessCommission', { gross: ride.gross, commission: ride.commission })}
+          </Text>
+        )}
       </Row>
     </Card>
   );

@@ -36,7 +36,10 @@ interface TotalCardProps {
 function TotalCard({ period, total, chart, arrows }: TotalCardProps): ReactElement {
   const t = useTexts();
   const format = useFormat();
-  const parts = (['online', 'direct', 'unpaid', 'commission'] as const).filter((part) => total[part] !== 0);
+  // In full, as the captain was paid them, so that with the commission they add up to the total.
+  const { online, direct, unpaid } = total.fares ?? total;
+  const amounts = { online, direct, unpaid, commission: -total.commission };
+  const parts = (['online', 'direct', 'unpaid', 'commission'] as const).filter((part) => amounts[part] !== 0);
   return (
     <Card>
       <Column gap="none">
@@ -52,7 +55,7 @@ function TotalCard({ period, total, chart, arrows }: TotalCardProps): ReactEleme
       </Column>
       {chart}
       {parts.length > 0 && <Divider />}
-      {parts.length > 0 && <Amounts lines={parts.map((part) => [t(part), total[part]])} />}
+      {parts.length > 0 && <Amounts lines={parts.map((part) => [t(part), amounts[part]])} />}
     </Card>
   );
 }

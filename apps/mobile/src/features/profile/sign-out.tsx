@@ -2,6 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useSession } from '../../data/index.ts';
 import { Banner, ConfirmedButton } from '../../ui/index.ts';
+import { DutyWarning } from '../captain/index.ts';
 import { useTexts } from './texts.ts';
 
 export function SignOut(): ReactElement {
@@ -18,6 +19,7 @@ export function SignOut(): ReactElement {
       onConfirm={signOut}
     >
       {user?.hasLostNumber && <Banner tone="warn" title={t('noNumber')} message={t('noWayBack')} />}
+      <DutyWarning />
       {unsentCount > 0 && (
         <Banner tone="warn" title={t('unsent', { count: unsentCount })} message={t('unsentMessage')} />
       )}

@@ -2,7 +2,7 @@ import type { BoatPosition } from '@river-ferry/contract/captains';
 import type { Order } from '@river-ferry/contract/taxi';
 import { isPositionFresh, POSITION_AGE_SHOWN_AFTER } from '@river-ferry/domain/captain';
 import { distanceKm, sailingMinutes } from '@river-ferry/domain/geo';
-import { mayCancel } from '@river-ferry/domain/taxi';
+import { isBoatAway, mayCancel } from '@river-ferry/domain/taxi';
 import { type Instant, MINUTE } from '@river-ferry/domain/time';
 import { router } from 'expo-router';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
@@ -48,6 +48,8 @@ export function LiveView({ order }: { order: Order }): ReactElement {
   const position = useBoatPosition(order);
   const { captain, cancelFee } = order;
   const step = STEPS.find((known) => known === order.status) ?? 'accepted';
+  const isAway = isBoatAway(order);
+  const isHere = step === 'arriving' && !isAway;
   const target = step === 'on_board' ? order.dropoff : order.pickup;
   const fresh = position && isPositionFresh(Date.parse(position.at), now) ? position : null;
   const planned = plannedArrival(order);
@@ -56,16 +58,16 @@ export function LiveView({ order }: { order: Order }): ReactElement {
   const promised = format.time(inZoneOf(order.createdAt, planned));
   const subtitles = {
     accepted: t('promisedBy', { place, time: promised }),
-    arriving: t('waitsAt', { place }),
+    arriving: isAway ? place : t('waitsAt', { place }),
     on_board: t('boundFor', { place }),
   };
 
   return (
     <MapScreen
-      title={t(`stage_${step}`)}
+      title={t(isAway ? 'stage_away' : `stage_${step}`)}
       subtitle={subtitles[step]}
       trailing={
-        step !== 'arriving' &&
+        !isHere &&
         minutes > 0 && (
           <Column role="timer" gap="none" align="flex-end">
             <Text variant="title" color="action" tabular>
@@ -82,7 +84,7 @@ export function LiveView({ order }: { order: Order }): ReactElement {
       map={{
         pins: routePins(order, format),
         boat: position,
-        boatTarget: step === 'arriving' ? null : target,
+        boatTarget: isHere ? null : target,
         fit: position ? [position, target] : [order.pickup, target],
         fitKey: step,
         leastKm: 1,
@@ -107,6 +109,7 @@ export function LiveView({ order }: { order: Order }): ReactElement {
         ))}
       </Row>
       <PositionAge position={position} now={now} />
+      {isAway && <Banner tone="warn" title={t('boatAway')} />}
       {captain && (
         <Card style={styles.card}>
           <CaptainLine captain={captain}>
@@ -127,7 +130,7 @@ export function LiveView({ order }: { order: Order }): ReactElement {
       {step === 'on_board' && order.settlement && <Banner tone="good" title={t(`settled_${order.settlement}`)} />}
       {step !== 'on_board' && cancelFee > 0 && (
         <Text variant="small" color="quiet">
-          {t(step === 'accepted' ? 'freeUntilArrival' : 'feeNow', { fee: cancelFee })}
+          {t(isHere ? 'feeNow' : 'freeUntilArrival', { fee: cancelFee })}
         </Text>
       )}
     </MapScreen>

@@ -1,4 +1,4 @@
-import { chargeOf } from '@river-ferry/domain/taxi';
+import { chargeOf, isBoatAway } from '@river-ferry/domain/taxi';
 import { router } from 'expo-router';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import type { ReactElement } from 'react';
@@ -37,7 +37,7 @@ export function RideCard({ standing }: { standing: Standing }): ReactElement {
         {isOwed(standing) ? (
           <Badge tone="warn" label={t('unpaid')} />
         ) : (
-          <Badge tone={TONES[stage]} label={t(`stage_${stage}`)} />
+          <Badge tone={TONES[stage]} label={t(isBoatAway(order) ? 'stage_away' : `stage_${stage}`)} />
         )}
       </Row>
       <RouteSteps order={order} />

@@ -76,6 +76,7 @@ export function SummaryView({ order, refresh }: { order: Order; refresh: () => P
   return (
     <Screen title={t(isFinished ? 'finishedTitle' : 'cancelledTitle')} footer={footer} onRefresh={refresh}>
       {!isFinished && <Cancellation order={order} />}
+      {order.afterCancel === 'recorded' && <Banner tone="info" title={t('recorded')} message={t('recordedMessage')} />}
       <DisputeNotice order={order} />
       {order.refunds.map((refund) => (
         <RefundNotice key={refund.id} refund={refund} />

@@ -14,7 +14,7 @@ import { type Draft, draftToResume, type End } from './draft.ts';
 import { PinFields } from './pin-fields.tsx';
 import { isCurrent, isOwed, type Standing } from './standing.ts';
 import { useTexts } from './texts.ts';
-import { draftSetting, useOrderActions, useOrders } from './use-orders.ts';
+import { draftSetting, useHasOpenDispute, useOrderActions, useOrders } from './use-orders.ts';
 
 /** Wide enough to hold a destination across the river. */
 const VIEW_KM = 5;
@@ -63,6 +63,7 @@ function OrderForm({ standings }: { standings: readonly Standing[] }): ReactElem
   const homePier = (orders[0] && nearestOf(piers, orders[0].pickup)) ?? piers[Math.floor((piers.length - 1) / 2)];
   const isLoop = pickup !== null && dropoff !== null && isSamePlace(pickup, dropoff);
   const request = pickup && dropoff && !isLoop ? { pickup, dropoff, pax: draft.pax } : null;
+  const hasOpenDispute = useHasOpenDispute();
   const debt = standings.find(isOwed)?.order;
   const unlocated = typeof locating.data === 'string' ? locating.data : null;
 
@@ -117,7 +118,7 @@ function OrderForm({ standings }: { standings: readonly Standing[] }): ReactElem
         <Banner
           tone="warn"
           title={t('debt')}
-          message={t('debtMessage')}
+          message={t(hasOpenDispute ? 'debtOnlyPay' : 'debtMessage')}
           action={{ label: t('viewRide'), onPress: () => router.push(`/order/${debt.id}`) }}
         />
       )}

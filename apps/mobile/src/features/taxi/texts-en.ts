@@ -20,6 +20,7 @@ export const en = {
   find: 'Find a boat',
   debt: 'Your last ride is unpaid',
   debtMessage: 'Pay for it or dispute it to order again.',
+  debtOnlyPay: 'Pay for it to order again. You can dispute it once your other dispute is answered.',
   viewRide: 'View the ride',
   payDebt: 'Pay {{amount, money}} for the last ride',
 
@@ -66,6 +67,8 @@ export const en = {
   stage_offered: 'Choose a boat',
   stage_accepted: 'Boat on its way',
   stage_arriving: 'Your boat is here',
+  stage_away: 'Captain reports arrival',
+  boatAway: 'The boat still shows over 1\u00A0km from you.',
   stage_on_board: 'On board',
   stage_finished: 'Finished',
   stage_cancelled: 'Cancelled',
@@ -124,6 +127,11 @@ export const en = {
   sendDispute: 'Send the dispute',
   dispute_open: 'Your dispute is being looked into',
   disputeOpenMessage: 'You can keep ordering meanwhile.',
+  disputeLater: 'You can dispute this charge once your other dispute is answered.',
+  captainGivesBack:
+    'The captain marked {{charge, money}} as paid to them directly, and is told to give it back. No refund comes through the app.',
+  recorded: 'This ride took place after all',
+  recordedMessage: 'It was cancelled, but the service has recorded it as made. The fare replaces any cancel fee.',
   dispute_upheld: 'The charge stands',
   dispute_waived: 'The charge was waived',
 } as const;

@@ -45,6 +45,11 @@ export function useOrders(): ResourceState<Standing[]> {
   return { ...orders, data: orders.data.filter(({ passenger }) => passenger.id === userId).map(standingOf) };
 }
 
+/** A passenger has one at a time. */
+export function useHasOpenDispute(): boolean {
+  return useOrders().data.some(({ order }) => order.dispute?.status === 'open');
+}
+
 /** The order that the screen's address names. */
 export function useRoutedOrder(): ResourceState<Standing | null> & { id: string } {
   const { id } = useLocalSearchParams<{ id: string }>();

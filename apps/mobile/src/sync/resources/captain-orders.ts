@@ -41,7 +41,7 @@ function layOver(order: Order, item: Pending<(typeof ACTIONS)[number]>): Order {
   return { ...changed, due: amountDue(changed) };
 }
 
-/** `arrivedAt` is left to the server: the wait for a no-show counts from when the passenger was told. */
+/** The arrival's times are left to the server, which says whether the boat is there and the wait has begun. */
 function changesOf(order: Order, item: Pending<(typeof ACTIONS)[number]>): Partial<Order> {
   const endedAt = isoWithOffset(item.createdAt, wallClock(order.createdAt).offsetMinutes);
   switch (item.action) {

@@ -9,7 +9,7 @@ import {
   rateOrder,
 } from '@river-ferry/contract/taxi';
 import { isActive, mayCancel, ORDER_LIFETIME } from '@river-ferry/domain/taxi';
-import { isoUtc } from '@river-ferry/domain/time';
+import { isoUtc, isoWithOffset, wallClock } from '@river-ferry/domain/time';
 import type { Pending } from '../outbox-item.ts';
 import { awaitsRefund, fetchHistory } from '../paging.ts';
 import { compareText, defineList, type FetchContext } from '../resource.ts';
@@ -88,7 +88,8 @@ function changed(order: Order, { action, payload, createdAt }: Change): Order {
     case 'order.cancel': {
       const { fee } = order;
       if (!mayCancel(order.status) || fee > payload.fee) return order;
-      return { ...order, status: 'cancelled', cancelCause: 'passenger', fee, due: fee, endedAt: isoUtc(createdAt) };
+      const endedAt = isoWithOffset(createdAt, wallClock(order.createdAt).offsetMinutes);
+      return { ...order, status: 'cancelled', cancelCause: 'passenger', fee, due: fee, endedAt };
     }
     case 'order.rate':
       return { ...order, rating: order.rating ?? payload.rating };

@@ -2,14 +2,16 @@ import { Button, Stack, Typography } from '@mui/material';
 import { type Dispute, decideDispute } from '@river-ferry/contract/office/captains';
 import { versionOf } from '@river-ferry/contract/shown';
 import type { Pin } from '@river-ferry/contract/taxi';
-import { coordinatesText } from '@river-ferry/domain/geo';
+import { pinName } from '@river-ferry/domain/pins';
+import { isOwedBackByCaptain } from '@river-ferry/domain/taxi';
 import { type ReactNode, useState } from 'react';
 import { maxLength, TextInput } from 'react-admin';
-import { Badge, Facts, FormDialog, Panel, PhoneLink, useCommand, useFormat } from '../../kit/index.ts';
+import { Badge, Facts, FormDialog, Panel, useCommand, useFormat } from '../../kit/index.ts';
+import { Person } from './person.tsx';
+import { RideCourse } from './ride-course.tsx';
 import { useTexts } from './texts.ts';
 
 const VERDICTS = ['upheld', 'waived'] as const;
-const STEPS = ['acceptedAt', 'arrivedAt', 'startedAt', 'endedAt'] as const;
 
 export function DisputeCard({ ride }: { ride: Dispute }): ReactNode {
   const [t, format] = [useTexts(), useFormat()];
@@ -18,14 +20,9 @@ export function DisputeCard({ ride }: { ride: Dispute }): ReactNode {
   const { id, dispute, charge } = ride;
   const fee = ride.cancelCause === 'no_show' ? 'noShow' : 'fee';
   const title = t(ride.status === 'cancelled' ? fee : 'fare', { charge });
-  const place = (pin: Pin): string => (pin.pier ? format.name(pin.pier) : coordinatesText(pin));
-  const person = (name: string | undefined, phone: string | null): ReactNode => (
-    <>
-      {name}
-      <br />
-      <PhoneLink phone={phone} />
-    </>
-  );
+  const place = (pin: Pin): string => format.name(pinName(pin));
+  const isOwedBack = isOwedBackByCaptain(ride.settlement, dispute?.status);
+  const standing = ride.settlement ?? 'unpaid';
   const outcome = dispute && dispute.status !== 'open' && <Badge label={t(dispute.status)} />;
   return (
     <Panel
@@ -46,13 +43,13 @@ export function DisputeCard({ ride }: { ride: Dispute }): ReactNode {
       </Typography>
       <Facts
         of={[
-          [t('passenger'), person(ride.passenger.name, ride.passengerPhone)],
-          [t('captain'), person(ride.captain?.name, ride.captainPhone)],
+          [t('passenger'), <Person key="who" name={ride.passenger.name} phone={ride.passengerPhone} />],
+          [t('captain'), <Person key="who" name={ride.captain?.name} phone={ride.captainPhone} />],
+          [t('standing'), t(isOwedBack ? 'stands_owedBack' : `stands_${standing}`)],
         ]}
       />
-      <Typography variant="body2" color="text.secondary">
-        {STEPS.flatMap((step) => (ride[step] ? `${t(step)}\u00A0${format.time(ride[step])}` : [])).join(' · ')}
-      </Typography>
+      {ride.afterCancel === 'recorded' && <Typography>{t('wasRecorded')}</Typography>}
+      <RideCourse ride={ride} />
       {dispute?.answer && (
         <Typography maxWidth={760} whiteSpace="pre-line" sx={{ overflowWrap: 'anywhere' }}>
           <b>{t('answer')}:</b> {dispute.answer}
@@ -76,7 +73,7 @@ export function DisputeCard({ ride }: { ride: Dispute }): ReactNode {
           version={versionOf(decideDispute, ride)}
           onClose={() => setVerdict(null)}
         >
-          {t(`hint_${verdict}`)}
+          {t(`hint_${verdict}_${standing === 'waived' ? 'unpaid' : standing}`)}
           <TextInput
             source="answer"
             label={t('answer')}

@@ -29,6 +29,7 @@ export function AttentionCard({ item }: { item: AttentionItem }): ReactNode {
   const settle = useCommand(settleAttention);
   const [asked, setAsked] = useState<Remedy | null>(null);
   const { sent, facts } = item;
+  const isAboutRide = item.kind === 'started_after_cancel';
   const params = { id: item.id };
   const choose = (remedy: Remedy): void =>
     remedy === 'retry' ? settle.mutate({ params, body: { remedy } }) : setAsked(remedy);
@@ -55,10 +56,15 @@ export function AttentionCard({ item }: { item: AttentionItem }): ReactNode {
         ]}
       />
       <Stack direction="row" gap={1} flexWrap="wrap" alignItems="center">
+        {isAboutRide && (
+          <Button variant="contained" component={RouterLink} to={`/cancelled-rides?ride=${item.subjectId}`}>
+            {t('openRide')}
+          </Button>
+        )}
         {remediesFor(item.kind).map((remedy, index) => (
           <Button
             key={remedy}
-            variant={index === 0 ? 'contained' : 'outlined'}
+            variant={index === 0 && !isAboutRide ? 'contained' : 'outlined'}
             disabled={settle.isPending}
             onClick={() => choose(remedy)}
           >

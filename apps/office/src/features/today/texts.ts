@@ -81,8 +81,9 @@ export const useTexts = defineTexts('today', {
     takings: 'Money taken',
     started_after_cancel: 'A captain started a cancelled ride',
     started_after_cancel_why:
-      'The passenger cancelled while the captain had no signal, so a ride for {{price, money}} may have been made unpaid. Ring both.',
-    started_after_cancel_close: 'Mark as handled',
+      'It was cancelled while the captain had no signal, so a ride for {{price, money}} may have gone unrecorded. Ring both sides. If it took place, open the ride and record that. The captain is told either way.',
+    started_after_cancel_close: 'Leave it cancelled',
+    openRide: 'Open the ride',
     sale_conflict: 'A sale aboard for {{amount, money}} needs checking',
     sale_conflict_why: 'It was made with no signal, and the money is taken.',
     sale_conflict_close: 'Accept the sale',
@@ -174,8 +175,9 @@ export const useTexts = defineTexts('today', {
     takings: 'Принято денег',
     started_after_cancel: 'Капитан начал отменённую поездку',
     started_after_cancel_why:
-      'Пассажир отменил заказ, пока у капитана не было связи, поэтому поездка за {{price, money}} могла остаться неоплаченной. Позвоните обоим.',
-    started_after_cancel_close: 'Отметить решённым',
+      'Её отменили, пока у капитана не было связи, поэтому поездка за {{price, money}} могла остаться неучтённой. Позвоните обеим сторонам. Если она состоялась, откройте её и засчитайте. Капитану мы сообщим в любом случае.',
+    started_after_cancel_close: 'Оставить отменённой',
+    openRide: 'Открыть поездку',
     sale_conflict: 'Проверьте продажу на борту на {{amount, money}}',
     sale_conflict_why: 'Она сделана без связи, деньги получены.',
     sale_conflict_close: 'Принять продажу',

@@ -43,7 +43,17 @@ it('counts finished rides net of commission, and shows each kind of money apart'
     recordPayout(tx, { captainId: captain.userId, amount: 5000, note: 'June', recordedBy }),
   );
   expect(await today(captain)).toMatchObject({
-    periods: [{ rides: 4, net: 65_110, commission: 7235, online: 11_110, direct: 18_000, unpaid: 36_000 }],
+    periods: [
+      {
+        rides: 4,
+        net: 65_110,
+        commission: 7235,
+        online: 11_110,
+        direct: 18_000,
+        unpaid: 36_000,
+        fares: { online: 12_345, direct: 20_000, unpaid: 40_000 },
+      },
+    ],
     balance: { owed: 11_110 + 9000 - 2000 - 5000, unpaid: 36_000, direct: 20_000, fees: 9000, paidOut: 5000 },
     payouts: [{ amount: 5000, note: 'June' }],
     payInstructions: '40817',

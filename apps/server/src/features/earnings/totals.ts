@@ -47,11 +47,17 @@ export async function readPeriodTotals(
       online: total(net, isOnline),
       direct: total(net, isDirect),
       unpaid: total(net, isUnpaid),
+      fares: {
+        online: total(earnings.gross, isOnline),
+        direct: total(earnings.gross, isDirect),
+        unpaid: total(earnings.gross, isUnpaid),
+      },
     })
     .from(earnings)
     .where(finishedBetween(captainId, Math.min(...bounds), until))
     .groupBy(sql`1`);
-  const nothing = { rides: 0, net: 0, commission: 0, online: 0, direct: 0, unpaid: 0 };
+  const noParts = { online: 0, direct: 0, unpaid: 0 };
+  const nothing = { rides: 0, net: 0, commission: 0, ...noParts, fares: noParts };
   return starts.map((start, index) => ({
     ...(rows.find(({ bucket }) => bucket === index + 1) ?? nothing),
     start,
@@ -79,8 +85,7 @@ export async function readBalances(scope: Scope, onlyOf?: string): Promise<Map<s
     scope.db
       .select({
         captainId: payouts.captainId,
-        net: total(payouts.amount),
-        paidOut: total(payouts.amount, sql`${payouts.amount} > 0`),
+        paidOut: total(payouts.amount),
       })
       .from(payouts)
       .where(onlyOf ? eq(payouts.captainId, onlyOf) : undefined)
@@ -89,9 +94,9 @@ export async function readBalances(scope: Scope, onlyOf?: string): Promise<Map<s
   const balances = new Map<string, Balance>();
   for (const { captainId, collected, commissionKept, ...apart } of earned)
     balances.set(captainId, { ...apart, owed: collected - commissionKept, paidOut: 0 });
-  for (const { captainId, net, paidOut } of paid) {
+  for (const { captainId, paidOut } of paid) {
     const before = balances.get(captainId) ?? NO_BALANCE;
-    balances.set(captainId, { ...before, owed: before.owed - net, paidOut });
+    balances.set(captainId, { ...before, owed: before.owed - paidOut, paidOut });
   }
   return balances;
 }

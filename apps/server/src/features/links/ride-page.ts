@@ -5,6 +5,7 @@ import { formats } from '@river-ferry/domain/format';
 import { distanceKm, sailingMinutes } from '@river-ferry/domain/geo';
 import type { Language } from '@river-ferry/domain/language';
 import { pinName } from '@river-ferry/domain/pins';
+import { isBoatAway } from '@river-ferry/domain/taxi';
 import { type Instant, isoWithOffset, MINUTE, SECOND, wallClock } from '@river-ferry/domain/time';
 import { html } from '../../infra/html.ts';
 import { banner, facts, journey, mapButton, type Page } from './page.ts';
@@ -35,7 +36,7 @@ function arrivalOf(
 
 function whereaboutsOf(order: Order, boat: BoatPosition | null, now: Instant, language: Language): string | null {
   const [texts, format] = [TEXTS[language], formats[language]];
-  if (!boat || order.status === 'arriving') return null;
+  if (!boat || (order.status === 'arriving' && !isBoatAway(order))) return null;
   if (!isPositionFresh(Date.parse(boat.at), now)) return texts.lastSeen(format.age(now - Date.parse(boat.at)));
   const target = order.status === 'on_board' ? order.dropoff : order.pickup;
   const minutes = sailingMinutes(boat, target);
@@ -46,7 +47,7 @@ function whereaboutsOf(order: Order, boat: BoatPosition | null, now: Instant, la
 export function ridePage(order: Order, boat: BoatPosition | null, now: Instant, language: Language): Page {
   const [texts, format] = [TEXTS[language], formats[language]];
   // A link is made only once a captain has been accepted.
-  const status = order.status as keyof typeof TONES;
+  const status = isBoatAway(order) ? 'accepted' : (order.status as keyof typeof TONES);
   const ends = [
     { pier: format.name(pinName(order.pickup)), time: order.startedAt ? format.time(order.startedAt) : undefined },
     { pier: format.name(pinName(order.dropoff)), time: arrivalOf(order, boat, now) },

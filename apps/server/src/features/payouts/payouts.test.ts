@@ -27,14 +27,15 @@ test('a carrier is owed its online takings less refunds, promised ones too, and 
   expect((await admin.api(listPayouts, { params, query: {} })).items).toHaveLength(2);
 });
 
-test('a captain’s payout shows in their earnings', async () => {
+test('a captain’s payout shows in their earnings, less its correction', async () => {
   const world = await t.createWorld();
   const admin = await t.addAdmin(world);
   const { captain, passenger, orderId } = await addRide(world, 'finished', { price: 100_000 });
   await payForOrder(world, passenger, orderId);
   const params = { kind: 'captain', id: captain.userId };
   await admin.api(addPayout, { params, body: { clientId: world.random.uuid(), amount: 70_000, note: 'Transfer' } });
-  const balance = { owed: 30_000, paidOut: 70_000 };
+  await admin.api(addPayout, { params, body: { clientId: world.random.uuid(), amount: -10_000, note: 'A slip' } });
+  const balance = { owed: 40_000, paidOut: 60_000 };
   expect((await admin.api(listPayees, { params })).items).toMatchObject([balance]);
   expect((await captain.api(getEarnings, { query: {} })).balance).toMatchObject(balance);
 });
