@@ -1,5 +1,5 @@
 import { getBooking } from '@river-ferry/contract/bookings';
-import { signInOnScreen } from './support/screens.ts';
+import { doubleTap, signInOnScreen } from './support/screens.ts';
 import { adultTraveller, expect, expectAccessible, signIn, test } from './support/test.ts';
 
 const TODAY = '2027-06-01';
@@ -78,7 +78,7 @@ test('With no camera, the crew boards by typed code, by name and by party, stop 
 
   await press('Type code');
   await page.getByRole('textbox', { name: 'Ticket code' }).fill(tickets[0].code.toLowerCase().replace(/.{4}/g, '$& '));
-  await press('Check ticket');
+  await doubleTap(page.getByRole('button', { name: 'Check ticket' }));
   await expect(verdict).toContainText(/Accepted.*First Family/);
   await press('Board 2 more of this party');
   await expect(verdict).toContainText('Check the document');

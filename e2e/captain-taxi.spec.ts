@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { acceptOffer, createOrder, getOrder, listMessages } from '@river-ferry/contract/taxi';
 import { goOnlineOnScreen, phoneAt, pressAndConfirm } from './support/captain.ts';
-import { signInOnScreen } from './support/screens.ts';
+import { doubleTap, signInOnScreen } from './support/screens.ts';
 import { acceptOnScreen, captainOnline, orderOnScreen, pierNamed } from './support/taxi.ts';
 import { expect, expectAccessible, signIn, test } from './support/test.ts';
 
@@ -21,6 +21,14 @@ test('Acceptance check 7: with no network, "arrived" and a message are pending, 
   await signInOnScreen(captain, demo, demo.accounts.captains[0]);
   await goOnlineOnScreen(captain);
   await expect(captain.getByRole('tab', { name: 'Voyages' })).toHaveCount(0);
+
+  await test.step('an empty feed says that there are no orders only while it can know', async () => {
+    await expect(captain.getByText('No orders nearby')).toBeVisible();
+    await helm.goOffline();
+    await expect(captain.getByText('Can’t check without a connection')).toBeVisible();
+    await expect(captain.getByText('No orders nearby')).toBeHidden();
+    await helm.goOnline();
+  });
 
   const id = await orderOnScreen(passenger, 'Kazan', 'Sviyazhsk');
   await expect(captain.getByRole('button', FEED_CARD)).toBeVisible();
@@ -52,7 +60,7 @@ test('Acceptance check 7: with no network, "arrived" and a message are pending, 
   await expect(captain.getByRole('group', { name: /: 110\sm/ })).toBeVisible();
   await captain.getByRole('button', { name: 'I have arrived' }).click();
   await captain.getByRole('button', { name: 'Chat' }).click();
-  await captain.getByRole('button', { name: /I’m at the pickup/ }).click();
+  await doubleTap(captain.getByRole('button', { name: /I’m at the pickup/ }));
   const message = { hasText: 'I’m at the pickup' };
   await expect(captain.getByRole('article').filter(message)).toContainText('sending');
 

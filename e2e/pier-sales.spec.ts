@@ -253,7 +253,8 @@ test('At the window, a lost reply is told as what it was, and a refusal outlives
 
     await button(page, /^Pay out/).click();
     await payOutElsewhere((await owed())[0].id);
-    await expect(page.getByRole('dialog')).toContainText('it no longer applies', { timeout: 30_000 });
+    await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+    await expect(page.getByRole('dialog')).toContainText('it no longer applies');
   });
 });
 

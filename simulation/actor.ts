@@ -54,7 +54,7 @@ export class Actor {
     return true;
   }
 
-  /** Tries again under the same `clientId` when there is no answer, as the screens do. */
+  /** Tries again under the same `clientId` when there is no answer, as any client may. */
   async insist<Reply>(send: (api: Api, clientId: string) => Promise<Reply>): Promise<Reply> {
     const [api, clientId] = [this.api, this.dice.uuid()];
     for (let tries = 1; ; tries += 1) {

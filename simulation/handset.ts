@@ -88,7 +88,7 @@ export class Handset extends Actor {
     return this.follow(resource, params).view().data;
   }
 
-  /** Insists on a command and saves the row that it returns, as the screens do. */
+  /** Insists on a command and saves the row that it returns. */
   async change<Data, Row>(
     resource: Resource<Data, Row, void>,
     send: (api: Api, clientId: string) => Promise<Row>,

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { Demo } from './demo.ts';
 
 /** Goes through the sign-in screen of either app, in either language, for an account that has its name already. */
@@ -10,4 +10,14 @@ export async function signInOnScreen(page: Page, demo: Demo, phone: string): Pro
   await code.waitFor();
   await code.fill(demo.accounts.code);
   await expect(page).not.toHaveURL(/\/sign-in/);
+}
+
+/** As a thumb does it: the second tap lands on whatever the first has brought up. */
+export async function doubleTap(control: Locator): Promise<void> {
+  await control.click({ trial: true });
+  const { x = 0, y = 0, width = 0, height = 0 } = (await control.boundingBox()) ?? {};
+  const { touchscreen } = control.page();
+  await touchscreen.tap(x + width / 2, y + height / 2);
+  await control.page().waitForTimeout(80);
+  await touchscreen.tap(x + width / 2, y + height / 2);
 }

@@ -70,6 +70,7 @@ export class Collection<Data, Row, Params> {
     });
     this.#fetcher = new Fetcher(resource, scope, this.#saved, context);
     this.#whole = this.#refresher(() => this.#fetchWhole(), resource.minInterval);
+    if (resource.outlives) this.changed.listen(() => this.#dropOutlivedRefusals());
     this.loaded = this.#load().catch(ports.onError);
   }
 
@@ -161,6 +162,15 @@ export class Collection<Data, Row, Params> {
     } finally {
       this.#isLoaded = true;
       this.changed.emit();
+    }
+  }
+
+  #dropOutlivedRefusals(): void {
+    const { outbox, ports } = this.#context;
+    for (const item of outbox.items) {
+      const isOutlived =
+        item.state === 'refused' && this.shows(item.action) && this.#resource.outlives?.(this.#data(), item);
+      if (isOutlived) outbox.dismiss(item.clientId).catch(ports.onError);
     }
   }
 

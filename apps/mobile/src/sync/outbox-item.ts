@@ -18,6 +18,7 @@ export const OutboxItem = z.object({
   /** `held` waits for the user's word. `done` is kept until a refresh has had time to show its effect. */
   state: z.enum(['queued', 'held', 'done', 'refused']),
   subject: z.string().optional(),
+  goal: z.string().nullish(),
   askAfter: z.number().optional(),
   holdAt: z.number().optional(),
   result: z.unknown().optional(),
@@ -31,6 +32,11 @@ export type OutboxItem = z.infer<typeof OutboxItem>;
 export interface EnqueueOptions {
   /** What the action is about, such as an order's id. A held item holds up later items with its subject. */
   subject?: string;
+  /**
+   * What it tries to bring about, if that isn't its subject. Trying again ends the refusal of the earlier try. Null for
+   * an action that replaces no other, such as a message.
+   */
+  goal?: string | null;
   /** Still unsent after this long, it is held until the user confirms or discards it. */
   askAfter?: number;
 }
@@ -62,6 +68,16 @@ export function isRefusedAlike(one: OutboxItem, other: OutboxItem): boolean {
 
 export function isUnsent(item: OutboxItem): boolean {
   return item.state === 'queued' || item.state === 'held';
+}
+
+export function isRetryOf(item: OutboxItem, earlier: OutboxItem): boolean {
+  const goalOf = ({ goal, subject }: OutboxItem): string | null => (goal === undefined ? (subject ?? null) : goal);
+  return (
+    earlier.state === 'refused' &&
+    earlier.action === item.action &&
+    goalOf(item) !== null &&
+    goalOf(earlier) === goalOf(item)
+  );
 }
 
 const parsedItems = new WeakMap<OutboxItem, Pending<Action> | null>();

@@ -6,7 +6,7 @@ import { DAY, type Instant, isoUtc } from '@river-ferry/domain/time';
 import { Mutex } from 'async-mutex';
 import { inArray, max, sql } from 'drizzle-orm';
 import type { z } from 'zod';
-import { type EnqueueOptions, isRefusedAlike, isUnsent, nextBatch, OutboxItem } from './outbox-item.ts';
+import { type EnqueueOptions, isRefusedAlike, isRetryOf, isUnsent, nextBatch, OutboxItem } from './outbox-item.ts';
 import type { Ports } from './ports.ts';
 import { Signal } from './signal.ts';
 import { inBatches, parseJson, type Store } from './store/store.ts';
@@ -73,7 +73,7 @@ export class Outbox {
   async enqueue<A extends Action>(
     action: A,
     payload: z.input<A['payload']>,
-    { subject, askAfter }: EnqueueOptions = {},
+    { subject, goal, askAfter }: EnqueueOptions = {},
   ): Promise<string> {
     const { error } = action.payload.safeParse(payload);
     if (error) throw invalidRequest(error.issues);
@@ -87,10 +87,11 @@ export class Outbox {
       attempts: 0,
       state: 'queued',
       subject,
+      goal,
       askAfter,
       holdAt: askAfter === undefined ? undefined : createdAt + askAfter,
     };
-    await this.#change(() => ({ put: [item] }));
+    await this.#change(() => ({ put: [item], remove: this.#items.filter((earlier) => isRetryOf(item, earlier)) }));
     // A new item doesn't cut short the wait after a failure.
     void this.#draining.runExclusive(() => (this.#retry.isSet ? undefined : this.#sendAll()));
     return item.clientId;

@@ -3,7 +3,7 @@ import type { Action } from '@river-ferry/contract/route';
 import type { Topic } from '@river-ferry/contract/topics';
 import type { Instant } from '@river-ferry/domain/time';
 import type { z } from 'zod';
-import type { Pending } from './outbox-item.ts';
+import type { OutboxItem, Pending } from './outbox-item.ts';
 
 export interface Scope<Params> {
   params: Params;
@@ -47,6 +47,8 @@ interface Definition<Data, Row, Params, A extends Action> {
    * may already show an action's effect, so laying it again must do no harm.
    */
   overlay?(saved: Data, pending: Pending<A>[], scope: Scope<Params>): Data;
+  /** Whether the refusal of one of its actions has stopped being true, and is to go unread. `data` may be old. */
+  outlives?(data: Data, refused: OutboxItem): boolean;
 }
 
 interface ListDefinition<Row, Params, A extends Action> extends Definition<readonly Row[], Row, Params, A> {

@@ -59,6 +59,36 @@ describe("a passenger's orders", () => {
     expect((await phone.show(ordersResource)).data).toMatchObject([{ status: 'arriving', due: 0 }]);
     expect(phone.account.outbox.items).toMatchObject([{ state: 'refused', error: { code: 'fee_changed' } }]);
   });
+
+  test.each(['passenger', 'captain'])('"the order still stands" goes when the %s ends it', async (who) => {
+    const { world, fleet, phone, captain, orderId } = await onRide('arriving');
+    await phone.show(ordersResource);
+    await fleet.settle();
+    const [order] = (await phone.show(ordersResource)).data;
+    const refusals = () => phone.account.outbox.items.flatMap(({ error }) => error?.code ?? []);
+    await phone.account.outbox.enqueue(cancelOrder, { orderId, fee: 0 }, { subject: orderId });
+    await fleet.pass(SECOND);
+    expect(refusals()).toEqual(['fee_changed']);
+
+    if (who === 'captain') await act(world, captain, cancelOrder, { orderId });
+    else await phone.account.outbox.enqueue(cancelOrder, { orderId, fee: order.cancelFee }, { subject: orderId });
+    await fleet.pass(SECOND);
+    expect((await phone.show(ordersResource)).data).toMatchObject([{ status: 'cancelled' }]);
+    expect(refusals()).toEqual([]);
+  });
+
+  test('a refusal goes with the next try at the same goal, and with nothing else', async () => {
+    const { world, fleet, phone } = await onRide('accepted');
+    const { outbox } = phone.account;
+    const place = (goal) =>
+      outbox.enqueue(createOrder, { id: world.random.uuid(), pickup: PICKUP, dropoff: kmNorth(5), pax: 1 }, { goal });
+    const tries = [];
+    for (const goal of ['boat', null, null, 'boat']) {
+      tries.push(await place(goal));
+      await fleet.pass(SECOND);
+    }
+    expect(outbox.items).toMatchObject(tries.slice(1).map((clientId) => ({ clientId, state: 'refused' })));
+  });
 });
 
 describe('a chat', () => {

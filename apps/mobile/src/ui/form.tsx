@@ -1,11 +1,12 @@
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
-import { type ComponentType, type ReactElement, useState } from 'react';
-import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
+import { type Control, type FieldPath, type FieldValues, type UseFormReturn, useController } from 'react-hook-form';
 import { DateField } from './date-field.tsx';
 import { ConfirmDialog } from './sheet.tsx';
 import { TextField, type TextFieldProps } from './text-field.tsx';
 import { useTexts } from './texts.ts';
+import { showFailure, showToast } from './toast.tsx';
 
 interface FormFieldProps<Values extends FieldValues, Output> extends Omit<TextFieldProps, 'value' | 'error'> {
   control: Control<Values, unknown, Output>;
@@ -16,6 +17,24 @@ interface FormFieldProps<Values extends FieldValues, Output> extends Omit<TextFi
    */
   invalidText?: string;
   as?: ComponentType<TextFieldProps>;
+}
+
+/** Each form's text fields that are on screen. They take the focus and show their own errors. */
+const fieldsOnScreen = new WeakMap<object, Set<string>>();
+
+/**
+ * A form's main action, which never ends in silence: a failure is shown, and so is an error that belongs to no text
+ * field on screen.
+ */
+export function submitter<Values extends FieldValues, Output>(
+  { control, handleSubmit }: Pick<UseFormReturn<Values, unknown, Output>, 'control' | 'handleSubmit'>,
+  onValid: (values: Output) => unknown,
+): () => Promise<unknown> {
+  const submit = handleSubmit(onValid, (errors) => {
+    if (Object.keys(errors).some((name) => fieldsOnScreen.get(control)?.has(name))) return;
+    showToast(useTexts.now('notSubmitted'), { tone: 'bad' });
+  });
+  return () => submit().catch(showFailure);
 }
 
 /** A text field bound to react-hook-form, with its error beside it. */
@@ -29,6 +48,12 @@ export function FormField<Values extends FieldValues, Output>({
   const t = useTexts();
   const { field, fieldState } = useController({ control, name });
   const value = String(field.value ?? '');
+  useEffect(() => {
+    const [root = name] = name.split('.');
+    const fields = fieldsOnScreen.get(control) ?? new Set();
+    fieldsOnScreen.set(control, fields.add(root));
+    return () => void fields.delete(root);
+  }, [control, name]);
 
   function errorText(): string | undefined {
     const { error } = fieldState;

@@ -5,7 +5,7 @@ export { Card } from './card.tsx';
 export { Badge, Chip } from './chip.tsx';
 export { ConfirmedButton } from './confirmed-button.tsx';
 export { FailureBanner } from './failure-banner.tsx';
-export { DiscardGuard, FormDateField, FormField } from './form.tsx';
+export { DiscardGuard, FormDateField, FormField, submitter } from './form.tsx';
 export { type Glyph, Icon, IconTile } from './icon.tsx';
 export { JourneyLine } from './journey-line.tsx';
 export { Column, Divider, Entry, Row, Section } from './layout.tsx';

@@ -1,8 +1,17 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  type GestureResponderEvent,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
-import { isSecondTap } from '../platform/second-tap.ts';
+import { holdOffSecondTap, isSecondTap } from '../platform/second-tap.ts';
 import { Button, IconButton } from './button.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
@@ -28,6 +37,13 @@ export function Sheet({ visible, title, onClose, children, footer, tall }: Sheet
   const t = useTexts();
   const styles = useStyles();
   if (!visible) return null;
+
+  function closeByScrim(event: GestureResponderEvent): void {
+    if (isSecondTap(event)) return;
+    holdOffSecondTap(event);
+    onClose();
+  }
+
   return (
     <Modal
       transparent
@@ -59,12 +75,7 @@ export function Sheet({ visible, title, onClose, children, footer, tall }: Sheet
             </Column>
           )}
         </View>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={(event) => isSecondTap(event) || onClose()}
-          style={[StyleSheet.absoluteFill, styles.behind]}
-        />
+        <Pressable aria-hidden tabIndex={-1} onPress={closeByScrim} style={[StyleSheet.absoluteFill, styles.behind]} />
       </KeyboardAvoidingView>
     </Modal>
   );

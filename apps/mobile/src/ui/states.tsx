@@ -2,6 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Animated, type DimensionValue, Platform, StyleSheet } from 'react-native';
+import { useIsOnline } from '../data/index.ts';
 import { useErrorText } from '../i18n/index.ts';
 import { Button, type ButtonProps } from './button.tsx';
 import { Card } from './card.tsx';
@@ -98,15 +99,20 @@ export function ErrorState({ error, title, onRetry }: ErrorStateProps): ReactEle
 interface SavedDataStateProps {
   /** What `useResource` or `useRow` returned. */
   of: { status: 'loading' | 'ready' | 'failed' | 'offline'; error?: unknown; refresh(): Promise<unknown> };
-  /** What to show when the data has been fetched and there is none. */
+  /** What to show when the server has said that there is none, and can still say otherwise. */
   children?: ReactNode;
 }
 
-/** For data with nothing to show: says whether it is loading, has failed, was never saved, or is really empty. */
+/** For data with nothing to show: says whether it is loading, has failed, can't be checked, or is really empty. */
 export function SavedDataState({ of, children }: SavedDataStateProps): ReactNode {
   const t = useTexts();
+  const isOnline = useIsOnline();
   if (of.status === 'loading') return <LoadingState cards={2} />;
-  if (of.status === 'failed') return <ErrorState error={of.error} onRetry={of.refresh} />;
+  if (of.status === 'ready' && !isOnline) {
+    return <EmptyState icon={WifiOff} tone="neutral" title={t('cannotCheck')} message={t('cannotCheckMessage')} />;
+  }
+  if (of.status === 'failed' || (of.status === 'ready' && of.error))
+    return <ErrorState error={of.error} onRetry={of.refresh} />;
   if (of.status === 'ready') return children;
   return <EmptyState icon={WifiOff} tone="neutral" title={t('notSaved')} message={t('notSavedMessage')} />;
 }

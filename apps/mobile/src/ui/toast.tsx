@@ -8,6 +8,7 @@ import { Banner } from './banner.tsx';
 import { Card } from './card.tsx';
 import type { Tone } from './theme.tsx';
 import { radius, size, space } from './tokens.ts';
+import { presses } from './touchable.tsx';
 
 interface ToastOptions {
   message?: string;
@@ -16,7 +17,7 @@ interface ToastOptions {
   opens?: string;
 }
 
-/** A passing notice. Whatever the user must act on belongs in a `Banner` or beside its field. */
+/** A passing notice; a bad one stays until the next press. Whatever the user must act on belongs in a `Banner` or beside its field. */
 export function showToast(title: string, { message, tone = 'good', opens }: ToastOptions = {}): void {
   // TalkBack reads a live region when it changes, not when it appears.
   if (Platform.OS === 'android') AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
@@ -25,7 +26,8 @@ export function showToast(title: string, { message, tone = 'good', opens }: Toas
     text1: title,
     text2: message,
     props: { tone, opens },
-    visibilityTime: tone === 'bad' || message ? 6000 : 3000,
+    autoHide: tone !== 'bad',
+    visibilityTime: message ? 6000 : 3000,
   });
 }
 
@@ -38,14 +40,21 @@ function Notice({ text1 = '', text2, props: { tone, opens } }: ToastConfigParams
   const isOpened = usePathname() === opens;
   const hasBackButton = !useSegments().includes('(tabs)');
   useEffect(() => void (isOpened && Toast.hide()), [isOpened]);
+  const stays = tone === 'bad';
+  useEffect(() => (stays ? presses.listen(() => Toast.hide()) : undefined), [stays]);
   return (
     <View style={[styles.bar, hasBackButton && styles.besideBack]}>
       <Card
         flush
         onPress={opens === undefined ? undefined : () => router.navigate(opens)}
-        style={[styles.toast, opens === undefined && styles.untouchable]}
+        style={[styles.toast, opens === undefined && !stays && styles.untouchable]}
       >
-        <Banner title={text1} message={text2} tone={tone} />
+        <Banner
+          title={text1}
+          message={text2}
+          tone={tone}
+          onDismiss={stays && opens === undefined ? () => Toast.hide() : undefined}
+        />
       </Card>
     </View>
   );

@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { holdOffSecondTap, isSecondTap } from '../platform/second-tap.ts';
+import { Signal } from '../sync/signal.ts';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** If it returns a promise, the control takes no press until that settles. */
@@ -15,6 +16,9 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
+
+/** Any control is about to act. */
+export const presses = new Signal();
 
 const PRESSED = { opacity: 0.65 };
 
@@ -33,6 +37,7 @@ export function Touchable({ role = 'button', style, onPress, repeats, ...props }
   function press(event?: GestureResponderEvent): void {
     if (isActing.current || isSecondTap(event)) return;
     if (!repeats) holdOffSecondTap(event);
+    presses.emit();
     const action = onPress();
     if (repeats || !(action instanceof Promise)) return;
     setActing(true);

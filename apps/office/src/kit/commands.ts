@@ -1,4 +1,7 @@
+import { getMe } from '@river-ferry/contract/accounts';
+import { Unreachable } from '@river-ferry/contract/client';
 import { CommandSender, Intent, type LostCommand } from '@river-ferry/contract/command-sender';
+import { settleCommand } from '@river-ferry/contract/commands';
 import { useSyncExternalStore } from 'react';
 import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
@@ -20,7 +23,11 @@ function readIntents(key: string): Intent[] {
 function openCommands(userId: string): CommandSender {
   const key = `office.commands.${userId}`;
   const commands = new CommandSender({
-    api: anyApi,
+    async api(route, ...request) {
+      // Tabs share the session. Asked in another user's name, the server would say that the command never came.
+      if (route.path === settleCommand.path && (await anyApi(getMe)).id !== userId) throw new Unreachable();
+      return anyApi(route, ...request);
+    },
     newId: uuid,
     now: serverNow,
     refresh: async () => refreshReads(),

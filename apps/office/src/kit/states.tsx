@@ -2,7 +2,7 @@ import { Alert, Button, Skeleton, Stack, Typography } from '@mui/material';
 import { Unanswered } from '@river-ferry/contract/command-sender';
 import { isRefusal } from '@river-ferry/contract/refusal';
 import type { LucideIcon } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 import { useLostCommands } from './commands.ts';
 import type { Pages } from './data.ts';
 import { useErrorText } from './i18n.ts';
@@ -51,6 +51,9 @@ export interface Loading<Data> {
   refetch(): unknown;
 }
 
+/** The data below is left over from before a refresh that failed. */
+const IsUnconfirmed = createContext(false);
+
 interface LoadedProps<Data> {
   query: Loading<Data>;
   children(data: Data): ReactNode;
@@ -62,7 +65,7 @@ export function Loaded<Data>({ query: { data, error, refetch }, children }: Load
   return (
     <>
       <Failure error={error} retry={isRefusal(error) ? undefined : refetch} />
-      {data !== undefined && children(data)}
+      <IsUnconfirmed value={Boolean(error)}>{data !== undefined && children(data)}</IsUnconfirmed>
     </>
   );
 }
@@ -103,7 +106,9 @@ interface EmptyProps {
   action?: ReactNode;
 }
 
+/** Says that there is nothing, unless the last try to find out has failed. */
 export function Empty({ icon: Icon, title, hint, action }: EmptyProps): ReactNode {
+  if (useContext(IsUnconfirmed)) return null;
   return (
     <Stack alignItems="center" textAlign="center" gap={1} py={4} color="text.secondary">
       <Icon size={36} strokeWidth={1.5} />

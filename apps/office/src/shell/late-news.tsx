@@ -1,7 +1,7 @@
 import { Alert, AlertTitle, Button, Dialog, DialogActions, DialogContent, DialogTitle } from '@mui/material';
 import type { LostCommand } from '@river-ferry/contract/command-sender';
 import { SECOND } from '@river-ferry/domain/time';
-import { type ReactNode, useEffect, useId } from 'react';
+import { type ReactNode, useEffect, useId, useLayoutEffect } from 'react';
 import { useLocation, useNavigate } from 'react-router-dom';
 import { useCommands, useErrorText, useKitTexts, useLostCommands } from '../kit/index.ts';
 import { showUnread, useUnread } from '../kit/unread.ts';
@@ -61,7 +61,8 @@ function Unread(): ReactNode {
   const errorText = useErrorText();
   const unread = useUnread();
   const onRead = (): void => showUnread(null);
-  useEffect(() => () => showUnread(null), []);
+  // What the end of a session took off the screen is nothing to the next user.
+  useLayoutEffect(() => showUnread(null), []);
   if (!unread) return null;
   if ('error' in unread)
     return <News title={t('notDone')} severity="error" headline={errorText(unread.error)} onRead={onRead} />;

@@ -12,7 +12,7 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { useCountdown, useEnqueue, useIsOnline } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
-import { Badge, Banner, Button, Column, FormField, goBack, Row, showFailure, Text } from '../../ui/index.ts';
+import { Badge, Banner, Button, Column, FormField, goBack, Row, showFailure, submitter, Text } from '../../ui/index.ts';
 import { FareField, fareAsTyped, TypedFare, typedInteger, useBoat, useIsUnsent } from '../captain/index.ts';
 import { MapScreen, routeName, routePins } from '../map/index.ts';
 import { useRideFacts } from './order-cards.tsx';
@@ -63,7 +63,7 @@ export function OfferScreen({ order, commissionPct }: { order: FeedOrder; commis
   const typed = TypedOffer.safeParse(form.watch()).data;
   const standing = offer?.status === 'sent' ? offer : null;
   const isUnchanged = standing !== null && standing.price === typed?.price && standing.etaMin === typed.etaMin;
-  const send = form.handleSubmit(async (terms) => {
+  const send = submitter(form, async (terms) => {
     Keyboard.dismiss();
     await enqueue(sendOffer, { id: randomUUID(), orderId, ...terms }, { subject: orderId });
   });
@@ -84,7 +84,7 @@ export function OfferScreen({ order, commissionPct }: { order: FeedOrder; commis
           <Button
             label={typed ? t(standing ? 'replaceOffer' : 'sendOfferAt', typed) : t('sendOffer')}
             busy={form.formState.isSubmitting}
-            onPress={() => send().catch(showFailure)}
+            onPress={send}
           />
         )
       }

@@ -16,6 +16,7 @@ import {
   SavedDataState,
   Screen,
   showToast,
+  submitter,
   Text,
 } from '../../ui/index.ts';
 import { PhotoField } from './photo-field.tsx';
@@ -42,7 +43,7 @@ function BoatForm({ captain }: { captain: Captain | null }): ReactElement {
     },
   });
   const { isDirty, isSubmitting, errors } = formState;
-  const submit = handleSubmit(async (body) => {
+  const submit = submitter({ control, handleSubmit }, async (body) => {
     try {
       const saved = await api(saveCaptain, { body });
       await keep(saved);

@@ -34,7 +34,7 @@ export function Composer({ subject, quickReplies, onSent }: ComposerProps): Reac
   }
 
   function send(text: string): void {
-    enqueue(sendMessage, { ...subject, text }, { subject: chatIdOf(subject) }).then(onSent, (error) => {
+    enqueue(sendMessage, { ...subject, text }, { subject: chatIdOf(subject), goal: null }).then(onSent, (error) => {
       type(text);
       showFailure(error);
     });

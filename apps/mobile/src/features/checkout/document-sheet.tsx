@@ -6,7 +6,7 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { documentsResource, useEnqueue, useNow, useResource } from '../../data/index.ts';
 import { inZoneOf } from '../../i18n/index.ts';
-import { Button, Checkbox, ListGroup, RadioRow, Sheet } from '../../ui/index.ts';
+import { Button, Checkbox, ListGroup, RadioRow, Sheet, submitter } from '../../ui/index.ts';
 import { DocumentFields, USUAL_DOCUMENT, useDocumentForm } from '../documents/index.ts';
 import type { Person, TypedDocument } from './draft.ts';
 import { KEEPINGS, type Keeping, planKeeping } from './keep-document.ts';
@@ -64,7 +64,7 @@ export function DocumentSheet({ voyage, travelsAs, person, onChange, onClose }: 
       visible
       title={t('documentTitle')}
       onClose={onClose}
-      footer={<Button label={t('done')} busy={formState.isSubmitting} onPress={form.handleSubmit(finish)} />}
+      footer={<Button label={t('done')} busy={formState.isSubmitting} onPress={submitter(form, finish)} />}
     >
       <DocumentFields form={form} />
       {!edited && hasRoom && (

@@ -17,6 +17,7 @@ import {
   Screen,
   showFailure,
   showToast,
+  submitter,
 } from '../../ui/index.ts';
 import { DocumentFields, useDocumentForm } from './document-form.tsx';
 import { useTexts } from './texts.ts';
@@ -30,13 +31,13 @@ function DocumentEditor({ saved }: { saved?: SavedDocument }): ReactElement {
   const form = useDocumentForm({ today: isoUtc(useNow(MINUTE)).slice(0, 10), initial: saved });
   const { isDirty, isSubmitting } = form.formState;
 
-  const save = form.handleSubmit(async (details) => {
+  const save = submitter(form, async (details) => {
     const twin = documents.find((other) => other.id !== id && hasSameNumber(other, details));
     if (twin) {
       const message = t('duplicate', { name: twin.fullName });
       return form.setError('number', { type: 'worded', message }, { shouldFocus: true });
     }
-    await enqueue(saveDocument, { id, ...details, edited: saved && editedFields(saved, details) });
+    await enqueue(saveDocument, { id, ...details, edited: saved && editedFields(saved, details) }, { goal: id });
     showToast(t('saved'));
     router.dismissTo('/documents');
   });
@@ -44,7 +45,7 @@ function DocumentEditor({ saved }: { saved?: SavedDocument }): ReactElement {
   async function remove(): Promise<void> {
     setDeletion('under_way');
     try {
-      await enqueue(deleteDocument, { id });
+      await enqueue(deleteDocument, { id }, { goal: id });
       showToast(t('deleted'));
       router.dismissTo('/documents');
     } catch (error) {
@@ -57,7 +58,7 @@ function DocumentEditor({ saved }: { saved?: SavedDocument }): ReactElement {
     <Screen
       title={t(saved ? 'editTitle' : 'newTitle')}
       actions={saved && <IconButton label={t('delete')} icon={Trash} onPress={() => setDeletion('asking')} />}
-      footer={<Button label={t('save')} busy={isSubmitting} onPress={() => save().catch(showFailure)} />}
+      footer={<Button label={t('save')} busy={isSubmitting} onPress={save} />}
     >
       <DocumentFields form={form} />
       <DiscardGuard when={isDirty && !isSubmitting && deletion !== 'under_way'} />

@@ -80,6 +80,7 @@ function Totals(): ReactElement {
       <IconButton
         label={t('earlier')}
         icon={ChevronLeft}
+        repeats
         variant="secondary"
         disabled={!first}
         onPress={() => first && setSteps([...steps, addDays(first.start, -1)])}
@@ -87,6 +88,7 @@ function Totals(): ReactElement {
       <IconButton
         label={t('later')}
         icon={ChevronRight}
+        repeats
         variant="secondary"
         disabled={!until}
         onPress={() => setSteps(steps.slice(0, -1))}

@@ -13,7 +13,7 @@ import { piersResource, useEnqueue, usePhone, useResource } from '../../data/ind
 import { useFormat } from '../../i18n/index.ts';
 import { captainResource } from '../../sync/resources/captain.ts';
 import { isWaitingRide } from '../../sync/resources/own-rides.ts';
-import { Button, DiscardGuard, FormField, goBack, SavedDataState, Screen, showFailure } from '../../ui/index.ts';
+import { Button, DiscardGuard, FormField, goBack, SavedDataState, Screen, submitter } from '../../ui/index.ts';
 import { FareField, fareAsTyped, Standing, TypedFare } from '../captain/index.ts';
 import { DayStrip, useTodayAt } from '../search/index.ts';
 import { type DraftRoute, RouteEditor } from './route-editor.tsx';
@@ -60,7 +60,7 @@ function PlanForm({ captain, ride }: { captain: Captain; ride?: OwnSharedRide })
   const today = useTodayAt(pier);
   const typedTime = readTime(watch('time'));
 
-  const submit = handleSubmit(async ({ date, time, ...terms }) => {
+  const submit = submitter({ control, handleSubmit }, async ({ date, time, ...terms }) => {
     const [departAt, now] = [Date.parse(`${date ?? today}T${time}Z`) - offset * MINUTE, link.now()];
     if (!isPublishableTime(departAt, now)) {
       const message = departAt <= now ? t('timePast') : t('timeTooFar', { days: MAX_DAYS_AHEAD });
@@ -76,13 +76,7 @@ function PlanForm({ captain, ride }: { captain: Captain; ride?: OwnSharedRide })
   return (
     <Screen
       title={t(ride ? 'changeTitle' : 'newTitle')}
-      footer={
-        <Button
-          label={t(ride ? 'save' : 'publish')}
-          busy={formState.isSubmitting}
-          onPress={() => submit().catch(showFailure)}
-        />
-      }
+      footer={<Button label={t(ride ? 'save' : 'publish')} busy={formState.isSubmitting} onPress={submit} />}
     >
       <Controller
         control={control}
@@ -133,9 +127,7 @@ function ForVerified({ ride }: { ride?: OwnSharedRide }): ReactElement {
   if (saved.data?.status === 'verified') return <PlanForm captain={saved.data} ride={ride} />;
   return (
     <Screen title={t('ride')}>
-      <SavedDataState of={saved}>
-        <Standing captain={saved.data} />
-      </SavedDataState>
+      {saved.status === 'ready' ? <Standing captain={saved.data} /> : <SavedDataState of={saved} />}
     </Screen>
   );
 }

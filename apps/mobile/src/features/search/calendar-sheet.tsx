@@ -56,6 +56,7 @@ export function CalendarSheet({ today, value, onPick, onClose }: CalendarSheetPr
         <IconButton
           label={t('previousMonth')}
           icon={ChevronLeft}
+          repeats
           disabled={month <= today}
           onPress={() => setMonth(firstOfMonth(addDays(month, -1)))}
         />
@@ -65,6 +66,7 @@ export function CalendarSheet({ today, value, onPick, onClose }: CalendarSheetPr
         <IconButton
           label={t('nextMonth')}
           icon={ChevronRight}
+          repeats
           onPress={() => setMonth(firstOfMonth(addDays(month, 31)))}
         />
       </Row>

@@ -89,9 +89,9 @@ export function SearchResults<Trip>(props: SearchResultsProps<Trip>): ReactEleme
 
   function whyEmpty(): ReactElement {
     if (!from || !to) return <RecentRoutes onPick={form.setRoute} />;
-    if (results.data) return <NoTrips nextDate={results.data.nextDate} form={form} />;
     if (!isOnline) return <EmptyState icon={WifiOff} title={t('offlineTitle')} message={t('offlineMessage')} />;
-    return results.isError ? <ErrorState error={results.error} onRetry={results.refetch} /> : <LoadingState />;
+    if (results.isError) return <ErrorState error={results.error} onRetry={results.refetch} />;
+    return results.data ? <NoTrips nextDate={results.data.nextDate} form={form} /> : <LoadingState />;
   }
 
   return (

@@ -6,7 +6,7 @@ import { useOrders } from './use-orders.ts';
 
 /** Taxi rides for the list of trips. An order that no captain took was no trip. */
 export function useRides(): TripSource {
-  const { data, refresh } = useOrders();
+  const { data, ...state } = useOrders();
   const entries = data
     .filter((standing) => isCurrent(standing) || standing.order.captain !== null)
     .map((standing) => ({
@@ -15,7 +15,7 @@ export function useRides(): TripSource {
       isUpcoming: isCurrent(standing),
       card: <RideCard standing={standing} />,
     }));
-  return { entries, refresh };
+  return { ...state, entries };
 }
 
 /** For Home: the ride under way, and any that is still to be paid for. */

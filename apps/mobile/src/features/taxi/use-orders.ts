@@ -84,7 +84,7 @@ export function useOrderActions(): OrderActions {
     async place(request) {
       const id = randomUUID();
       await draft(request, id);
-      await enqueue(createOrder, { id, ...bare(request) }, { subject: id, askAfter: ORDER_LIFETIME });
+      await enqueue(createOrder, { id, ...bare(request) }, { subject: id, goal: 'boat', askAfter: ORDER_LIFETIME });
       return id;
     },
     async cancel(orderId, fee) {

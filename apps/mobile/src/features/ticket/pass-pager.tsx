@@ -32,6 +32,7 @@ export function PassPager({ booking, index, onTurn }: PassPagerProps): ReactElem
           <IconButton
             label={t('previous')}
             icon={ChevronLeft}
+            repeats
             disabled={index === 0}
             onPress={() => turnTo(index - 1)}
           />
@@ -41,6 +42,7 @@ export function PassPager({ booking, index, onTurn }: PassPagerProps): ReactElem
           <IconButton
             label={t('next')}
             icon={ChevronRight}
+            repeats
             disabled={index === tickets.length - 1}
             onPress={() => turnTo(index + 1)}
           />

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
-import { bookingsResource, useNow, useResource } from '../../data/index.ts';
+import { bookingsResource, type ResourceState, useNow, useResource } from '../../data/index.ts';
 import { EmptyState, SavedDataState, Screen, TripList } from '../../ui/index.ts';
 import { BookingCard } from './booking-card.tsx';
 import { standingsOf } from './standing.ts';
@@ -18,9 +18,8 @@ interface TripEntry {
 }
 
 /** Trips of another kind, such as taxi rides, to list among the tickets. */
-export interface TripSource {
+export interface TripSource extends Pick<ResourceState<unknown>, 'status' | 'error' | 'refresh'> {
   entries: readonly TripEntry[];
-  refresh(): Promise<unknown>;
 }
 
 export function TripsScreen({ rides }: { rides: TripSource }): ReactElement {
@@ -47,7 +46,7 @@ export function TripsScreen({ rides }: { rides: TripSource }): ReactElement {
         getItemType={({ card }) => String(card.type === BookingCard)}
         renderItem={({ item }) => item.card}
         whenEmpty={(tab) => (
-          <SavedDataState of={bookings}>
+          <SavedDataState of={bookings.status === 'ready' && !bookings.error ? rides : bookings}>
             <EmptyState
               icon={Ticket}
               title={t(all.length === 0 ? 'noTrips' : tab === 'upcoming' ? 'noUpcoming' : 'noPast')}

@@ -46,6 +46,9 @@ export const ordersResource = defineList({
     }
     return [...orders.values()];
   },
+  // It says that the order still stands.
+  outlives: (orders, { error, subject }) =>
+    error?.code === 'fee_changed' && orders.some(({ id, status }) => id === subject && !isActive(status)),
 });
 
 function provisional({ payload, createdAt }: Pending<typeof createOrder>, userId: string): Order {

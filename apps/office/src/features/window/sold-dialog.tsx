@@ -2,7 +2,7 @@ import { Alert, Button, Dialog, DialogActions, DialogContent, DialogTitle, Stack
 import type { Sale } from '@river-ferry/contract/office/window';
 import type { Kopecks } from '@river-ferry/domain/money';
 import { type ReactNode, useId } from 'react';
-import { useFormat } from '../../kit/index.ts';
+import { useFormat, useKitTexts } from '../../kit/index.ts';
 import { Amount } from './amount.tsx';
 import { usePrint } from './printer.tsx';
 import { TicketSlips, usePlaceText } from './slips.tsx';
@@ -22,6 +22,7 @@ interface SoldDialogProps extends Sold {
 /** It stands between one sale and the next, so that a second click or Enter can't sell again. */
 export function SoldDialog({ sale, change, isLate, onClose }: SoldDialogProps): ReactNode {
   const t = useTexts();
+  const kit = useKitTexts();
   const format = useFormat();
   const print = usePrint();
   const placeText = usePlaceText();
@@ -52,7 +53,7 @@ export function SoldDialog({ sale, change, isLate, onClose }: SoldDialogProps): 
         </Stack>
       </DialogContent>
       <DialogActions>
-        <Button onClick={() => print(<TicketSlips sale={sale} />)}>{t('reprint')}</Button>
+        <Button onClick={() => print(<TicketSlips sale={sale} />)}>{isLate ? kit('print') : t('reprint')}</Button>
         <Button variant="contained" autoFocus={!isLate} onClick={onClose}>
           {t('nextSale')}
         </Button>
