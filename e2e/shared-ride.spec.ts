@@ -34,8 +34,10 @@ test('A shared ride is joined on its way: the ticket has its own points and foll
   const captain = (await open('captain')).page;
   await signInOnScreen(captain, demo, skipper.phone);
   await captain.goto(`/ride/${id}`);
-  await expect(shown(captain, 'Waits at Kazan, about 07:01')).toBeVisible();
+  await expect(shown(captain, 'Boards at Kazan, about 07:01')).toBeVisible();
   await button(captain, 'Chat, 1 new').click();
+  await captain.reload();
+  await expect(captain.getByRole('log')).toContainText('I’m at the pier');
   await button(captain, 'Running a little late').click();
   await expect(page.getByRole('log')).toContainText('Running a little late');
   await page.goBack();
@@ -47,6 +49,7 @@ test('A shared ride is joined on its way: the ticket has its own points and foll
   await expect(shown(page, /has left/)).toHaveCount(0);
   await expectAccessible(page);
   await captain.reload();
+  await expect(shown(captain, 'Not started')).toBeVisible();
   await button(captain, 'Change ride').click();
   await expect(shown(captain, 'Sales for this ride are over, so no seats can be added.')).toBeVisible();
   await captain.goBack();

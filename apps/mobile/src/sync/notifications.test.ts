@@ -5,7 +5,9 @@ import { DAY, HOUR, MINUTE, SECOND } from '@river-ferry/domain/time';
 import { describe, expect, test } from 'vitest';
 import { changeTrip, lockPlaces } from '../../../server/src/features/bookings/index.ts';
 import { notify } from '../../../server/src/features/notifications/index.ts';
-import { addPerson, addVoyage, buy, createWorld, hold } from '../../../server/src/testing/index.ts';
+import { addPerson, addPier, addVoyage, buy, createWorld, hold, pay } from '../../../server/src/testing/index.ts';
+import { addSharedRide, holdSeats } from '../../../server/src/testing/shared-rides.ts';
+import { kmNorth } from '../../../server/src/testing/taxi.ts';
 import { showsTheSame } from './notifications.ts';
 import { createFleet } from './testing/index.ts';
 
@@ -88,6 +90,19 @@ describe('notifications', () => {
 });
 
 describe('boarding reminders', () => {
+  test('of a shared ride count from the passenger’s own point', async () => {
+    const { world, fleet, person, phone } = await setUp();
+    const [from, to] = [await addPier(world, kmNorth(10)), await addPier(world, kmNorth(20))];
+    const ride = await addSharedRide(world);
+    await pay(world, person, await holdSeats(world, person, ride, 1, { from: from.id, to: to.id }));
+    await fleet.settle();
+    const pickUp = Date.parse(ride.plan.departAt) + 24 * MINUTE;
+    expect(phone.reminders.map(({ at, trip }) => [(pickUp - at) / MINUTE, trip.from.pierId])).toEqual([
+      [60, from.id],
+      [15, from.id],
+    ]);
+  });
+
   test('follow a sale, a delay and a return', async () => {
     const { world, fleet, person, phone } = await setUp();
     const voyage = await addVoyage(world);

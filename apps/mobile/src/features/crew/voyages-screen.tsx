@@ -44,7 +44,7 @@ function VoyageCard({ trip }: { trip: CrewTripSummary }): ReactElement {
     saved?.tickets.filter(({ status }) => status !== 'refunded').length ?? 0,
   );
   return (
-    <Card onPress={() => router.push(`/trip/${trip.id}`)}>
+    <Card onPress={() => router.push(`/${trip.kind === 'shared' ? 'ride' : 'trip'}/${trip.id}`)}>
       <Row justify="space-between" wrap>
         <Text variant="label">{format.date(trip.departAt)}</Text>
         <StatusBadge {...trip} />

@@ -1,12 +1,22 @@
 import type { OwnSharedRide } from '@river-ferry/contract/shared-rides';
+import { SECOND } from '@river-ferry/domain/time';
 import { stopAt } from '@river-ferry/domain/trip';
 import type { ReactElement } from 'react';
+import { useNow } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
+import { isWaitingRide } from '../../sync/resources/own-rides.ts';
 import { Badge, Card, Divider, JourneyLine, Row, Text } from '../../ui/index.ts';
 import { PendingBadge } from '../captain/index.ts';
 import { useTexts } from './texts.ts';
 
-const TONES = { open: 'info', full: 'good', departed: 'good', done: 'neutral', cancelled: 'bad' } as const;
+const TONES = {
+  open: 'info',
+  full: 'good',
+  departed: 'good',
+  done: 'neutral',
+  cancelled: 'bad',
+  overdue: 'warn',
+} as const;
 
 export function isOver({ status }: OwnSharedRide): boolean {
   return status === 'done' || status === 'cancelled';
@@ -15,6 +25,8 @@ export function isOver({ status }: OwnSharedRide): boolean {
 export function RideSummary({ ride, onPress }: { ride: OwnSharedRide; onPress?: () => void }): ReactElement {
   const t = useTexts();
   const format = useFormat();
+  const now = useNow(10 * SECOND);
+  const status = isWaitingRide(ride) && now >= Date.parse(ride.departAt) ? 'overdue' : ride.status;
   const names = ride.points.map(format.name);
   return (
     <Card onPress={onPress}>
@@ -22,7 +34,7 @@ export function RideSummary({ ride, onPress }: { ride: OwnSharedRide; onPress?: 
         <Text variant="label">{format.date(ride.departAt)}</Text>
         <Row gap="xs">
           <PendingBadge subject={ride.id} />
-          <Badge tone={TONES[ride.status]} label={t(ride.status)} />
+          <Badge tone={TONES[status]} label={t(status)} />
         </Row>
       </Row>
       <JourneyLine

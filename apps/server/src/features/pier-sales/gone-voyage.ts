@@ -2,9 +2,13 @@ import { eq } from 'drizzle-orm';
 import type { Tx } from '../../infra/scope.ts';
 import { type LockedPlaces, lockPlaces } from '../bookings/index.ts';
 import { createTrips } from '../trips/index.ts';
-import { trips } from '../trips/tables.ts';
+import { type Trip, trips } from '../trips/tables.ts';
 import { vessels } from '../vessels/tables.ts';
-import type { KeepRow } from './tables.ts';
+import type { KeepRow, KeptVoyage } from './tables.ts';
+
+export function copyOf({ vesselId, vesselName, capacity, layoutId, stops, returnRule }: Trip): KeptVoyage {
+  return { vesselId, vesselName, capacity, layoutId, stops, returnRule };
+}
 
 async function lockIfThere(tx: Tx, id: string): Promise<LockedPlaces | null> {
   const [found] = await tx.db.select({ id: trips.id }).from(trips).where(eq(trips.id, id)).for('no key update');

@@ -14,6 +14,7 @@ import { readCrew } from '../fleet/index.ts';
 import { announcePlaces } from '../trips/index.ts';
 import { placeClaims, trips } from '../trips/tables.ts';
 import { readSeating } from '../vessels/index.ts';
+import { copyOf } from './gone-voyage.ts';
 import { type KeepRow, keeps } from './tables.ts';
 
 export function tellPhone(tx: Tx, userId: string): void {
@@ -44,8 +45,7 @@ export async function writeKeep(
   const id = tx.random.uuid();
   const { carrierId, userId, from, to, lineKeepId } = keep;
   const [count, tripId] = [chosen.length, trip.id];
-  const { vesselId, vesselName, capacity, layoutId, stops, returnRule } = trip;
-  const voyage = { vesselId, vesselName, capacity, layoutId, stops, returnRule };
+  const voyage = copyOf(trip);
   await tx.db
     .insert(keeps)
     .values({ id, tripId, carrierId, userId, from, to, lineKeepId, count, voyage, state: 'kept' });

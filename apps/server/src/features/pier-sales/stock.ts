@@ -8,8 +8,10 @@ import { crewedBy } from '../boarding/index.ts';
 import { tickets } from '../bookings/tables.ts';
 import { carriers } from '../carriers/tables.ts';
 import { ledger } from '../payments/tables.ts';
+import { readTrip } from '../trips/index.ts';
 import { isUnfinished, placeClaims, trips } from '../trips/tables.ts';
 import { readSeating } from '../vessels/index.ts';
+import { copyOf } from './gone-voyage.ts';
 import { unsoldOf } from './keeps.ts';
 import { needsDocuments } from './sale.ts';
 import { openShiftOf, readShifts } from './shifts.ts';
@@ -88,10 +90,19 @@ export async function collect(tx: Tx, userId: string, phoneId: string): Promise<
     .limit(MOST_KEEPS);
   const ids = coming.map(({ id }) => id);
   const isComing = and(inArray(keeps.id, ids), eq(keeps.state, 'kept'));
-  await tx.db
+  const taken = await tx.db
     .update(keeps)
     .set({ phoneId })
-    .where(and(isComing, isNull(keeps.phoneId)));
+    .where(and(isComing, isNull(keeps.phoneId)))
+    .returning({ id: keeps.id, tripId: keeps.tripId });
+  // Its stops may have been edited since the places were kept, and the phone will count them as they are now.
+  for (const { id, tripId } of taken) {
+    const { trip } = await readTrip(tx, tripId);
+    await tx.db
+      .update(keeps)
+      .set({ voyage: copyOf(trip) })
+      .where(eq(keeps.id, id));
+  }
 
   const isRecalled = and(isOwn, eq(keeps.state, 'recalled'), eq(keeps.phoneId, phoneId));
   const rows = await tx.db.select().from(keeps).where(or(isComing, isRecalled)).orderBy(keeps.id);

@@ -68,7 +68,7 @@ export const keeps = pgTable(
     state: text({ enum: KEEP_STATES }).notNull(),
     /** Null until a phone has collected it. */
     phoneId: uuid(),
-    /** As it stood when the places were kept, for a sale that arrives after the voyage is gone. */
+    /** As the phone got it, for a sale that arrives after the voyage is gone. */
     voyage: json().$type<KeptVoyage>(),
   },
   (table) => [

@@ -1,5 +1,6 @@
 import { scanTicket } from '@river-ferry/contract/boarding';
 import { listEarnedRides } from '@river-ferry/contract/earnings';
+import { createLink } from '@river-ferry/contract/links';
 import { listNotifications } from '@river-ferry/contract/notifications';
 import { findCancelledRides, recordTookPlace } from '@river-ferry/contract/office/cancelled-rides';
 import { listAttention } from '@river-ferry/contract/office/today';
@@ -51,7 +52,7 @@ async function setUp() {
 const at = (time) => `2027-06-01T${time}:00+03:00`;
 
 describe('a passenger who joins on the way', () => {
-  it('has their own points and times in the search, the ticket and the letter, and the captain has them too', async () => {
+  it('has their own points and times in the search, the ticket, the letter and the link, and the captain has them too', async () => {
     const { world, captain, piers, buy, own } = await setUp();
     const journey = { from: { name: 'Midway', at: at('10:24') }, to: { name: 'Upper', at: at('10:36') } };
     const query = { from: piers.midway, to: piers.upper, date: '2027-06-01' };
@@ -65,6 +66,9 @@ describe('a passenger who joins on the way', () => {
     const [letter] = await mailTo(world, person.email);
     expect(letter.subject).toContain('Midway — Upper');
     expect(letter.text).toMatch(/Departs, estimated.*10:24/);
+    const { url } = await person.api(createLink, { params: { kind: 'ticket', id: booking.tickets[0].id } });
+    const page = await world.server.inject({ url: new URL(url).pathname, headers: { 'accept-language': 'en' } });
+    for (const text of ['Midway', '10:24', 'Upper', '10:36']) expect(page.body).toContain(text);
     expect((await own()).bookings).toMatchObject([{ name: 'Test Passenger', journey }]);
   });
 
