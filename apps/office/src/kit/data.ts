@@ -15,6 +15,7 @@ import {
 } from '@tanstack/react-query';
 import { anyApi } from './api.ts';
 import { useCommands } from './commands.ts';
+import { useFollowing } from './following.ts';
 import { refreshReads } from './query-client.ts';
 import { useKitTexts } from './texts.ts';
 import { noteFailure, rescue, useVanishing } from './unread.ts';
@@ -23,7 +24,8 @@ const call = anyApi as <R extends Route>(route: R, request: unknown) => Promise<
 
 interface ReadOptions {
   enabled?: boolean;
-  refetchInterval?: number;
+  /** Every read follows changes made elsewhere, by default within 15 seconds. */
+  refetchInterval?: number | false;
   /** 0 keeps no copy once the page closes, so that a form never starts from an old one. */
   gcTime?: number;
   /** Shows the last answer while a changed request loads. Not for anything that a person confirms. */
@@ -35,7 +37,7 @@ type ReadArguments<R extends Route> =
     ? [request?: object, options?: ReadOptions]
     : [request: RequestOf<R>, options?: ReadOptions];
 
-/** Reads a route, and again after every change made from this page. */
+/** Reads a route, and again after every change made from this page and from time to time. */
 export function useRead<R extends Route>(
   route: R,
   ...[request, options]: ReadArguments<R>
@@ -46,6 +48,7 @@ export function useRead<R extends Route>(
     queryFn: () => call(route, request),
     ...(keepPrevious && { placeholderData: keepPreviousData }),
     ...rest,
+    ...useFollowing(rest.refetchInterval),
   });
 }
 
@@ -71,6 +74,7 @@ export function usePages<R extends Route>(
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
     ...options,
+    ...useFollowing(options.refetchInterval),
   });
 }
 

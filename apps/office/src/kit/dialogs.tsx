@@ -4,6 +4,7 @@ import { isRefusal } from '@river-ferry/contract/refusal';
 import { type ReactNode, useEffect, useEffectEvent, useId, useRef } from 'react';
 import { type FieldValues, FormProvider } from 'react-hook-form';
 import { useLostCommands } from './commands.ts';
+import { useHoldStill } from './following.ts';
 import { type FormProps, useSubmission } from './form.tsx';
 import { Failure } from './states.tsx';
 import { useKitTexts } from './texts.ts';
@@ -32,6 +33,7 @@ export function FormDialog<Values extends FieldValues>(props: FormProps<Values> 
   const { title, onClose, isDestructive, canSubmit = true, width = 'sm', submitLabel, children } = props;
   const t = useKitTexts();
   const titleId = useId();
+  useHoldStill();
   // The person has answered the dialog's question, one way or the other.
   const isAnswered = useRef(false);
   const { form, error, notice, submit } = useSubmission({

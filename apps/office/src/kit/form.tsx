@@ -64,8 +64,22 @@ export function useSubmission<Values extends FieldValues>({
     event.stopPropagation();
     event.preventDefault();
     if (isSubmitting.current) return;
-    isSubmitting.current = true;
     form.clearErrors();
+    // A browser gives half a date, or a number that it can't read, as an empty field.
+    const halfTyped = [...(event.target as Element).querySelectorAll('input')].find(
+      ({ validity }) => validity.badInput,
+    );
+    if (halfTyped) {
+      if (halfTyped.name)
+        form.setError(
+          halfTyped.name as Path<Values>,
+          { message: t(halfTyped.type === 'datetime-local' ? 'dateAndTime' : 'invalid') },
+          { shouldFocus: true },
+        );
+      else halfTyped.reportValidity();
+      return;
+    }
+    isSubmitting.current = true;
     void form
       .handleSubmit(send)(event)
       .finally(() => {

@@ -32,7 +32,11 @@ export default function MoneyPage(): ReactNode {
   const [from, setFrom] = useSearchParam('from', addDays(today, 1 - USUAL_DAYS));
   const [to, setTo] = useSearchParam('to', today);
   const isValid = Span.safeParse({ from, to }).success;
-  const report = useRead(getReport, { query: { from, to } }, { enabled: isValid, keepPrevious: true });
+  const report = useRead(
+    getReport,
+    { query: { from, to } },
+    { enabled: isValid, keepPrevious: true, refetchInterval: false },
+  );
   const download = useMutation({
     mutationFn: (format: (typeof FORMATS)[number]) =>
       api(exportLedger, { query: { from, to, language, format } }).then(downloadFile),

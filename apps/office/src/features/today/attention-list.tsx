@@ -1,16 +1,13 @@
 import { Alert, Stack } from '@mui/material';
 import { listAttention } from '@river-ferry/contract/office/today';
-import { SECOND } from '@river-ferry/domain/time';
 import type { ReactNode } from 'react';
 import { LoadedPages, Panel, usePages } from '../../kit/index.ts';
 import { AttentionCard } from './attention-card.tsx';
 import { useTexts } from './texts.ts';
 
-export const REFRESH = { refetchInterval: 15 * SECOND };
-
 export function AttentionList({ title }: { title?: string }): ReactNode {
   const t = useTexts();
-  const pages = usePages(listAttention, { query: {} }, REFRESH);
+  const pages = usePages(listAttention, { query: {} });
   return (
     <LoadedPages pages={pages}>
       {(items) =>

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { Link } from 'react-router-dom';
 import { Empty, Figures, Loaded, Page, Panel, Table, useFormat, useRead } from '../../kit/index.ts';
 import { LoadBar, useRouteName, VoyageStatus } from '../voyages/index.ts';
-import { AttentionList, REFRESH } from './attention-list.tsx';
+import { AttentionList } from './attention-list.tsx';
 import { useTexts } from './texts.ts';
 
 const COUNTS = ['sold', 'held', 'aboard'] as const;
@@ -17,7 +17,7 @@ export default function TodayPage(): ReactNode {
   const t = useTexts();
   const format = useFormat();
   const routeName = useRouteName();
-  const today = useRead(getToday, {}, REFRESH);
+  const today = useRead(getToday);
   const { date, items = [] } = today.data ?? {};
 
   const zones = items.map(({ stops }) => format.zone(servedEnds(stops)[0].departAt)).sort();

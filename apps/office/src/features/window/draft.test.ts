@@ -48,3 +48,11 @@ test('where no document is needed a name may be left out, but not be nonsense', 
   const faults = ['', 'O’Brien', '12345 !!!'].map((fullName) => [...faultsOf({ ...blank, fullName }, false)]);
   expect(faults).toEqual([[], [], ['fullName']]);
 });
+
+test('a count or a seat that can’t be sold is a fault, and never becomes another', () => {
+  const problems = [{ adult: 15 }, { adult: 1.5 }, { child: -1 }].map((counts) => partyProblem(draftOf(counts)));
+  expect(problems).toEqual(['tooMany', 'badCount', 'badCount']);
+  const [blank] = peopleOf(ONE_ADULT);
+  expect([...faultsOf({ ...blank, seat: '99Z' }, false)]).toEqual(['seat']);
+  expect([...faultsOf({ ...blank, seat: '1a', place: { placeId: '1A' } }, false)]).toEqual([]);
+});

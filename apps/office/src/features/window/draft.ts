@@ -11,6 +11,9 @@ export const KINDS = [...FARE_TYPES, 'lap'] as const;
 export type Kind = (typeof KINDS)[number];
 
 export interface Details {
+  /** As typed. */
+  seat: string;
+  /** The free place that `seat` names. */
   place: Place | null;
   fullName: string;
   type: DocumentType;
@@ -36,25 +39,36 @@ export interface DraftPerson extends Details {
 
 export const ONE_ADULT: Draft = { counts: { adult: 1, child: 0, concession: 0, lap: 0 }, details: {} };
 const USUAL_DOCUMENT = { adult: 'passport', child: 'birth_cert', concession: 'other', lap: 'birth_cert' } as const;
-const BLANK = { place: null, fullName: '', number: '', birthDate: '', sex: '', citizenship: '' };
+const BLANK = { seat: '', place: null, fullName: '', number: '', birthDate: '', sex: '', citizenship: '' };
 
 export function peopleOf({ counts, details }: Draft): DraftPerson[] {
   return KINDS.flatMap((kind) =>
-    Array.from({ length: counts[kind] }, (_, index) => {
+    Array.from({ length: Math.min(counts[kind], MAX_TRAVELLERS) }, (_, index) => {
       const key = `${kind}-${index}`;
       return { ...BLANK, type: USUAL_DOCUMENT[kind], ...details[key], key, kind };
     }),
   );
 }
 
-export function partyProblem({ counts }: Draft): 'nobody' | 'tooMany' | 'tooManyLaps' | null {
+export function isCount(typed: number): boolean {
+  return Number.isInteger(typed) && typed >= 0;
+}
+
+export function partyProblem({ counts }: Draft): 'badCount' | 'nobody' | 'tooMany' | 'tooManyLaps' | null {
+  if (!Object.values(counts).every(isCount)) return 'badCount';
   if (partySize(counts) === 0) return 'nobody';
   if (partySize(counts) > MAX_TRAVELLERS) return 'tooMany';
   return counts.lap > counts.adult + counts.concession ? 'tooManyLaps' : null;
 }
 
-/** The fields that are missing or can't be right. Without a document, a name may be left out. */
+/** The fields that are missing or can't be right. */
 export function faultsOf(person: Details, needsDocument: boolean): Set<PropertyKey> {
+  const faults = identityFaults(person, needsDocument);
+  return person.seat.trim() !== '' && !person.place ? faults.add('seat') : faults;
+}
+
+/** Without a document, a name may be left out. */
+function identityFaults(person: Details, needsDocument: boolean): Set<PropertyKey> {
   if (!needsDocument) {
     const isRight = person.fullName.trim() === '' || TravellerName.safeParse(person.fullName).success;
     return new Set(isRight ? [] : ['fullName']);

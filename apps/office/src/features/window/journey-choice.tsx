@@ -4,18 +4,15 @@ import { MINUTE } from '@river-ferry/domain/time';
 import type { ReactNode } from 'react';
 import { PierTime, useFormat } from '../../kit/index.ts';
 import { ChoiceList } from './choice-list.tsx';
+import { keyOf } from './journey.ts';
 import { useTexts } from './texts.ts';
-
-export function keyOf({ voyageId, fromStop }: Departure): string {
-  return `${voyageId} ${fromStop}`;
-}
 
 interface JourneyChoiceProps {
   departures: Departure[];
   departure: Departure | undefined;
   destination: Destination | undefined;
-  onDeparture(key: string): void;
-  onDestination(pierId: string): void;
+  onDeparture(departure: Departure): void;
+  onDestination(destination: Destination): void;
   onLater: (() => void) | undefined;
 }
 
@@ -30,9 +27,10 @@ export function JourneyChoice({ departures, departure, destination, ...on }: Jou
         autoFocus
         value={departure && keyOf(departure)}
         onChange={(key) => {
-          on.onDeparture(key);
+          const chosen = departures.find((each) => keyOf(each) === key);
+          if (chosen) on.onDeparture(chosen);
           // The arrows never run out of departures.
-          if (departures.findIndex((each) => keyOf(each) === key) === departures.length - 1) on.onLater?.();
+          if (chosen === departures.at(-1)) on.onLater?.();
         }}
         choices={departures.map((each) => ({
           value: keyOf(each),
@@ -56,7 +54,10 @@ export function JourneyChoice({ departures, departure, destination, ...on }: Jou
         label={t('destination')}
         name="destination"
         value={destination?.pierId}
-        onChange={on.onDestination}
+        onChange={(pierId) => {
+          const chosen = departure?.destinations.find((each) => each.pierId === pierId);
+          if (chosen) on.onDestination(chosen);
+        }}
         choices={(departure?.destinations ?? []).map((each) => ({
           value: each.pierId,
           title: format.name(each),

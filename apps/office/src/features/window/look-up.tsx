@@ -1,5 +1,6 @@
 import { Box, Checkbox, FormControlLabel, TextField, Typography } from '@mui/material';
 import { findSales } from '@river-ferry/contract/office/window';
+import { SECOND } from '@river-ferry/domain/time';
 import { type ReactNode, useState } from 'react';
 import { Loaded, Panel, useRead, useSettled } from '../../kit/index.ts';
 import { FoundSale } from './found-sale.tsx';
@@ -13,7 +14,7 @@ export function LookUp(): ReactNode {
   const [typed, setTyped] = useState('');
   const text = useSettled(typed.replace(/\s+/g, ' ').trim(), TYPING_PAUSE);
   const [onlyOwed, setOnlyOwed] = useState(false);
-  const found = useRead(findSales, { body: { text, onlyOwed } });
+  const found = useRead(findSales, { body: { text, onlyOwed } }, { refetchInterval: 5 * SECOND });
   return (
     <Panel title={t('find')}>
       <TextField

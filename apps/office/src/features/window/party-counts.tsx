@@ -1,9 +1,9 @@
-import { Checkbox, FormControlLabel, Stack, TextField, Typography } from '@mui/material';
+import { Alert, Checkbox, FormControlLabel, Stack, TextField, Typography } from '@mui/material';
 import type { CarrierTerms } from '@river-ferry/contract/trips';
 import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
 import type { ReactNode } from 'react';
 import { FormRow, useFormat, useKitTexts } from '../../kit/index.ts';
-import { type Draft, KINDS, type Kind } from './draft.ts';
+import { type Draft, isCount, KINDS, type Kind, partyProblem } from './draft.ts';
 import { useTexts } from './texts.ts';
 
 export interface DraftProps {
@@ -23,6 +23,7 @@ export function PartyCounts({ draft, carrier, onChange }: DraftProps): ReactNode
   const format = useFormat();
   const { counts } = draft;
   const mayNeedAdult = counts.child > 0 && counts.adult + counts.concession === 0 && carrier.aloneFromAge > 0;
+  const problem = partyProblem(draft);
   const reminders = [
     counts.child > 0 && t('checkChild', { age: carrier.childUnderAge }),
     mayNeedAdult && t('checkEscort', { age: carrier.aloneFromAge }),
@@ -30,8 +31,7 @@ export function PartyCounts({ draft, carrier, onChange }: DraftProps): ReactNode
     counts.concession > 0 && format.name({ name: carrier.concessionText, nameEn: carrier.concessionTextEn }),
   ].filter(Boolean);
   function setCount(kind: Kind, typed: string): void {
-    const count = Math.min(MAX_TRAVELLERS, Math.max(0, Math.trunc(Number(typed)) || 0));
-    onChange({ ...draft, counts: { ...counts, [kind]: count } });
+    onChange({ ...draft, counts: { ...counts, [kind]: Number(typed) } });
   }
   return (
     <Stack gap={1}>
@@ -43,10 +43,12 @@ export function PartyCounts({ draft, carrier, onChange }: DraftProps): ReactNode
             label={kindText(kind)}
             value={String(counts[kind])}
             onChange={({ target }) => setCount(kind, target.value)}
+            error={!isCount(counts[kind]) || counts[kind] > MAX_TRAVELLERS}
             onFocus={({ target }) => target.select()}
           />
         ))}
       </FormRow>
+      {problem && problem !== 'nobody' && <Alert severity="error">{t(problem, { max: MAX_TRAVELLERS })}</Alert>}
       {reminders.length > 0 && (
         <Typography variant="body2" color="text.secondary">
           {reminders.join(' ')}

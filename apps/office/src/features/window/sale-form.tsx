@@ -3,12 +3,12 @@ import { Unanswered } from '@river-ferry/contract/command-sender';
 import { type Departure, sellAtWindow } from '@river-ferry/contract/office/window';
 import { correctionIn } from '@river-ferry/contract/pier-sales';
 import type { CarrierTerms } from '@river-ferry/contract/trips';
-import { MAX_TRAVELLERS } from '@river-ferry/domain/booking';
 import { type ReactNode, type SubmitEvent, useCallback, useEffect, useRef, useState } from 'react';
-import { useCommand } from '../../kit/index.ts';
+import { useCommand, useFormat } from '../../kit/index.ts';
 import { useSeatingWords } from '../voyages/index.ts';
 import { faultsOf, ONE_ADULT, partyProblem, peopleOf, totalOf, travellersOf } from './draft.ts';
-import { JourneyChoice, keyOf } from './journey-choice.tsx';
+import { onSale, withDeparture } from './journey.ts';
+import { JourneyChoice } from './journey-choice.tsx';
 import { useLostSale } from './lost-sale.tsx';
 import { PartyCounts } from './party-counts.tsx';
 import { usePrint } from './printer.tsx';
@@ -30,15 +30,14 @@ interface SaleFormProps {
 export function SaleForm({ pierId, carrier, departures, onLater }: SaleFormProps): ReactNode {
   const t = useTexts();
   const seatingWords = useSeatingWords();
+  const format = useFormat();
   const print = usePrint();
   const sell = useCommand(sellAtWindow, ({ body: { total = 0 } }) => ({
     what: t('saleFor', { total }),
     done: t('lateSaleHint'),
     toldAt: '/window',
   }));
-  // When the chosen departure leaves, nothing takes its place: Enter must not sell the next one unasked.
-  const [departureKey, setDeparture] = useState(departures[0] && keyOf(departures[0]));
-  const [destinationId, setDestination] = useState<string>();
+  const [journey, setJourney] = useState(departures[0] && withDeparture(undefined, departures[0]));
   const [draft, setDraft] = useState(ONE_ADULT);
   const [payment, setPayment] = useState(EXACT_CASH);
   const [wantsDetails, setWantsDetails] = useState(false);
@@ -48,21 +47,22 @@ export function SaleForm({ pierId, carrier, departures, onLater }: SaleFormProps
   const isSending = useRef(false);
   useEffect(() => void (sold === null && cashField.current?.focus()), [sold]);
 
-  const departure = departures.find((each) => keyOf(each) === departureKey);
-  const stops = departure?.destinations ?? [];
-  const destination = stops.find((each) => each.pierId === destinationId) ?? stops.at(-1);
+  const { departure, destination } = onSale(journey, departures);
+  const lostStop = departure && !destination && journey?.destination;
   const ride = departure &&
     destination && { voyageId: departure.voyageId, from: pierId, to: destination.pierId, fromStop: departure.fromStop };
   const needsDocuments = carrier.needsSexAndCitizenship;
   const problem = partyProblem(draft);
-  const obstacle = ride ? problem && t(problem, { max: MAX_TRAVELLERS }) : t('chooseDeparture');
+  const obstacle = ride
+    ? problem && t(problem === 'nobody' ? problem : 'checkCounts')
+    : t(departure ? 'chooseDestination' : 'chooseDeparture');
 
   // What was last sent: a price or a seating that the server corrected holds for that very sale.
   const content = JSON.stringify([ride, draft, payment.tender]);
   const [sent, setSent] = useState<string>();
   const failure = sent === content ? sell.error : null;
   const { total, seatingNotes } = correctionIn(failure) ?? {
-    total: destination ? totalOf(draft, destination) : 0,
+    total: destination && !problem ? totalOf(draft, destination) : 0,
     seatingNotes: [],
   };
 
@@ -126,10 +126,11 @@ export function SaleForm({ pierId, carrier, departures, onLater }: SaleFormProps
           departures={departures}
           departure={departure}
           destination={destination}
-          onDeparture={setDeparture}
-          onDestination={setDestination}
+          onDeparture={(chosen) => setJourney(withDeparture(journey, chosen))}
+          onDestination={(chosen) => setJourney(journey && { ...journey, destination: chosen, isDefault: false })}
           onLater={onLater}
         />
+        {lostStop && <Alert severity="warning">{t('stopNotSold', { name: format.name(lostStop) })}</Alert>}
         <PartyCounts draft={draft} carrier={carrier} onChange={setDraft} />
         {!needsDocuments && (
           <FormControlLabel

@@ -1,14 +1,14 @@
-import { Autocomplete, Box, TextField, type TextFieldProps, Typography } from '@mui/material';
+import { Box, TextField, type TextFieldProps, Typography } from '@mui/material';
 import { SEXES } from '@river-ferry/contract/documents';
 import { getVoyage, listPlaces } from '@river-ferry/contract/trips';
 import { DOCUMENT_TYPES, numberProblem } from '@river-ferry/domain/documents';
 import { type Place, placesOf } from '@river-ferry/domain/layout';
-import { asLatin, compact } from '@river-ferry/domain/look-alikes';
 import type { ReactNode } from 'react';
-import { FormRow, useFormat, useKitTexts, useRead } from '../../kit/index.ts';
 import { useTravellerTexts } from '../travellers/index.ts';
+import { FormRow, useKitTexts, useRead } from '../../kit/index.ts';
 import { type Details, type DraftPerson, faultsOf, peopleOf } from './draft.ts';
 import { type DraftProps, useKindText } from './party-counts.tsx';
+import { SeatField } from './seat-field.tsx';
 import { useTexts } from './texts.ts';
 
 export interface Ride {
@@ -38,7 +38,6 @@ function PersonFields({ person, places, needsDocument, showsFaults, onChange }: 
   const t = useTexts();
   const words = useTravellerTexts();
   const kit = useKitTexts();
-  const format = useFormat();
   const faults = showsFaults ? faultsOf(person, needsDocument) : new Set();
   const shape = words(`${numberProblem(person.type, person.number) ?? person.type}Shape`);
   const field = (
@@ -83,28 +82,16 @@ function PersonFields({ person, places, needsDocument, showsFaults, onChange }: 
         </>
       )}
       {person.kind !== 'lap' && (
-        <Autocomplete
-          autoHighlight
-          autoSelect
-          options={person.place && !places.includes(person.place) ? [person.place, ...places] : places}
-          value={person.place}
-          onChange={(_, place) => onChange({ place })}
-          getOptionLabel={({ placeId, supplement }) =>
-            supplement ? `${placeId} (+${format.money(supplement)})` : placeId
-          }
-          filterOptions={(options, { inputValue }) =>
-            options.filter(({ placeId }) => signOf(placeId).startsWith(signOf(inputValue)))
-          }
-          renderInput={(input) => <TextField {...input} label={t('seat')} placeholder={t('anySeat')} />}
+        <SeatField
+          seat={person.seat}
+          place={person.place}
+          places={places}
+          isWrong={faults.has('seat')}
+          onChange={onChange}
         />
       )}
     </FormRow>
   );
-}
-
-/** A place as it is typed on either keyboard. */
-function signOf(text: string): string {
-  return asLatin(compact(text));
 }
 
 export function TravellerDetails({

@@ -4,8 +4,9 @@ import { getWindow, listDepartures } from '@river-ferry/contract/office/window';
 import type { CarrierTerms } from '@river-ferry/contract/trips';
 import { SECOND } from '@river-ferry/domain/time';
 import { Ship } from 'lucide-react';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Empty, Loaded, Page, Panel, useFormat, usePages, useRead } from '../../kit/index.ts';
+import { useWindowKeys } from './keyboard.ts';
 import { LookUp } from './look-up.tsx';
 import { LateSale } from './lost-sale.tsx';
 import { PAPERS, Printer, usePaper } from './printer.tsx';
@@ -13,15 +14,6 @@ import { SaleForm } from './sale-form.tsx';
 import { OwnShift } from './shift.tsx';
 import { useStored } from './stored.ts';
 import { useTexts } from './texts.ts';
-
-const JUMPS: Record<string, string> = { F2: 'departure', F4: 'look-up' };
-
-function jump(event: KeyboardEvent): void {
-  const fields = [...document.getElementsByName(JUMPS[event.key] ?? '')];
-  if (fields.length === 0) return;
-  event.preventDefault();
-  (fields.find((field) => field.matches(':checked')) ?? fields[0])?.focus();
-}
 
 function NoDepartures(): ReactNode {
   const t = useTexts();
@@ -49,10 +41,7 @@ export default function WindowPage(): ReactNode {
   const [storedPier, setPier] = useStored('pier');
   const [paper, setPaper] = usePaper();
   const [typedDate, setDate] = useState('');
-  useEffect(() => {
-    document.addEventListener('keydown', jump);
-    return () => document.removeEventListener('keydown', jump);
-  }, []);
+  useWindowKeys();
 
   const piers = place.data?.piers ?? [];
   const pierId = (piers.find(({ id }) => id === storedPier) ?? piers[0])?.id;
