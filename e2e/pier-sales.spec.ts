@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { scanTicket } from '@river-ferry/contract/boarding';
-import { cancelVoyage } from '@river-ferry/contract/office/disruptions';
+import { cancelVoyage, changeVoyage } from '@river-ferry/contract/office/disruptions';
 import { addCrew, saveVessel } from '@river-ferry/contract/office/vessels';
 import { addVoyage, getManifest } from '@river-ferry/contract/office/voyages';
-import { findSales, listShifts, payOwed } from '@river-ferry/contract/office/window';
+import { findSales, listShifts, payOwed, sellAtWindow } from '@river-ferry/contract/office/window';
 import { listPiers } from '@river-ferry/contract/piers';
 import { saloonLayout } from '@river-ferry/domain/layout';
 import { button, loseNextReply } from './support/checkout.ts';
@@ -284,4 +284,51 @@ test('Aboard, a sale whose reply was lost is not made twice after going back', {
   await button(page, 'Done').dblclick();
   await expect(page.getByText('Cash to hand in').locator('..')).toContainText('3 000 ₽');
   expect((await operator.api(getManifest, { params: voyage })).items).toHaveLength(3);
+});
+
+test('The window sells nothing in place of what was asked for, and its list follows a colleague', { tag: '@release' }, async ({ demo, open }) => {
+  const { operator, voyage, page, sold, nextSale } = await setScene(demo, open);
+  const sale = page.getByRole('region', { name: 'Sale', exact: true });
+  const [adults, seat] = [page.getByRole('spinbutton', { name: 'Adult' }), page.getByRole('combobox', { name: 'Seat' })];
+  const search = page.getByRole('searchbox', { name: 'Code or name' });
+  const command = (body) => ({ clientId: randomUUID(), ...body });
+  const [from, , to] = voyage.stops.map(({ pierId }) => pierId);
+  const travellers = [{ fareType: 'adult', fullName: 'Other Window' }];
+  const other = await operator.api(sellAtWindow, { body: command({ voyageId: voyage.id, from, to, travellers, tender: 'cash' }) });
+  await expect(page.getByText(/Other Window/)).toBeVisible({ timeout: 15_000 });
+
+  await test.step('a desk scanner searches, wherever the focus is', async () => {
+    for (const field of [page.getByRole('radio', { name: /06:40.*Test Launch/ }), adults, page.getByRole('textbox', { name: 'Cash received' })]) {
+      await field.focus();
+      await page.keyboard.type(`${other.tickets[0].qr}\n`);
+      await expect(search).toHaveValue(other.tickets[0].qr);
+    }
+  });
+
+  await test.step('15 adults and an unknown seat stay as typed, and are named', async () => {
+    await adults.fill('15');
+    await page.keyboard.press('Enter');
+    await expect(adults).toHaveValue('15');
+    await expect(sale.getByRole('alert')).toContainText('One sale takes 10 travellers at most');
+    await adults.fill('1');
+    await page.getByRole('checkbox', { name: 'Names and seats' }).check();
+    await seat.fill('99Z');
+    for (const key of ['Enter', 'Tab', 'Enter']) await page.keyboard.press(key);
+    await expect(sale.getByText('No free seat 99Z')).toBeVisible();
+    await expect(seat).toHaveValue('99Z');
+    await seat.fill(other.tickets[0].placeId === '3A' ? '3b' : '3a');
+    await page.getByRole('radio', { name: new RegExp(`^${STOPS[1]}`) }).check();
+    await page.keyboard.press('Enter');
+    await expect(sold).toContainText(/Seat: 3[AB]/);
+    await nextSale();
+  });
+
+  await test.step('Enter sells nothing once the chosen stop is dropped', async () => {
+    await operator.api(changeVoyage, { params: voyage, body: command({ change: { kind: 'drop_stop', stop: 1 } }) });
+    await expect(sale.getByRole('alert')).toContainText(`sells no tickets to ${STOPS[1]}`, { timeout: 20_000 });
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('button', { name: 'Choose a destination' })).toBeDisabled();
+    await expectAccessible(page);
+  });
+  expect((await operator.api(getManifest, { params: voyage })).items).toHaveLength(1);
 });

@@ -1,3 +1,4 @@
+import type { Carrying } from './shown.ts';
 import { DAY, type Instant } from '@river-ferry/domain/time';
 import { z } from 'zod';
 import { type Api, Unreachable, urlOf } from './client.ts';
@@ -106,7 +107,7 @@ export class CommandSender {
    * Rejects with a `Refusal` if it did not happen, and with `Unanswered` if nobody knows yet. While an earlier command
    * to the same address is unknown, or went through without the person's having been told, nothing is sent.
    */
-  send<R extends CommandRoute>(route: R, request: CommandOf<R>, reminder: Reminder): Promise<ReplyOf<R>> {
+  send<R extends CommandRoute>(route: R, request: CommandOf<R> & Carrying<R>, reminder: Reminder): Promise<ReplyOf<R>> {
     const url = urlOf(route, request as AnyCommand);
     const content = JSON.stringify((request as AnyCommand).body);
     const underWay = this.#sending.get(url);

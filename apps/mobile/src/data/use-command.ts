@@ -1,5 +1,6 @@
 import { type LostCommand, type Reminder, Unanswered } from '@river-ferry/contract/command-sender';
 import type { CommandOf, CommandRoute } from '@river-ferry/contract/commands';
+import type { Carrying } from '@river-ferry/contract/shown';
 import type { ReplyOf } from '@river-ferry/contract/route';
 import { type UseMutationOptions, type UseMutationResult, useMutation } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
@@ -9,8 +10,8 @@ import { useAccount } from './provider.tsx';
 export function useCommand<R extends CommandRoute>(
   route: R,
   reminder: Reminder,
-  options?: Omit<UseMutationOptions<ReplyOf<R>, Error, CommandOf<R>>, 'mutationFn'>,
-): UseMutationResult<ReplyOf<R>, Error, CommandOf<R>> {
+  options?: Omit<UseMutationOptions<ReplyOf<R>, Error, CommandOf<R> & Carrying<R>>, 'mutationFn'>,
+): UseMutationResult<ReplyOf<R>, Error, CommandOf<R> & Carrying<R>> {
   const { commands } = useAccount();
   return useMutation({ ...options, mutationFn: (request) => commands.send(route, request, reminder) });
 }

@@ -26,6 +26,8 @@ export interface BookingDisruption {
   cause: Disruption;
   /** How far this change moved the booking's departure. */
   shiftMin: number;
+  /** Given for this very change; the trip's notice may also hold earlier ones. */
+  reason?: string;
 }
 
 /** A ticket holder must be told. */
@@ -79,7 +81,7 @@ export function impactsOf(before: Trip, after: Trip, live: readonly LiveBooking[
  * Saves a change to a locked trip with all that follows from it: holds end or shorten, tickets that can't be
  * carried are refunded in full, and their holders are told.
  */
-export async function changeTrip(tx: Tx, before: Trip, changes: TripChanges): Promise<Trip> {
+export async function changeTrip(tx: Tx, before: Trip, changes: TripChanges, reason = changes.notice ?? ''): Promise<Trip> {
   const trip = await saveTrip(tx, before, changes);
   const live = await readLiveBookings(tx, trip.id);
 
@@ -91,7 +93,7 @@ export async function changeTrip(tx: Tx, before: Trip, changes: TripChanges): Pr
   for (const { booking, tickets, cause, shiftMin, refunds } of impactsOf(before, trip, live)) {
     if (cause === 'trip_cancelled' || cause === 'stop_dropped')
       refundTickets(tx, { booking, trip, tickets }, refunds, cause);
-    enqueue(tx, bookingDisruptedJob, { bookingId: booking.id, cause, shiftMin });
+    enqueue(tx, bookingDisruptedJob, { bookingId: booking.id, cause, shiftMin, reason });
   }
   for (const { booking } of live) tellOwner(tx, booking);
   return trip;

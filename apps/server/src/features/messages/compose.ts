@@ -3,7 +3,7 @@ import type { Language } from '@river-ferry/domain/language';
 import { eq } from 'drizzle-orm';
 import type { Scope } from '../../infra/scope.ts';
 import { users } from '../accounts/tables.ts';
-import { bookingView, type Disruption, readBooking } from '../bookings/index.ts';
+import { bookingView, readBooking, type BookingDisruption } from '../bookings/index.ts';
 import { type PaymentRow, payments, refunds, type Trail } from '../payments/tables.ts';
 import { readOrder } from '../taxi/index.ts';
 import { disruptionLetter, isOvertaken } from './disruptions.ts';
@@ -49,10 +49,10 @@ export function draftTicketReceipt(scope: Scope, { bookingId }: { bookingId: str
 
 export async function draftDisruption(
   scope: Scope,
-  { bookingId, cause }: { bookingId: string; cause: Disruption },
+  { bookingId, cause, reason }: Omit<BookingDisruption, 'shiftMin'>,
 ): Promise<Draft> {
   const draft = await aboutBooking(scope, bookingId, (booking, _, language) =>
-    disruptionLetter(booking, cause, language),
+    disruptionLetter(booking, cause, language, reason),
   );
   return isOvertaken(draft.booking, cause) ? { ...draft, to: null } : draft;
 }

@@ -33,9 +33,9 @@ export function disruptionSummary(booking: Booking, cause: Disruption, language:
   return cause === 'vessel_changed' ? texts.otherVessel(trip, vesselName) : texts.cannotCarry(trip);
 }
 
-export function disruptionLetter(booking: Booking, cause: Disruption, language: Language): Letter {
+export function disruptionLetter(booking: Booking, cause: Disruption, language: Language, reason = booking.trip.notice): Letter {
   const texts = TEXTS[language].disruption;
-  const { notice, from } = booking.trip;
+  const { from } = booking.trip;
   const isAboutPlaces = cause === 'vessel_changed' || cause === 'place_changed';
   const places = booking.tickets
     .filter((ticket) => ticket.status !== 'refunded')
@@ -49,7 +49,7 @@ export function disruptionLetter(booking: Booking, cause: Disruption, language: 
     heading: texts.headings[cause],
     paragraphs: [
       disruptionSummary(booking, cause, language),
-      ...(notice && cause !== 'ticket_voided' && cause !== 'place_changed' ? [texts.reason(notice)] : []),
+      ...(reason && cause !== 'ticket_voided' ? [texts.reason(reason)] : []),
       ...(cause === 'rescheduled' && allowsFullReturn(from) ? [texts.fullReturn] : []),
       ...(isAboutPlaces ? [texts.codesStand] : []),
     ],

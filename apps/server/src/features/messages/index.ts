@@ -10,7 +10,6 @@ import {
   bookingDisruptedJob,
   bookingPaidJob,
   bookingView,
-  type Disruption,
   holdEndedJob,
   readBooking,
 } from '../bookings/index.ts';
@@ -32,7 +31,7 @@ export { type Letter, renderLetter } from './letter.ts';
 /** With the back-off between them, about nine hours of trying. */
 const MAIL_ATTEMPTS = 20;
 
-const disruptionMailJob = jobKind<{ bookingId: string; cause: Disruption }>('booking.disrupted.mail', 'mail');
+const disruptionMailJob = jobKind<Omit<BookingDisruption, 'shiftMin'>>('booking.disrupted.mail', 'mail');
 
 // Loaded on first use: the PDF library is large, and the server starts without it.
 const attachments = (): Promise<typeof import('./attachments.ts')> => import('./attachments.ts');
@@ -65,7 +64,7 @@ function mailJob<Payload>(
   );
 }
 
-async function announceDisruption(tx: Tx, { bookingId, cause, shiftMin }: BookingDisruption): Promise<void> {
+async function announceDisruption(tx: Tx, { bookingId, cause, shiftMin, reason }: BookingDisruption): Promise<void> {
   const record = await readBooking(tx, bookingId);
   const booking = bookingView(tx, record);
   const { userId } = record.booking;
@@ -78,7 +77,7 @@ async function announceDisruption(tx: Tx, { bookingId, cause, shiftMin }: Bookin
     body: { en: disruptionSummary(booking, cause, 'en'), ru: disruptionSummary(booking, cause, 'ru') },
     opens: { app: 'passenger', path: `/booking/${bookingId}` },
   });
-  enqueue(tx, disruptionMailJob, { bookingId, cause });
+  enqueue(tx, disruptionMailJob, { bookingId, cause, reason });
 }
 
 function announceTurnedBack(tx: Tx, { userId, purpose, subjectId, amount, reason }: TurnedBack): Promise<void> {

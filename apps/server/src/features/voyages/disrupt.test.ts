@@ -85,6 +85,23 @@ test('a delay holds from its stop on, counts from the timetable and may allow a 
   expect((await passenger.api(getReturnQuote, { params: later.tickets[0] })).refundPct).toBe(100);
 });
 
+test('a delay keeps its reason through later changes, and each letter gives only its own', async () => {
+  const { world, voyage, operator, passenger, apply } = await scene();
+  await buy(world, passenger, voyage);
+  const noticeAfter = async (change, reason) => (await apply(change, reason)).notice;
+  const swap = async (name) => ({ kind: 'swap', vesselId: await addVesselOf(world, operator, vesselInput(40, { name })) });
+  const delay = (delayMin) => ({ kind: 'delay', stop: 0, delayMin });
+
+  expect(await noticeAfter(delay(30), 'Fog')).toBe('Fog');
+  expect(await noticeAfter(delay(40))).toBe('Fog');
+  expect(await noticeAfter(await swap('Second'))).toBe('Fog');
+  expect(await noticeAfter(await swap('Third'), 'Engine')).toBe('Fog\n\nEngine');
+  expect(await noticeAfter(delay(60), 'Thick fog')).toBe('Thick fog');
+  expect(await noticeAfter(delay(0))).toBeNull();
+  const reasons = (await mailTo(world, passenger.email)).flatMap(({ text }) => /Reason given: (.*)/.exec(text)?.[1] ?? []);
+  expect(reasons.sort()).toEqual(['Engine', 'Fog', 'Thick fog']);
+});
+
 test.each([
   { first: 90, refundPct: 100 },
   { first: -30, refundPct: 100 },

@@ -7,7 +7,7 @@ import {
 } from '@river-ferry/contract/office/disruptions';
 import { voyageRefusals } from '@river-ferry/contract/office/voyages';
 import { topic } from '@river-ferry/contract/topics';
-import { type ScheduleChange, withScheduleChange } from '@river-ferry/domain/disruptions';
+import { type ScheduleChange, withScheduleChange, noticeAfter } from '@river-ferry/domain/disruptions';
 import { allowsFullReturn } from '@river-ferry/domain/returns';
 import type { Instant } from '@river-ferry/domain/time';
 import { canCarry, stopAt } from '@river-ferry/domain/trip';
@@ -117,12 +117,10 @@ export async function applyChange(
   reason: string,
 ): Promise<Trip> {
   await readOwnVoyage(tx, carrierId, id);
-  // An earlier change's reason would be mailed as this one's.
-  const notice = reason || null;
   if (!isReseat(change)) {
     const { trip } = await lockPlaces(tx, id);
     await tellCrews(tx, [String(trip.vesselId)]);
-    return changeTrip(tx, trip, { ...rescheduled(trip, change, tx.now), notice });
+    return changeTrip(tx, trip, { ...rescheduled(trip, change, tx.now), notice: noticeAfter(trip, change, reason) }, reason);
   }
 
   const vessel = change.kind === 'swap' ? await lockOwnVessel(tx, carrierId, change.vesselId) : null;
@@ -136,9 +134,9 @@ export async function applyChange(
   await moveClaims(tx, trip, moves, told);
   // `changeTrip` tells of another vessel only.
   for (const bookingId of isSameVessel ? told : [])
-    enqueue(tx, bookingDisruptedJob, { bookingId, cause: vessel ? 'vessel_changed' : 'place_changed', shiftMin: 0 });
+    enqueue(tx, bookingDisruptedJob, { bookingId, cause: vessel ? 'vessel_changed' : 'place_changed', shiftMin: 0, reason });
   if (!vessel) return changeTrip(tx, trip, {});
   tx.recheck(topic('trip_crew', id));
   await tellCrews(tx, [vessel.id, String(trip.vesselId)]);
-  return changeTrip(tx, trip, { ...sailedBy(vessel), notice });
+  return changeTrip(tx, trip, { ...sailedBy(vessel), notice: noticeAfter(trip, { kind: 'swap' }, reason) }, reason);
 }

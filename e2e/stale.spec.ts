@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { getLine, saveLine } from '@river-ferry/contract/office/lines';
+import { listOfficeNews } from '@river-ferry/contract/office/news';
+import { getServiceSettings, saveServiceSettings } from '@river-ferry/contract/office/settings';
+import { saveVessel } from '@river-ferry/contract/office/vessels';
+import { listOfficeVoyages } from '@river-ferry/contract/office/voyages';
+import { listPiers } from '@river-ferry/contract/piers';
+import { saloonLayout } from '@river-ferry/domain/layout';
+import { signInToOffice } from './support/office.ts';
+import { expect, expectAccessible, signIn, test } from './support/test.ts';
+
+const CHANGED = /Nothing was saved: this changed while you had it open/;
+const NEW_FIGURES = /the figures changed while you were looking/;
+
+test('A stale form keeps both edits, and half a date publishes nothing', { tag: '@release' }, async ({ demo, open }) => {
+  const admin = await signIn(demo, demo.accounts.admin);
+  const { page } = await open('office');
+  const button = (name) => page.getByRole('button', { name, exact: true });
+  await signInToOffice(page, demo, demo.accounts.admin);
+  await page.goto('/settings');
+  const [commission, fee] = [page.getByRole('spinbutton').nth(0), page.getByRole('spinbutton').nth(1)];
+  await fee.fill('30');
+  await admin.api(saveServiceSettings, { body: { ...(await admin.api(getServiceSettings)), commissionPct: 12, cancelFeePct: 25 } });
+
+  await button('Save').click();
+  await expect(page.getByText(CHANGED)).toBeVisible();
+  await expect(commission).toHaveValue('12');
+  await expect(fee).toHaveValue('30');
+  await expect(page.getByText('Someone else changed this too')).toBeVisible();
+  await expectAccessible(page);
+  await button('Show theirs').click();
+  await expect(fee).toHaveValue('25');
+  await button('Bring mine back').click();
+  await button('Save').click();
+  await expect.poll(() => admin.api(getServiceSettings)).toMatchObject({ commissionPct: 12, cancelFeePct: 30 });
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  await fee.fill('35');
+  await button('Save').click();
+  await expect.poll(() => admin.api(getServiceSettings)).toMatchObject({ cancelFeePct: 35 });
+
+  await page.goto('/news');
+  await button('Add an item').click();
+  await page.getByRole('textbox', { name: 'Title in Russian' }).fill('Half a date');
+  await page.getByRole('textbox', { name: 'Text in Russian' }).fill('Text');
+  await page.getByLabel('Publish at').pressSequentially('06102027');
+  await button('Save').click();
+  await expect(page.getByText('Give both the date and the time')).toBeVisible();
+  expect((await admin.api(listOfficeNews, { query: {} })).items.map(({ title }) => title)).not.toContain('Half a date');
+});
+
+test('A line and a cancellation are confirmed again when their figures have changed', { tag: '@release' }, async ({ demo, open }) => {
+  const [operator, passenger] = [await signIn(demo, demo.accounts.operator), await signIn(demo)];
+  const [vessel, params] = [{ id: randomUUID() }, { id: randomUUID() }];
+  await operator.api(saveVessel, { params: vessel, body: { name: 'Test Launch', regNumber: '', capacity: 6, layout: saloonLayout(6, 2) } });
+  const { items: piers } = await operator.api(listPiers);
+  const [from, to] = ['Makaryevo', 'Sviyazhsk'];
+  const call = (name, time) => ({ pierId: piers.find(({ nameEn }) => nameEn === name).id, arrive: time, depart: time });
+  const fare = { from: 0, to: 1, adult: 100_000, child: 50_000, concession: 50_000 };
+  const line = {
+    name: 'Test Line',
+    vesselId: vessel.id,
+    calls: [call(from, '04:00'), call(to, '05:00')],
+    otherStarts: [],
+    fares: [fare],
+    returnRule: [],
+    season: { firstDay: '2027-06-02', lastDay: '2027-06-04', weekdays: [1, 2, 3, 4, 5, 6, 7], except: [], also: [] },
+  };
+  await operator.api(saveLine, { params, body: line });
+  const buy = () => passenger.buy({ date: '2027-06-02', from, to });
+  const { page } = await open('office');
+  const dialog = page.getByRole('dialog');
+  const button = (name, within = page) => within.getByRole('button', { name, exact: true });
+  await signInToOffice(page, demo, demo.accounts.operator);
+
+  await page.goto(`/lines/${params.id}`);
+  await page.getByLabel(`${from} → ${to}, Child`).fill('400');
+  await page.getByRole('group', { name: 'Stop 1' }).getByLabel('Departs').fill('03:30');
+  await operator.api(saveLine, { params, body: { ...line, fares: [{ ...fare, concession: 70_000 }] } });
+  await button('Preview the voyages').click();
+  await expect(page.getByText(CHANGED)).toBeVisible();
+  await expect(page.getByLabel(`${from} → ${to}, Concession`)).toHaveValue('700');
+  await button('Preview the voyages').click();
+  await expect(button('Save', dialog)).toBeVisible();
+  await buy();
+  await button('Save', dialog).click();
+  await expect(dialog).toContainText(NEW_FIGURES);
+  await button('Save', dialog).click();
+  await expect.poll(() => operator.api(getLine, { params })).toMatchObject({ calls: [{ depart: '03:30' }, {}], fares: [{ child: 40_000, concession: 70_000 }] });
+
+  const [voyage] = (await operator.api(listOfficeVoyages, { query: { lineId: params.id } })).items;
+  await page.goto(`/voyages/${voyage.id}`);
+  await button('Cancel the voyage').click();
+  await dialog.getByRole('textbox').fill('Storm');
+  const cancel = (refund) => dialog.getByRole('button', { name: `Cancel the voyage and refund ${refund} ₽` });
+  await expect(cancel('1 000')).toBeVisible();
+  await buy();
+  await buy();
+  await cancel('1 000').click();
+  await expect(dialog).toContainText(NEW_FIGURES);
+  await expect(dialog.getByRole('textbox')).toHaveValue('Storm');
+  await cancel('3 000').click();
+  await expect(page.getByText('Cancelled', { exact: true })).toBeVisible();
+});
+
