@@ -286,19 +286,30 @@ test('Aboard, a sale whose reply was lost is not made twice after going back', {
   expect((await operator.api(getManifest, { params: voyage })).items).toHaveLength(3);
 });
 
-test('The window sells nothing in place of what was asked for, and its list follows a colleague', { tag: '@release' }, async ({ demo, open }) => {
+test('The window sells nothing in place of what was asked for, and its list follows a colleague', {
+  tag: '@release',
+}, async ({ demo, open }) => {
   const { operator, voyage, page, sold, nextSale } = await setScene(demo, open);
   const sale = page.getByRole('region', { name: 'Sale', exact: true });
-  const [adults, seat] = [page.getByRole('spinbutton', { name: 'Adult' }), page.getByRole('combobox', { name: 'Seat' })];
+  const [adults, seat] = [
+    page.getByRole('spinbutton', { name: 'Adult' }),
+    page.getByRole('combobox', { name: 'Seat' }),
+  ];
   const search = page.getByRole('searchbox', { name: 'Code or name' });
   const command = (body) => ({ clientId: randomUUID(), ...body });
   const [from, , to] = voyage.stops.map(({ pierId }) => pierId);
   const travellers = [{ fareType: 'adult', fullName: 'Other Window' }];
-  const other = await operator.api(sellAtWindow, { body: command({ voyageId: voyage.id, from, to, travellers, tender: 'cash' }) });
+  const other = await operator.api(sellAtWindow, {
+    body: command({ voyageId: voyage.id, from, to, travellers, tender: 'cash' }),
+  });
   await expect(page.getByText(/Other Window/)).toBeVisible({ timeout: 15_000 });
 
   await test.step('a desk scanner searches, wherever the focus is', async () => {
-    for (const field of [page.getByRole('radio', { name: /06:40.*Test Launch/ }), adults, page.getByRole('textbox', { name: 'Cash received' })]) {
+    for (const field of [
+      page.getByRole('radio', { name: /06:40.*Test Launch/ }),
+      adults,
+      page.getByRole('textbox', { name: 'Cash received' }),
+    ]) {
       await field.focus();
       await page.keyboard.type(`${other.tickets[0].qr}\n`);
       await expect(search).toHaveValue(other.tickets[0].qr);

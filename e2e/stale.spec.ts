@@ -12,7 +12,10 @@ import { expect, expectAccessible, signIn, test } from './support/test.ts';
 const CHANGED = /Nothing was saved: this changed while you had it open/;
 const NEW_FIGURES = /the figures changed while you were looking/;
 
-test('A stale form keeps both edits, and half a date publishes nothing', { tag: '@release' }, async ({ demo, open }) => {
+test('A stale form keeps both edits, and half a date publishes nothing', { tag: '@release' }, async ({
+  demo,
+  open,
+}) => {
   const admin = await signIn(demo, demo.accounts.admin);
   const { page } = await open('office');
   const button = (name) => page.getByRole('button', { name, exact: true });
@@ -20,7 +23,9 @@ test('A stale form keeps both edits, and half a date publishes nothing', { tag: 
   await page.goto('/settings');
   const [commission, fee] = [page.getByRole('spinbutton').nth(0), page.getByRole('spinbutton').nth(1)];
   await fee.fill('30');
-  await admin.api(saveServiceSettings, { body: { ...(await admin.api(getServiceSettings)), commissionPct: 12, cancelFeePct: 25 } });
+  await admin.api(saveServiceSettings, {
+    body: { ...(await admin.api(getServiceSettings)), commissionPct: 12, cancelFeePct: 25 },
+  });
 
   await button('Save').click();
   await expect(page.getByText(CHANGED)).toBeVisible();
@@ -48,10 +53,16 @@ test('A stale form keeps both edits, and half a date publishes nothing', { tag: 
   expect((await admin.api(listOfficeNews, { query: {} })).items.map(({ title }) => title)).not.toContain('Half a date');
 });
 
-test('A line and a cancellation are confirmed again when their figures have changed', { tag: '@release' }, async ({ demo, open }) => {
+test('A line and a cancellation are confirmed again when their figures have changed', { tag: '@release' }, async ({
+  demo,
+  open,
+}) => {
   const [operator, passenger] = [await signIn(demo, demo.accounts.operator), await signIn(demo)];
   const [vessel, params] = [{ id: randomUUID() }, { id: randomUUID() }];
-  await operator.api(saveVessel, { params: vessel, body: { name: 'Test Launch', regNumber: '', capacity: 6, layout: saloonLayout(6, 2) } });
+  await operator.api(saveVessel, {
+    params: vessel,
+    body: { name: 'Test Launch', regNumber: '', capacity: 6, layout: saloonLayout(6, 2) },
+  });
   const { items: piers } = await operator.api(listPiers);
   const [from, to] = ['Makaryevo', 'Sviyazhsk'];
   const call = (name, time) => ({ pierId: piers.find(({ nameEn }) => nameEn === name).id, arrive: time, depart: time });
@@ -85,7 +96,9 @@ test('A line and a cancellation are confirmed again when their figures have chan
   await button('Save', dialog).click();
   await expect(dialog).toContainText(NEW_FIGURES);
   await button('Save', dialog).click();
-  await expect.poll(() => operator.api(getLine, { params })).toMatchObject({ calls: [{ depart: '03:30' }, {}], fares: [{ child: 40_000, concession: 70_000 }] });
+  await expect
+    .poll(() => operator.api(getLine, { params }))
+    .toMatchObject({ calls: [{ depart: '03:30' }, {}], fares: [{ child: 40_000, concession: 70_000 }] });
 
   const [voyage] = (await operator.api(listOfficeVoyages, { query: { lineId: params.id } })).items;
   await page.goto(`/voyages/${voyage.id}`);
@@ -101,4 +114,3 @@ test('A line and a cancellation are confirmed again when their figures have chan
   await cancel('3 000').click();
   await expect(page.getByText('Cancelled', { exact: true })).toBeVisible();
 });
-

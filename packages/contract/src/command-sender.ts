@@ -1,4 +1,3 @@
-import type { Carrying } from './shown.ts';
 import { DAY, type Instant } from '@river-ferry/domain/time';
 import { z } from 'zod';
 import { type Api, Unreachable, urlOf } from './client.ts';
@@ -12,6 +11,7 @@ import {
 } from './commands.ts';
 import { isRefusal, Refusal } from './refusal.ts';
 import type { ReplyOf, Route } from './route.ts';
+import type { Carrying } from './shown.ts';
 import { readTolerantly } from './tolerant.ts';
 
 /** How to speak of a command whose outcome comes late, perhaps on another screen or after a restart. */

@@ -83,8 +83,13 @@ const PARAGRAPH = '\n\n';
  * What a voyage tells its passengers after a change. A reason stays for as long as its delay or dropped stop does, and
  * the new one joins it. A cancellation, or a delay that replaces the only other, speaks for itself.
  */
-export function noticeAfter(before: Pick<Passage, 'stops'> & { notice: string | null }, change: ScheduleChange | { kind: 'swap' }, reason: string): string | null {
-  const isReplaced = (index: number): boolean => change.kind === 'delay' && index >= change.stop && (reason !== '' || change.delayMin === 0);
+export function noticeAfter(
+  before: Pick<Passage, 'stops'> & { notice: string | null },
+  change: ScheduleChange | { kind: 'swap' },
+  reason: string,
+): string | null {
+  const isReplaced = (index: number): boolean =>
+    change.kind === 'delay' && index >= change.stop && (reason !== '' || change.delayMin === 0);
   const stands = before.stops.some((stop, index) => stop.dropped || (stop.delayMin !== 0 && !isReplaced(index)));
   const earlier = stands && change.kind !== 'cancel' ? (before.notice?.split(PARAGRAPH) ?? []) : [];
   return [...new Set([...earlier, reason])].filter(Boolean).slice(-MOST_REASONS).join(PARAGRAPH) || null;

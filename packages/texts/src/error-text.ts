@@ -30,8 +30,7 @@ defineRefusals({
     not_found: 'This no longer exists.',
     client_id_reused: 'This was already sent with other details. Start again.',
     id_taken: 'This was already sent with other details. Start again.',
-    record_changed:
-      'Nothing was saved: this changed while you had it open. You now see the latest, with what you typed kept. Check it and try again.',
+    record_changed: 'Nothing was saved: this changed while you had it open. Check the latest and try again.',
     figures_changed:
       'Nothing was done: the figures changed while you were looking. Check the new ones and confirm again.',
     too_large: 'This is too large to send.',
@@ -52,8 +51,7 @@ defineRefusals({
     not_found: 'Этого больше не существует.',
     client_id_reused: 'Это уже отправлено с другими данными. Начните заново.',
     id_taken: 'Это уже отправлено с другими данными. Начните заново.',
-    record_changed:
-      'Ничего не сохранено: данные изменились, пока были у вас открыты. Теперь они свежие, а введённое вами осталось. Проверьте и повторите.',
+    record_changed: 'Не сохранено: данные уже изменили. Проверьте новые и повторите.',
     figures_changed: 'Ничего не сделано: пока вы смотрели, цифры изменились. Проверьте новые и подтвердите ещё раз.',
     too_large: 'Слишком большой объём для отправки.',
     rate_limited: 'Слишком много запросов. Повторите через {{retryAfterSeconds, wait}}.',

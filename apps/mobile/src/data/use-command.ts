@@ -1,7 +1,7 @@
 import { type LostCommand, type Reminder, Unanswered } from '@river-ferry/contract/command-sender';
 import type { CommandOf, CommandRoute } from '@river-ferry/contract/commands';
-import type { Carrying } from '@river-ferry/contract/shown';
 import type { ReplyOf } from '@river-ferry/contract/route';
+import type { Carrying } from '@river-ferry/contract/shown';
 import { type UseMutationOptions, type UseMutationResult, useMutation } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useAccount } from './provider.tsx';

@@ -81,7 +81,12 @@ export function impactsOf(before: Trip, after: Trip, live: readonly LiveBooking[
  * Saves a change to a locked trip with all that follows from it: holds end or shorten, tickets that can't be
  * carried are refunded in full, and their holders are told.
  */
-export async function changeTrip(tx: Tx, before: Trip, changes: TripChanges, reason = changes.notice ?? ''): Promise<Trip> {
+export async function changeTrip(
+  tx: Tx,
+  before: Trip,
+  changes: TripChanges,
+  reason = changes.notice ?? '',
+): Promise<Trip> {
   const trip = await saveTrip(tx, before, changes);
   const live = await readLiveBookings(tx, trip.id);
 

@@ -3,7 +3,7 @@ import type { Language } from '@river-ferry/domain/language';
 import { eq } from 'drizzle-orm';
 import type { Scope } from '../../infra/scope.ts';
 import { users } from '../accounts/tables.ts';
-import { bookingView, readBooking, type BookingDisruption } from '../bookings/index.ts';
+import { type BookingDisruption, bookingView, readBooking } from '../bookings/index.ts';
 import { type PaymentRow, payments, refunds, type Trail } from '../payments/tables.ts';
 import { readOrder } from '../taxi/index.ts';
 import { disruptionLetter, isOvertaken } from './disruptions.ts';

@@ -33,7 +33,12 @@ export function disruptionSummary(booking: Booking, cause: Disruption, language:
   return cause === 'vessel_changed' ? texts.otherVessel(trip, vesselName) : texts.cannotCarry(trip);
 }
 
-export function disruptionLetter(booking: Booking, cause: Disruption, language: Language, reason = booking.trip.notice): Letter {
+export function disruptionLetter(
+  booking: Booking,
+  cause: Disruption,
+  language: Language,
+  reason = booking.trip.notice,
+): Letter {
   const texts = TEXTS[language].disruption;
   const { from } = booking.trip;
   const isAboutPlaces = cause === 'vessel_changed' || cause === 'place_changed';

@@ -89,7 +89,10 @@ test('a delay keeps its reason through later changes, and each letter gives only
   const { world, voyage, operator, passenger, apply } = await scene();
   await buy(world, passenger, voyage);
   const noticeAfter = async (change, reason) => (await apply(change, reason)).notice;
-  const swap = async (name) => ({ kind: 'swap', vesselId: await addVesselOf(world, operator, vesselInput(40, { name })) });
+  const swap = async (name) => ({
+    kind: 'swap',
+    vesselId: await addVesselOf(world, operator, vesselInput(40, { name })),
+  });
   const delay = (delayMin) => ({ kind: 'delay', stop: 0, delayMin });
 
   expect(await noticeAfter(delay(30), 'Fog')).toBe('Fog');
@@ -98,7 +101,9 @@ test('a delay keeps its reason through later changes, and each letter gives only
   expect(await noticeAfter(await swap('Third'), 'Engine')).toBe('Fog\n\nEngine');
   expect(await noticeAfter(delay(60), 'Thick fog')).toBe('Thick fog');
   expect(await noticeAfter(delay(0))).toBeNull();
-  const reasons = (await mailTo(world, passenger.email)).flatMap(({ text }) => /Reason given: (.*)/.exec(text)?.[1] ?? []);
+  const reasons = (await mailTo(world, passenger.email)).flatMap(
+    ({ text }) => /Reason given: (.*)/.exec(text)?.[1] ?? [],
+  );
   expect(reasons.sort()).toEqual(['Engine', 'Fog', 'Thick fog']);
 });
 

@@ -7,7 +7,7 @@ import {
 } from '@river-ferry/contract/office/disruptions';
 import { voyageRefusals } from '@river-ferry/contract/office/voyages';
 import { topic } from '@river-ferry/contract/topics';
-import { type ScheduleChange, withScheduleChange, noticeAfter } from '@river-ferry/domain/disruptions';
+import { noticeAfter, type ScheduleChange, withScheduleChange } from '@river-ferry/domain/disruptions';
 import { allowsFullReturn } from '@river-ferry/domain/returns';
 import type { Instant } from '@river-ferry/domain/time';
 import { canCarry, stopAt } from '@river-ferry/domain/trip';
@@ -120,7 +120,12 @@ export async function applyChange(
   if (!isReseat(change)) {
     const { trip } = await lockPlaces(tx, id);
     await tellCrews(tx, [String(trip.vesselId)]);
-    return changeTrip(tx, trip, { ...rescheduled(trip, change, tx.now), notice: noticeAfter(trip, change, reason) }, reason);
+    return changeTrip(
+      tx,
+      trip,
+      { ...rescheduled(trip, change, tx.now), notice: noticeAfter(trip, change, reason) },
+      reason,
+    );
   }
 
   const vessel = change.kind === 'swap' ? await lockOwnVessel(tx, carrierId, change.vesselId) : null;
@@ -134,7 +139,12 @@ export async function applyChange(
   await moveClaims(tx, trip, moves, told);
   // `changeTrip` tells of another vessel only.
   for (const bookingId of isSameVessel ? told : [])
-    enqueue(tx, bookingDisruptedJob, { bookingId, cause: vessel ? 'vessel_changed' : 'place_changed', shiftMin: 0, reason });
+    enqueue(tx, bookingDisruptedJob, {
+      bookingId,
+      cause: vessel ? 'vessel_changed' : 'place_changed',
+      shiftMin: 0,
+      reason,
+    });
   if (!vessel) return changeTrip(tx, trip, {});
   tx.recheck(topic('trip_crew', id));
   await tellCrews(tx, [vessel.id, String(trip.vesselId)]);
