@@ -19,7 +19,9 @@ import { holdToReplace } from './own-holds.ts';
 export interface CheckoutPorts {
   /** Settles an earlier request that got no answer, and gives the hold that it made, if any. */
   takeUp(isExchange: boolean): Promise<Booking | undefined>;
-  hold(request: Omit<VoyageHold, 'clientId'> | Omit<ExchangeHold, 'clientId'>): Promise<Booking>;
+  hold(
+    request: (Omit<VoyageHold, 'clientId'> | Omit<ExchangeHold, 'clientId'>) & Pick<Submit, 'total'>,
+  ): Promise<Booking>;
   /** The user's live holds, newest first. */
   ownHolds(): readonly Booking[];
 }

@@ -4,8 +4,8 @@ import { getVoyage, listPlaces } from '@river-ferry/contract/trips';
 import { DOCUMENT_TYPES, numberProblem } from '@river-ferry/domain/documents';
 import { type Place, placesOf } from '@river-ferry/domain/layout';
 import type { ReactNode } from 'react';
-import { useTravellerTexts } from '../travellers/index.ts';
 import { FormRow, useKitTexts, useRead } from '../../kit/index.ts';
+import { useTravellerTexts } from '../travellers/index.ts';
 import { type Details, type DraftPerson, faultsOf, peopleOf } from './draft.ts';
 import { type DraftProps, useKindText } from './party-counts.tsx';
 import { SeatField } from './seat-field.tsx';
@@ -35,7 +35,6 @@ interface PersonProps {
 }
 
 function PersonFields({ person, places, needsDocument, showsFaults, onChange }: PersonProps): ReactNode {
-  const t = useTexts();
   const words = useTravellerTexts();
   const kit = useKitTexts();
   const faults = showsFaults ? faultsOf(person, needsDocument) : new Set();

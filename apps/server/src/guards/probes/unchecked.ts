@@ -32,6 +32,7 @@ export const UNCHECKED: Record<string, string[]> = {
     'POST /api/bookings/:id/read',
     'POST /api/crew/stock',
     'POST /api/actions',
+    'POST /api/commands/:id/settle',
   ],
   'A code or a link that works once proves the right to it, whatever it replaces': [
     'PUT /api/me/phone',
