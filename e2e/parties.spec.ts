@@ -42,7 +42,10 @@ test('A pair that must split is told before paying, and finds the lapsed hold on
   await expect(ended).toHaveCount(1);
 });
 
-test('An operator moves a passenger by hand, and sees first whom it parts', { tag: '@release' }, async ({ demo, open }) => {
+test('An operator moves a passenger by hand, and sees first whom it parts', { tag: '@release' }, async ({
+  demo,
+  open,
+}) => {
   const account = await signIn(demo);
   const travellers = [
     { ...adultTraveller('Anna Orlova'), placeId: '203-1' },

@@ -11,6 +11,8 @@ export interface Claim extends Leg {
   state: ClaimState;
   placeId: string | null;
   bookingId: string | null;
+  /** Another booking for the same leg, whose party this ticket belongs to. */
+  partyId?: string | undefined;
   isChild?: boolean;
   /** A place on the new vessel that an operator has set for this ticket. No two may clash. */
   byHand?: string | undefined;
@@ -37,7 +39,7 @@ function partiesOf<C extends Claim>(claims: readonly C[], from: readonly Place[]
   const [oldPlaces, newPlaces] = [byId(from), byId(to)];
   const groups = new Map<unknown, [C, ...C[]]>();
   for (const claim of claims) {
-    const key = claim.state === 'sold' || claim.state === 'held' ? claim.bookingId : claim;
+    const key = claim.state === 'sold' || claim.state === 'held' ? (claim.partyId ?? claim.bookingId) : claim;
     groups.set(key, [...(groups.get(key) ?? []), claim] as [C, ...C[]]);
   }
   return [...groups.values()].map((group) => {
@@ -146,7 +148,7 @@ function outcomeOf<C extends Claim>(parties: readonly Party<C>[], chart: Chart):
     const isByHand = sitters.some(({ chosen }) => chosen);
     if (!isByHand && Number(cost) < HARM.split) continue;
     const notes = notesOn(sitters, places, allowedClusters);
-    if (notes.length > 0) outcome.notes.set(claims[0]?.bookingId ?? null, notes);
+    if (notes.length > 0) for (const { bookingId } of claims) outcome.notes.set(bookingId, notes);
     if (isByHand || !isStaying(party, places))
       outcome.putAlone.push(...seated.filter((_, index) => isPutAlone(sitters, places, index)));
   }

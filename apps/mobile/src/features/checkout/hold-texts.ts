@@ -3,7 +3,7 @@ import { defineTexts } from '../../i18n/index.ts';
 export const useHoldTexts = defineTexts('holds', {
   en: {
     otherHold: 'You also hold places for {{when}}',
-    otherHoldStays: 'That booking stays until you pay for it, cancel it or its time runs out.',
+    otherHoldStays: 'A new booking won’t release them.',
     otherHoldGoes: 'A new booking will release that one ({{route}}), since you can’t have more unpaid ones.',
     released: 'Its places are no longer held.',
     replaced: 'A newer booking of yours took its place.',
@@ -13,7 +13,7 @@ export const useHoldTexts = defineTexts('holds', {
   },
   ru: {
     otherHold: 'У вас есть и бронь на {{when}}',
-    otherHoldStays: 'Она сохранится, пока вы её не оплатите, не отмените или не выйдет время.',
+    otherHoldStays: 'Новая бронь её не снимет.',
     otherHoldGoes: 'Новая бронь снимет её ({{route}}): больше неоплаченных броней держать нельзя.',
     released: 'Места за вами больше не держим.',
     replaced: 'Её заменила ваша новая бронь.',

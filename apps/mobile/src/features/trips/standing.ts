@@ -36,11 +36,16 @@ function hasLostOldTicket({ id, exchange }: Booking, all: readonly Booking[]): b
   return given.some(({ status, changedTo }) => status !== 'valid' && changedTo !== id);
 }
 
+/** Whoever has booked the trip again since a hold lapsed knows that it did. */
+function isBookedAgain({ trip, heldUntil }: Booking, all: readonly Booking[]): boolean {
+  return all.some((other) => other.trip.id === trip.id && Date.parse(other.createdAt) >= Date.parse(heldUntil));
+}
+
 function phaseOf(booking: Booking, all: readonly Booking[], now: Instant): Phase {
   const { trip, tickets } = booking;
   const status = bookingStatusAt({ status: booking.status, heldUntil: Date.parse(booking.heldUntil) }, now);
   if (status === 'held') return hasLostOldTicket(booking, all) ? 'ended' : 'held';
-  if (!hasTickets(status)) return booking.isEndRead ? 'unpaid' : 'ended';
+  if (!hasTickets(status)) return booking.isEndRead || isBookedAgain(booking, all) ? 'unpaid' : 'ended';
   // What becomes of the voyage afterwards is nothing to someone who has left it.
   if (status === 'refunded' && isChanged(booking)) return 'changed';
   const hasArrived = trip.status === 'arrived' || trip.to.arrivedAt !== null;

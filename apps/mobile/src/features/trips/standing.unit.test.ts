@@ -75,3 +75,8 @@ test('a card shows what still stands, or the refund when nothing does', () => {
     { amount: 770, isRefund: true },
   ]);
 });
+
+test('a lapsed hold leaves the list once its trip is booked again', () => {
+  const all = [booking({ status: 'expired' }), booking({ createdAt: at(BEFORE + HOUR) })];
+  expect(standingsOf(all, BEFORE + HOUR).map(({ phase }) => phase)).toEqual(['booked']);
+});

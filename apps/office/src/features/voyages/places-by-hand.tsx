@@ -41,7 +41,12 @@ export function PlacesByHand({ seating: fresh, stops, places, onChange }: Places
 
   return (
     <Stack gap={1} role="group" aria-label={t('byHand')}>
-      <Typography fontWeight={600}>{t('byHand')}</Typography>
+      <Stack mb={1}>
+        <Typography fontWeight={600}>{t('byHand')}</Typography>
+        <Typography variant="body2" color="text.secondary">
+          {t('byHandHint')}
+        </Typography>
+      </Stack>
       <FormRow>
         <Autocomplete
           fullWidth
@@ -68,7 +73,7 @@ export function PlacesByHand({ seating: fresh, stops, places, onChange }: Places
           getOptionDisabled={isSet}
           getOptionLabel={(id) => (holders.has(id) ? `${id} · ${nameOf(holders.get(id))}` : id)}
           onChange={(_, placeId) => give(placeId)}
-          renderInput={(input) => <TextField {...input} label={t('byHandWhere')} helperText={t('byHandHint')} />}
+          renderInput={(input) => <TextField {...input} label={t('byHandWhere')} />}
         />
       </FormRow>
       {places.length > 0 && (

@@ -104,6 +104,8 @@ async function holdAgain(tx: Tx, { booking, trip, tickets: party }: BookingRecor
   const wishes = seated.map((ticket) => (trip.kind === 'shared' ? null : ticket.placeId));
   const allocation = await findPlaces(tx, locked, { leg, wishes, lapChildren: party.length - seated.length });
   if (allocation.outcome !== 'placed') return false;
+  // After a swap, a cabin of the same number may be worth less than was paid.
+  if (allocation.places.some(({ supplement }, index) => supplement < (seated[index]?.supplement ?? 0))) return false;
 
   const placed = party.map((ticket) => ({
     ...ticket,

@@ -1,10 +1,12 @@
 import { type KeptSale, placesUsedBy, type sellKeptPlaces } from '@river-ferry/contract/pier-sales';
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { fareFor } from '@river-ferry/domain/fares';
-import type { Place } from '@river-ferry/domain/layout';
+import { kindOf, type Place } from '@river-ferry/domain/layout';
 import { sumOf } from '@river-ferry/domain/money';
 import { type SaleConflict, withoutLeg } from '@river-ferry/domain/pier-sales';
-import { allocate, type Claims, peakLoad } from '@river-ferry/domain/places';
+import { type Claims, peakLoad, takenPlaces } from '@river-ferry/domain/places';
+import { isPutAlone } from '@river-ferry/domain/seating/harm';
+import { seatParty } from '@river-ferry/domain/seating/party';
 import { canCarry } from '@river-ferry/domain/trip';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { z } from 'zod';
@@ -55,15 +57,24 @@ async function unkeep(tx: Tx, own: readonly KeepRow[], sale: KeptSale): Promise<
 
 /** The place that the phone gave, or else another, or else none: the traveller is aboard whatever we find. */
 async function seat(tx: Tx, trip: Trip, before: readonly Claims[], sale: KeptSale): Promise<(Place | undefined)[]> {
-  const vessel = { places: (await readSeating(tx, trip.layoutId)).places, capacity: Number.POSITIVE_INFINITY };
-  const given: Claims = { from: sale.from, to: sale.to, state: 'sold', placeIds: [] };
-  function take(wish: string | null): Place | undefined {
-    const found = allocate(vessel, [...before, given], { leg: sale, wishes: [wish], lapChildren: 0 }, tx.random.below);
-    const [place] = found.outcome === 'placed' ? found.places : [];
-    if (place) given.placeIds.push(place.placeId);
-    return place;
-  }
-  return sale.tickets.map(({ placeId }) => take(placeId)).map((place) => place ?? take(null));
+  const { places } = await readSeating(tx, trip.layoutId);
+  const taken = takenPlaces(before, sale);
+  const free = places.filter(({ placeId }) => !taken.has(placeId));
+  const party = sale.tickets.map(({ placeId, fareType }, index) => ({
+    isChild: fareType === 'child',
+    kind: kindOf(placeId),
+    chosen: free.find(
+      (place) => place.placeId === placeId && sale.tickets.findIndex((it) => it.placeId === placeId) === index,
+    ),
+  }));
+  const open = free.filter((place) => !party.some(({ chosen }) => chosen === place));
+  const unplaced = party.filter(({ chosen }) => !chosen).slice(open.length);
+  const placed = party.filter((sitter) => !unplaced.includes(sitter));
+  const found = seatParty(open, placed, tx.random.below);
+  return party.map((sitter) => {
+    const index = placed.indexOf(sitter);
+    return isPutAlone(placed, found, index) ? undefined : found[index];
+  });
 }
 
 /** The booking as the phone sold it: with its codes, at the fares that it had downloaded. */

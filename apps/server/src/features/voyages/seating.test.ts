@@ -2,7 +2,7 @@ import { changeVoyage, previewVoyageChange } from '@river-ferry/contract/office/
 import { saveVessel } from '@river-ferry/contract/office/vessels';
 import { sellAtWindow } from '@river-ferry/contract/office/window';
 import { seatRows } from '@river-ferry/domain/layout';
-import { HOUR } from '@river-ferry/domain/time';
+import { HOUR, MINUTE } from '@river-ferry/domain/time';
 import { expect, test } from 'vitest';
 import {
   addOperatorOf,
@@ -18,6 +18,7 @@ import {
   holdChange,
   mailTo,
   refetch,
+  startPaying,
   vesselInput,
 } from '../../testing/index.ts';
 import { findFaults } from '../checks/index.ts';
@@ -161,4 +162,25 @@ test('a party that must split is told so with its hold, and at the window before
     facts: { seatingNotes: ['split'], total: 110_000 },
   });
   await expect(sell(['split'])).resolves.toBeDefined();
+});
+
+test('a child whose berth was bought later moves with the account’s adult', async () => {
+  const { world, voyage, passenger, child, swapTo, apply } = await scene(layoutOf(cabins(['1'])));
+  const parent = await buy(world, passenger, voyage, { placeIds: ['1-1'] });
+  const later = await buy(world, passenger, voyage, { travellers: [child({ placeId: '1-2' })] });
+  await apply(await swapTo(layoutOf(cabins(['7', '8']), ...seatRows(4, 4))));
+  expect([(await refetch(passenger, parent)).placeIds, (await refetch(passenger, later)).placeIds]).toEqual([
+    ['7-1'],
+    ['7-2'],
+  ]);
+});
+
+test('a late payment does not buy a cabin that a swap has made cheaper', async () => {
+  const { world, voyage, passenger, swapTo, apply } = await scene(layoutOf(cabins(['1'])));
+  const held = await hold(world, passenger, voyage);
+  const payment = await startPaying(world, passenger, held);
+  world.clock.advance(15 * MINUTE);
+  await apply(await swapTo(layoutOf(cabins(['1'], 2, 10_000))));
+  await world.bank.decide(payment.id, 'succeeded');
+  expect(await refetch(passenger, held)).toMatchObject({ tickets: [], refunds: [{ amount: held.total }] });
 });

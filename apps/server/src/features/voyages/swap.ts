@@ -1,5 +1,6 @@
 import { disruptionRefusals, type PlaceByHand } from '@river-ferry/contract/office/disruptions';
 import { voyageRefusals } from '@river-ferry/contract/office/voyages';
+import { hasReached } from '@river-ferry/domain/disruptions';
 import type { Place } from '@river-ferry/domain/layout';
 import type { Kopecks } from '@river-ferry/domain/money';
 import { peakLoad } from '@river-ferry/domain/places';
@@ -49,6 +50,20 @@ async function readClaimRows(scope: Scope, trip: Trip, live: readonly LiveBookin
       tickets.filter(childrenOn({ trip, carrier }, booking.fromStop)).map(({ id }) => id),
     ),
   );
+  const hasAdult = ({ tickets }: LiveBooking): boolean =>
+    tickets.some(({ id, status }) => status !== 'refunded' && !children.has(id));
+  const escorts = live.filter((each) => each.booking.status !== 'held' && each.booking.userId && hasAdult(each));
+  // A child whose ticket was bought later is of the party of the account's adults on that ride.
+  const partyIds = new Map<unknown, string | undefined>(
+    live
+      .filter((each) => each.booking.status !== 'held' && !hasAdult(each))
+      .map(({ booking: { id, userId, fromStop, toStop } }) => [
+        id,
+        escorts.find(
+          ({ booking }) => booking.userId === userId && booking.fromStop === fromStop && booking.toStop === toStop,
+        )?.booking.id,
+      ]),
+  );
   const rows = await scope.db
     .select()
     .from(placeClaims)
@@ -56,7 +71,13 @@ async function readClaimRows(scope: Scope, trip: Trip, live: readonly LiveBookin
       and(eq(placeClaims.tripId, trip.id), or(isNull(placeClaims.heldUntil), gt(placeClaims.heldUntil, scope.now))),
     )
     .orderBy(placeClaims.ticketId, placeClaims.placeId, placeClaims.fromStop);
-  return rows.map((row) => ({ ...row, from: row.fromStop, to: row.toStop, isChild: children.has(row.ticketId) }));
+  return rows.map((row) => ({
+    ...row,
+    from: row.fromStop,
+    to: row.toStop,
+    isChild: children.has(row.ticketId),
+    partyId: partyIds.get(row.bookingId),
+  }));
 }
 
 /**
@@ -93,6 +114,7 @@ export async function planMoves(
   const claimOf = new Map(claims.map((claim) => [claim.ticketId, claim]));
   const rebates = new Map<string, Rebate>();
   for (const { booking, tickets: party } of live) {
+    if (hasReached(trip.stops, booking.toStop)) continue;
     const due = party.flatMap(({ id, placeId, supplement, refunded }) => {
       const claim = claimOf.get(id);
       const newPlaceId = claim && seats.get(claim);
