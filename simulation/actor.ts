@@ -1,6 +1,7 @@
 import { type Api, createApi, Unreachable } from '@river-ferry/contract/client';
 import { isRefusal } from '@river-ferry/contract/refusal';
 import { SECOND } from '@river-ferry/domain/time';
+import { StoreClosed } from '../apps/mobile/src/sync/store/store.ts';
 import { type Fault, TestNetwork } from '../apps/mobile/src/sync/testing/test-network.ts';
 import type { TestPerson } from '../apps/server/src/testing/people.ts';
 import type { Dice } from './dice.ts';
@@ -22,7 +23,7 @@ const FAULTS: Record<string, (dice: Dice) => Fault> = {
 /** Someone at the far end of a bad link. By itself, that is a browser in the back office. */
 export class Actor {
   readonly name: string;
-  readonly person: TestPerson;
+  person: TestPerson;
   readonly dice: Dice;
   readonly stage: Stage;
   readonly network: TestNetwork;
@@ -74,7 +75,7 @@ export class Actor {
       () => this.stage.count(what),
       (error: unknown) => {
         if (isRefusal(error) && error.code !== 'invalid_request') this.stage.count(`refused: ${error.code}`);
-        else if (!(error instanceof Unreachable)) this.stage.fail(error);
+        else if (!(error instanceof Unreachable || error instanceof StoreClosed)) this.stage.fail(error);
       },
     );
   }

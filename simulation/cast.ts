@@ -25,7 +25,7 @@ import { captainBehaviours } from './behaviours/captain.ts';
 import { crewBehaviours } from './behaviours/crew.ts';
 import { sendTicket, shareRide } from './behaviours/links.ts';
 import { mishaps } from './behaviours/mishaps.ts';
-import { cashierBehaviours, operatorBehaviours } from './behaviours/office.ts';
+import { adminBehaviours, cashierBehaviours, operatorBehaviours } from './behaviours/office.ts';
 import { taxiBehaviours } from './behaviours/taxi.ts';
 import { ticketBehaviours } from './behaviours/tickets.ts';
 import { ActionLog } from './checks/actions.ts';
@@ -65,6 +65,7 @@ async function openCaptainApp(phone: Handset): Promise<void> {
   phone.follow(ownRidesResource);
   const send = positionSender(account);
   account.ports.clock.after(SECOND, function onFix() {
+    if (phone.account !== account) return;
     account.ports.clock.after(POSITION_EVERY, onFix);
     send(kmNorth(1)).catch(stage.fail);
   });
@@ -165,5 +166,6 @@ export async function assembleCast(backend: Backend): Promise<Cast> {
     cashierBehaviours,
   );
   addClerk('operator', operator, 25 * SECOND, operatorBehaviours);
+  addClerk('administrator', await addPerson(world, { isAdmin: true }), 20 * SECOND, adminBehaviours);
   return cast;
 }

@@ -1,4 +1,4 @@
-import type { Api } from '@river-ferry/contract/client';
+import { type Api, Unreachable } from '@river-ferry/contract/client';
 import type { AppName } from '@river-ferry/contract/notifications';
 import type { Action } from '@river-ferry/contract/route';
 import { DAY, type Instant, MINUTE, SECOND } from '@river-ferry/domain/time';
@@ -10,7 +10,8 @@ import type { Resource } from '../apps/mobile/src/sync/resource.ts';
 import type { SqlJsDisk } from '../apps/mobile/src/sync/testing/sql-js.ts';
 import type { Signal } from '../apps/mobile/src/sync/testing/test-network.ts';
 import { TestPhone } from '../apps/mobile/src/sync/testing/test-phone.ts';
-import type { TestPerson } from '../apps/server/src/testing/people.ts';
+import { DatabaseDown } from '../apps/server/src/infra/database/database.ts';
+import { onAnotherPhone, type TestPerson } from '../apps/server/src/testing/people.ts';
 import { Actor } from './actor.ts';
 import type { ActionLog } from './checks/actions.ts';
 import type { Backend } from './server.ts';
@@ -34,13 +35,16 @@ export class Handset extends Actor {
   /** What this run of the app keeps fresh. At the end each must equal the server's. */
   readonly screens = new Map<string, Screen>();
   readonly #parts: HandsetParts;
+  readonly #world: Backend['world'];
   #isLaunched = false;
+  #hasSignedOut = false;
 
   constructor(backend: Backend, name: string, person: TestPerson, parts: HandsetParts) {
     super(backend, name, person);
     const { stage, network } = this;
     const { fraction: random, uuid: newId } = stage.dice(`${name}'s phone`);
     this.#parts = parts;
+    this.#world = backend.world;
     this.device = new TestPhone({ ...parts, network, clock: stage, random, newId, onError: stage.fail });
     this.skewClock();
   }
@@ -66,10 +70,32 @@ export class Handset extends Actor {
     this.#isLaunched = false;
     this.screens.clear();
     await this.device.restart();
-    if (this.account.userId === null) await this.device.signIn(this.person);
+    if (this.account.userId === null) await this.#signIn();
     this.#parts.log.watch(this);
     await this.#parts.onLaunch(this);
     this.#isLaunched = true;
+  }
+
+  /** It signs in anew at its next start. With no signal, the server hears of this only then, if not later. */
+  async signOut(): Promise<void> {
+    this.#isLaunched = false;
+    this.#hasSignedOut = true;
+    this.#parts.log.wipe(this);
+    this.device.kill({ afterStatements: Number.POSITIVE_INFINITY });
+    await this.device.phone.signOut();
+    const signedOut = this.account;
+    await this.stage.wait(this.dice.between(SECOND, 10 * SECOND));
+    if (this.account === signedOut) this.device.kill();
+  }
+
+  async #signIn(): Promise<void> {
+    try {
+      if (this.#hasSignedOut) this.person = await onAnotherPhone(this.#world, this.person);
+      await this.device.signIn(this.person);
+    } catch (error) {
+      if (!(error instanceof DatabaseDown || error instanceof Unreachable)) throw error;
+      await this.#signIn();
+    }
   }
 
   /** Opens a screen and leaves it open. */

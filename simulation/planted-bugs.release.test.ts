@@ -62,6 +62,27 @@ const BUGS = [
     broken: 'captainId, price: record.offers.at(-1).price, etaMin',
   },
   {
+    name: 'a queued action is recorded at its arrival',
+    invariant: 'times',
+    file: 'features/actions/index.ts',
+    sound: 'Math.min(Date.parse(createdAt), tx.now)',
+    broken: 'tx.now',
+  },
+  {
+    name: "the wait for a no-show runs from the time on the captain's phone",
+    invariant: 'times',
+    file: 'features/taxi/ride.ts',
+    sound: 'isAway ? null : tx.now',
+    broken: 'isAway ? null : at',
+  },
+  {
+    name: 'a captain who signs out stays online',
+    invariant: 'rides',
+    file: 'features/taxi/index.ts',
+    sound: 'onSessionsEnded: goOffDuty,',
+    broken: '',
+  },
+  {
     name: 'nobody tells the phone that a payment or a refund has ended',
     invariant: 'phones',
     file: 'features/payments/ledger.ts',

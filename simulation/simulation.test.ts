@@ -14,7 +14,14 @@ test('a few seeds keep every invariant, and one replays identically after the ot
     expect.arrayContaining([
       ...['buy tickets', 'return a ticket', 'accept an offer', 'pay for a ride', 'sell aboard', 'scan a ticket'],
       ...['sell at the window', 'delay a voyage', 'action done', 'action refused', 'refused: place_taken'],
-      ...['change the date', 'send a ticket', 'share a ride'],
+      ...[
+        'change the date',
+        'send a ticket',
+        'share a ride',
+        'sign out',
+        'record a ride after all',
+        'time kept from the press',
+      ],
       ...['fault: reply lost', 'fault: app killed', 'fault: bank callback lost', 'fault: database out of reach'],
     ]),
   );

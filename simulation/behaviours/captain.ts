@@ -8,7 +8,7 @@ import {
   sendOffer,
   setRideStatus,
 } from '@river-ferry/contract/taxi';
-import { isUnderWay, mayCancel, mayReportNoShow, nextStep } from '@river-ferry/domain/taxi';
+import { isUnderWay, mayCancel, nextStep } from '@river-ferry/domain/taxi';
 import { isoUtc, MINUTE } from '@river-ferry/domain/time';
 import { captainResource } from '../../apps/mobile/src/sync/resources/captain.ts';
 import { captainOrdersResource } from '../../apps/mobile/src/sync/resources/captain-orders.ts';
@@ -62,13 +62,11 @@ export const captainBehaviours: Behaviour<Handset>[] = [
     rowsOf(captainOrdersResource, ({ status, due }) => status !== 'cancelled' && due > 0),
     (phone, { id: orderId }) => phone.enqueue(markPaidDirectly, { orderId }, { subject: orderId }),
   ),
+  // Whether or not the wait is over: a phone whose clock has jumped would offer it.
   behaviour(
     'report a no-show',
-    10,
-    (phone) =>
-      rowsOf(captainOrdersResource, ({ status, waitingSince }) =>
-        mayReportNoShow({ status, waitingSince: Date.parse(waitingSince ?? '') }, phone.now()),
-      )(phone),
+    4,
+    rowsOf(captainOrdersResource, ({ waitingSince, status }) => status === 'arriving' && waitingSince !== null),
     (phone, { id: orderId }) => phone.enqueue(reportNoShow, { orderId }, { subject: orderId }),
   ),
   behaviour(
@@ -88,6 +86,12 @@ export const captainBehaviours: Behaviour<Handset>[] = [
     1,
     (phone) => (phone.sees(feedResource)?.items.length ? always() : []),
     (phone) => switchPresence(phone, false),
+  ),
+  behaviour(
+    'sign out',
+    1,
+    (phone) => (phone.sees(captainResource)?.online ? always() : []),
+    (phone) => phone.signOut(),
   ),
   behaviour(
     'go online',

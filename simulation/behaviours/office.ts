@@ -1,7 +1,10 @@
+import { findCancelledRides, recordTookPlace } from '@river-ferry/contract/office/cancelled-rides';
+import { decideDispute, listDisputes } from '@river-ferry/contract/office/captains';
 import { changeVoyage, type VoyageChange } from '@river-ferry/contract/office/disruptions';
 import { keepOnVoyage, listVoyageKeeps, recallKeep } from '@river-ferry/contract/office/keeps';
 import { setPlacesOnSale } from '@river-ferry/contract/office/voyages';
 import { findSales, payOwed, returnAtWindow, sellAtWindow, voidSale } from '@river-ferry/contract/office/window';
+import { RIDE_KINDS } from '@river-ferry/domain/captain';
 import type { TestVoyage } from '../../apps/server/src/testing/voyages.ts';
 import type { Actor } from '../actor.ts';
 import { always, type Behaviour, behaviour, type Town } from './behaviour.ts';
@@ -67,5 +70,28 @@ export const operatorBehaviours: Behaviour<Actor>[] = [
     const { items } = await operator.api(listVoyageKeeps, { params: { id: voyage.id } });
     const { id } = operator.dice.pick(items);
     await operator.insist((api, clientId) => api(recallKeep, { params: { id }, body: { clientId } }));
+  }),
+];
+
+export const adminBehaviours: Behaviour<Actor>[] = [
+  behaviour('look at cancelled rides', 12, always, async (admin: Actor) => {
+    const { dice } = admin;
+    const found = await Promise.all(
+      RIDE_KINDS.map((kind) => admin.api(findCancelledRides, { query: {}, body: { kind } })),
+    );
+    const rides = found.flatMap(({ items }) => items);
+    if (rides.length === 0) return;
+    const { kind, id, fare } = dice.pick(rides);
+    const how = { settlement: dice.pick(['due', 'direct'] as const), fare, note: 'Rang both' };
+    await admin.insist((api, clientId) => api(recordTookPlace, { params: { kind, id }, body: { clientId, ...how } }));
+    admin.stage.count('record a ride after all');
+  }),
+  behaviour('look at disputes', 4, always, async (admin: Actor) => {
+    const [{ id } = { id: null }] = (await admin.api(listDisputes, { query: {} })).items;
+    if (!id) return;
+    const verdict = admin.dice.pick(['upheld', 'waived'] as const);
+    await admin.insist((api, clientId) =>
+      api(decideDispute, { params: { id }, body: { clientId, verdict, answer: '' } }),
+    );
   }),
 ];

@@ -4,6 +4,7 @@ import type { ActionHandler } from '../../apps/server/src/infra/feature.ts';
 import type { Handset } from '../handset.ts';
 import type { Backend } from '../server.ts';
 import type { Stage } from '../stage.ts';
+import { TimeCheck } from './times.ts';
 
 const WITNESS = topic('user', 'witness');
 
@@ -24,11 +25,12 @@ export class ActionLog {
   /** An event leaves only with its commit, so it witnesses effects without trusting the server's own record of them. */
   constructor({ stage, world: { app } }: Backend) {
     this.#stage = stage;
+    const times = new TimeCheck(stage);
     const witnessed = ({ action, run }: ActionHandler): ActionHandler => ({
       action,
-      run(tx, call) {
+      run: (tx, call) => {
         tx.publish(WITNESS, { kind: 'changed', what: call.clientId });
-        return run(tx, call);
+        return times.around(tx, this.#entries.get(call.clientId)?.item, () => run(tx, call));
       },
     });
     app.features = app.features.map((feature) => ({ ...feature, actions: feature.actions?.map(witnessed) }));
@@ -62,6 +64,11 @@ export class ActionLog {
     return phone.account.outbox.discard(clientId);
   }
 
+  /** Signing out wipes the outbox, of which the user is warned. */
+  wipe(phone: Handset): void {
+    for (const entry of this.#of(phone)) entry.isDiscarded = true;
+  }
+
   /** Once the faults have stopped. */
   checkOutcomes(): void {
     for (const { phone, item, isDiscarded, effects } of this.#entries.values()) {
@@ -88,6 +95,8 @@ export class ActionLog {
 
   #checkOrder(entry: Entry): void {
     const { phone, item } = entry;
+    // One that was on its way at a sign-out may land after the next session's.
+    if (entry.isDiscarded) return;
     const own = this.#of(phone);
     const mayBePassed = own.some((other) => other.wasHeld && other.item.subject === item.subject);
     const passer = own

@@ -27,6 +27,21 @@ const AT_EVERY_COMMIT: Rule[] = [
      group by c.id having array_agg(ride.id) <> array[c.ride_id]`,
   ],
   [
+    'rides',
+    'a captain is online in a session that has ended, or has an offer while offline',
+    `select c.id, c.online from captains c where case when c.online
+       then not exists (select from sessions s where s.user_id = c.id and s.created_at = c.duty_signed_in_at)
+       else exists (select from offers o where o.captain_id = c.id and o.status = 'sent') end`,
+  ],
+  [
+    'times',
+    "a taxi ride's statuses are out of order in time, or its earnings are dated otherwise",
+    `select o.id, accepted_at, arrived_at, started_at, o.ended_at from taxi_orders o
+     left join earnings e on e.id = o.id and e.kind = 'taxi'
+     where arrived_at < accepted_at or started_at < arrived_at or e.ended_at <> o.ended_at
+       or o.ended_at < greatest(accepted_at, arrived_at, started_at)`,
+  ],
+  [
     'places',
     "a place that was kept for a phone was taken when it sold it, on the voyage's own vessel",
     `select a.subject_id, a.facts from attention_items a join trips t on t.id = a.trip_id

@@ -52,12 +52,12 @@ export function StepButton({ order, style }: { order: Order; style?: ButtonProps
     }
   }
 
-  function press(status: RideStep): void {
+  async function press(status: RideStep): Promise<void> {
     const boat = boatAt(link.now());
     if (status === 'finished') setFinishing(true);
     else if (status === 'arriving' && boat && isAwayFrom(order.pickup, boat))
       setMetresAway(distanceKm(boat, order.pickup) * 1000);
-    else void take(status);
+    else await take(status);
   }
 
   return (

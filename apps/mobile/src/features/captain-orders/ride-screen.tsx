@@ -1,5 +1,5 @@
 import type { Order } from '@river-ferry/contract/taxi';
-import { isFarePayable, isUnderWay } from '@river-ferry/domain/taxi';
+import { isBoatAway, isFarePayable, isUnderWay } from '@river-ferry/domain/taxi';
 import { router, useIsFocused } from 'expo-router';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
@@ -62,7 +62,7 @@ export function RideScreen({ order }: { order: Order }): ReactElement {
   const boat = isActive ? fix : null;
   const target = order.status === 'on_board' ? order.dropoff : order.pickup;
   const targetName = pinName(target, format);
-  const isSailing = isActive && order.status !== 'arriving';
+  const isSailing = isActive && (order.status !== 'arriving' || isBoatAway(order));
 
   const toMaps = (): void => void openInMaps(target, targetName).catch(showFailure);
 

@@ -1,6 +1,8 @@
 import type { Order } from '@river-ferry/contract/taxi';
+import { isBoatAway } from '@river-ferry/domain/taxi';
 
 /** An order that a captain has won is never open or expired. */
-export function rideTitleKey({ status }: Order): 'accepted' | 'arriving' | 'on_board' | 'finished' | 'cancelled' {
+export function rideTitleKey(order: Order): 'accepted' | 'arriving' | 'on_board' | 'finished' | 'cancelled' {
+  const status = isBoatAway(order) ? 'accepted' : order.status;
   return status === 'searching' || status === 'offered' || status === 'expired' ? 'cancelled' : status;
 }

@@ -1,6 +1,5 @@
 import { signOut } from '@river-ferry/contract/accounts';
 import { getCaptain } from '@river-ferry/contract/captains';
-import { createApi } from '@river-ferry/contract/client';
 import { getEarnings } from '@river-ferry/contract/earnings';
 import { decideDispute, listDisputes } from '@river-ferry/contract/office/captains';
 import { versionOf } from '@river-ferry/contract/shown';
@@ -8,14 +7,13 @@ import { cancelOrder, disputeOrder, dropOffer, markPaidDirectly } from '@river-f
 import { MINUTE } from '@river-ferry/domain/time';
 import { describe, expect, it } from 'vitest';
 import { act, addAdmin, addPerson, createWorld } from '../../testing/index.ts';
+import { onAnotherPhone } from '../../testing/people.ts';
 import { acceptBid, addCaptain, addRide, bid, fetchOrder, goOnline, orderTaxi, toldOf } from '../../testing/taxi.ts';
-import { openSession } from '../accounts/index.ts';
 import { changeServiceSettings } from '../service-settings/index.ts';
 
-async function onNewPhone(world, person) {
+function onNewPhone(world, person) {
   world.clock.advance(MINUTE / 2);
-  const token = await world.app.transaction((tx) => openSession(tx, person.userId));
-  return { ...person, token, api: createApi({ transport: world.transport, token: () => token }) };
+  return onAnotherPhone(world, person);
 }
 
 async function offered() {
