@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { getOrder } from '@river-ferry/contract/taxi';
+import { authenticatorCode } from '../apps/server/src/testing/accounts.ts';
 import { startPostgres } from '../scripts/support/postgres.ts';
 import { goOnlineOnScreen, phoneAt, pressAndConfirm } from './support/captain.ts';
 import { button, savePassports, searchPath, shown } from './support/checkout.ts';
@@ -95,6 +96,16 @@ test('serve: a ticket is bought on one instance and boards on the other', async 
 
   const { page: office } = await open('office');
   await signInToOffice(office, service, service.accounts.operator);
+  await expect(office.getByText('You need an authenticator app')).toBeVisible();
+  const { output } = await service.run(['admin', 'link', service.accounts.operator]);
+  await page.goto(/http\S+/.exec(output)[0]);
+  await expect(page.getByRole('img', { name: /QR code/ })).toBeVisible();
+  const key = (await page.locator('code').innerText()).replaceAll(' ', '');
+  await page.getByRole('textbox', { name: 'Code from the app' }).fill(authenticatorCode(key, Date.now()));
+  await button(page, 'Finish').click();
+  await expect(page.getByText('Sign in to the back office')).toBeVisible();
+  await office.getByRole('textbox', { name: 'Code from the app' }).fill(authenticatorCode(key, Date.now() + 30_000));
+  await button(office, 'Sign in').click();
   await expect(office.getByRole('link', { name: 'Vessels' })).toBeVisible();
   await office.goto('/api/docs');
   await expect(office.getByRole('heading', { name: /River Ferry API/ })).toBeVisible();

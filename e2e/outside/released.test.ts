@@ -5,7 +5,8 @@ import { getMe } from '@river-ferry/contract/accounts';
 import { scanTicket } from '@river-ferry/contract/boarding';
 import { listBookings } from '@river-ferry/contract/bookings';
 import { listDocuments } from '@river-ferry/contract/documents';
-import { MINUTE } from '@river-ferry/domain/time';
+import { proveByDocument } from '@river-ferry/contract/recovery';
+import { DAY, MINUTE } from '@river-ferry/domain/time';
 import pg from 'pg';
 import { describe, expect, test } from 'vitest';
 import { bookingsResource } from '../../apps/mobile/src/sync/resources/bookings.ts';
@@ -13,6 +14,7 @@ import { documentsResource } from '../../apps/mobile/src/sync/resources/document
 import { ordersResource } from '../../apps/mobile/src/sync/resources/orders.ts';
 import { createFleet } from '../../apps/mobile/src/sync/testing/index.ts';
 import { findFaults } from '../../apps/server/src/features/checks/index.ts';
+import { challengeFor } from '../../apps/server/src/testing/accounts.ts';
 import { act, createWorld } from '../../apps/server/src/testing/index.ts';
 import { fetchOrder } from '../../apps/server/src/testing/taxi.ts';
 import { FIXTURES } from '../released/fixture.ts';
@@ -43,6 +45,17 @@ describe.each(readdirSync(FIXTURES))('what version %s stored', (version) => {
       'accepted',
     );
     expect(await server.app.read(findFaults)).toEqual([]);
+  });
+
+  test('is guarded from 90 days after its last sign-in, though its session is in use', async () => {
+    const { world, server } = await upgradeServer();
+    world.clock.advance(90 * DAY);
+    const { phone } = await server.apiFor(scene.passengerToken)(getMe);
+    const body = {
+      challenge: await challengeFor({ ...world, ...server }, phone),
+      digits: scene.documentNumber.slice(-4),
+    };
+    expect((await server.apiFor(null)(proveByDocument, { body })).user.phone).toBe(phone);
   });
 
   test('on a phone shows with no signal, and its outbox goes out afterwards', async () => {

@@ -3,7 +3,10 @@ import { connect } from 'node:net';
 import { getMe, requestCode, verifyCode } from '@river-ferry/contract/accounts';
 import { getBooking } from '@river-ferry/contract/bookings';
 import { CRASH_PATH } from '@river-ferry/contract/crashes';
+import { confirmSession, readAuthenticatorLink, setUpAuthenticator } from '@river-ferry/contract/office/authenticators';
+import { listCarriers } from '@river-ferry/contract/office/carriers';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { authenticatorCode, linkIn } from '../../apps/server/src/testing/accounts.ts';
 import { openSocket } from '../../apps/server/src/testing/sockets.ts';
 import { freePorts } from '../../scripts/support/ports.ts';
 import { startPostgres } from '../../scripts/support/postgres.ts';
@@ -51,7 +54,7 @@ describe('two instances on one PostgreSQL', () => {
     await cluster?.stop();
   });
 
-  test("nothing of the demo's is there, and the first administrator signs in with a code by SMS", async () => {
+  test("nothing of the demo's is there, and the first administrator signs in with a code by SMS and one from an app", async () => {
     for (const path of ['/demo', '/demo/accounts', '/demo/mail', '/demo/pay/1']) {
       expect(await statusOf(first.origin + path), path).toBe(404);
     }
@@ -68,7 +71,7 @@ describe('two instances on one PostgreSQL', () => {
       code: 1,
       output: expect.stringMatching(/not a phone number/),
     });
-    expect(await service.run(['admin', 'add', '8', '900', '111-22-33'])).toMatchObject({ code: 0 });
+    const link = linkIn((await service.run(['admin', 'add', '8', '900', '111-22-33'])).output);
     await apiAt(first.origin)(requestCode, { body: { phone } });
     const { code } = service.accounts;
     const other = apiAt(second.origin);
@@ -76,8 +79,23 @@ describe('two instances on one PostgreSQL', () => {
     await expect(other(verifyCode, { body: { phone, code: '123456' } })).rejects.toMatchObject({ code: 'wrong_code' });
     const { user, token } = await other(verifyCode, { body: { phone, code } });
     expect(user.isAdmin).toBe(true);
+    const admin = apiAt(first.origin, token);
+    await expect(admin(listCarriers)).rejects.toMatchObject({ code: 'authenticator_needed' });
+    const { key } = await other(readAuthenticatorLink, { body: { link } });
+    await other(setUpAuthenticator, { body: { link, code: authenticatorCode(key, Date.now()) } });
+    await admin(confirmSession, { body: { code: authenticatorCode(key, Date.now() + 30_000) } });
+    expect((await admin(listCarriers)).items).toHaveLength(2);
     expect(await service.run(['admin', 'remove', phone])).toMatchObject({ code: 0 });
     expect((await apiAt(first.origin, token)(getMe)).isAdmin).toBe(false);
+  });
+
+  test("the command line makes an account for a store's reviewer, who is sent no SMS", async () => {
+    expect(await service.run(['reviewer', '--days', '400'])).toMatchObject({ code: 1 });
+    const [, phone, code] = /(\+1\d{10})\nCode: (\d{6})/.exec((await service.run(['reviewer'])).output);
+    const [guest, texted] = [apiAt(first.origin), service.sms.sent.length];
+    await guest(requestCode, { body: { phone } });
+    expect((await guest(verifyCode, { body: { phone, code } })).user).toMatchObject({ phone, isAdmin: false });
+    expect(service.sms.sent).toHaveLength(texted);
   });
 
   test('a ticket is sold through the real adapters, and each instance sees what the other did', async () => {

@@ -9,7 +9,7 @@ import { bookingsResource } from './resources/bookings.ts';
 import { documentsResource } from './resources/documents.ts';
 import { userResource } from './resources/user.ts';
 import { defineSetting } from './settings.ts';
-import { createFleet } from './testing/index.ts';
+import { createFleet, everythingOn } from './testing/index.ts';
 
 const draft = defineSetting({ name: 'draft', schema: z.string(), initial: '' });
 const hint = defineSetting({ name: 'hint', schema: z.boolean(), initial: false, scope: 'device' });
@@ -40,11 +40,6 @@ async function setUp() {
     await fleet.pass(SECOND);
   }
   return { world, fleet, owner, other, phone, signInAs, revoke };
-}
-
-async function everythingOn({ disk }) {
-  const tables = await disk.query("select name from sqlite_master where type = 'table'", []);
-  return JSON.stringify(await Promise.all(tables.map(([name]) => disk.query(`select * from "${name}"`, []))));
 }
 
 test('a restart with no signal keeps the session, the ticket, the draft and the outbox', async () => {

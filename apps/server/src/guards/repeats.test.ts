@@ -10,6 +10,8 @@ const NOTHING = { gone: [], added: [] };
 
 /** Routes with no `clientId` whose repeat adds rows to these tables, and why that does no harm. */
 const HARMLESS_REPEATS = {
+  'POST /api/auth/proof/letter': { tables: ['local_mail'], why: 'Asking again means a new code, five a day at most' },
+  'PUT /api/office/accounts/:id/phone': { tables: ['jobs'], why: 'The owner is told each time that someone vouches' },
   'POST /api/photos': { tables: ['photos'], why: 'A photo is shown nowhere until a save names its id' },
 };
 

@@ -7,6 +7,7 @@ import { type ReactElement, useState } from 'react';
 import { usePhone, useServiceInfo } from '../../data/index.ts';
 import { useErrorText, useLanguage } from '../../i18n/index.ts';
 import { Banner, Button, Card, ConfirmedButton, ListGroup, ListRow, Screen, Text } from '../../ui/index.ts';
+import { openPolicy } from '../privacy/index.ts';
 import { DigitsStep } from './digits-step.tsx';
 import { useTexts } from './texts.ts';
 import { useEntry } from './use-entry.ts';
@@ -53,6 +54,7 @@ function Choice({
           onConfirm={() => byProof((api, device) => api(startFresh, { body: { challenge, device, language } }))}
         />
       </Card>
+      <Button label={t('policy')} variant="plain" compact onPress={() => openPolicy(language)} />
     </Screen>
   );
 }

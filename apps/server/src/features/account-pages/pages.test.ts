@@ -7,7 +7,7 @@ test('the policy and the deletion page need no sign-in or script, and name the c
   const { server } = await createWorld({ settings: { dataController, travellerRetention: 400 * DAY } });
   const read = async (url) => (await server.inject({ url })).body;
   expect(await read('/privacy?lang=en')).toMatch(/Privacy policy.*400 days after the trip/s);
-  expect(await read('/privacy?lang=ru')).toMatch(/Политика конфиденциальности.*400 дн/s);
+  expect(await read('/privacy?lang=ru')).toMatch(/Политика обработки данных.*400 дн/s);
   expect(await read('/account/delete')).toContain('href="http://localhost/profile/data"');
   for (const url of ['/privacy', '/account/delete?lang=ru']) {
     expect(await read(url)).toMatch(/Ferries &lt;Ltd&gt;.*1 Quay Street.*mailto:data@example.com/s);

@@ -1,9 +1,12 @@
 import { holdPlaces } from '@river-ferry/contract/bookings';
 import { refundOutsideRule } from '@river-ferry/contract/office/passengers';
 import { DAY, HOUR } from '@river-ferry/domain/time';
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import * as t from '../../testing/index.ts';
 import { raiseAttention } from '../attention/index.ts';
+import { bookings } from '../bookings/tables.ts';
+import { forgetTravellers } from './retention.ts';
 
 const document = { type: 'passport', number: '4510 123456', fullName: 'Private Traveller', birthDate: '1984-03-07' };
 const travellers = [{ fareType: 'adult', document, phone: '+79007770077' }];
@@ -38,6 +41,16 @@ test('a hold keeps its travellers while a late payment can still revive it', asy
   await world.runChores();
   await world.bank.decide(payment.id, 'succeeded');
   expect((await t.refetch(buyer, held)).tickets).toMatchObject([{ fullName: 'Private Traveller' }]);
+});
+
+test('money that comes after all for a hold with no travellers left is refunded', async () => {
+  const { world, buyer, voyage } = await setUp();
+  const held = await t.hold(world, buyer, voyage, { travellers });
+  const payment = await t.startPaying(world, buyer, held);
+  world.clock.advance(HOUR);
+  await world.app.transaction((tx) => forgetTravellers(tx, eq(bookings.id, held.id)));
+  await world.bank.decide(payment.id, 'succeeded');
+  expect(await t.refetch(buyer, held)).toMatchObject({ tickets: [], refunds: [{ amount: 55_000 }] });
 });
 
 test.each([

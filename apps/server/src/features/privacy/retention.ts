@@ -60,18 +60,23 @@ function isDeadHold({ db, now }: Scope): SQL | undefined {
     .from(payments)
     .where(and(eq(payments.subjectId, bookings.id), or(eq(payments.status, 'pending'), isWithStaff)));
   const mayRevive = sql`(${and(not(eq(bookings.status, 'failed')), gte(trips.arriveAt, now), exists(open))})`;
-  return and(eq(tickets.status, 'reserved'), lt(bookings.heldUntil, now - AFTER_HOLD), not(mayRevive));
+  const isUnpaid = and(inArray(bookings.status, ['held', 'expired', 'failed']), eq(tickets.status, 'reserved'));
+  return and(isUnpaid, lt(bookings.heldUntil, now - AFTER_HOLD), not(mayRevive));
 }
 
-async function forgetSome(tx: Tx): Promise<boolean> {
-  const isOld = lt(trips.arriveAt, tx.now - tx.settings.travellerRetention);
+function isPastRetention({ now, settings }: Scope): SQL {
+  return lt(trips.arriveAt, now - settings.travellerRetention);
+}
+
+/** Gives whether there may be more. */
+async function forgetSome(tx: Tx, isDue: SQL | undefined): Promise<boolean> {
   const isNamed = or(isNotNull(tickets.fullName), isNotNull(tickets.sealedNumber), isNotNull(tickets.phone));
   const due = await tx.db
     .selectDistinct({ id: bookings.id })
     .from(tickets)
     .innerJoin(bookings, eq(bookings.id, tickets.bookingId))
     .innerJoin(trips, eq(trips.id, bookings.tripId))
-    .where(and(isNamed, or(isOld, isDeadHold(tx))))
+    .where(and(isNamed, isDue))
     .limit(BOOKINGS_AT_ONCE);
   const ids = due.map(({ id }) => id);
   if (ids.length === 0) return false;
@@ -102,6 +107,7 @@ async function forgetOldWords({ db, now, settings }: Scope): Promise<void> {
 }
 
 export async function applyRetention(app: App): Promise<void> {
-  while (await app.transaction(forgetSome));
+  // Apart, so that each can start from an index instead of from every ticket.
+  for (const isDue of [isDeadHold, isPastRetention]) while (await app.transaction((tx) => forgetSome(tx, isDue(tx))));
   await app.read(forgetOldWords);
 }
