@@ -23,6 +23,9 @@ test('a friend from abroad is typed over the saved passenger, whose passport sta
   await field(page, 'E-mail').fill('\u0430nna@mail.ru');
   await button(page, /^Save/).click();
   await expect(shown(page, /“\u0430” is Cyrillic/)).toBeVisible();
+  await field(page, 'E-mail').fill('anna@m\u0430il.ru');
+  await expect(shown(page, /Latin and Cyrillic letters are mixed/)).toBeVisible();
+  await expect(field(page, 'E-mail')).toHaveAttribute('inputmode', 'email');
   await field(page, 'E-mail').fill('test@погода.рф');
   await button(page, /^Save/).click();
   await expect.poll(async () => (await account.api(getMe)).email).toBe('test@погода.рф');

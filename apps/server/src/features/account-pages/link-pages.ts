@@ -33,7 +33,7 @@ export function numberPage(language: Language): Page {
     </form>
     <form id="no-link" class="card" action="${requestNumberLink.path}" data-next="sent" data-step hidden>
       <p>${t.emailHint}</p>
-      <label>${t.email}<input name="email" type="email" autocomplete="email" required></label>
+      <label>${t.email}<input name="email" inputmode="email" autocapitalize="none" autocomplete="email" required></label>
       ${submit(t.sendLink)}
     </form>
     ${outcome('done', t.done)}${outcome('sent', t.sent)}`;

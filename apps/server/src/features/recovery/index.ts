@@ -1,10 +1,11 @@
 import { changeMyNumber, changeNumberByLink, requestNumberLink } from '@river-ferry/contract/recovery';
 import { DAY } from '@river-ferry/domain/time';
-import { and, isNotNull, sql } from 'drizzle-orm';
+import { and, isNotNull, or, sql } from 'drizzle-orm';
 import type { Feature } from '../../infra/feature.ts';
 import { commitBeforeRefusing, handle, handleWrite } from '../../infra/handlers.ts';
 import { enqueue } from '../../infra/jobs/queue.ts';
 import { spendQuota } from '../../infra/quota.ts';
+import { spellingsOf } from '../../providers/mail/address.ts';
 import { lockLink, readProfile, spendGuess } from '../accounts/index.ts';
 import { users } from '../accounts/tables.ts';
 import { numberLostJob, recoveryLetters } from './letters.ts';
@@ -40,7 +41,8 @@ export const recoveryFeature: Feature = {
       }),
     ),
     handleWrite(requestNumberLink, async (tx, { body: { email } }) => {
-      const isIt = and(isNotNull(users.lostPhone), sql`lower(${users.email}) = lower(${email})`);
+      const spellings = spellingsOf(email).map((spelling) => sql`lower(${users.email}) = lower(${spelling})`);
+      const isIt = and(isNotNull(users.lostPhone), or(...spellings));
       for (const { userId } of await tx.db.select({ userId: users.id }).from(users).where(isIt)) {
         // Past the limit the reply is the same, or it would tell that the account exists.
         const wait = await spendQuota(tx, `number links to ${userId}`, LINKS_PER_DAY, DAY);

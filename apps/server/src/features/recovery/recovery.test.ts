@@ -191,3 +191,13 @@ test('an administrator finds the account by its lost number and gives it a new o
   expect((await signInBySms(world, NEW_PHONE)).user.id).toBe(owner.userId);
   expect(await t.auditedActions(world, admin)).toEqual(['account.number']);
 });
+
+test('a link is sent whichever form of an international domain is typed', async () => {
+  const { world, owner, guest, takeNumber } = await setUp();
+  await owner.api(updateMe, { body: { email: 'test@погода.рф' } });
+  world.clock.advance(300 * DAY);
+  await takeNumber();
+  const before = await t.mailTo(world, 'test@погода.рф');
+  await guest(recovery.requestNumberLink, { body: { email: 'test@xn--80afd2bbd.xn--p1ai' } });
+  expect(await t.mailTo(world, 'test@погода.рф')).toHaveLength(before.length + 1);
+});
