@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { getMe, updateMe } from '@river-ferry/contract/accounts';
 import { getLine, saveLine } from '@river-ferry/contract/office/lines';
 import { listOfficeNews } from '@river-ferry/contract/office/news';
 import { getServiceSettings, saveServiceSettings } from '@river-ferry/contract/office/settings';
 import { saveVessel } from '@river-ferry/contract/office/vessels';
-import { listOfficeVoyages } from '@river-ferry/contract/office/voyages';
+import { getOfficeVoyage, listOfficeVoyages, setVoyageTariff } from '@river-ferry/contract/office/voyages';
 import { listPiers } from '@river-ferry/contract/piers';
 import { saloonLayout } from '@river-ferry/domain/layout';
+import { button, passenger, savePassports, searchPath, shown } from './support/checkout.ts';
 import { signInToOffice } from './support/office.ts';
+import { signInOnScreen } from './support/screens.ts';
 import { expect, expectAccessible, signIn, test } from './support/test.ts';
 
 const CHANGED = /Nothing was saved: this changed while you had it open/;
@@ -18,7 +21,6 @@ test('A stale form keeps both edits, and half a date publishes nothing', { tag: 
 }) => {
   const admin = await signIn(demo, demo.accounts.admin);
   const { page } = await open('office');
-  const button = (name) => page.getByRole('button', { name, exact: true });
   await signInToOffice(page, demo, demo.accounts.admin);
   await page.goto('/settings');
   const [commission, fee] = [page.getByRole('spinbutton').nth(0), page.getByRole('spinbutton').nth(1)];
@@ -27,28 +29,28 @@ test('A stale form keeps both edits, and half a date publishes nothing', { tag: 
     body: { ...(await admin.api(getServiceSettings)), commissionPct: 12, cancelFeePct: 25 },
   });
 
-  await button('Save').click();
+  await button(page, 'Save').click();
   await expect(page.getByText(CHANGED)).toBeVisible();
   await expect(commission).toHaveValue('12');
   await expect(fee).toHaveValue('30');
   await expect(page.getByText('Someone else changed this too')).toBeVisible();
   await expectAccessible(page);
-  await button('Show theirs').click();
+  await button(page, 'Show theirs').click();
   await expect(fee).toHaveValue('25');
-  await button('Bring mine back').click();
-  await button('Save').click();
+  await button(page, 'Bring mine back').click();
+  await button(page, 'Save').click();
   await expect.poll(() => admin.api(getServiceSettings)).toMatchObject({ commissionPct: 12, cancelFeePct: 30 });
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
   await fee.fill('35');
-  await button('Save').click();
+  await button(page, 'Save').click();
   await expect.poll(() => admin.api(getServiceSettings)).toMatchObject({ cancelFeePct: 35 });
 
   await page.goto('/news');
-  await button('Add an item').click();
+  await button(page, 'Add an item').click();
   await page.getByRole('textbox', { name: 'Title in Russian' }).fill('Half a date');
   await page.getByRole('textbox', { name: 'Text in Russian' }).fill('Text');
   await page.getByLabel('Publish at').pressSequentially('06102027');
-  await button('Save').click();
+  await button(page, 'Save').click();
   await expect(page.getByText('Give both the date and the time')).toBeVisible();
   expect((await admin.api(listOfficeNews, { query: {} })).items.map(({ title }) => title)).not.toContain('Half a date');
 });
@@ -57,7 +59,7 @@ test('A line and a cancellation are confirmed again when their figures have chan
   demo,
   open,
 }) => {
-  const [operator, passenger] = [await signIn(demo, demo.accounts.operator), await signIn(demo)];
+  const [operator, buyer] = [await signIn(demo, demo.accounts.operator), await signIn(demo)];
   const [vessel, params] = [{ id: randomUUID() }, { id: randomUUID() }];
   await operator.api(saveVessel, {
     params: vessel,
@@ -77,32 +79,31 @@ test('A line and a cancellation are confirmed again when their figures have chan
     season: { firstDay: '2027-06-02', lastDay: '2027-06-04', weekdays: [1, 2, 3, 4, 5, 6, 7], except: [], also: [] },
   };
   await operator.api(saveLine, { params, body: line });
-  const buy = () => passenger.buy({ date: '2027-06-02', from, to });
+  const buy = () => buyer.buy({ date: '2027-06-02', from, to });
   const { page } = await open('office');
   const dialog = page.getByRole('dialog');
-  const button = (name, within = page) => within.getByRole('button', { name, exact: true });
   await signInToOffice(page, demo, demo.accounts.operator);
 
   await page.goto(`/lines/${params.id}`);
   await page.getByLabel(`${from} → ${to}, Child`).fill('400');
   await page.getByRole('group', { name: 'Stop 1' }).getByLabel('Departs').fill('03:30');
   await operator.api(saveLine, { params, body: { ...line, fares: [{ ...fare, concession: 70_000 }] } });
-  await button('Preview the voyages').click();
+  await button(page, 'Preview the voyages').click();
   await expect(page.getByText(CHANGED)).toBeVisible();
   await expect(page.getByLabel(`${from} → ${to}, Concession`)).toHaveValue('700');
-  await button('Preview the voyages').click();
-  await expect(button('Save', dialog)).toBeVisible();
+  await button(page, 'Preview the voyages').click();
+  await expect(button(dialog, 'Save')).toBeVisible();
   await buy();
-  await button('Save', dialog).click();
+  await button(dialog, 'Save').click();
   await expect(dialog).toContainText(NEW_FIGURES);
-  await button('Save', dialog).click();
+  await button(dialog, 'Save').click();
   await expect
     .poll(() => operator.api(getLine, { params }))
     .toMatchObject({ calls: [{ depart: '03:30' }, {}], fares: [{ child: 40_000, concession: 70_000 }] });
 
   const [voyage] = (await operator.api(listOfficeVoyages, { query: { lineId: params.id } })).items;
   await page.goto(`/voyages/${voyage.id}`);
-  await button('Cancel the voyage').click();
+  await button(page, 'Cancel the voyage').click();
   await dialog.getByRole('textbox').fill('Storm');
   const cancel = (refund) => dialog.getByRole('button', { name: `Cancel the voyage and refund ${refund} ₽` });
   await expect(cancel('1 000')).toBeVisible();
@@ -113,4 +114,45 @@ test('A line and a cancellation are confirmed again when their figures have chan
   await expect(dialog.getByRole('textbox')).toHaveValue('Storm');
   await cancel('3 000').click();
   await expect(page.getByText('Cancelled', { exact: true })).toBeVisible();
+});
+
+test('A passenger is shown a fare that has changed, and leaves the next user neither theme nor language', {
+  tag: '@release',
+}, async ({ demo, open }) => {
+  const [account, next, operator] = [
+    await signIn(demo),
+    await signIn(demo),
+    await signIn(demo, demo.accounts.operator),
+  ];
+  await savePassports(account, 1);
+  await next.api(updateMe, { body: { language: 'en', theme: 'light' } });
+  const { page } = await open('passenger');
+  await signInOnScreen(page, demo, account.phone);
+  await page.goto(await searchPath(account));
+  await button(page, /08:00/).click();
+  await button(page, 'Choose for me').click();
+  await button(passenger(page, 1), 'Adult 1').click();
+
+  const [voyage] = (await account.findVoyages()).voyages;
+  const { fares, returnRule } = await operator.api(getOfficeVoyage, { params: voyage });
+  await operator.api(setVoyageTariff, {
+    params: voyage,
+    body: { returnRule, fares: fares.map((fare) => ({ ...fare, adult: 90_000 })) },
+  });
+  await button(page, 'Continue to payment').click();
+  await expect(shown(page, /Nothing was booked: the price is now 900/)).toBeVisible();
+  await button(page, 'Continue to payment').click();
+  await expect(button(page, /^Pay 900/)).toBeEnabled();
+
+  await page.goto('/profile');
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await page.getByRole('radio', { name: 'Русский' }).click();
+  await expect.poll(() => account.api(getMe)).toMatchObject({ language: 'ru', theme: 'dark' });
+  await button(page, 'Выйти').click();
+  await button(page.getByRole('dialog'), 'Выйти').click();
+  await signInOnScreen(page, demo, next.phone);
+  await page.goto('/profile');
+  await expect(page.getByRole('radio', { name: 'English' })).toBeChecked();
+  await expect(page.getByRole('radio', { name: 'Light' })).toBeChecked();
+  expect(await next.api(getMe)).toMatchObject({ language: 'en', theme: 'light' });
 });
