@@ -5,11 +5,22 @@ import { LRUCache } from 'lru-cache';
 // Asking Intl is slow, and a reply asks about the same few times over and over.
 const offsets = new LRUCache<string, number>({ max: 10_000 });
 
-export function offsetIn(timeZone: string, instant: Instant): number {
-  const key = `${timeZone} ${Math.floor(instant / MINUTE)}`;
-  const offset = offsets.get(key) ?? tzOffset(timeZone, new Date(instant));
-  offsets.set(key, offset);
+function offsetAt(timeZone: string, minute: number): number {
+  const key = `${timeZone} ${minute}`;
+  let offset = offsets.get(key);
+  if (offset === undefined) {
+    offset = tzOffset(timeZone, new Date(minute * MINUTE));
+    offsets.set(key, offset);
+  }
   return offset;
+}
+
+/** Clocks never change twice in a day, so a day that ends as it began answers for all of its minutes. */
+export function offsetIn(timeZone: string, instant: Instant): number {
+  const midnight = Math.floor(instant / DAY) * DAY;
+  const atMidnight = offsetAt(timeZone, midnight / MINUTE);
+  const isSteady = atMidnight === offsetAt(timeZone, (midnight + DAY) / MINUTE);
+  return isSteady ? atMidnight : offsetAt(timeZone, Math.floor(instant / MINUTE));
 }
 
 /** The form in which a pier's times travel: `2027-06-01T12:00:00+04:00`. */

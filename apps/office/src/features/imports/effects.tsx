@@ -3,13 +3,15 @@ import type { ReactNode } from 'react';
 import { BooleanInput } from 'react-admin';
 import { Panel, useLanguage } from '../../kit/index.ts';
 import { RevisionList } from '../revisions/index.ts';
+import type { Choices } from './choices.ts';
 import { useTexts } from './texts.ts';
 
 /** What a file does to the voyages that are already saved, and the operator's say in it. */
-export function Effects({ preview, addOnly }: { preview: ImportResult; addOnly: boolean }): ReactNode {
+export function Effects({ preview, choices }: { preview: ImportResult; choices: Choices }): ReactNode {
   const t = useTexts();
   const language = useLanguage();
   const { revision, isEdition, soldCount, missingCount, removedCount, counts } = preview;
+  const { addOnly, removeMissing } = choices;
   const hasVoyages = revision !== undefined && revision.voyages.length > 0;
   if (!hasVoyages && !addOnly) return null;
   const total = (count: number): { total: string } => ({ total: count.toLocaleString(language) });
@@ -20,8 +22,8 @@ export function Effects({ preview, addOnly }: { preview: ImportResult; addOnly: 
       {soldCount > 0 && (
         <BooleanInput source="changeSold" label={t('changeSold', total(soldCount))} helperText={false} />
       )}
-      {missingCount > 0 && (
-        <BooleanInput source="removeMissing" label={t('removeMissing', total(missingCount))} helperText={false} />
+      {(missingCount > 0 || removeMissing) && (
+        <BooleanInput source="removeMissing" label={t('removeMissing')} helperText={false} />
       )}
       {hasVoyages && <RevisionList revision={revision} />}
     </Panel>

@@ -73,8 +73,8 @@ export function Review({ file, onSaved }: { file: ChosenFile; onSaved(result: Im
       )}
       {result && hasVoyages && (
         <>
+          <Effects preview={result} choices={choices} />
           {result.problemCount === 0 && <RuleTerms isFeed={isFeed} hasOwnRule={choices.hasOwnRule} />}
-          <Effects preview={result} addOnly={choices.addOnly} />
           <VoyageList preview={result} />
           <SaveBar
             preview={result}

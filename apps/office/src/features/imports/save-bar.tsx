@@ -36,6 +36,7 @@ export function SaveBar({ preview, isCurrent, isSaving, progress, error }: SaveB
   const count = preview.counts.new + preview.counts.changed;
   // Until a feed's fares are given, nobody can tell whether its saved voyages change.
   const isIdle = count + preview.removedCount === 0 && !preview.needs.includes('fares');
+  const [label, told] = preview.removedCount > 0 ? (['saveRemovals', preview.removedCount] as const) : (['save', count] as const);
   const obstacle = preview.problemCount > 0 ? t('hasProblems') : isIdle && t('nothingToSave');
   return (
     <ActionBar isPinned={!obstacle}>
@@ -49,9 +50,7 @@ export function SaveBar({ preview, isCurrent, isSaving, progress, error }: SaveB
           </Typography>
         )}
         <Button type="submit" variant="contained" disabled={isSaving || !isCurrent || Boolean(obstacle)}>
-          {count > 0 && preview.removedCount === 0
-            ? t('save', { count, total: count.toLocaleString(language) })
-            : t('saveRemovals')}
+          {told > 0 ? t(label, { count: told, total: told.toLocaleString(language) }) : t('saveNothing')}
         </Button>
       </Stack>
     </ActionBar>

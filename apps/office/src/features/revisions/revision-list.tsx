@@ -36,11 +36,11 @@ function Compared({ difference }: { difference: Difference }): ReactNode {
             t('stays', { was, now })
           ) : (
             <>
-              <Box component="del" color="text.secondary">
+              <Box component="del" display="inline-block" color="text.secondary">
                 {was}
               </Box>
               {' → '}
-              <Box component="ins" fontWeight={600} sx={{ textDecoration: 'none' }}>
+              <Box component="ins" display="inline-block" fontWeight={600} sx={{ textDecoration: 'none' }}>
                 {now}
               </Box>
             </>
@@ -62,6 +62,7 @@ function Voyage({ voyage, differences }: { voyage: RevisedVoyage; differences: D
   const { fate, vesselName, reason, loses, isReplaced } = voyage;
   const own = voyage.differences.flatMap((position) => differences[position] ?? []);
   const reasons = new Set([reason, ...own.map(({ keptFor }) => keptFor)].flatMap((why) => why ?? []));
+  const isLeftBehind = (reason === 'sold' || reason === 'on_crew_phone') && !own.some(({ keptFor }) => keptFor === reason);
   return (
     <Stack direction={{ md: 'row' }} columnGap={3} rowGap={0.75} sx={{ overflowWrap: 'anywhere' }}>
       <Stack flex={{ md: '0 0 300px' }} gap={0.5}>
@@ -79,6 +80,7 @@ function Voyage({ voyage, differences }: { voyage: RevisedVoyage; differences: D
             {t(why)}
           </Typography>
         ))}
+        {isLeftBehind && <Typography variant="body2">{t('leftBehind')}</Typography>}
         {own.map((difference) => (
           <Compared key={differences.indexOf(difference)} difference={difference} />
         ))}

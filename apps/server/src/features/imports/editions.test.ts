@@ -139,3 +139,14 @@ test('importing again undoes no swap, delay or fare that was set on a voyage', a
   expect(await desk.departures()).toEqual(['01T10:20', '02T08:00']);
   expect(await desk.open(id)).toMatchObject({ vesselName: 'Raketa', notice: 'Fog', fares: [{ adult: 100 }] });
 });
+
+test('a file with other times in every row adds to the first, or moves its voyages when told to remove them', async () => {
+  const { desk, send } = await office();
+  await send(rows([1, 2]));
+  const before = await desk.list();
+  const afternoons = rows([1, 2], { hour: 15 });
+  expect(await send(afternoons, { dryRun: true })).toMatchObject({ counts: { new: 2 }, missingCount: 2, removedCount: 0 });
+  await send(afternoons, { removeMissing: true });
+  expect(await desk.departures()).toEqual(['01T15:00', '02T15:00']);
+  expect(await desk.list()).toMatchObject(before.map(({ id }) => ({ id })));
+});

@@ -23,6 +23,7 @@ export interface Reading {
   drafts: readonly Draft[];
   carrierId: string;
   changeSold?: boolean;
+  removeMissing?: boolean;
   addOnly?: boolean;
 }
 
@@ -99,7 +100,9 @@ async function pairCorrected(
 
   const mayHaveMoved = (trip: Trip): boolean => isOpen(trip) && related.has(trip.importId);
   await matching.pairBy(sameButPiers, mayHaveMoved, sharesPier);
-  const undecided = matching.unmatched.length > 0 && !reading.changeSold ? [...matching.left].filter(mayHaveMoved) : [];
+  // One that would be removed for lack of a row had better take a new row's time.
+  const isAtStake = (trip: Trip): boolean => mayHaveMoved(trip) || (isOpen(trip) && reading.removeMissing === true);
+  const undecided = matching.unmatched.length > 0 && !reading.changeSold ? [...matching.left].filter(isAtStake) : [];
   const uses = await readUse(
     scope,
     undecided.map(({ id }) => id),
@@ -107,8 +110,8 @@ async function pairCorrected(
   // One that has to stay takes a new time from another only where its vessel could not sail at both.
   const isSold = (trip: Trip): boolean => isSpokenFor(uses.get(trip.id));
   await matching.pairBy(sameDay, isSold, overlaps);
-  await matching.pairMoved((trip) => mayHaveMoved(trip) && !isSold(trip), scope.now);
-  await matching.pairMoved(isSold, scope.now);
+  await matching.pairMoved((trip) => isAtStake(trip) && !isSold(trip), scope.now);
+  await matching.pairMoved((trip) => mayHaveMoved(trip) && isSold(trip), scope.now);
   await matching.pairBy(sameDay, isOpen, overlaps);
   const vessels = vesselsOf(reading);
   await matching.pairBy(
