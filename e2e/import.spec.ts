@@ -53,6 +53,17 @@ test('an operator imports a spreadsheet, mends it, moves a sold voyage, imports 
     expect((await passenger.findVoyages(journey)).voyages).toMatchObject([{ departAt: '2027-06-05T09:30:00+03:00' }]);
   });
 
+  await test.step('a corrected date takes the place of the mistyped one', async () => {
+    const first = row('5.6.27', '9:30', '1 250,50');
+    await choose(page, 'summer.csv', savedByExcel(row('4.6.27', '8:00', '1250'), first));
+    await expect(page.getByRole('row', { name: /6 Jun, 08:00.*It is not in this file/ })).toBeVisible();
+    await choose(page, 'summer.csv', savedByExcel(first, row('7.6.27', '8:00', '1250')));
+    await expect(page.getByRole('row', { name: /6 Jun, 08:00.*Removed/ })).toBeVisible();
+    await expectAccessible(page);
+    await page.getByRole('button', { name: 'Save and remove 1 voyage' }).click();
+    await expect(page.getByText('New voyages: 1. Changed: 0. Removed: 1.')).toBeVisible();
+  });
+
   await test.step('a feed shows its guess, and is saved only with fares and seats', async () => {
     await choose(page, 'feed.zip', feedZip(pairTrips('a 08:00 b 08:20', 'a 08:00 c 09:00', 'b 08:25 c 09:00')));
     await expect(voyages.nth(1)).toContainText(/Alder.*Birch.*Cedar.*Not given yet.*A guess/);

@@ -101,6 +101,8 @@ interface Priced {
 /** Fares for the stops of `base`: those of `preferred` between the piers that both have, and its own for the rest. */
 function faresOver(base: Priced, preferred: Priced): Fare[] {
   if (base.stops === preferred.stops) return preferred.fares;
+  const isTimeless = preferred.fares.length > 0 && preferred.fares.every(({ arriveAt }) => arriveAt === undefined);
+  if (isTimeless && haveSamePiers(base.stops, preferred.stops)) return preferred.fares;
   const map = mapStops(preferred.stops, base.stops);
   const shared = new Set(map);
   const rest = base.fares.filter(({ from, to }) => !shared.has(from) || !shared.has(to));
@@ -153,21 +155,16 @@ export function inherit(voyage: Heir, given: Timetabled, leeway: Leeway): Inheri
   // Each list of fares is restated for the stops that the voyage ends up with.
   const timetable = { stops: given.stops, fares: given.fares ?? [] };
   const newPairs = samePiers || stops === voyage.stops ? [] : faresOver({ stops, fares: [] }, timetable);
-  const current = { ...voyage, fares: faresOver({ stops, fares: newPairs }, voyage) };
+  const { vesselId, returnRule } = voyage;
+  const current = { vesselId, returnRule, fares: faresOver({ stops, fares: newPairs }, voyage) };
   const offered = {
     stops: wanted,
-    vesselId: given.vesselId ?? voyage.vesselId,
+    vesselId: given.vesselId ?? vesselId,
     fares: given.fares ? faresOver({ stops, fares: current.fares }, timetable) : current.fares,
-    returnRule: given.returnRule ?? voyage.returnRule,
+    returnRule: given.returnRule ?? returnRule,
   };
 
-  const after: Heir = {
-    stops,
-    vesselId: voyage.vesselId,
-    fares: current.fares,
-    returnRule: voyage.returnRule,
-    inherited,
-  };
+  const after: Heir = { stops, inherited: null, ...current };
   for (const name of SETTINGS.filter((name) => given[name] !== undefined)) {
     const value = offered[name];
     const agrees = isSame(name, value, current[name]);
@@ -180,5 +177,6 @@ export function inherit(voyage: Heir, given: Timetabled, leeway: Leeway): Inheri
       if (leeway[name]) Object.assign(after, { [name]: value });
     }
   }
-  return { ...outcome, offered, after: { ...after, inherited: orNull(inherited) } };
+  after.inherited = orNull(inherited);
+  return { after, offered, ...outcome };
 }

@@ -92,11 +92,15 @@ export function markHeardAt(stop: Stop, field: MarkField): Instant | null {
 /** When sales and returns close at a stop. A mark at a later stop proves that this one was left. */
 export function leavesAt(stops: readonly Stop[], index: number): Instant {
   const stop = stopAt(stops, index);
-  const later = stops
-    .slice(index + 1)
-    .flatMap((each) => [markHeardAt(each, 'arrivedAt'), markHeardAt(each, 'departedAt')]);
-  const marks = [markHeardAt(stop, 'departedAt'), ...later];
-  return Math.min(expectedDeparture(stop), ...marks.filter((mark) => mark !== null));
+  let earliest = Math.min(expectedDeparture(stop), markHeardAt(stop, 'departedAt') ?? Infinity);
+  for (const later of stops.slice(index + 1)) {
+    earliest = Math.min(
+      earliest,
+      markHeardAt(later, 'arrivedAt') ?? Infinity,
+      markHeardAt(later, 'departedAt') ?? Infinity,
+    );
+  }
+  return earliest;
 }
 
 /** False when a ticket for this leg can no longer be carried to its destination. */

@@ -100,7 +100,7 @@ export const saveLine = route({
   params: ById,
   body: LineInput,
   shown: { version: Line, figures: z.object({ revision: Revision.pick({ digest: true }) }) },
-  reply: SeasonOutcome,
+  reply: SeasonOutcome.omit({ revision: true }),
 });
 
 export const deleteLine = route({

@@ -36,7 +36,8 @@ export function SaveBar({ preview, isCurrent, isSaving, progress, error }: SaveB
   const count = preview.counts.new + preview.counts.changed;
   // Until a feed's fares are given, nobody can tell whether its saved voyages change.
   const isIdle = count + preview.removedCount === 0 && !preview.needs.includes('fares');
-  const [label, told] = preview.removedCount > 0 ? (['saveRemovals', preview.removedCount] as const) : (['save', count] as const);
+  const [label, told] =
+    preview.removedCount > 0 ? (['saveRemovals', preview.removedCount] as const) : (['save', count] as const);
   const obstacle = preview.problemCount > 0 ? t('hasProblems') : isIdle && t('nothingToSave');
   return (
     <ActionBar isPinned={!obstacle}>

@@ -62,7 +62,8 @@ function Voyage({ voyage, differences }: { voyage: RevisedVoyage; differences: D
   const { fate, vesselName, reason, loses, isReplaced } = voyage;
   const own = voyage.differences.flatMap((position) => differences[position] ?? []);
   const reasons = new Set([reason, ...own.map(({ keptFor }) => keptFor)].flatMap((why) => why ?? []));
-  const isLeftBehind = (reason === 'sold' || reason === 'on_crew_phone') && !own.some(({ keptFor }) => keptFor === reason);
+  const isLeftBehind =
+    (reason === 'sold' || reason === 'on_crew_phone') && !own.some(({ keptFor }) => keptFor === reason);
   return (
     <Stack direction={{ md: 'row' }} columnGap={3} rowGap={0.75} sx={{ overflowWrap: 'anywhere' }}>
       <Stack flex={{ md: '0 0 300px' }} gap={0.5}>

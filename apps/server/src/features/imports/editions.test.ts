@@ -9,6 +9,7 @@ import {
   buy,
   createWorld,
   hold,
+  mailTo,
   vesselInput,
 } from '../../testing/index.ts';
 import { voyageDesk } from '../../testing/timetables.ts';
@@ -145,8 +146,30 @@ test('a file with other times in every row adds to the first, or moves its voyag
   await send(rows([1, 2]));
   const before = await desk.list();
   const afternoons = rows([1, 2], { hour: 15 });
-  expect(await send(afternoons, { dryRun: true })).toMatchObject({ counts: { new: 2 }, missingCount: 2, removedCount: 0 });
+  expect(await send(afternoons, { dryRun: true })).toMatchObject({
+    counts: { new: 2 },
+    missingCount: 2,
+    removedCount: 0,
+  });
   await send(afternoons, { removeMissing: true });
   expect(await desk.departures()).toEqual(['01T15:00', '02T15:00']);
   expect(await desk.list()).toMatchObject(before.map(({ id }) => ({ id })));
+});
+
+test('a file that moves a sold voyage mails no old reason, and its delay outlives the same file', async () => {
+  const { world, desk, passenger, send, sell } = await office();
+  await send(rows([1, 2]));
+  const { trip } = await sell('01T08:00');
+  await desk.change(trip.id, { kind: 'delay', stop: 0, delayMin: 20 }, 'Fog');
+  await world.advance(10_000);
+  const moved = [row(1, { hour: 10 }), row(2)];
+  await send(moved, { changeSold: true });
+  await world.advance(10_000);
+  const letters = (await mailTo(world, passenger.email)).map(({ text }) => text);
+  expect(letters.filter((text) => text.includes('10:20'))).toHaveLength(1);
+  expect(letters.filter((text) => text.includes('Fog'))).toHaveLength(1);
+
+  await desk.change(trip.id, { kind: 'delay', stop: 0, delayMin: 180 }, 'Storm');
+  await send(moved, { changeSold: true });
+  expect(await desk.departures()).toEqual(['01T11:00', '02T08:00']);
 });

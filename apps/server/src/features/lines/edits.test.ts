@@ -53,7 +53,13 @@ async function scene() {
   const desk = voyageDesk(world, operator);
   return {
     ...{ world, operator, passenger, desk, params, lineOf, usual },
-    save: (changes = {}) => operator.api(saveLine, { params, body: lineOf(changes) }),
+    /** As the back office does it, so each save must also match its preview. */
+    async save(changes = {}) {
+      const request = { params, body: lineOf(changes) };
+      const outcome = await operator.api(previewLine, request);
+      await operator.api(saveLine, { ...request, shown: { figures: figuresOf(saveLine, outcome) } });
+      return outcome;
+    },
     preview: (changes = {}) => operator.api(previewLine, { params, body: lineOf(changes) }),
     sell: async (departure) =>
       buy(world, passenger, { ...(await desk.leaving(departure)), from: piers.Alder, to: piers.Cedar }),

@@ -115,7 +115,8 @@ test('a voyage that was once booked to a stop that goes is cancelled, not delete
   await hold(world, passenger, await nth(0));
   await world.advance(HOUR);
   const calls = [line.calls[0], { ...line.calls[1], pierId: (await addPier(world)).id }];
-  const { revision } = await save({ season, calls });
+  const { revision } = await operator.api(previewLine, { params, body: { ...line, season, calls } });
+  await save({ season, calls });
   expect(revision.voyages.map(({ fate, isReplaced }) => [fate, isReplaced])).toEqual([
     ['changed', true],
     ['changed', undefined],

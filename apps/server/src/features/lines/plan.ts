@@ -87,7 +87,7 @@ export async function* planSeason(
     }));
   const { fares, returnRule } = line;
   const terms = { vesselId: vessel.id, vesselName: vessel.name, layoutId: vessel.layoutId, fares, returnRule };
-  const offerOf = ({ stops, sourceKey }: Slot): Offer => ({ ...terms, stops, sourceKey });
+  const offerOf = ({ stops, sourceKey }: Slot): Offer => ({ stops, sourceKey, ...terms });
 
   const uses = await readUse(
     scope,

@@ -12,7 +12,9 @@ import { carriedPlaces } from './ties.ts';
 type Of<Part> = Extract<Difference, { part: Part }>;
 export type Priced = Pick<Heir, 'stops' | 'fares'>;
 
-const pierOf = ({ name, nameEn }: Stop): Pick<Stop, 'name' | 'nameEn'> => ({ name, nameEn });
+type Pier = Pick<Stop, 'name' | 'nameEn'>;
+
+export const pierOf = ({ name, nameEn }: Pier): Pier => ({ name, nameEn });
 const pricesOf = ({ adult, child, concession }: Fare): Prices => ({ adult, child, concession });
 const keyOf = ({ from, to }: Leg): string => `${from} ${to}`;
 const endsOf = (stops: readonly Stop[], { from, to }: Leg): Pick<Of<'fares'>['pairs'][number], 'from' | 'to'> => ({

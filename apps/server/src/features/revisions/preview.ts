@@ -1,12 +1,18 @@
 import { createHash } from 'node:crypto';
-import type { Difference, KeepReason, RevisedVoyage, Revision } from '@river-ferry/contract/office/revisions';
+import type {
+  Difference,
+  KeepReason,
+  RevisedVoyage,
+  Revision,
+  VoyageFate,
+} from '@river-ferry/contract/office/revisions';
 import { areSameFares, type Heir, type Part } from '@river-ferry/domain/inheritance';
 import { haveSamePiers } from '@river-ferry/domain/stop-map';
 import { DAY, MINUTE } from '@river-ferry/domain/time';
 import { expectedArrival, expectedDeparture, type Stop, stopAt } from '@river-ferry/domain/trip';
 import { offsetIn } from '../../infra/zones.ts';
 import { labelOf } from '../voyages/index.ts';
-import { callsOf, farePairs, lossesOf, type Priced } from './differences.ts';
+import { callsOf, farePairs, lossesOf, type Priced, pierOf } from './differences.ts';
 import type { VoyageRevision } from './revise.ts';
 
 type Side = Omit<Heir, 'inherited'> & { vesselName: string };
@@ -28,9 +34,14 @@ function patternOf(stops: readonly Stop[]): string {
 const isSameTariff = (one: Priced, other: Priced): boolean =>
   haveSamePiers(one.stops, other.stops) && areSameFares(one.fares, other.fares);
 
-function nameOf(stops: readonly Stop[], id: string | null): Pick<RevisedVoyage, 'id' | 'departAt' | 'from' | 'to'> {
-  const { departAt, from, to } = labelOf({ stops });
-  return { id, departAt, from: { name: from.name, nameEn: from.nameEn }, to: { name: to.name, nameEn: to.nameEn } };
+function lineOf(
+  voyage: { id?: string; stops: readonly Stop[]; vesselName: string },
+  fate: VoyageFate,
+  reason: KeptFor,
+): RevisedVoyage {
+  const { id, departAt, from, to } = labelOf(voyage);
+  const { vesselName } = voyage;
+  return { id, departAt, from: pierOf(from), to: pierOf(to), fate, vesselName, reason, differences: [] };
 }
 
 /** Gathers a `Revision` a voyage at a time, keeping of each only its line in the list. */
@@ -42,14 +53,13 @@ export class Preview {
   private readonly tariffs: { was: Priced; now: Priced; keptFor: KeptFor; position: number[] }[] = [];
 
   addNew(stops: readonly Stop[], vesselName: string, fate: 'new' | 'omitted' = 'new'): void {
-    const reason = fate === 'omitted' ? 'vessel_busy' : null;
-    this.voyages.push({ ...nameOf(stops, null), fate, vesselName, reason, differences: [] });
+    this.voyages.push(lineOf({ stops, vesselName }, fate, fate === 'omitted' ? 'vessel_busy' : null));
   }
 
   add(revision: VoyageRevision): void {
     const { before, after, offered, fate, changed, held, overridden, heldFor, vesselName } = revision;
     if (fate === 'unchanged') return;
-    const taken = { ...after, vesselName: changed.includes('vesselId') ? vesselName : before.vesselName };
+    const taken = { vesselName: changed.includes('vesselId') ? vesselName : before.vesselName, ...after };
     const ownReason = (part: Part): KeepReason => (part === 'vesselId' ? 'own_vessel' : 'own_fares');
     const notTaken = (part: Part, keptFor: KeptFor): number[] =>
       offered
@@ -57,20 +67,14 @@ export class Preview {
         : [];
     // Other piers bring other pairs, whatever the fares.
     const parts = new Set<Part>([...changed, ...(haveSamePiers(before.stops, after.stops) ? [] : ['fares' as const])]);
+    const voyage = lineOf(before, fate, heldFor ?? (overridden[0] ? ownReason(overridden[0]) : null));
+    for (const part of parts) voyage.differences.push(...this.differ(part, before, taken, null));
+    for (const part of held) voyage.differences.push(...notTaken(part, heldFor));
+    for (const part of overridden) voyage.differences.push(...notTaken(part, ownReason(part)));
     const loses = lossesOf(revision);
-    this.voyages.push({
-      ...nameOf(before.stops, before.id),
-      fate,
-      vesselName: before.vesselName,
-      reason: heldFor ?? (overridden[0] ? ownReason(overridden[0]) : null),
-      differences: [
-        ...[...parts].flatMap((part) => this.differ(part, before, taken, null)),
-        ...held.flatMap((part) => notTaken(part, heldFor)),
-        ...overridden.flatMap((part) => notTaken(part, ownReason(part))),
-      ],
-      ...(loses && { loses }),
-      ...(revision.isReplaced && { isReplaced: true }),
-    });
+    if (loses) voyage.loses = loses;
+    if (revision.isReplaced) voyage.isReplaced = true;
+    this.voyages.push(voyage);
   }
 
   finish(): Revision {

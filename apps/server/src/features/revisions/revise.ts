@@ -76,13 +76,14 @@ export function differsFrom(saved: Trip, offer: Offer): boolean {
 }
 
 async function hasPlaces(scope: Scope, { layoutId }: Offer, { places }: Ties): Promise<boolean> {
-  if (places.length === 0) return true;
   const seating = layoutId === undefined ? [] : (await readSeating(scope, layoutId)).places;
   const placeIds = new Set<string | null>(seating.map(({ placeId }) => placeId));
   return places.every(({ placeId }) => placeIds.has(placeId));
 }
 
-function limitsOf(saved: Trip, use: Use, policy: SoldPolicy, now: Instant): [Leeway, KeepReason] | undefined {
+type Limits = [Leeway, KeepReason];
+
+function limitsOf(saved: Trip, use: Use, policy: SoldPolicy, now: Instant): Limits | undefined {
   if (saved.status === 'cancelled') return [FIXED, 'cancelled'];
   if (hasBegun(saved, now)) return [FIXED, 'under_way'];
   if (use.hasTickets) return [SOLD[policy], 'sold'];
@@ -90,43 +91,51 @@ function limitsOf(saved: Trip, use: Use, policy: SoldPolicy, now: Instant): [Lee
   return use.isOnPhone ? [TARIFF_ONLY, 'on_crew_phone'] : undefined;
 }
 
-async function revise(
-  scope: Scope,
-  proposal: Proposal,
-  use: Use,
-  ties: Ties,
-  policy: SoldPolicy,
-): Promise<VoyageRevision> {
-  const { saved: before, offer, isDropped } = proposal;
-  const limits = limitsOf(before, use, policy, scope.now);
-  const vesselName = offer?.vesselName ?? before.vesselName;
-  const common = { before, use, ties, vesselName, isReplaced: false, isByHand: offer?.isByHand ?? false };
-  const untouched = { ...common, sourceKey: before.sourceKey, after: before, changed: [], held: [], overridden: [] };
-  if (isDropped && !limits) return { ...untouched, fate: 'removed', heldFor: null };
-  if (!offer) return { ...untouched, fate: 'kept', heldFor: limits?.[1] ?? 'not_listed' };
+type Decision = Omit<Inheritance, 'offered'> & Pick<VoyageRevision, 'offered' | 'heldFor'>;
 
-  let [leeway, reason] = limits ?? [
-    { ...FREE, vesselId: await hasPlaces(scope, offer, ties) },
-    'places_off_sale' as const,
-  ];
-  if (isDropped) leeway = { ...leeway, stops: 'none' };
-  let outcome = inherit(before, offer, leeway);
-  if (outcome.changed.includes('stops') && expectedDeparture(stopAt(outcome.after.stops, 0)) <= scope.now) {
-    reason = 'under_way';
-    outcome = inherit(before, offer, { ...leeway, stops: 'none' });
+/** Undefined for a voyage that goes. `takesVessel` is false when the offered one lacks places that are off sale. */
+function decide(
+  { saved, offer, isDropped }: Proposal,
+  limits: Limits | undefined,
+  takesVessel: boolean,
+  now: Instant,
+): Decision | undefined {
+  if (isDropped && !limits) return undefined;
+  if (!offer) return { after: saved, changed: [], held: [], overridden: [], heldFor: limits?.[1] ?? 'not_listed' };
+
+  const [leeway, reason] = limits ?? [takesVessel ? FREE : { ...FREE, vesselId: false }, 'places_off_sale'];
+  const inPlace = (): Inheritance => inherit(saved, offer, { ...leeway, stops: 'none' });
+  if (isDropped) return { ...inPlace(), held: [], heldFor: reason };
+  const { after, offered, changed, held, overridden } = inherit(saved, offer, leeway);
+  if (changed.includes('stops') && expectedDeparture(stopAt(after.stops, 0)) <= now) {
+    return { ...inPlace(), heldFor: 'under_way' };
   }
-  const { after, changed, overridden } = outcome;
-  const held = isDropped ? [] : outcome.held;
-  const heldFor = isDropped || held.length > 0 || reason === 'cancelled' ? reason : null;
+  const heldFor = held.length > 0 || reason === 'cancelled' ? reason : null;
+  return { after, changed, held, overridden, heldFor, offered: heldFor || overridden.length > 0 ? offered : undefined };
+}
+
+const GONE: Omit<Decision, 'after'> = { changed: [], held: [], overridden: [], heldFor: null };
+
+function revisionOf({ saved, offer, isDropped }: Proposal, use: Use, ties: Ties, decision?: Decision): VoyageRevision {
+  const { changed, held, overridden, heldFor, offered } = decision ?? GONE;
+  const after = decision?.after ?? saved;
   const isKept = heldFor !== null || overridden.length > 0;
   return {
-    ...common,
-    ...{ after, changed, held, overridden, heldFor },
-    fate: changed.length > 0 ? 'changed' : isKept ? 'kept' : 'unchanged',
-    offered: isKept ? outcome.offered : undefined,
+    fate: !decision ? 'removed' : changed.length > 0 ? 'changed' : isKept ? 'kept' : 'unchanged',
+    before: saved,
+    after,
+    offered,
+    changed,
+    held,
+    overridden,
+    heldFor,
+    use,
+    ties,
+    vesselName: offer?.vesselName ?? saved.vesselName,
     // One that is left at its old time keeps its old name, by which the timetable would know it again.
-    sourceKey: isDropped || held.includes('stops') ? before.sourceKey : offer.sourceKey,
-    isReplaced: changed.includes('stops') && !outlivesBookings(ties, before, after),
+    sourceKey: offer && !isDropped && !held.includes('stops') ? offer.sourceKey : saved.sourceKey,
+    isByHand: offer?.isByHand ?? false,
+    isReplaced: changed.includes('stops') && !outlivesBookings(ties, saved, after),
   };
 }
 
@@ -146,8 +155,11 @@ export async function reviseVoyages(
   const ties = await readTies(scope, tied);
   const revisions: VoyageRevision[] = [];
   for (const proposal of proposals) {
-    const { saved } = proposal;
-    revisions.push(await revise(scope, proposal, useOf(saved), ties.get(saved.id) ?? NO_TIES, policy));
+    const { saved, offer } = proposal;
+    const [use, its] = [useOf(saved), ties.get(saved.id) ?? NO_TIES];
+    const takesVessel = !offer || its.places.length === 0 || (await hasPlaces(scope, offer, its));
+    const decision = decide(proposal, limitsOf(saved, use, policy, scope.now), takesVessel, scope.now);
+    revisions.push(revisionOf(proposal, use, its, decision));
   }
   return revisions;
 }

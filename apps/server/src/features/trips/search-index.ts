@@ -12,10 +12,11 @@ type Indexed = Pick<Trip, 'id' | 'kind' | 'status' | 'stops' | 'fares' | 'layout
 
 const insertDepartures = insertInto(departures);
 
-function listed(trip: Indexed, fare: Fare): [pierId: string, leg: ListedLeg] {
+function listed(trip: Indexed, fare: Fare, arrivals: readonly string[]): [pierId: string, leg: ListedLeg] {
   const { from, to, adult, child, concession } = fare;
   const stopsBetween = trip.stops.slice(from + 1, to).filter((stop) => !stop.dropped).length;
-  const leg = { to, adult, child, concession, arriveAt: arrivalOf(trip.stops, fare), stopsBetween };
+  const arriveAt = fare.arriveAt === undefined ? stopAt(arrivals, to) : arrivalOf(trip.stops, fare);
+  const leg = { to, adult, child, concession, arriveAt, stopsBetween };
   return [String(stopAt(trip.stops, to).pierId), leg];
 }
 
@@ -25,6 +26,7 @@ export async function indexForSearch(tx: Tx, saved: readonly Indexed[]): Promise
     const { places } = await readSeating(tx, trip.layoutId);
     const supplement = Math.min(...places.map((place) => place.supplement));
     const onSale = directLegs(trip.stops, trip.fares).filter((fare) => isOnSale(trip, fare, tx.now));
+    const arrivals = trip.stops.map((_, to) => arrivalOf(trip.stops, { to }));
     for (const [fromStop, stop] of trip.stops.entries()) {
       const fares = onSale.filter((fare) => fare.from === fromStop);
       if (stop.pierId === null || fares.length === 0) continue;
@@ -38,7 +40,7 @@ export async function indexForSearch(tx: Tx, saved: readonly Indexed[]): Promise
         departAt,
         delayMin: stop.delayMin,
         supplement,
-        legs: Object.fromEntries(fares.map((fare) => listed(trip, fare))),
+        legs: Object.fromEntries(fares.map((fare) => listed(trip, fare, arrivals))),
       });
     }
   }

@@ -1,8 +1,6 @@
 import type { Fare, Prices } from '@river-ferry/domain/fares';
 import type { ReturnRule } from '@river-ferry/domain/returns';
-import { plannedStop, type Stop } from '@river-ferry/domain/trip';
-import { landingAt } from '../../piers/index.ts';
-import type { PierRow } from '../../piers/tables.ts';
+import { type Landing, plannedStop, type Stop } from '@river-ferry/domain/trip';
 import type { Offer } from '../../revisions/index.ts';
 import type { Trip } from '../../trips/tables.ts';
 import { soldPairs } from '../legs.ts';
@@ -11,7 +9,7 @@ import { itemAt, type TimetableVoyage } from '../timetable.ts';
 /** A voyage of the file with its piers and vessel looked up. */
 export interface Draft {
   voyage: TimetableVoyage;
-  piers: PierRow[];
+  piers: Landing[];
   vessel: Pick<Offer, 'vesselId' | 'vesselName' | 'layoutId'>;
   /** Either may be unknown while a feed is only previewed. */
   prices?: Prices;
@@ -26,7 +24,7 @@ export const fileKeyOf = (trip: Trip): string | undefined => trip.sourceKey?.rep
 export const sourceOf = (key: string | null): string | undefined => /^(sheet|gtfs\|[^|]*)\|/.exec(key ?? '')?.[1];
 
 export function stopsOf({ voyage, piers }: Draft): Stop[] {
-  return voyage.calls.map((call, index) => plannedStop(landingAt(itemAt(piers, index)), call.arriveAt, call.departAt));
+  return voyage.calls.map((call, index) => plannedStop(itemAt(piers, index), call.arriveAt, call.departAt));
 }
 
 export function faresOf({ voyage }: Draft, { adult, child, concession }: Prices): Fare[] {

@@ -139,7 +139,7 @@ export async function recognise(scope: Scope, reading: Reading, saved: Trip[]): 
   const { matches, left, unmatched: added } = matching;
 
   const vessels = vesselsOf(reading);
-  const routes = new Set(drafts.map(({ piers }) => piers.map((pier) => pier.id).join()));
+  const routes = new Set(drafts.map(({ piers }) => piers.map((pier) => pier.pierId).join()));
   const hasItsVessel = (trip: Trip): boolean => vessels.has(asTimetabled(trip).vesselId);
   // A feed's route is its vessel. A file that leaves out a whole route does not speak for it.
   const hasItsRoute = (trip: Trip): boolean =>

@@ -17,7 +17,7 @@ interface Identity {
 
 const identityOfDraft = ({ voyage, vessel, piers }: Draft): Identity => ({
   vesselId: vessel.vesselId,
-  piers: piers.map((pier) => pier.id).join(),
+  piers: piers.map((pier) => pier.pierId).join(),
   departAt: startOf(voyage),
   timeZone: itemAt(piers, 0).timeZone,
 });
@@ -53,7 +53,7 @@ export const sameDay: Sign = (one) => `${one.vesselId} ${sameDayButVessel(one)}`
 
 type Fits = (draft: Draft, trip: Trip) => boolean;
 export const sharesPier: Fits = ({ piers }, { stops }) =>
-  piers.some((pier) => stops.some((stop) => stop.pierId === pier.id));
+  piers.some((pier) => stops.some((stop) => stop.pierId === pier.pierId));
 export const overlaps: Fits = ({ voyage }, trip) => startOf(voyage) < trip.arriveAt && trip.departAt < endOf(voyage);
 
 /** Which saved voyage each voyage of the file stands for. Each step pairs some of those that are still left. */

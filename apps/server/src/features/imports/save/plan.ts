@@ -5,6 +5,7 @@ import { DAY, type Instant } from '@river-ferry/domain/time';
 import { eq } from 'drizzle-orm';
 import { forEachPaced } from '../../../infra/pace.ts';
 import type { Scope } from '../../../infra/scope.ts';
+import { landingAt } from '../../piers/index.ts';
 import { type PierRow, piers } from '../../piers/tables.ts';
 import { differsFrom, type VoyageRevision } from '../../revisions/index.ts';
 import type { Trip } from '../../trips/tables.ts';
@@ -59,16 +60,17 @@ export async function readFleet({ db }: Scope, carrierId: string): Promise<Fleet
 
 function entryOf(draft: Draft, saved: Trip | undefined, now: Instant): Entry {
   const hasLeft = !draft.voyage.calls.some((call) => call.mayBoard && call.departAt > now);
-  if (hasLeft) return { ...draft, saved, change: 'past' };
-  if (!saved) return { ...draft, change: 'new' };
+  if (hasLeft) return { saved, change: 'past', ...draft };
+  if (!saved) return { saved, change: 'new', ...draft };
   const differs = saved.status === 'cancelled' || differsFrom(saved, offerTo(saved, draft));
-  return { ...draft, saved, change: differs ? 'changed' : 'unchanged' };
+  return { saved, change: differs ? 'changed' : 'unchanged', ...draft };
 }
 
 export async function planImport(scope: Scope, timetable: Timetable, terms: ImportTerms): Promise<Plan> {
   const { voyages, period } = timetable;
   const fleet = await readFleet(scope, terms.carrierId);
   const pierPlan = planPiers(scope, voyages, fleet.piers);
+  const landings = new Map([...pierPlan.rows].map(([pier, row]) => [pier, landingAt(row)]));
   const byKey = new Map<string, Draft['vessel']>(
     fleet.vessels.map(({ id, name, layoutId }) => [nameKey(name), { vesselId: id, vesselName: name, layoutId }]),
   );
@@ -90,7 +92,7 @@ export async function planImport(scope: Scope, timetable: Timetable, terms: Impo
   await forEachPaced(voyages, (voyage) => {
     drafts.push({
       voyage,
-      piers: voyage.calls.flatMap(({ pier }) => pierPlan.rows.get(pier) ?? []),
+      piers: voyage.calls.flatMap(({ pier }) => landings.get(pier) ?? []),
       vessel: vesselNamed(voyage.vesselName),
       prices: voyage.fares ?? terms.prices,
       returnRule: terms.returnRule,
