@@ -24,6 +24,8 @@ export function deviceSetting<Value extends string>(
   return {
     get,
     set(value) {
+      // A profile from a newer server may name a choice that this version lacks.
+      if (!options.includes(value)) return;
       current = value;
       settingsStore.set(key, value);
       changed.emit();

@@ -25,7 +25,9 @@ const skewSetting = defineSetting({ name: 'clock-skew', schema: z.number(), init
 
 export const serviceSetting = defineSetting({
   name: 'service',
-  schema: ServiceInfo.omit({ now: true }).nullable(),
+  schema: ServiceInfo.omit({ now: true })
+    .extend({ mode: ServiceInfo.shape.mode.catch('serve') })
+    .nullable(),
   initial: null,
   scope: 'device',
 });

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { bookingsResource, useIsOnline, useResource } from '../../data/index.ts';
 import { useErrorText, useFormat } from '../../i18n/index.ts';
 import { Button, Card, Column, Divider, FailureBanner, goBack, Hindrance, Screen, Text } from '../../ui/index.ts';
+import { TotalNotice } from '../payment/index.ts';
 import { ReturnRuleCard, TripSummary, useExchangeQuote, useTicketWords } from '../ticket/index.ts';
 import type { Sailing } from './draft.ts';
 import { ExchangeCost } from './exchange-cost.tsx';
@@ -62,6 +63,7 @@ function Review({ sailing, voyage, old }: { sailing: Sailing; voyage: Voyage; ol
         />
       )}
       {hindrance && <Hindrance>{hindrance}</Hindrance>}
+      {!error && <TotalNotice total={price} />}
       <Button
         label={t(price === 0 && !mayCostMore ? 'confirmChange' : 'toPayment')}
         disabled={hindrance !== null}

@@ -81,7 +81,7 @@ export function VoyagesScreen(): ReactElement {
   const [onlyBooked, setOnlyBooked] = useState(false);
   useRefreshOnFocus(crewTripsResource);
 
-  const voyages = trips.data.filter(({ kind }) => kind === 'voyage');
+  const voyages = trips.data.filter(({ kind }) => kind !== 'shared');
   const words = foldName(typed).split(' ');
   const shown = voyages.filter((trip) => (!onlyBooked || trip.passengers > 0) && (!typed || matches(trip, words)));
   const isFiltered = typed !== '' || onlyBooked;

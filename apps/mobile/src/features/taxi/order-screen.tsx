@@ -8,6 +8,7 @@ import { LiveView } from './live-view.tsx';
 import { OffersView } from './offers-view.tsx';
 import { type OrderPorts, orderMachine } from './order-machine.ts';
 import { OrderNotHere } from './order-parts.tsx';
+import { PlainView } from './plain-view.tsx';
 import { creationOf, type Standing } from './standing.ts';
 import { SummaryView } from './summary-view.tsx';
 import { useTexts } from './texts.ts';
@@ -42,6 +43,7 @@ function OrderFlow({ order, stage, refresh }: Standing & { refresh: () => Promis
   if (state.matches('expired')) return <ExpiredView order={order} />;
   if (state.matches('underWay')) return <LiveView order={order} />;
   if (state.matches('ended')) return <SummaryView order={order} refresh={refresh} />;
+  if (state.matches('following')) return <PlainView order={order} />;
   return (
     <OffersView
       order={order}

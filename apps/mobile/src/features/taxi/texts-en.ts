@@ -96,6 +96,7 @@ export const en = {
   keepRide: 'Keep the ride',
   cancelWaits: 'The cancellation counts only once you are connected.',
 
+  unknownStatus: 'Update the app to see how this order stands',
   finishedTitle: 'Ride finished',
   cancelledTitle: 'Order cancelled',
   cancelledBy_passenger: 'You cancelled this order',

@@ -97,6 +97,7 @@ export const ru = {
   keepRide: 'Оставить поездку',
   cancelWaits: 'Отмена вступит в силу, только когда появится связь.',
 
+  unknownStatus: 'Обновите приложение, чтобы увидеть состояние заказа',
   finishedTitle: 'Поездка завершена',
   cancelledTitle: 'Заказ отменён',
   cancelledBy_passenger: 'Вы отменили этот заказ',

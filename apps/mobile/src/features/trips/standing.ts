@@ -1,5 +1,5 @@
 import type { Booking } from '@river-ferry/contract/bookings';
-import { bookingStatusAt, hasTickets } from '@river-ferry/domain/booking';
+import { bookingStatusAt } from '@river-ferry/domain/booking';
 import { type Kopecks, sumOf } from '@river-ferry/domain/money';
 import { HOUR, type Instant } from '@river-ferry/domain/time';
 
@@ -45,14 +45,14 @@ function phaseOf(booking: Booking, all: readonly Booking[], now: Instant): Phase
   const { trip, tickets } = booking;
   const status = bookingStatusAt({ status: booking.status, heldUntil: Date.parse(booking.heldUntil) }, now);
   if (status === 'held') return hasLostOldTicket(booking, all) ? 'ended' : 'held';
-  if (!hasTickets(status)) return booking.isEndRead || isBookedAgain(booking, all) ? 'unpaid' : 'ended';
+  if (tickets.length === 0) return booking.isEndRead || isBookedAgain(booking, all) ? 'unpaid' : 'ended';
   // What becomes of the voyage afterwards is nothing to someone who has left it.
   if (status === 'refunded' && isChanged(booking)) return 'changed';
   const hasArrived = trip.status === 'arrived' || trip.to.arrivedAt !== null;
   if (trip.from.dropped || trip.to.dropped || (trip.status === 'cancelled' && !hasArrived)) return 'cancelled';
   if (status === 'refunded') return 'returned';
   if (hasArrived || now >= Date.parse(trip.to.arriveAt) + LATENESS) return 'completed';
-  return tickets.some((ticket) => ticket.status === 'valid') ? 'booked' : 'aboard';
+  return tickets.every((ticket) => ticket.status === 'used' || ticket.status === 'refunded') ? 'aboard' : 'booked';
 }
 
 /** Where each booking stands, soonest departure first. A hold that ended with no money moved stays until it is read. */
