@@ -12,7 +12,7 @@ it('puts lap children with adults and concessions in order, and never with a chi
   ]);
 });
 
-test('a crew with no signal sells a family kept places that are together, and is told when none are', () => {
+it('a crew with no signal sells a family kept places that are together, and is told when none are', () => {
   const kept = (...ids) =>
     placesOf(saloonLayout(12, 4))
       .filter(({ placeId }) => ids.includes(placeId))
