@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getMe } from '@river-ferry/contract/accounts';
 import { saveDocument } from '@river-ferry/contract/documents';
-import { removeStaff } from '@river-ferry/contract/office/carriers';
+import { removeStaff, saveStaff } from '@river-ferry/contract/office/carriers';
 import { newPhone } from './support/account.ts';
 import { pressAndConfirm } from './support/captain.ts';
 import { button } from './support/checkout.ts';
@@ -136,3 +136,19 @@ test(
     await expect(office.getByText('Test Traveller')).toBeHidden();
   },
 );
+
+test('a cashier back after the winter proves the account in the back office', RELEASE, async ({ demo, open }) => {
+  const { phone } = await ownerWithPassport(demo);
+  const [admin, { user }] = [await signIn(demo, demo.accounts.admin), await signIn(demo, demo.accounts.operator)];
+  await admin.api(saveStaff, { params: { id: user.staff.carrierId }, body: { phone, role: 'cashier' } });
+  await demo.advance(91 * DAYS);
+  const { page } = await open('office');
+  await field(page, 'Phone number').fill(phone);
+  await button(page, 'Get code').click();
+  await field(page, /^Code$/).fill(demo.accounts.code);
+  await button(page, 'Sign in').click();
+  await button(page, 'Use a saved document').click();
+  await expectAccessible(page);
+  await guessDigits(page, '3456');
+  await expect(page.getByRole('link', { name: 'Ticket window' })).toBeVisible();
+});

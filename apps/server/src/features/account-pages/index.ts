@@ -2,11 +2,10 @@ import { readFileSync } from 'node:fs';
 import type { Language } from '@river-ferry/domain/language';
 import type { Feature } from '../../infra/feature.ts';
 import { type Html, html } from '../../infra/html.ts';
-import { languageOf, sendHtml } from '../../infra/pages.ts';
+import { languageOf, pageHead, pageHeader, sendHtml } from '../../infra/pages.ts';
 import type { Settings } from '../../infra/settings.ts';
 import { authenticatorPage, numberPage } from './link-pages.ts';
 import { deletionPage, policyPage } from './policy-pages.ts';
-import { TEXTS } from './texts.ts';
 
 export interface Page {
   title: string;
@@ -23,19 +22,14 @@ const PAGES: Record<string, (language: Language, settings: Settings) => Page> = 
 };
 
 function framed({ title, body }: Page, language: Language): Html {
-  const other = language === 'ru' ? 'en' : 'ru';
   return html`<!doctype html>
 <html lang="${language}">
   <head>
-    <meta charset="utf-8">
-    <meta name="viewport" content="width=device-width, initial-scale=1">
-    <title>${title} · River Ferry</title>
-    <link rel="icon" href="data:,">
-    <link rel="stylesheet" href="/s/assets/page.css">
+    ${pageHead(title)}
     <link rel="stylesheet" href="/account/assets/account.css">
   </head>
   <body>
-    <header><span>River Ferry</span><a href="?lang=${other}" lang="${other}">${TEXTS[other].languageName}</a></header>
+    ${pageHeader(language)}
     <main><h1>${title}</h1>${body}</main>
   </body>
 </html>`;

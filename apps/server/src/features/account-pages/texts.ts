@@ -1,7 +1,6 @@
 import type { Language } from '@river-ferry/domain/language';
 
 const en = {
-  languageName: 'English',
   noScript: 'This page needs JavaScript.',
   number: {
     title: 'A new number for your account',
@@ -42,7 +41,6 @@ const en = {
 };
 
 const ru: typeof en = {
-  languageName: 'Русский',
   noScript: 'Для этой страницы нужно разрешить скрипты.',
   number: {
     title: 'Новый номер для аккаунта',

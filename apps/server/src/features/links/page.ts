@@ -2,6 +2,7 @@ import type { Point } from '@river-ferry/domain/geo';
 import type { Language } from '@river-ferry/domain/language';
 import { SECOND } from '@river-ferry/domain/time';
 import { type Html, html } from '../../infra/html.ts';
+import { pageHead, pageHeader } from '../../infra/pages.ts';
 import { TEXTS } from './texts.ts';
 
 export interface Page {
@@ -55,20 +56,15 @@ export function gonePage(language: Language): Page {
 
 export function framed({ title, news, body, refreshEvery }: Page, language: Language): Html {
   const texts = TEXTS[language];
-  const other = language === 'ru' ? 'en' : 'ru';
   return html`<!doctype html>
 <html lang="${language}">
   <head>
-    <meta charset="utf-8">
-    <meta name="viewport" content="width=device-width, initial-scale=1">
+    ${pageHead(title)}
     <meta name="robots" content="noindex, nofollow">
-    <title>${title} · River Ferry</title>
-    <link rel="icon" href="data:,">
-    <link rel="stylesheet" href="/s/assets/page.css">
     <script type="module" src="/s/assets/page.js"></script>
   </head>
   <body data-refresh-seconds="${refreshEvery === null ? '' : refreshEvery / SECOND}">
-    <header><span>River Ferry</span><a href="?lang=${other}" lang="${other}">${TEXTS[other].languageName}</a></header>
+    ${pageHeader(language)}
     <main>
       <div role="status"><div id="stale" hidden>${banner('warn', texts.offline, [texts.offlineHint])}</div><div id="news">${news}</div></div>
       <div id="body">${body}${refreshEvery !== null && html`<p class="quiet note">${texts.live}</p>`}</div>

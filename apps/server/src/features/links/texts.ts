@@ -1,7 +1,6 @@
 import type { Language } from '@river-ferry/domain/language';
 
 const en = {
-  languageName: 'English',
   live: 'This page updates itself. Times are local to each pier.',
   offline: 'No connection',
   offlineHint: 'This is what was last known. Keep the page open.',
@@ -38,7 +37,6 @@ const en = {
 };
 
 const ru: typeof en = {
-  languageName: 'Русский',
   live: 'Страница обновляется сама. Время местное для каждого причала.',
   offline: 'Нет связи',
   offlineHint: 'Показаны последние данные. Не закрывайте страницу.',
