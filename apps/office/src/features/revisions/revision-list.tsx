@@ -38,10 +38,9 @@ function Compared({ difference }: { difference: Difference }): ReactNode {
             <>
               <Box component="del" display="inline-block" color="text.secondary">
                 {was}
-              </Box>
-              {' → '}
+              </Box>{' '}
               <Box component="ins" display="inline-block" fontWeight={600} sx={{ textDecoration: 'none' }}>
-                {now}
+                {`→ ${now}`}
               </Box>
             </>
           )}
