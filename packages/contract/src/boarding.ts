@@ -116,7 +116,13 @@ export const scanTicket = action({
 
 export const undoCheckIn = action({
   name: 'ticket.undoCheckIn',
-  payload: z.object({ tripId: Id, code: ScannedText }),
+  payload: z.object({
+    tripId: Id,
+    code: ScannedText,
+    checkedInAt: Time.nullish().describe(
+      "If this phone has no scan of its own: the `usedAt` of another's to take back, or null for none. Left out, every earlier one",
+    ),
+  }),
   result: z.object({
     usedAt: Time.nullable().default(null).describe("Set when another phone's scan keeps the passenger aboard"),
   }),

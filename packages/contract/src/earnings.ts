@@ -55,6 +55,9 @@ export type Earnings = z.infer<typeof Earnings>;
 export const EarnedRide = z.object({
   id: Id,
   kind: z.enum(RIDE_KINDS),
+  partOf: Id.nullable()
+    .default(null)
+    .describe("The shared ride of which this is one party's fare. `id` is then an order's"),
   from: PlaceName,
   to: PlaceName,
   passengers: z.int(),

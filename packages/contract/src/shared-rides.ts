@@ -16,7 +16,7 @@ import { CaptainCard } from './captains.ts';
 import { ById, Coordinates, Day, Done, Id, line, listOf, Money, Time, TimeInput, Version } from './fields.ts';
 import { refusals } from './refusal.ts';
 import { action, route } from './route.ts';
-import { Fare } from './taxi.ts';
+import { Fare, Order } from './taxi.ts';
 import { ReturnRule } from './trips.ts';
 
 const RideStatus = z.enum(SHARED_RIDE_STATUSES);
@@ -53,6 +53,7 @@ export const OwnSharedRide = SharedRide.omit({ captain: true }).extend({
   heldSeats: z.int(),
   startedAt: Time.nullable().default(null),
   finishedAt: Time.nullable().default(null),
+  afterCancel: Order.shape.afterCancel,
   bookings: z.array(
     z.object({
       id: Id,

@@ -109,6 +109,11 @@ export const Order = Request.extend({
     .nullable()
     .default(null)
     .describe('For a ride that is said to have taken place although it was cancelled'),
+  sharedRideId: Id.nullable()
+    .default(null)
+    .describe(
+      'Set where this is no taxi ride, but the bill for a shared ride that was refunded and then recorded as made',
+    ),
   version: Version,
 });
 export type Order = z.infer<typeof Order>;

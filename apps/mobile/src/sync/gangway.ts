@@ -41,6 +41,11 @@ export function recordScan(outbox: Outbox, judgement: Judgement, reason?: string
   return outbox.enqueue(scanTicket, { tripId, stop, code, ...outcome });
 }
 
+/** Queues an undo. Another phone's scan goes only if the crew has agreed, and only the one that they were shown. */
+export function recordUndo(outbox: Outbox, tripId: string, ticket: ListedTicket, isAgreed: boolean): Promise<string> {
+  return outbox.enqueue(undoCheckIn, { tripId, code: ticket.code, checkedInAt: isAgreed ? ticket.usedAt : null });
+}
+
 /** The undos among answered actions. `usedAt` is set where another phone's scan keeps the passenger aboard. */
 export function undoOutcomes(answered: readonly OutboxItem[]): { code: string; usedAt: string | null }[] {
   return answered.flatMap(({ action, state, payload, result }) => {

@@ -20,7 +20,12 @@ export const CancelledRide = z.object({
   captain: Person,
   passengers: z.array(Person),
   report: z
-    .object({ startedAt: Time.nullable(), finishedAt: Time.nullable(), isPaidDirectly: z.boolean() })
+    .object({
+      checkedInAt: Time.nullable(),
+      startedAt: Time.nullable(),
+      finishedAt: Time.nullable(),
+      isPaidDirectly: z.boolean(),
+    })
     .nullable()
     .describe("What the captain's phone sent after the ride was cancelled"),
 });

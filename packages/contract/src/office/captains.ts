@@ -42,6 +42,7 @@ export const Dispute = Order.pick({
   endedAt: true,
   waitingSince: true,
   afterCancel: true,
+  sharedRideId: true,
 }).extend({
   disputedAt: Time.nullable(),
   settledAt: Time.nullable().describe('When the charge was paid or waived'),

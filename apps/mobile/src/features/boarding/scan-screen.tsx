@@ -16,7 +16,7 @@ import { BAR_GROWTH, Column, fixed, goBack, Row, radius, size, space, Touchable 
 import { Camera, useCameraAccess } from './camera.tsx';
 import { useDescribe } from './describe.ts';
 import { type ListProps, useAboardText, useListStatus, WithPassengerList } from './passenger-list.tsx';
-import { PassengerSheet } from './passenger-sheet.tsx';
+import { SearchSheet } from './search-sheet.tsx';
 import { CodeSheet, ReasonSheet, StopSheet } from './sheets.tsx';
 import { SolidButton, SolidText } from './solid.tsx';
 import { useTexts } from './texts.ts';
@@ -167,10 +167,10 @@ function Scanner(props: ListProps): ReactElement {
         />
       )}
       {sheet === 'search' && (
-        <PassengerSheet
-          trip={trip}
-          tickets={list.tickets}
-          actions={{ onBoard: closeAnd(({ code }) => gangway.scan(code)), onUndo: (ticket) => gangway.undo([ticket]) }}
+        <SearchSheet
+          list={list}
+          gangway={gangway}
+          onBoard={closeAnd(({ code }) => gangway.scan(code))}
           onClose={close}
         />
       )}

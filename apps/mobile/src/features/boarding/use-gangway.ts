@@ -1,10 +1,11 @@
-import { type ListedTicket, type PassengerList, undoCheckIn } from '@river-ferry/contract/boarding';
+import type { ListedTicket, PassengerList } from '@river-ferry/contract/boarding';
+import { seatOwner } from '@river-ferry/domain/boarding';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useAccount } from '../../data/index.ts';
 import { errorText } from '../../i18n/index.ts';
 import { giveSignal } from '../../platform/signals.ts';
-import { companionsOf, type Judgement, judge, recordScan, restOfParty } from '../../sync/gangway.ts';
+import { companionsOf, type Judgement, judge, recordScan, recordUndo, restOfParty } from '../../sync/gangway.ts';
 import { showToast } from '../../ui/index.ts';
 import { useTexts } from './texts.ts';
 
@@ -24,7 +25,10 @@ export interface Gangway {
   scan(text: string): void;
   admit(reason: string): void;
   boardParty(): void;
-  undo(tickets: readonly ListedTicket[]): void;
+  /** Whether it was checked in on this screen, and so by this phone. */
+  isOwn(ticket: ListedTicket): boolean;
+  /** Takes back this phone's scans or, if the crew has agreed, the check-in shown, whoever made it. */
+  undo(tickets: readonly ListedTicket[], isAgreed?: boolean): void;
 }
 
 function tellNotSaved(error: unknown): void {
@@ -38,10 +42,12 @@ export function useGangway(list: PassengerList, stop: number | undefined): Gangw
   const { outbox, link } = useAccount();
   const [last, setLast] = useState<Outcome | null>(null);
   const [isShown, show] = useState(false);
+  const [own] = useState(() => new Set<string>());
 
   function conclude(judgement: Judgement, reason?: string): void {
     const { verdict, ticket } = judgement;
     const boarded = verdict === 'accepted' && ticket ? [ticket, ...companionsOf(list, ticket)] : [];
+    for (const each of boarded) own.add(seatOwner(each));
     setLast({ judgement, boarded, reason });
     show(true);
     giveSignal(verdict === 'accepted' ? 'good' : 'bad');
@@ -65,14 +71,17 @@ export function useGangway(list: PassengerList, stop: number | undefined): Gangw
       const party = last ? stillAshore(list, last) : [];
       if (!last || party.length === 0) return;
       for (const ticket of party.filter(({ lapOf }) => lapOf === null)) {
+        own.add(seatOwner(ticket));
         recordScan(outbox, { ...last.judgement, text: ticket.code, ticket }, last.reason).catch(tellNotSaved);
       }
       setLast({ ...last, boarded: [...last.boarded, ...party] });
       giveSignal('good');
     },
-    undo(tickets) {
+    isOwn: (ticket) => own.has(seatOwner(ticket)),
+    undo(tickets, isAgreed = false) {
       const owners = tickets.filter(({ lapOf }) => !tickets.some(({ id }) => id === lapOf));
-      Promise.all(owners.map(({ code }) => outbox.enqueue(undoCheckIn, { tripId: list.trip.id, code }))).then(
+      for (const ticket of owners) own.delete(seatOwner(ticket));
+      Promise.all(owners.map((ticket) => recordUndo(outbox, list.trip.id, ticket, isAgreed))).then(
         () => void (!link.isOnline && showToast(t('undoneHere'), { tone: 'neutral' })),
         tellNotSaved,
       );

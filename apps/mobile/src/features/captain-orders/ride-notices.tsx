@@ -2,9 +2,9 @@ import type { Order } from '@river-ferry/contract/taxi';
 import { chargeOf, isBoatAway, isOwedBackByCaptain } from '@river-ferry/domain/taxi';
 import type { ReactElement } from 'react';
 import { Banner } from '../../ui/index.ts';
+import { AfterCancelBanner } from '../captain/index.ts';
 import { useTexts } from './texts.ts';
 
-const AFTER_CANCEL_TONES = { reported: 'info', declined: 'neutral', recorded: 'good' } as const;
 const DISPUTE_TONES = { open: 'warn', upheld: 'good', waived: 'warn' } as const;
 
 /** What the service is deciding about this ride, or has decided. */
@@ -15,13 +15,7 @@ export function RideNotices({ order }: { order: Order }): ReactElement {
   return (
     <>
       {isBoatAway(order) && <Banner tone="warn" title={t('awayTitle')} message={t('awayMessage')} />}
-      {afterCancel && (
-        <Banner
-          tone={AFTER_CANCEL_TONES[afterCancel]}
-          title={t(`afterCancel_${afterCancel}`)}
-          message={afterCancel === 'reported' ? t('reportedMessage') : undefined}
-        />
-      )}
+      <AfterCancelBanner state={afterCancel} />
       {dispute && (
         <Banner
           tone={DISPUTE_TONES[dispute.status]}

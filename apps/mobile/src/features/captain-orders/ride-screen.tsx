@@ -94,7 +94,8 @@ export function RideScreen({ order }: { order: Order }): ReactElement {
     >
       {isActive && <LocationBanner />}
       {isSailing && boat && <Course from={boat} to={target} />}
-      {order.cancelCause ? <Banner tone="warn" title={t(`by_${order.cancelCause}`)} /> : <RideProgress order={order} />}
+      {order.cancelCause && <Banner tone="warn" title={t(`by_${order.cancelCause}`)} />}
+      {!order.cancelCause && !order.sharedRideId && <RideProgress order={order} />}
       <RideNotices order={order} />
       <FareCard order={order} />
       <OtherButtons order={order} />

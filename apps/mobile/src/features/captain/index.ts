@@ -1,3 +1,4 @@
+export { AfterCancelBanner } from './after-cancel.tsx';
 export { boatAt, useBoat } from './boat-state.ts';
 
 export { Duty } from './duty.tsx';

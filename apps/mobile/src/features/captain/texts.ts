@@ -58,6 +58,11 @@ export const useTexts = defineTexts('captain', {
     ambiguous_fare: 'Thousands or kopecks? Write it as 1500 or 1,50.',
     fareRange: 'Enter a price from {{min, money}} to {{max, money}}.',
     unsent: 'Pending',
+    afterCancel_reported: 'The service will decide whether the ride counts',
+    reportedMessage:
+      'What you marked arrived after it was cancelled. We have passed it on, and will tell you the answer.',
+    afterCancel_declined: 'The service looked into it, and the ride stays cancelled.',
+    afterCancel_recorded: 'This ride was cancelled, but the service has recorded it as made.',
   },
   ru: {
     inviteTitle: 'У вас свой катер?',
@@ -119,5 +124,9 @@ export const useTexts = defineTexts('captain', {
     ambiguous_fare: 'Тысячи или копейки? Напишите 1500 или 1,50.',
     fareRange: 'Введите цену от {{min, money}} до {{max, money}}.',
     unsent: 'Ждёт отправки',
+    afterCancel_reported: 'Сервис решит, засчитать ли поездку',
+    reportedMessage: 'Ваши отметки пришли после отмены. Мы передали их сервису и сообщим вам ответ.',
+    afterCancel_declined: 'Сервис разобрался: поездка остаётся отменённой.',
+    afterCancel_recorded: 'Поездку отменили, но сервис записал её как состоявшуюся.',
   },
 });

@@ -14,8 +14,9 @@ function RideCard({ ride }: { ride: EarnedRide }): ReactElement {
   const t = useTexts();
   const format = useFormat();
   const settlement = ride.settlement ?? 'unpaid';
+  const isOrder = ride.kind === 'taxi' || ride.partOf !== null;
   return (
-    <Card style={{ gap: space.xs }} onPress={ride.kind === 'taxi' ? () => router.push(`/order/${ride.id}`) : undefined}>
+    <Card style={{ gap: space.xs }} onPress={isOrder ? () => router.push(`/order/${ride.id}`) : undefined}>
       <Row justify="space-between" align="flex-start" gap="md">
         <Text variant="strong">{`${format.name(ride.from)} — ${format.name(ride.to)}`}</Text>
         <Text variant="heading" tabular style={{ flexShrink: 0 }}>

@@ -10,6 +10,7 @@ import { useEnqueue, useNow, useResource } from '../../data/index.ts';
 import { inZoneOf, useFormat } from '../../i18n/index.ts';
 import { isWaitingRide, ownRidesResource } from '../../sync/resources/own-rides.ts';
 import { Button, ConfirmedButton, IconButton, Screen, Text } from '../../ui/index.ts';
+import { AfterCancelBanner } from '../captain/index.ts';
 import { type Booked, Bookings, useBookings } from './bookings.tsx';
 import { isOver, RideSummary } from './ride-summary.tsx';
 import { useTexts } from './texts.ts';
@@ -103,6 +104,7 @@ function Ride({ ride }: { ride: OwnSharedRide }): ReactElement {
         )
       }
     >
+      <AfterCancelBanner state={ride.afterCancel} ifRecorded={t('billedAfresh')} />
       <RideSummary ride={ride} />
       <Bookings ride={ride} bookings={bookings} />
       {!isOver(ride) && (

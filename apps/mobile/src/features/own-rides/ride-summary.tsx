@@ -61,7 +61,9 @@ export function RideSummary({ ride, onPress }: { ride: OwnSharedRide; onPress?: 
       )}
       <Divider />
       <Row justify="space-between" wrap>
-        <Text variant="label">{t('sold', { paid: ride.paidSeats, seats: ride.seats })}</Text>
+        <Text variant="label">
+          {ride.afterCancel === 'recorded' ? t('seeEarnings') : t('sold', { paid: ride.paidSeats, seats: ride.seats })}
+        </Text>
         <Text variant="small" color="quiet" tabular>
           {t('perSeat', { price: ride.seatPrice })}
         </Text>

@@ -75,6 +75,8 @@ export const useTexts = defineTexts('own-rides', {
     cancelTitle: 'Cancel this ride?',
     cancelMessage: 'Seats sold: {{paidSeats}}. Everybody who has paid is told and refunded in full.',
     keep: 'Keep the ride',
+    billedAfresh: 'Its tickets stay refunded, and those whom you carried are billed afresh.',
+    seeEarnings: 'Fares are under Earnings',
     goneTitle: 'This ride isn’t here',
     goneMessage: 'It wasn’t published, or it ended over 30 days ago.',
   },
@@ -154,5 +156,7 @@ export const useTexts = defineTexts('own-rides', {
     keep: 'Оставить поездку',
     goneTitle: 'Такой поездки нет',
     goneMessage: 'Она не была опубликована или завершилась больше 30 дней назад.',
+    billedAfresh: 'Билеты остаются возвращёнными, а тем, кого вы перевезли, плата начислена заново.',
+    seeEarnings: 'Плата — в разделе «Доходы»',
   },
 });

@@ -52,7 +52,7 @@ export function RideCard({ standing }: { standing: Standing }): ReactElement {
           )
         }
       >
-        <Text variant="label">{t('title')}</Text>
+        <Text variant="label">{t(order.sharedRideId ? 'sharedRide' : 'title')}</Text>
         <Text variant="small" color="quiet">
           {order.captain ? `${order.captain.boat.name} · ${party}` : party}
         </Text>

@@ -53,12 +53,14 @@ export function SummaryView({ order, refresh }: { order: Order; refresh: () => P
   const t = useTexts();
   const { draft } = useOrderActions();
   const isFinished = order.status === 'finished';
+  const isShared = order.sharedRideId !== null;
 
   function orderAgain(): void {
     void draft(isFinished ? { pickup: order.dropoff, dropoff: order.pickup, pax: order.pax } : order);
     router.replace('/taxi');
   }
 
+  const title = isShared ? t('sharedRide') : t(isFinished ? 'finishedTitle' : 'cancelledTitle');
   const footer =
     order.due > 0 ? (
       <Button
@@ -66,7 +68,7 @@ export function SummaryView({ order, refresh }: { order: Order; refresh: () => P
         variant={order.dispute?.status === 'open' ? 'secondary' : 'primary'}
         onPress={() => router.push(`/order/${order.id}/pay`)}
       />
-    ) : (
+    ) : isShared ? null : (
       <Button
         label={t(isFinished ? 'rideBack' : 'orderAgain')}
         variant={isFinished ? 'secondary' : 'primary'}
@@ -74,9 +76,11 @@ export function SummaryView({ order, refresh }: { order: Order; refresh: () => P
       />
     );
   return (
-    <Screen title={t(isFinished ? 'finishedTitle' : 'cancelledTitle')} footer={footer} onRefresh={refresh}>
+    <Screen title={title} footer={footer} onRefresh={refresh}>
       {!isFinished && <Cancellation order={order} />}
-      {order.afterCancel === 'recorded' && <Banner tone="info" title={t('recorded')} message={t('recordedMessage')} />}
+      {order.afterCancel === 'recorded' && (
+        <Banner tone="info" title={t('recorded')} message={t(isShared ? 'recordedShared' : 'recordedMessage')} />
+      )}
       <DisputeNotice order={order} />
       {order.refunds.map((refund) => (
         <RefundNotice key={refund.id} refund={refund} />

@@ -133,6 +133,9 @@ export const en = {
     'The captain marked {{charge, money}} as paid to them directly, and is told to give it back. No refund comes through the app.',
   recorded: 'This ride took place after all',
   recordedMessage: 'It was cancelled, but the service has recorded it as made. The fare replaces any cancel fee.',
+  sharedRide: 'Shared ride',
+  recordedShared:
+    'It was cancelled and your tickets were refunded, but the service has recorded it as made. This is its fare.',
   dispute_upheld: 'The charge stands',
   dispute_waived: 'The charge was waived',
 } as const;

@@ -82,6 +82,7 @@ function provisional({ payload, createdAt }: Pending<typeof createOrder>, userId
     waitingSince: null,
     endReceivedAt: null,
     afterCancel: null,
+    sharedRideId: null,
     version: 0,
   };
 }

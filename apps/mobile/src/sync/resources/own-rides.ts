@@ -23,6 +23,7 @@ const NO_SALES = {
   returnRule: [],
   startedAt: null,
   finishedAt: null,
+  afterCancel: null,
   version: 0,
 };
 

@@ -11,6 +11,7 @@ const SETTLEMENTS = ['due', 'direct'] as const;
 function Report({ report }: { report: NonNullable<CancelledRide['report']> }): ReactNode {
   const [t, format] = [useCancelledTexts(), useFormat()];
   const said = [
+    report.checkedInAt && t('saidCheckedIn', { at: format.dateTime(report.checkedInAt) }),
     report.startedAt && t('saidStarted', { at: format.dateTime(report.startedAt) }),
     report.finishedAt && t('saidFinished', { at: format.dateTime(report.finishedAt) }),
     report.isPaidDirectly && t('saidPaid'),

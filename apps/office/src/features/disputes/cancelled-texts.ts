@@ -16,6 +16,7 @@ export const useCancelledTexts = defineTexts('cancelled-rides', {
     by_service: 'cancelled by the service',
     reported: 'The captain says it took place',
     said: 'Marked on the captain’s phone: {{what}}.',
+    saidCheckedIn: 'checked in {{at}}',
     saidStarted: 'started {{at}}',
     saidFinished: 'finished {{at}}',
     saidPaid: 'paid directly',
@@ -27,7 +28,7 @@ export const useCancelledTexts = defineTexts('cancelled-rides', {
     hint_taxi:
       'The ride becomes finished and counts in the captain’s earnings. Any cancellation fee is dropped, and refunded if paid. Both sides are told. This can’t be undone.',
     hint_shared:
-      'The ride becomes finished and counts in the captain’s earnings. The captain and the passengers are told. This can’t be undone.',
+      'The ride becomes finished and counts in the captain’s earnings. The refunds stand, and the passengers named here are billed afresh. They and the captain are told. This can’t be undone.',
     fareIs: 'The fare of {{fare, money}}',
     due: 'Is due in the app',
     direct: 'Was paid to the captain directly',
@@ -49,6 +50,7 @@ export const useCancelledTexts = defineTexts('cancelled-rides', {
     by_service: 'отменил сервис',
     reported: 'По словам капитана, состоялась',
     said: 'На телефоне капитана отмечено: {{what}}.',
+    saidCheckedIn: 'посадка — {{at}}',
     saidStarted: 'начало — {{at}}',
     saidFinished: 'конец — {{at}}',
     saidPaid: 'заплатили напрямую',
@@ -60,7 +62,7 @@ export const useCancelledTexts = defineTexts('cancelled-rides', {
     hint_taxi:
       'Поездка станет завершённой и войдёт в доход капитана. Плата за отмену снимается, а оплаченная вернётся. Мы сообщим обоим. Отменить это нельзя.',
     hint_shared:
-      'Поездка станет завершённой и войдёт в доход капитана. Мы сообщим капитану и пассажирам. Отменить это нельзя.',
+      'Поездка станет завершённой и войдёт в доход капитана. Возвраты остаются в силе, а указанным пассажирам плата начисляется заново. Мы сообщим им и капитану. Отменить это нельзя.',
     fareIs: 'Стоимость {{fare, money}}',
     due: 'К оплате в приложении',
     direct: 'Заплачена капитану напрямую',

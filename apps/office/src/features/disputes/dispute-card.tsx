@@ -48,7 +48,7 @@ export function DisputeCard({ ride }: { ride: Dispute }): ReactNode {
           [t('standing'), t(isOwedBack ? 'stands_owedBack' : `stands_${standing}`)],
         ]}
       />
-      {ride.afterCancel === 'recorded' && <Typography>{t('wasRecorded')}</Typography>}
+      {ride.afterCancel === 'recorded' && <Typography>{t(ride.sharedRideId ? 'wasShared' : 'wasRecorded')}</Typography>}
       <RideCourse ride={ride} />
       {dispute?.answer && (
         <Typography maxWidth={760} whiteSpace="pre-line" sx={{ overflowWrap: 'anywhere' }}>

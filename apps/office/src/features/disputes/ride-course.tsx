@@ -22,7 +22,7 @@ export function RideCourse({ ride }: { ride: Dispute }): ReactNode {
   }
 
   const events: [at: string | null, what: string, where?: string][] = [
-    [ride.acceptedAt, t('acceptedAt'), whereAt('accepted')],
+    [ride.sharedRideId ? null : ride.acceptedAt, t('acceptedAt'), whereAt('accepted')],
     [ride.arrivedAt, t('arrivedAt'), whereAt('arrived')],
     [ride.status === 'cancelled' || wasAway ? ride.waitingSince : null, t('waitingSince')],
     [ride.startedAt, t('startedAt'), whereAt('started')],

@@ -81,7 +81,7 @@ export const useTexts = defineTexts('today', {
     takings: 'Money taken',
     started_after_cancel: 'A captain started a cancelled ride',
     started_after_cancel_why:
-      'It was cancelled while the captain had no signal, so a ride for {{price, money}} may have gone unrecorded. Ring both sides. If it took place, open the ride and record that. The captain is told either way.',
+      'It was cancelled while the captain had no signal, so a ride may have gone unrecorded. Ring both sides. If it took place, open the ride and record that. The captain is told either way.',
     started_after_cancel_close: 'Leave it cancelled',
     openRide: 'Open the ride',
     sale_conflict: 'A sale aboard for {{amount, money}} needs checking',
@@ -175,7 +175,7 @@ export const useTexts = defineTexts('today', {
     takings: 'Принято денег',
     started_after_cancel: 'Капитан начал отменённую поездку',
     started_after_cancel_why:
-      'Её отменили, пока у капитана не было связи, поэтому поездка за {{price, money}} могла остаться неучтённой. Позвоните обеим сторонам. Если она состоялась, откройте её и засчитайте. Капитану мы сообщим в любом случае.',
+      'Её отменили, пока у капитана не было связи, поэтому поездка могла остаться неучтённой. Позвоните обеим сторонам. Если она состоялась, откройте её и засчитайте. Капитану мы сообщим в любом случае.',
     started_after_cancel_close: 'Оставить отменённой',
     openRide: 'Открыть поездку',
     sale_conflict: 'Проверьте продажу на борту на {{amount, money}}',

@@ -9,7 +9,9 @@ import { attentionItems as items } from './tables.ts';
 /** What a captain's queued actions say of a ride that was cancelled before they arrived. */
 export type SailingReport = {
   captainId: string;
-  price: Kopecks | null;
+  /** A taxi's. A shared ride's fare depends on scans that may be yet to come. */
+  price?: Kopecks | null;
+  checkedInAt?: Instant;
   startedAt?: Instant;
   finishedAt?: Instant;
   isPaidDirectly?: boolean;

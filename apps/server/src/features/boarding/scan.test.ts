@@ -39,8 +39,8 @@ async function setUp(travellers = (_world) => 1) {
     rowsOf,
     scan: (payload = {}, by = mate, minutesAgo = 0) =>
       act(world, by, scanTicket, { tripId: voyage.id, code: ticket.qr, ...payload }, ago(minutesAgo)),
-    undo: (by = mate, minutesAgo = 0) =>
-      act(world, by, undoCheckIn, { tripId: voyage.id, code: ticket.code }, ago(minutesAgo)),
+    undo: (by = mate, minutesAgo = 0, payload = {}) =>
+      act(world, by, undoCheckIn, { tripId: voyage.id, code: ticket.code, ...payload }, ago(minutesAgo)),
     giveBack: () =>
       passenger.api(returnTicket, { params: ticket, body: { clientId: world.random.uuid(), refund: 99_000 } }),
     statuses: async () => (await refetch(passenger, booking)).tickets.map(({ status }) => status),
@@ -196,6 +196,18 @@ describe('undoing a check-in', () => {
       expect(await statuses()).toEqual(['valid']);
     },
   );
+
+  test("another phone's scan goes only when it is the one that the undo names", async () => {
+    const { world, scan, undo, mate, statuses } = await setUp();
+    const second = await onAnotherPhone(world, mate);
+    const stands = { usedAt: '2027-06-01T08:51:00+03:00' };
+    await scan({ admitted: true }, mate, 9);
+    await scan({ admitted: true }, second, 8);
+    for (const checkedInAt of [null, null, '2027-06-01T08:40:00+03:00'])
+      expect(await undo(second, 0, { checkedInAt })).toEqual(stands);
+    expect(await undo(second, 0, { checkedInAt: stands.usedAt })).toEqual({ usedAt: null });
+    expect(await statuses()).toEqual(['valid']);
+  });
 
   test("a late undo leaves another phone's real boarding alone", async () => {
     const { scan, undo, mate, bosun, openItems } = await setUp();

@@ -14,6 +14,7 @@ import { attentionItems } from '../attention/tables.ts';
 import type { Trip } from '../trips/tables.ts';
 import { type FoundTicket, findByCode, setBoarded, standingScans } from './check-in.ts';
 import { lockCrewedTrip } from './crew.ts';
+import { joinsRideReport } from './refunded.ts';
 import { scans } from './tables.ts';
 
 type ScanResult = z.output<typeof scanTicket.result>;
@@ -69,7 +70,7 @@ async function board(tx: Tx, trip: Trip, found: FoundTicket, scannedAt: Instant)
 
   const item = { subjectId: ticket.id, carrierId: trip.carrierId, tripId: trip.id };
   const facts = { bookingId: booking.id, code: ticket.code, placeId: ticket.placeId, scannedAt: isoUtc(usedAt) };
-  if (ticket.status === 'refunded') {
+  if (ticket.status === 'refunded' && !(await joinsRideReport(tx, trip, found, usedAt))) {
     await raiseAttention(tx, { ...item, kind: 'returned_but_boarded', facts: { ...facts, amount: ticket.refunded } });
   }
   // An adult's and their lap child's tickets may each be scanned once.
@@ -83,7 +84,7 @@ async function board(tx: Tx, trip: Trip, found: FoundTicket, scannedAt: Instant)
 
 /**
  * An undo may arrive late, so it takes back only what its sender could have meant: that phone's own scans or, if
- * it made none, everybody's earlier ones. Any other scan still stands.
+ * it has none, the check-in that it names. Any other scan still stands.
  */
 export async function undo(tx: Tx, { caller, payload, actedAt }: ActionCall<typeof undoCheckIn>): Promise<UndoResult> {
   const trip = await lockCrewedTrip(tx, caller.userId, payload.tripId);
@@ -92,11 +93,12 @@ export async function undo(tx: Tx, { caller, payload, actedAt }: ActionCall<type
   if (found?.booking.tripId !== trip.id) throw commonRefusals.not_found({ what: 'ticket' });
 
   const standing = await standingScans(tx, found);
-  const earlier = standing.filter(({ scannedAt }) => scannedAt <= actedAt);
+  const named = payload.checkedInAt && Date.parse(payload.checkedInAt);
+  const others = standing.filter(({ scannedAt }) => (named === undefined ? scannedAt <= actedAt : scannedAt === named));
   const own = standing.filter(({ sessionId, scannedBy }) =>
     sessionId === null ? scannedBy === caller.userId : sessionId === caller.sessionId,
   );
-  const undoneIds = (own.length > 0 ? own : earlier).map(({ id }) => id);
+  const undoneIds = (own.length > 0 ? own : others).map(({ id }) => id);
   await tx.db.update(scans).set({ undoneAt: tx.now, undoneBy: caller.userId }).where(inArray(scans.id, undoneIds));
 
   const left = standing.filter(({ id }) => !undoneIds.includes(id));

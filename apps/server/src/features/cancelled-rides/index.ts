@@ -50,6 +50,7 @@ async function showRides(scope: Scope, kind: RideKind, rows: CancelledRideRow[])
       passengers: row.passengerIds.map(person),
       report: report
         ? {
+            checkedInAt: local(report.checkedInAt),
             startedAt: local(report.startedAt),
             finishedAt: local(report.finishedAt),
             isPaidDirectly: report.isPaidDirectly ?? false,

@@ -2,9 +2,9 @@ import { changed, topic } from '@river-ferry/contract/topics';
 import { takingsOf } from '@river-ferry/domain/earnings';
 import type { Kopecks } from '@river-ferry/domain/money';
 import type { Tx } from '../../infra/scope.ts';
-import { type EarningRow, earnings, payouts } from './tables.ts';
+import { earnings, payouts } from './tables.ts';
 
-type Earning = Omit<EarningRow, 'gross' | 'commission'> & { fare: Kopecks; commissionPct: number };
+type Earning = Omit<typeof earnings.$inferInsert, 'gross' | 'commission'> & { fare: Kopecks; commissionPct: number };
 
 export async function recordEarning(tx: Tx, { fare, commissionPct, ...ride }: Earning): Promise<void> {
   const { gross, commission } = takingsOf(fare, commissionPct, ride.settlement);

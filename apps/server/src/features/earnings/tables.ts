@@ -17,6 +17,8 @@ export const earnings = pgTable(
       .notNull()
       .references(() => captains.id),
     kind: text({ enum: RIDE_KINDS }).notNull(),
+    /** The shared ride of which this is one party's fare, billed as an order. Its parts count as one ride. */
+    partOf: uuid(),
     isFee: boolean().notNull(),
     route: json().$type<Pick<EarnedRide, 'from' | 'to'>>().notNull(),
     passengers: integer().notNull(),

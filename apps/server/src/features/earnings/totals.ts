@@ -1,7 +1,7 @@
 import type { Balance, PeriodTotal } from '@river-ferry/contract/earnings';
 import { nextPeriodStart, type Period } from '@river-ferry/domain/earnings';
 import { addDays, type CalendarDate, type Instant } from '@river-ferry/domain/time';
-import { and, count, desc, eq, gte, lt, not, type SQL, sql } from 'drizzle-orm';
+import { and, countDistinct, desc, eq, gte, lt, not, type SQL, sql } from 'drizzle-orm';
 import { atInstant, total } from '../../infra/database/columns.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { instantIn } from '../../infra/zones.ts';
@@ -41,7 +41,7 @@ export async function readPeriodTotals(
   const rows = await scope.db
     .select({
       bucket: sql<number>`width_bucket(${earnings.endedAt}, array[${sql.join(bounds.map(atInstant), sql`, `)}])`,
-      rides: count(),
+      rides: countDistinct(sql`coalesce(${earnings.partOf}, ${earnings.id})`),
       net: total(net),
       commission: total(earnings.commission),
       online: total(net, isOnline),

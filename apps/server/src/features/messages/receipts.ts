@@ -49,13 +49,16 @@ export function rideReceipt(order: OrderRow, payment: PaymentRow, language: Lang
   const orderedAt = isoIn(order.timeZone, order.createdAt);
   return {
     language,
-    subject: texts.ride.subject(amount),
+    subject: texts.ride[order.sharedRideId ? 'sharedSubject' : 'subject'](amount),
     heading: texts.ride.heading,
     paragraphs: [order.status === 'cancelled' ? texts.ride.feeIntro : texts.ride.intro],
     facts: [
       [texts.ride.from, format.name(pinName(order.pickup))],
       [texts.ride.to, format.name(pinName(order.dropoff))],
-      [texts.ride.ordered, `${format.dateTime(orderedAt)} (${format.zone(orderedAt)})`],
+      [
+        texts.ride[order.sharedRideId ? 'started' : 'ordered'],
+        `${format.dateTime(orderedAt)} (${format.zone(orderedAt)})`,
+      ],
       [texts.paidBy, texts.methods[payment.method]],
       [texts.total, amount],
     ],

@@ -36,12 +36,14 @@ const en = {
   },
   ride: {
     subject: (amount: string): string => `Water taxi receipt: ${amount}`,
+    sharedSubject: (amount: string): string => `Shared ride receipt: ${amount}`,
     heading: 'Payment received',
     intro: 'Thank you for travelling with us. The ride is under Trips in the app.',
     feeIntro: 'This is the fee for a ride that was cancelled after the boat had arrived.',
     from: 'From',
     to: 'To',
     ordered: 'Ordered',
+    started: 'Started',
   },
   refund: {
     subject: (amount: string): string => `Refund receipt: ${amount}`,
@@ -137,12 +139,14 @@ const ru: typeof en = {
   },
   ride: {
     subject: (amount) => `Квитанция за водное такси: ${amount}`,
+    sharedSubject: (amount) => `Квитанция за попутную поездку: ${amount}`,
     heading: 'Оплата получена',
     intro: 'Спасибо, что вы с нами. Поездка сохранена в приложении, в разделе «Поездки».',
     feeIntro: 'Это плата за поездку, отменённую после прибытия катера.',
     from: 'Откуда',
     to: 'Куда',
     ordered: 'Заказ',
+    started: 'Начало',
   },
   refund: {
     subject: (amount) => `Квитанция о возврате: ${amount}`,

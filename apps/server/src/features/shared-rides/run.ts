@@ -24,7 +24,9 @@ import { sailedAfterCancel } from './took-place.ts';
  * They get their money back. A ride that has ended by itself meanwhile only learns its time.
  */
 export async function start(tx: Tx, captainId: string, rideId: string, actedAt: Instant): Promise<void> {
-  const { trip, status } = await lockOwnRide(tx, captainId, rideId);
+  const { trip, status, afterCancel } = await lockOwnRide(tx, captainId, rideId);
+  // Staff have heard of the ride before its captain's phone found a signal.
+  if (afterCancel === 'recorded') return;
   if (status === 'cancelled' && mayStartAt(trip.departAt, tx.now))
     throw sailedAfterCancel(trip, { startedAt: actedAt });
   if (status === 'cancelled' || stopAt(trip.stops, 0).departedAt !== null)
@@ -49,7 +51,8 @@ export async function start(tx: Tx, captainId: string, rideId: string, actedAt: 
 
 export async function finish(tx: Tx, captainId: string, rideId: string, actedAt: Instant): Promise<void> {
   const ride = await lockOwnRide(tx, captainId, rideId);
-  const { trip, status } = ride;
+  const { trip, status, afterCancel } = ride;
+  if (afterCancel === 'recorded') return;
   const last = trip.stops.length - 1;
   if (status === 'cancelled' && mayStartAt(trip.departAt, tx.now))
     throw sailedAfterCancel(trip, { finishedAt: actedAt });

@@ -14,6 +14,7 @@ export interface Ride {
   trip: Trip;
   captainId: string;
   commissionPct: number;
+  afterCancel: typeof sharedRides.$inferSelect.afterCancel;
   status: SharedRideStatus;
   heldSeats: number;
   paidSeats: number;
@@ -44,8 +45,9 @@ function statusOf(trip: Trip, paidSeats: number, isScanned: boolean, now: Instan
 
 /** By departure. */
 export async function readRides(scope: Scope, where: SQL | undefined): Promise<Ride[]> {
+  const { commissionPct, afterCancel } = sharedRides;
   const rows = await scope.db
-    .select({ trip: trips, commissionPct: sharedRides.commissionPct, claims: liveClaims(scope.now), hasScan })
+    .select({ trip: trips, commissionPct, afterCancel, claims: liveClaims(scope.now), hasScan })
     .from(trips)
     .innerJoin(sharedRides, eq(sharedRides.tripId, trips.id))
     .where(where)

@@ -8,27 +8,29 @@ import { pinBeside } from '@river-ferry/domain/pins';
 import { EARLIEST_START, mayStartAt } from '@river-ferry/domain/shared-ride';
 import type { Instant } from '@river-ferry/domain/time';
 import { type Landing, stopAt } from '@river-ferry/domain/trip';
-import { and, desc, eq, exists, inArray, isNotNull, isNull, lte, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, exists, inArray, isNotNull, lte, or, type SQL, sql } from 'drizzle-orm';
 import { RecordedRefusal } from '../../infra/once.ts';
-import type { Scope } from '../../infra/scope.ts';
+import type { Scope, Tx } from '../../infra/scope.ts';
 import {
   type CancelledRideRow,
   type CancelledRides,
+  closeAttention,
   noteSailedAfterCancel,
   readSailingReports,
   type SailingReport,
 } from '../attention/index.ts';
-import { attentionItems } from '../attention/tables.ts';
 import { changeTrip, tellOwner } from '../bookings/index.ts';
 import { bookings } from '../bookings/tables.ts';
 import { refunds } from '../payments/tables.ts';
-import { billForRide } from '../taxi/index.ts';
+import { billForRide, notifyLeftCancelled } from '../taxi/index.ts';
+import { tellCaptain } from '../trips/index.ts';
 import { type Trip, trips } from '../trips/tables.ts';
 import { checkInTimes, type Party, readParties } from './passengers.ts';
-import { lockOwnRide, readRide } from './store.ts';
+import { lockOwnRide, lockRide, type Ride, readRide, readRides } from './store.ts';
+import { sharedRides } from './tables.ts';
 
 interface Carried extends Party {
-  seats: number;
+  ticketIds: string[];
   fare: Kopecks;
 }
 
@@ -47,8 +49,15 @@ async function readCarried(scope: Scope, trip: Trip, leftAt: Instant = trip.depa
     .where(and(inArray(refunds.subjectId, bookingIds), eq(refunds.reason, 'trip_cancelled')));
   return aboard.flatMap((party) => {
     const own = given.filter(({ subjectId, ticketId }) => subjectId === party.booking.id && ticketId !== null);
-    return own.length > 0 ? [{ ...party, seats: own.length, fare: sumOf(own, ({ amount }) => amount) }] : [];
+    return own.length > 0
+      ? [{ ...party, ticketIds: own.map(({ ticketId }) => String(ticketId)), fare: sumOf(own, ({ amount }) => amount) }]
+      : [];
   });
+}
+
+async function setAfterCancel(tx: Tx, trip: Trip, afterCancel: Ride['afterCancel']): Promise<void> {
+  await tx.db.update(sharedRides).set({ afterCancel }).where(eq(sharedRides.tripId, trip.id));
+  tellCaptain(tx, trip);
 }
 
 /** Refuses a captain's word that they made a ride which was cancelled before it arrived, and passes it on to staff. */
@@ -61,8 +70,8 @@ export function sailedAfterCancel(trip: Trip, said: Pick<SailingReport, 'started
       const ride = await lockOwnRide(tx, captainId, trip.id);
       if (ride.status !== 'cancelled') return;
       if (ride.trip.status !== 'cancelled') await changeTrip(tx, ride.trip, { status: 'cancelled' });
-      const price = sumOf(await readCarried(tx, trip, said.startedAt), ({ fare }) => fare);
-      await noteSailedAfterCancel(tx, trip.id, { captainId, price, ...said });
+      if (ride.afterCancel === null) await setAfterCancel(tx, trip, 'reported');
+      await noteSailedAfterCancel(tx, trip.id, { captainId, ...said });
     },
   );
 }
@@ -131,23 +140,27 @@ export const cancelledSharedRides: CancelledRides = {
     const left = withMarkTimes(trip.stops, { stop: 0, field: 'departedAt' }, startedAt, tx.now);
     const stops = withMarkTimes(left, { stop: left.length - 1, field: 'arrivedAt' }, endedAt, tx.now);
     await changeTrip(tx, trip, { status: 'arrived', stops });
+    await setAfterCancel(tx, trip, 'recorded');
 
-    const terms = { captainId, commissionPct, startedAt, endedAt, timeZone: first.timeZone };
-    for (const { booking, from, to, seats, fare: price } of carried) {
-      const party = { passengerId: String(booking.userId), pickup: pinOf(from), dropoff: pinOf(to), pax: seats };
+    const terms = { sharedRideId: id, captainId, commissionPct, startedAt, endedAt, timeZone: first.timeZone };
+    for (const { booking, from, to, ticketIds, fare: price } of carried) {
+      const party = {
+        passengerId: String(booking.userId),
+        pickup: pinOf(from),
+        dropoff: pinOf(to),
+        pax: ticketIds.length,
+      };
       await billForRide(tx, { ...terms, ...party, price }, how.settlement);
       tellOwner(tx, booking);
+      for (const ticketId of ticketIds) await closeAttention(tx, 'returned_but_boarded', ticketId);
     }
-    // Its scans came after the refunds too, and each asks staff to collect a fare that is now billed.
-    await tx.db
-      .update(attentionItems)
-      .set({ settledAt: tx.now })
-      .where(
-        and(
-          eq(attentionItems.tripId, id),
-          eq(attentionItems.kind, 'returned_but_boarded'),
-          isNull(attentionItems.settledAt),
-        ),
-      );
+  },
+
+  async decline(tx, id) {
+    if ((await readRides(tx, eq(trips.id, id))).length === 0) return;
+    const { trip, captainId, status } = await lockRide(tx, id);
+    if (status !== 'cancelled') return;
+    await setAfterCancel(tx, trip, 'declined');
+    await notifyLeftCancelled(tx, captainId, 'ride', id);
   },
 };

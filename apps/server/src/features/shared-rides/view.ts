@@ -68,7 +68,7 @@ export async function showOwnRides(scope: Scope, captainId: string): Promise<Own
       .orderBy(bookings.id),
   ]);
   return rides.map((ride) => {
-    const { trip, heldSeats, paidSeats } = ride;
+    const { trip, heldSeats, paidSeats, afterCancel } = ride;
     const showsNames = scope.now < trip.arriveAt + DAY;
     const [first, last] = [stopAt(trip.stops, 0), stopAt(trip.stops, trip.stops.length - 1)];
     const local = (at: Instant | null): string | null => (at === null ? null : isoIn(first.timeZone, at));
@@ -81,6 +81,6 @@ export async function showOwnRides(scope: Scope, captainId: string): Promise<Own
         chatUntil: local(chatEndOf(trip, booking)),
       }));
     const times = { startedAt: local(first.departedAt), finishedAt: local(last.arrivedAt) };
-    return { ...rideView(ride), ...times, heldSeats, paidSeats, bookings: own, version: trip.version };
+    return { ...rideView(ride), ...times, heldSeats, paidSeats, afterCancel, bookings: own, version: trip.version };
   });
 }

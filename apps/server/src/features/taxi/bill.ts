@@ -5,10 +5,11 @@ import { saveOrder } from './store.ts';
 import { type OrderRow, offers, orders } from './tables.ts';
 
 type Carriage = Pick<OrderRow, 'passengerId' | 'pickup' | 'dropoff' | 'pax' | 'timeZone' | 'commissionPct'> &
-  Record<'price' | 'startedAt' | 'endedAt', number> & { captainId: string };
+  Record<'price' | 'startedAt' | 'endedAt', number> &
+  Record<'captainId' | 'sharedRideId', string>;
 
 /**
- * Charges for a ride that was made with no order, as a finished order. So its fare is paid, marked as paid directly,
+ * Charges one party for a shared ride whose tickets were refunded, as a finished order. So its fare is paid, marked as paid directly,
  * disputed and earned like any other.
  */
 export async function billForRide(tx: Tx, ride: Carriage, settlement: TookPlace['settlement']): Promise<void> {

@@ -38,6 +38,7 @@ export { billForRide } from './bill.ts';
 export { orderChat } from './chat.ts';
 export { settleDispute } from './disputes.ts';
 export { orderPaidJob, orderPayable } from './money.ts';
+export { notifyLeftCancelled } from './notices.ts';
 export { hasOfferFrom, voidOffersOf } from './offers.ts';
 export { readDebts } from './orders.ts';
 export { callOffUnlessAboard } from './ride.ts';

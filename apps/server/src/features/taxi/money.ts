@@ -40,7 +40,8 @@ async function billForOrder(tx: Tx, caller: Caller, orderId: string): Promise<Bi
   if (amount === 0) throw taxiRefusals.nothing_due();
 
   // In Russian, as a fiscal receipt must be.
-  const what = order.status === 'cancelled' ? 'Отмена водного такси' : 'Водное такси';
+  const ride = order.sharedRideId ? 'Попутная поездка' : 'Водное такси';
+  const what = order.status === 'cancelled' ? 'Отмена водного такси' : ride;
   const day = formats.ru.date(dateIn(order.timeZone, order.createdAt), 'full');
   const description = `${what} ${pinName(order.pickup).name} — ${pinName(order.dropoff).name}, ${day}`;
   const receipt = { email: requireEmail(caller), vatCode: NO_VAT, items: [{ description, amount }] };

@@ -5,7 +5,7 @@ import { chargeOf } from '@river-ferry/domain/taxi';
 import type { Tx } from '../../infra/scope.ts';
 import { notify } from '../notifications/index.ts';
 import type { OfferRow, OrderRow } from './tables.ts';
-import { OFF_DUTY, TO_CAPTAIN, TO_PASSENGER, type Wording } from './wordings.ts';
+import { LEFT_CANCELLED, OFF_DUTY, TO_CAPTAIN, TO_PASSENGER, type Wording } from './wordings.ts';
 
 function worded({ en, ru }: Wording, amount: Kopecks): Record<'title' | 'body', Record<Language, string>> {
   const part = (index: 0 | 1): Record<Language, string> => ({
@@ -63,6 +63,16 @@ export async function notifyBidders(
   notice: keyof typeof TO_CAPTAIN & `bid_${string}`,
 ): Promise<void> {
   await Promise.all(bids.map((bid) => notifyCaptain(tx, { ...bid, id: bid.orderId }, notice, bid.price)));
+}
+
+/** Answers a captain's word that a cancelled ride took place. `page` is the kind of page that the ride has. */
+export function notifyLeftCancelled(tx: Tx, captainId: string, page: 'order' | 'ride', id: string): Promise<void> {
+  return notify(tx, captainId, {
+    ...worded(LEFT_CANCELLED, 0),
+    type: 'status',
+    refId: id,
+    opens: { app: 'captain', path: `/${page}/${id}` },
+  });
 }
 
 export function notifyOffDuty(tx: Tx, captainId: string): Promise<void> {

@@ -122,7 +122,8 @@ export async function saveOrder(
     await recordEarning(tx, {
       ...{ id, captainId, endedAt, timeZone, commissionPct },
       settlement: order.disputeStatus === 'waived' ? 'waived' : order.settlement,
-      kind: 'taxi',
+      kind: order.sharedRideId ? 'shared' : 'taxi',
+      partOf: order.sharedRideId,
       isFee: order.status === 'cancelled',
       route: { from: pinName(order.pickup), to: pinName(order.dropoff) },
       passengers: order.pax,

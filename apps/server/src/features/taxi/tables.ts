@@ -48,6 +48,8 @@ export const orders = pgTable(
     settlement: text({ enum: SETTLEMENTS }),
     settledAt: instant(),
     afterCancel: text({ enum: AFTER_CANCEL_STATES }),
+    /** Set where this is no taxi ride, but one party's bill for a shared ride that was refunded and then recorded as made. */
+    sharedRideId: uuid(),
     /** The payment that stands; any other is refunded. */
     paymentId: uuid(),
     disputeStatus: text({ enum: DISPUTE_STATUSES }),

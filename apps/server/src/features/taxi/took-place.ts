@@ -4,7 +4,7 @@ import { pinName } from '@river-ferry/domain/pins';
 import { and, eq, inArray, isNotNull, or } from 'drizzle-orm';
 import type { CancelledRides } from '../attention/index.ts';
 import { refundCharge } from './money.ts';
-import { notifyBoth, notifyCaptain } from './notices.ts';
+import { notifyBoth, notifyLeftCancelled } from './notices.ts';
 import { findOrderRow, lockOrder, readOrders, saveOrder } from './store.ts';
 import { orders } from './tables.ts';
 
@@ -67,6 +67,7 @@ export const cancelledTaxiRides: CancelledRides = {
     if ((await findOrderRow(tx, { id })).length === 0) return;
     const { order } = await lockOrder(tx, id);
     if (order.status !== 'cancelled') return;
-    await notifyCaptain(tx, await saveOrder(tx, order, { afterCancel: 'declined' }), 'left_cancelled');
+    await saveOrder(tx, order, { afterCancel: 'declined' });
+    await notifyLeftCancelled(tx, String(order.captainId), 'order', id);
   },
 };

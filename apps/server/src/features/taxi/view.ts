@@ -59,6 +59,7 @@ function orderView(record: OrderRecord, viewerId: string, now: Instant, cardOf: 
     waitingSince: local(order.waitingSince),
     endReceivedAt: local(order.endReceivedAt),
     afterCancel: order.afterCancel,
+    sharedRideId: order.sharedRideId,
     version:
       sumOf([order, ...payments], (part) => part.version) + sumOf(offers, (offer) => (offer.status === 'sent' ? 1 : 2)),
   };

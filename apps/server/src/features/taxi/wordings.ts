@@ -3,6 +3,11 @@ import type { Language } from '@river-ferry/contract/fields';
 /** A title and a body. `{amount}` stands for a sum of money. */
 export type Wording = Record<Language, [title: string, body: string]>;
 
+export const LEFT_CANCELLED: Wording = {
+  en: ['The ride stays cancelled', 'The service looked into it and did not record it as made.'],
+  ru: ['Поездка остаётся отменённой', 'Сервис разобрался и не засчитал её.'],
+};
+
 export const TO_PASSENGER = {
   offer: {
     en: ['New offer: {amount}', 'A captain is ready to take you.'],
@@ -126,10 +131,6 @@ export const TO_CAPTAIN = {
   recorded_direct: {
     en: ['Your ride is recorded as made', 'The fare of {amount} counts as paid to you directly.'],
     ru: ['Поездка записана как состоявшаяся', 'Плата {amount} учтена как полученная напрямую.'],
-  },
-  left_cancelled: {
-    en: ['The ride stays cancelled', 'The service looked into it and did not record it as made.'],
-    ru: ['Поездка остаётся отменённой', 'Сервис разобрался и не засчитал её.'],
   },
   paid: {
     en: ['Paid in the app: {amount}', 'Take no money for this ride.'],
