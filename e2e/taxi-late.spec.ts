@@ -42,13 +42,10 @@ test('A captain arrives from afar, and a ride made offline and cancelled meanwhi
     await passenger.goto(`/order/${first}`);
     await button(captain, 'I have arrived').click();
     await expect(captain.getByRole('dialog')).toContainText(/You are 3\.3\skm from the pickup/);
-    //SHOT captain far
     await button(captain, 'I have arrived anyway').click();
     await expect(shown(captain, 'The boat isn’t at the pickup yet')).toBeVisible();
     await expect(passenger.getByRole('heading', { name: 'Captain reports arrival' })).toBeVisible();
     await expect(shown(passenger, /^Free to cancel/)).toBeVisible();
-    //SHOT captain away
-    //SHOT passenger away
     await captain.context().setGeolocation({ latitude: KAZAN.lat, longitude: KAZAN.lon });
     await expect(passenger.getByRole('heading', { name: 'Your boat is here' })).toBeVisible({ timeout: 20_000 });
     await button(captain, 'Start ride').click();
@@ -71,7 +68,6 @@ test('A captain arrives from afar, and a ride made offline and cancelled meanwhi
     const refusal = captain.getByRole('banner').getByRole('alert');
     await expect(refusal).toContainText('We have passed what you marked to the service');
     await expect(shown(captain, 'The service will decide whether the ride counts')).toBeVisible();
-    //SHOT captain refused
     await refusal.getByRole('button').click();
     await expect(refusal).toBeHidden();
   });
@@ -82,18 +78,15 @@ test('A captain arrives from afar, and a ride made offline and cancelled meanwhi
       .or(office.getByRole('menuitem', { name: 'Needs attention' }))
       .click();
     await office.getByRole('link', { name: 'Open the ride' }).click();
-    //SHOT office cancelled
     await button(office, 'Record that it took place').click();
     await office.getByRole('radio', { name: 'Is due in the app' }).check();
     await office.getByRole('textbox', { name: /How you checked/ }).fill('Rang both');
     await expectAccessible(office);
-    //SHOT office record
     await button(office.getByRole('dialog'), 'Record that it took place').click();
     await expect(shown(captain, /the service has recorded it as made/)).toBeVisible();
     expect(await rider.api(getOrder, { params: { id: second } })).toMatchObject({ status: 'finished', due: 150_000 });
     await button(captain, 'Back to orders').click();
     await captain.getByRole('tab', { name: 'Earnings' }).click();
-    //SHOT captain earnings
     await expect(button(captain, ROUTE)).toHaveCount(2);
     await button(captain, ROUTE).last().scrollIntoViewIfNeeded();
     await expect(button(captain, ROUTE).last()).toBeInViewport();
@@ -103,7 +96,6 @@ test('A captain arrives from afar, and a ride made offline and cancelled meanwhi
     await passenger.goto(`/order/${second}`);
     await expect(shown(passenger, /once your other dispute is answered/)).toBeVisible();
     await expect(button(passenger, 'Dispute the charge')).toHaveCount(0);
-    //SHOT passenger recorded
   });
 
   await test.step('a fare that is paid directly while the judge decides is waived only with that known', async () => {
@@ -119,7 +111,6 @@ test('A captain arrives from afar, and a ride made offline and cancelled meanwhi
     await button(dialog, 'Waive the charge').click();
     await expect(dialog.getByRole('alert')).toBeVisible();
     await expect(dialog).toContainText('the service has nothing to refund');
-    //SHOT office stale
     await button(dialog, 'Waive the charge').click();
     await expect(shown(captain, /Give it back to the passenger/)).toBeVisible();
     await passenger.goto(`/order/${first}`);
@@ -127,8 +118,5 @@ test('A captain arrives from afar, and a ride made offline and cancelled meanwhi
     await button(office, 'Settled').click();
     await expect(shown(office, /the captain must give it back/)).toBeVisible();
     await expectAccessible(office);
-    //SHOT office settled
-    //SHOT captain giveback
-    //SHOT passenger giveback
   });
 });
