@@ -104,7 +104,9 @@ test('A captain arrives from afar, and a ride made offline and cancelled meanwhi
       /arrived · 3\.3\skm from the pickup/,
     );
     await button(office, 'Waive the charge').click();
-    await button(captain, ROUTE).last().click();
+    await button(captain, ROUTE)
+      .filter({ hasText: /1\s000/ })
+      .click();
     await pressAndConfirm(captain, 'Paid to me directly', 'Yes, I got it');
     await expect.poll(async () => (await rider.api(getOrder, { params: { id: first } })).due).toBe(0);
     const dialog = office.getByRole('dialog');
