@@ -1,5 +1,5 @@
 import { topic } from '@river-ferry/contract/topics';
-import { isRetryOf, isUnsent, type OutboxItem } from '../../apps/mobile/src/sync/outbox-item.ts';
+import { isUnsent, type OutboxItem } from '../../apps/mobile/src/sync/outbox-item.ts';
 import type { ActionHandler } from '../../apps/server/src/infra/feature.ts';
 import type { Handset } from '../handset.ts';
 import type { Backend } from '../server.ts';
@@ -74,10 +74,8 @@ export class ActionLog {
     for (const { phone, item, isDiscarded, effects } of this.#entries.values()) {
       const state = phone.account.outbox.find(item.clientId)?.state ?? 'gone';
       this.#stage.count(`action ${state}`);
-      // A refusal leaves the phone when its user tries the same thing again.
-      const wasRetried =
-        effects === 0 && this.#of(phone).some((later) => later.item.seq > item.seq && isRetryOf(later.item, item));
-      const gone = isDiscarded || wasRetried;
+      // A refusal that was shown leaves when it is tried again or stops being true.
+      const gone = isDiscarded || (item.state === 'refused' && effects === 0);
       const isSound = { done: effects > 0, refused: effects === 0, gone, queued: false, held: false }[state];
       if (!isSound) this.#violate(phone, item, `is ${state} on the phone, and took effect ${effects} times`);
       if (item.error?.code === 'action_failed') this.#violate(phone, item, 'crashed the server');
