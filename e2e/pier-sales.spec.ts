@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Route } from '@playwright/test';
 import { scanTicket } from '@river-ferry/contract/boarding';
 import { cancelVoyage, changeVoyage } from '@river-ferry/contract/office/disruptions';
 import { addCrew, saveVessel } from '@river-ferry/contract/office/vessels';
@@ -251,11 +252,75 @@ test('At the window, a lost reply is told as what it was, and a refusal outlives
     await expect(page.getByText(/^Give back/)).toBeHidden();
     await button(refusal, 'Close').click();
 
+    // The page stands still behind a dialog, but a refresh may be under way when it opens.
+    const refresh = await new Promise<Route>((resolve) => page.route('**/sales/search', resolve, { times: 1 }));
     await button(page, /^Pay out/).click();
     await payOutElsewhere((await owed())[0].id);
-    await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+    await refresh.continue();
     await expect(page.getByRole('dialog')).toContainText('it no longer applies');
   });
+});
+
+test('Two tabs of one cashier share a lost sale, and what was overtaken while being confirmed is refused', {
+  tag: '@release',
+}, async ({ demo, open }) => {
+  const { operator, voyage, page } = await setScene(demo, open);
+  const tickets = async () => (await operator.api(getManifest, { params: voyage })).items;
+  const sell = (tab) => button(tab, /^Sell for 1\s000/).click();
+  const dialog = page.getByRole('dialog');
+
+  await test.step('the second tab shows the first one’s lost sale in place of making it again', async () => {
+    const second = await page.context().newPage();
+    await second.goto('/window');
+    await expect(button(second, /^Sell for 1\s000/)).toBeEnabled();
+    await page.route('**/settle', (route) => route.abort());
+    await loseNextReply(page, /\/office\/sales$/);
+    await sell(page);
+    await expect(page.getByText('Nothing else is sold until the server says')).toBeVisible();
+    await sell(second);
+    await expect(second.getByRole('dialog')).toContainText('This is the sale that got no answer');
+    await button(second, 'Next sale').click();
+    await expect(page.getByText('Nothing else is sold until the server says')).toBeHidden();
+    expect(await tickets()).toHaveLength(1);
+    await second.close();
+    await page.unroute('**/settle');
+  });
+
+  await test.step('a sale that hangs on its way is given up, and is told as not made', async () => {
+    await page.route('**/office/sales', () => undefined, { times: 1 });
+    await sell(page);
+    await expect(page.getByText('Nothing was sold. Take no money.')).toBeVisible({ timeout: 60_000 });
+  });
+
+  await test.step('a shift is closed only for the cash that was shown', async () => {
+    await button(page, 'Close shift').click();
+    await dialog.getByRole('textbox', { name: 'Cash counted' }).fill('1000');
+    const [from, , to] = voyage.stops.map(({ pierId }) => pierId);
+    const sale = { voyageId: voyage.id, from, to, travellers: [{ fareType: 'adult' }], tender: 'cash' };
+    const elsewhere = await signIn(demo, demo.accounts.cashier);
+    await elsewhere.api(sellAtWindow, { body: { clientId: randomUUID(), ...sale } });
+    await button(dialog, 'Close shift').click();
+    await expect(dialog.getByRole('alert')).toContainText(/The shift’s cash is now 2\s000/);
+    await expect(dialog).toContainText(/Difference: .1\s000/);
+    page.once('dialog', (question) => question.accept());
+    await button(dialog, 'Not now').click();
+  });
+
+  for (const [action, minutes, refusal] of [
+    ['Void sale', 16, 'only an operator can void it'],
+    [/^Return for/, 30, 'can no longer be returned'],
+  ] as const) {
+    await test.step(`${action} is refused once its time is up`, async () => {
+      await button(page, action).first().click();
+      await demo.advance(minutes * 60);
+      await button(dialog, action).click();
+      const news = page.getByRole('dialog', { name: 'This wasn’t done' });
+      await expect(news).toContainText(refusal);
+      await button(news, 'Close').click();
+      await expect(button(page, action)).toHaveCount(0);
+    });
+  }
+  await expect(page.getByRole('row', { name: 'Cash 2 000 ₽ 0 ₽ 2 000 ₽' })).toBeVisible();
 });
 
 test('Aboard, a sale whose reply was lost is not made twice after going back', { tag: '@release' }, async ({
@@ -275,11 +340,16 @@ test('Aboard, a sale whose reply was lost is not made twice after going back', {
   await expect(page.getByText(/Don’t sell it again/)).toBeVisible();
 
   await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText(/Sale aboard for 3\s000\s₽.*you won’t be told/);
+  await button(page.getByRole('dialog'), 'Close').click();
   await crew.goOnline();
   await expect(page.getByRole('banner')).toContainText(/Sale aboard for 3\s000\s₽.*It went through/, {
     timeout: 30_000,
   });
-  await button(page, /^Sell aboard/).click();
+  await button(page.getByRole('banner'), 'Show').click();
   await expect(page.getByRole('dialog').getByText(/^Seat/)).toHaveCount(3);
   await button(page, 'Done').dblclick();
   await expect(page.getByText('Cash to hand in').locator('..')).toContainText('3 000 ₽');

@@ -78,7 +78,7 @@ export async function loseNextReply(page: Page, path: RegExp, meanwhile = (): un
       const send = window.fetch;
       window.fetch = async (url, init) => {
         const reply = await send(url, init);
-        if (init?.method !== 'POST' || !new RegExp(source).test(String(url))) return reply;
+        if ((init?.method ?? 'GET') === 'GET' || !new RegExp(source).test(String(url))) return reply;
         window.fetch = send;
         await Reflect.get(window, hook)();
         throw new TypeError('Failed to fetch');

@@ -1,11 +1,13 @@
-import { createApi } from '@river-ferry/contract/client';
+import { type Api, createApi } from '@river-ferry/contract/client';
 import type { PlainApi } from '@river-ferry/contract/commands';
 import type { FileReply } from '@river-ferry/contract/route';
-import { type Instant, MINUTE } from '@river-ferry/domain/time';
+import { type Instant, MINUTE, SECOND } from '@river-ferry/domain/time';
 
 const TOKEN_KEY = 'office.token';
 /** Long enough for the largest import. */
 const TIME_LIMIT = 3 * MINUTE;
+/** A queue waits at the window. Giving up early is safe, since the server is then asked what became of the command. */
+const COMMAND_TIME_LIMIT = 20 * SECOND;
 
 export const sessionToken = {
   get: (): string | null => localStorage.getItem(TOKEN_KEY),
@@ -23,21 +25,25 @@ export function serverNow(): Instant {
   return Date.now() + clockSkew;
 }
 
-/** For the kit alone, which sends commands through it. */
-export const anyApi = createApi({
-  async transport({ url, method, headers, body }) {
-    const signal = AbortSignal.timeout(TIME_LIMIT);
-    const response = await fetch(url, { method, headers, body: body as BodyInit | undefined, signal });
-    if (response.status === 401) sessionEvents.dispatchEvent(new Event('ended'));
-    return response;
-  },
-  token: sessionToken.get,
-  onServerTime(now) {
-    clockSkew = now - Date.now();
-  },
-});
+function apiWithin(timeLimit: number): Api {
+  return createApi({
+    async transport({ url, method, headers, body }) {
+      const signal = AbortSignal.timeout(timeLimit);
+      const response = await fetch(url, { method, headers, body: body as BodyInit | undefined, signal });
+      if (response.status === 401) sessionEvents.dispatchEvent(new Event('ended'));
+      return response;
+    },
+    token: sessionToken.get,
+    onServerTime(now) {
+      clockSkew = now - Date.now();
+    },
+  });
+}
 
-export const api: PlainApi = anyApi;
+/** For the command sender alone. */
+export const commandApi = apiWithin(COMMAND_TIME_LIMIT);
+
+export const api: PlainApi = apiWithin(TIME_LIMIT);
 
 export function downloadFile({ bytes, contentType, fileName }: FileReply): void {
   const link = document.createElement('a');

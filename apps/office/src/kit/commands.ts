@@ -5,7 +5,7 @@ import { settleCommand } from '@river-ferry/contract/commands';
 import { useSyncExternalStore } from 'react';
 import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
-import { anyApi, serverNow } from './api.ts';
+import { commandApi, serverNow } from './api.ts';
 import { refreshReads } from './query-client.ts';
 import { useUser } from './user.ts';
 
@@ -25,8 +25,8 @@ function openCommands(userId: string): CommandSender {
   const commands = new CommandSender({
     async api(route, ...request) {
       // Tabs share the session. Asked in another user's name, the server would say that the command never came.
-      if (route.path === settleCommand.path && (await anyApi(getMe)).id !== userId) throw new Unreachable();
-      return anyApi(route, ...request);
+      if (route.path === settleCommand.path && (await commandApi(getMe)).id !== userId) throw new Unreachable();
+      return commandApi(route, ...request);
     },
     newId: uuid,
     now: serverNow,

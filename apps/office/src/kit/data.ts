@@ -13,19 +13,19 @@ import {
   useMutation,
   useQuery,
 } from '@tanstack/react-query';
-import { anyApi } from './api.ts';
+import { api } from './api.ts';
 import { useCommands } from './commands.ts';
 import { useFollowing } from './following.ts';
 import { refreshReads } from './query-client.ts';
 import { useKitTexts } from './texts.ts';
 import { noteFailure, rescue, useVanishing } from './unread.ts';
 
-const call = anyApi as <R extends Route>(route: R, request: unknown) => Promise<ReplyOf<R>>;
+const call = api as <R extends Route>(route: R, request: unknown) => Promise<ReplyOf<R>>;
 
 interface ReadOptions {
   enabled?: boolean;
   /** Every read follows changes made elsewhere, by default within 15 seconds. */
-  refetchInterval?: number | false;
+  refetchInterval?: number;
   /** 0 keeps no copy once the page closes, so that a form never starts from an old one. */
   gcTime?: number;
   /** Shows the last answer while a changed request loads. Not for anything that a person confirms. */

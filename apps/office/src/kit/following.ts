@@ -30,7 +30,7 @@ interface Following {
 }
 
 /** Options for a read that follows changes made elsewhere, unless the page is held still. */
-export function useFollowing(interval: number | false = USUAL_INTERVAL): Following {
+export function useFollowing(interval: number = USUAL_INTERVAL): Following {
   const isFree = useSyncExternalStore(listen, () => holders === 0);
   return { refetchInterval: isFree && interval, refetchOnWindowFocus: isFree };
 }

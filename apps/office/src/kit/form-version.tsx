@@ -1,4 +1,6 @@
 import { Alert, Button } from '@mui/material';
+import { Unreachable } from '@river-ferry/contract/client';
+import { Unanswered } from '@river-ferry/contract/command-sender';
 import { isRefusal } from '@river-ferry/contract/refusal';
 import { type ReactNode, useEffect, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
@@ -14,10 +16,12 @@ interface Saved<Values> {
 interface FormVersion<Values> {
   /** The version that the form was filled from, however much newer the page's own copy has become. */
   version: string | undefined;
-  /** Offers the other person's values where both changed the same ones. */
+  /** Says that a save with no answer went through, or offers the other person's values where both changed the same. */
   notice: ReactNode;
+  /** Whether a failure has turned out untrue, or the notice says it already. */
+  replaces(failure: unknown): boolean;
   onSaved(values: Values): void;
-  onFailed(failure: unknown): void;
+  onFailed(values: Values, failure: unknown): void;
 }
 
 /** Moves a form on to the record's latest version only after its own save, or once a refusal has told the person. */
@@ -29,6 +33,8 @@ export function useFormVersion<Values extends FieldValues>(
   const [base, setBase] = useState({ ...latest, isBehind: false });
   const [clashes, setClashes] = useState<Clash[]>([]);
   const [side, setSide] = useState<'mine' | 'theirs'>('mine');
+  const [unanswered, setUnanswered] = useState<Values>();
+  const [hasLanded, setLanded] = useState(false);
 
   function fill(values: Values, marked: readonly Clash[]): void {
     form.reset(values, { keepDefaultValues: true });
@@ -39,14 +45,18 @@ export function useFormVersion<Values extends FieldValues>(
   }
 
   useEffect(() => {
-    if (!base.isBehind || latest.version === base.version) return;
+    if (latest.version === base.version) return;
+    const isOwn = unanswered !== undefined && isSame(unanswered, latest.values);
+    if (!base.isBehind && !isOwn) return;
     const mine = form.getValues();
-    const { merged, clashes } = mergeEdits(base.values, mine, latest.values);
+    const { merged, clashes } = mergeEdits(isOwn ? unanswered : base.values, mine, latest.values);
     form.reset(latest.values, { keepValues: true });
     if (!isSame(mine, latest.values)) fill(merged, clashes);
     setBase({ ...latest, isBehind: false });
     setClashes(clashes);
     setSide('mine');
+    setUnanswered(undefined);
+    setLanded(isOwn);
   });
 
   function swap(): void {
@@ -58,21 +68,27 @@ export function useFormVersion<Values extends FieldValues>(
     setSide(next);
   }
 
+  const clashNotice = clashes.length > 0 && (
+    <Alert severity="warning" icon={false}>
+      {t(side === 'mine' ? 'showingMine' : 'showingTheirs', { number: clashes.length })}
+      <Button color="inherit" size="small" variant="outlined" onClick={swap} sx={{ display: 'flex', mt: 1 }}>
+        {t(side === 'mine' ? 'useTheirs' : 'useMine')}
+      </Button>
+    </Alert>
+  );
   return {
     version: base.version,
-    notice: clashes.length > 0 && (
-      <Alert severity="warning">
-        {t(side === 'mine' ? 'showingMine' : 'showingTheirs', { number: clashes.length })}
-        <Button color="inherit" size="small" variant="outlined" onClick={swap} sx={{ display: 'flex', mt: 1 }}>
-          {t(side === 'mine' ? 'useTheirs' : 'useMine')}
-        </Button>
-      </Alert>
-    ),
+    replaces: (failure) => hasLanded || (clashes.length > 0 && isRefusal(failure, 'record_changed')),
+    notice: hasLanded && !form.formState.isDirty ? <Alert severity="success">{t('wentThrough')}</Alert> : clashNotice,
     onSaved(values) {
       setBase({ ...base, values, isBehind: true });
       setClashes([]);
+      setUnanswered(undefined);
+      setLanded(false);
     },
-    onFailed(failure) {
+    onFailed(values, failure) {
+      setLanded(false);
+      if (failure instanceof Unreachable && !(failure instanceof Unanswered)) setUnanswered(values);
       if (!isRefusal(failure, 'record_changed')) return;
       setBase({ ...base, isBehind: true });
       void queryClient.invalidateQueries({ queryKey: ['api'] }, { cancelRefetch: false });

@@ -50,7 +50,7 @@ export function useSubmission<Values extends FieldValues>({
       record.onSaved(values);
     } catch (failure) {
       setError(failure);
-      record.onFailed(failure);
+      record.onFailed(values, failure);
       if (!isMounted()) rescue(failure);
       const facts = isRefusal(failure) ? commonRefusals.invalid_request.facts.safeParse(failure.facts).data : undefined;
       for (const path of facts?.fields.map((field) => field.path as Path<Values>) ?? []) {
@@ -86,7 +86,7 @@ export function useSubmission<Values extends FieldValues>({
         isSubmitting.current = false;
       });
   }
-  return { form, error, notice: record.notice, submit };
+  return { form, error: record.replaces(error) ? null : error, notice: record.notice, submit };
 }
 
 /** Fields side by side, as many as fit. */

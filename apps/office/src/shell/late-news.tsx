@@ -1,4 +1,5 @@
 import { Alert, AlertTitle, Button, Dialog, DialogActions, DialogContent, DialogTitle } from '@mui/material';
+import { Unreachable } from '@river-ferry/contract/client';
 import type { LostCommand } from '@river-ferry/contract/command-sender';
 import { SECOND } from '@river-ferry/domain/time';
 import { type ReactNode, useEffect, useId, useLayoutEffect } from 'react';
@@ -64,6 +65,8 @@ function Unread(): ReactNode {
   // What the end of a session took off the screen is nothing to the next user.
   useLayoutEffect(() => showUnread(null), []);
   if (!unread) return null;
+  if ('error' in unread && unread.error instanceof Unreachable)
+    return <News title={t('noAnswer')} severity="warning" headline={t('checkThePage')} onRead={onRead} />;
   if ('error' in unread)
     return <News title={t('notDone')} severity="error" headline={errorText(unread.error)} onRead={onRead} />;
   return (

@@ -1,6 +1,6 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
-import { useSession } from '../../data/index.ts';
+import { useLostCommands, useSession } from '../../data/index.ts';
 import { Banner, ConfirmedButton } from '../../ui/index.ts';
 import { DutyWarning } from '../captain/index.ts';
 import { useTexts } from './texts.ts';
@@ -8,6 +8,7 @@ import { useTexts } from './texts.ts';
 export function SignOut(): ReactElement {
   const t = useTexts();
   const { signOut, unsentCount, user } = useSession();
+  const unknown = useLostCommands().filter(({ settlement }) => !settlement);
   return (
     <ConfirmedButton
       button={{ label: t('signOut'), icon: LogOut, variant: 'danger' }}
@@ -20,6 +21,9 @@ export function SignOut(): ReactElement {
     >
       {user?.hasLostNumber && <Banner tone="warn" title={t('noNumber')} message={t('noWayBack')} />}
       <DutyWarning />
+      {unknown.map(({ clientId, reminder }) => (
+        <Banner key={clientId} tone="warn" title={reminder.what} message={t('outcomeUnknown')} />
+      ))}
       {unsentCount > 0 && (
         <Banner tone="warn" title={t('unsent', { count: unsentCount })} message={t('unsentMessage')} />
       )}

@@ -1,6 +1,6 @@
 import { Button, TextField } from '@mui/material';
 import { exportLedger, getReport, MAX_REPORT_DAYS, Span } from '@river-ferry/contract/office/reports';
-import { addDays, isoUtc, onOwnClock } from '@river-ferry/domain/time';
+import { addDays, isoUtc, MINUTE, onOwnClock } from '@river-ferry/domain/time';
 import { useMutation } from '@tanstack/react-query';
 import { Download } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -35,7 +35,7 @@ export default function MoneyPage(): ReactNode {
   const report = useRead(
     getReport,
     { query: { from, to } },
-    { enabled: isValid, keepPrevious: true, refetchInterval: false },
+    { enabled: isValid, keepPrevious: true, refetchInterval: MINUTE },
   );
   const download = useMutation({
     mutationFn: (format: (typeof FORMATS)[number]) =>

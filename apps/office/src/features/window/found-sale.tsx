@@ -44,6 +44,7 @@ function PayOut({ route, id, sale, refund, label, title, terms }: PayOutProps): 
         >
           {terms && <Typography>{terms}</Typography>}
           <Typography fontWeight={700}>{handOver}</Typography>
+          <Typography color="text.secondary">{t('confirmFirst')}</Typography>
         </ConfirmDialog>
       )}
     </>
