@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { getMe, updateMe } from '@river-ferry/contract/accounts';
+import { getCaptain, saveCaptain } from '@river-ferry/contract/captains';
 import { getLine, saveLine } from '@river-ferry/contract/office/lines';
-import { listOfficeNews } from '@river-ferry/contract/office/news';
+import { deleteNews, listOfficeNews, saveNews } from '@river-ferry/contract/office/news';
 import { getServiceSettings, saveServiceSettings } from '@river-ferry/contract/office/settings';
 import { saveVessel } from '@river-ferry/contract/office/vessels';
 import { getOfficeVoyage, listOfficeVoyages, setVoyageTariff } from '@river-ferry/contract/office/voyages';
+import { uploadPhoto } from '@river-ferry/contract/photos';
 import { listPiers } from '@river-ferry/contract/piers';
 import { saloonLayout } from '@river-ferry/domain/layout';
-import { button, passenger, savePassports, searchPath, shown } from './support/checkout.ts';
+import { button, loseNextReply, passenger, savePassports, searchPath, shown } from './support/checkout.ts';
 import { signInToOffice } from './support/office.ts';
 import { signInOnScreen } from './support/screens.ts';
 import { expect, expectAccessible, signIn, test } from './support/test.ts';
@@ -30,10 +32,10 @@ test('A stale form keeps both edits, and half a date publishes nothing', { tag: 
   });
 
   await button(page, 'Save').click();
-  await expect(page.getByText(CHANGED)).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('Not saved yet. Values that someone else changed too: 1');
   await expect(commission).toHaveValue('12');
   await expect(fee).toHaveValue('30');
-  await expect(page.getByText('Someone else changed this too')).toBeVisible();
+  await expect(page.getByText('Someone else changed this too', { exact: true })).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Show theirs').click();
   await expect(fee).toHaveValue('25');
@@ -53,6 +55,80 @@ test('A stale form keeps both edits, and half a date publishes nothing', { tag: 
   await button(page, 'Save').click();
   await expect(page.getByText('Give both the date and the time')).toBeVisible();
   expect((await admin.api(listOfficeNews, { query: {} })).items.map(({ title }) => title)).not.toContain('Half a date');
+});
+
+test('A save or a deletion whose reply was lost is not called a failure, nor a list empty unchecked', {
+  tag: '@release',
+}, async ({ demo, open }) => {
+  const admin = await signIn(demo, demo.accounts.admin);
+  const { page } = await open('office');
+  await signInToOffice(page, demo, demo.accounts.admin);
+  await page.goto('/settings');
+  const fee = page.getByRole('spinbutton').nth(1);
+  await fee.fill('30');
+  await loseNextReply(page, /\/settings$/);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('It got no answer at first, but it went through');
+  await fee.fill('35');
+  await button(page, 'Save').click();
+  await expect.poll(() => admin.api(getServiceSettings)).toMatchObject({ cancelFeePct: 35 });
+
+  const [last, ...others] = (await admin.api(listOfficeNews, { query: {} })).items;
+  for (const params of others) await admin.api(deleteNews, { params });
+  await page.goto('/news');
+  await page
+    .getByRole('row')
+    .filter({ hasText: last.titleEn ?? last.title })
+    .getByRole('button')
+    .last()
+    .click();
+  await loseNextReply(page, /\/news\//);
+  await button(page.getByRole('dialog'), 'Delete').click();
+  const news = page.getByRole('dialog', { name: 'No answer came' });
+  await expect(news).toContainText('This may have gone through');
+  await button(news, 'Close').click();
+
+  const nothing = page.getByText('The feed is empty');
+  await expect(nothing).toBeVisible();
+  await page.route('**/api/office/news*', (route) => route.abort());
+  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+  await expect(page.getByRole('alert')).toContainText('The server isn’t answering');
+  await expect(nothing).toBeHidden();
+});
+
+test('A captain’s boat form says why it isn’t saved, and keeps what a second device saved', {
+  tag: '@release',
+}, async ({ demo, open }) => {
+  const skipper = await signIn(demo, demo.accounts.captains[0]);
+  const { page } = await open('captain');
+  await signInOnScreen(page, demo, skipper.phone);
+  await page.goto('/onboarding');
+  await page.getByRole('textbox', { name: 'Boat’s name' }).fill('Renamed');
+  await button(page, 'Save').click();
+  const failure = shown(page, 'Not saved: check the form');
+  await expect(failure).toBeVisible();
+  // Longer than good news stays.
+  await page.waitForTimeout(4000);
+  await expect(failure).toBeVisible();
+
+  const { boat, licenceNumber } = (await skipper.api(getCaptain)).captain;
+  const { id: photoId } = await skipper.api(uploadPhoto, { query: {}, body: await page.screenshot() });
+  const body = { ...boat, boatName: boat.name, licenceNumber, photoId };
+  await skipper.api(saveCaptain, { body });
+  await expect(page.getByText('Add a photo of the boat.')).toBeHidden();
+  await page.route('**/api/captain', async (route) => {
+    if (route.request().method() !== 'PUT') return route.continue();
+    await skipper.api(saveCaptain, { body: { ...body, regNumber: 'NEW 1' } });
+    await route.continue();
+  });
+  await button(page, 'Save').click();
+  await expect(shown(page, CHANGED)).toBeVisible();
+  await expect(failure).toBeHidden();
+  await page.unroute('**/api/captain');
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => skipper.api(getCaptain))
+    .toMatchObject({ captain: { boat: { name: 'Renamed', regNumber: 'NEW 1' } } });
 });
 
 test('A line and a cancellation are confirmed again when their figures have changed', { tag: '@release' }, async ({
@@ -114,6 +190,18 @@ test('A line and a cancellation are confirmed again when their figures have chan
   await expect(dialog.getByRole('textbox')).toHaveValue('Storm');
   await cancel('3 000').click();
   await expect(page.getByText('Cancelled', { exact: true })).toBeVisible();
+});
+
+test('News reaches an open app under the reader’s own date', { tag: '@release' }, async ({ demo, open }) => {
+  const [reader, admin] = [await signIn(demo), await signIn(demo, demo.accounts.admin)];
+  const { page } = await open('passenger', { timezoneId: 'America/New_York' });
+  await signInOnScreen(page, demo, reader.phone);
+  const blank = { kind: 'news', body: 'Text', titleEn: null, bodyEn: null, photoId: null };
+  await admin.api(saveNews, {
+    params: { id: randomUUID() },
+    body: { ...blank, title: 'Fog at night', publishedAt: '2027-06-01T02:00:00Z' },
+  });
+  await expect(button(page, /Fog at night/)).toContainText('31 May');
 });
 
 test('A passenger is shown a fare that has changed, and leaves the next user neither theme nor language', {

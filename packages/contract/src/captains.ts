@@ -78,6 +78,7 @@ export const saveCaptain = route({
   access: 'user',
   summary: 'Register a boat or change it. New papers or a new capacity must be verified again',
   body: Onboarding,
+  shown: { version: Captain.pick({ boat: true, licenceNumber: true }) },
   reply: Captain,
 });
 

@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Captain, Onboarding, saveCaptain } from '@river-ferry/contract/captains';
+import { isRefusal } from '@river-ferry/contract/refusal';
+import { versionOf } from '@river-ferry/contract/shown';
 import { MAX_BOAT_CAPACITY } from '@river-ferry/domain/captain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useApi, useIsOnline, useResource, useSaveRow } from '../../data/index.ts';
 import { useErrorText } from '../../i18n/index.ts';
@@ -26,15 +28,17 @@ import { typedInteger } from './typed-fields.tsx';
 const TypedOnboarding = Onboarding.extend({ capacity: typedInteger(Onboarding.shape.capacity) });
 const PAPERS = { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off' } as const;
 
-function BoatForm({ captain }: { captain: Captain | null }): ReactElement {
+function BoatForm({ captain, reread }: { captain: Captain | null; reread(): Promise<unknown> }): ReactElement {
   const t = useTexts();
   const api = useApi();
   const isOnline = useIsOnline();
   const errorText = useErrorText();
   const keep = useSaveRow(captainResource);
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(TypedOnboarding),
-    defaultValues: {
+    // What another device saves shows here, in every field that wasn't edited.
+    resetOptions: { keepDirtyValues: true },
+    values: {
       boatName: captain?.boat.name ?? '',
       regNumber: captain?.boat.regNumber ?? '',
       capacity: String(captain?.boat.capacity ?? ''),
@@ -42,18 +46,22 @@ function BoatForm({ captain }: { captain: Captain | null }): ReactElement {
       photoId: captain?.boat.photoId ?? '',
     },
   });
-  const { isDirty, isSubmitting, errors } = formState;
+  const { isDirty, isSubmitting } = formState;
+  const [failure, setFailure] = useState<string>();
   const submit = submitter({ control, handleSubmit }, async (body) => {
+    setFailure(undefined);
     try {
-      const saved = await api(saveCaptain, { body });
+      const request = { body, shown: { version: captain ? versionOf(saveCaptain, captain) : undefined } };
+      const saved = await api(saveCaptain, request);
       await keep(saved);
       showToast(t(saved.status === 'pending' ? 'sentForChecking' : 'saved'));
       goBack('/orders');
     } catch (error) {
-      setError('root', { message: errorText(error) });
+      if (isRefusal(error, 'record_changed')) await reread();
+      setFailure(errorText(error));
     }
   });
-  const problem = isOnline ? errors.root?.message : t('needsNetwork');
+  const problem = isOnline ? failure : t('needsNetwork');
 
   return (
     <Screen
@@ -92,7 +100,7 @@ function BoatForm({ captain }: { captain: Captain | null }): ReactElement {
 export function OnboardingScreen(): ReactElement {
   const t = useTexts();
   const saved = useResource(captainResource);
-  if (saved.status === 'ready') return <BoatForm captain={saved.data} />;
+  if (saved.status === 'ready') return <BoatForm captain={saved.data} reread={saved.refresh} />;
   return (
     <Screen title={t('yourBoat')}>
       <SavedDataState of={saved} />

@@ -53,7 +53,7 @@ const NUMBER_EXAMPLES = {
   other: undefined,
 };
 
-/** Pass the result to `DocumentFields`; its `handleSubmit` gives details ready to save or to book with. */
+/** Pass the result to `DocumentFields`; its `submitter` gives details ready to save or to book with. */
 export function useDocumentForm({ today, initial = {}, needsSexAndCitizenship }: DocumentFormOptions): DocumentForm {
   const t = useTexts();
   const { type = 'passport', number = '', fullName = '', birthDate = '', sex, citizenship } = initial;

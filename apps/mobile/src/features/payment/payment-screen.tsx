@@ -14,7 +14,17 @@ import { useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import { useAccount, useIsOnline, useSession } from '../../data/index.ts';
-import { Banner, Button, FailureBanner, Hindrance, ListGroup, RadioRow, Screen, Text } from '../../ui/index.ts';
+import {
+  Banner,
+  Button,
+  FailureBanner,
+  Hindrance,
+  ListGroup,
+  RadioRow,
+  Screen,
+  submitter,
+  Text,
+} from '../../ui/index.ts';
 import { EmailField } from '../profile/index.ts';
 import { paymentMachine } from './payment-machine.ts';
 import { openPayment, PendingPayment } from './pending-payment.tsx';
@@ -123,7 +133,7 @@ export function PaymentScreen(props: PaymentScreenProps): ReactElement {
   }
 
   const methods = methodsFor(amount);
-  const submit = savedEmail ? () => pay(null) : form.handleSubmit(({ email }) => pay(email));
+  const submit = savedEmail ? () => pay(null) : submitter(form, ({ email }) => pay(email));
   const failure = WORDED_FAILURES.find((reason) => reason === attempt?.failure) ?? 'declinedGeneral';
   const footer = (
     <>

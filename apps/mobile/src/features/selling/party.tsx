@@ -5,7 +5,7 @@ import { FARE_TYPES, type FareType, type Party, partySize } from '@river-ferry/d
 import { pairLapChildren } from '@river-ferry/domain/pier-sales';
 import type { CalendarDate } from '@river-ferry/domain/time';
 import type { ReactElement } from 'react';
-import { Button, Card, Checkbox, Sheet, Stepper, Text, TextField } from '../../ui/index.ts';
+import { Button, Card, Checkbox, Sheet, Stepper, submitter, Text, TextField } from '../../ui/index.ts';
 import { DocumentFields, USUAL_DOCUMENT, useDocumentForm } from '../documents/index.ts';
 import { useTexts } from './texts.ts';
 
@@ -118,7 +118,7 @@ export function DocumentSheet({ riders, position, initial, today, onDone, onClos
       title={t('document', { position: position + 1, count: people.length })}
       onClose={onClose}
       footer={
-        <Button label={t(position + 1 < people.length ? 'nextDocument' : 'sell')} onPress={form.handleSubmit(onDone)} />
+        <Button label={t(position + 1 < people.length ? 'nextDocument' : 'sell')} onPress={submitter(form, onDone)} />
       }
     >
       <Text color="quiet">{`${t(kind)}. ${t('documentWhy')}`}</Text>

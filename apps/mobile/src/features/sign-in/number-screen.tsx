@@ -3,7 +3,7 @@ import { formatPhone } from '@river-ferry/domain/phone';
 import { type ReactElement, useState } from 'react';
 import { useApi, userResource, useSaveRow, useSession } from '../../data/index.ts';
 import { useErrorText } from '../../i18n/index.ts';
-import { Banner, Button, goBack, Screen, showToast, Text } from '../../ui/index.ts';
+import { Banner, Button, goBack, Screen, showToast, submitter, Text } from '../../ui/index.ts';
 import { CodeStep } from './code-step.tsx';
 import { PhoneField, usePhoneForm } from './phone-field.tsx';
 import { useTexts } from './texts.ts';
@@ -22,7 +22,7 @@ export function NumberScreen(): ReactElement | null {
   const [isPresent, setPresent] = useState(false);
   if (!user) return null;
 
-  const submit = handleSubmit(({ phone }) => {
+  const submit = submitter({ control, handleSubmit }, ({ phone }) => {
     const isSame = phone === user.phone && !user.hasLostNumber;
     setPresent(isSame);
     if (!isSame && !request.isPending) request.mutate(phone);

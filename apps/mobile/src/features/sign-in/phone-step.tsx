@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSession, useSetting, wipedSetting } from '../../data/index.ts';
 import { useErrorText, useLanguage } from '../../i18n/index.ts';
-import { Banner, Button, goBack, RiverHeader, Row, Screen, Text, useTheme } from '../../ui/index.ts';
+import { Banner, Button, goBack, RiverHeader, Row, Screen, submitter, Text, useTheme } from '../../ui/index.ts';
 import { openPolicy } from '../privacy/index.ts';
 import { switchLanguage } from './adopt-preferences.ts';
 import { PhoneField, usePhoneForm } from './phone-field.tsx';
@@ -25,7 +25,7 @@ export function PhoneStep({ initialPhone, onSent }: PhoneStepProps): ReactElemen
   const { control, handleSubmit } = usePhoneForm(initialPhone);
   const language = useLanguage();
   const [wiped] = useSetting(wipedSetting);
-  const submit = handleSubmit(({ phone }) => request.isPending || request.mutate(phone));
+  const submit = submitter({ control, handleSubmit }, ({ phone }) => request.isPending || request.mutate(phone));
   const typedPhone = normalizePhone(useWatch({ control, name: 'phone' }));
 
   return (

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useSession } from '../../data/index.ts';
 import { useErrorText } from '../../i18n/index.ts';
-import { Banner, Button, Checkbox, Column, FieldError, Row, Screen, Sheet, Text } from '../../ui/index.ts';
+import { Banner, Button, Checkbox, Column, FieldError, Row, Screen, Sheet, submitter, Text } from '../../ui/index.ts';
 import { ContactFields, useContactForm } from '../profile/index.ts';
 import { useTexts } from './texts.ts';
 
@@ -17,7 +17,7 @@ export function WelcomeStep({ user }: { user: User }): ReactElement {
   const [consents, setConsents] = useState(false);
   const [isReading, setReading] = useState(false);
   const save = useMutation({ mutationFn: saveProfile });
-  const submit = form.handleSubmit((contact) => {
+  const submit = submitter(form, (contact) => {
     if (consents) save.mutate({ ...contact, consent: true });
   });
 

@@ -4,7 +4,7 @@ import { chargeOf, isOwedBackByCaptain, mayDispute } from '@river-ferry/domain/t
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useEnqueue } from '../../data/index.ts';
-import { Banner, Button, FormField, Sheet, showFailure, Text } from '../../ui/index.ts';
+import { Banner, Button, FormField, Sheet, submitter, Text } from '../../ui/index.ts';
 import { useTexts } from './texts.ts';
 import { useHasOpenDispute } from './use-orders.ts';
 
@@ -38,8 +38,8 @@ export function DisputeButton({ order }: { order: Order }): ReactElement | null 
     );
   }
 
-  const send = form.handleSubmit(({ reason }) =>
-    enqueue(disputeOrder, { orderId: order.id, reason }, { subject: order.id }).then(() => setOpen(false), showFailure),
+  const send = submitter(form, ({ reason }) =>
+    enqueue(disputeOrder, { orderId: order.id, reason }, { subject: order.id }).then(() => setOpen(false)),
   );
   return (
     <>

@@ -18,6 +18,7 @@ import {
   Screen,
   showFailure,
   showToast,
+  submitter,
 } from '../../ui/index.ts';
 import { DocumentFields, USUAL_DOCUMENT, useDocumentForm } from '../documents/index.ts';
 import { useTravellerTexts } from './traveller-texts.ts';
@@ -66,7 +67,7 @@ function Correct({ booking, ticket, holder, today, reread }: HolderProps): React
         <FailureBanner error={correct.error} />
       )}
       {!isOnline && <Hindrance>{t('offline')}</Hindrance>}
-      <Button label={t('save')} disabled={!isOnline || !isDirty} onPress={form.handleSubmit(setConfirming)} />
+      <Button label={t('save')} disabled={!isOnline || !isDirty} onPress={submitter(form, setConfirming)} />
     </>
   );
   return (

@@ -16,6 +16,7 @@ import {
   Row,
   Screen,
   showToast,
+  submitter,
   Text,
 } from '../../ui/index.ts';
 import { DocumentFields, USUAL_DOCUMENT, useDocumentForm } from '../documents/index.ts';
@@ -47,7 +48,7 @@ function AddLapChild({ booking, ticket, holder, today }: HolderProps): ReactElem
 
   const fill = ({ type, number, fullName, birthDate, sex, citizenship }: DocumentDetails): void =>
     form.reset({ type, number, fullName, birthDate, sex, citizenship: citizenship ?? '' });
-  const submit = form.handleSubmit((details) =>
+  const submit = submitter(form, (details) =>
     add.mutate({ params: { id: ticket.id }, body: { document: toldToCarrier(details, holder) } }),
   );
 

@@ -2,11 +2,12 @@ import { getCaptain, positionReport, saveCaptain, sendPosition } from '@river-fe
 import { SECOND } from '@river-ferry/domain/time';
 import type { Feature } from '../../infra/feature.ts';
 import { handleRead, handleWrite } from '../../infra/handlers.ts';
+import { lockUser } from '../../infra/once.ts';
 import { requireProfile } from '../accounts/index.ts';
 import { handleReport } from '../realtime/index.ts';
 import { onboard } from './onboarding.ts';
 import { relayPosition, savePosition, saveRelayedPositions } from './positions.ts';
-import { captainView, findCaptain } from './store.ts';
+import { captainView, findCaptain, readCaptain } from './store.ts';
 
 export { onboard } from './onboarding.ts';
 export { positionView, savePosition } from './positions.ts';
@@ -22,10 +23,17 @@ export const captainsFeature: Feature = {
       const captain = await findCaptain(scope, caller.userId);
       return { captain: captain && captainView(scope, captain) };
     }),
-    handleWrite(saveCaptain, async (tx, { caller, body }) => {
-      requireProfile(caller);
-      return captainView(tx, await onboard(tx, caller.userId, body));
-    }),
+    handleWrite(
+      saveCaptain,
+      async (tx, { caller, body }) => {
+        requireProfile(caller);
+        return captainView(tx, await onboard(tx, caller.userId, body));
+      },
+      {
+        lock: (tx, { caller: { userId } }) => lockUser(tx, { userId }),
+        version: async (tx, { caller }) => captainView(tx, await readCaptain(tx, caller.userId)),
+      },
+    ),
     handleWrite(sendPosition, async (tx, { caller, body }) => {
       await savePosition(tx, caller.userId, body);
       return {};

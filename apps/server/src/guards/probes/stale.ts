@@ -1,4 +1,5 @@
 import { holdPlaces } from '@river-ferry/contract/bookings';
+import { getCaptain, saveCaptain } from '@river-ferry/contract/captains';
 import { holdExchange } from '@river-ferry/contract/exchanges';
 import { findAccounts, giveNumber } from '@river-ferry/contract/office/accounts';
 import * as captains from '@river-ferry/contract/office/captains';
@@ -73,6 +74,11 @@ export const STALE_PROBES: StaleProbe[] = [
       see: async (ask, { people }) =>
         first((await ask(findAccounts, { body: { text: people.passenger.email } })).items),
     },
+  },
+  {
+    target: saveCaptain,
+    adjust: async () => ({ boatName: 'Renamed' }),
+    version: { see: async (ask) => (await ask(getCaptain)).captain },
   },
   { target: savePier, version: among(listPiers) },
   {

@@ -101,8 +101,5 @@ export const UNCHECKED: Record<string, string[]> = {
     'profile.update',
     'document.save',
   ],
-  'Only its one owner edits it, and its terms are fixed, or reviewed again, once others rely on them': [
-    'PUT /api/captain',
-    'sharedRide.change',
-  ],
+  'Only its one owner edits it, and its terms are fixed once others rely on them': ['sharedRide.change'],
 };
