@@ -60,7 +60,8 @@ export const Phone = z
 
 const EMAIL_FAULTS: Record<EmailProblem, (address: string) => string> = {
   malformed: () => 'Not an e-mail address',
-  non_latin_mailbox: (address) =>
+  non_latin_mailbox: () => 'Tickets and receipts go only to an address with Latin letters before the @',
+  stray_letters: (address) =>
     `Only Latin letters may stand before the @, and "${nonLatinInMailbox(address)}" is Cyrillic or of another alphabet`,
   mixed_alphabets: () => 'The part after the @ mixes Latin letters with Cyrillic or Greek ones',
 };

@@ -9,7 +9,7 @@ test.each([
   ['test@xn--80afd2bbd.xn--p1ai', null],
   ['test@пример.com', null],
   ['test@müller.de', null],
-  ['\u0430nna@mail.ru', 'non_latin_mailbox'],
+  ['\u0430nna@mail.ru', 'stray_letters'],
   ['анна@почта.рф', 'non_latin_mailbox'],
   ['anna@m\u0430il.ru', 'mixed_alphabets'],
   ['anna@gmail.\u0441\u043e\u043c', 'mixed_alphabets'],
@@ -37,7 +37,7 @@ test('any one letter of a good address, typed as its Cyrillic twin, is caught', 
       const slipped = address.slice(0, at) + TWINS[address[at]] + address.slice(at + 1);
       expect(emailProblem(address)).toBeNull();
       expect([emailProblem(slipped), nonLatinInMailbox(slipped)]).toEqual(
-        at < mailbox.length ? ['non_latin_mailbox', slipped[at]] : ['mixed_alphabets', ''],
+        at < mailbox.length ? ['stray_letters', slipped[at]] : ['mixed_alphabets', ''],
       );
     }),
     { seed: 1 },

@@ -1,6 +1,6 @@
 import { asLatin } from './look-alikes.ts';
 
-export type EmailProblem = 'malformed' | 'non_latin_mailbox' | 'mixed_alphabets';
+export type EmailProblem = 'malformed' | 'non_latin_mailbox' | 'stray_letters' | 'mixed_alphabets';
 
 const MAILBOX = /^[\w'+%=-]+(\.[\w'+%=-]+)*$/;
 const LABEL = /^(?!-|.*-$)[\p{L}\p{M}\p{N}-]{1,63}$/u;
@@ -9,14 +9,17 @@ const LATIN = /[a-z]/i;
 /** Greek and Cyrillic, whose letters pass for Latin ones. */
 const LOOK_ALIKE_SCRIPTS = /[\u0370-\u052F]/;
 
-/** Why letters to this address would go nowhere. A domain may be in any script, as `test@погода.рф` is. */
+/**
+ * Why letters to this address would go nowhere. A domain may be in any script, as `test@погода.рф` is. A mailbox in
+ * another script may exist, but it has no ASCII form, so a relay or a receipt's sender may be unable to reach it.
+ */
 export function emailProblem(address: string): EmailProblem | null {
   const [mailbox = '', domain = '', ...rest] = address.split('@');
   const labels = domain.split('.');
   const [zone = '', name] = [...labels].reverse();
   if (rest.length > 0 || !name || !labels.every((label) => LABEL.test(label))) return 'malformed';
   if (zone.length < 2 || /^\d+$/.test(zone)) return 'malformed';
-  if (NOT_ASCII.test(mailbox)) return 'non_latin_mailbox';
+  if (NOT_ASCII.test(mailbox)) return LATIN.test(mailbox) ? 'stray_letters' : 'non_latin_mailbox';
   if (!MAILBOX.test(mailbox)) return 'malformed';
   const isMixed = (label: string): boolean => LATIN.test(label) && LOOK_ALIKE_SCRIPTS.test(label);
   return labels.some(isMixed) || !fitsZone(name, zone) ? 'mixed_alphabets' : null;

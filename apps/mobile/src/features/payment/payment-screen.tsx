@@ -65,9 +65,15 @@ export function PaymentScreen(props: PaymentScreenProps): ReactElement {
   const { commands } = useAccount();
   const isOnline = useIsOnline();
   const { user, saveProfile } = useSession();
-  // A saved address that no letter can reach is asked for again.
+  // A saved address that no letter can reach is asked for again. It may look right, so its error shows at once.
   const savedEmail = Email.safeParse(user?.email).data;
-  const form = useForm({ defaultValues: { email: user?.email ?? '' }, resolver: zodResolver(ReceiptForm) });
+  const isUnreachable = Boolean(user?.email) && !savedEmail;
+  const form = useForm({
+    defaultValues: { email: user?.email ?? '' },
+    resolver: zodResolver(ReceiptForm),
+    mode: isUnreachable ? 'onChange' : 'onSubmit',
+  });
+  useEffect(() => void (isUnreachable && form.trigger()), [isUnreachable, form]);
   const typedEmail = useRef<string | null>(null);
   const opensCardForm = useRef(false);
 

@@ -12,7 +12,8 @@ export const useTexts = defineTexts('profile', {
     badName: 'Write your name in letters, up to 100 of them',
     email_malformed: 'Enter an address such as name@example.com',
     email_non_latin_mailbox:
-      'Before the @, “{{letters}}” is Cyrillic or another alphabet. Retype it on a Latin keyboard',
+      'Tickets and receipts go only to an address with Latin letters before the @. Check the keyboard, or give another address',
+    email_stray_letters: 'Before the @, “{{letters}}” is Cyrillic or another alphabet. Retype it on a Latin keyboard',
     email_mixed_alphabets: 'After the @, Latin and Cyrillic letters are mixed. Retype that part on one keyboard',
     phoneFixed: 'You sign in with {{phone}}.',
     save: 'Save changes',
@@ -75,7 +76,9 @@ export const useTexts = defineTexts('profile', {
     emailOptional: 'Необязательно: для чеков',
     badName: 'Напишите имя буквами, не длиннее 100 знаков',
     email_malformed: 'Введите адрес вида name@example.com',
-    email_non_latin_mailbox: 'До @ есть нелатинские буквы: «{{letters}}». Наберите адрес в английской раскладке',
+    email_non_latin_mailbox:
+      'Билеты и чеки мы отправляем только на адреса с латиницей до @. Проверьте раскладку или укажите другую почту',
+    email_stray_letters: 'До @ есть нелатинские буквы: «{{letters}}». Наберите адрес в английской раскладке',
     email_mixed_alphabets: 'После @ смешаны латинские и русские буквы. Наберите эту часть в одной раскладке',
     phoneFixed: 'Номер для входа: {{phone}}.',
     save: 'Сохранить',
