@@ -62,6 +62,7 @@ export type SharedRideHold = z.infer<typeof SharedRideHold>;
 /** One line of the price. */
 export const BookingLine = z.object({
   fullName: z.string().nullable(),
+  latinName: LatinName,
   fareType: FareType,
   placeId: z.string().nullable(),
   fare: Money.describe('With the supplement'),
@@ -73,7 +74,6 @@ export type BookingLine = z.infer<typeof BookingLine>;
 export const Ticket = BookingLine.extend({
   id: Id,
   code: z.string(),
-  latinName: LatinName,
   qr: z.string().describe('The signed text to draw'),
   status: z.enum(TICKET_STATUSES),
   usedAt: Time.nullable(),

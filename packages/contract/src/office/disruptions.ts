@@ -1,7 +1,7 @@
 import { MAX_PLACES } from '@river-ferry/domain/layout';
 import { z } from 'zod';
 import { SeatingNotes } from '../bookings.ts';
-import { ById, Command, Id, line, Money, paragraphs } from '../fields.ts';
+import { ById, Command, Id, LatinName, line, Money, paragraphs } from '../fields.ts';
 import { refusals } from '../refusal.ts';
 import { route } from '../route.ts';
 import { StopIndex, TripStop } from '../trips.ts';
@@ -41,6 +41,7 @@ export type VoyageChange = z.infer<typeof VoyageChange>;
 export const AffectedTicket = z.object({
   ticketId: Id,
   fullName: z.string().nullable(),
+  latinName: LatinName,
   from: z.int(),
   to: z.int(),
   placeId: z.string().nullable(),
@@ -60,7 +61,9 @@ export const ChangePreview = z.object({
     .object({
       placeIds: z.array(z.string()),
       tickets: z.array(
-        AffectedTicket.pick({ ticketId: true, fullName: true, from: true, to: true }).extend({ placeId: z.string() }),
+        AffectedTicket.pick({ ticketId: true, fullName: true, latinName: true, from: true, to: true }).extend({
+          placeId: z.string(),
+        }),
       ),
     })
     .nullable()

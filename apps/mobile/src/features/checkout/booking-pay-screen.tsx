@@ -1,5 +1,6 @@
 import { type Booking, payBooking, releaseHold } from '@river-ferry/contract/bookings';
 import { HOLD_TIME, hasTickets } from '@river-ferry/domain/booking';
+import { shownName } from '@river-ferry/domain/names';
 import { MINUTE, SECOND } from '@river-ferry/domain/time';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
@@ -75,7 +76,7 @@ function Bill({ booking: { trip, lines, total } }: { booking: Booking }): ReactE
     const supplement = line.supplement > 0 && t('withSupplement', { amount: line.supplement });
     return {
       key: String(index),
-      label: line.fullName ?? t('passenger', { number: index + 1 }),
+      label: shownName(line) ?? t('passenger', { number: index + 1 }),
       detail: [`${words.fare(line.fareType)} · ${words.placeOf(line)}`, supplement].filter(Boolean).join('\n'),
       amount: line.fare,
     };

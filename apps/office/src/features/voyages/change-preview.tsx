@@ -1,6 +1,7 @@
 import { Alert, Typography } from '@mui/material';
 import type { AffectedTicket, ChangePreview, VoyageChange } from '@river-ferry/contract/office/disruptions';
 import { type Kopecks, sumOf } from '@river-ferry/domain/money';
+import { shownName } from '@river-ferry/domain/names';
 import type { ReactNode } from 'react';
 import { Table, useFormat, VoyageName } from '../../kit/index.ts';
 import { useChangeTexts } from './change-texts.ts';
@@ -67,7 +68,7 @@ export function Consequences({ change, preview }: { change: VoyageChange; previe
           rows={[...new Set([...worseOff, ...tickets])]}
           rowKey={({ ticketId }) => ticketId}
           columns={[
-            { title: words('passenger'), cell: ({ fullName }) => fullName ?? words('unnamed') },
+            { title: words('passenger'), cell: (ticket) => shownName(ticket) ?? words('unnamed') },
             { title: words('route'), cell: (ticket) => routeName(stops, ticket) },
             { title: words('place'), cell: ({ placeId }) => placeId ?? words('onLap') },
             {

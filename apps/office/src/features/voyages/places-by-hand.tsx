@@ -1,6 +1,7 @@
 import { Autocomplete, Button, Stack, TextField, Typography } from '@mui/material';
 import type { ChangePreview, PlaceByHand } from '@river-ferry/contract/office/disruptions';
 import type { TripStop } from '@river-ferry/contract/trips';
+import { shownName } from '@river-ferry/domain/names';
 import { legsOverlap } from '@river-ferry/domain/trip';
 import { X } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
@@ -29,7 +30,7 @@ export function PlacesByHand({ seating: fresh, stops, places, onChange }: Places
   if (!seating || seating.tickets.length === 0) return null;
 
   const { tickets, placeIds } = seating;
-  const nameOf = (ticket: Seated | undefined): string => ticket?.fullName ?? words('unnamed');
+  const nameOf = (ticket: Seated | undefined): string => (ticket && shownName(ticket)) ?? words('unnamed');
   const others = (ticketId: string): PlaceByHand[] => places.filter((each) => each.ticketId !== ticketId);
   const holders = new Map(tickets.filter((each) => who && legsOverlap(each, who)).map((each) => [each.placeId, each]));
   const isSet = (placeId: string): boolean => places.some((each) => each.ticketId === holders.get(placeId)?.ticketId);

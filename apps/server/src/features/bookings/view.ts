@@ -23,7 +23,8 @@ export function bookingView({ now, keyring }: Pick<Scope, 'now' | 'keyring'>, re
   const signer = keyring.signer();
 
   function lineOf({ fullName, fareType, placeId, fare, supplement, lapOf }: TicketRow): BookingLine {
-    return { fullName, fareType, placeId: isVoyage ? placeId : null, fare, supplement, isLapChild: lapOf !== null };
+    const name = { fullName, latinName: latinNameOf(fullName) };
+    return { ...name, fareType, placeId: isVoyage ? placeId : null, fare, supplement, isLapChild: lapOf !== null };
   }
 
   function issued(ticket: TicketRow): Ticket[] {
@@ -35,14 +36,12 @@ export function bookingView({ now, keyring }: Pick<Scope, 'now' | 'keyring'>, re
     const claim = { ...leg, keyId: signer.id, code, tripId: trip.id, placeId: line.placeId, fareType: line.fareType };
     const qr = writeTicketQr(claim, signer.sign);
     const used = usedAt === null ? null : isoIn(from.timeZone, usedAt);
-    const latinName = latinNameOf(line.fullName);
     return [
       {
         ...line,
         id,
         code,
         qr,
-        latinName,
         ageGroup: ageGroupOn(ticket, wallClock(from.departAt).date, carrier),
         wasCorrected: ticket.wasCorrected,
         status,

@@ -33,6 +33,16 @@ test('a hold that ended unpaid loses its travellers everywhere, and its request 
   });
 });
 
+test('the Latin spelling of a name goes with it', async () => {
+  const { world, buyer, voyage } = await setUp();
+  const held = await t.hold(world, buyer, voyage, {
+    travellers: [{ fareType: 'adult', document: { ...document, fullName: '王小明' } }],
+  });
+  expect(held.lines).toMatchObject([{ latinName: 'Wang Xiao Ming' }]);
+  await world.advance(2 * HOUR);
+  expect(await t.everythingIn(world)).not.toContain('Wang Xiao');
+});
+
 test('a hold keeps its travellers while a late payment can still revive it', async () => {
   const { world, buyer, voyage } = await setUp();
   const held = await t.hold(world, buyer, voyage, { travellers });

@@ -38,12 +38,12 @@ export async function forgetTravellers(tx: Tx, ofBookings: SQL): Promise<void> {
 /** The answers stay, since a repeated request must still find that it was carried out. */
 async function blankStoredNames({ db }: Tx, bookingIds: string[]): Promise<void> {
   const owners = db.select({ id: bookings.userId }).from(bookings).where(inArray(bookings.id, bookingIds));
-  const text = sql`${answers.outcome}::text`;
+  const blank = (text: SQL, field: string, value: string): SQL =>
+    sql`regexp_replace(${text}, ${String.raw`"${field}":\s*"([^"\\]|\\.)*"`}, ${`"${field}":${value}`}, 'g')`;
+  const nameless = blank(blank(sql`${answers.outcome}::text`, 'fullName', 'null'), 'latinName', '""');
   await db
     .update(answers)
-    .set({
-      outcome: sql`regexp_replace(${text}, ${String.raw`"fullName":\s*"([^"\\]|\\.)*"`}, '"fullName":null', 'g')::json`,
-    })
+    .set({ outcome: sql`${nameless}::json` })
     .where(and(inArray(answers.userId, owners), inArray(sql`${answers.outcome} -> 'result' ->> 'id'`, bookingIds)));
 }
 

@@ -12,6 +12,7 @@ import { allowsFullReturn } from '@river-ferry/domain/returns';
 import type { Instant } from '@river-ferry/domain/time';
 import { canCarry, stopAt } from '@river-ferry/domain/trip';
 import { enqueue } from '../../infra/jobs/queue.ts';
+import { latinNameOf } from '../../infra/latin.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import {
   bookingDisruptedJob,
@@ -41,13 +42,17 @@ type Reseat = Extract<VoyageChange, { kind: 'swap' | 'reseat' }>;
 
 const isReseat = (change: VoyageChange): change is Reseat => change.kind === 'swap' || change.kind === 'reseat';
 
+function nameView(fullName: string | null): Pick<AffectedTicket, 'fullName' | 'latinName'> {
+  return { fullName, latinName: latinNameOf(fullName) };
+}
+
 function seatingAfter({ places, seats }: Moves, live: readonly LiveBooking[]): ChangePreview['seating'] {
   const names = new Map<unknown, string | null>(
     live.flatMap(({ tickets }) => tickets.map((it) => [it.id, it.fullName])),
   );
   const tickets = [...seats].flatMap(([{ state, ticketId, from, to }, placeId]) =>
     state === 'sold' && ticketId && placeId
-      ? [{ ticketId, fullName: names.get(ticketId) ?? null, from, to, placeId }]
+      ? [{ ticketId, ...nameView(names.get(ticketId) ?? null), from, to, placeId }]
       : [],
   );
   return { placeIds: places.map(({ placeId }) => placeId), tickets };
@@ -81,7 +86,7 @@ export async function previewChange(
         ({ id, fullName, placeId }): AffectedTicket => ({
           ...legOf(booking),
           ticketId: id,
-          fullName,
+          ...nameView(fullName),
           placeId,
           newPlaceId: newPlaces.get(id) ?? null,
           refund:
