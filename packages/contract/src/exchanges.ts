@@ -6,7 +6,7 @@ import { refusals } from './refusal.ts';
 import { route } from './route.ts';
 
 export const ExchangeHold = VoyageHold.omit({ travellers: true }).extend({
-  bookingId: Id.describe('The booking that has the old tickets'),
+  bookingId: Id.describe("The booking that has the old tickets. Some may be in the account's others for the same ride"),
   tickets: z
     .array(z.object({ ticketId: Id, placeId: Traveller.shape.placeId.describe('The new place') }))
     .min(1)

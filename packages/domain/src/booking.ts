@@ -8,7 +8,14 @@ export const BOOKING_STATUSES = ['held', 'paid', 'failed', 'expired', 'refunded'
 export type BookingStatus = (typeof BOOKING_STATUSES)[number];
 
 /** Why a hold ended before its time. */
-export const HOLD_END_CAUSES = ['released', 'replaced', 'not_carried', 'no_room', 'old_ticket_gone'] as const;
+export const HOLD_END_CAUSES = [
+  'released',
+  'replaced',
+  'not_carried',
+  'no_room',
+  'old_ticket_gone',
+  'child_left_alone',
+] as const;
 export type HoldEndCause = (typeof HOLD_END_CAUSES)[number];
 
 export const TICKET_STATUSES = ['valid', 'used', 'refunded'] as const;

@@ -2,11 +2,14 @@ import { sumOf } from './money.ts';
 import { quoteReturn, type ReturnableTicket, type ReturnQuote } from './returns.ts';
 import type { Instant } from './time.ts';
 
-/** What some tickets of one booking bring when they are given up together. They share a rule, and so a percentage. */
+/** What some tickets bring when they are given up together. Where their rules differ, the percentage is of their sum. */
 export function quoteExchange(tickets: readonly ReturnableTicket[], now: Instant): ReturnQuote {
   const quotes = tickets.map((ticket) => quoteReturn(ticket, now));
   const refund = sumOf(quotes, (quote) => quote.refund);
-  return quotes.find((quote) => quote.obstacle) ?? { refund, refundPct: quotes[0]?.refundPct ?? 0, obstacle: null };
+  const [shared = 0, ...differing] = new Set(quotes.map((quote) => quote.refundPct));
+  const paid = sumOf(tickets, ({ fare }) => fare);
+  const refundPct = differing.length > 0 && paid > 0 ? Math.round((100 * refund) / paid) : shared;
+  return quotes.find((quote) => quote.obstacle) ?? { refund, refundPct, obstacle: null };
 }
 
 /**

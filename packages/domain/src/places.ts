@@ -26,6 +26,8 @@ export interface PlaceRequest {
   wishes: readonly (string | null)[];
   /** Who each wish is for. Left out, all are adults with no kind of place in mind. */
   travellers?: readonly Pick<Sitter, 'isChild' | 'kind'>[];
+  /** The places of the party's adults who have their tickets already. */
+  beside?: readonly string[];
   lapChildren: number;
 }
 
@@ -74,7 +76,7 @@ export function lowestSupplement(places: readonly Place[], claims: readonly Clai
 export function allocate(
   vessel: { places: readonly Place[]; capacity: number },
   claims: readonly Claims[],
-  { leg, wishes, travellers, lapChildren }: PlaceRequest,
+  { leg, wishes, travellers, beside = [], lapChildren }: PlaceRequest,
   pick: (below: number) => number,
 ): Allocation {
   const taken = takenPlaces(claims, leg);
@@ -94,14 +96,17 @@ export function allocate(
   }
   if (headroom < people) return { outcome: 'too_few_places', wanted: people, free: headroom };
 
-  const party = sittersOf(
-    wishes.map((wish, index) => ({
+  const theirs = beside.length > 0 ? vessel.places.filter((place) => beside.includes(place.placeId)) : [];
+  const party = sittersOf([
+    ...wishes.map((wish, index) => ({
       ...(travellers?.[index] ?? { isChild: false, kind: null }),
       chosen: chosen.find(({ placeId }) => placeId === wish),
     })),
-  );
+    ...theirs.map((place) => ({ isChild: false, kind: null, chosen: place })),
+  ]);
   const open = chosen.length > 0 ? free.filter((place) => !chosen.includes(place)) : free;
   const places = seatParty(open, party, pick);
   if (party.some((_, index) => isPutAlone(party, places, index))) return { outcome: 'child_without_adult' };
-  return { outcome: 'placed', places, notes: notesOn(party, places, Math.max(1, clusterCount(chosen))) };
+  const notes = notesOn(party, places, Math.max(1, clusterCount([...chosen, ...theirs])));
+  return { outcome: 'placed', places: places.slice(0, wishes.length), notes };
 }

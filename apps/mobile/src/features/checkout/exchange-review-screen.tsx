@@ -1,5 +1,6 @@
 import type { Booking } from '@river-ferry/contract/bookings';
 import type { Voyage } from '@river-ferry/contract/trips';
+import { shownName } from '@river-ferry/domain/names';
 import { useSelector } from '@xstate/react';
 import type { ReactElement } from 'react';
 import { bookingsResource, useIsOnline, useResource } from '../../data/index.ts';
@@ -26,14 +27,12 @@ function Review({ sailing, voyage, old }: { sailing: Sailing; voyage: Voyage; ol
   const { travellers, exchange, error } = state.context;
   usePayOnceHeld(checkout);
 
+  const own = useResource(bookingsResource).data.flatMap(({ tickets }) => tickets);
   const moving = travellers.flatMap(({ placeId }, index) => {
-    const ticket = old.tickets.find(({ id }) => id === exchange?.ticketIds[index]);
-    return ticket ? [{ ticket, placeId, lapChild: old.tickets.find(({ lapOf }) => lapOf === ticket.id) }] : [];
+    const ticket = own.find(({ id }) => id === exchange?.ticketIds[index]);
+    return ticket ? [{ ticket, placeId, lapChild: own.find(({ lapOf }) => lapOf === ticket.id) }] : [];
   });
-  const { refund, obstacle } = useExchangeQuote(
-    old,
-    moving.map(({ ticket }) => ticket),
-  );
+  const { refund, obstacle } = useExchangeQuote(moving.map(({ ticket }) => ticket));
   const {
     total: price,
     mayCostMore,
@@ -58,7 +57,7 @@ function Review({ sailing, voyage, old }: { sailing: Sailing; voyage: Voyage; ol
       {hindrance === null && (
         <FailureBanner
           error={error}
-          title={objected ? t('cannotMove', { name: objected.fullName ?? '' }) : errorText(error)}
+          title={objected ? t('cannotMove', { name: shownName(objected) ?? '' }) : errorText(error)}
           message={objected && `${errorText(error)} ${t('cannotMoveHint')}`}
         />
       )}
@@ -83,10 +82,10 @@ function Review({ sailing, voyage, old }: { sailing: Sailing; voyage: Voyage; ol
         <Divider />
         {moving.map(({ ticket, placeId, lapChild }) => (
           <Column key={ticket.id} gap="none">
-            <Text variant="strong">{ticket.fullName}</Text>
+            <Text variant="strong">{shownName(ticket)}</Text>
             <Text variant="small" color="quiet">
               {`${words.fare(ticket.fareType)} · ${placeId ? words.place(placeId) : t('placeByUs')}`}
-              {lapChild && `\n${t('withLapChild', { name: lapChild.fullName ?? '' })}`}
+              {lapChild && `\n${t('withLapChild', { name: shownName(lapChild) ?? '' })}`}
             </Text>
           </Column>
         ))}

@@ -10,6 +10,7 @@ export const useHoldTexts = defineTexts('holds', {
     not_carried: 'This trip can no longer carry you, so its places aren’t held.',
     no_room: 'The carrier changed the vessel or its seating, and places like yours are gone.',
     old_ticket_gone: 'The old ticket was returned, used or cancelled, so there is nothing to change or pay for.',
+    child_left_alone: 'The change would have left a child with no adult, so the old tickets stand.',
   },
   ru: {
     otherHold: 'У вас есть и бронь на {{when}}',
@@ -20,5 +21,6 @@ export const useHoldTexts = defineTexts('holds', {
     not_carried: 'Этот рейс вас уже не довезёт, поэтому места больше не держим.',
     no_room: 'Перевозчик заменил судно или рассадку, и таких мест не осталось.',
     old_ticket_gone: 'Прежний билет возвращён, использован или аннулирован: обменивать и оплачивать нечего.',
+    child_left_alone: 'После обмена ребёнок остался бы без взрослого, поэтому действуют прежние билеты.',
   },
 });

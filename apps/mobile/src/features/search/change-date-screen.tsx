@@ -5,11 +5,12 @@ import { shownName } from '@river-ferry/domain/names';
 import { wallClock } from '@river-ferry/domain/time';
 import { Redirect, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { bookingsResource, useRow } from '../../data/index.ts';
+import { bookingsResource, useResource, useRow } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
 import { Card, Checkbox, Column, Divider, Text } from '../../ui/index.ts';
 import { holdOn, useOwnHolds, useStartExchange } from '../checkout/index.ts';
 import { BookingNotHere, TripSummary, useExchangeQuote, useLeftAlone, useTicketWords } from '../ticket/index.ts';
+import { changingParty } from './changing-party.ts';
 import { SearchResults, useSearchForm } from './search-results.tsx';
 import { useTexts } from './texts.ts';
 import { useVoyages } from './use-voyages.ts';
@@ -24,7 +25,7 @@ function ChangeDate({ booking, standing }: { booking: Booking; standing: Ticket[
   const picked = standing.filter(({ id }) => !stayingIds.includes(id));
   // The last ticket that was picked may have been returned meanwhile.
   const moving = picked.length > 0 ? picked : standing;
-  const { refund, refundPct, obstacle } = useExchangeQuote(booking, moving);
+  const { refund, refundPct, obstacle } = useExchangeQuote(moving);
   const leftAlone = useLeftAlone(booking, moving);
   const piers = { from: String(from.pierId), to: String(to.pierId) };
   const form = useSearchForm({ ...piers, date: wallClock(from.departAt).date });
@@ -83,8 +84,9 @@ export function ChangeDateScreen(): ReactElement | null {
   const isFocused = useIsFocused();
   const { id } = useLocalSearchParams<{ id: string }>();
   const row = useRow(bookingsResource, id);
+  const { data: all } = useResource(bookingsResource);
   if (!row.data) return <BookingNotHere title={t('changeTitle')} row={row} />;
-  const standing = row.data.tickets.filter(({ status, isLapChild }) => status === 'valid' && !isLapChild);
+  const standing = changingParty(row.data, all);
   if (standing.length > 0 && row.data.kind === 'voyage') return <ChangeDate booking={row.data} standing={standing} />;
   // Paying returns the old tickets while this screen still lies under the payment.
   return isFocused ? <Redirect href={`/booking/${id}`} /> : null;

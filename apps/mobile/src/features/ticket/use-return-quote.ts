@@ -1,7 +1,7 @@
 import type { Booking, Ticket } from '@river-ferry/contract/bookings';
 import { quoteExchange } from '@river-ferry/domain/exchanges';
 import { quoteReturn, type ReturnableTicket, type ReturnQuote } from '@river-ferry/domain/returns';
-import { useNow } from '../../data/index.ts';
+import { bookingsResource, useNow, useResource } from '../../data/index.ts';
 
 function returnable({ returnRule, trip: { from } }: Booking, ticket: Ticket): ReturnableTicket {
   const { delayMin, wasMoved } = from;
@@ -13,10 +13,10 @@ export function useReturnQuote(booking: Booking, ticket: Ticket): ReturnQuote {
   return quoteReturn(returnable(booking, ticket), useNow());
 }
 
-/** The same for tickets that are given up together, for another date. */
-export function useExchangeQuote(booking: Booking, tickets: readonly Ticket[]): ReturnQuote {
-  return quoteExchange(
-    tickets.map((ticket) => returnable(booking, ticket)),
-    useNow(),
+/** The same for tickets that are given up together for another date, from whichever of the user's bookings. */
+export function useExchangeQuote(tickets: readonly Ticket[]): ReturnQuote {
+  const given = useResource(bookingsResource).data.flatMap((booking) =>
+    booking.tickets.filter((each) => tickets.some(({ id }) => id === each.id)).map((each) => returnable(booking, each)),
   );
+  return quoteExchange(given, useNow());
 }

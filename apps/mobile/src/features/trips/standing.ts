@@ -31,8 +31,8 @@ export function amountOf({ tickets, refunds, total }: Booking): { amount: Kopeck
 
 /** The phone may hear of the old ticket before it hears that the change has ended. */
 function hasLostOldTicket({ id, exchange }: Booking, all: readonly Booking[]): boolean {
-  const old = exchange ? all.find((other) => other.id === exchange.bookingId) : undefined;
-  const given = old?.tickets.filter((ticket) => exchange?.ticketIds.includes(ticket.id)) ?? [];
+  if (!exchange) return false;
+  const given = all.flatMap(({ tickets }) => tickets).filter((ticket) => exchange.ticketIds.includes(ticket.id));
   return given.some(({ status, changedTo }) => status !== 'valid' && changedTo !== id);
 }
 

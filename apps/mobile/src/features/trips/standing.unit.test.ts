@@ -8,11 +8,12 @@ const BEFORE = DEPARTS - 5 * HOUR;
 const at = (instant) => isoWithOffset(instant, 180);
 
 function booking({ status = 'paid', trip = 'scheduled', tickets = ['valid'], payments = [], to = {}, ...rest } = {}) {
+  const isUnpaid = ['held', 'expired', 'failed'].includes(status);
   return {
     ...rest,
     status,
     heldUntil: at(BEFORE + 15 * MINUTE),
-    tickets: tickets.map((state) => (typeof state === 'string' ? { status: state } : state)),
+    tickets: (isUnpaid ? [] : tickets).map((state) => (typeof state === 'string' ? { status: state } : state)),
     payments: payments.map((state) => ({ status: state })),
     trip: {
       status: trip,

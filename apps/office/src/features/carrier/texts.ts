@@ -30,7 +30,7 @@ export const useTexts = defineTexts('carrier-terms', {
     childUnderAge: 'Детский тариф — младше, лет',
     lapChildMaxAge: 'Бесплатно на руках — до, лет',
     inclusive: 'Включительно',
-    aloneFromAge: 'Без взрослого — с, лет',
+    aloneFromAge: 'Со скольких лет можно без взрослого',
     aloneHint: 'Ребёнку младше нужен взрослый на том же рейсе',
     lapTooOld: 'Должно быть меньше возраста для детского тарифа',
     needsSexAndCitizenship: 'Спрашивать пол и гражданство для списка пассажиров',

@@ -2,9 +2,12 @@ import { releaseHold, returnTicket } from '@river-ferry/contract/bookings';
 import { getOwnTerms, saveOwnTerms } from '@river-ferry/contract/office/carrier-terms';
 import { refundOutsideRule } from '@river-ferry/contract/office/passengers';
 import { returnAtWindow, sellAtWindow } from '@river-ferry/contract/office/window';
+import { seatRows } from '@river-ferry/domain/layout';
 import { DAY, MINUTE } from '@river-ferry/domain/time';
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import * as t from '../../testing/index.ts';
+import { bookings } from './tables.ts';
 
 const NEEDS_ADULT = { code: 'child_needs_adult' };
 const LEFT_ALONE = { code: 'child_left_alone' };
@@ -109,9 +112,54 @@ test('a change of date parts no child from their adult, when it is held or when 
   const held = await change(family, later, [mother]);
   const payment = await t.startPaying(world, person, held);
   await giveBack(father);
+  await expect(t.startPaying(world, person, held)).rejects.toMatchObject(LEFT_ALONE);
   await world.bank.decide(payment.id, 'succeeded');
-  expect((await t.refetch(person, held)).refunds).toMatchObject([{ reason: 'exchange_failed' }]);
+  expect(await t.refetch(person, held)).toMatchObject({
+    endCause: 'child_left_alone',
+    refunds: [{ reason: 'exchange_failed' }],
+  });
   expect((await t.pay(world, person, await change(family, later, [mother, son]))).status).toBe('paid');
+});
+
+test('a parent and child who were booked apart change their date together, each under their own rule', async () => {
+  const { world, voyage, person, child, buy } = await setUp();
+  const later = await t.addVoyage(world, { stops: voyage.piers, departsIn: 6 * DAY });
+  const [first, second] = [await buy([t.adult(world)]), await buy([child()])];
+  const returnRule = [{ hoursBefore: 0, refundPct: 50 }];
+  await world.app.transaction(({ db }) => db.update(bookings).set({ returnRule }).where(eq(bookings.id, second.id)));
+  const refunds = [first.total * 0.9, second.total * 0.5];
+  const changeWith = ({ tickets }) =>
+    t.holdChange(world, person, second, later, {
+      tickets: [...first.tickets, ...tickets].map(({ id }) => ({ ticketId: id })),
+      refund: refunds[0] + refunds[1],
+    });
+  const strangers = await t.buy(world, await t.addPerson(world), voyage);
+  for (const other of [strangers, await t.buy(world, person, later)])
+    await expect(changeWith(other)).rejects.toMatchObject({ code: 'not_found' });
+
+  const changed = await t.pay(world, person, await changeWith(second));
+  expect(changed.tickets.map(({ fareType }) => fareType)).toEqual(['adult', 'child']);
+  for (const [index, old] of [first, second].entries()) {
+    expect(await t.refetch(person, old)).toMatchObject({
+      tickets: [{ status: 'refunded', changedTo: changed.id }],
+      refunds: [{ amount: refunds[index] }],
+    });
+  }
+});
+
+test("a child who is booked later is seated by the account's adult", async () => {
+  const cabins = ['1', '2', '3'].map((id) => ({ kind: 'cabin', id, berths: 2, supplement: 50_000 }));
+  const layout = { decks: [{ name: 'Main', nameEn: 'Main', rows: [cabins, ...seatRows(40, 4)] }] };
+  const { world, voyage, child, hold, buy } = await setUp({ layout });
+  await buy([{ ...t.adult(world), placeId: '2-1' }]);
+  const picked = await hold([child()]);
+  expect(picked).toMatchObject({ placeIds: ['2-2'], seatingNotes: [] });
+  expect((await hold([{ ...child(), placeId: '2-2' }], { replaces: picked.id })).seatingNotes).toEqual([]);
+  expect((await hold([child()])).seatingNotes).toContain('child_apart');
+
+  const other = await t.addPerson(world);
+  await t.buy(world, other, voyage, { travellers: [{ ...t.adult(world), placeId: '7A' }] });
+  expect((await t.hold(world, other, voyage, { travellers: [child()] })).placeIds).toEqual(['7B']);
 });
 
 test("the window sells to a young child alone only on the cashier's word that their adult has a ticket", async () => {

@@ -3,7 +3,7 @@ import { bookingStatusAt } from '@river-ferry/domain/booking';
 import { type AgeGroup, ageGroupOf, type Companion, leftAlone, unescorted } from '@river-ferry/domain/escorts';
 import { DEFAULT_TRAVELLER_RULES, type FareType } from '@river-ferry/domain/fares';
 import type { CalendarDate } from '@river-ferry/domain/time';
-import { expectedDeparture, leavesAt, stopAt } from '@river-ferry/domain/trip';
+import { expectedDeparture, type Leg, leavesAt, stopAt } from '@river-ferry/domain/trip';
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { Scope } from '../../infra/scope.ts';
 import { dateIn } from '../../infra/zones.ts';
@@ -38,8 +38,11 @@ export function companyIn(party: Party): GroupedTicket[] {
 }
 
 /** The account's other travellers on the voyage. An unpaid adult is nobody's escort, but a held child needs one. */
-async function readOthers(scope: Scope, party: Party): Promise<GroupedTicket[]> {
-  const { id, userId, tripId } = party.booking;
+async function readOthers(
+  scope: Scope,
+  { trip, carrier }: TripWithCarrier,
+  { id, userId }: { id?: string; userId: string | null },
+): Promise<GroupedTicket[]> {
   if (userId === null) return [];
   const isLive = inArray(bookings.status, ['held', 'paid', 'partly_refunded']);
   const rows = await scope.db
@@ -47,18 +50,34 @@ async function readOthers(scope: Scope, party: Party): Promise<GroupedTicket[]> 
     .from(bookings)
     // The join makes Drizzle qualify column names, which the nested query needs.
     .innerJoin(trips, eq(trips.id, bookings.tripId))
-    .where(and(eq(bookings.userId, userId), eq(bookings.tripId, tripId), ne(bookings.id, id), isLive));
+    .where(
+      and(eq(bookings.userId, userId), eq(bookings.tripId, trip.id), id ? ne(bookings.id, id) : undefined, isLive),
+    );
   return rows.flatMap((other) => {
-    const [status, company] = [bookingStatusAt(other.booking, scope.now), companyIn({ ...party, ...other })];
+    const [status, company] = [bookingStatusAt(other.booking, scope.now), companyIn({ trip, carrier, ...other })];
     return status === 'expired' ? [] : status === 'held' ? unescorted(company) : company;
   });
+}
+
+/** The places of the account's adults who ride the whole leg: a child who is booked later is of their party. */
+export async function readEscortPlaces(
+  scope: Scope,
+  voyage: TripWithCarrier,
+  userId: string | null,
+  leg: Leg,
+): Promise<string[]> {
+  const others = await readOthers(scope, voyage, { userId });
+  const adults = others.filter(({ ageGroup, from, to }) => ageGroup === 'adult' && from <= leg.from && leg.to <= to);
+  return adults.flatMap(({ placeId }) => placeId ?? []);
 }
 
 /** A child of an unpaid booking who has no adult in it or on the account's tickets. Most parties need no query. */
 export async function findUnescorted(scope: Scope, party: Party): Promise<TicketRow | undefined> {
   const needy = unescorted(companyIn(party));
   if (needy.length === 0) return undefined;
-  return unescorted([...needy, ...(await readOthers(scope, party))]).find((child) => needy.includes(child));
+  return unescorted([...needy, ...(await readOthers(scope, party, party.booking))]).find((child) =>
+    needy.includes(child),
+  );
 }
 
 /** Refuses a new booking whose lap child has no adult to hold them, or whose young child has none to travel with. */
@@ -74,20 +93,31 @@ export async function requireEscorts(scope: Scope, party: Party, hasAdultElsewhe
   throw bookingRefusals.child_needs_adult({ traveller, isLapChild: false, age: party.carrier.aloneFromAge });
 }
 
-/** The children who would be left alone if the booking had only these tickets. Nothing counts once it has sailed. */
-export async function readLeftAlone(scope: Scope, party: Party, after: TicketRow[]): Promise<TicketRow[]> {
-  const { trip, booking } = party;
-  if (trip.kind !== 'voyage' || scope.now >= leavesAt(trip.stops, booking.fromStop)) return [];
-  const others = await readOthers(scope, party);
-  return leftAlone([...companyIn(party), ...others], [...companyIn({ ...party, tickets: after }), ...others]);
+interface Change {
+  /** Of any of the account's bookings on the voyage. */
+  leaving?: readonly Pick<TicketRow, 'id'>[];
+  /** The booking's tickets as they would stand. */
+  tickets?: TicketRow[];
 }
 
-export function without({ tickets }: Party, leaving: readonly Pick<TicketRow, 'id'>[]): TicketRow[] {
-  return tickets.filter((ticket) => !leaving.some(({ id }) => id === ticket.id));
+/** The children whom a change would leave alone. Nothing counts once the vessel has sailed. */
+export async function readLeftAlone(
+  scope: Scope,
+  party: Party,
+  { leaving = [], tickets = party.tickets }: Change,
+): Promise<TicketRow[]> {
+  const { trip, booking } = party;
+  if (trip.kind !== 'voyage' || scope.now >= leavesAt(trip.stops, booking.fromStop)) return [];
+  const others = await readOthers(scope, party, booking);
+  const after = [...companyIn({ ...party, tickets }), ...others];
+  return leftAlone(
+    [...companyIn(party), ...others],
+    after.filter((ticket) => !leaving.some(({ id }) => id === ticket.id)),
+  );
 }
 
 /** Call it under the trip's lock. */
-export async function requireNobodyLeftAlone(scope: Scope, party: Party, after: TicketRow[]): Promise<void> {
-  const children = await readLeftAlone(scope, party, after);
+export async function requireNobodyLeftAlone(scope: Scope, party: Party, change: Change): Promise<void> {
+  const children = await readLeftAlone(scope, party, change);
   if (children.length > 0) throw bookingRefusals.child_left_alone({ ticketIds: children.map(({ id }) => id) });
 }

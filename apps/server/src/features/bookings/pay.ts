@@ -27,7 +27,9 @@ async function billForBooking(tx: Tx, caller: Caller, bookingId: string): Promis
   if (hasTickets(booking.status)) throw paymentRefusals.already_paid();
   if (booking.endCause === 'old_ticket_gone') throw exchangeRefusals.exchange_ended();
   if (bookingStatusAt(booking, tx.now) !== 'held') throw bookingRefusals.hold_ended();
-  if ((await readSurrender(tx, record)) === null) throw exchangeRefusals.exchange_ended();
+  const old = await readSurrender(tx, record);
+  if ('ticketIds' in old) throw bookingRefusals.child_left_alone({ ticketIds: old.ticketIds });
+  if ('cause' in old) throw exchangeRefusals.exchange_ended();
 
   // In Russian, as a fiscal receipt must be.
   const { from, to } = booking.points ?? {
@@ -69,14 +71,14 @@ async function deliver(tx: Tx, record: BookingRecord, paymentId: string): Promis
   const obstacle = obstacleTo(record, tx.now);
   if (obstacle) return obstacle;
   const old = await readSurrender(tx, record);
-  if (old === null) {
-    await failHolds(tx, booking.tripId, [booking.id], 'old_ticket_gone');
+  if ('cause' in old) {
+    await failHolds(tx, booking.tripId, [booking.id], old.cause);
     return 'exchange_failed';
   }
   const hasLapsed = bookingStatusAt(booking, tx.now) !== 'held';
   if (hasLapsed && (await findUnescorted(tx, record))) return 'booking_ended';
   if (hasLapsed && !(await holdAgain(tx, record))) return 'places_gone';
-  if (old !== 'nothing') await surrender(tx, old, booking.id);
+  await surrender(tx, old, booking.id);
   issueTickets(tx, record, paymentId);
   return null;
 }

@@ -13,7 +13,7 @@ import type { Instant } from '@river-ferry/domain/time';
 import { isOnSale, leavesAt } from '@river-ferry/domain/trip';
 import { insertInto } from '../../infra/database/prepared.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
-import { boardingDate, requireEscorts } from './escorts.ts';
+import { boardingDate, readEscortPlaces, requireEscorts } from './escorts.ts';
 import { findPlaces, holdClaims, type LockedPlaces, requirePlaced, rivalBooking } from './places.ts';
 import { type BookingRecord, tellOwner } from './record.ts';
 import { type BookingRow, bookings, type Exchange, type TicketRow, tickets } from './tables.ts';
@@ -84,7 +84,7 @@ export async function reserve(tx: Tx, locked: LockedPlaces, reservation: Reserva
 
 /** `reserve` whatever the time, for a crew that sells after the vessel has left. */
 export async function placeParty(tx: Tx, locked: LockedPlaces, reservation: Reservation): Promise<BookingRecord> {
-  const { fare, riders } = reservation;
+  const { userId, fare, riders } = reservation;
   checkTravellers(locked, reservation);
   const wishes = riders.map((rider) => rider.placeId ?? null);
   const lapChildren = riders.filter((rider) => rider.lapChild).length;
@@ -93,7 +93,9 @@ export async function placeParty(tx: Tx, locked: LockedPlaces, reservation: Rese
     isChild: isYoung({ fareType, birthDate: person.birthDate }),
     kind,
   }));
-  const { places, notes } = requirePlaced(await findPlaces(tx, locked, { leg: fare, wishes, travellers, lapChildren }));
+  const beside = travellers.every(({ isChild }) => isChild) ? await readEscortPlaces(tx, locked, userId, fare) : [];
+  const request = { leg: fare, wishes, travellers, beside, lapChildren };
+  const { places, notes } = requirePlaced(await findPlaces(tx, locked, request));
   checkDocumentsAreFree(locked, reservation);
 
   const record = draftBooking(tx, locked, reservation, places);

@@ -8,7 +8,7 @@ import { and, eq, ne } from 'drizzle-orm';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { lockTrip } from '../trips/index.ts';
 import { handOver } from './amend.ts';
-import { requireNobodyLeftAlone, without } from './escorts.ts';
+import { requireNobodyLeftAlone } from './escorts.ts';
 import { type BookingRecord, readBooking } from './record.ts';
 import { refundTickets } from './refund.ts';
 import { type TicketRow, tickets } from './tables.ts';
@@ -66,7 +66,7 @@ export async function returnUnderRule(
   if (obstacle) throw bookingRefusals.not_returnable({ obstacle });
   if (refund !== shown) throw bookingRefusals.refund_changed({ refund, refundPct });
   const { ticket } = record;
-  await requireNobodyLeftAlone(tx, record, without(record, [ticket]));
+  await requireNobodyLeftAlone(tx, record, { leaving: [ticket] });
   const lapChild = record.tickets.find(({ lapOf }) => lapOf === ticket.id);
   const party = lapChild && lapChildTo ? await handOver(tx, record, lapChild, lapChildTo) : record.tickets;
   const refundIds = refundTickets(tx, { ...record, tickets: party }, [{ ticket, amount: refund }], 'returned');

@@ -20,6 +20,8 @@ export interface Exchange {
   tripId: string;
   ticketIds: string[];
   refundPct: number;
+  /** The account's further bookings that some of the tickets are in, each with its own return rule. */
+  others?: { bookingId: string; refundPct: number }[];
   refund: Kopecks;
 }
 

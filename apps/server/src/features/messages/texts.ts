@@ -76,6 +76,7 @@ const en = {
     not_carried: 'this trip can no longer carry you.',
     no_room: 'the seating changed, and places like yours are gone.',
     old_ticket_gone: 'the old ticket was returned, used or cancelled.',
+    child_left_alone: 'a child would have been left with no adult.',
   },
   disruption: {
     headings: {
@@ -179,6 +180,7 @@ const ru: typeof en = {
     not_carried: 'этот рейс вас уже не довезёт.',
     no_room: 'рассадка изменилась, и таких мест не осталось.',
     old_ticket_gone: 'прежний билет возвращён, использован или аннулирован.',
+    child_left_alone: 'ребёнок остался бы без взрослого.',
   },
   disruption: {
     headings: {

@@ -28,7 +28,6 @@ import {
   readBooking,
   refundTickets,
   requireNobodyLeftAlone,
-  without,
 } from '../bookings/index.ts';
 import { officeViews, search } from './find.ts';
 
@@ -66,7 +65,7 @@ async function refund(tx: Tx, call: Call<typeof refundOutsideRule>): Promise<{ r
     if (amount !== nearest) throw passengerRefusals.refund_under_minimum({ ticketId: id, nearest });
     return { ticket, amount };
   });
-  await requireNobodyLeftAlone(tx, record, without(record, call.body.tickets));
+  await requireNobodyLeftAlone(tx, record, { leaving: call.body.tickets });
   refundTickets(tx, record, refunds, 'by_carrier');
   if (refunds.some(({ ticket }) => ticket.status === 'valid'))
     enqueue(tx, bookingDisruptedJob, { bookingId: record.booking.id, cause: 'ticket_voided', shiftMin: 0 });

@@ -70,7 +70,7 @@ async function takeDocument(tx: Tx, record: TicketRecord, person: Person): Promi
     const isAdult = company.some(({ id, ageGroup }) => id === ticket.id && ageGroup === 'adult');
     if (!isAdult && company.some(({ lapOf }) => lapOf === ticket.id))
       throw bookingRefusals.lap_needs_adult(onlyTraveller('lap'));
-    await requireNobodyLeftAlone(tx, record, after);
+    await requireNobodyLeftAlone(tx, record, { tickets: after });
   }
   const { travellerKey } = person;
   if (travellerKey === null || travellerKey === ticket.travellerKey) return;
