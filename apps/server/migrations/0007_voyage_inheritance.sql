@@ -1,19 +1,28 @@
 ALTER TABLE "trips" ADD COLUMN "import_id" uuid;--> statement-breakpoint
 ALTER TABLE "trips" ADD COLUMN "inherited" json;--> statement-breakpoint
 -- An import's entry in the audit log follows its voyages, and ids begin with their time.
-UPDATE "trips" SET "import_id" = coalesce((
-  SELECT "audit_log"."id" FROM "audit_log"
-  WHERE "audit_log"."carrier_id" = "trips"."carrier_id" AND "action" = 'timetable.import'
-    AND "audit_log"."id" >= (left("trips"."id"::text, 13) || '-0000-0000-000000000000')::uuid
-  ORDER BY "audit_log"."id" LIMIT 1
-), "carrier_id")
-WHERE "source_key" LIKE 'sheet|%' OR "source_key" LIKE 'gtfs|%';--> statement-breakpoint
+-- The log is read once, since a feed from the command line has no entry and would search all of it for every voyage.
+WITH "imports" AS MATERIALIZED (
+  SELECT "id", "carrier_id" FROM "audit_log" WHERE "action" = 'timetable.import'
+), "moments" AS (
+  SELECT DISTINCT "carrier_id", left("id"::text, 13) AS "moment" FROM "trips"
+  WHERE "source_key" LIKE 'sheet|%' OR "source_key" LIKE 'gtfs|%'
+), "made" AS MATERIALIZED (
+  SELECT "carrier_id", "moment", coalesce((
+    SELECT "imports"."id" FROM "imports"
+    WHERE "imports"."carrier_id" = "moments"."carrier_id" AND "imports"."id" >= ("moment" || '-0000-0000-000000000000')::uuid
+    ORDER BY "imports"."id" LIMIT 1
+  ), "carrier_id") AS "import_id" FROM "moments"
+)
+UPDATE "trips" SET "import_id" = "made"."import_id" FROM "made"
+WHERE "made"."carrier_id" = "trips"."carrier_id" AND "made"."moment" = left("trips"."id"::text, 13)
+  AND ("source_key" LIKE 'sheet|%' OR "source_key" LIKE 'gtfs|%');--> statement-breakpoint
 -- A voyage may differ from its line only because it was sold, so the log decides what was set on the voyage itself.
 WITH "latest" AS (
   SELECT DISTINCT ON ("subject_id", "action") "subject_id", "action", "facts" FROM "audit_log"
   WHERE "action" IN ('voyage.swap', 'voyage.tariff', 'voyage.delay')
   ORDER BY "subject_id", "action", "at" DESC, "id" DESC
-), "told" AS (
+), "told" AS MATERIALIZED (
   SELECT "trips"."id",
     CASE WHEN "swap"."facts" ->> 'vesselId' = "trips"."vessel_id"::text AND "trips"."vessel_id" IS DISTINCT FROM "lines"."vessel_id"
       THEN jsonb_build_object('vesselId', "lines"."vessel_id") ELSE '{}' END
@@ -34,6 +43,7 @@ WITH "latest" AS (
   LEFT JOIN "latest" "tariff" ON "tariff"."subject_id" = "trips"."id" AND "tariff"."action" = 'voyage.tariff'
   LEFT JOIN "latest" "delay" ON "delay"."subject_id" = "trips"."id" AND "delay"."action" = 'voyage.delay'
   WHERE "trips"."kind" = 'voyage'
+    AND ("swap"."facts" IS NOT NULL OR "tariff"."facts" IS NOT NULL OR "trips"."import_id" IS NOT NULL)
 )
 UPDATE "trips" SET "inherited" = "told"."inherited"::json FROM "told"
 WHERE "told"."id" = "trips"."id" AND "told"."inherited" <> '{}';
