@@ -1,8 +1,10 @@
-import { addDays, type CalendarDate, daysBetween, type Instant, MINUTE } from './time.ts';
+import { addDays, type CalendarDate, daysBetween, HOUR, type Instant, MINUTE } from './time.ts';
 
 export const MAX_LINE_STOPS = 25;
 export const MAX_SEASON_DAYS = 400;
 export const MAX_SEASON_VOYAGES = 5000;
+/** A time that is put on the next day, and so comes later than this after the one before, may be a slip of the hand. */
+export const LONGEST_NIGHT = 12 * HOUR;
 
 /** A stop of a timetable. Times are `HH:MM` on the pier's own clock. */
 export interface Call {
@@ -66,6 +68,15 @@ export function startingAt(times: readonly CallTimes[], start: Instant): CallTim
 /** The first stop that is reached in no time, or -1. It is usually a time typed in the wrong zone. */
 export function instantLeg(times: readonly CallTimes[]): number {
   return times.findIndex(({ arriveAt }, index) => arriveAt - (times[index - 1]?.departAt ?? 0) < MINUTE);
+}
+
+/** How long the leg to a stop, or the stay at it, lasts when it is longer than a night only for running into the next day. */
+export function doubtfulWait(calls: readonly Call[], times: readonly CallTimes[], index: number): number | undefined {
+  const [call, at, previous, before] = [calls[index], times[index], calls[index - 1], times[index - 1]];
+  if (!call || !at || !previous || !before) return undefined;
+  const leg = call.extraDays === 0 && call.arrive < previous.depart ? at.arriveAt - before.departAt : 0;
+  const stay = call.depart < call.arrive ? at.departAt - at.arriveAt : 0;
+  return [leg, stay].find((wait) => wait > LONGEST_NIGHT);
 }
 
 export function weekdayOf(date: CalendarDate): number {

@@ -50,6 +50,9 @@ export const SeasonOutcome = z.object({
     .array(z.object({ voyage: VoyageLabel, other: VoyageLabel }))
     .describe('The first of them; any refuses the save'),
   revision: Revision,
+  nextDayWarnings: z
+    .array(VoyageLabel.shape.from.extend({ minutes: z.int() }))
+    .describe('Stops whose time is taken for the next day, which makes a leg or a stay of over 12 hours'),
 });
 export type SeasonOutcome = z.infer<typeof SeasonOutcome>;
 

@@ -2,7 +2,7 @@ import { Box, Button, Checkbox, FormControlLabel, IconButton, Stack, Typography 
 import { Call } from '@river-ferry/contract/office/itinerary';
 import type { Pier } from '@river-ferry/contract/piers';
 import { daysBetween, isoWithOffset, MINUTE, wallClock } from '@river-ferry/domain/time';
-import { MAX_LINE_STOPS, type PierClock, timesOf } from '@river-ferry/domain/timetable';
+import { doubtfulWait, MAX_LINE_STOPS, type PierClock, timesOf } from '@river-ferry/domain/timetable';
 import { BetweenHorizontalStart, Plus, X } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { required, TextInput } from 'react-admin';
@@ -14,7 +14,7 @@ import { blankCall, type CallValues, callsOf, type ItineraryValues } from './val
 const ANY_DAY = '2000-01-10';
 
 /** For each stop, what its times come to. It shows a slip, such as a stay of 23 hours, before anything is saved. */
-function useTimings(values: readonly CallValues[], piers: readonly Pier[]): string[] {
+function useTimings(values: readonly CallValues[], piers: readonly Pier[]): { text: string; isDoubtful: boolean }[] {
   const t = useTexts();
   const format = useFormat();
   const calls = callsOf(values);
@@ -27,7 +27,7 @@ function useTimings(values: readonly CallValues[], piers: readonly Pier[]): stri
     const arrival = isoWithOffset(arriveAt, offsetOf(calls[index]?.pierId));
     const day = daysBetween(ANY_DAY, wallClock(arrival).date);
     const previous = times[index - 1];
-    return [
+    const text = [
       previous && t('underWay', { duration: format.duration(arriveAt - previous.departAt) }),
       departAt > arriveAt && t('stays', { duration: format.duration(departAt - arriveAt) }),
       day > 0 && t('onDay', { number: day + 1 }),
@@ -35,6 +35,7 @@ function useTimings(values: readonly CallValues[], piers: readonly Pier[]): stri
     ]
       .filter(Boolean)
       .join(' · ');
+    return { text, isDoubtful: doubtfulWait(calls, times, index) !== undefined };
   });
 }
 
@@ -70,9 +71,9 @@ export function CallsEditor(): ReactNode {
                 component="p"
                 px={1.75}
                 pt={0.25}
-                color={isRepeat ? 'error' : 'text.secondary'}
+                color={isRepeat ? 'error' : timings[index]?.isDoubtful ? 'warning' : 'text.secondary'}
               >
-                {isRepeat ? t('samePier') : timings[index]}
+                {isRepeat ? t('samePier') : timings[index]?.text}
               </Typography>
             </Box>
             {showsDays && (

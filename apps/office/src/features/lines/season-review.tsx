@@ -1,14 +1,25 @@
 import { Alert, Box, Typography } from '@mui/material';
 import type { SeasonOutcome } from '@river-ferry/contract/office/lines';
+import { MINUTE } from '@river-ferry/domain/time';
 import type { ReactNode } from 'react';
-import { ConfirmDialog, Failure, FormRow, type Review, Table, useKitTexts, VoyageName } from '../../kit/index.ts';
+import {
+  ConfirmDialog,
+  Failure,
+  FormRow,
+  type Review,
+  Table,
+  useFormat,
+  useKitTexts,
+  VoyageName,
+} from '../../kit/index.ts';
 import { RevisionList } from '../revisions/index.ts';
 import { useTexts } from './texts.ts';
 
 export function SeasonReview({ preview, refusal, answer }: Review<SeasonOutcome>): ReactNode {
   const t = useTexts();
   const kit = useKitTexts();
-  const { revision, keptCount, clashes, clashCount } = preview;
+  const format = useFormat();
+  const { revision, keptCount, clashes, clashCount, nextDayWarnings } = preview;
   return (
     <ConfirmDialog
       title={t('reviewTitle')}
@@ -31,6 +42,11 @@ export function SeasonReview({ preview, refusal, answer }: Review<SeasonOutcome>
           </Box>
         ))}
       </FormRow>
+      {nextDayWarnings.map((stop) => (
+        <Alert key={`${stop.name} ${stop.minutes}`} severity="warning">
+          {t('nextDay', { pier: format.name(stop), duration: format.duration(stop.minutes * MINUTE) })}
+        </Alert>
+      ))}
       {clashCount > 0 && (
         <>
           <Alert severity="error">{t('clashes', { count: clashCount })}</Alert>

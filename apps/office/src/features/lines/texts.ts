@@ -42,6 +42,8 @@ export const useTexts = defineTexts('lines', {
       other: 'The vessel would be in two places at once on {{count}} voyages. Change the times or the vessel.',
     },
     voyage: 'Voyage',
+    nextDay:
+      'A time at {{pier}} is taken for the next day, {{duration}} after the one before it. If that is a slip, go back and correct it.',
     clashesWith: 'Overlaps with',
   },
   ru: {
@@ -86,6 +88,8 @@ export const useTexts = defineTexts('lines', {
       many: 'В {{count}} рейсах судно оказалось бы в двух местах сразу. Измените время или судно.',
     },
     voyage: 'Рейс',
+    nextDay:
+      'Время у причала «{{pier}}» отнесено к следующему дню: через {{duration}} после предыдущего. Если это опечатка, вернитесь и исправьте её.',
     clashesWith: 'Пересекается с рейсом',
   },
 });

@@ -13,7 +13,9 @@ import {
   addVesselOf,
   buy,
   createWorld,
+  hold,
   lineInput,
+  mailTo,
   vesselInput,
 } from '../../testing/index.ts';
 import { voyageDesk } from '../../testing/timetables.ts';
@@ -52,7 +54,7 @@ async function scene() {
   const passenger = await addPerson(world);
   const desk = voyageDesk(world, operator);
   return {
-    ...{ world, operator, passenger, desk, params, lineOf, usual },
+    ...{ world, operator, passenger, piers, desk, params, lineOf, usual },
     /** As the back office does it, so each save must also match its preview. */
     async save(changes = {}) {
       const request = { params, body: lineOf(changes) };
@@ -102,6 +104,27 @@ test('a departure is left out, and said to be, while its vessel is on a sold voy
   ]);
   await desk.cancel((await desk.leaving('03T10:00')).id);
   expect(await save({ starts: ['10:30'] })).toMatchObject({ added: 1 });
+});
+
+test('a sold voyage in the way of one new departure leaves its day the other', async () => {
+  const { desk, save, sell } = await scene();
+  const stops = { Alder: 0, Cedar: 150 };
+  await save({ stops, starts: ['08:00', '12:00', '16:00'], lastDay: '2027-06-02' });
+  await sell('02T12:00');
+  expect(told(await save({ stops, starts: ['13:15', '16:30'], lastDay: '2027-06-02' }))).toEqual([
+    ...['02T08:00 removed', '02T12:00 kept sold'],
+    ...['02T13:15 omitted vessel_busy', '02T16:00 changed'],
+  ]);
+  expect(await desk.departures()).toEqual(['02T12:00', '02T16:30']);
+});
+
+test('an arrival just before the departure is warned of, and a night’s or a long day’s voyage is not', async () => {
+  const { preview } = await scene();
+  const warnings = async (start, minutes) =>
+    (await preview({ starts: [start], stops: { Alder: 0, Cedar: minutes } })).nextDayWarnings;
+  expect(await warnings('08:00', -10)).toMatchObject([{ name: 'Cedar', minutes: 23 * 60 + 50 }]);
+  expect(await warnings('22:00', 8 * 60)).toEqual([]);
+  expect(await warnings('06:00', 14 * 60)).toEqual([]);
 });
 
 test('a new stop keeps what was set on an unsold voyage, and a cancelled one stays cancelled', async () => {
@@ -154,6 +177,25 @@ test('a returned ticket still names its piers once its voyage has gained a stop'
   await save({ stops: WITH_BIRCH });
   expect((await desk.open(trip.id)).stops).toHaveLength(3);
   expect((await passenger.api(getBooking, { params: { id } })).trip.to).toMatchObject({ name: 'Cedar' });
+});
+
+test('a lapsed hold to a stop that goes keeps a cancelled copy, and the voyage goes on with what was set on it', async () => {
+  const { world, passenger, piers, desk, save } = await scene();
+  await save({ stops: WITH_BIRCH });
+  const { id } = await desk.leaving('04T10:00');
+  await desk.setAdultFare(id, 60_000);
+  await desk.block(id, '2D', 0, 2);
+  await hold(world, passenger, { id, from: piers.Alder, to: piers.Birch });
+  await world.advance(HOUR);
+  const letters = await mailTo(world, passenger.email);
+
+  expect((await save()).revision.voyages.at(-1)).toMatchObject({ id, isReplaced: true });
+  const voyage = await desk.leaving('04T10:00');
+  expect(faresOf(voyage)).toEqual(['0-1 60000']);
+  expect(voyage.claims).toMatchObject([{ from: 0, to: 1, placeIds: ['2D'] }]);
+  expect((await save()).revision.voyages).toEqual([]);
+  await world.advance(MINUTE);
+  expect(await mailTo(world, passenger.email)).toEqual(letters);
 });
 
 test('fares set back to the line’s follow it again, and a line that passes through a voyage’s own does not take them', async () => {

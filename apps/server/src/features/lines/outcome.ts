@@ -1,13 +1,23 @@
-import type { SeasonOutcome } from '@river-ferry/contract/office/lines';
+import type { LineInput, SeasonOutcome } from '@river-ferry/contract/office/lines';
 import { MAX_NAMED_VOYAGES } from '@river-ferry/contract/office/voyages';
+import { MINUTE } from '@river-ferry/domain/time';
+import { doubtfulWait } from '@river-ferry/domain/timetable';
 import { stopAt } from '@river-ferry/domain/trip';
 import type { Scope } from '../../infra/scope.ts';
 import { movedSailing, Preview } from '../revisions/index.ts';
-import { clashesOf, labelOf, type Sailing } from '../voyages/index.ts';
+import { type Course, clashesOf, labelOf, readCourse, type Sailing } from '../voyages/index.ts';
 import { type LineEdit, type Outline, planSeason, type SeasonPart } from './plan.ts';
 
 /** Saves a part of the season, and returns the ids of the voyages that it made. */
 type Writer = (part: SeasonPart) => Promise<string[]>;
+
+function nextDayWarningsOf({ calls, season }: LineInput, course: Course): SeasonOutcome['nextDayWarnings'] {
+  const stops = stopAt(course.stopsOn(season.firstDay, [stopAt(calls, 0).depart]), 0);
+  return stops.flatMap(({ name, nameEn }, index) => {
+    const wait = doubtfulWait(calls, stops, index);
+    return wait ? [{ name, nameEn, minutes: wait / MINUTE }] : [];
+  });
+}
 
 /** The preview and the save both come through here, so the one can't tell another story than the other. */
 export async function reviseSeason(
@@ -16,12 +26,13 @@ export async function reviseSeason(
   outlines: readonly Outline[],
   write?: Writer,
 ): Promise<SeasonOutcome> {
-  const { vessel } = edit;
+  const { line, vessel } = edit;
+  const course = await readCourse(scope, line);
   const preview = new Preview();
   const sailings: Sailing[] = [];
   // Saved voyages that are not to be counted: those that go, and those that `sailings` already has.
   const ignored: string[] = [];
-  for await (const part of planSeason(scope, edit, outlines)) {
+  for await (const part of planSeason(scope, edit, course, outlines)) {
     for (const { stops } of part.added) {
       preview.addNew(stops, vessel.name);
       sailings.push({ vesselId: vessel.id, stops: [stopAt(stops, 0), stopAt(stops, stops.length - 1)] });
@@ -53,5 +64,6 @@ export async function reviseSeason(
       .slice(0, MAX_NAMED_VOYAGES)
       .map(({ voyage, other }) => ({ voyage: labelOf(voyage), other: labelOf(other) })),
     revision,
+    nextDayWarnings: nextDayWarningsOf(line, course),
   };
 }

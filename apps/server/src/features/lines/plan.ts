@@ -17,7 +17,7 @@ import {
 import { readUse } from '../trips/index.ts';
 import { type Trip, trips } from '../trips/tables.ts';
 import type { Vessel } from '../vessels/tables.ts';
-import { readCourse } from '../voyages/index.ts';
+import type { Course } from '../voyages/index.ts';
 import { dayOf, pairSlots, type Slot, slotKey } from './slots.ts';
 
 export interface LineEdit {
@@ -67,11 +67,11 @@ function* daysInParts(days: readonly CalendarDate[], sizeOf: (day: CalendarDate)
 export async function* planSeason(
   scope: Scope,
   edit: LineEdit,
+  course: Course,
   outlines: readonly Outline[],
 ): AsyncGenerator<SeasonPart> {
   const { id, line, vessel } = edit;
   const { db, now } = scope;
-  const course = await readCourse(scope, line);
   const today = dateIn(course.timeZone, now);
   const sailingDays = new Set(daysOf(line.season).filter((date) => date >= today));
   const starts = [...new Set([stopAt(line.calls, 0).depart, ...line.otherStarts])].sort();

@@ -32,7 +32,7 @@ import { readManifest } from './manifest.ts';
 import { setOnSale } from './off-sale.ts';
 import { canDelete, labelOf, pageOfVoyages, readOwnVoyage, voyageView } from './rows.ts';
 
-export { readCourse } from './course.ts';
+export { type Course, readCourse } from './course.ts';
 export { clashesOf, type Sailing } from './duties.ts';
 export { LONGEST_VOYAGE, labelOf, officeVoyageRows, readOwnVoyage } from './rows.ts';
 

@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE } from '@river-ferry/domain/time';
+import { LONGEST_NIGHT } from '@river-ferry/domain/timetable';
 import { offsetIn } from '../../../infra/zones.ts';
 import type { Findings } from '../findings.ts';
 import { nameIndex, nameKey } from '../names.ts';
@@ -11,9 +12,6 @@ export interface Known {
   piers: TimetablePier[];
   vessels: { name: string; nameEn?: string }[];
 }
-
-/** An arrival that is put on the next day and makes a longer voyage than this may be a slip of the hand. */
-const LONGEST_NIGHT = 12 * HOUR;
 
 /** When a pier's clock shows this time: never in the hour that spring skips, twice in the one that autumn repeats. */
 function instantsOf(day: number, { seconds }: ClockTime, { timeZone }: TimetablePier): number[] {
