@@ -35,7 +35,7 @@ export const ImportQuery = z.object({
   language: Language.optional().describe("Of the messages; the operator's own by default"),
   returnRule: RuleText.optional().describe('`hoursBefore:refundPct` rows, such as `24:90,2:50,0:0`'),
   changeSold: Flag.default(false).describe('Also change the times and fares of voyages that have tickets'),
-  removeMissing: Flag.default(false).describe("Also remove other imports' unsold voyages that the file's days lack"),
+  removeMissing: Flag.default(false).describe('Remove unsold voyages of earlier imports that the file has dropped'),
   addOnly: Flag.default(false).describe(
     'The file is no new edition of an earlier one, however like it: replace nothing',
   ),

@@ -45,7 +45,9 @@ test.for([
   ['a mistyped last day', [1, 2, 3, 14], [1, 2, 3, 4], '01,02,03,04'],
   ['a mistyped first day', [1, 12, 13], [12, 13, 14], '12,13,14'],
   ['a day that was one too late', [1, 2, 3, 5], [1, 2, 3, 4], '01,02,03,04'],
-  ['a deleted row', [1, 2, 3, 4], [1, 2, 4], '01,02,04'],
+  ['a mistyped day among the others', [1, 2, 6, 9], [1, 2, 3, 9], '01,02,03,09'],
+  ['the weekdays alone', [1, 2, 3, 4, 5, 6, 7], [1, 2, 5, 6, 7], '01,02,03,04,05,06,07'],
+  ['a file that has moved on and filled a gap', [1, 2, 4, 5], [2, 3, 4, 5, 6], '01,02,03,04,05,06'],
   ['a file that has moved on', [1, 2, 3, 4], [2, 3, 4, 5], '01,02,03,04,05'],
   ['the first days alone', [1, 2, 3, 4], [1, 2, 3], '01,02,03,04'],
   ['a few rows out of many', [1, 2, 3, 4, 5, 6], [1, 6], '01,02,03,04,05,06'],
@@ -85,6 +87,34 @@ test('files for another month or route remove nothing, nor does an edition that 
   await send(rows([1, 2, 3], { to: 'Cedar', hour: 16 }));
   await send(rows([1, 2, 3], { adult: 600 }));
   expect(await desk.list()).toHaveLength(10);
+});
+
+test('a row that is only left out is named, and goes when asked, while the way back from another file stays', async () => {
+  const { desk, send } = await office();
+  await send(rows([1, 2, 3, 4]));
+  await send([1, 2, 3, 4].map((day) => `${day}.7.2027;Meteor;Birch;Alder;15:00;16:00;550;275;300`));
+  expect(told(await send(rows([1, 2, 4]), { dryRun: true }))).toEqual(['03T08:00 kept not_listed']);
+  expect(await send(rows([1, 2, 4]), { removeMissing: true })).toMatchObject({ removedCount: 1 });
+  expect(await desk.list()).toHaveLength(7);
+});
+
+test.for([
+  ['most days of the first', [1, 2, 3, 4, 5, 6, 7], [1, 2, 5, 6, 7]],
+  ['one of two days', [1, 2], [1]],
+  ['many more days than the first', [2], [1, 2, 3]],
+])('a second boat on %s is added with a warning', async ([, first, second]) => {
+  const { desk, send } = await office();
+  await send(rows(first));
+  expect((await send(rows(second, { vessel: 'Valdai' }))).warnings).toMatchObject([{ code: 'second_boat' }]);
+  expect(await desk.list()).toHaveLength(first.length + second.length);
+});
+
+test('a vessel and a date corrected at once leave one voyage for each row', async () => {
+  const { desk, send, days } = await office();
+  await send(rows([1, 2, 3, 14]));
+  await send(rows([1, 2, 3, 4], { vessel: 'Valdai' }));
+  expect(await days()).toBe('01,02,03,04');
+  expect(new Set((await desk.list()).map(({ vesselName }) => vesselName))).toEqual(new Set(['Valdai']));
 });
 
 test('a vessel corrected in every row changes the voyages in place, and revives no cancelled one', async () => {

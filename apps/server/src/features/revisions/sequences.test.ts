@@ -75,10 +75,13 @@ const SOURCES = {
       const row = (day, start) =>
         `${day}.06.2027;Boat ${vessel};${names[1]};${names[3]};${clock(start)};${clock(start + 60)};${adult};0;0`;
       // The days around are in every edition, which is how it is known for one.
-      const around = [7, 8, 9, 10, 13, 14, 15].map((day) => row(day, 480));
+      const around = [7, 8, 9, 10, 13, 14].flatMap((day) => [480, 720, 960].map((start) => row(day, start)));
       const rows = ['Date;Vessel;From;To;Departs;Arrives;Adult;Child;Concession', ...around];
       rows.push(...days.flatMap((day) => starts.map((start) => row(day, start))));
-      return operator.api(importTimetable, { query, body: Buffer.from(rows.join('\n')) });
+      return operator.api(importTimetable, {
+        query: { ...query, removeMissing: true },
+        body: Buffer.from(rows.join('\n')),
+      });
     }
     return {
       piersOf: () => [1, 3],

@@ -121,6 +121,8 @@ export const en = {
   vessel_twice: ({ row }: { row: number }) => `The vessel is still on the voyage in row ${row} at this time.`,
   vessel_busy: ({ value, at }: Voyage) => `The vessel is on another voyage at this time: ${value}, ${moment(at)}.`,
   past_voyages: ({ count }: Count) => `Voyages that have already left are not imported: ${number(count)}.`,
+  second_boat: ({ count }: Count) =>
+    `New voyages that leave in the same minute and on the same route as another vessel’s: ${number(count)}. Both will be on sale. To correct a vessel, import the whole earlier file with the right one.`,
   kept_sold: ({ value, at }: Voyage) =>
     `${value}, ${moment(at)} has tickets, so it stays as it is unless you ask to change it.`,
   kept_booked: ({ value, at }: Voyage) =>

@@ -5,12 +5,13 @@ import type { Scope } from '../../../infra/scope.ts';
 import { isSpokenFor } from '../../revisions/index.ts';
 import { readUse } from '../../trips/index.ts';
 import { type Trip, trips } from '../../trips/tables.ts';
-import { startOf, type Timetable } from '../timetable.ts';
+import { itemAt, startOf, type Timetable } from '../timetable.ts';
 import { type Draft, sourceOf } from './draft.ts';
 import {
   asTimetabled,
   Matching,
   overlaps,
+  routeOf,
   sameButPiers,
   sameButVessel,
   sameDay,
@@ -32,16 +33,21 @@ export interface Recognition {
   matches: Map<Draft, Trip>;
   /** The earlier import that the file is a new edition of; the one that it repeats most, if there are several. */
   importId?: string;
-  /** Voyages of an earlier edition that this one has done away with. */
+  /** Voyages of an earlier edition in whose place this one has others. */
   dropped: Trip[];
-  /** Imported voyages in the file's days that it does not list, though nothing shows that it speaks for them. */
+  /** Imported voyages in the file's days that it merely leaves out, as a file of weekdays does the weekends. */
   missing: Trip[];
   /** An earlier edition's voyages on other days. */
   beyond: Trip[];
 }
 
+/** A file corrects an import's vessel if it has this many of its departures for each one in which they differ. */
+const ALIKE_PER_DIFFERENT = 3;
+
 const vesselsOf = ({ drafts }: Reading): Set<string | null> => new Set(drafts.map(({ vessel }) => vessel.vesselId));
 const importOf = (trip: Trip): string | null => trip.importId;
+const comingOf = ({ unmatched }: Matching, { now }: Scope): Draft[] =>
+  unmatched.filter(({ voyage }) => startOf(voyage) > now);
 
 /** Up to `limit` of an import's voyages that are still to sail, outside a spreadsheet's days. */
 function readBeyond({ db, now }: Scope, { timetable, carrierId }: Reading, id: string, limit: number): Promise<Trip[]> {
@@ -60,22 +66,29 @@ function readBeyond({ db, now }: Scope, { timetable, carrierId }: Reading, id: s
 }
 
 /**
- * Voyages outside the file's days were mistyped, and not merely left to an earlier file, when new rows take their
- * place and the file has not just moved on: a new row falls among the earlier edition's days, or they lie further
- * from the file than any of its days from the next.
+ * The voyages of an earlier edition that were mistyped: on their route the file has one new row for each that it lacks.
+ * It has not just moved on if those rows fall among the earlier days, or if no such voyage borders on its own days.
  */
-function areStrays(beyond: Trip[], earlier: Trip[], added: Draft[], { drafts, timetable }: Reading): boolean {
-  if (beyond.length > added.length) return false;
-  const times = [...earlier, ...beyond].map(({ departAt }) => departAt).sort((a, b) => a - b);
-  if (added.some(({ voyage }) => startOf(voyage) > Number(times[0]) && startOf(voyage) < Number(times.at(-1))))
-    return true;
+function mistypedOf(lacking: Trip[], earlier: Trip[], added: Draft[], { drafts, timetable }: Reading): Trip[] {
+  const { from, until } = timetable.period;
+  const times = [...earlier, ...lacking].map(({ departAt }) => departAt).sort((a, b) => a - b);
+  const isAmongEarlier = ({ voyage }: Draft): boolean =>
+    startOf(voyage) > itemAt(times, 0) && startOf(voyage) < itemAt(times, -1);
   const starts = drafts.map(({ voyage }) => startOf(voyage)).sort((a, b) => a - b);
   const widestGap = starts.reduce(
     (widest, start, index) => Math.max(widest, start - (starts[index - 1] ?? start)),
     DAY,
   );
-  const { from, until } = timetable.period;
-  return beyond.every(({ departAt }) => Math.max(from - departAt, departAt - until) > widestGap);
+  function borders({ departAt }: Trip): boolean {
+    const distance = Math.max(from - departAt, departAt - until);
+    return distance >= 0 && distance <= widestGap;
+  }
+
+  const addedOn = groupBy(added, routeOf);
+  return [...groupBy(lacking, (trip) => asTimetabled(trip).piers)].flatMap(([route, gone]) => {
+    const rows = addedOn.get(route) ?? [];
+    return rows.length === gone.length && (rows.every(isAmongEarlier) || !gone.some(borders)) ? gone : [];
+  });
 }
 
 /** Pairs the voyages whose vessel, pier or time of day the file corrects. */
@@ -88,13 +101,15 @@ async function pairCorrected(
 ): Promise<void> {
   const related = new Set([...matching.matches.values()].map(importOf));
   const isImported = new Set(imported);
-  // A file that repeats nothing may be another boat's. It corrects the vessel if it has most of an import's voyages.
+  // A file that repeats nothing may be another boat's, which shares some of the departures.
   await matching.pairBy(sameButVessel, (trip) => isImported.has(trip));
+  const added = comingOf(matching, scope).length;
   for (const [id, earlier] of groupBy(imported, importOf)) {
     const count = earlier.filter((trip) => !matching.left.has(trip)).length;
     if (id === null || count === 0 || related.has(id)) continue;
     const unlisted = earlier.filter((trip) => matching.left.has(trip) && isOpen(trip));
-    if (unlisted.length + (await readBeyond(scope, reading, id, count + 1)).length <= count) related.add(id);
+    const lacking = unlisted.length + (await readBeyond(scope, reading, id, count)).length;
+    if (Math.max(lacking, added) * ALIKE_PER_DIFFERENT <= count) related.add(id);
     else matching.release((trip) => trip.importId === id);
   }
 
@@ -136,14 +151,16 @@ export async function recognise(scope: Scope, reading: Reading, saved: Trip[]): 
   const matching = new Matching(drafts, saved);
   await matching.pairRepeated();
   if (!reading.addOnly) await pairCorrected(scope, reading, matching, imported, (trip) => open.has(trip));
-  const { matches, left, unmatched: added } = matching;
+  const { matches, left } = matching;
+  const added = comingOf(matching, scope);
 
-  const vessels = vesselsOf(reading);
-  const routes = new Set(drafts.map(({ piers }) => piers.map((pier) => pier.pierId).join()));
-  const hasItsVessel = (trip: Trip): boolean => vessels.has(asTimetabled(trip).vesselId);
-  // A feed's route is its vessel. A file that leaves out a whole route does not speak for it.
-  const hasItsRoute = (trip: Trip): boolean =>
-    timetable.kind === 'gtfs' ? hasItsVessel(trip) : routes.has(asTimetabled(trip).piers);
+  const vessels = new Set([...vesselsOf(reading), ...[...matches.values()].map((trip) => asTimetabled(trip).vesselId)]);
+  const routes = new Set(drafts.map(routeOf));
+  function speaksFor(trip: Trip, isOtherFile: boolean): boolean {
+    if (timetable.kind === 'gtfs') return true;
+    const { vesselId, piers } = asTimetabled(trip);
+    return vessels.has(vesselId) && (!isOtherFile || routes.has(piers));
+  }
 
   const matched = new Set([...matches.values()].map(({ id }) => id));
   const isUnmatched = ({ id }: Trip): boolean => !matched.has(id);
@@ -158,14 +175,16 @@ export async function recognise(scope: Scope, reading: Reading, saved: Trip[]): 
     // A new edition has most of the earlier one, or half of it and something in place of the rest.
     const lacking = unlisted.length + beyond.length;
     const isEdition = mayBeEdition && (repeated > lacking || (repeated === lacking && added.length > 0));
+    const mistyped = new Set(isEdition ? mistypedOf([...unlisted, ...beyond], earlier, added, reading) : []);
+    // A file that repeats the way there says nothing of the way back, which came in a file of its own.
+    const isOtherFile = repeated === 0 && matches.size > 0;
     for (const trip of unlisted) {
-      if (isEdition && hasItsRoute(trip)) found.dropped.push(trip);
-      else if (timetable.kind === 'gtfs' || hasItsVessel(trip)) found.missing.push(trip);
+      if (mistyped.has(trip)) found.dropped.push(trip);
+      else if (speaksFor(trip, isOtherFile)) found.missing.push(trip);
     }
     if (!isEdition) continue;
     found.importId ??= id;
-    const areTypos = beyond.every(hasItsRoute) && areStrays(beyond, earlier, added, reading);
-    for (const trip of beyond) found[areTypos ? 'dropped' : 'beyond'].push(trip);
+    for (const trip of beyond) found[mistyped.has(trip) ? 'dropped' : 'beyond'].push(trip);
   }
   return found;
 }

@@ -15,9 +15,11 @@ interface Identity {
   timeZone: string;
 }
 
-const identityOfDraft = ({ voyage, vessel, piers }: Draft): Identity => ({
+export const routeOf = ({ piers }: Pick<Draft, 'piers'>): string => piers.map((pier) => pier.pierId).join();
+
+export const identityOfDraft = ({ voyage, vessel, piers }: Draft): Identity => ({
   vesselId: vessel.vesselId,
-  piers: piers.map((pier) => pier.pierId).join(),
+  piers: routeOf({ piers }),
   departAt: startOf(voyage),
   timeZone: itemAt(piers, 0).timeZone,
 });

@@ -10,6 +10,7 @@ import { readUse } from '../../trips/index.ts';
 import type { Trip } from '../../trips/tables.ts';
 import { endOf, itemAt, startOf } from '../timetable.ts';
 import { offerTo, stopsOf } from './draft.ts';
+import { asTimetabled, identityOfDraft, sameButVessel } from './match.ts';
 import type { Entry, Plan } from './plan.ts';
 
 export interface Review {
@@ -65,6 +66,19 @@ function warnIfHeld({ timetable: { findings }, terms }: Plan, { voyage }: Entry,
   findings.warn(voyage.origin, code, labelOf(before));
 }
 
+/** A second boat on a departure may be meant, or be a corrected vessel that the file gave too little sign of. */
+function warnOfSecondBoats({ entries, saved, terms, timetable }: Plan, revisions: VoyageRevision[]): void {
+  if (terms.addOnly) return;
+  const removed = revisions.flatMap(({ fate, before }) => (fate === 'removed' ? [before] : []));
+  const known = new Set([...removed, ...entries.map((entry) => entry.saved)]);
+  const others = saved.filter((trip) => trip.status === 'scheduled' && !known.has(trip));
+  const departures = new Set(others.map((trip) => sameButVessel(asTimetabled(trip))));
+  const twins = entries.filter(
+    (entry) => entry.change === 'new' && departures.has(sameButVessel(identityOfDraft(entry))),
+  );
+  if (twins[0]) timetable.findings.warn(twins[0].voyage.origin, 'second_boat', { count: twins.length });
+}
+
 function checkClashes({ entries, saved, vessels, timetable }: Plan, revisions: VoyageRevision[]): void {
   const real = new Set<string | null>(vessels.filter((vessel) => !vessel.isFromFeed).map(({ id }) => id));
   const gone = new Set(revisions.flatMap(({ fate, before }) => (fate === 'removed' ? [before.id] : [])));
@@ -118,6 +132,7 @@ export async function review(scope: Scope, plan: Plan): Promise<Review> {
   }
 
   const revisions = [...listed, ...unlisted];
+  warnOfSecondBoats(plan, revisions);
   checkClashes(plan, revisions);
   const missingCount = missing.filter(({ fate }) => fate === 'removed').length;
   return { revisions, soldCount: listed.filter(needsLeave).length, missingCount };
