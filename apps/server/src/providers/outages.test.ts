@@ -152,6 +152,17 @@ describe('a refund', () => {
     expect(smtp.received.at(-1).mail.text).toMatch(/495/);
   });
 
+  test('that stays unknown comes back to staff after they have taken note of it', async () => {
+    const { shop, admin, pay, giveBack, repeat, attentionOf, settle } = await setUp();
+    await pay();
+    shop.failNext('GET /refunds', ...Array(25).fill(403));
+    await giveBack();
+    await repeat(10, HOUR);
+    await settle(admin, (await attentionOf(admin))[0], 'close');
+    await repeat(10, HOUR);
+    expect(await attentionOf(admin)).toMatchObject([{ kind: 'refund_stuck' }]);
+  });
+
   test('that is refused shows as held up, until the operator sends it again', async () => {
     const { world, shop, operator, pay, giveBack, seen, attentionOf, settle, faults } = await setUp();
     await pay();

@@ -32,7 +32,7 @@ export function bookingView({ now, keyring }: Pick<Scope, 'now' | 'keyring'>, re
     if (status === 'reserved') return [];
     // A standing ticket shows what it is still worth, which is what a phone works out its return from.
     const rebate = status === 'refunded' ? 0 : ticket.refunded;
-    const line = { ...lineOf(ticket), fare: ticket.fare - rebate, supplement: ticket.supplement - rebate };
+    const line = { ...lineOf(ticket), fare: ticket.fare - rebate, supplement: Math.max(0, ticket.supplement - rebate) };
     const claim = { ...leg, keyId: signer.id, code, tripId: trip.id, placeId: line.placeId, fareType: line.fareType };
     const qr = writeTicketQr(claim, signer.sign);
     const used = usedAt === null ? null : isoIn(from.timeZone, usedAt);

@@ -3,15 +3,27 @@ import { PASSENGER_APP_SCHEME, type PaymentRequest } from '@river-ferry/contract
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { html } from '../../infra/html.ts';
-import { languageOf, sendHtml } from '../../infra/pages.ts';
+import { languageOf, pageHead, sendHtml } from '../../infra/pages.ts';
 import type { Settings } from '../../infra/settings.ts';
 import type { Trail } from './tables.ts';
 
 export const RETURN_PATH = '/pay/done';
 
 const TEXTS = {
-  en: { title: 'Go back to the app', message: 'It will show how the payment went.', back: 'Open the app' },
-  ru: { title: 'Вернитесь в приложение', message: 'Результат оплаты появится там.', back: 'Открыть приложение' },
+  en: {
+    title: 'Go back to the app',
+    phone: 'It will show how the payment went.',
+    web: 'Close this tab. The one with the app will show how the payment went.',
+    back: 'Open the app',
+    ifClosed: 'If you have closed that one:',
+  },
+  ru: {
+    title: 'Вернитесь в приложение',
+    phone: 'Результат оплаты появится там.',
+    web: 'Закройте эту вкладку. Результат оплаты появится в той, где открыто приложение.',
+    back: 'Открыть приложение',
+    ifClosed: 'Если вы её уже закрыли:',
+  },
 } satisfies Record<Language, object>;
 
 const ReturnQuery = z.object({
@@ -38,24 +50,24 @@ export function returnUrlFor(
  */
 export function sendReturnPage(request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const language = languageOf(request);
-  const { title, message, back } = TEXTS[language];
+  const t = TEXTS[language];
   const { bill, to } = ReturnQuery.parse(request.query);
-  const link = `${to === 'phone' ? `${PASSENGER_APP_SCHEME}://` : '/'}${bill ? `${bill}/pay` : ''}`;
+  const isPhone = to === 'phone';
+  const link = `${isPhone ? `${PASSENGER_APP_SCHEME}://` : '/'}${bill ? `${bill}/pay` : ''}`;
   // A browser may refuse to open an app without a tap, so the button stays beside the redirect.
   const page = html`<!doctype html>
 <html lang="${language}">
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<meta name="color-scheme" content="light dark">
-${to === 'phone' && html`<meta http-equiv="refresh" content="0; url=${link}">`}
-<title>River Ferry</title>
-<body style="font: 17px/1.5 system-ui, sans-serif; max-width: 26rem; margin: 18vh auto; padding: 0 24px">
-<main>
-  <h1 style="font-size: 24px">${title}</h1>
-  <p>${message}</p>
-  <a href="${link}" style="display: block; margin-top: 32px; padding: 14px; border-radius: 14px; background: #0b4f7c;
-    color: #fff; font-weight: 600; text-align: center; text-decoration: none">${back}</a>
-</main>
+  <head>
+    ${pageHead(t.title)}
+    ${isPhone && html`<meta http-equiv="refresh" content="0; url=${link}">`}
+  </head>
+  <body>
+    <main class="card" style="margin-top: 18vh">
+      <h1 class="lead">${t.title}</h1>
+      ${isPhone ? html`<p>${t.phone}</p>` : html`<p>${t.web}</p><p class="quiet">${t.ifClosed}</p>`}
+      <a href="${link}" class="button">${t.back}</a>
+    </main>
+  </body>
 </html>`;
   return sendHtml(reply, page);
 }

@@ -50,7 +50,8 @@ export async function settleStuckPayment(tx: Tx, id: string, asksAgain: boolean)
 /** A refund is never given up, since it may have been made. Staff hear that it is late, and are not offered to pay it. */
 export async function watchRefund(app: App, id: string, job: Job): Promise<Instant | undefined> {
   const isPending = await advanceRefund(app, { id }).catch(async (error: unknown) => {
-    if (job.attempts === FAILURES_BEFORE_STAFF) await reportLateRefund(app, id);
+    // Again and again, since taking note of the item does not pay the passenger.
+    if (job.attempts % FAILURES_BEFORE_STAFF === 0) await reportLateRefund(app, id);
     throw error;
   });
   if (!isPending) return undefined;

@@ -244,6 +244,22 @@ test('passengers are moved into their own vessel’s new layout, and told', asyn
   );
 });
 
+test('a supplement of under a rouble comes back as the least sum that the provider moves', async () => {
+  const rows = [[{ kind: 'cabin', id: '7', berths: 2, supplement: 50 }]];
+  const { world, voyage, operator, passenger, apply } = await scene({
+    stops: 2,
+    layout: { decks: [{ name: '', nameEn: '', rows }] },
+  });
+  const booking = await buy(world, passenger, voyage, { placeIds: ['7-1'] });
+  await apply({ kind: 'swap', vesselId: await addVesselOf(world, operator, vesselInput(4)) });
+  await world.settle();
+  expect(await refetch(passenger, booking)).toMatchObject({
+    tickets: [{ fare: 54_950, supplement: 0 }],
+    payments: [{ refundedAmount: 100 }],
+  });
+  expect(await world.app.read(findFaults)).toEqual([]);
+});
+
 test('a move from a berth to a seat gives the supplement back once, and a later return counts only the rest', async () => {
   const rows = [[{ kind: 'cabin', id: '7', berths: 2, supplement: 30_000 }]];
   const { world, voyage, operator, passenger, preview, apply } = await scene({

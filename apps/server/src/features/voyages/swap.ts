@@ -3,6 +3,7 @@ import { voyageRefusals } from '@river-ferry/contract/office/voyages';
 import { hasReached } from '@river-ferry/domain/disruptions';
 import type { Place } from '@river-ferry/domain/layout';
 import type { Kopecks } from '@river-ferry/domain/money';
+import { roundRefund } from '@river-ferry/domain/payments';
 import { peakLoad } from '@river-ferry/domain/places';
 import { type Claim, type Reseating, reseat } from '@river-ferry/domain/reseating';
 import { isOver } from '@river-ferry/domain/trip';
@@ -115,13 +116,14 @@ export async function planMoves(
   const rebates = new Map<string, Rebate>();
   for (const { booking, tickets: party } of live) {
     if (hasReached(trip.stops, booking.toStop)) continue;
-    const due = party.flatMap(({ id, placeId, supplement, refunded }) => {
+    const due = party.flatMap(({ id, placeId, fare, supplement, refunded }) => {
       const claim = claimOf.get(id);
       const newPlaceId = claim && seats.get(claim);
       // On another vessel a cabin of the same number is another cabin.
       const isElsewhere = newPlaceId && (vessel !== null || newPlaceId !== placeId);
       const amount = isElsewhere ? supplement - refunded - (supplements.get(newPlaceId) ?? 0) : 0;
-      return amount > 0 ? [{ id, amount }] : [];
+      if (amount <= 0) return [];
+      return [{ id, amount: booking.tender === 'online' ? roundRefund(amount, fare - refunded) : amount }];
     });
     if (booking.status !== 'held') for (const { id, amount } of due) rebates.set(id, { booking, amount });
     // A payment for the old price may be under way, so such a hold ends instead.
