@@ -35,7 +35,7 @@ const en = {
       points: [
         'Your profile and saved documents: until you delete them or the account.',
         `Travellers’ details on a ticket: ${retentionDays} days after the trip. On a booking that was never paid: until no payment can arrive for it.`,
-        'A boat’s last position: a day.',
+        `A boat’s last position: a day. Where it was at each step of a taxi ride, for disputes: ${retentionDays} days.`,
         'Amounts and dates of payments stay in the books, with no name once the account is deleted.',
       ],
     },
@@ -98,7 +98,7 @@ const ru: typeof en = {
       points: [
         'Профиль и сохранённые документы — пока вы не удалите их или аккаунт.',
         `Данные пассажиров в билете — ${retentionDays} дн. после поездки. В неоплаченной брони — пока по ней ещё может прийти оплата.`,
-        'Последнее положение судна — сутки.',
+        `Последнее положение судна — сутки. Где оно было на каждом этапе поездки на такси, на случай спора, — ${retentionDays} дн.`,
         'Суммы и даты платежей остаются в учёте; после удаления аккаунта — без имени.',
       ],
     },

@@ -34,7 +34,7 @@ export async function eraseAccount(tx: Tx, userId: string): Promise<void> {
   }
   await db
     .update(orders)
-    .set({ disputeReason: sql`case when dispute_status is not null then '' end` })
+    .set({ disputeReason: sql`case when dispute_status is not null then '' end`, positions: {} })
     .where(eq(orders.passengerId, userId));
   await db.delete(messages).where(eq(messages.senderId, userId));
 

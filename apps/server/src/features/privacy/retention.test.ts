@@ -1,11 +1,14 @@
 import { holdPlaces } from '@river-ferry/contract/bookings';
 import { refundOutsideRule } from '@river-ferry/contract/office/passengers';
+import { deleteMyAccount } from '@river-ferry/contract/privacy';
 import { DAY, HOUR } from '@river-ferry/domain/time';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import * as t from '../../testing/index.ts';
+import { addRide, payForOrder } from '../../testing/taxi.ts';
 import { raiseAttention } from '../attention/index.ts';
 import { bookings } from '../bookings/tables.ts';
+import { orders } from '../taxi/tables.ts';
 import { forgetTravellers } from './retention.ts';
 
 const document = { type: 'passport', number: '4510 123456', fullName: 'Private Traveller', birthDate: '1984-03-07' };
@@ -96,3 +99,17 @@ test.each([
     expect(await t.balances(world)).toEqual({ ledger: 55_000, bank: 55_000 });
   },
 );
+
+test("where a taxi was on a ride goes with its passenger's account, or else after the retention period", async () => {
+  const { world } = await setUp({ travellerRetention: 180 * DAY });
+  const [left] = [await addRide(world, 'finished'), await addRide(world, 'finished')];
+  const ridesWithPositions = async () =>
+    (await world.app.read(async ({ db }) => db.select().from(orders))).filter(({ positions }) => positions.accepted)
+      .length;
+  await payForOrder(world, left.passenger, left.orderId);
+  await left.passenger.api(deleteMyAccount);
+  await world.advance(179 * DAY);
+  expect(await ridesWithPositions()).toBe(1);
+  await world.advance(2 * DAY);
+  expect(await ridesWithPositions()).toBe(0);
+});

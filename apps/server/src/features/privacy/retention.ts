@@ -9,6 +9,7 @@ import { scans } from '../boarding/tables.ts';
 import { personNamed } from '../bookings/index.ts';
 import { bookings, tickets } from '../bookings/tables.ts';
 import { payments } from '../payments/tables.ts';
+import { orders } from '../taxi/tables.ts';
 import { placeClaims, trips } from '../trips/tables.ts';
 
 const BOOKINGS_AT_ONCE = 500;
@@ -106,8 +107,15 @@ async function forgetOldWords({ db, now, settings }: Scope): Promise<void> {
     .where(and(lt(auditLog.at, before), isAboutPeople, sql`${auditLog.facts} ?| array['reason', 'note']`));
 }
 
+/** Where a boat was at each step of a ride is also where its passenger was. */
+async function forgetOldPositions({ db, now, settings }: Scope): Promise<void> {
+  const isDue = and(lt(orders.createdAt, now - settings.travellerRetention), sql`${orders.positions} <> '{}'`);
+  await db.update(orders).set({ positions: {} }).where(isDue);
+}
+
 export async function applyRetention(app: App): Promise<void> {
   // Apart, so that each can start from an index instead of from every ticket.
   for (const isDue of [isDeadHold, isPastRetention]) while (await app.transaction((tx) => forgetSome(tx, isDue(tx))));
   await app.read(forgetOldWords);
+  await app.read(forgetOldPositions);
 }

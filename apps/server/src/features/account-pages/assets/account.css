@@ -33,6 +33,9 @@ input {
   font: inherit;
   font-weight: 400;
 }
+::placeholder {
+  color: var(--quiet);
+}
 .main {
   border: 0;
   background: var(--action);
