@@ -149,6 +149,8 @@ test('a cashier back after the winter proves the account in the back office', RE
   await button(page, 'Sign in').click();
   await button(page, 'Use a saved document').click();
   await expectAccessible(page);
-  await guessDigits(page, '3456');
+  await guessDigits(page, '345');
+  await expect(page.getByText('Enter 4 digits')).toBeVisible();
+  await guessDigits(page, '34 56');
   await expect(page.getByRole('link', { name: 'Ticket window' })).toBeVisible();
 });

@@ -1,4 +1,5 @@
 export { defineRefusals } from '@river-ferry/texts/error-text';
+export { AccountPhone, LostNumberNote } from './account-phone.tsx';
 export { ActionBar } from './action-bar.tsx';
 export { api, downloadFile, serverNow } from './api.ts';
 export { useCommands, useLostCommands } from './commands.ts';

@@ -1,5 +1,6 @@
 import { Button, Typography } from '@mui/material';
 import { proveByDocument, proveByEmail, requestEmailCode } from '@river-ferry/contract/recovery';
+import { DOCUMENT_DIGITS } from '@river-ferry/domain/sign-in';
 import { type ReactNode, useState } from 'react';
 import { useLogin } from 'react-admin';
 import { api, Failure, useWrite } from '../kit/index.ts';
@@ -32,6 +33,7 @@ export function ProofPage({ challenge, onBack }: { challenge: string; onBack(): 
       {way === 'document' && (
         <CodeForm
           label={t('lastDigits')}
+          length={DOCUMENT_DIGITS}
           onCode={(digits) => api(proveByDocument, { body: { ...entry(), digits } }).then(login)}
         />
       )}

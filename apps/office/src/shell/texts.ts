@@ -44,6 +44,7 @@ export const useTexts = defineTexts('shell', {
     emailCode: 'Code from the e-mail',
     documentLead: 'Take the oldest of the documents saved in the passenger app. There are five tries in all.',
     lastDigits: 'Last four digits',
+    digitCount: 'Enter {{length}} digits',
     otherWay: 'Another way',
     checkAgain: 'Check again',
     noPage: 'There is no such page',
@@ -83,7 +84,7 @@ export const useTexts = defineTexts('shell', {
     authenticatorHint:
       'Откройте аутентификатор и введите код для River Ferry. Если доступа к нему нет, попросите у администратора сервиса новую ссылку.',
     authenticatorCode: 'Код из приложения',
-    noAuthenticator: 'Нужен аутентификатор',
+    noAuthenticator: 'Нужно приложение с кодами',
     noAuthenticatorHint:
       'Операторы и администраторы входят по СМС и коду из приложения-аутентификатора. Попросите у администратора сервиса ссылку для его настройки на номер {{phone}}. После десяти неверных кодов тоже нужна новая ссылка.',
     proofTitle: 'Это снова вы?',
@@ -95,6 +96,7 @@ export const useTexts = defineTexts('shell', {
     emailCode: 'Код из письма',
     documentLead: 'Нужен самый давний из документов, сохранённых в приложении пассажира. Всего есть пять попыток.',
     lastDigits: 'Последние четыре цифры',
+    digitCount: 'Введите все цифры: их {{length}}',
     otherWay: 'Другой способ',
     checkAgain: 'Проверить снова',
     noPage: 'Такой страницы нет',

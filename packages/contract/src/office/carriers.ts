@@ -12,6 +12,7 @@ export type CarrierInput = z.infer<typeof CarrierInput>;
 export const StaffMember = z.object({
   userId: Id,
   phone: z.string().nullable(),
+  lostPhone: z.string().nullable().describe('Stands for `phone` once that number has passed to someone else'),
   name: z.string().nullable(),
   role: z.enum(STAFF_ROLES),
 });

@@ -20,7 +20,14 @@ export const VesselRow = z.object({
 });
 export type VesselRow = z.infer<typeof VesselRow>;
 
-export const CrewMember = z.object({ userId: Id, phone: z.string() });
+export const CrewMember = z.object({
+  userId: Id,
+  phone: z.string(),
+  hasLostNumber: z
+    .boolean()
+    .default(false)
+    .describe("The number is someone else's, and the member's devices still work"),
+});
 export type CrewMember = z.infer<typeof CrewMember>;
 
 export const OfficeVessel = VesselRow.extend({ layout: Layout, crew: z.array(CrewMember) });

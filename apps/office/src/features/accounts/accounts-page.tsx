@@ -1,9 +1,19 @@
 import { Button, Stack } from '@mui/material';
 import { type AccountRow, findAccounts } from '@river-ferry/contract/office/accounts';
-import { formatPhone } from '@river-ferry/domain/phone';
 import { UserSearch } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
-import { Badge, Empty, Loaded, Moment, Page, Panel, PhoneLink, SearchField, Table, useRead } from '../../kit/index.ts';
+import {
+  AccountPhone,
+  Badge,
+  Empty,
+  Loaded,
+  Moment,
+  Page,
+  Panel,
+  SearchField,
+  Table,
+  useRead,
+} from '../../kit/index.ts';
 import { LinkDialog, NumberDialog } from './dialogs.tsx';
 import { useTexts } from './texts.ts';
 
@@ -32,12 +42,6 @@ export default function AccountsPage(): ReactNode {
   const chosen = found.data?.items.find(({ id }) => id === open?.id);
   const close = (): void => setOpen(null);
 
-  const phoneOf = ({ phone, hasLostNumber }: AccountRow): ReactNode =>
-    hasLostNumber ? (
-      <Badge tone="warning" label={t('lost', { phone: formatPhone(phone) })} />
-    ) : (
-      <PhoneLink phone={phone} />
-    );
   const authenticatorOf = (account: AccountRow): ReactNode => {
     if (!usesAuthenticator(account)) return '—';
     return account.hasAuthenticator ? <Badge tone="success" label={t('isSetUp')} /> : <Badge label={t('notSetUp')} />;
@@ -64,7 +68,7 @@ export default function AccountsPage(): ReactNode {
               empty={<Empty icon={UserSearch} title={t('none')} hint={t('noneHint')} />}
               columns={[
                 { title: t('person'), cell: (account) => <Person account={account} /> },
-                { title: t('phone'), cell: phoneOf },
+                { title: t('phone'), cell: (account) => <AccountPhone {...account} /> },
                 { title: t('signedIn'), cell: ({ signedInAt }) => (signedInAt ? <Moment at={signedInAt} /> : '—') },
                 { title: t('authenticator'), cell: authenticatorOf },
                 { title: t('actions'), align: 'right', cell: actionsFor },

@@ -83,7 +83,7 @@ export const useFactTexts = defineTexts('audit-facts', {
     double_scan: 'Двойная посадка',
     returned_but_boarded: 'Посадка по возвращённому билету',
     mail_gave_up: 'Недоставленное письмо',
-    sms_not_sent: 'Неотправленное SMS',
+    sms_not_sent: 'Неотправленное СМС',
     payment_stuck: 'Незавершённый платёж',
     refund_stuck: 'Возврат с неизвестным исходом',
     action_failed: 'Невыполненный запрос',

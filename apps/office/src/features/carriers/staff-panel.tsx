@@ -7,17 +7,20 @@ import { Pencil, UserPlus, Users } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { required, SelectInput } from 'react-admin';
 import {
+  AccountPhone,
   Empty,
   FormDialog,
+  LostNumberNote,
   Panel,
   PhoneInput,
-  PhoneLink,
   RemoveButton,
   Table,
   useKitTexts,
   useWrite,
 } from '../../kit/index.ts';
 import { useTexts } from './texts.ts';
+
+const numberOf = ({ phone, lostPhone }: StaffMember): string => phone ?? lostPhone ?? '';
 
 export function StaffPanel({ id, members }: { id: string; members: StaffMember[] }): ReactNode {
   const [t, kit] = [useTexts(), useKitTexts()];
@@ -37,7 +40,10 @@ export function StaffPanel({ id, members }: { id: string; members: StaffMember[]
         rowKey={({ userId }) => userId}
         empty={<Empty icon={Users} title={t('noStaff')} />}
         columns={[
-          { title: t('phone'), cell: ({ phone }) => <PhoneLink phone={phone} /> },
+          {
+            title: t('phone'),
+            cell: (each) => <AccountPhone phone={numberOf(each)} hasLostNumber={each.lostPhone !== null} />,
+          },
           { title: t('person'), cell: ({ name }) => name ?? '—' },
           {
             title: t('role'),
@@ -45,6 +51,7 @@ export function StaffPanel({ id, members }: { id: string; members: StaffMember[]
               <Button
                 endIcon={<Pencil size={16} />}
                 sx={{ ml: -2 }}
+                disabled={phone === null}
                 onClick={() => setPost({ phone: formatPhone(phone ?? ''), role })}
               >
                 {t(role)}
@@ -54,11 +61,11 @@ export function StaffPanel({ id, members }: { id: string; members: StaffMember[]
           {
             title: kit('actions'),
             align: 'right',
-            cell: ({ phone, userId }) => (
+            cell: (each) => (
               <RemoveButton
-                question={t('removal', { phone: formatPhone(phone ?? '') })}
+                question={t('removal', { phone: formatPhone(numberOf(each)) })}
                 confirmLabel={t('remove')}
-                onDelete={() => remove.mutateAsync({ params: { id, userId } })}
+                onDelete={() => remove.mutateAsync({ params: { id, userId: each.userId } })}
               >
                 {t('removeHint')}
               </RemoveButton>
@@ -66,6 +73,7 @@ export function StaffPanel({ id, members }: { id: string; members: StaffMember[]
           },
         ]}
       />
+      {members.some(({ lostPhone }) => lostPhone !== null) && <LostNumberNote />}
       {post && (
         <FormDialog
           title={post.phone || t('addStaff')}

@@ -3,7 +3,16 @@ import { addCrew, type OfficeVessel, removeCrew } from '@river-ferry/contract/of
 import { formatPhone } from '@river-ferry/domain/phone';
 import { UserPlus } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
-import { FormDialog, Panel, PhoneInput, RemoveButton, useKitTexts, useWrite } from '../../kit/index.ts';
+import {
+  AccountPhone,
+  FormDialog,
+  LostNumberNote,
+  Panel,
+  PhoneInput,
+  RemoveButton,
+  useKitTexts,
+  useWrite,
+} from '../../kit/index.ts';
 import { useTexts } from './texts.ts';
 
 export function CrewPanel({ vessel: { id, crew } }: { vessel: OfficeVessel }): ReactNode {
@@ -22,7 +31,7 @@ export function CrewPanel({ vessel: { id, crew } }: { vessel: OfficeVessel }): R
         {crew.length === 0 && <Typography color="warning.main">{t('noCrew')}</Typography>}
         {crew.map((member) => (
           <Paper key={member.userId} variant="outlined" sx={{ pl: 2, display: 'flex', alignItems: 'center' }}>
-            {formatPhone(member.phone)}
+            <AccountPhone {...member} />
             <RemoveButton
               question={t('removeMember', { phone: formatPhone(member.phone) })}
               confirmLabel={t('remove')}
@@ -33,6 +42,7 @@ export function CrewPanel({ vessel: { id, crew } }: { vessel: OfficeVessel }): R
           </Paper>
         ))}
       </Stack>
+      {crew.some(({ hasLostNumber }) => hasLostNumber) && <LostNumberNote />}
       {isAdding && (
         <FormDialog
           title={t('addCrew')}

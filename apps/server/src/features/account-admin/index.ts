@@ -12,7 +12,7 @@ import type { Feature } from '../../infra/feature.ts';
 import { handleRead, handleWrite } from '../../infra/handlers.ts';
 import type { Scope } from '../../infra/scope.ts';
 import { readProfile } from '../accounts/index.ts';
-import { authenticators, users } from '../accounts/tables.ts';
+import { authenticators, lastNumberOf, users } from '../accounts/tables.ts';
 import { auditAdmin } from '../audit/index.ts';
 import { dropAuthenticator, isWorking, offerAuthenticator } from '../authenticators/index.ts';
 import { staff } from '../carriers/tables.ts';
@@ -37,7 +37,7 @@ async function find({ db }: Scope, text: string): Promise<AccountRow[]> {
     .limit(MAX_ACCOUNTS_FOUND);
   return rows.map(({ user, staffRole, authenticatorOf }) => ({
     ...user,
-    phone: user.phone ?? user.lostPhone ?? '',
+    phone: lastNumberOf(user) ?? '',
     hasLostNumber: user.lostPhone !== null,
     staffRole,
     hasAuthenticator: authenticatorOf !== null,

@@ -8,7 +8,7 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Caller } from '../../infra/feature.ts';
 import type { Scope, Tx } from '../../infra/scope.ts';
 import { staff } from '../carriers/tables.ts';
-import { users } from './tables.ts';
+import { lastNumberOf, users } from './tables.ts';
 
 export async function readProfile(scope: Scope, userId: string): Promise<User> {
   const [row] = await scope.db
@@ -16,7 +16,7 @@ export async function readProfile(scope: Scope, userId: string): Promise<User> {
     .from(users)
     .leftJoin(staff, eq(staff.userId, users.id))
     .where(eq(users.id, userId));
-  const phone = row?.user.phone ?? row?.user.lostPhone;
+  const phone = row && lastNumberOf(row.user);
   if (!row || !phone) throw commonRefusals.not_signed_in();
   const { user } = row;
   return {

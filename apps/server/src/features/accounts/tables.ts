@@ -34,6 +34,11 @@ export const users = pgTable('users', {
 
 export type UserRow = typeof users.$inferSelect;
 
+/** The number that an account is known by, its own or the one that it lost. Null only once it is deleted. */
+export function lastNumberOf({ phone, lostPhone }: Pick<UserRow, 'phone' | 'lostPhone'>): string | null {
+  return phone ?? lostPhone;
+}
+
 export const sessions = pgTable(
   'sessions',
   {

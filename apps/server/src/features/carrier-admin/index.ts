@@ -81,7 +81,13 @@ export const carrierAdminFeature: Feature = {
     handleRead(getCarrier, async (scope, { params: { id } }) => ({
       ...(await readCarrier(scope, id)),
       members: await scope.db
-        .select({ userId: users.id, phone: users.phone, name: users.name, role: staff.role })
+        .select({
+          userId: users.id,
+          phone: users.phone,
+          lostPhone: users.lostPhone,
+          name: users.name,
+          role: staff.role,
+        })
         .from(staff)
         .innerJoin(users, eq(users.id, staff.userId))
         .where(eq(staff.carrierId, id))

@@ -88,7 +88,9 @@ test('crew join by number as typed, and lose the list and the socket’s topic a
   const { world, voyage, params, operator, person } = await scene();
   const typed = `8 (${person.phone.slice(2, 5)}) ${person.phone.slice(5)}`;
   for (const phone of [typed, person.phone]) await operator.api(addCrew, { params, body: { phone } });
-  expect((await operator.api(getVessel, { params })).crew).toEqual([{ userId: person.userId, phone: person.phone }]);
+  expect((await operator.api(getVessel, { params })).crew).toEqual([
+    { userId: person.userId, phone: person.phone, hasLostNumber: false },
+  ]);
   expect((await operator.api(listVessels)).items[0].crewCount).toBe(1);
   const socket = await openSocket(await world.listen(), person.token);
   expect(await socket.subscribe(`trip_crew:${voyage.id}`)).toHaveLength(1);

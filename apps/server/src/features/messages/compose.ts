@@ -2,7 +2,7 @@ import type { Booking } from '@river-ferry/contract/bookings';
 import type { Language } from '@river-ferry/domain/language';
 import { eq } from 'drizzle-orm';
 import type { Scope } from '../../infra/scope.ts';
-import { users } from '../accounts/tables.ts';
+import { lastNumberOf, users } from '../accounts/tables.ts';
 import { type BookingDisruption, bookingView, readBooking } from '../bookings/index.ts';
 import { type PaymentRow, payments, refunds, type Trail } from '../payments/tables.ts';
 import { readOrder } from '../taxi/index.ts';
@@ -25,7 +25,7 @@ async function readerOf(
   payment?: PaymentRow,
 ): Promise<{ to: string | null; language: Language }> {
   const [user] = userId === null ? [] : await scope.db.select().from(users).where(eq(users.id, userId));
-  if (!user?.phone) return { to: null, language: 'ru' };
+  if (!user || lastNumberOf(user) === null) return { to: null, language: 'ru' };
   return { to: user.email ?? payment?.receipt.email ?? null, language: user.language };
 }
 

@@ -4,7 +4,7 @@ import { normalizePhone } from '@river-ferry/domain/phone';
 import { and, desc, eq, inArray, lt, or, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import { hasWords } from '../../infra/database/names.ts';
 import type { Scope } from '../../infra/scope.ts';
-import { users } from '../accounts/tables.ts';
+import { lastNumberOf, users } from '../accounts/tables.ts';
 import { type BookingRecord, bookingView, quoteFor, readBookings } from '../bookings/index.ts';
 import { bookings, tickets } from '../bookings/tables.ts';
 import { trips } from '../trips/tables.ts';
@@ -61,12 +61,12 @@ export async function officeViews(scope: Scope, records: readonly BookingRecord[
   return records.map((record) => {
     const view = bookingView(scope, record);
     const { userId, tender, paymentId } = record.booking;
-    const buyer = buyers.find(({ id }) => id === userId);
+    const buyer = buyers.find((user) => user.id === userId && lastNumberOf(user) !== null);
     const paidFrom = record.payments.find(({ id }) => id === paymentId)?.receipt.email;
     return {
       ...view,
       tender,
-      buyer: buyer?.phone ? { name: buyer.name, phone: buyer.phone, email: buyer.email ?? paidFrom ?? null } : null,
+      buyer: buyer ? { name: buyer.name, phone: buyer.phone, email: buyer.email ?? paidFrom ?? null } : null,
       tickets: record.tickets.flatMap((ticket) => {
         const issued = view.tickets.find(({ id }) => id === ticket.id);
         if (!issued) return [];

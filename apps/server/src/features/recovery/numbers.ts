@@ -5,7 +5,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import { enqueue } from '../../infra/jobs/queue.ts';
 import type { Tx } from '../../infra/scope.ts';
 import { endLink, isServedPhone, mayHaveLostNumber, noteOwnerProved, updateUser } from '../accounts/index.ts';
-import { challenges, type UserRow, users } from '../accounts/tables.ts';
+import { challenges, lastNumberOf, type UserRow, users } from '../accounts/tables.ts';
 import { bookings, tickets } from '../bookings/tables.ts';
 import { notify } from '../notifications/index.ts';
 import { numberChangedJob, numberLostJob } from './letters.ts';
@@ -13,7 +13,7 @@ import { TEXTS } from './texts.ts';
 
 export async function lockAccount(tx: Tx, userId: string): Promise<UserRow> {
   const [user] = await tx.db.select().from(users).where(eq(users.id, userId)).for('no key update');
-  if (!user || (user.phone ?? user.lostPhone) === null) throw commonRefusals.not_found({ what: 'account' });
+  if (!user || lastNumberOf(user) === null) throw commonRefusals.not_found({ what: 'account' });
   return user;
 }
 

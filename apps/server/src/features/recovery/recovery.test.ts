@@ -4,7 +4,10 @@ import { signOutOtherDevices } from '@river-ferry/contract/devices';
 import { listDocuments, saveDocument } from '@river-ferry/contract/documents';
 import { listNotifications } from '@river-ferry/contract/notifications';
 import { findAccounts, giveNumber } from '@river-ferry/contract/office/accounts';
+import { getCarrier, saveStaff } from '@river-ferry/contract/office/carriers';
 import { cancelVoyage } from '@river-ferry/contract/office/disruptions';
+import { getOfficeBooking } from '@river-ferry/contract/office/passengers';
+import { addCrew, getVessel } from '@river-ferry/contract/office/vessels';
 import * as recovery from '@river-ferry/contract/recovery';
 import { DAY, HOUR, MINUTE } from '@river-ferry/domain/time';
 import { expect, test } from 'vitest';
@@ -129,12 +132,37 @@ test('a fresh account gets only the number; the old one is told, keeps the rest 
   expect((await owner.api(listNotifications, { query: {} })).items[0].title).toMatch(/needs a new phone number/);
   await world.settle();
   expect((await t.mailTo(world, owner.email)).at(-1).subject).toMatch(/needs a new phone number/);
-  await (await t.addOperatorOf(world, voyage)).api(cancelVoyage, {
+  const operator = await t.addOperatorOf(world, voyage);
+  await operator.api(cancelVoyage, {
     params: voyage,
     body: { clientId: world.random.uuid(), reason: 'Fog' },
   });
   await world.settle();
   expect(texted).toEqual([NEW_PHONE]);
+  expect((await t.mailTo(world, owner.email)).map(({ text }) => text).join()).toContain('Fog');
+  const { buyer } = await operator.api(getOfficeBooking, { params: booking });
+  expect(buyer).toEqual({ name: 'Private Name', phone: null, email: owner.email });
+});
+
+test('posts given to a reissued number stay in sight on the old account, apart from those of its next owner', async () => {
+  const { world, owner, takeNumber } = await setUp();
+  world.clock.advance(300 * DAY);
+  const voyage = await t.addVoyage(world);
+  const [operator, admin] = [await t.addOperatorOf(world, voyage), await t.addAdmin(world)];
+  const [vessel, carrier, { phone }] = [{ id: voyage.vesselId }, { id: voyage.carrierId }, owner];
+  await operator.api(addCrew, { params: vessel, body: { phone } });
+  await admin.api(saveStaff, { params: carrier, body: { phone, role: 'cashier' } });
+
+  const { user } = await takeNumber();
+  expect(user.staff).toBeNull();
+  await operator.api(addCrew, { params: vessel, body: { phone } });
+  expect((await operator.api(getVessel, { params: vessel })).crew).toEqual([
+    { userId: user.id, phone, hasLostNumber: false },
+    { userId: owner.userId, phone, hasLostNumber: true },
+  ]);
+  expect((await admin.api(getCarrier, { params: carrier })).members).toContainEqual(
+    expect.objectContaining({ userId: owner.userId, phone: null, lostPhone: phone }),
+  );
 });
 
 test('a signed-in device moves the account, with a code sent to the new number', async () => {
