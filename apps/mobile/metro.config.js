@@ -8,6 +8,9 @@ const names = process.env.PHONES_ONLY ? /^EXPO_PUBLIC_/ : /^(APP_ROLE$|EXPO_PUBL
 const compiledIn = Object.entries(process.env).filter(([name]) => names.test(name));
 config.cacheVersion = JSON.stringify(compiledIn.sort());
 
+// Escaped, each Russian letter takes six bytes.
+config.transformer.minifierConfig.output.ascii_only = false;
+
 config.resolver.assetExts.push('wasm');
 
 // Metro keeps whatever a library imports. The apps use none of this, and it weighs on the first download.
@@ -18,6 +21,8 @@ const UNUSED = [
     name: /(find|search)\w*Numbers|Matcher|AsYouType|Incomplete/,
   },
   { from: /[\\/]react-native-qrcode-svg[\\/]/, name: /LogoSVG/ },
+  { from: /[\\/]flash-list[\\/]dist[\\/]index\.js$/, name: /\/benchmark\// },
+  { from: /[\\/]ReactNativeSVG\.web\.js$/, name: /\/xml$/ },
   { from: /[\\/]drizzle-orm[\\/]relations\.c?js$/, name: /pg-core/ },
   {
     from: /[\\/]react-native-web[\\/]dist[\\/](index|vendor.*Animated)\.js$/,
