@@ -1,4 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, type Ref, useLayoutEffect, useRef } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { space } from './tokens.ts';
@@ -19,12 +20,16 @@ function Cell({ onLayout, ...props }: ViewProps): ReactElement {
 
 /** Draws only the rows in view. One that is added at the top comes into view. */
 export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactElement {
+  // Behind another screen every row measures nothing, which can leave the list blank for good. New rows wait until it is seen.
+  const seen = useRef(props.data);
+  if (useIsFocused()) seen.current = props.data;
   return (
     <FlashList
       CellRendererComponent={Cell}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       {...props}
+      data={seen.current}
     />
   );
 }

@@ -1,8 +1,8 @@
 import { type EarnedRide, listEarnedRides, type PeriodTotal } from '@river-ferry/contract/earnings';
 import type { Period } from '@river-ferry/domain/earnings';
 import { skipToken, useInfiniteQuery } from '@tanstack/react-query';
-import { router, useIsFocused } from 'expo-router';
-import { type ReactElement, useMemo, useState } from 'react';
+import { router } from 'expo-router';
+import { type ReactElement, useMemo } from 'react';
 import { useApi } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
 import { Badge, Card, CardList, ErrorState, LoadingState, Row, space, Text, usePullToRefresh } from '../../ui/index.ts';
@@ -64,11 +64,7 @@ export function EarnedRides({ period, total, header, onRefresh }: EarnedRidesPro
     placeholderData: (previous, query) =>
       query?.queryKey[1] === period && query.queryKey[2] === total?.start ? previous : undefined,
   });
-  const fetched = useMemo(() => pages.data?.pages.flatMap(({ items }) => items) ?? [], [pages.data]);
-  // Behind a ride's screen the list has no size to lay new rows out in, so they wait until it is seen.
-  const [rides, setRides] = useState(fetched);
-  const isFocused = useIsFocused();
-  if (isFocused && rides !== fetched) setRides(fetched);
+  const rides = useMemo(() => pages.data?.pages.flatMap(({ items }) => items) ?? [], [pages.data]);
   const fetchMore = (): void => void (pages.hasNextPage && pages.fetchNextPage({ cancelRefetch: false }));
 
   function footer(): ReactElement | null {
