@@ -17,6 +17,7 @@ import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { useTexts } from './texts.ts';
 import { makeStyles } from './theme.tsx';
+import { ToastHost } from './toast.tsx';
 import { BAR_GROWTH, radius, size, space } from './tokens.ts';
 
 interface SheetProps {
@@ -28,12 +29,22 @@ interface SheetProps {
   footer?: ReactNode;
   /** Fills the height and doesn't scroll, for content with a list of its own. */
   tall?: boolean;
+  /** For a sheet that stays open while toasts answer what is done in it: it covers the screen's own. */
+  showsToasts?: boolean;
 }
 
 // A sheet covers the whole window, so the insets that bars and banners have used up apply again.
 const windowInsets = initialWindowMetrics?.insets ?? { top: 0, bottom: 0 };
 
-export function Sheet({ visible, title, onClose, children, footer, tall }: SheetProps): ReactElement | null {
+export function Sheet({
+  visible,
+  title,
+  onClose,
+  children,
+  footer,
+  tall,
+  showsToasts,
+}: SheetProps): ReactElement | null {
   const t = useTexts();
   const styles = useStyles();
   if (!visible) return null;
@@ -77,6 +88,7 @@ export function Sheet({ visible, title, onClose, children, footer, tall }: Sheet
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={closeByScrim} style={[StyleSheet.absoluteFill, styles.behind]} />
       </KeyboardAvoidingView>
+      {showsToasts && <ToastHost />}
     </Modal>
   );
 }

@@ -1,9 +1,10 @@
 import { router, usePathname, useSegments } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useId, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { errorText } from '../i18n/index.ts';
+import { Signal } from '../sync/signal.ts';
 import { Banner } from './banner.tsx';
 import { Card } from './card.tsx';
 import type { Tone } from './theme.tsx';
@@ -63,9 +64,25 @@ function Notice({ text1 = '', text2, props: { tone, opens } }: ToastConfigParams
 // The library only moves a toast off screen, where screen readers would still find it.
 const config: ToastConfig = { notice: (params) => params.isVisible && <Notice {...params} /> };
 
+// The library shows a toast in whichever host rendered last, so only the topmost one is given to it.
+let hosts: string[] = [];
+const hostsChanged = new Signal();
+
+function setHosts(next: string[]): void {
+  hosts = next;
+  hostsChanged.emit();
+}
+
 /** Over the screen's title, so that a toast covers neither the way back nor what has just changed. */
-export function ToastHost(): ReactElement {
+export function ToastHost(): ReactElement | null {
   const { top } = useSafeAreaInsets();
+  const id = useId();
+  useEffect(() => {
+    setHosts([...hosts, id]);
+    return () => setHosts(hosts.filter((each) => each !== id));
+  }, [id]);
+  const isCovered = useSyncExternalStore(hostsChanged.listen, () => hosts.slice(0, -1).includes(id));
+  if (isCovered) return null;
   return <Toast config={config} type="notice" topOffset={top + space.xs} />;
 }
 

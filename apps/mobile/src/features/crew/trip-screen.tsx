@@ -54,7 +54,12 @@ function Trip(props: ListProps): ReactElement {
                 {status}
               </Text>
             </Column>
-            <StatusBadge status={trip.status} delayMin={reached.delayMin} />
+            <StatusBadge
+              status={trip.status}
+              delayMin={reached.delayMin}
+              departAt={first.departAt}
+              arriveAt={last.arriveAt}
+            />
           </Row>
           {trip.notice && <Banner tone="warn" title={trip.notice} />}
         </Card>
