@@ -120,10 +120,18 @@ export const sharedRideRefusals = refusals({
 
 const OfRide = z.object({ rideId: Id });
 
+const RidePress = OfRide.extend({
+  bookingIds: z
+    .array(Id)
+    .max(MAX_BOAT_CAPACITY)
+    .optional()
+    .describe('The paid bookings that the captain was shown. Any other is refunded if left behind, not waited for'),
+});
+
 export const publishRide = action({ name: 'sharedRide.publish', payload: RidePlan, result: ById });
 export const changeRide = action({ name: 'sharedRide.change', payload: RidePlan, result: Done });
-export const startRide = action({ name: 'sharedRide.start', payload: OfRide, result: Done });
-export const finishRide = action({ name: 'sharedRide.finish', payload: OfRide, result: Done });
+export const startRide = action({ name: 'sharedRide.start', payload: RidePress, result: Done });
+export const finishRide = action({ name: 'sharedRide.finish', payload: RidePress, result: Done });
 /** Refunds every ticket in full. */
 export const cancelRide = action({
   name: 'sharedRide.cancel',

@@ -34,6 +34,7 @@ function NextStep({ ride, bookings }: { ride: OwnSharedRide; bookings: Booked[] 
   const enqueue = useEnqueue();
   const now = useNow(5 * SECOND);
   const [rideId, departAt] = [ride.id, Date.parse(ride.departAt)];
+  const bookingIds = bookings.filter(({ status, seats }) => status !== 'held' && seats > 0).map(({ id }) => id);
   const step = ride.status === 'departed' ? 'finish' : 'start';
   const due = (step === 'finish' || mayStartAt(departAt, now)) && awaited(bookings, step, now);
   if (due) {
@@ -52,7 +53,7 @@ function NextStep({ ride, bookings }: { ride: OwnSharedRide; bookings: Booked[] 
         button={{ label: t('finish') }}
         title={t('finishTitle')}
         message={t('finishMessage')}
-        onConfirm={() => enqueue(finishRide, { rideId }, { subject: rideId })}
+        onConfirm={() => enqueue(finishRide, { rideId, bookingIds }, { subject: rideId })}
       />
     );
   }
@@ -69,7 +70,7 @@ function NextStep({ ride, bookings }: { ride: OwnSharedRide; bookings: Booked[] 
       button={{ label: t('start') }}
       title={t('startTitle')}
       message={t('startMessage', { paid: ride.paidSeats, boarded: sumOf(bookings, ({ boarded }) => boarded) })}
-      onConfirm={() => enqueue(startRide, { rideId }, { subject: rideId })}
+      onConfirm={() => enqueue(startRide, { rideId, bookingIds }, { subject: rideId })}
     />
   );
 }

@@ -63,8 +63,8 @@ export const sharedRidesFeature: Feature = {
       return { id: payload.id };
     }),
     handleAction(changeRide, (tx, { caller, payload }) => replan(tx, caller.userId, payload)),
-    handleAction(startRide, (tx, { caller, payload, actedAt }) => start(tx, caller.userId, payload.rideId, actedAt)),
-    handleAction(finishRide, (tx, { caller, payload, actedAt }) => finish(tx, caller.userId, payload.rideId, actedAt)),
+    handleAction(startRide, start),
+    handleAction(finishRide, finish),
     handleAction(cancelRide, (tx, { caller, payload }) => cancel(tx, caller.userId, payload.rideId, payload.paidSeats)),
   ],
   chores: [{ name: 'end forgotten shared rides', every: 2 * SECOND, run: sweepForgottenRides }],

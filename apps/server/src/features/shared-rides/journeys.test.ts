@@ -138,6 +138,20 @@ describe('with no signal', () => {
     expect(await world.app.read(findFaults)).toEqual([]);
   });
 
+  it('a booking that never reached the phone holds up neither the start nor the finish, and is refunded', async () => {
+    const { world, ride, captain, piers, buy, until, earned } = await sharedRideScene();
+    const known = await buy();
+    await known.board();
+    const [atFirst, onTheWay] = [await buy(), await buy(piers.midway)];
+    const press = (action) => act(world, captain, action, { rideId: ride.id, bookingIds: [known.booking.id] });
+    await press(startRide);
+    expect([(await atFirst.now()).status, (await onTheWay.now()).status]).toEqual(['refunded', 'paid']);
+    await until('10:30');
+    await press(finishRide);
+    expect(await onTheWay.heard()).toContain('The boat went without you');
+    expect(await earned()).toMatchObject([{ gross: 50_000, passengers: 1 }]);
+  });
+
   it('a ride that is scanned but never started ends after a day, and pays for those it is known to have met', async () => {
     const { world, buy, press, until, own, earned } = await sharedRideScene();
     const [met, unmet] = [await buy(), await buy()];

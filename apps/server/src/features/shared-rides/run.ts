@@ -1,4 +1,4 @@
-import { sharedRideRefusals } from '@river-ferry/contract/shared-rides';
+import { type finishRide, sharedRideRefusals, type startRide } from '@river-ferry/contract/shared-rides';
 import { happenedAt } from '@river-ferry/domain/action-time';
 import { withMarkTimes } from '@river-ferry/domain/marks';
 import { sumOf } from '@river-ferry/domain/money';
@@ -6,7 +6,7 @@ import { ABANDONED_AFTER, EARLIEST_START, isWaiting, mayStartAt, stillDue } from
 import type { Instant } from '@river-ferry/domain/time';
 import { type Stop, stopAt } from '@river-ferry/domain/trip';
 import { and, eq, lte, ne, or, type SQL } from 'drizzle-orm';
-import type { App } from '../../infra/feature.ts';
+import type { ActionCall, App } from '../../infra/feature.ts';
 import type { Tx } from '../../infra/scope.ts';
 import { announceMark } from '../boarding/index.ts';
 import { changeTrip } from '../bookings/index.ts';
@@ -15,15 +15,23 @@ import { freeCaptain, lockCaptain, occupyCaptain } from '../captains/index.ts';
 import { recordEarning } from '../earnings/index.ts';
 import { voidOffersOf } from '../taxi/index.ts';
 import { trips } from '../trips/tables.ts';
-import { checkInTimes, readParties, refundLeftAshore, requireNobodyDue } from './passengers.ts';
+import { checkInTimes, type Party, readParties, refundLeftAshore, requireNobodyDue } from './passengers.ts';
 import { isRideUnderWay, isWaitingRide, lockOwnRide, lockRide, type Ride, readRides } from './store.ts';
 import { sailedAfterCancel } from './took-place.ts';
+
+type Press = ActionCall<typeof startRide | typeof finishRide>;
+
+/** With no signal, a captain can't wait for somebody whose booking never reached the phone. */
+function wasShown({ payload: { bookingIds } }: Press, { booking }: Party): boolean {
+  return bookingIds?.includes(booking.id) ?? true;
+}
 
 /**
  * A start that waited for a signal comes after sales that the captain never heard of, and may have left people behind.
  * They get their money back. A ride that has ended by itself meanwhile only learns its time.
  */
-export async function start(tx: Tx, captainId: string, rideId: string, actedAt: Instant): Promise<void> {
+export async function start(tx: Tx, press: Press): Promise<void> {
+  const [captainId, rideId, actedAt] = [press.caller.userId, press.payload.rideId, press.actedAt];
   const { trip, status, afterCancel } = await lockOwnRide(tx, captainId, rideId);
   // Staff have heard of the ride before its captain's phone found a signal.
   if (afterCancel === 'recorded') return;
@@ -41,7 +49,8 @@ export async function start(tx: Tx, captainId: string, rideId: string, actedAt: 
 
   const soldLate = parties.filter(({ soldAt }) => soldAt > leftAt);
   const soldInTime = parties.filter(({ soldAt }) => soldAt <= leftAt);
-  requireNobodyDue(soldInTime, 'start', tx.now);
+  const awaited = soldInTime.filter((party) => wasShown(press, party));
+  requireNobodyDue(awaited, 'start', tx.now);
   await occupyCaptain(tx, await lockCaptain(tx, captainId), 'shared', rideId);
   await voidOffersOf(tx, captainId);
   refundLeftAshore(tx, trip, [...soldLate, ...stillDue(soldInTime, 'start', leftAt)]);
@@ -49,8 +58,9 @@ export async function start(tx: Tx, captainId: string, rideId: string, actedAt: 
   await announceMark(tx, started, { stop: 0, mark: 'departed' }, leftAt);
 }
 
-export async function finish(tx: Tx, captainId: string, rideId: string, actedAt: Instant): Promise<void> {
-  const ride = await lockOwnRide(tx, captainId, rideId);
+export async function finish(tx: Tx, press: Press): Promise<void> {
+  const { caller, payload, actedAt } = press;
+  const ride = await lockOwnRide(tx, caller.userId, payload.rideId);
   const { trip, status, afterCancel } = ride;
   if (afterCancel === 'recorded') return;
   const last = trip.stops.length - 1;
@@ -65,8 +75,10 @@ export async function finish(tx: Tx, captainId: string, rideId: string, actedAt:
   const stops = withMarkTimes(trip.stops, { stop: last, field: 'arrivedAt' }, endedAt, tx.now);
   if (status === 'done') return void (await changeTrip(tx, trip, { stops }));
 
-  requireNobodyDue(parties, 'finish', tx.now);
-  refundLeftAshore(tx, trip, stillDue(parties, 'finish', endedAt));
+  const awaited = parties.filter((party) => wasShown(press, party));
+  requireNobodyDue(awaited, 'finish', tx.now);
+  const passedBy = parties.filter((party) => !wasShown(press, party) && party.from.position > 0);
+  refundLeftAshore(tx, trip, [...passedBy, ...stillDue(parties, 'finish', endedAt)]);
   await conclude(tx, ride, stops, endedAt);
 }
 

@@ -136,7 +136,7 @@ export const cancelledSharedRides: CancelledRides = {
     const first = stopAt(trip.stops, 0);
     const startedAt =
       first.departedAt ?? happenedAt(how.startedAt ?? trip.departAt, tx.now, [trip.departAt - EARLIEST_START]);
-    const endedAt = happenedAt(how.finishedAt ?? trip.arriveAt, tx.now, [startedAt]);
+    const endedAt = happenedAt(how.finishedAt ?? startedAt + trip.arriveAt - trip.departAt, tx.now, [startedAt]);
     const left = withMarkTimes(trip.stops, { stop: 0, field: 'departedAt' }, startedAt, tx.now);
     const stops = withMarkTimes(left, { stop: left.length - 1, field: 'arrivedAt' }, endedAt, tx.now);
     await changeTrip(tx, trip, { status: 'arrived', stops });
