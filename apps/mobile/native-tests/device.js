@@ -8,93 +8,45 @@ jest.spyOn(console, 'error').mockImplementation((...parts) => {
     .slice(0, 500);
   if (!complaint.includes('act(')) complaints.push(complaint);
 });
-afterEach(() => expect([...new Set(complaints)]).toEqual([]));
+afterEach(() => expect([...new Set(complaints.splice(0))]).toEqual([]));
 
 // The preset swaps the network for inert stubs, and these tests talk to a real server.
 Object.assign(globalThis, globalThis.nodeNetwork);
 
-jest.mock('expo-sqlite', () => ({
-  async openDatabaseAsync() {
-    const database = new (await require('sql.js/dist/sql-wasm-inline.js')()).Database();
-    return {
-      prepareAsync: async (sql) => ({
-        async executeForRawResultAsync(params) {
-          const rows = database.exec(sql, params)[0]?.values ?? [];
-          return { getAllAsync: async () => rows };
-        },
-        async finalizeAsync() {},
-      }),
-    };
-  },
+// Node has these and Hermes doesn't.
+delete Array.prototype.toSorted;
+for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'])
+  delete Intl[name];
+delete globalThis.crypto;
+
+jest.mock('expo-sqlite', () => require('./system/storage.js').sqlite);
+jest.mock('expo-sqlite/kv-store', () => require('./system/storage.js').keyValues);
+jest.mock('expo-file-system', () => require('./system/storage.js').fileSystem);
+jest.mock('expo-secure-store', () => require('./system/storage.js').secureStore);
+jest.mock('../src/platform/phone-system.ts', () => ({ phoneSystem: require('./system/storage.js').phoneSystem }));
+jest.mock('expo-location', () => require('./system/location.js').location);
+jest.mock('expo-task-manager', () => require('./system/location.js').taskManager);
+jest.mock('expo-notifications', () => require('./system/notifications.js'));
+jest.mock('expo-camera', () => require('./system/media.js').camera());
+jest.mock('expo-image-picker', () => require('./system/media.js').imagePicker);
+jest.mock('expo-web-browser', () => require('./system/media.js').webBrowser);
+jest.mock('expo-audio', () => require('./system/media.js').audio);
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  __esModule: true,
+  default: require('./system/index.js').system.appState,
 }));
+const { Linking } = require('react-native');
+Linking.addEventListener.mockImplementation(require('./system/index.js').system.listen);
+Linking.sendIntent.mockResolvedValue();
 
-jest.mock('expo-sqlite/kv-store', () => {
-  const values = new Map();
-  return {
-    Storage: { getItemSync: (key) => values.get(key) ?? null, setItemSync: (key, value) => values.set(key, value) },
-  };
-});
-
-jest.mock('expo-secure-store', () => {
-  const values = new Map();
-  return {
-    getItemAsync: async (key) => values.get(key) ?? null,
-    setItemAsync: async (key, value) => values.set(key, value),
-    deleteItemAsync: async (key) => values.delete(key),
-  };
-});
-
-jest.mock('expo-audio', () => ({
-  setAudioModeAsync: async () => {},
-  createAudioPlayer: () => ({ play() {}, seekTo: async () => {}, remove() {} }),
-}));
-
-jest.mock('expo-camera', () => {
-  const permission = { status: 'granted', granted: true, canAskAgain: true };
-  const answer = async () => permission;
-  return {
-    CameraView: 'CameraView',
-    Camera: { getCameraPermissionsAsync: answer, requestCameraPermissionsAsync: answer },
-    useCameraPermissions: () => [permission, answer, answer],
-  };
-});
+// It would register the root component, which the tests render by themselves.
+jest.mock('expo-router/entry', () => ({}));
 
 jest.mock('@maplibre/maplibre-react-native', () =>
   Object.fromEntries(['Map', 'Camera', 'Marker', 'GeoJSONSource', 'Layer'].map((name) => [name, name])),
 );
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-
-jest.mock('expo-notifications', () => ({
-  PermissionStatus: {},
-  AndroidImportance: {},
-  SchedulableTriggerInputTypes: {},
-  getPermissionsAsync: async () => ({ status: 'granted', granted: true }),
-  getExpoPushTokenAsync: async ({ projectId }) => ({ data: `ExpoPushToken[${projectId}]` }),
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  getLastNotificationResponse: () => null,
-  addNotificationResponseReceivedListener: () => ({ remove() {} }),
-  scheduleNotificationAsync: jest.fn(),
-  cancelAllScheduledNotificationsAsync: jest.fn(),
-  dismissAllNotificationsAsync: jest.fn(),
-}));
-
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-
-jest.mock('expo-location', () => {
-  const running = new Set();
-  return {
-    Accuracy: {},
-    ActivityType: {},
-    requestForegroundPermissionsAsync: async () => ({ granted: true }),
-    hasServicesEnabledAsync: async () => true,
-    getCurrentPositionAsync: async () => ({ coords: { latitude: 55.77, longitude: 49.09 } }),
-    startLocationUpdatesAsync: async (task) => void running.add(task),
-    stopLocationUpdatesAsync: async (task) => void running.delete(task),
-    hasStartedLocationUpdatesAsync: async (task) => running.has(task),
-  };
-});
 
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock.js'));
 

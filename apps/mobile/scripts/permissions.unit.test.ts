@@ -1,8 +1,12 @@
+import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
+import { PASSENGER_APP_SCHEME } from '@river-ferry/contract/payments';
+import { APP_VERSION } from '@river-ferry/contract/versions';
+import { globSync } from 'tinyglobby';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { dependencies } from '../package.json';
-import { appFolder, runExpo } from './expo.mts';
+import { appFolder, resolveModule, runExpo } from './expo.mts';
 
 const repository = join(appFolder, '../..');
 
@@ -15,10 +19,20 @@ function prebuild(role) {
     cpSync(join(appFolder, name), join(folder, name), { recursive: true });
   }
   runExpo(role, ['prebuild', '--no-install'], folder);
-  const [plist] = readdirSync(join(folder, 'ios'), { recursive: true }).filter((name) => name.endsWith('Info.plist'));
+  const names = readdirSync(join(folder, 'ios'), { recursive: true });
+  const iosFile = (end) =>
+    readFileSync(
+      join(
+        folder,
+        'ios',
+        names.find((name) => name.endsWith(end)),
+      ),
+      'utf8',
+    );
   return {
     manifest: readFileSync(join(folder, 'android/app/src/main/AndroidManifest.xml'), 'utf8'),
-    plist: readFileSync(join(folder, 'ios', plist), 'utf8'),
+    plist: iosFile('Info.plist'),
+    russian: iosFile(join('ru.lproj', 'InfoPlist.strings')),
   };
 }
 
@@ -35,6 +49,32 @@ function androidPermissions(manifest) {
   return [...new Set(asked)].filter((name) => !removed.includes(name)).sort();
 }
 
+/** What shows in a module's source that it links an API for which Apple wants a usage text. */
+const GUARDED_APIS = {
+  Camera: /AVCaptureDevice/,
+  FaceID: /import LocalAuthentication/,
+  LocationAlwaysAndWhenInUse: /AlwaysAuthorization/,
+  LocationWhenInUse: /WhenInUseAuthorization/,
+  Microphone: /AVAudioRecorder/,
+  Motion: /import.*CoreMotion/,
+  PhotoLibrary: /import Photos/,
+  Bluetooth: /import.*CoreBluetooth/,
+  Calendars: /import.*EventKit/,
+  Contacts: /import Contacts/,
+  UserTracking: /import.*AppTrackingTransparency/,
+};
+
+function linkedApis() {
+  const sources = globSync(
+    Object.keys(dependencies).map((name) => `${name}/{ios,apple}/**/*.{swift,m,mm,h}`),
+    {
+      cwd: join(repository, 'node_modules'),
+      absolute: true,
+    },
+  ).map((path) => readFileSync(path, 'utf8'));
+  return Object.keys(GUARDED_APIS).filter((api) => sources.some((source) => GUARDED_APIS[api].test(source)));
+}
+
 const BOTH = [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
@@ -47,22 +87,55 @@ const BOTH = [
 ];
 
 test.each([
-  { role: 'passenger', scheme: 'riverferry', android: BOTH, ios: ['LocationWhenInUse'], background: [] },
+  { role: 'passenger', scheme: PASSENGER_APP_SCHEME, android: [...BOTH, 'SCHEDULE_EXACT_ALARM'], background: [] },
   {
     role: 'captain',
     scheme: 'riverferry-captain',
-    android: [...BOTH, 'CAMERA', 'FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_LOCATION', 'MODIFY_AUDIO_SETTINGS'],
-    ios: ['Camera', 'LocationWhenInUse', 'PhotoLibrary'],
+    android: [
+      ...BOTH,
+      'CAMERA',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_LOCATION',
+      'MODIFY_AUDIO_SETTINGS',
+      'WRITE_EXTERNAL_STORAGE',
+    ],
     background: ['location'],
   },
-])('the $role app asks only for the permissions that it uses', { timeout: 120_000 }, (app) => {
-  const { manifest, plist } = prebuild(app.role);
+])('the $role app asks only for what it uses, and explains all that it links', { timeout: 120_000 }, (app) => {
+  const { manifest, plist, russian } = prebuild(app.role);
 
   expect(androidPermissions(manifest)).toEqual(app.android.toSorted());
-  expect(matches(plist, /<key>NS(\w+)UsageDescription</g)).toEqual(app.ios);
+  expect(matches(plist, /<key>NS(\w+)UsageDescription</g).sort()).toEqual(linkedApis());
+  expect(plist).not.toContain('Allow $(PRODUCT_NAME)');
+  expect(matches(russian, /NS(\w+)UsageDescription"? = "[А-Я]/g).sort()).toEqual(linkedApis());
   const [modes = ''] = matches(plist, /UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/gs);
   expect(matches(modes, /<string>(.*?)</g)).toEqual(app.background);
 
   expect(manifest).toContain(`android:scheme="${app.scheme}"`);
   expect(plist).toContain(`<string>${app.scheme}</string>`);
+  expect(matches(plist, /CFBundleShortVersionString<\/key>\s*<string>(.*?)</g)).toEqual([APP_VERSION]);
+
+  expect(manifest).toContain('android:allowBackup="false"');
+  expect(manifest).toContain('android:dataExtractionRules="@xml/secure_store_data_extraction_rules"');
+});
+
+test('a build is given the links to its store pages, and refuses one that is no address', async () => {
+  onTestFinished(() => vi.unstubAllEnvs());
+  const configWith = (appStore) => {
+    vi.resetModules();
+    vi.stubEnv('APP_STORE_URL', appStore);
+    vi.stubEnv('PLAY_STORE_URL', 'https://store.example/ferry');
+    return import('../app.config.ts');
+  };
+  await expect(configWith('id123')).rejects.toThrow('APP_STORE_URL must be an https:// address');
+  const { ios, android } = (await configWith('https://apps.example/id123')).default;
+  expect([ios.appStoreUrl, android.playStoreUrl]).toEqual([
+    'https://apps.example/id123',
+    'https://store.example/ferry',
+  ]);
+});
+
+test.each(['apple', 'android'])('the project’s own native module is linked on %s', { timeout: 120_000 }, (platform) => {
+  const command = [resolveModule('expo/bin/autolinking'), 'resolve', '--platform', platform, '--json'];
+  expect(execFileSync(process.execPath, command, { cwd: appFolder, encoding: 'utf8' })).toContain('PhoneSystemModule');
 });

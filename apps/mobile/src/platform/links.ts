@@ -1,4 +1,4 @@
-import { openBrowserAsync } from 'expo-web-browser';
+import { dismissBrowser, openBrowserAsync } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
 
 /** Hands a link to the system, which picks the app: a bank, the dialler, the browser. */
@@ -8,7 +8,13 @@ export async function openLink(url: string): Promise<void> {
 
 /** Shows a web page over the app, such as a card form. */
 export async function openPage(url: string): Promise<void> {
-  await openBrowserAsync(url);
+  // Android can't close a tab. One in the app's own task goes by itself when a link leads back to the app.
+  await openBrowserAsync(url, { createTask: false });
+}
+
+export function closePage(): void {
+  // It fails when no page is open.
+  if (Platform.OS === 'ios') dismissBrowser().catch(() => undefined);
 }
 
 /** Shows a point in the phone's own maps app. */

@@ -5,6 +5,9 @@ export async function openLink(url: string): Promise<void> {
 
 export const openPage = openLink;
 
+/** A tab that was opened with `noopener` is out of reach. */
+export function closePage(): void {}
+
 export function openInMaps({ lat, lon }: { lat: number; lon: number }, _label: string): Promise<void> {
   return openLink(`https://www.openstreetmap.org/?mlat=${lat}&mlon=${lon}#map=16/${lat}/${lon}`);
 }

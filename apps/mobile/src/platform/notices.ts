@@ -15,11 +15,20 @@ export interface ScheduledNotice extends Notice {
   delay: number;
 }
 
+export interface NoticeAccess {
+  isAllowed: boolean;
+  /** False where Android withholds exact alarms, so that a scheduled notice comes up to an hour early. */
+  isPunctual: boolean;
+}
+
 export interface Notifications {
   /** Makes taps open their screens, until the returned function is called. `channelName` shows in Android's settings. */
   start(channelName: string): () => void;
-  /** Asks the system's permission if it never has. Everything works without it. */
+  access(): Promise<NoticeAccess>;
+  /** For a tap: asks whenever the system still would. `show` and `schedule` ask only once. All works without it. */
   askPermission(): Promise<boolean>;
+  /** Opens the system's switch for exact alarms. */
+  askPunctuality(): Promise<void>;
   /** Null without permission, which it never asks for, and in a build with no Expo project. */
   pushToken(): Promise<string | null>;
   show(notice: Notice): Promise<void>;

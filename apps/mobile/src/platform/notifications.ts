@@ -1,12 +1,17 @@
 import { PUSH_CHANNEL as channelId } from '@river-ferry/contract/push';
-import { SECOND } from '@river-ferry/domain/time';
+import { HOUR, SECOND } from '@river-ferry/domain/time';
 import { Mutex } from 'async-mutex';
 import * as System from 'expo-notifications';
 import { router } from 'expo-router';
+import { AppState, Linking, Platform } from 'react-native';
 import { type Notice, type Notifications, toastNotice } from './notices.ts';
+import { phoneSystem } from './phone-system.ts';
+import { settingsStore } from './settings-store.ts';
 
 const projectId = process.env.EXPO_PUBLIC_PROJECT_ID;
 const planning = new Mutex();
+const asking = new Mutex();
+const ASKED = 'notifications-asked';
 
 function contentOf({ title, body, path }: Notice): System.NotificationContentInput {
   return { title, body, sound: true, data: { path } };
@@ -19,9 +24,30 @@ function openTapped(response: System.NotificationResponse | null): void {
   router.navigate(path);
 }
 
-async function askPermission(): Promise<boolean> {
-  const { status, granted } = await System.getPermissionsAsync();
-  return status === System.PermissionStatus.UNDETERMINED ? (await System.requestPermissionsAsync()).granted : granted;
+// Not `granted`, which stays true on Android when the app's notifications are switched off.
+function isGranted({ status }: System.NotificationPermissionsStatus): boolean {
+  return status === System.PermissionStatus.GRANTED;
+}
+
+/** Android 13 says "denied" before it has ever asked, so the app itself remembers whether it has. */
+function ask(isByTap: boolean): Promise<boolean> {
+  return asking.runExclusive(async () => {
+    const permission = await System.getPermissionsAsync();
+    const isDue = isByTap || (settingsStore.get(ASKED) === null && AppState.currentState === 'active');
+    if (isGranted(permission) || !permission.canAskAgain || !isDue) return isGranted(permission);
+    const answer = await System.requestPermissionsAsync();
+    settingsStore.set(ASKED, 'yes');
+    return isGranted(answer);
+  });
+}
+
+function isPunctual(): boolean {
+  return Platform.OS !== 'android' || phoneSystem.canScheduleExactAlarms();
+}
+
+/** Android may put off an inexact alarm by most of its delay, and by an hour at worst. Set this early, it is never late. */
+function safeDelay(delay: number): number {
+  return isPunctual() ? delay : Math.max(delay - HOUR, delay / 2);
 }
 
 export const notifications: Notifications = {
@@ -41,15 +67,17 @@ export const notifications: Notifications = {
     return () => subscription.remove();
   },
 
-  askPermission,
+  access: async () => ({ isAllowed: isGranted(await System.getPermissionsAsync()), isPunctual: isPunctual() }),
+  askPermission: () => ask(true),
+  askPunctuality: () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
 
   async pushToken() {
-    if (!projectId || !(await System.getPermissionsAsync()).granted) return null;
+    if (!projectId || !isGranted(await System.getPermissionsAsync())) return null;
     return (await System.getExpoPushTokenAsync({ projectId })).data;
   },
 
   async show(notice) {
-    if (!(await askPermission())) return toastNotice(notice);
+    if (!(await ask(false))) return toastNotice(notice);
     await System.scheduleNotificationAsync({
       identifier: notice.id,
       content: contentOf(notice),
@@ -61,9 +89,9 @@ export const notifications: Notifications = {
     const plannedAt = Date.now();
     return planning.runExclusive(async () => {
       await System.cancelAllScheduledNotificationsAsync();
-      if (notices.length === 0 || !(await askPermission())) return;
+      if (notices.length === 0 || !(await ask(false))) return;
       for (const notice of notices) {
-        const date = Math.max(plannedAt + notice.delay, Date.now() + 2 * SECOND);
+        const date = Math.max(plannedAt + safeDelay(notice.delay), Date.now() + 2 * SECOND);
         const trigger = { type: System.SchedulableTriggerInputTypes.DATE, date, channelId } as const;
         await System.scheduleNotificationAsync({ identifier: notice.id, content: contentOf(notice), trigger });
       }

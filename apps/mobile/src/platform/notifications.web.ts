@@ -9,7 +9,9 @@ let timers: ReturnType<typeof setTimeout>[] = [];
 /** In a browser a notification is a toast, and reminders come only while the page is open. */
 export const notifications: Notifications = {
   start: () => () => undefined,
+  access: async () => ({ isAllowed: true, isPunctual: true }),
   askPermission: async () => true,
+  askPunctuality: async () => undefined,
   pushToken: async () => null,
   show: async (notice) => toastNotice(notice),
   async schedule(notices) {

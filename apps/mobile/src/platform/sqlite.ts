@@ -1,3 +1,22 @@
-import { type OpenSqlite, openExpoSqlite } from './sqlite-driver.ts';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { phoneSystem } from './phone-system.ts';
+import { type OpenSqlite, openExpoSqlite, STORE_FILE } from './sqlite-driver.ts';
 
-export const openSqlite: OpenSqlite = openExpoSqlite;
+/**
+ * On iOS expo-sqlite's own folder is in Documents, which goes to iCloud, and 0.1.0 left its store there. Each move is
+ * one rename and nothing opens the store before the last, so a start that is cut short is finished by the next.
+ */
+function moveOutOfDocuments(): string {
+  const folder = new Directory(phoneSystem.folderOutsideBackups());
+  // Without its journal, a store that was killed in a write can't be rolled back.
+  for (const name of [`${STORE_FILE}-journal`, STORE_FILE]) {
+    const file = new File(Paths.document, 'SQLite', name);
+    if (file.exists) file.moveSync(folder, { overwrite: true });
+  }
+  return folder.uri;
+}
+
+/** Android's manifest keeps the store out of backups. */
+export const openSqlite: OpenSqlite = async () =>
+  openExpoSqlite(Platform.OS === 'ios' ? moveOutOfDocuments() : undefined);

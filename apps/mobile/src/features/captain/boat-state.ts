@@ -1,23 +1,24 @@
 import type { PositionReport } from '@river-ferry/contract/captains';
-import { isPositionFresh } from '@river-ferry/domain/captain';
+import { isPositionFresh, POSITION_AGE_SHOWN_AFTER } from '@river-ferry/domain/captain';
 import type { Point } from '@river-ferry/domain/geo';
 import type { Instant } from '@river-ferry/domain/time';
 import { useSyncExternalStore } from 'react';
-import type { TrackingProblem } from '../../platform/tracking.ts';
+import type { LocationProblem } from '../../platform/accuracy.ts';
 import { Signal } from '../../sync/signal.ts';
 
 export interface BoatState {
   fix: PositionReport | null;
-  problem: TrackingProblem | null;
+  problem: LocationProblem | null;
 }
 
 const changed = new Signal();
 let state: BoatState = { fix: null, problem: null };
 let fixedAt: Instant = 0;
+let followedSince: Instant | null = null;
 
 export const retryRequested = new Signal();
 
-export function setBoatState(changes: Partial<BoatState>): void {
+function setBoatState(changes: Partial<BoatState>): void {
   state = { ...state, ...changes };
   changed.emit();
 }
@@ -29,8 +30,28 @@ export function noteFix(fix: PositionReport, at: Instant): void {
   if (!isSame || state.problem) setBoatState({ fix, problem: null });
 }
 
-export function lastFixAt(): Instant {
-  return fixedAt;
+/** The others last until the user changes a setting. */
+const isPassing = (problem: LocationProblem): boolean => problem === 'inexact' || problem === 'unavailable';
+
+export function noteAllowed(): void {
+  if (state.problem && !isPassing(state.problem)) setBoatState({ problem: null });
+}
+
+export function noteProblem(problem: LocationProblem, at: Instant): void {
+  // One poor fix under a bridge is no cause for a warning.
+  if (problem === 'inexact' && state.fix && at - fixedAt <= POSITION_AGE_SHOWN_AFTER) return;
+  if (problem !== state.problem) setBoatState({ problem, fix: isPassing(problem) ? state.fix : null });
+}
+
+/** Null when the boat stops being followed. */
+export function noteFollowedSince(since: Instant | null): void {
+  followedSince = since;
+  if (since === null) setBoatState({ fix: null, problem: null });
+}
+
+/** How long a followed boat has gone without a fix, be it the first. */
+export function timeWithoutFix(now: Instant): number {
+  return followedSince === null ? 0 : now - Math.max(fixedAt, followedSince);
 }
 
 /** Where the boat is, unless its last fix is too old to say. */
@@ -38,7 +59,7 @@ export function boatAt(now: Instant): Point | undefined {
   return state.fix && isPositionFresh(fixedAt, now) ? { lat: state.fix.lat, lon: state.fix.lon } : undefined;
 }
 
-export function boatState(): BoatState {
+function boatState(): BoatState {
   return state;
 }
 

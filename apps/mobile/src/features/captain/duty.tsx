@@ -1,50 +1,48 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
-import { useAccount, useResource, useSession } from '../../data/index.ts';
-import { boatTracker } from '../../platform/boat-tracker.ts';
-import type { TrackingListener } from '../../platform/tracking.ts';
-import { positionSender } from '../../sync/positions.ts';
+import { AppState, Platform } from 'react-native';
+import { useAccount, usePhone, useResource, useSession } from '../../data/index.ts';
 import { captainResource, isOnDuty } from '../../sync/resources/captain.ts';
 import { captainOrdersResource } from '../../sync/resources/captain-orders.ts';
 import { ownRidesResource } from '../../sync/resources/own-rides.ts';
-import { boatState, noteFix, retryRequested, setBoatState } from './boat-state.ts';
+import { noteFollowedSince, retryRequested } from './boat-state.ts';
+import { boatTracker } from './follow-boat.ts';
 import { useTexts } from './texts.ts';
 
-function useTracking(isWanted: boolean): void {
+function start(isByTap: boolean): void {
+  boatTracker.start({ title: useTexts.now('trackingTitle'), body: useTexts.now('trackingBody') }, isByTap);
+}
+
+/** Only a screen can start the tracker. It then runs until the duty ends, with or without one. */
+function useTracking(isWanted: boolean | undefined): void {
+  const phone = usePhone();
   const account = useAccount();
   useEffect(() => {
+    if (isWanted === undefined) return;
     if (!isWanted) return boatTracker.stop();
-    const send = positionSender(account);
-    const listener: TrackingListener = {
-      onFix(fix) {
-        noteFix(fix, account.link.now());
-        return send(fix);
-      },
-      onProblem: (problem) => setBoatState({ problem }),
-    };
-    const start = (): void =>
-      boatTracker.start(listener, { title: useTexts.now('trackingTitle'), body: useTexts.now('trackingBody') });
-    start();
-    const stopListening = retryRequested.listen(start);
-    // Android starts the service only for an app on screen. A denial waits for a tap, or its dialog would loop.
-    const foreground = AppState.addEventListener('change', (state) => {
-      if (state === 'active' && boatState().problem === 'unavailable') start();
-    });
+    noteFollowedSince(account.link.now());
+    start(false);
+    const stopListening = retryRequested.listen(() => start(true));
+    // Android starts the service only for an app on screen, and the user may come from the settings or the shade.
+    const returns = [
+      AppState.addEventListener('change', (state) => state === 'active' && start(false)),
+      Platform.OS === 'android' ? AppState.addEventListener('focus', () => start(false)) : null,
+    ];
     return () => {
-      foreground.remove();
+      for (const subscription of returns) subscription?.remove();
       stopListening();
-      boatTracker.stop();
-      setBoatState({ fix: null, problem: null });
+      noteFollowedSince(null);
+      if (phone.account !== account) boatTracker.stop();
     };
-  }, [account, isWanted]);
+  }, [phone, account, isWanted]);
 }
 
 /** Whatever the screen: sends the boat's position while on duty, and keeps the rides saved for a dead zone. */
 export function Duty(): null {
   const account = useAccount();
-  const captain = useResource(captainResource).data;
+  const { data: captain, status } = useResource(captainResource);
   const isCaptain = captain !== null;
-  useTracking(useSession().status === 'signed_in' && isOnDuty(captain));
+  const isSignedIn = useSession().status === 'signed_in';
+  useTracking(isSignedIn && status === 'loading' ? undefined : isSignedIn && isOnDuty(captain));
   useEffect(() => (isCaptain ? account.open(captainOrdersResource).hold() : undefined), [account, isCaptain]);
   useEffect(() => (isCaptain ? account.open(ownRidesResource).hold() : undefined), [account, isCaptain]);
   return null;

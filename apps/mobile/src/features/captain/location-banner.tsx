@@ -6,17 +6,17 @@ import { Linking, Platform } from 'react-native';
 import { useNow } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
 import { Banner, Button, Column, showFailure } from '../../ui/index.ts';
-import { lastFixAt, retryRequested, useBoat } from './boat-state.ts';
+import { retryRequested, timeWithoutFix, useBoat } from './boat-state.ts';
 import { useTexts } from './texts.ts';
 
 /** Says why the boat's position isn't going out. It shows nothing while all is well. */
 export function LocationBanner(): ReactElement | null {
   const t = useTexts();
   const format = useFormat();
-  const { fix, problem } = useBoat();
-  const age = useNow(5 * SECOND) - lastFixAt();
+  const { problem } = useBoat();
+  const age = timeWithoutFix(useNow(5 * SECOND));
   if (problem === null) {
-    if (!fix || age <= POSITION_AGE_SHOWN_AFTER) return null;
+    if (age <= POSITION_AGE_SHOWN_AFTER) return null;
     return <Banner tone="warn" icon={LocateOff} title={t('fixLost', { wait: format.wait(age) })} />;
   }
   return (

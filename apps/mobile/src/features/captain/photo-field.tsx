@@ -23,6 +23,17 @@ const OPTIONS: Picker.ImagePickerOptions = {
 const PREVIEW = { width: '100%', height: 180 } as const;
 const SHARE = { flexGrow: 1 };
 
+/** On Android 7 to 9 the picker goes on to ask for storage, and fails without it. */
+async function takePhoto(): Promise<Picker.ImagePickerResult | 'storageDenied'> {
+  try {
+    return await Picker.launchCameraAsync(OPTIONS);
+  } catch (error) {
+    if (error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS')
+      return 'storageDenied';
+    throw error;
+  }
+}
+
 interface PhotoFieldProps {
   value: string;
   onChange(photoId: string): void;
@@ -35,11 +46,12 @@ export function PhotoField({ value, onChange, error }: PhotoFieldProps): ReactEl
   const api = useApi();
   const errorText = useErrorText();
 
-  async function pick(source: Source): Promise<'cameraDenied' | 'photoTooLarge' | null> {
+  async function pick(source: Source): Promise<'cameraDenied' | 'storageDenied' | 'photoTooLarge' | null> {
     if (source === 'camera' && !(await Picker.requestCameraPermissionsAsync()).granted) return 'cameraDenied';
-    const { assets } = await (source === 'camera' ? Picker.launchCameraAsync : Picker.launchImageLibraryAsync)(OPTIONS);
-    if (!assets?.[0]) return null;
-    const body = await readFile(assets[0]);
+    const picked = await (source === 'camera' ? takePhoto() : Picker.launchImageLibraryAsync(OPTIONS));
+    if (picked === 'storageDenied') return picked;
+    if (!picked.assets?.[0]) return null;
+    const body = await readFile(picked.assets[0]);
     if (body.length > MAX_PHOTO_BYTES) return 'photoTooLarge';
     onChange((await api(uploadPhoto, { query: { purpose: 'boat' }, body })).id);
     return null;

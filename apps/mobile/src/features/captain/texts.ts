@@ -14,6 +14,7 @@ export const useTexts = defineTexts('captain', {
     photoMissing: 'Add a photo of the boat.',
     photoTooLarge: 'This file is over 15 MB. Choose a smaller photo.',
     cameraDenied: 'The camera isn’t allowed. Allow it in the phone’s settings, or choose a photo.',
+    storageDenied: 'This phone needs access to storage to take a photo. Allow it in the settings, or choose a photo.',
     camera: 'Take photo',
     library: 'Choose photo',
     boatName: 'Boat’s name',
@@ -44,11 +45,19 @@ export const useTexts = defineTexts('captain', {
     signOutOffers: 'Your offers are withdrawn.',
     signOutOnRide:
       'Your taxi ride is cancelled, unless the passenger is aboard or you have signed in on a newer phone.',
-    trackingTitle: 'Sharing your boat’s position',
-    trackingBody: 'It stops when you are offline and have no ride.',
+    trackingTitle: 'On duty',
+    trackingBody: 'Your boat’s position is shared whenever the phone has one, until you are offline with no ride.',
     location_denied: 'Location isn’t allowed',
     location_denied_help:
       'Without it you get no orders, and your passenger can’t see the boat. Allow it for this app, then try again.',
+    location_approximate: 'Your location is only approximate',
+    location_approximate_help:
+      'It can be kilometres off, so it isn’t shared and you get no orders. Turn on precise location for this app.',
+    location_switched_off: 'Location is switched off',
+    location_switched_off_help:
+      'You get no orders, and your passenger can’t see the boat. Switch it on in the phone’s settings.',
+    location_inexact: 'Your position is too rough to share',
+    location_inexact_help: 'Put the phone where it can see the sky, and check that precise location is on.',
     location_unavailable: 'Can’t find your position',
     location_unavailable_help: 'Check that location is switched on and the phone can see the sky.',
     fixLost: 'No position for {{wait}}',
@@ -77,6 +86,8 @@ export const useTexts = defineTexts('captain', {
     photoMissing: 'Добавьте фото катера.',
     photoTooLarge: 'Файл больше 15 МБ. Выберите фото поменьше.',
     cameraDenied: 'Нет доступа к камере. Разрешите его в настройках телефона или выберите готовое фото.',
+    storageDenied:
+      'Для съёмки этому телефону нужен доступ к памяти. Разрешите его в настройках или выберите готовое фото.',
     camera: 'Снять',
     library: 'Выбрать',
     boatName: 'Название катера',
@@ -110,11 +121,19 @@ export const useTexts = defineTexts('captain', {
     signOutOffline: 'Вы уйдёте с линии',
     signOutOffers: 'Ваши предложения будут отозваны.',
     signOutOnRide: 'Поездка отменится, если пассажир ещё не на борту и вы не вошли на новом телефоне.',
-    trackingTitle: 'Передаём положение катера',
-    trackingBody: 'Перестанем, когда вы уйдёте с линии и завершите поездку.',
+    trackingTitle: 'Вы на линии',
+    trackingBody:
+      'Пока телефон определяет место, передаём положение катера. Перестанем, когда уйдёте с линии и завершите поездку.',
     location_denied: 'Нет доступа к геопозиции',
     location_denied_help:
       'Без него не приходят заказы, а пассажир не видит катер. Разрешите доступ приложению и повторите.',
+    location_approximate: 'Геопозиция только примерная',
+    location_approximate_help:
+      'Она ошибается на километры, поэтому мы её не передаём и заказы не приходят. Включите приложению точную геопозицию.',
+    location_switched_off: 'Геолокация выключена',
+    location_switched_off_help: 'Заказы не приходят, а пассажир не видит катер. Включите её в настройках телефона.',
+    location_inexact: 'Координаты слишком неточные',
+    location_inexact_help: 'Положите телефон так, чтобы он видел небо, и проверьте, включена ли точная геопозиция.',
     location_unavailable: 'Не удаётся найти катер',
     location_unavailable_help: 'Проверьте, включена ли геолокация и видит ли телефон небо.',
     fixLost: 'Нет координат уже {{wait}}',

@@ -129,8 +129,13 @@ function Paid({ booking: { id, exchange } }: { booking: Booking }): ReactElement
   const isFocused = useIsFocused();
   useEffect(() => {
     if (!isFocused) return;
-    if (router.canDismiss()) router.dismissAll();
-    router.push(`/booking/${id}`);
+    if (router.canDismiss()) {
+      router.dismissAll();
+      router.push(`/booking/${id}`);
+    } else {
+      // Opened by a link. Left under the ticket, this screen would open it again on every step back.
+      router.replace(`/booking/${id}`);
+    }
     checkout.send({ type: 'paid', bookingId: id });
     if (isExchange) showToast(useTexts.now('changed'), { message: useTexts.now('changedMessage') });
   }, [checkout, id, isExchange, isFocused]);

@@ -1,1 +1,2 @@
 export { BoardingReminders, Notices } from './notices.tsx';
+export { PunctualityBanner } from './punctuality-banner.tsx';

@@ -10,6 +10,7 @@ import { notifications } from '../../platform/notifications.ts';
 import { showsTheSame, watchNotifications } from '../../sync/notifications.ts';
 import { type Reminder, watchReminders } from '../../sync/reminders.ts';
 import { useTexts } from './texts.ts';
+import { useNoticeAccess } from './use-notice-access.ts';
 import { usePushToken } from './use-push-token.ts';
 
 /** Shows the account's notifications, whatever the screen. It draws nothing. */
@@ -45,12 +46,15 @@ export function BoardingReminders(): null {
   const account = useAccount();
   const t = useTexts();
   const format = useFormat();
+  const { isAllowed, isPunctual } = useNoticeAccess() ?? {};
 
   useEffect(() => {
-    if (account.userId === null) return;
+    if (account.userId === null || isAllowed === undefined) return;
     const toNotice = ({ bookingId, trip, minutesBefore, at }: Reminder): ScheduledNotice => ({
       id: `reminder-${bookingId}-${minutesBefore}`,
-      title: t('reminderTitle', { wait: format.duration(minutesBefore * MINUTE) }),
+      title: isPunctual
+        ? t('reminderTitle', { wait: format.duration(minutesBefore * MINUTE) })
+        : t('reminderTitleAt', { time: format.time(trip.from.departAt) }),
       body: t('reminderBody', {
         vessel: trip.vesselName,
         from: format.name(trip.from),
@@ -63,7 +67,7 @@ export function BoardingReminders(): null {
     return watchReminders(account, (reminders) => {
       notifications.schedule(reminders.map(toNotice)).catch(phone.ports.onError);
     });
-  }, [phone, account, t, format]);
+  }, [phone, account, t, format, isAllowed, isPunctual]);
 
   return null;
 }

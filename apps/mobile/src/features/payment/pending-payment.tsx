@@ -1,10 +1,10 @@
 import type { Payment } from '@river-ferry/contract/payments';
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useIsOnline } from '../../data/index.ts';
 import { useFormat } from '../../i18n/index.ts';
-import { openLink, openPage } from '../../platform/links.ts';
+import { closePage, openLink, openPage } from '../../platform/links.ts';
 import { Card, IconTile, QrCode, Row, showToast, space, Text, useTheme } from '../../ui/index.ts';
 import { useTexts } from './texts.ts';
 
@@ -19,6 +19,8 @@ export function PendingPayment({ payment: { method, payUrl, amount } }: { paymen
   const format = useFormat();
   const isOnline = useIsOnline();
   const { colors } = useTheme();
+  // However the wait ends, a form left open would hide the outcome.
+  useEffect(() => closePage, []);
   return (
     <Card style={{ alignItems: 'center', gap: space.sm }}>
       {method === 'card' && <IconTile icon={CreditCard} size={64} />}

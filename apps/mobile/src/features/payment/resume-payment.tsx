@@ -1,8 +1,9 @@
 import { DAY } from '@river-ferry/domain/time';
 import { router, usePathname } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { z } from 'zod';
 import { defineSetting, usePhone } from '../../data/index.ts';
+import { noteShownPath } from './return-link.ts';
 
 /** After this long, whoever opens the app has come for something else. */
 const RESUMES_FOR = DAY;
@@ -26,13 +27,18 @@ export function useComeBackHere(path: string, isWaiting: boolean): void {
 /** Mounted once beside the signed-in screens: reopens the payment that the app was showing when it was killed. */
 export function ResumePayment(): null {
   const { settings, link } = usePhone();
-  const opensOnHome = usePathname() === '/';
+  const pathname = usePathname();
+  const [left] = useState(() => settings.get(paymentOnScreen));
   const resume = useEffectEvent(() => {
-    const left = settings.get(paymentOnScreen);
-    if (!left || !opensOnHome) return;
-    void settings.set(paymentOnScreen, null);
-    if (link.now() - left.since < RESUMES_FOR) router.push(left.path);
+    if (!left || settings.get(paymentOnScreen) !== left) return;
+    // The provider's link may have opened the payment already, and the next start must not open it again.
+    if (pathname === '/' || pathname === left.path) void settings.set(paymentOnScreen, null);
+    if (pathname === '/' && link.now() - left.since < RESUMES_FOR) router.push(left.path);
   });
+  useEffect(() => {
+    noteShownPath(pathname);
+    return () => noteShownPath(undefined);
+  }, [pathname]);
   useEffect(() => resume(), []);
   return null;
 }

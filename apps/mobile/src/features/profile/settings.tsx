@@ -14,6 +14,7 @@ import {
   themeSetting,
   useTheme,
 } from '../../ui/index.ts';
+import { PunctualityBanner } from '../notifications/index.ts';
 import { useTexts } from './texts.ts';
 
 // Each in its own words, so that someone who can't read the current language can still find theirs.
@@ -72,6 +73,7 @@ export function Settings({ notifications }: { notifications: NotificationSetting
             />
           ))}
         </ListGroup>
+        {role === 'passenger' && notifications.boarding && <PunctualityBanner />}
         {isBlocked && (
           <Banner
             tone="warn"

@@ -48,14 +48,16 @@ function OrderForm({ standings }: { standings: readonly Standing[] }): ReactElem
   }
 
   const locating = useMutation({
-    mutationFn: locate,
-    onSuccess(found, pickupWhenAsked: Draft['pickup']) {
+    mutationFn: ({ isByTap }: { isByTap: boolean; pickupWhenAsked: Draft['pickup'] }) => locate(isByTap),
+    onSuccess(found, { pickupWhenAsked }) {
       // A fix can take a while, and must not move a pin that was set by hand meanwhile.
       const isUntouched = JSON.stringify(latest().pickup) === JSON.stringify(pickupWhenAsked);
       if (typeof found !== 'string' && isUntouched) showEnd('pickup', found);
     },
   });
-  const locateAtFirst = useEffectEvent(() => draft.pickup === null && locating.mutate(null));
+  const locateAtFirst = useEffectEvent(
+    () => draft.pickup === null && locating.mutate({ isByTap: false, pickupWhenAsked: null }),
+  );
   useEffect(() => void locateAtFirst(), []);
 
   const [pickup = null, dropoff = null] = [draft.pickup, draft.dropoff].map((point) => point && pinAt(point, piers));
@@ -89,7 +91,7 @@ function OrderForm({ standings }: { standings: readonly Standing[] }): ReactElem
             label={t('locate')}
             icon={LocateFixed}
             variant="floating"
-            onPress={() => locating.mutate(draft.pickup)}
+            onPress={() => locating.mutate({ isByTap: true, pickupWhenAsked: draft.pickup })}
           />
         ),
       }}
@@ -122,7 +124,7 @@ function OrderForm({ standings }: { standings: readonly Standing[] }): ReactElem
           action={{ label: t('viewRide'), onPress: () => router.push(`/order/${debt.id}`) }}
         />
       )}
-      {unlocated && !debt && (pickup === null || locating.variables !== null) && (
+      {unlocated && !debt && (pickup === null || locating.variables?.pickupWhenAsked) && (
         <Banner tone="neutral" title={t(`location_${unlocated}`)} onDismiss={locating.reset} />
       )}
       <PinFields route={{ pickup, dropoff }} aimed={aimed} onAim={aim} onPick={showEnd}>

@@ -12,6 +12,10 @@ export const en = {
   move_dropoff: 'A tap moves the destination',
   locate: 'Pick me up where I am',
   location_denied: 'Location is off. Set the pickup by hand.',
+  location_switched_off: 'Location is switched off on this phone. Switch it on, or set the pickup by hand.',
+  location_approximate:
+    'Your location is only approximate. Turn on precise location for this app, or set the pickup by hand.',
+  location_inexact: 'Your position is too rough for a pickup. Try again in the open, or set it by hand.',
   location_unavailable: 'Couldn’t find you. Set the pickup by hand.',
   passengers: 'Passengers',
   party: { one: '{{count}}\u00A0passenger', other: '{{count}}\u00A0passengers' },

@@ -1,0 +1,2 @@
+// Nothing wakes a page, so the tracker comes with the captain's screens and stays out of the passenger's download.
+export {};
