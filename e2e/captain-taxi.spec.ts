@@ -154,8 +154,10 @@ test('A captain is told why no orders come, that another boat was chosen, and wh
   await expect(page.getByText('Location isn’t allowed')).toBeVisible();
   await expectAccessible(page);
   await page.context().grantPermissions(['geolocation']);
-  await page.context().setGeolocation({ latitude: MOORING.lat, longitude: MOORING.lon });
+  await page.context().setGeolocation({ latitude: MOORING.lat, longitude: MOORING.lon, accuracy: 3000 });
   await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('Your position is too rough to share')).toBeVisible();
+  await page.context().setGeolocation({ latitude: MOORING.lat, longitude: MOORING.lon });
   await expect(page.getByRole('heading', { name: 'No orders nearby' })).toBeVisible();
 
   const id = randomUUID();

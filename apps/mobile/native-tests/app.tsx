@@ -51,10 +51,9 @@ export function apiAs(token: string) {
 export async function killAndWake(): Promise<typeof startPhone> {
   await closeApp();
   system.killProcess();
-  jest.isolateModules(() => {
-    require(`../${main}`);
-    startLivingPhone = require('../src/data/start-phone.ts').startPhone;
-  });
+  jest.resetModules();
+  require(`../${main}`);
+  startLivingPhone = require('../src/data/start-phone.ts').startPhone;
   Object.assign(globalThis, globalThis.nodeNetwork);
   return startLivingPhone;
 }

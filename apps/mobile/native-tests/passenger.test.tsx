@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { getBooking, holdPlaces } from '@river-ferry/contract/bookings';
+import { getBooking } from '@river-ferry/contract/bookings';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
@@ -59,13 +58,20 @@ test('Android offers exact alarms in the profile, and plans again once it has th
   expect(screen.queryByText('Reminders may come up to an hour early')).toBeNull();
 });
 
-test('a declined card closes the form and comes back to the one payment screen', async () => {
-  hold = (await api(holdPlaces, { body: { clientId: randomUUID(), ...scene.purchase } })).id;
-  act(() => router.push(`/booking/${hold}/pay`));
+test('a seat is held, and a declined card closes the form and comes back to the one payment screen', async () => {
+  act(() => router.push(scene.searchPath));
+  await press(/12:00/);
+  await press('Choose for me');
+  await press('Adult 1');
+  await press('Continue to payment');
+  await waitFor(() => expect(stack().at(-1)).toBe('booking/[id]/pay'), PATIENCE);
+  hold = store.navigationRef.getCurrentRoute().params.id;
+  const checkout = stack();
+
   await endPayment(await payByCard(), 'cancelled');
   expect(system.page).toBeNull();
   await sees('The payment didn’t go through');
-  expect(stack()).toEqual(['booking/[id]/pay']);
+  expect(stack()).toEqual(checkout);
 });
 
 test('a paid card closes the form, and a link that comes after the ticket leaves it alone', async () => {

@@ -1,6 +1,7 @@
 import { HOUR, MINUTE } from '@river-ferry/domain/time';
 import { locate } from '../src/platform/location.ts';
 import { notifications } from '../src/platform/notifications.ts';
+import { secureStore } from '../src/platform/secure-store.ts';
 import { openSqlite } from '../src/platform/sqlite.ts';
 import { openExpoSqlite } from '../src/platform/sqlite-driver.ts';
 import { system } from './system/index.js';
@@ -90,6 +91,11 @@ describe('a pin from the phone’s position', () => {
     expect(await locate(true)).toBe('switched_off');
     expect(system.dialogs).toEqual(system.isAndroid ? ['switch location on'] : []);
   });
+});
+
+onAndroid('a token that the keystore can’t decrypt is a lost session, and doesn’t stop the app', async () => {
+  system.keychain.set('token', { isUndecryptable: true });
+  expect(await secureStore.get('token')).toBeNull();
 });
 
 describe('the store', () => {

@@ -4,7 +4,8 @@ import { randomUUID } from 'node:crypto';
 import { publishRide } from '@river-ferry/contract/shared-rides';
 import { acceptOffer, createOrder } from '@river-ferry/contract/taxi';
 import { DAY, isoUtc } from '@river-ferry/domain/time';
-import { adultTraveller, signIn } from '../../../e2e/support/account.ts';
+import { signIn } from '../../../e2e/support/account.ts';
+import { savePassports, searchPath } from '../../../e2e/support/checkout.ts';
 import { startDemo } from '../../../e2e/support/demo.ts';
 import { captainOnline, pierNamed } from '../../../e2e/support/taxi.ts';
 import { buildStale } from '../../../scripts/support/builds.ts';
@@ -17,7 +18,7 @@ const demo = await startDemo();
 async function setScene(nth: number): Promise<object> {
   const passenger = await signIn(demo);
   const booking = await passenger.buy({ travellers: 2 });
-  const { voyages, ...leg } = await passenger.findVoyages();
+  await savePassports(passenger, 1);
   const today = await (await signIn(demo)).buy({ date: isoUtc(await demo.now()).slice(0, 10) });
   const [pickup, dropoff, order, ride] = [pierNamed('Kazan'), pierNamed('Sviyazhsk'), randomUUID(), randomUUID()];
   const helm = await captainOnline(demo, nth, pickup);
@@ -33,7 +34,7 @@ async function setScene(nth: number): Promise<object> {
     passengerToken: passenger.token,
     helmToken: helm.token,
     pickup,
-    purchase: { ...leg, voyageId: voyages[1]?.id, travellers: [adultTraveller()] },
+    searchPath: await searchPath(passenger),
     ticket: { tripId: today.voyageId, qr: today.tickets[0]?.qr },
     ids: { booking: booking.id, trip: booking.voyageId, order, ride },
   };

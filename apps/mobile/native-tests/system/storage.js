@@ -71,6 +71,7 @@ const secureStore = {
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after first unlock',
   async getItemAsync(key) {
     const item = system.keychain.get(key);
+    if (item?.isUndecryptable) throw failure('ERR_DECRYPT');
     // By default an iPhone's keychain opens only while the phone is unlocked.
     if (item && !system.isAndroid && system.isLocked && !item.opensLocked) throw failure('ERR_KEY_CHAIN');
     return item?.value ?? null;
