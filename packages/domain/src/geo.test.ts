@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { bearing, distanceKm, KM_PER_DEGREE, nearestOf, passesOf, pointBetween } from './geo.ts';
-import { servesJourney } from './shared-ride.ts';
+import { pointsBetween } from './shared-ride.ts';
+import { plannedStop } from './trip.ts';
 
 const at = (east, north) => ({ lat: 60 + north / KM_PER_DEGREE, lon: 40 + (2 * east) / KM_PER_DEGREE });
 
@@ -25,10 +26,14 @@ it('counts a bend as one pass, and a return as another', () => {
 
 it('never matches a one-way route backwards, however near the two piers are', () => {
   const share = fc.integer({ min: 0, max: 100 }).map((percent) => percent / 100);
-  const along = (part) => pointBetween(at(0, 0), at(8, 6), part);
-  const route = [0, 0.1, 0.45, 0.5, 1].map(along);
+  const along = (part) => ({ ...pointBetween(at(0, 0), at(8, 6), part), pierId: `pier ${part}` });
+  const route = [0, 0.1, 0.45, 0.5, 1].map((part) => plannedStop(along(part), part, part));
   fc.assert(
-    fc.property(share, share, (one, other) => servesJourney(route, along(one), along(other)) === one < other),
+    fc.property(
+      share,
+      share,
+      (one, other) => (pointsBetween(route, along(one), along(other)) !== null) === one < other,
+    ),
     { seed: 1, numRuns: 500 },
   );
 });

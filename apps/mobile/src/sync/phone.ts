@@ -7,6 +7,7 @@ import {
   verifyCode,
 } from '@river-ferry/contract/accounts';
 import { Unreachable } from '@river-ferry/contract/client';
+import type { PlainApi } from '@river-ferry/contract/commands';
 import { type DeviceFacts, WipeCause } from '@river-ferry/contract/devices';
 import type { Language } from '@river-ferry/contract/fields';
 import type { ReplyOf } from '@river-ferry/contract/route';
@@ -81,8 +82,13 @@ export class Phone {
     return this.#account;
   }
 
+  /** For the steps of signing in, which have no session yet. */
+  get guestApi(): PlainApi {
+    return this.link.api(null);
+  }
+
   requestCode(phone: string, language?: Language): Promise<ReplyOf<typeof requestCode>> {
-    return this.link.api(null)(requestCode, { body: { phone, language } });
+    return this.guestApi(requestCode, { body: { phone, language } });
   }
 
   /** A secret that outlives sign-out, by which an account knows a device that it has signed in on. */
@@ -93,7 +99,7 @@ export class Phone {
   }
 
   async verifyCode(phone: string, code: string, language?: Language, device?: DeviceFacts): Promise<User> {
-    const { token, user } = await this.link.api(null)(verifyCode, { body: { phone, code, language, device } });
+    const { token, user } = await this.guestApi(verifyCode, { body: { phone, code, language, device } });
     await this.signIn(token, user);
     if (this.settings.get(serviceSetting) === null) void this.link.probe();
     return user;

@@ -1,5 +1,5 @@
 import { getMe } from '@river-ferry/contract/accounts';
-import { releaseHold, returnTicket } from '@river-ferry/contract/bookings';
+import { readHoldEnd, releaseHold, returnTicket } from '@river-ferry/contract/bookings';
 import { deleteDocument, saveDocument } from '@river-ferry/contract/documents';
 import { deleteNews, saveNews } from '@river-ferry/contract/office/news';
 import { commonRefusals } from '@river-ferry/contract/refusal';
@@ -75,7 +75,11 @@ test("a slow list doesn't remove a booking that was saved while it travelled", a
 });
 
 test.each([
-  ['lapsed', 'expired', ({ world }) => world.advance(16 * MINUTE)],
+  [
+    'lapsed and was read of',
+    'expired',
+    ({ world, person, id }) => world.advance(16 * MINUTE).then(() => person.api(readHoldEnd, { params: { id } })),
+  ],
   [
     'was released on another phone',
     'failed',
@@ -113,6 +117,7 @@ test('a lapsed hold stays while its screen is open, and a booking of someone els
   const release = bookings().hold(id);
   await fleet.settle();
   world.clock.advance(16 * MINUTE);
+  await person.api(readHoldEnd, { params: { id } });
   await bookings().refresh();
   await fleet.settle();
   expect(bookings().rowView(id).data.status).toBe('expired');

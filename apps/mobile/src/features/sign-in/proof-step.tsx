@@ -63,11 +63,11 @@ function Choice({
 export function ProofStep({ challenge, onBack }: StepProps): ReactElement {
   const t = useTexts();
   const errorText = useErrorText();
-  const { link } = usePhone();
+  const { guestApi } = usePhone();
   const { byProof } = useEntry();
   const isDemo = useServiceInfo()?.mode === 'demo';
   const [way, setWay] = useState<'email' | 'document' | null>(null);
-  const letter = useMutation({ mutationFn: () => link.api(null)(requestEmailCode, { body: { challenge } }) });
+  const letter = useMutation({ mutationFn: () => guestApi(requestEmailCode, { body: { challenge } }) });
   const common = { actionLabel: t('signIn'), onBack: () => setWay(null) };
 
   function choose(chosen: 'email' | 'document'): void {

@@ -1,5 +1,5 @@
 import type { SignedIn } from '@river-ferry/contract/accounts';
-import type { Api } from '@river-ferry/contract/client';
+import type { PlainApi } from '@river-ferry/contract/commands';
 import type { DeviceFacts } from '@river-ferry/contract/devices';
 import { usePhone, useSession } from '../../data/index.ts';
 import { useLanguage } from '../../i18n/index.ts';
@@ -10,7 +10,7 @@ import { adoptPreferences } from './adopt-preferences.ts';
 interface Entry {
   byCode(phone: string, code: string): Promise<void>;
   /** For the requests that follow a `proof_needed`. */
-  byProof(ask: (api: Api, device: DeviceFacts) => Promise<SignedIn>): Promise<void>;
+  byProof(ask: (api: PlainApi, device: DeviceFacts) => Promise<SignedIn>): Promise<void>;
 }
 
 /** The ways into an account. Each says which device this is, so that the account knows it the next time. */
@@ -29,7 +29,7 @@ export function useEntry(): Entry {
       adoptPreferences(await verifyCode(number, code, language, await describe()), saveProfile);
     },
     async byProof(ask) {
-      const { token, user } = await ask(phone.link.api(null), await describe());
+      const { token, user } = await ask(phone.guestApi, await describe());
       await phone.signIn(token, user);
       adoptPreferences(user, saveProfile);
     },
