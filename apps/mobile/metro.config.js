@@ -15,7 +15,10 @@ config.resolver.assetExts.push('wasm');
 
 // Metro keeps whatever a library imports. The apps use none of this, and it weighs on the first download.
 const UNUSED = [
-  { from: /[\\/]zod[\\/]/, name: /\/(locales\/index|compile|serialize|deserialize|from-json-schema)\.c?js$/ },
+  {
+    from: /[\\/]zod[\\/]/,
+    name: /\/(locales\/index|compile|serialize|deserialize|(from|to)-json-schema|json-schema-\w+)\.c?js$/,
+  },
   {
     from: /[\\/]libphonenumber-js[\\/](min|core)[\\/]index\.js$/,
     name: /(find|search)\w*Numbers|Matcher|AsYouType|Incomplete/,
