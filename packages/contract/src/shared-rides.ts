@@ -91,6 +91,23 @@ export const RidePlan = z.object({
 });
 export type RidePlan = z.infer<typeof RidePlan>;
 
+export const RideTerms = RidePlan.pick({ points: true, departAt: true, seats: true, seatPrice: true });
+export type RideTerms = z.infer<typeof RideTerms>;
+
+export const MAX_TERMS_SEEN = 20;
+
+const RideChange = RidePlan.extend({
+  seen: z
+    .array(RideTerms)
+    .min(1)
+    .max(MAX_TERMS_SEEN)
+    .optional()
+    .describe(
+      'The ride as it was read and after each own unanswered edit. The change is refused if it is none of them',
+    ),
+});
+export type RideChange = z.infer<typeof RideChange>;
+
 export const sharedRideRefusals = refusals({
   seats_over_capacity: {
     status: 422,
@@ -129,7 +146,7 @@ const RidePress = OfRide.extend({
 });
 
 export const publishRide = action({ name: 'sharedRide.publish', payload: RidePlan, result: ById });
-export const changeRide = action({ name: 'sharedRide.change', payload: RidePlan, result: Done });
+export const changeRide = action({ name: 'sharedRide.change', payload: RideChange, result: Done });
 export const startRide = action({ name: 'sharedRide.start', payload: RidePress, result: Done });
 export const finishRide = action({ name: 'sharedRide.finish', payload: RidePress, result: Done });
 /** Refunds every ticket in full. */

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Captain } from '@river-ferry/contract/captains';
-import { changeRide, type OwnSharedRide, publishRide, RidePlan } from '@river-ferry/contract/shared-rides';
+import { type OwnSharedRide, publishRide, RidePlan } from '@river-ferry/contract/shared-rides';
 import { nearestOf } from '@river-ferry/domain/geo';
 import { isPublishableTime, MAX_DAYS_AHEAD } from '@river-ferry/domain/shared-ride';
 import { isoWithOffset, MINUTE, wallClock } from '@river-ferry/domain/time';
@@ -20,6 +20,7 @@ import { type DraftRoute, RouteEditor } from './route-editor.tsx';
 import { MoreSeatsForm, SeatsField } from './seats.tsx';
 import { useTexts } from './texts.ts';
 import { readTime } from './typed-time.ts';
+import { useRideChange } from './use-ride-change.ts';
 import { WithRide } from './with-ride.tsx';
 
 const TypedPlan = z.object({
@@ -38,6 +39,7 @@ function PlanForm({ captain, ride }: { captain: Captain; ride?: OwnSharedRide })
   const t = useTexts();
   const format = useFormat();
   const enqueue = useEnqueue();
+  const change = useRideChange(ride);
   const { link } = usePhone();
   const piers = useResource(piersResource).data;
   const { capacity } = captain.boat;
@@ -68,7 +70,7 @@ function PlanForm({ captain, ride }: { captain: Captain; ride?: OwnSharedRide })
     }
     const id = ride?.id ?? randomUUID();
     const plan = { ...terms, id, departAt: isoWithOffset(departAt, offset), isLocalTime: true };
-    await enqueue(ride ? changeRide : publishRide, plan, { subject: id });
+    await (ride ? change(plan) : enqueue(publishRide, plan, { subject: id }));
     if (ride) goBack(`/ride/${id}`);
     else router.replace(`/ride/${id}`);
   });

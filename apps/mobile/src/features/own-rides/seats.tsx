@@ -1,10 +1,11 @@
-import { changeRide, type OwnSharedRide } from '@river-ferry/contract/shared-rides';
+import type { OwnSharedRide } from '@river-ferry/contract/shared-rides';
 import { SECOND } from '@river-ferry/domain/time';
 import { type ReactElement, useState } from 'react';
-import { useEnqueue, useNow } from '../../data/index.ts';
+import { useNow } from '../../data/index.ts';
 import { isWaitingRide } from '../../sync/resources/own-rides.ts';
 import { Banner, Button, Card, DiscardGuard, goBack, Screen, Stepper, showFailure } from '../../ui/index.ts';
 import { useTexts } from './texts.ts';
+import { useRideChange } from './use-ride-change.ts';
 
 interface SeatsFieldProps {
   value: number;
@@ -25,7 +26,7 @@ export function SeatsField({ capacity, ...stepper }: SeatsFieldProps): ReactElem
 /** All that can change once a seat is booked. The rest of the plan goes back exactly as it came. */
 export function MoreSeatsForm({ ride, capacity }: { ride: OwnSharedRide; capacity: number }): ReactElement {
   const t = useTexts();
-  const enqueue = useEnqueue();
+  const change = useRideChange(ride);
   const [seats, setSeats] = useState(ride.seats);
   const [isSaving, setSaving] = useState(false);
   const isOnSale = useNow(5 * SECOND) < Date.parse(ride.departAt) && isWaitingRide(ride);
@@ -33,7 +34,7 @@ export function MoreSeatsForm({ ride, capacity }: { ride: OwnSharedRide; capacit
 
   function save(): void {
     setSaving(true);
-    enqueue(changeRide, { id, points, departAt, seatPrice, seats }, { subject: id }).then(
+    change({ id, points, departAt, seatPrice, seats }).then(
       () => goBack(`/ride/${id}`),
       (error: unknown) => {
         setSaving(false);

@@ -3,16 +3,18 @@ import {
   changeRide,
   finishRide,
   listOwnRides,
+  MAX_TERMS_SEEN,
   OwnSharedRide,
   publishRide,
   type RidePlan,
+  type RideTerms,
   startRide,
 } from '@river-ferry/contract/shared-rides';
 import { coordinatesText } from '@river-ferry/domain/geo';
 import { timedStops } from '@river-ferry/domain/shared-ride';
 import { isoWithOffset, wallClock } from '@river-ferry/domain/time';
 import { stopAt } from '@river-ferry/domain/trip';
-import type { Pending } from '../outbox-item.ts';
+import { isUnsent, type OutboxItem, type Pending } from '../outbox-item.ts';
 import { compareText, defineList } from '../resource.ts';
 
 const ACTIONS = [publishRide, changeRide, startRide, finishRide, cancelRide];
@@ -48,6 +50,15 @@ export const ownRidesResource = defineList({
 
 export function isWaitingRide({ status }: OwnSharedRide): boolean {
   return status === 'open' || status === 'full';
+}
+
+/** What an edit of the ride rests on. An unsent edit may yet be refused, so what that one rested on counts too. */
+export function termsSeen(ride: OwnSharedRide, outbox: readonly OutboxItem[]): RideTerms[] {
+  const last = outbox.findLast((item) => item.action === changeRide.name && item.subject === ride.id && isUnsent(item));
+  const earlier = changeRide.payload.safeParse(last?.payload).data?.seen ?? [];
+  const { departAt, seats, seatPrice } = ride;
+  const points = ride.points.map(({ lat, lon, name }) => ({ lat, lon, name }));
+  return [...earlier, { points, departAt, seats, seatPrice }].slice(-MAX_TERMS_SEEN);
 }
 
 function layOver(ride: OwnSharedRide | undefined, item: Pending<(typeof ACTIONS)[number]>): OwnSharedRide | undefined {

@@ -1,5 +1,6 @@
 import { commonRefusals } from '@river-ferry/contract/refusal';
-import { type RidePlan, sharedRideRefusals } from '@river-ferry/contract/shared-rides';
+import { type RideChange, type RidePlan, type RideTerms, sharedRideRefusals } from '@river-ferry/contract/shared-rides';
+import { shownRefusals } from '@river-ferry/contract/shown';
 import { coordinatesText } from '@river-ferry/domain/geo';
 import { numberedLayout } from '@river-ferry/domain/layout';
 import { isPublishableTime, MAX_UPCOMING_RIDES, timedStops } from '@river-ferry/domain/shared-ride';
@@ -93,9 +94,24 @@ async function hasMoneyOnRecord(tx: Tx, tripId: string): Promise<boolean> {
   return found !== undefined;
 }
 
-export async function replan(tx: Tx, captainId: string, plan: RidePlan): Promise<void> {
+/** A phone shows its own unsent edit as typed: with a guessed offset, and without the piers' names. */
+function standsAs({ stops, fares, capacity, departAt }: Trip, seen: RideTerms): boolean {
+  const { date, time } = wallClock(seen.departAt);
+  const readings = [Date.parse(seen.departAt), instantIn(stopAt(stops, 0).timeZone, date, time)];
+  const isSameRoute =
+    seen.points.length === stops.length &&
+    seen.points.every(({ lat, lon, name }, index) => {
+      const stop = stopAt(stops, index);
+      const isSameName = !name || [stop.name, stop.nameEn, coordinatesText(stop)].includes(name);
+      return lat === stop.lat && lon === stop.lon && isSameName;
+    });
+  return isSameRoute && readings.includes(departAt) && seen.seats === capacity && seen.seatPrice === fares[0]?.adult;
+}
+
+export async function replan(tx: Tx, captainId: string, plan: RideChange): Promise<void> {
   const { trip, status, heldSeats, paidSeats } = await lockOwnRide(tx, captainId, plan.id);
   if (status !== 'open' && status !== 'full') throw sharedRideRefusals.ride_out_of_order({ status });
+  if (plan.seen && !plan.seen.some((terms) => standsAs(trip, terms))) throw shownRefusals.record_changed();
   const planned = await tripFor(tx, await lockCaptain(tx, captainId), await readSurroundings(tx), plan);
   if (termsOf(planned) !== termsOf(trip) || planned.capacity < trip.capacity) {
     if (heldSeats + paidSeats > 0 || (await hasMoneyOnRecord(tx, trip.id)))

@@ -22,6 +22,7 @@ export const UNCHECKED: Record<string, string[]> = {
     'POST /api/auth/proof/letter',
     'POST /api/auth/proof/email',
     'POST /api/auth/proof/document',
+    'POST /api/auth/proof/authenticator',
     'POST /api/auth/fresh',
     'POST /api/auth/handover',
     'POST /api/me/session/authenticator',
@@ -101,5 +102,7 @@ export const UNCHECKED: Record<string, string[]> = {
     'profile.update',
     'document.save',
   ],
-  'Only its one owner edits it, and its terms are fixed once others rely on them': ['sharedRide.change'],
+  'It is queued, so the terms that it was edited from travel in its payload and its handler compares them': [
+    'sharedRide.change',
+  ],
 };
