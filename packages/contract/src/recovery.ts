@@ -14,7 +14,7 @@ export const recoveryRefusals = refusals({
 });
 
 const Challenge = z.object({ challenge: Secret.describe('From the `proof_needed` refusal') });
-const Entry = Challenge.extend({ device: DeviceFacts.optional() });
+export const Entry = Challenge.extend({ device: DeviceFacts.optional() });
 
 export const requestEmailCode = route({
   method: 'POST',

@@ -1,4 +1,5 @@
 import { Button, Typography } from '@mui/material';
+import { proveByAuthenticator } from '@river-ferry/contract/office/authenticators';
 import { proveByDocument, proveByEmail, requestEmailCode } from '@river-ferry/contract/recovery';
 import { DOCUMENT_DIGITS } from '@river-ferry/domain/sign-in';
 import { type ReactNode, useState } from 'react';
@@ -14,7 +15,7 @@ export function ProofPage({ challenge, onBack }: { challenge: string; onBack(): 
   const t = useTexts();
   const login = useLogin();
   const letter = useWrite(requestEmailCode);
-  const [way, setWay] = useState<'email' | 'document' | null>(null);
+  const [way, setWay] = useState<'email' | 'document' | 'app' | null>(null);
   const entry = () => ({ challenge, device: thisDevice() });
 
   function sendLetter(): void {
@@ -37,6 +38,12 @@ export function ProofPage({ challenge, onBack }: { challenge: string; onBack(): 
           onCode={(digits) => api(proveByDocument, { body: { ...entry(), digits } }).then(login)}
         />
       )}
+      {way === 'app' && (
+        <CodeForm
+          label={t('appCode')}
+          onCode={(code) => api(proveByAuthenticator, { body: { ...entry(), code } }).then(login)}
+        />
+      )}
       {way === null && (
         <>
           <Button variant="contained" loading={letter.isPending} onClick={sendLetter}>
@@ -44,6 +51,9 @@ export function ProofPage({ challenge, onBack }: { challenge: string; onBack(): 
           </Button>
           <Button variant="outlined" onClick={() => setWay('document')}>
             {t('byDocument')}
+          </Button>
+          <Button variant="outlined" onClick={() => setWay('app')}>
+            {t('byApp')}
           </Button>
           <Failure error={letter.error} />
         </>

@@ -1,12 +1,14 @@
 import { z } from 'zod';
-import { Code, Secret } from '../accounts.ts';
+import { Code, Secret, SignedIn } from '../accounts.ts';
 import { Done } from '../fields.ts';
+import { Entry } from '../recovery.ts';
 import { refusals } from '../refusal.ts';
 import { route } from '../route.ts';
 
 export const authenticatorRefusals = refusals({
   authenticator_needed: { status: 403, message: 'Give a code from your authenticator app first.' },
   no_authenticator: { status: 409, message: 'Ask an administrator for a link that sets up an authenticator app.' },
+  wrong_or_used_code: { status: 400, message: 'This code is wrong, or has been used.' },
   code_used: { status: 400, message: 'This code has been used. Wait for the next one.' },
   not_for_authenticator: { status: 409, message: 'Only operators and administrators use an authenticator.' },
 });
@@ -44,4 +46,13 @@ export const setUpAuthenticator = route({
   summary: "Use up the link, with the app's first code",
   body: z.object({ link: Secret, code: Code }),
   reply: Done,
+});
+
+export const proveByAuthenticator = route({
+  method: 'POST',
+  path: '/api/auth/proof/authenticator',
+  access: 'public',
+  summary: "Open a dormant account with its authenticator's code, which also admits the session to the back office",
+  body: Entry.extend({ code: Code }),
+  reply: SignedIn,
 });

@@ -12,8 +12,8 @@ import { crew } from '../vessels/tables.ts';
 import { deviceHashOf } from './sessions.ts';
 import { challenges, knownDevices, type UserRow, users } from './tables.ts';
 
-/** Its own documents and trips, or a post that opens other people's with no authenticator. */
-async function hasAnythingToGuard({ db }: Scope, { id, signedInAt }: UserRow): Promise<boolean> {
+/** Its own documents and trips, or a post. */
+async function hasAnythingToGuard({ db, settings }: Scope, { id, signedInAt }: UserRow): Promise<boolean> {
   const any = (table: PgTable, where: SQL | undefined): SQL =>
     exists(db.select({ one: sql`1` }).from(table).where(where));
   const own = [
@@ -23,8 +23,15 @@ async function hasAnythingToGuard({ db }: Scope, { id, signedInAt }: UserRow): P
     any(captains, eq(captains.id, id)),
   ];
   const posts = [any(crew, eq(crew.userId, id)), any(staff, and(eq(staff.userId, id), eq(staff.role, 'cashier')))];
-  // Someone who was named to a post and has yet to sign in has no second proof to give.
-  return (await db.$count(users, and(eq(users.id, id), or(...own, ...(signedInAt === null ? [] : posts))))) > 0;
+  const highRoles = [eq(users.isAdmin, true), any(staff, and(eq(staff.userId, id), eq(staff.role, 'operator')))];
+  const guarded = [
+    ...own,
+    // Someone who was named to a post and has yet to sign in has no second proof to give.
+    ...(signedInAt === null ? [] : posts),
+    // These have one: their authenticator, which is set up by a link with no signing in.
+    ...(settings.mode === 'serve' ? highRoles : []),
+  ];
+  return (await db.$count(users, and(eq(users.id, id), or(...guarded)))) > 0;
 }
 
 /** Whether the number may have passed to someone else. */

@@ -3,6 +3,7 @@ import { issueAuthenticatorLink } from '@river-ferry/contract/office/accounts';
 import {
   confirmSession,
   getSessionNeed,
+  proveByAuthenticator,
   readAuthenticatorLink,
   setUpAuthenticator,
 } from '@river-ferry/contract/office/authenticators';
@@ -13,7 +14,14 @@ import { DAY, HOUR, SECOND } from '@river-ferry/domain/time';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { addAdministrator, resetAuthenticator } from '../../serve/changes.ts';
-import { addAuthenticator, authenticatorCode, linkIn, offerLink, signInBySms } from '../../testing/accounts.ts';
+import {
+  addAuthenticator,
+  authenticatorCode,
+  challengeFor,
+  linkIn,
+  offerLink,
+  signInBySms,
+} from '../../testing/accounts.ts';
 import * as t from '../../testing/index.ts';
 import { authenticators } from '../accounts/tables.ts';
 
@@ -119,4 +127,27 @@ test("the last administrator's account can't be deleted with an SMS code either"
   const { admin } = await setUp();
   await expect(admin.api(deleteMyAccount)).rejects.toMatchObject({ facts: { obstacles: ['last_admin'] } });
   expect((await admin.api(getMe)).isAdmin).toBe(true);
+});
+
+test("a dormant operator's or administrator's empty account opens to its authenticator, which guesses can't wear out", async () => {
+  const { world, operator, admin } = await setUp();
+  const prove = (challenge, code) => world.apiFor(null)(proveByAuthenticator, { body: { challenge, code } });
+  const key = await addAuthenticator(world, operator);
+  world.clock.advance(91 * DAY);
+  for (let days = 3; days > 0; days -= 1) {
+    const challenge = await challengeFor(world, operator.phone);
+    for (let tries = 5; tries > 0; tries -= 1)
+      await expect(prove(challenge, '000000')).rejects.toMatchObject({ code: 'wrong_or_used_code' });
+    await expect(prove(challenge, authenticatorCode(key, world.clock.now()))).rejects.toMatchObject({ status: 429 });
+    world.clock.advance(DAY + SECOND);
+  }
+  const { token } = await prove(await challengeFor(world, operator.phone), authenticatorCode(key, world.clock.now()));
+  expect(await world.apiFor(token)(getSessionNeed)).toEqual({ need: null });
+
+  // One who has no authenticator yet gets in by its link.
+  const challenge = await challengeFor(world, admin.phone);
+  await expect(prove(challenge, '000000')).rejects.toMatchObject({ code: 'wrong_or_used_code' });
+  const adminsKey = await addAuthenticator(world, admin);
+  world.clock.advance(30 * SECOND);
+  expect((await prove(challenge, authenticatorCode(adminsKey, world.clock.now()))).user.id).toBe(admin.userId);
 });

@@ -9,7 +9,7 @@ import {
 import type { Refusal } from '@river-ferry/contract/refusal';
 import { topic } from '@river-ferry/contract/topics';
 import { GUESSES_PER_AUTHENTICATOR } from '@river-ferry/domain/sign-in';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import QRCode from 'qrcode';
 import type { Caller, Feature } from '../../infra/feature.ts';
 import { commitBeforeRefusing, handle, handleRead, handleWrite } from '../../infra/handlers.ts';
@@ -38,18 +38,25 @@ export async function dropAuthenticator(tx: Tx, userId: string): Promise<void> {
   tx.recheck(topic('user', userId));
 }
 
-async function confirm(tx: Tx, { userId, sessionId }: Caller, code: string): Promise<Refusal | Record<string, never>> {
+/** Uses up a right code, or gives the refusal. Counting a wrong one is left to the caller. */
+export async function spendCode(tx: Tx, userId: string, code: string): Promise<Refusal | null> {
   const isOwn = eq(authenticators.userId, userId);
   const [own] = await tx.db.select().from(authenticators).where(and(isOwn, isWorking)).for('update');
   if (!own) return authenticatorRefusals.no_authenticator();
   const step = stepOf(tx.keyring.open(own.sealedSecret), code, tx.now);
-  if (step === null) {
-    const guessesLeft = own.guessesLeft - 1;
-    await tx.db.update(authenticators).set({ guessesLeft }).where(isOwn);
-    return accountRefusals.wrong_code({ guessesLeft });
-  }
+  if (step === null) return accountRefusals.wrong_code({ guessesLeft: own.guessesLeft - 1 });
   if (step <= own.lastStep) return authenticatorRefusals.code_used();
   await tx.db.update(authenticators).set({ lastStep: step, guessesLeft: GUESSES_PER_AUTHENTICATOR }).where(isOwn);
+  return null;
+}
+
+async function confirm(tx: Tx, { userId, sessionId }: Caller, code: string): Promise<Refusal | Record<string, never>> {
+  const refusal = await spendCode(tx, userId, code);
+  if (refusal?.code === 'wrong_code') {
+    const guessesLeft = sql`${authenticators.guessesLeft} - 1`;
+    await tx.db.update(authenticators).set({ guessesLeft }).where(eq(authenticators.userId, userId));
+  }
+  if (refusal) return refusal;
   await tx.db.update(sessions).set({ isConfirmed: true }).where(eq(sessions.id, sessionId));
   return {};
 }

@@ -1,4 +1,5 @@
 import { accountRefusals, type SignedIn } from '@river-ferry/contract/accounts';
+import { authenticatorRefusals, proveByAuthenticator } from '@river-ferry/contract/office/authenticators';
 import {
   proveByDocument,
   proveByEmail,
@@ -16,13 +17,15 @@ import { requireQuota } from '../../infra/quota.ts';
 import type { Tx } from '../../infra/scope.ts';
 import { randomCode } from '../../providers/sign-in-codes/sms-codes.ts';
 import { accountFor, signIn } from '../accounts/index.ts';
-import { challenges, type UserRow, users } from '../accounts/tables.ts';
+import { challenges, sessions, type UserRow, users } from '../accounts/tables.ts';
+import { spendCode } from '../authenticators/index.ts';
 import { readDocuments } from '../documents/index.ts';
 import { writeTo } from './letters.ts';
 import { lockAccount, takeNumberFrom } from './numbers.ts';
 import { TEXTS } from './texts.ts';
 
 const LETTERS_PER_DAY = 5;
+const AUTHENTICATOR_TRIES_PER_DAY = 5;
 
 interface Challenged {
   user: UserRow;
@@ -85,10 +88,22 @@ async function guessDocument(tx: Tx, { body }: Call<typeof proveByDocument>): Pr
   return recoveryRefusals.wrong_digits({ guessesLeft: GUESSES_PER_DOCUMENT - documentGuesses });
 }
 
+/** The tries are counted apart, or a stranger could wear the owner's authenticator out. Having none isn't told. */
+async function guessAuthenticator(tx: Tx, { body }: Call<typeof proveByAuthenticator>): Promise<SignedIn | Refusal> {
+  const { user } = await lockChallenge(tx, body.challenge);
+  await requireQuota(tx, `authenticator proofs of ${user.id}`, AUTHENTICATOR_TRIES_PER_DAY, DAY);
+  if (await spendCode(tx, user.id, body.code)) return authenticatorRefusals.wrong_or_used_code();
+  const signedIn = await signIn(tx, user.id, body.device);
+  const isNew = eq(sessions.tokenHash, tx.keyring.hash(signedIn.token));
+  await tx.db.update(sessions).set({ isConfirmed: true }).where(isNew);
+  return signedIn;
+}
+
 export const proofEndpoints: Endpoint[] = [
   handle(requestEmailCode, (app, { body }) => sendEmailCode(app, body.challenge).then(() => ({}))),
   handle(proveByEmail, (app, call) => commitBeforeRefusing(app, (tx) => guessEmailCode(tx, call))),
   handle(proveByDocument, (app, call) => commitBeforeRefusing(app, (tx) => guessDocument(tx, call))),
+  handle(proveByAuthenticator, (app, call) => commitBeforeRefusing(app, (tx) => guessAuthenticator(tx, call))),
   handleWrite(startFresh, async (tx, { body }) => {
     const { user, phone } = await lockChallenge(tx, body.challenge);
     await takeNumberFrom(tx, user);

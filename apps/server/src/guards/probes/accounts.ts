@@ -3,6 +3,7 @@ import { findAccounts, giveNumber, issueAuthenticatorLink } from '@river-ferry/c
 import * as authenticators from '@river-ferry/contract/office/authenticators';
 import * as recovery from '@river-ferry/contract/recovery';
 import { SECOND } from '@river-ferry/domain/time';
+import { openChallenge } from '../../features/accounts/dormancy.ts';
 import { issueLink, openSession, updateUser } from '../../features/accounts/index.ts';
 import {
   addAuthenticator,
@@ -33,6 +34,10 @@ export const accountProbes: Probe[] = [
   bySecret(recovery.proveByDocument, 'challenge', async (scene) => ({
     body: { ...(await challenged(scene)), digits: PASSPORT.number.slice(-4) },
   })),
+  bySecret(authenticators.proveByAuthenticator, 'challenge', async ({ world, people: { operator } }) => {
+    const code = authenticatorCode(await addAuthenticator(world, operator), world.clock.now() + 30 * SECOND);
+    return { body: { challenge: await world.app.transaction((tx) => openChallenge(tx, operator.userId)), code } };
+  }),
   bySecret(recovery.startFresh, 'challenge', async (scene) => ({ body: await challenged(scene) })),
   own(recovery.changeMyNumber, 'passenger', async ({ world }) => ({ body: await holdNumber(world, NEW_PHONE) })),
   own(recovery.requestNumberLink, 'passenger', ({ people }) => ({ body: { email: people.passenger.email } })),
