@@ -29,22 +29,12 @@ interface SheetProps {
   footer?: ReactNode;
   /** Fills the height and doesn't scroll, for content with a list of its own. */
   tall?: boolean;
-  /** For a sheet that stays open while toasts answer what is done in it: it covers the screen's own. */
-  showsToasts?: boolean;
 }
 
 // A sheet covers the whole window, so the insets that bars and banners have used up apply again.
 const windowInsets = initialWindowMetrics?.insets ?? { top: 0, bottom: 0 };
 
-export function Sheet({
-  visible,
-  title,
-  onClose,
-  children,
-  footer,
-  tall,
-  showsToasts,
-}: SheetProps): ReactElement | null {
+export function Sheet({ visible, title, onClose, children, footer, tall }: SheetProps): ReactElement | null {
   const t = useTexts();
   const styles = useStyles();
   if (!visible) return null;
@@ -88,7 +78,7 @@ export function Sheet({
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={closeByScrim} style={[StyleSheet.absoluteFill, styles.behind]} />
       </KeyboardAvoidingView>
-      {showsToasts && <ToastHost />}
+      <ToastHost sheetInsets={windowInsets} />
     </Modal>
   );
 }

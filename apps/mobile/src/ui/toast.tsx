@@ -2,7 +2,7 @@ import { router, usePathname, useSegments } from 'expo-router';
 import { type ReactElement, useEffect, useId, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams, type ToastShowParams } from 'react-native-toast-message';
 import { errorText } from '../i18n/index.ts';
 import { Signal } from '../sync/signal.ts';
 import { Banner } from './banner.tsx';
@@ -18,18 +18,31 @@ interface ToastOptions {
   opens?: string;
 }
 
+/** Kept here because the library's own copy goes with its host, whenever a sheet opens or closes. */
+let showing: ToastShowParams | null = null;
+
+function hideToast(): void {
+  showing = null;
+  Toast.hide();
+}
+
 /** A passing notice; a bad one stays until the next press. Whatever the user must act on belongs in a `Banner` or beside its field. */
 export function showToast(title: string, { message, tone = 'good', opens }: ToastOptions = {}): void {
   // TalkBack reads a live region when it changes, not when it appears.
   if (Platform.OS === 'android') AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
-  Toast.show({
+  const toast: ToastShowParams = {
     type: 'notice',
     text1: title,
     text2: message,
     props: { tone, opens },
     autoHide: tone !== 'bad',
     visibilityTime: message ? 6000 : 3000,
-  });
+    onHide() {
+      if (showing === toast) showing = null;
+    },
+  };
+  showing = toast;
+  Toast.show(toast);
 }
 
 /** Says why something that the user just did has failed. */
@@ -40,9 +53,9 @@ export function showFailure(error: unknown): void {
 function Notice({ text1 = '', text2, props: { tone, opens } }: ToastConfigParams<ToastOptions>): ReactElement {
   const isOpened = usePathname() === opens;
   const hasBackButton = !useSegments().includes('(tabs)');
-  useEffect(() => void (isOpened && Toast.hide()), [isOpened]);
+  useEffect(() => void (isOpened && hideToast()), [isOpened]);
   const stays = tone === 'bad';
-  useEffect(() => (stays ? presses.listen(() => Toast.hide()) : undefined), [stays]);
+  useEffect(() => (stays ? presses.listen(() => hideToast()) : undefined), [stays]);
   return (
     <View style={[styles.bar, hasBackButton && styles.besideBack]}>
       <Card
@@ -54,7 +67,7 @@ function Notice({ text1 = '', text2, props: { tone, opens } }: ToastConfigParams
           title={text1}
           message={text2}
           tone={tone}
-          onDismiss={stays && opens === undefined ? () => Toast.hide() : undefined}
+          onDismiss={stays && opens === undefined ? () => hideToast() : undefined}
         />
       </Card>
     </View>
@@ -74,15 +87,18 @@ function setHosts(next: string[]): void {
 }
 
 /** Over the screen's title, so that a toast covers neither the way back nor what has just changed. */
-export function ToastHost(): ReactElement | null {
-  const { top } = useSafeAreaInsets();
+export function ToastHost({ sheetInsets }: { sheetInsets?: { top: number } }): ReactElement | null {
+  const screenInsets = useSafeAreaInsets();
+  const { top } = sheetInsets ?? screenInsets;
+  const isInSheet = sheetInsets !== undefined;
   const id = useId();
   useEffect(() => {
-    setHosts([...hosts, id]);
+    setHosts(isInSheet ? [...hosts, id] : [id, ...hosts]);
     return () => setHosts(hosts.filter((each) => each !== id));
-  }, [id]);
-  const isCovered = useSyncExternalStore(hostsChanged.listen, () => hosts.slice(0, -1).includes(id));
-  if (isCovered) return null;
+  }, [id, isInSheet]);
+  const isTopmost = useSyncExternalStore(hostsChanged.listen, () => hosts.at(-1) === id);
+  useEffect(() => void (isTopmost && showing && Toast.show(showing)), [isTopmost]);
+  if (!isTopmost) return null;
   return <Toast config={config} type="notice" topOffset={top + space.xs} />;
 }
 

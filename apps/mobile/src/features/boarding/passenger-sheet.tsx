@@ -95,7 +95,7 @@ export function PassengerSheet({
   const [typed, setTyped] = useState('');
   const find = useMemo(() => passengerFinder(tickets), [tickets]);
   return (
-    <Sheet visible tall showsToasts={actions !== undefined} title={title ?? t('passengers')} onClose={onClose}>
+    <Sheet visible tall title={title ?? t('passengers')} onClose={onClose}>
       {children}
       <FilterField label={t('search')} value={typed} onChangeText={setTyped} autoFocus={actions !== undefined} />
       <List
