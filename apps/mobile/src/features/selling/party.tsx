@@ -41,12 +41,15 @@ export function travellersOf(riders: Riders, documents: readonly DocumentDetails
 interface PartyCardProps {
   riders: Riders;
   asksName: boolean;
+  /** The sale was refused for a child with no adult, which goes by birth dates whatever the fares. */
+  lacksAdult: boolean;
   onChange(riders: Riders): void;
 }
 
-export function PartyCard({ riders, asksName, onChange }: PartyCardProps): ReactElement {
+export function PartyCard({ riders, asksName, lacksAdult, onChange }: PartyCardProps): ReactElement {
   const t = useTexts();
   const size = partySize(riders);
+  const isAllChildFares = riders.adult + riders.concession === 0;
   const change = (next: Riders): void => onChange({ ...next, lap: Math.min(next.lap, next.adult + next.concession) });
   return (
     <Card>
@@ -67,19 +70,19 @@ export function PartyCard({ riders, asksName, onChange }: PartyCardProps): React
         max={riders.adult + riders.concession}
         onChange={(lap) => change({ ...riders, lap })}
       />
-      {riders.adult + riders.concession === 0 &&
-        (asksName ? (
-          <Text variant="small" color="quiet">
-            {t('checkEscort')}
-          </Text>
-        ) : (
-          <Checkbox
-            label={t('hasAdultElsewhere')}
-            hint={t('checkEscort')}
-            value={riders.hasAdultElsewhere ?? false}
-            onChange={(hasAdultElsewhere) => change({ ...riders, hasAdultElsewhere })}
-          />
-        ))}
+      {isAllChildFares && asksName && (
+        <Text variant="small" color="quiet">
+          {t('checkEscort')}
+        </Text>
+      )}
+      {((isAllChildFares && !asksName) || lacksAdult || riders.hasAdultElsewhere) && (
+        <Checkbox
+          label={t('hasAdultElsewhere')}
+          hint={t('checkEscort')}
+          value={riders.hasAdultElsewhere ?? false}
+          onChange={(hasAdultElsewhere) => change({ ...riders, hasAdultElsewhere })}
+        />
+      )}
       {asksName && (
         <TextField
           label={t('name')}

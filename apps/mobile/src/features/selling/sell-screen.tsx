@@ -2,6 +2,7 @@ import type { CrewTrip } from '@river-ferry/contract/boarding';
 import { Unanswered } from '@river-ferry/contract/command-sender';
 import type { DocumentDetails } from '@river-ferry/contract/documents';
 import { correctionIn } from '@river-ferry/contract/pier-sales';
+import { isRefusal } from '@river-ferry/contract/refusal';
 import { currentStop, nextMark } from '@river-ferry/domain/marks';
 import type { PierTender } from '@river-ferry/domain/pier-sales';
 import { wallClock } from '@river-ferry/domain/time';
@@ -62,6 +63,7 @@ function Seller({ list: { trip } }: ListProps): ReactElement {
   // What the server corrected holds for that very sale.
   const content = JSON.stringify([from.index, offered?.to, offered?.source, riders]);
   const correction = outcome.content === content ? correctionIn(outcome.error) : undefined;
+  const lacksAdult = isRefusal(outcome.error, 'child_needs_adult');
   const ride = offered && { ...offered, ...correction };
 
   function clearParty(): void {
@@ -120,7 +122,11 @@ function Seller({ list: { trip } }: ListProps): ReactElement {
       footer={
         <>
           <UnknownSale tripId={trip.id} />
-          <FailureBanner error={outcome.error} onDismiss={() => setOutcome({})} />
+          <FailureBanner
+            error={outcome.error}
+            message={lacksAdult ? t('tickAdult') : undefined}
+            onDismiss={() => setOutcome({})}
+          />
           <SeatingNotice notes={ride?.seatingNotes ?? []} />
           <Button
             label={ride ? (ride.source ? t('takeCash', ride) : t('tooFew')) : t('choose')}
@@ -179,7 +185,7 @@ function Seller({ list: { trip } }: ListProps): ReactElement {
         )}
       </Section>
       <Section title={t('who')}>
-        <PartyCard riders={riders} asksName={!needsDocuments} onChange={setRiders} />
+        <PartyCard riders={riders} asksName={!needsDocuments} lacksAdult={lacksAdult} onChange={setRiders} />
       </Section>
 
       {isPickingStop && (

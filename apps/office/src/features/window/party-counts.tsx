@@ -17,7 +17,12 @@ export function useKindText(): (kind: Kind) => string {
   return (kind) => (kind === 'lap' ? t('lap') : kit(kind));
 }
 
-export function PartyCounts({ draft, carrier, onChange }: DraftProps): ReactNode {
+interface PartyCountsProps extends DraftProps {
+  /** The sale was refused for a child with no adult, which goes by birth dates whatever the fares. */
+  lacksAdult: boolean;
+}
+
+export function PartyCounts({ draft, carrier, lacksAdult, onChange }: PartyCountsProps): ReactNode {
   const t = useTexts();
   const kindText = useKindText();
   const format = useFormat();
@@ -54,7 +59,7 @@ export function PartyCounts({ draft, carrier, onChange }: DraftProps): ReactNode
           {reminders.join(' ')}
         </Typography>
       )}
-      {mayNeedAdult && carrier.needsSexAndCitizenship && (
+      {((mayNeedAdult && carrier.needsSexAndCitizenship) || lacksAdult || draft.hasAdultElsewhere) && (
         <FormControlLabel
           label={t('hasAdultElsewhere')}
           control={

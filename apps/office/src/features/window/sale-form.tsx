@@ -2,6 +2,7 @@ import { Alert, Checkbox, FormControlLabel, Stack } from '@mui/material';
 import { Unanswered } from '@river-ferry/contract/command-sender';
 import { type Departure, sellAtWindow } from '@river-ferry/contract/office/window';
 import { correctionIn } from '@river-ferry/contract/pier-sales';
+import { isRefusal } from '@river-ferry/contract/refusal';
 import type { CarrierTerms } from '@river-ferry/contract/trips';
 import { type ReactNode, type SubmitEvent, useCallback, useEffect, useRef, useState } from 'react';
 import { useCommand, useFormat } from '../../kit/index.ts';
@@ -131,7 +132,12 @@ export function SaleForm({ pierId, carrier, departures, onLater }: SaleFormProps
           onLater={onLater}
         />
         {lostStop && <Alert severity="warning">{t('stopNotSold', { name: format.name(lostStop) })}</Alert>}
-        <PartyCounts draft={draft} carrier={carrier} onChange={setDraft} />
+        <PartyCounts
+          draft={draft}
+          carrier={carrier}
+          lacksAdult={isRefusal(failure, 'child_needs_adult')}
+          onChange={setDraft}
+        />
         {!needsDocuments && (
           <FormControlLabel
             label={t('details')}
