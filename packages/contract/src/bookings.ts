@@ -37,6 +37,8 @@ export const Traveller = z
   .refine((traveller) => !(traveller.lapChild && traveller.fareType === 'child'), "A child can't bring a lap child");
 export type Traveller = z.infer<typeof Traveller>;
 
+export const SeatingNotes = z.array(z.enum(SEATING_NOTES)).max(SEATING_NOTES.length);
+
 const Hold = Command.extend({
   replaces: Id.nullish().describe('An own hold, released only if this one succeeds'),
   total: Money.nullish().describe('The price that was shown, unless only as "from". The hold is refused at any other'),
@@ -48,6 +50,9 @@ export const VoyageHold = Hold.extend({
   to: Id,
   fromStop: StopIndex.optional(),
   travellers: z.array(Traveller).min(1).max(MAX_TRAVELLERS),
+  seatingNotes: SeatingNotes.optional().describe(
+    'What the buyer was told. Free tickets, which are issued at once, are refused with any other',
+  ),
 });
 export type VoyageHold = z.infer<typeof VoyageHold>;
 
@@ -85,8 +90,6 @@ export const Ticket = BookingLine.extend({
   changedTo: Id.nullable().default(null).describe('The booking that took its place in a change of date'),
 });
 export type Ticket = z.infer<typeof Ticket>;
-
-export const SeatingNotes = z.array(z.enum(SEATING_NOTES)).max(SEATING_NOTES.length);
 
 export const Booking = z.object({
   id: Id,

@@ -1,8 +1,10 @@
 import type { Booking, Ticket, VoyageHold } from '@river-ferry/contract/bookings';
 import type { ExchangeHold } from '@river-ferry/contract/exchanges';
+import { correctionIn } from '@river-ferry/contract/pier-sales';
 import { isRefusal } from '@river-ferry/contract/refusal';
 import { tripRefusals } from '@river-ferry/contract/trips';
 import type { Party } from '@river-ferry/domain/fares';
+import type { SeatingNote } from '@river-ferry/domain/seating/harm';
 import { assign, emit, fromPromise, setup } from 'xstate';
 import {
   afterPurchase,
@@ -30,6 +32,8 @@ interface CheckoutContext extends Draft {
   ports: CheckoutPorts;
   /** What is being held right now. */
   submitted: Submit | null;
+  /** What the screen said of the places when that was submitted. */
+  toldNotes: SeatingNote[];
   /** Why the last request for a hold failed. */
   error: unknown;
   /** Chosen places that someone else got first. */
@@ -51,6 +55,11 @@ export type CheckoutEvent =
   | { type: 'paid'; bookingId: string };
 
 const UNTROUBLED = { error: null, lostPlaces: [] };
+
+/** How the free tickets that were just refused would have fallen short. Submitting again accepts that. */
+export function shortfallIn(error: unknown): SeatingNote[] {
+  return correctionIn(error)?.seatingNotes ?? [];
+}
 
 const contentOf = (submit: Submit): string => JSON.stringify(submit);
 
@@ -87,11 +96,11 @@ export const checkoutMachine = setup({
     takeUp: fromPromise<Booking | undefined, CheckoutContext>(({ input }) =>
       input.ports.takeUp(input.exchange !== null),
     ),
-    hold: fromPromise<Booking, CheckoutContext>(async ({ input: { ports, submitted } }) => {
+    hold: fromPromise<Booking, CheckoutContext>(async ({ input: { ports, submitted, toldNotes } }) => {
       if (!submitted) throw new Error('Only a submitted draft can be held');
       const { type, sailing, ...who } = submitted;
       const replaces = holdToReplace(sailing, ports.ownHolds())?.id ?? null;
-      return ports.hold({ replaces, ...sailing, ...who });
+      return ports.hold({ replaces, ...sailing, ...who, seatingNotes: toldNotes });
     }),
   },
   actions: {
@@ -99,7 +108,7 @@ export const checkoutMachine = setup({
   },
 }).createMachine({
   id: 'checkout',
-  context: ({ input: { ports, draft } }) => ({ ...draft, ports, submitted: null, ...UNTROUBLED }),
+  context: ({ input: { ports, draft } }) => ({ ...draft, ports, submitted: null, toldNotes: [], ...UNTROUBLED }),
   initial: 'editing',
   on: {
     open: {
@@ -137,7 +146,14 @@ export const checkoutMachine = setup({
           actions: assign(({ context }) => ({ ...UNTROUBLED, travellers: withoutPlaces(context.travellers) })),
         },
         placesLost: { actions: assign(({ context, event }) => losing(context, event.placeIds)) },
-        submit: { target: 'holding', actions: assign(({ event }) => ({ ...UNTROUBLED, submitted: event })) },
+        submit: {
+          target: 'holding',
+          actions: assign(({ context, event }) => ({
+            ...UNTROUBLED,
+            submitted: event,
+            toldNotes: shortfallIn(context.error),
+          })),
+        },
         paid: {
           guard: ({ context, event }) => context.sent?.bookingId === event.bookingId,
           actions: assign(({ context }) => afterPurchase(context)),

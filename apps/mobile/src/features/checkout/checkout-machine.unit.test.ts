@@ -1,5 +1,6 @@
 import type { Booking, VoyageHold } from '@river-ferry/contract/bookings';
 import { Unreachable } from '@river-ferry/contract/client';
+import { saleRefusals } from '@river-ferry/contract/pier-sales';
 import { tripRefusals } from '@river-ferry/contract/trips';
 import { expect, test } from 'vitest';
 import { createActor, waitFor } from 'xstate';
@@ -121,4 +122,14 @@ test.each([
   ['the oldest when there is no room', ['a', 'b', 'c'].map((id) => held(id, id, 'bolgar')), 'c'],
 ])('a new hold replaces %s', (_, holds, replaced) => {
   expect(holdToReplace(SAILING, holds)?.id).toBe(replaced);
+});
+
+test('going on after being told how free places fall short accepts that, unless the party was edited since', async () => {
+  const split = saleRefusals.seating_falls_short({ seatingNotes: ['split'], total: 0 });
+  const { actor, submit, requests } = checkout([split, split]);
+  await submit();
+  actor.send({ type: 'add' });
+  await submit();
+  await submit();
+  expect(requests.map(({ seatingNotes }) => seatingNotes)).toEqual([[], [], ['split']]);
 });

@@ -7,7 +7,8 @@ import { bookingsResource, useIsOnline, useResource } from '../../data/index.ts'
 import { useErrorText, useFormat } from '../../i18n/index.ts';
 import { Button, Card, Column, Divider, FailureBanner, goBack, Hindrance, Screen, Text } from '../../ui/index.ts';
 import { TotalNotice } from '../payment/index.ts';
-import { ReturnRuleCard, TripSummary, useExchangeQuote, useTicketWords } from '../ticket/index.ts';
+import { ReturnRuleCard, SeatingNotice, TripSummary, useExchangeQuote, useTicketWords } from '../ticket/index.ts';
+import { shortfallIn } from './checkout-machine.ts';
 import type { Sailing } from './draft.ts';
 import { ExchangeCost } from './exchange-cost.tsx';
 import { objectionIn } from './party.ts';
@@ -43,6 +44,7 @@ function Review({ sailing, voyage, old }: { sailing: Sailing; voyage: Voyage; ol
     moving.map(({ ticket }) => ticket.placeId),
   );
   const objection = objectionIn(error);
+  const shortfall = shortfallIn(error);
   const objected = objection && moving[objection.traveller]?.[objection.isLapChild ? 'lapChild' : 'ticket'];
   const hindrance = obstacle ? words.obstacle(obstacle) : isOnline ? null : t('holdOffline');
 
@@ -54,7 +56,8 @@ function Review({ sailing, voyage, old }: { sailing: Sailing; voyage: Voyage; ol
   const footer = (
     <>
       <LostPlaces onChooseAgain={() => goBack(EXCHANGE.paths.seats)} />
-      {hindrance === null && (
+      <SeatingNotice notes={shortfall} />
+      {hindrance === null && shortfall.length === 0 && (
         <FailureBanner
           error={error}
           title={objected ? t('cannotMove', { name: shownName(objected) ?? '' }) : errorText(error)}
@@ -64,7 +67,7 @@ function Review({ sailing, voyage, old }: { sailing: Sailing; voyage: Voyage; ol
       {hindrance && <Hindrance>{hindrance}</Hindrance>}
       {!error && <TotalNotice total={price} />}
       <Button
-        label={t(price === 0 && !mayCostMore ? 'confirmChange' : 'toPayment')}
+        label={t(shortfall.length > 0 ? 'takeAnyway' : price === 0 && !mayCostMore ? 'confirmChange' : 'toPayment')}
         disabled={hindrance !== null}
         busy={state.matches('holding')}
         onPress={submit}

@@ -8,6 +8,8 @@ import { documentsResource, useIsOnline, useResource } from '../../data/index.ts
 import { useErrorText } from '../../i18n/index.ts';
 import { Button, FailureBanner, FieldError, goBack, Hindrance, Screen } from '../../ui/index.ts';
 import { Total, TotalNotice } from '../payment/index.ts';
+import { SeatingNotice } from '../ticket/index.ts';
+import { shortfallIn } from './checkout-machine.ts';
 import type { Sailing } from './draft.ts';
 import { checkParty, identityOf, objectionIn } from './party.ts';
 import { LostPlaces, StepNotReady, useSailingCaption, WithSailing } from './step-frame.tsx';
@@ -35,6 +37,7 @@ function Travellers({ sailing, voyage }: { sailing: Sailing; voyage: Voyage }): 
   const unready = party.findIndex(({ request }) => request === null);
   const { total, mayCostMore, firmTotal, of: priceOf } = usePrices(voyage, travellers);
   const objection = objectionIn(error);
+  const shortfall = shortfallIn(error);
 
   function submit(): void {
     setHasTried(unready >= 0);
@@ -50,7 +53,8 @@ function Travellers({ sailing, voyage }: { sailing: Sailing; voyage: Voyage }): 
   const footer = (
     <>
       <LostPlaces onChooseAgain={() => goBack('/checkout/seats')} />
-      {isOnline && (
+      <SeatingNotice notes={shortfall} />
+      {isOnline && shortfall.length === 0 && (
         <FailureBanner
           error={error}
           title={objection ? t('checkDetails', { number: objection.traveller + 1 }) : undefined}
@@ -66,7 +70,7 @@ function Travellers({ sailing, voyage }: { sailing: Sailing; voyage: Voyage }): 
       {!error && <TotalNotice total={total} />}
       <Total label={mayCostMore ? t('totalFrom') : undefined} amount={total} />
       <Button
-        label={t(total === 0 && !mayCostMore ? 'getTickets' : 'toPayment')}
+        label={t(shortfall.length > 0 ? 'takeAnyway' : total === 0 && !mayCostMore ? 'getTickets' : 'toPayment')}
         disabled={!isOnline}
         busy={state.matches('holding')}
         onPress={submit}

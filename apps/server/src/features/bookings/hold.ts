@@ -1,9 +1,11 @@
 import { bookingRefusals, type SharedRideHold, type Traveller, type VoyageHold } from '@river-ferry/contract/bookings';
 import { paymentRefusals, totalRefusal } from '@river-ferry/contract/payments';
+import { saleRefusals } from '@river-ferry/contract/pier-sales';
 import { commonRefusals } from '@river-ferry/contract/refusal';
 import { tripRefusals } from '@river-ferry/contract/trips';
 import { hasTickets } from '@river-ferry/domain/booking';
 import type { Fare } from '@river-ferry/domain/fares';
+import type { SeatingNote } from '@river-ferry/domain/seating/harm';
 import { pointsBetween } from '@river-ferry/domain/shared-ride';
 import type { Instant } from '@river-ferry/domain/time';
 import type { Caller } from '../../infra/feature.ts';
@@ -65,7 +67,16 @@ export async function holdFor(
   if ((request.total ?? total) !== total) throw bookingRefusals.total_changed({ total });
   const unpayable = totalRefusal(total);
   if (unpayable) throw unpayable;
+  // A hold that costs something shows its notes on the way to paying.
+  if (total === 0 && 'voyageId' in request) requireSeatingTold(record, request.seatingNotes);
   return record;
+}
+
+/** Refuses places that fall short in a way that whoever confirms wasn't told of. */
+export function requireSeatingTold({ booking }: BookingRecord, told: readonly SeatingNote[] | undefined): void {
+  const { seatingNotes, total } = booking;
+  if (told && seatingNotes.some((note) => !told.includes(note)))
+    throw saleRefusals.seating_falls_short({ seatingNotes, total });
 }
 
 /** `nextTripId` is a trip that the transaction will lock next, which must come first if its id does. */

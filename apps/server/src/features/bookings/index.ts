@@ -32,6 +32,7 @@ import { bookingView } from './view.ts';
 
 export * from './amend.ts';
 export * from './escorts.ts';
+export { requireSeatingTold } from './hold.ts';
 export { bookingPaidJob, issueTickets } from './issue.ts';
 export { chatEndOf, journeyView } from './journey.ts';
 export { bookingPayable } from './pay.ts';

@@ -11,6 +11,7 @@ import {
   personNamed,
   personWith,
   type Rider,
+  requireSeatingTold,
 } from '../bookings/index.ts';
 import type { Carrier } from '../carriers/tables.ts';
 import { readDocuments } from '../documents/index.ts';
@@ -58,9 +59,8 @@ export async function takeMoney(
   held: BookingRecord,
   told: Pick<SaleRequest, 'total' | 'seatingNotes'> = {},
 ): Promise<BookingRecord> {
-  const { total, seatingNotes } = held.booking;
-  if (seatingNotes.some((note) => told.seatingNotes?.includes(note) === false))
-    throw saleRefusals.seating_falls_short({ seatingNotes, total });
+  const { total } = held.booking;
+  requireSeatingTold(held, told.seatingNotes);
   if (told.total !== undefined && told.total !== total) throw saleRefusals.price_changed({ total });
   await enterInShift(tx, seller, held, { amount: total });
   return issueTickets(tx, held, null);

@@ -1,3 +1,4 @@
+import { holdPlaces } from '@river-ferry/contract/bookings';
 import { changeVoyage, previewVoyageChange } from '@river-ferry/contract/office/disruptions';
 import { saveVessel } from '@river-ferry/contract/office/vessels';
 import { sellAtWindow } from '@river-ferry/contract/office/window';
@@ -162,6 +163,27 @@ test('a party that must split is told so with its hold, and at the window before
     facts: { seatingNotes: ['split'], total: 110_000 },
   });
   await expect(sell(['split'])).resolves.toBeDefined();
+});
+
+test('free tickets, bought or by a change of date, are not issued until the party is told that it must split', async () => {
+  const world = await createWorld();
+  const [passenger, other] = [await addPerson(world), await addPerson(world)];
+  const free = { layout: layoutOf(...seatRows(4, 4)), prices: { adult: 0, child: 0, concession: 0 } };
+  const voyage = await addVoyage(world, free);
+  const later = await addVoyage(world, { ...free, stops: voyage.piers, departsIn: 72 * HOUR });
+  for (const each of [voyage, later]) await hold(world, other, each, { placeIds: ['1B', '1C'] });
+  const { id: voyageId, from, to } = voyage;
+  const wish = { voyageId, from, to, travellers: [adult(world), adult(world)] };
+  const take = (seatingNotes) =>
+    passenger.api(holdPlaces, { body: { ...wish, clientId: world.random.uuid(), seatingNotes } });
+  const untold = { code: 'seating_falls_short', facts: { seatingNotes: ['split'], total: 0 } };
+
+  await expect(take([])).rejects.toMatchObject(untold);
+  const old = await take(['split']);
+  const change = (seatingNotes) => holdChange(world, passenger, old, later, { refund: 0, seatingNotes });
+  await expect(change([])).rejects.toMatchObject(untold);
+  expect((await refetch(passenger, old)).status).toBe('paid');
+  expect((await change(['split'])).status).toBe('paid');
 });
 
 test('a child whose berth was bought later moves with the account’s adult', async () => {
