@@ -5,13 +5,15 @@ import type { Scope } from '../../infra/scope.ts';
 import { readDevices, readProfile } from '../accounts/index.ts';
 import { users } from '../accounts/tables.ts';
 import { boatPositions, captains } from '../captains/tables.ts';
+import { carriers, staff } from '../carriers/tables.ts';
 import { messages } from '../chat/tables.ts';
 import { readDocuments } from '../documents/index.ts';
 import { earnings, payouts } from '../earnings/tables.ts';
 import { photos } from '../photos/tables.ts';
 import { showOrders } from '../taxi/index.ts';
 import { orders } from '../taxi/tables.ts';
-import { gatherBookings } from './export-bookings.ts';
+import { crew, vessels } from '../vessels/tables.ts';
+import { gatherBookings, gatherCorrections } from './export-bookings.ts';
 
 /** Far more than a lifetime of travel. */
 const MAX_ORDERS = 50_000;
@@ -34,6 +36,7 @@ export async function gatherPersonalData(scope: Scope, caller: Caller): Promise<
     devices,
     documents: await readDocuments(scope, userId),
     bookings: await gatherBookings(scope, userId),
+    correctionsByStaff: await gatherCorrections(scope, userId),
     taxiOrders: (await showOrders(scope, userId, 'passengerId', { limit: MAX_ORDERS })).items,
     messages: said.map(({ orderId, bookingId, text, sentAt }) => ({
       orderId,
@@ -41,8 +44,25 @@ export async function gatherPersonalData(scope: Scope, caller: Caller): Promise<
       text,
       sentAt: isoUtc(sentAt),
     })),
+    posts: await gatherPosts(scope, userId),
     captain: await gatherCaptainData(scope, userId),
   };
+}
+
+async function gatherPosts({ db }: Scope, userId: string): Promise<object[]> {
+  const ashore = await db
+    .select({ role: staff.role, carrierName: carriers.name })
+    .from(staff)
+    .innerJoin(carriers, eq(carriers.id, staff.carrierId))
+    .where(eq(staff.userId, userId));
+  const aboard = await db
+    .select({ carrierName: carriers.name, vesselName: vessels.name })
+    .from(crew)
+    .innerJoin(vessels, eq(vessels.id, crew.vesselId))
+    .innerJoin(carriers, eq(carriers.id, vessels.carrierId))
+    .where(eq(crew.userId, userId))
+    .orderBy(vessels.name);
+  return [...ashore, ...aboard.map((post) => ({ role: 'crew', ...post }))];
 }
 
 async function gatherCaptainData({ db, keyring }: Scope, userId: string): Promise<object | null> {

@@ -1,13 +1,16 @@
 import { getMe, requestCode, updateMe, verifyCode } from '@river-ferry/contract/accounts';
-import { listBookings, returnTicket } from '@river-ferry/contract/bookings';
+import { listBookings, releaseHold, returnTicket } from '@river-ferry/contract/bookings';
 import { saveDocument } from '@river-ferry/contract/documents';
+import { correctInOffice } from '@river-ferry/contract/office/travellers';
 import { deleteMyAccount, exportMyData, getDeletionObstacles } from '@river-ferry/contract/privacy';
 import { disputeOrder, markPaidDirectly, sendMessage } from '@river-ferry/contract/taxi';
+import { correctTicketHolder } from '@river-ferry/contract/travellers';
 import { DAY } from '@river-ferry/domain/time';
 import { expect, test } from 'vitest';
 import { FIXED_CODE } from '../../providers/sign-in-codes/fixed-code.ts';
 import {
   act,
+  addOperatorOf,
   addPerson,
   addVoyage,
   balances,
@@ -63,6 +66,34 @@ test("an export has all of one's own data, and nobody else's document", async ()
   const captainsFile = await exportOf(captain);
   expect(captainsFile.captain.rides).toMatchObject([{ gross: 100_000 }]);
   expect(JSON.stringify(captainsFile)).not.toContain('Private');
+});
+
+test('an export has the posts held, how holds ended, and corrections by the buyer and by staff', async () => {
+  const world = await createWorld();
+  const voyage = await addVoyage(world, { departsIn: 5 * DAY });
+  const staff = { carrierId: voyage.carrierId, role: 'cashier' };
+  const [person, operator] = [
+    await addPerson(world, { staff, crewOf: voyage.vesselId }),
+    await addOperatorOf(world, voyage),
+  ];
+  const command = (body = {}) => ({ clientId: world.random.uuid(), ...body });
+  const paid = await buy(world, person, voyage);
+  const params = { id: paid.tickets[0].id };
+  await person.api(correctTicketHolder, { params, body: command({ fullName: 'Anna Petrova' }) });
+  await operator.api(correctInOffice, { params, body: command({ fullName: 'Anna Orlova', reason: 'Married' }) });
+  const released = await hold(world, person, voyage);
+  await person.api(releaseHold, { params: { id: released.id }, body: command() });
+  const lapsed = await hold(world, person, voyage);
+  await world.advance(DAY);
+
+  const { posts, bookings, correctionsByStaff } = await exportOf(person);
+  const exported = ({ id }) => bookings.find((booking) => booking.id === id);
+  expect(posts).toMatchObject([{ role: 'cashier' }, { role: 'crew', vesselName: paid.trip.vesselName }]);
+  expect(exported(paid)).toMatchObject({ holdEnded: null, travellers: [{ wasCorrectedByBuyer: true }] });
+  expect(exported(released).holdEnded.cause).toBe('released');
+  expect(exported(lapsed).holdEnded).toEqual({ cause: 'lapsed', at: lapsed.heldUntil });
+  expect(correctionsByStaff).toMatchObject([{ bookingId: paid.id, reason: 'Married' }]);
+  expect((await exportOf(operator)).correctionsByStaff).toEqual([]);
 });
 
 test('deletion erases the person from every table and keeps the amounts', async () => {
