@@ -62,7 +62,8 @@ export const handOverUnsent = route({
   access: 'public',
   summary: "Give a wiped device's unsent scans and sales to the attention list. They are not carried out",
   body: z.object({
-    token: z.string().max(200).describe('Of the session that was told to wipe'),
+    token: z.string().max(200).describe('Of the session that was told to wipe or, with `userId`, of a live one'),
+    userId: Id.optional().describe('Whose work it is, when another account has signed in on the device'),
     actions: z.array(QueuedAction).max(MAX_HANDED_OVER),
   }),
   reply: Done,

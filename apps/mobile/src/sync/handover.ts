@@ -16,10 +16,12 @@ import { Timer } from './timers.ts';
 /** Other people have boarded or paid on the strength of these, so they must not go with the account. */
 const WORTH_HANDING_OVER: string[] = [scanTicket.name, undoCheckIn.name, sellKeptPlaces.name];
 
-/** A revoked token opens nothing but the handover, so it needs no keychain. */
+/** A revoked token opens nothing but the handover, so it needs no keychain. An expired session leaves only its user. */
+const Origin = z.union([z.object({ token: z.string() }), z.object({ userId: z.string() })]);
+
 const parcelsSetting = defineSetting({
   name: 'handover',
-  schema: z.array(z.object({ token: z.string(), actions: z.array(QueuedAction) })),
+  schema: z.array(Origin.and(z.object({ actions: z.array(QueuedAction) }))),
   initial: [],
   scope: 'device',
 });
@@ -29,24 +31,28 @@ export class Handover {
   readonly #ports: Ports;
   readonly #settings: Settings;
   readonly #link: Link;
+  readonly #sessionToken: () => Promise<string | null>;
   readonly #turn = new Mutex();
   readonly #retry: Timer;
 
-  constructor(ports: Ports, settings: Settings, link: Link) {
+  constructor(ports: Ports, settings: Settings, link: Link, sessionToken: () => Promise<string | null>) {
     this.#ports = ports;
     this.#settings = settings;
     this.#link = link;
+    this.#sessionToken = sessionToken;
     this.#retry = new Timer(ports.clock);
   }
 
   /** Resolves once they are on disk. */
-  async keep(token: string, items: readonly OutboxItem[]): Promise<void> {
-    const actions = items
-      .filter((item) => isUnsent(item) && WORTH_HANDING_OVER.includes(item.action))
-      .map(({ clientId, action, payload, createdAt }) => ({ clientId, action, payload, createdAt: isoUtc(createdAt) }));
+  async keep(origin: z.infer<typeof Origin>, items: readonly OutboxItem[]): Promise<void> {
+    const parcels = [...this.#settings.get(parcelsSetting)];
     // A wipe that was cut short starts over, with the same items.
-    const parcels = this.#settings.get(parcelsSetting).filter((parcel) => parcel.token !== token);
-    while (actions.length > 0) parcels.push({ token, actions: actions.splice(0, MAX_HANDED_OVER) });
+    const kept = new Set(parcels.flatMap(({ actions }) => actions.map(({ clientId }) => clientId)));
+    const actions = items
+      .filter((item) => isUnsent(item) && WORTH_HANDING_OVER.includes(item.action) && !kept.has(item.clientId))
+      .map(({ clientId, action, payload, createdAt }) => ({ clientId, action, payload, createdAt: isoUtc(createdAt) }));
+    if (actions.length === 0) return;
+    while (actions.length > 0) parcels.push({ ...origin, actions: actions.splice(0, MAX_HANDED_OVER) });
     await this.#settings.set(parcelsSetting, parcels);
   }
 
@@ -59,7 +65,10 @@ export class Handover {
   }
 
   async #sendAll(): Promise<void> {
-    for (const body of this.#settings.get(parcelsSetting)) {
+    for (const parcel of this.#settings.get(parcelsSetting)) {
+      const token = 'token' in parcel ? parcel.token : await this.#sessionToken();
+      if (token === null) continue;
+      const body = { ...parcel, token };
       try {
         await this.#link.api(null)(handOverUnsent, { body });
       } catch (error) {

@@ -58,7 +58,7 @@ export class Phone {
     this.settings = settings;
     this.#store = store;
     this.link = new Link(ports, settings);
-    this.#handover = new Handover(ports, settings, this.link);
+    this.#handover = new Handover(ports, settings, this.link, () => ports.secrets.get(TOKEN));
     this.link.onlineChanged.listen((isOnline) => isOnline && this.#handover.send());
     this.#account = this.#newAccount(null, null);
     this.link.onlineChanged.listen((isOnline) => void (isOnline && this.#endLeftSession().catch(ports.onError)));
@@ -111,12 +111,15 @@ export class Phone {
       // A server that was set up afresh may give a new account an old id.
       const { createdAt } = this.#account.open(userResource).view().data ?? user;
       const isSameUser = this.settings.get(ownerSetting) === user.id && createdAt === user.createdAt;
+      const { userId, outbox } = this.#account;
+      if (!isSameUser && userId !== null) await this.#handover.keep({ userId }, outbox.items);
       await this.#leave(isSameUser, async () => {
         if (this.settings.get(wipedSetting)) await this.settings.set(wipedSetting, null);
         await this.settings.set(ownerSetting, user.id);
         await this.ports.secrets.set(TOKEN, token);
         await this.#enter(user.id, token, user);
       });
+      this.#handover.send();
     });
   }
 
@@ -156,7 +159,7 @@ export class Phone {
     await this.#switching.runExclusive(async () => {
       if (this.#account !== account) return;
       account.close();
-      await this.#handover.keep(token, account.outbox.items);
+      await this.#handover.keep({ token }, account.outbox.items);
       await this.settings.set(wipedSetting, cause);
       await this.#erase();
       await this.#leave(true, () => this.#enter(null, null));

@@ -30,7 +30,7 @@ async function setUp() {
     await fleet.settle();
     await phone.account.outbox.enqueue(scanTicket, { tripId: voyage.id, code, admitted: true });
   }
-  return { fleet, mate, session, phone, code, attention, scanOffline };
+  return { world, voyage, fleet, mate, session, phone, code, attention, scanOffline };
 }
 
 test.each([
@@ -71,4 +71,17 @@ test('an unsent scan reaches the attention list once, wherever the wipe is cut s
     expect(await everythingOn(phone)).not.toMatch(new RegExp(`Private|${code}`));
     await fleet.close();
   }
+});
+
+test("an expired session's unsent scan reaches the attention list when a crewmate signs in on the phone", async () => {
+  const { world, voyage, fleet, session, phone, code, attention, scanOffline } = await setUp();
+  await scanOffline();
+  await session.api(signOut);
+  phone.setSignal('up');
+  await fleet.pass(MINUTE);
+  await phone.signIn(await t.addPerson(world, { crewOf: voyage.vesselId }));
+  await phone.restart();
+  await fleet.pass(2 * MINUTE);
+  expect(await attention()).toMatchObject([{ kind: 'work_not_sent', facts: { codes: [code] } }]);
+  expect(await everythingOn(phone)).not.toMatch(new RegExp(`Private|${code}`));
 });

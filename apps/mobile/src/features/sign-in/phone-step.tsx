@@ -2,7 +2,7 @@ import { formatPhone, normalizePhone } from '@river-ferry/domain/phone';
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useSession, useSetting, wipedSetting } from '../../data/index.ts';
+import { useLostCommands, useSession, useSetting, wipedSetting } from '../../data/index.ts';
 import { useErrorText, useLanguage } from '../../i18n/index.ts';
 import { Banner, Button, goBack, RiverHeader, Row, Screen, submitter, Text, useTheme } from '../../ui/index.ts';
 import { openPolicy } from '../privacy/index.ts';
@@ -21,6 +21,7 @@ export function PhoneStep({ initialPhone, onSent }: PhoneStepProps): ReactElemen
   const errorText = useErrorText();
   const { role } = useTheme();
   const { user, unsentCount } = useSession();
+  const unknown = useLostCommands().filter(({ settlement }) => !settlement);
   const request = useCodeRequest(onSent);
   const { control, handleSubmit } = usePhoneForm(initialPhone);
   const language = useLanguage();
@@ -61,6 +62,8 @@ export function PhoneStep({ initialPhone, onSent }: PhoneStepProps): ReactElemen
           message={[
             t('otherAccountMessage', { phone: formatPhone(user.phone) }),
             ...(unsentCount > 0 ? [t('unsentLost', { count: unsentCount })] : []),
+            ...(unsentCount > 0 && role === 'captain' ? [t('workHandedOver')] : []),
+            ...unknown.map(({ reminder }) => t('outcomeUntold', { what: reminder.what })),
           ].join(' ')}
         />
       )}

@@ -75,7 +75,7 @@ export const useTexts = defineTexts('today', {
     action_failed_close: 'Mark as handled',
     work_not_sent: 'A signed-out phone had unsent scans or sales',
     work_not_sent_why:
-      'It was signed out from another device, or its account was deleted, so none of this was recorded. Check it with the crew: the places may still be on sale, and the money is in no shift.',
+      'It was signed out, or its account was deleted, so none of this was recorded. Check it with the crew: the places may still be on sale, and the money is in no shift.',
     work_not_sent_close: 'Mark as handled',
     scanned: 'Tickets scanned',
     takings: 'Money taken',
@@ -169,7 +169,7 @@ export const useTexts = defineTexts('today', {
     action_failed_close: 'Отметить решённым',
     work_not_sent: 'На отключённом телефоне остались посадки или продажи',
     work_not_sent_why:
-      'С него вышли с другого устройства или удалили аккаунт, поэтому ничего из этого не учтено. Сверьтесь с экипажем: места могут оставаться в продаже, а деньги не попали ни в одну смену.',
+      'На нём завершён сеанс или удалён аккаунт, поэтому ничего из этого не учтено. Сверьтесь с экипажем: места могут оставаться в продаже, а деньги не попали ни в одну смену.',
     work_not_sent_close: 'Отметить решённым',
     scanned: 'Отсканированные билеты',
     takings: 'Принято денег',

@@ -3,7 +3,7 @@ import { scanTicket, undoCheckIn } from '@river-ferry/contract/boarding';
 import { handOverUnsent } from '@river-ferry/contract/devices';
 import { Id } from '@river-ferry/contract/fields';
 import { sellKeptPlaces } from '@river-ferry/contract/pier-sales';
-import { commonRefusals } from '@river-ferry/contract/refusal';
+import { commonRefusals, Refusal } from '@river-ferry/contract/refusal';
 import { readScan } from '@river-ferry/domain/boarding';
 import { sumOf } from '@river-ferry/domain/money';
 import { DAY } from '@river-ferry/domain/time';
@@ -15,15 +15,17 @@ import { lockUser } from '../../infra/once.ts';
 import { requireQuota } from '../../infra/quota.ts';
 import type { Tx } from '../../infra/scope.ts';
 import { answers } from '../../infra/tables.ts';
+import { authenticate } from '../accounts/index.ts';
 import { revokedSessions } from '../accounts/tables.ts';
 import { raiseAttention } from '../attention/index.ts';
 import { attentionItems } from '../attention/tables.ts';
 import { scans } from '../boarding/tables.ts';
 import { trips } from '../trips/tables.ts';
+import { crew } from '../vessels/tables.ts';
 
 const HANDOVERS_PER_DAY = 30;
 
-type Revoked = typeof revokedSessions.$inferSelect;
+type Sender = Pick<typeof revokedSessions.$inferSelect, 'userId' | 'vesselIds'>;
 
 const Work = z.intersection(
   z.object({ clientId: Id, createdAt: z.string().max(40).optional() }),
@@ -34,6 +36,23 @@ const Work = z.intersection(
   ]),
 );
 type Work = z.infer<typeof Work>;
+
+async function readRevoked({ db, keyring }: Tx, token: string): Promise<Sender | undefined> {
+  return (
+    await db
+      .select()
+      .from(revokedSessions)
+      .where(eq(revokedSessions.tokenHash, keyring.hash(token)))
+  )[0];
+}
+
+/** An expired session leaves nothing to show, so whoever signed in next vouches for its work. */
+async function readSuccessor(tx: Tx, token: string): Promise<Sender | undefined> {
+  const caller = await authenticate(tx, token);
+  if (caller instanceof Refusal) return undefined;
+  const posts = await tx.db.select().from(crew).where(eq(crew.userId, caller.userId));
+  return { userId: caller.userId, vesselIds: posts.map(({ vesselId }) => vesselId) };
+}
 
 /** A phone can't tell a request that never arrived from one whose reply was lost. */
 async function readUnanswered({ db }: Tx, userId: string, actions: QueuedAction[]): Promise<Work[]> {
@@ -48,7 +67,7 @@ async function readUnanswered({ db }: Tx, userId: string, actions: QueuedAction[
 
 function findWorkedTrips(
   { db }: Tx,
-  { userId, vesselIds }: Revoked,
+  { userId, vesselIds }: Sender,
   work: Work[],
 ): Promise<{ tripId: string; carrierId: string | null }[]> {
   const scanned = db
@@ -93,14 +112,13 @@ async function raise(
 export const handoverFeature: Feature = {
   endpoints: [
     handleWrite(handOverUnsent, async (tx, { body }) => {
-      const tokenHash = tx.keyring.hash(body.token);
-      const [revoked] = await tx.db.select().from(revokedSessions).where(eq(revokedSessions.tokenHash, tokenHash));
-      if (!revoked) throw commonRefusals.not_found({ what: 'session' });
-      const { userId } = revoked;
-      await lockUser(tx, { userId });
-      await requireQuota(tx, `handovers of ${userId}`, HANDOVERS_PER_DAY, DAY);
+      const sender = await (body.userId ? readSuccessor : readRevoked)(tx, body.token);
+      if (!sender) throw commonRefusals.not_found({ what: 'session' });
+      const { userId = sender.userId } = body;
+      await lockUser(tx, sender);
+      await requireQuota(tx, `handovers of ${sender.userId}`, HANDOVERS_PER_DAY, DAY);
       const work = await readUnanswered(tx, userId, body.actions);
-      const worked = await findWorkedTrips(tx, revoked, work);
+      const worked = await findWorkedTrips(tx, sender, work);
       for (const trip of worked)
         await raise(
           tx,
@@ -108,7 +126,7 @@ export const handoverFeature: Feature = {
           work.filter(({ payload }) => payload.tripId === trip.tripId),
           trip,
         );
-      // What names a trip that the user didn't crew goes to an administrator, so that no carrier can be pestered.
+      // What names a trip that the sender didn't crew goes to an administrator, so that no carrier can be pestered.
       await raise(
         tx,
         userId,
