@@ -52,6 +52,8 @@ export async function killAndWake(): Promise<typeof startPhone> {
   await closeApp();
   system.killProcess();
   jest.resetModules();
+  // The screens brought this polyfill, and the task has to do without it.
+  delete Intl.PluralRules;
   require(`../${main}`);
   startLivingPhone = require('../src/data/start-phone.ts').startPhone;
   Object.assign(globalThis, globalThis.nodeNetwork);

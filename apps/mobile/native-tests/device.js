@@ -23,7 +23,12 @@ jest.mock('expo-sqlite', () => require('./system/storage.js').sqlite);
 jest.mock('expo-sqlite/kv-store', () => require('./system/storage.js').keyValues);
 jest.mock('expo-file-system', () => require('./system/storage.js').fileSystem);
 jest.mock('expo-secure-store', () => require('./system/storage.js').secureStore);
-jest.mock('../src/platform/phone-system.ts', () => ({ phoneSystem: require('./system/storage.js').phoneSystem }));
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  const requireOptionalNativeModule = (name) =>
+    name === 'PhoneSystem' ? require('./system/storage.js').phoneSystem() : expo.requireOptionalNativeModule(name);
+  return Object.setPrototypeOf({ requireOptionalNativeModule }, expo);
+});
 jest.mock('expo-location', () => require('./system/location.js').location);
 jest.mock('expo-task-manager', () => require('./system/location.js').taskManager);
 jest.mock('expo-notifications', () => require('./system/notifications.js'));
@@ -46,7 +51,10 @@ jest.mock('@maplibre/maplibre-react-native', () =>
   Object.fromEntries(['Map', 'Camera', 'Marker', 'GeoJSONSource', 'Layer'].map((name) => [name, name])),
 );
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({
+  randomUUID: require('node:crypto').randomUUID,
+  getRandomValues: require('node:crypto').randomFillSync,
+}));
 
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock.js'));
 

@@ -5,19 +5,19 @@ import { secureStore } from '../src/platform/secure-store.ts';
 import { openSqlite } from '../src/platform/sqlite.ts';
 import { openExpoSqlite } from '../src/platform/sqlite-driver.ts';
 import { system } from './system/index.js';
-import { OUTSIDE_BACKUPS } from './system/storage.js';
 
+const PRIVATE = 'file:///app/Library/Private/';
 const onAndroid = system.isAndroid ? test : () => undefined;
 const onIos = system.isAndroid ? () => undefined : test;
 const reminder = (delay) => [{ id: 'soon', title: 'Departure', body: '', path: '/', delay }];
 
 beforeEach(() => {
   Object.assign(system, { permissions: {}, requests: [], dialogs: [], version: 34, isLocationOn: true });
-  Object.assign(system, { allowsExactAlarms: false, movesUntilKilled: Infinity });
+  Object.assign(system, { allowsExactAlarms: false, movesUntilKilled: Infinity, ownModule: 'working' });
   Object.assign(system.answers, { notifications: 'allow', location: 'allow' });
   system.position.accuracy = 8;
   system.appState.currentState = 'active';
-  for (const kept of [system.settings, system.scheduled, system.files]) kept.clear();
+  for (const kept of [system.settings, system.scheduled, system.files, system.folders]) kept.clear();
 });
 
 describe('notifications', () => {
@@ -110,10 +110,8 @@ describe('the store', () => {
       system.movesUntilKilled = Infinity;
 
       expect(await (await openSqlite(jest.fn())).query('select action from outbox', [])).toEqual([['unsent']]);
-      expect([...system.files.keys()].sort()).toEqual([
-        `${OUTSIDE_BACKUPS}river-ferry.db`,
-        `${OUTSIDE_BACKUPS}river-ferry.db-journal`,
-      ]);
+      expect([...system.files.keys()].sort()).toEqual([`${PRIVATE}river-ferry.db`, `${PRIVATE}river-ferry.db-journal`]);
+      expect(system.folders.get(PRIVATE)).toEqual({ isBackedUp: false });
     });
   }
 
@@ -121,4 +119,21 @@ describe('the store', () => {
     await (await openExpoSqlite()).query("create table outbox as select 'unsent' as action", []);
     expect(await (await openSqlite(jest.fn())).query('select action from outbox', [])).toEqual([['unsent']]);
   });
+});
+
+test.each(['missing', 'failing'])('with the app’s own module %s, the store and reminders go on', async (fault) => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  await (await openExpoSqlite()).query("create table outbox as select 'first' as action", []);
+  await (await openSqlite(jest.fn())).query("insert into outbox values ('second')", []);
+
+  system.ownModule = fault;
+  await (await openSqlite(jest.fn())).query("insert into outbox values ('third')", []);
+  await notifications.schedule(reminder(HOUR));
+  expect(system.scheduled.get('soon').latest).toBeLessThanOrEqual(Date.now() + HOUR);
+  expect(warn).toHaveBeenCalled();
+  warn.mockRestore();
+
+  system.ownModule = 'working';
+  const kept = await (await openSqlite(jest.fn())).query('select action from outbox', []);
+  expect(kept.flat()).toEqual(['first', 'second', 'third']);
 });

@@ -26,6 +26,10 @@ function createSystem() {
     page: null,
     /** By address: a database, or any other content. */
     files: new Map(),
+    /** Those that the app made, by address: `{ isBackedUp }`. */
+    folders: new Map(),
+    /** `modules/phone-system`: `working`, `missing` or `failing`. */
+    ownModule: 'working',
     /** The process dies after this many more moves of a file. */
     movesUntilKilled: Infinity,
     settings: new Map(),

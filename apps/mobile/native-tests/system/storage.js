@@ -2,15 +2,21 @@
 const { system, failure } = require('./index.js');
 
 const DOCUMENTS = system.isAndroid ? 'file:///app/files' : 'file:///app/Documents';
-const OUTSIDE_BACKUPS = 'file:///app/Library/Private/';
 const join = (parts) => parts.map((part) => (part.uri ?? part).replace(/\/$/, '')).join('/');
 
 class Directory {
   constructor(...parts) {
     this.uri = `${join(parts)}/`;
   }
+  get parentDirectory() {
+    return new Directory(new URL('..', this.uri).href);
+  }
   get exists() {
-    return [...system.files.keys()].some((uri) => uri.startsWith(this.uri));
+    return system.folders.has(this.uri) || [...system.files.keys()].some((uri) => uri.startsWith(this.uri));
+  }
+  create({ idempotent } = {}) {
+    if (this.exists && !idempotent) throw failure('ERR_FILE_ALREADY_EXISTS');
+    if (!system.folders.has(this.uri)) system.folders.set(this.uri, { isBackedUp: true });
   }
   delete() {
     if (!this.exists) throw failure('ERR_UNABLE_TO_DELETE');
@@ -29,7 +35,7 @@ class File {
   moveSync(folder, { overwrite } = {}) {
     if (system.movesUntilKilled-- <= 0) throw failure('KILLED');
     const uri = folder.uri + this.uri.split('/').at(-1);
-    if (!this.exists || (system.files.has(uri) && !overwrite)) throw failure('ERR_FILE_SYSTEM');
+    if (!this.exists || !folder.exists || (system.files.has(uri) && !overwrite)) throw failure('ERR_FILE_SYSTEM');
     system.files.set(uri, system.files.get(this.uri));
     system.files.delete(this.uri);
     this.uri = uri;
@@ -84,8 +90,15 @@ const secureStore = {
 };
 
 /** Each function of the project's own module exists on one platform. */
-const phoneSystem = system.isAndroid
-  ? { canScheduleExactAlarms: () => system.version < 31 || system.allowsExactAlarms }
-  : { folderOutsideBackups: () => OUTSIDE_BACKUPS };
+function phoneSystem() {
+  if (system.ownModule === 'missing') return null;
+  const calls = system.isAndroid
+    ? { canScheduleExactAlarms: () => system.version < 31 || system.allowsExactAlarms }
+    : { excludeFromBackups: (uri) => void Object.assign(system.folders.get(uri), { isBackedUp: false }) };
+  const fail = () => {
+    throw failure('ERR_UNEXPECTED');
+  };
+  return system.ownModule === 'failing' ? Object.fromEntries(Object.keys(calls).map((name) => [name, fail])) : calls;
+}
 
-module.exports = { fileSystem, sqlite, keyValues, secureStore, phoneSystem, OUTSIDE_BACKUPS };
+module.exports = { fileSystem, sqlite, keyValues, secureStore, phoneSystem };

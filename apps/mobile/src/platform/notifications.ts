@@ -3,9 +3,9 @@ import { HOUR, SECOND } from '@river-ferry/domain/time';
 import { Mutex } from 'async-mutex';
 import * as System from 'expo-notifications';
 import { router } from 'expo-router';
-import { AppState, Linking, Platform } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { type Notice, type Notifications, toastNotice } from './notices.ts';
-import { phoneSystem } from './phone-system.ts';
+import { hasExactAlarms } from './phone-system.ts';
 import { settingsStore } from './settings-store.ts';
 
 const projectId = process.env.EXPO_PUBLIC_PROJECT_ID;
@@ -41,13 +41,9 @@ function ask(isByTap: boolean): Promise<boolean> {
   });
 }
 
-function isPunctual(): boolean {
-  return Platform.OS !== 'android' || phoneSystem.canScheduleExactAlarms();
-}
-
 /** Android may put off an inexact alarm by most of its delay, and by an hour at worst. Set this early, it is never late. */
 function safeDelay(delay: number): number {
-  return isPunctual() ? delay : Math.max(delay - HOUR, delay / 2);
+  return hasExactAlarms() ? delay : Math.max(delay - HOUR, delay / 2);
 }
 
 export const notifications: Notifications = {
@@ -67,7 +63,7 @@ export const notifications: Notifications = {
     return () => subscription.remove();
   },
 
-  access: async () => ({ isAllowed: isGranted(await System.getPermissionsAsync()), isPunctual: isPunctual() }),
+  access: async () => ({ isAllowed: isGranted(await System.getPermissionsAsync()), isPunctual: hasExactAlarms() }),
   askPermission: () => ask(true),
   askPunctuality: () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
 

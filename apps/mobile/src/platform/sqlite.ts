@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { phoneSystem } from './phone-system.ts';
+import { excludeFromBackups } from './phone-system.ts';
 import { type OpenSqlite, openExpoSqlite, STORE_FILE } from './sqlite-driver.ts';
 
 /**
@@ -8,7 +8,10 @@ import { type OpenSqlite, openExpoSqlite, STORE_FILE } from './sqlite-driver.ts'
  * one rename and nothing opens the store before the last, so a start that is cut short is finished by the next.
  */
 function moveOutOfDocuments(): string {
-  const folder = new Directory(phoneSystem.folderOutsideBackups());
+  // Caches are left out of backups too, but iOS empties them when space runs short.
+  const folder = new Directory(Paths.document.parentDirectory, 'Library', 'Private');
+  folder.create({ intermediates: true, idempotent: true });
+  excludeFromBackups(folder.uri);
   // Without its journal, a store that was killed in a write can't be rolled back.
   for (const name of [`${STORE_FILE}-journal`, STORE_FILE]) {
     const file = new File(Paths.document, 'SQLite', name);
