@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Route } from '@playwright/test';
 import { scanTicket } from '@river-ferry/contract/boarding';
+import { getOwnTerms, saveOwnTerms } from '@river-ferry/contract/office/carrier-terms';
 import { cancelVoyage, changeVoyage } from '@river-ferry/contract/office/disruptions';
 import { addCrew, saveVessel } from '@river-ferry/contract/office/vessels';
 import { addVoyage, getManifest } from '@river-ferry/contract/office/voyages';
@@ -412,4 +413,42 @@ test('The window sells nothing in place of what was asked for, and its list foll
     await expectAccessible(page);
   });
   expect((await operator.api(getManifest, { params: voyage })).items).toHaveLength(1);
+});
+
+test('A young child on an adult fare is sold once their adult’s ticket is seen, at the window and aboard', {
+  tag: '@release',
+}, async ({ demo, open }) => {
+  const { operator, voyage, page, sold } = await setScene(demo, open);
+  await operator.api(saveOwnTerms, { body: { ...(await operator.api(getOwnTerms)), needsSexAndCitizenship: true } });
+  await page.reload();
+  await page.getByRole('radio', { name: /06:40.*Test Launch/ }).check();
+  await page.getByLabel('Full name').fill('Masha Orlova');
+  await page.getByRole('combobox', { name: /^Document/ }).selectOption('other');
+  await page.getByRole('textbox', { name: /number/i }).fill('AB123456');
+  await page.getByLabel('Date of birth').fill('2021-03-07');
+  await page.getByLabel('Sex').selectOption({ index: 1 });
+  await page.getByLabel('Citizenship').fill('Russia');
+  await button(page, /^Sell for/).click();
+  await page.getByRole('checkbox', { name: /I have seen the ticket/ }).check();
+  await button(page, /^Sell for/).click();
+  await expect(sold).toBeVisible();
+
+  const { page: phone } = await open('captain');
+  await signInOnScreen(phone, demo, demo.accounts.crew);
+  await phone.goto(`/trip/${voyage.id}/sell`);
+  await phone.getByRole('radio', { name: STOPS[2] }).click();
+  await button(phone, /in cash/).click();
+  const sheet = phone.getByRole('dialog');
+  await sheet.getByRole('radio', { name: /^Other/ }).click();
+  await sheet.getByRole('textbox', { name: 'Full name' }).fill('Petya Orlov');
+  await sheet.getByRole('textbox', { name: 'Document number' }).fill('AB654321');
+  await sheet.getByRole('textbox', { name: 'Date of birth' }).fill('07.03.2021');
+  await sheet.getByRole('radio', { name: 'Male', exact: true }).click();
+  await sheet.getByRole('textbox', { name: 'Citizenship' }).fill('Russia');
+  await button(sheet, /^Sell/).click();
+  await phone.getByRole('checkbox', { name: /Their adult has a ticket/ }).click();
+  await button(phone, /in cash/).click();
+  await button(sheet, /^Sell/).click();
+  await expect(sheet.getByText(/^Seat/)).toHaveCount(1);
+  expect((await operator.api(getManifest, { params: voyage })).items).toHaveLength(2);
 });

@@ -10,7 +10,7 @@ defineRefusals({
       'This traveller is aboard, and a refund would put their place on sale. Refund after their stop, or have the crew undo the check-in.',
     nothing_to_send: 'This booking has no ticket that stands.',
     child_needs_adult:
-      'A child under {{age}} needs an adult of 18 or over. Add one, or sell a child fare and confirm that the adult has a ticket.',
+      'A child under {{age}} needs an adult of 18 or over. Add one, or confirm that the adult has a ticket.',
     lap_needs_adult: 'Only someone of 18 or over can bring a lap child.',
     child_left_alone: 'A child would be left without an adult. Deal with the child’s ticket first.',
     not_amendable: 'The ticket was returned or the vessel has left, so it can’t be changed.',
@@ -23,7 +23,7 @@ defineRefusals({
   },
   ru: {
     child_needs_adult:
-      'Ребёнку младше {{age}} лет нужен совершеннолетний. Добавьте его или продайте детский билет, отметив, что у взрослого билет есть.',
+      'Ребёнку младше {{age}} лет нужен совершеннолетний. Добавьте его или отметьте, что у взрослого билет есть.',
     lap_needs_adult: 'Ребёнка на руках может везти только совершеннолетний.',
     child_left_alone: 'Ребёнок останется без взрослого. Сначала оформите возврат детского билета.',
     not_amendable: 'Билет возвращён или судно уже отправилось, изменить его нельзя.',
