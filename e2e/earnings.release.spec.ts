@@ -31,7 +31,7 @@ test('a list that was scrolled, and gained a ride behind another screen, still s
     expect(async () => {
       await page.mouse.move(160, 300);
       await page.mouse.wheel(0, distance);
-      await expect(shown(page, new RegExp(`^${price}\\s₽$`))).toBeInViewport({ timeout: 1000 });
+      await expect(button(page, new RegExp(`Sviyazhsk ${price}\\s₽`))).toBeInViewport({ timeout: 1000 });
     }).toPass({ timeout: 30_000 });
   await page.getByRole('tab', { name: 'Earnings' }).click();
   await scrollTo(2000, 100);

@@ -107,15 +107,18 @@ test('an app that the server no longer serves asks to be updated, and still show
   await expect(nextTicket).toBeVisible();
 
   const headers = { 'x-server-time': String(await demo.now()) };
-  await page.route('**/api/**', (route) => route.fulfill({ status: 426, headers, json: { code: 'app_outdated' } }));
+  let isUpdated = false;
+  await page.route('**/api/**', (route) =>
+    isUpdated ? route.continue() : route.fulfill({ status: 426, headers, json: { code: 'app_outdated' } }),
+  );
   await page.reload();
   await expect(shown(page, 'Update the app')).toBeVisible();
   await expect(shown(page, 'No connection')).toHaveCount(0);
   await nextTicket.click();
   await expect.poll(() => readQr(page)).toBe(ticket.qr);
 
-  await page.unroute('**/api/**');
-  await button(page, 'Update').click();
+  await Promise.all([page.waitForEvent('load'), button(page, 'Update').click()]);
+  isUpdated = true;
   await expect(shown(page, 'Update the app')).toHaveCount(0);
   await expect.poll(() => readQr(page)).toBe(ticket.qr);
 });
