@@ -34,7 +34,7 @@ export function ChatButton({
       />
       {count > 0 && (
         <View aria-hidden style={styles.count}>
-          <Text variant="caption" color="onAccent" align="center" tabular>
+          <Text variant="caption" color="onAccent" align="center" tabular maxFontSizeMultiplier={1.2}>
             {count}
           </Text>
         </View>

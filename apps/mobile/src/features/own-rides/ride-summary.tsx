@@ -32,7 +32,7 @@ export function RideSummary({ ride, onPress }: { ride: OwnSharedRide; onPress?: 
     <Card onPress={onPress}>
       <Row justify="space-between" wrap>
         <Text variant="label">{format.date(ride.departAt)}</Text>
-        <Row gap="xs">
+        <Row gap="xs" wrap style={{ flexShrink: 1 }}>
           <PendingBadge subject={ride.id} />
           <Badge tone={TONES[status]} label={t(status)} />
         </Row>
