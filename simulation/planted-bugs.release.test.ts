@@ -22,9 +22,9 @@ const BUGS = [
   {
     name: 'a pending payment is asked about only once, so a lost callback strands it',
     invariant: 'money',
-    file: 'features/payments/index.ts',
-    sound: "status === 'pending' ? nextLook(payment.createdAt, app.clock.now())",
-    broken: "status === 'pending' ? Date.parse('2099-01-01')",
+    file: 'features/payments/watch.ts',
+    sound: 'return nextLook(payment.createdAt, app.clock.now())',
+    broken: "return Date.parse('2099-01-01')",
   },
   {
     name: 'a phone gives an action a new id at each attempt to send it',

@@ -48,7 +48,7 @@ export const accountProbes: Probe[] = [
 
   own(devices.listDevices, 'passenger'),
   own(devices.signOutDevice, 'passenger', async ({ people }) => ({
-    params: first((await people.passenger.api(devices.listDevices)).items),
+    params: { id: first((await people.passenger.api(devices.listDevices)).items).id },
   })),
   own(devices.signOutOtherDevices, 'passenger'),
   bySecret(devices.handOverUnsent, 'token', async ({ world, people: { crew }, voyage, ticket, command }) => {
