@@ -244,3 +244,34 @@ test('A passenger is shown a fare that has changed, and leaves the next user nei
   await expect(page.getByRole('radio', { name: 'Light' })).toBeChecked();
   expect(await next.api(getMe)).toMatchObject({ language: 'en', theme: 'light' });
 });
+
+test("On a slow link, a change is not refused over the operator's own last one", { tag: '@release' }, async ({
+  demo,
+  open,
+}) => {
+  const { voyageId } = await (await signIn(demo)).buy();
+  const { page } = await open('office');
+  await signInToOffice(page, demo, demo.accounts.operator);
+  await page.goto(`/voyages/${voyageId}`);
+  const dialog = page.getByRole('dialog');
+  async function startDelay(minutes) {
+    await button(page, 'Change the time').click();
+    await dialog.getByLabel('Minutes').fill(minutes);
+    await expect(dialog).toContainText('1 ticket is affected');
+  }
+
+  await startDelay('30');
+  let answer;
+  const slowLink = new Promise((resolve) => {
+    answer = resolve;
+  });
+  await page.route(`**/api/office/voyages/${voyageId}`, (route) => slowLink.then(() => route.continue()));
+  await button(dialog, 'Change the time').click();
+  await expect(dialog).toBeHidden();
+  await startDelay('90');
+  answer();
+  await button(dialog, 'Change the time').click();
+  await expect(dialog).toBeHidden();
+  const operator = await signIn(demo, demo.accounts.operator);
+  expect((await operator.api(getOfficeVoyage, { params: { id: voyageId } })).stops[0].delayMin).toBe(90);
+});

@@ -36,7 +36,7 @@ export function FormDialog<Values extends FieldValues>(props: FormProps<Values> 
   useHoldStill();
   // The person has answered the dialog's question, one way or the other.
   const isAnswered = useRef(false);
-  const { form, error, notice, submit } = useSubmission({
+  const { form, error, notice, isCatchingUp, submit } = useSubmission({
     defaultValues: props.defaultValues,
     version: props.version,
     onSubmit(values, shown) {
@@ -81,7 +81,7 @@ export function FormDialog<Values extends FieldValues>(props: FormProps<Values> 
               variant="contained"
               color={isDestructive ? 'error' : 'primary'}
               loading={isSubmitting}
-              disabled={!canSubmit}
+              disabled={!canSubmit || isCatchingUp}
             >
               {submitLabel ?? t('save')}
             </Button>

@@ -2,6 +2,7 @@ import { Alert, Button } from '@mui/material';
 import { Unreachable } from '@river-ferry/contract/client';
 import { Unanswered } from '@river-ferry/contract/command-sender';
 import { isRefusal } from '@river-ferry/contract/refusal';
+import { useIsFetching } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { type Clash, isSame, mergeEdits, withValueAt } from './merge-edits.ts';
@@ -16,6 +17,8 @@ interface Saved<Values> {
 interface FormVersion<Values> {
   /** The version that the form was filled from, however much newer the page's own copy has become. */
   version: string | undefined;
+  /** The form opened before the page had fetched its own last change, so that version is about to be replaced. */
+  isCatchingUp: boolean;
   /** Says that a save with no answer went through, or offers the other person's values where both changed the same. */
   notice: ReactNode;
   /** Whether a failure has turned out untrue, or the notice says it already. */
@@ -24,13 +27,15 @@ interface FormVersion<Values> {
   onFailed(values: Values, failure: unknown): void;
 }
 
-/** Moves a form on to the record's latest version only after its own save, or once a refusal has told the person. */
+/** Moves a form on to the record's latest version only after the page's own change, or once a refusal has told the person. */
 export function useFormVersion<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   latest: Saved<Values>,
 ): FormVersion<Values> {
   const t = useKitTexts();
   const [base, setBase] = useState({ ...latest, isBehind: false });
+  const isRefreshing = useIsFetching({ predicate: ({ state }) => state.isInvalidated }) > 0;
+  const [isCatchingUp, setCatchingUp] = useState(isRefreshing && latest.version !== undefined);
   const [clashes, setClashes] = useState<Clash[]>([]);
   const [side, setSide] = useState<'mine' | 'theirs'>('mine');
   const [unanswered, setUnanswered] = useState<Values>();
@@ -45,9 +50,10 @@ export function useFormVersion<Values extends FieldValues>(
   }
 
   useEffect(() => {
+    if (!isRefreshing) setCatchingUp(false);
     if (latest.version === base.version) return;
     const isOwn = unanswered !== undefined && isSame(unanswered, latest.values);
-    if (!base.isBehind && !isOwn) return;
+    if (!base.isBehind && !isCatchingUp && !isOwn) return;
     const mine = form.getValues();
     const { merged, clashes } = mergeEdits(isOwn ? unanswered : base.values, mine, latest.values);
     form.reset(latest.values, { keepValues: true });
@@ -78,6 +84,7 @@ export function useFormVersion<Values extends FieldValues>(
   );
   return {
     version: base.version,
+    isCatchingUp,
     replaces: (failure) => hasLanded || (clashes.length > 0 && isRefusal(failure, 'record_changed')),
     notice: hasLanded && !form.formState.isDirty ? <Alert severity="success">{t('wentThrough')}</Alert> : clashNotice,
     onSaved(values) {

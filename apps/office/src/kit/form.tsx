@@ -26,6 +26,7 @@ interface Submission<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   error: unknown;
   notice: ReactNode;
+  isCatchingUp: boolean;
   submit(event: BaseSyntheticEvent): void;
 }
 
@@ -86,7 +87,8 @@ export function useSubmission<Values extends FieldValues>({
         isSubmitting.current = false;
       });
   }
-  return { form, error: record.replaces(error) ? null : error, notice: record.notice, submit };
+  const { notice, isCatchingUp } = record;
+  return { form, error: record.replaces(error) ? null : error, notice, isCatchingUp, submit };
 }
 
 /** Fields side by side, as many as fit. */
