@@ -1,4 +1,5 @@
 import type { setPresence } from '@river-ferry/contract/captains';
+import { commonRefusals } from '@river-ferry/contract/refusal';
 import type { ParsedRequestOf, ReplyOf } from '@river-ferry/contract/route';
 import type { Instant } from '@river-ferry/domain/time';
 import { and, eq, gte } from 'drizzle-orm';
@@ -20,11 +21,13 @@ import { callOffUnlessAboard } from './ride.ts';
 
 export async function changePresence(
   tx: Tx,
-  { userId: captainId, signedInAt }: Caller,
+  { userId: captainId, sessionId, signedInAt }: Caller,
   { online, lat, lon, heading }: ParsedRequestOf<typeof setPresence>['body'],
 ): Promise<ReplyOf<typeof setPresence>> {
   const before = await lockCaptain(tx, captainId);
   if (online) requireVerified(before);
+  // A sign-out may have overtaken this request since its token was checked, and nothing would take the captain offline again.
+  if (online && (await tx.db.$count(sessions, eq(sessions.id, sessionId))) === 0) throw commonRefusals.not_signed_in();
   const dutySignedInAt = online ? signedInAt : before.dutySignedInAt;
   if (online !== before.online || dutySignedInAt !== before.dutySignedInAt)
     await updateCaptain(tx, before, { online, dutySignedInAt });
